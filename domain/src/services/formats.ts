@@ -1,0 +1,54 @@
+import type { Day } from '../types/fields.ts';
+import type { Language } from '../types/wording.ts';
+
+/** Making an Intl formatter costs far more than using one. */
+function cached<T>(make: (locale: string, timeZone?: string) => T) {
+  const made = new Map<string, T>();
+  return (language: Language, timeZone?: string) => {
+    const key = `${language} ${timeZone}`;
+    const formatter = made.get(key) ?? make(`${language}-US`, timeZone);
+    made.set(key, formatter);
+    return formatter;
+  };
+}
+
+const dates = (options: Intl.DateTimeFormatOptions) =>
+  cached((locale, timeZone) => new Intl.DateTimeFormat(locale, { ...options, timeZone }));
+
+const dollars = cached((locale) => new Intl.NumberFormat(locale, { style: 'currency', currency: 'USD' }));
+
+const dayStyles = {
+  /** Fri, May 7 */
+  short: dates({ weekday: 'short', month: 'short', day: 'numeric' }),
+  /** Friday, May 7 */
+  long: dates({ weekday: 'long', month: 'long', day: 'numeric' }),
+  /** May 7, 2027 */
+  withYear: dates({ month: 'short', day: 'numeric', year: 'numeric' }),
+  monthDay: dates({ month: 'short', day: 'numeric' }),
+  month: dates({ month: 'long' }),
+  weekday: dates({ weekday: 'long' }),
+  weekdayShort: dates({ weekday: 'short' }),
+  weekdayLetter: dates({ weekday: 'narrow' }),
+};
+export type DayStyle = keyof typeof dayStyles;
+
+const instants = dates({
+  weekday: 'short',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+});
+
+export const formatMoney = (cents: number, language: Language) => dollars(language).format(cents / 100);
+
+export const formatDay = (day: Day, language: Language, style: DayStyle = 'short') =>
+  dayStyles[style](language, 'UTC').format(new Date(day));
+
+/** Fri, May 7, 9:05 AM: in the zone given, or else the device's. */
+export const formatInstant = (instant: string | Date, language: Language, timeZone?: string) =>
+  instants(language, timeZone).format(new Date(instant));
+
+export const formatPhone = (phone: string) => phone.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3');
+
+export const firstNameOf = (name: string) => name.split(/\s/, 1)[0] ?? name;

@@ -1,0 +1,31 @@
+import type { Day } from '../types/fields.ts';
+import type { Payment, PaymentMethod, Refund } from '../types/payment.ts';
+
+/** A card is good through the last day of its expiry month. */
+export const isCardExpired = (card: Pick<PaymentMethod, 'expMonth' | 'expYear'>, today: Day) =>
+  `${card.expYear}-${String(card.expMonth).padStart(2, '0')}` < today.slice(0, 7);
+
+export const wasCaptured = ({ status }: Pick<Payment, 'status'>) =>
+  status === 'captured' || status === 'refunded';
+
+/** What may still be refunded. Refunds that are waiting count as gone. */
+export function refundableCents(
+  payment: Pick<Payment, 'id' | 'status' | 'amountCents'>,
+  refunds: Pick<Refund, 'paymentId' | 'status' | 'amountCents'>[],
+) {
+  if (!wasCaptured(payment)) return 0;
+  return refunds
+    .filter((refund) => refund.paymentId === payment.id && refund.status !== 'failed')
+    .reduce((left, refund) => left - refund.amountCents, payment.amountCents);
+}
+
+export const tipDays = 14;
+
+export const isInTipPeriod = (completedAt: Date, now: Date) =>
+  now.getTime() - completedAt.getTime() <= tipDays * 86_400_000;
+
+/** An order takes one tip. One that failed does not count. */
+export const tipOf = <T extends Pick<Payment, 'kind' | 'status'>>(payments: T[]) =>
+  payments.find(({ kind, status }) => kind === 'tip' && status !== 'failed' && status !== 'voided');
+
+export const lowRatingStars = 2;

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { problem } from './wording.ts';
+
+export const idSchema = z.uuid();
+export const instantSchema = z.string().meta({ format: 'date-time' });
+export const centsSchema = z.int().min(0).max(10_000_000);
+
+/** A calendar day, `YYYY-MM-DD`. It is never turned into an instant, so it reads the same everywhere. */
+export const daySchema = z.iso
+  .date(problem({ en: 'Enter a date as YYYY-MM-DD', es: 'Escribe la fecha como AAAA-MM-DD' }))
+  .refine(
+    (day) => day >= '2000' && day < '2200',
+    problem({ en: 'Enter a year from 2000 to 2199', es: 'Escribe un año entre 2000 y 2199' }),
+  );
+export type Day = string;
+
+/** 0 is Sunday. */
+export const weekdaysSchema = z
+  .array(z.int().min(0).max(6))
+  .max(7)
+  .overwrite((weekdays) => [...new Set(weekdays)].sort());
+
+export const text = (maxLength: number) => z.string().trim().min(1).max(maxLength);
+
+/** A field left blank and a null both mean "none". */
+export const blankable = <T extends z.ZodType>(schema: T) =>
+  z.preprocess((value) => (typeof value === 'string' && !value.trim() ? null : value), schema.nullable());
+
+export const optionalText = (maxLength: number) => blankable(text(maxLength)).optional();
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(
+    z.email(
+      problem({ en: 'Enter an email like pat@example.com', es: 'Escribe un correo como ana@example.com' }),
+    ),
+  );
+
+/** Any way of writing a US number, kept as `+15125550123`. */
+export const phoneSchema = z
+  .string()
+  .max(30)
+  .overwrite((typed) => `+1${typed.replace(/[\s().+\-–]/g, '').replace(/^1/, '')}`)
+  .regex(
+    /^\+1[2-9]\d{9}$/,
+    problem({ en: 'Enter a 10-digit US phone number', es: 'Escribe un teléfono de EE. UU. de 10 dígitos' }),
+  );
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(200).optional(),
+  limit: z.coerce.number().int().min(1).max(100).default(20),
+});
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export const pageOf = <T extends z.ZodType>(item: T) =>
+  z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+export type Page<T> = { items: T[]; nextCursor: string | null };
+
+export const failureSchema = z.looseObject({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+  }),
+});
+export type FailureBody = z.infer<typeof failureSchema>;

@@ -1,0 +1,142 @@
+import { z } from 'zod';
+import { addressSchema, pointSchema } from './address.ts';
+import { centsSchema, daySchema, idSchema, instantSchema } from './fields.ts';
+import { paymentSchema, refundSchema } from './payment.ts';
+import { priceLineSchema, serviceCodeSchema, sizeTierSchema, totalsSchema } from './price.ts';
+
+export const orderStatusSchema = z.enum([
+  'pending_payment',
+  'scheduled',
+  'in_progress',
+  'rescheduled',
+  'completed',
+  'cancelled',
+  'payment_failed',
+]);
+export type OrderStatus = z.infer<typeof orderStatusSchema>;
+
+export const orderActionSchema = z.enum([
+  'authorize',
+  'decline',
+  'pay',
+  'cancel',
+  'reschedule',
+  'assign',
+  'on_my_way',
+  'start',
+  'complete',
+  'weather_delay',
+  'no_access',
+  'rate',
+  'tip',
+  'refund',
+  'write_off',
+]);
+export type OrderAction = z.infer<typeof orderActionSchema>;
+
+export const flagSchema = z.enum([
+  'rescheduled_often',
+  'overdue',
+  'at_risk',
+  'no_fit',
+  'no_mower',
+  'payment_due',
+  'money_unresolved',
+  'refund_failed',
+  'dispute',
+  'processor_mismatch',
+  'low_rating',
+]);
+export type Flag = z.infer<typeof flagSchema>;
+
+export const accessProblemSchema = z.enum(['locked_gate', 'loose_dog', 'other']);
+export const delayCauseSchema = z.enum(['weather', ...accessProblemSchema.options]);
+export type DelayCause = z.infer<typeof delayCauseSchema>;
+
+export const photoKindSchema = z.enum(['before', 'after']);
+
+export const orderSchema = z.object({
+  id: idSchema,
+  /** Short, for quoting to support. */
+  number: z.int(),
+  yardId: idSchema,
+  customerId: idSchema,
+  planId: idSchema.nullable(),
+  /** As booked. Null for a Mower once the job is over, and after the customer's account is deleted. */
+  address: addressSchema.nullable(),
+  sizeTier: sizeTierSchema,
+  timeZone: z.string(),
+  services: z.array(serviceCodeSchema),
+  lines: z.array(priceLineSchema),
+  ...totalsSchema.shape,
+  serviceByDate: daySchema,
+  plannedDate: daySchema.nullable(),
+  status: orderStatusSchema,
+  mowerId: idSchema.nullable(),
+  weatherNote: z.string().nullable(),
+  rescheduleCount: z.int(),
+  paymentDueCents: centsSchema,
+  /** The total for the work that was done. Null until the order is completed. */
+  billedTotalCents: centsSchema.nullable(),
+  completedAt: instantSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type Order = z.infer<typeof orderSchema>;
+
+export const statusEventSchema = z.object({
+  id: idSchema,
+  orderId: idSchema,
+  action: z.enum(['book', ...orderActionSchema.options]),
+  from: orderStatusSchema.nullable(),
+  to: orderStatusSchema,
+  /** Null where nobody asked for the change. */
+  byUserId: idSchema.nullable(),
+  reason: z.string().nullable(),
+  at: instantSchema,
+});
+export type StatusEvent = z.infer<typeof statusEventSchema>;
+
+const undoneServiceSchema = z.object({ serviceCode: serviceCodeSchema, reason: z.string() });
+export type UndoneService = z.infer<typeof undoneServiceSchema>;
+
+const jobYardSchema = addressSchema.extend({
+  id: idSchema,
+  ...pointSchema.shape,
+  sizeTier: sizeTierSchema,
+  gateNotes: z.string(),
+  hasDog: z.boolean(),
+});
+
+const jobCustomerSchema = z.object({ firstName: z.string(), phone: z.string().nullable() });
+
+/** An unfinished order as its Mower sees it in a list. */
+export const jobSchema = orderSchema.extend({
+  yard: jobYardSchema,
+  customer: jobCustomerSchema,
+  workMinutes: z.int(),
+  onMyWayAt: instantSchema.nullable(),
+});
+export type Job = z.infer<typeof jobSchema>;
+
+export const orderDetailSchema = jobSchema.extend({
+  /** Both are left out for a Mower once the job is over. */
+  yard: jobYardSchema.optional(),
+  customer: jobCustomerSchema.optional(),
+  rateBasisPoints: z.number(),
+  earliestDate: daySchema,
+  mowerFirstName: z.string().nullable(),
+  delayCause: delayCauseSchema.nullable(),
+  completionNote: z.string().nullable(),
+  gateClosed: z.boolean().nullable(),
+  undone: z.array(undoneServiceSchema),
+  billed: totalsSchema.nullable(),
+  writtenOffCents: centsSchema,
+  rating: z.object({ stars: z.int(), comment: z.string().nullable() }).nullable(),
+  events: z.array(statusEventSchema),
+  payments: z.array(paymentSchema),
+  refunds: z.array(refundSchema),
+  photos: z.array(z.object({ id: idSchema, kind: photoKindSchema })),
+  /** For agents only. */
+  flags: z.array(flagSchema).optional(),
+});
+export type OrderDetail = z.infer<typeof orderDetailSchema>;

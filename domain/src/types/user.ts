@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { blankable, emailSchema, idSchema, instantSchema, phoneSchema, text } from './fields.ts';
+import { languageSchema, problem } from './wording.ts';
+
+export const roleSchema = z.enum(['homeowner', 'mower', 'agent']);
+export type Role = z.infer<typeof roleSchema>;
+
+export const userSchema = z.object({
+  id: idSchema,
+  authSubject: z.string(),
+  role: roleSchema,
+  name: z.string(),
+  /** Null only for a customer who books by phone. */
+  email: z.string().nullable(),
+  emailConfirmed: z.boolean(),
+  /** False after an invitation or a reset, until a password is chosen. */
+  hasPassword: z.boolean(),
+  phone: z.string().nullable(),
+  language: languageSchema,
+  /** The token of the device that this session runs on. */
+  pushToken: z.string().nullable(),
+  notify: z.boolean(),
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const nameSchema = text(100);
+export const passwordSchema = z.string().min(8).max(128);
+
+export const codeSchema = z
+  .string()
+  .max(20)
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .regex(
+    /^\d{6}$/,
+    problem({ en: 'Enter the six digits from the email', es: 'Escribe los seis dígitos del correo' }),
+  );
+
+export const signUpSchema = z.object({
+  name: nameSchema,
+  email: emailSchema,
+  password: passwordSchema,
+  phone: blankable(phoneSchema).optional(),
+  language: languageSchema.optional(),
+});
+
+export const signInSchema = z.object({ email: emailSchema, password: z.string().min(1).max(128) });
+
+/** Without a code this asks for one; with a code it signs in. */
+export const oneTimeCodeSchema = z.object({
+  email: emailSchema,
+  code: codeSchema.optional(),
+  postalCode: z.string().trim().max(10).optional(),
+});
+
+export const platformSchema = z.enum(['android', 'ios']);
+
+export const updateMeSchema = z
+  .object({
+    name: nameSchema,
+    phone: blankable(phoneSchema),
+    language: languageSchema,
+    notify: z.boolean(),
+    pushToken: text(4096).nullable(),
+    platform: platformSchema,
+  })
+  .partial();

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { addressInputSchema, addressSchema, pointSchema } from './address.ts';
+import { blankable, idSchema, instantSchema, text, weekdaysSchema } from './fields.ts';
+import { priceLineSchema, sizeTierSchema } from './price.ts';
+
+export const yardSchema = addressSchema.extend({
+  id: idSchema,
+  ownerId: idSchema,
+  /** The pin and its time zone are null only for an imported yard that is not yet placed. */
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  timeZone: z.string().nullable(),
+  sizeTier: sizeTierSchema,
+  gateNotes: z.string(),
+  hasDog: z.boolean(),
+  avoidWeekdays: z.array(z.int()),
+  /** Null where the address is not served. */
+  rateBasisPoints: z.number().nullable(),
+  /** Prices that the office set for this yard alone. */
+  ownPrices: z.array(priceLineSchema),
+  deletedAt: instantSchema.nullable(),
+});
+export type Yard = z.infer<typeof yardSchema>;
+
+export const yardInputSchema = addressInputSchema.extend({
+  ...pointSchema.shape,
+  sizeTier: sizeTierSchema,
+  gateNotes: blankable(text(300))
+    .transform((notes) => notes ?? '')
+    .optional(),
+  hasDog: z.boolean().optional(),
+  avoidWeekdays: weekdaysSchema.optional(),
+});
+export type YardInput = z.infer<typeof yardInputSchema>;
+
+export const yardChangeSchema = yardInputSchema.partial();
+export type YardChange = z.infer<typeof yardChangeSchema>;

@@ -1,0 +1,25 @@
+import type { Day } from '@lawn/domain/types/fields';
+
+type OrderNoticeKind =
+  | 'orderScheduled'
+  | 'paymentFailed'
+  | 'orderDateChanged'
+  | 'dayAnnounced'
+  | 'onMyWay'
+  | 'orderStarted'
+  | 'weatherDelay'
+  | 'noAccess'
+  | 'orderCancelled'
+  | 'orderCompleted'
+  /** The card was charged, for the work or for a tip. */
+  | 'receipt'
+  | 'paymentDue';
+
+/** Something to tell a person. It holds ids, never names or notes: the message is worded when it is sent. */
+export type Notice =
+  | { kind: OrderNoticeKind; orderId: string }
+  | { kind: 'refundIssued'; orderId: string; amountCents: number }
+  | { kind: 'rainOut'; day: Day; orderIds: string[] }
+  | { kind: 'planPriceRise' | 'planCardDeclined' | 'planUnavailable'; planId: string }
+  | { kind: 'ticketReply'; ticketId: string }
+  | { kind: 'invitation' };

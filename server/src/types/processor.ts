@@ -1,0 +1,77 @@
+/** Braintree's transaction statuses. */
+export type TransactionStatus =
+  | 'authorizing'
+  | 'authorized'
+  | 'authorization_expired'
+  | 'processor_declined'
+  | 'gateway_rejected'
+  | 'failed'
+  | 'voided'
+  | 'submitted_for_settlement'
+  | 'settlement_pending'
+  | 'settling'
+  | 'settled'
+  | 'settlement_declined';
+
+export type Transaction = {
+  id: string;
+  type: 'sale' | 'credit';
+  status: TransactionStatus;
+  amountCents: number;
+  /** Ours, sent as the processor's `orderId`: `<order id>:<payment or refund id>`. */
+  reference: string;
+  cardToken: string | null;
+};
+
+/** No usable answer came, so the call may or may not have taken effect. */
+export type Unknown = { outcome: 'unknown' };
+
+export type TransactionResult =
+  | { outcome: 'approved'; transaction: Transaction }
+  /** The bank or the gateway said no. */
+  | { outcome: 'declined'; transaction: Transaction }
+  /** The gateway has just seen the same card, amount and reference. */
+  | { outcome: 'duplicate' }
+  /** The request was not valid, in the processor's codes, and nothing happened. */
+  | { outcome: 'refused'; codes: string[] }
+  | Unknown;
+
+export type Lookup = { outcome: 'found'; transactions: Transaction[] } | Unknown;
+
+export type VaultedCard = { token: string; brand: string; last4: string; expMonth: number; expYear: number };
+
+/** Left out where the customer is present for a single order. */
+export type SaleSource = 'recurring_first' | 'recurring' | 'unscheduled';
+
+/** No call throws because of the network or the processor. */
+export type Processor = {
+  /** Verifies and stores a card, making the processor's customer if there is none. */
+  vaultCard(card: {
+    customerId: string;
+    nonce: string;
+  }): Promise<
+    { outcome: 'approved'; card: VaultedCard } | { outcome: 'declined' } | { outcome: 'refused' } | Unknown
+  >;
+  /** Deleting what is already gone succeeds. */
+  deleteCard(token: string): Promise<{ outcome: 'approved' } | Unknown>;
+  deleteCustomer(customerId: string): Promise<{ outcome: 'approved' } | Unknown>;
+
+  /** Places a hold. */
+  authorize(sale: {
+    reference: string;
+    cardToken: string;
+    amountCents: number;
+    source?: SaleSource;
+  }): Promise<TransactionResult>;
+  capture(transactionId: string, amountCents: number): Promise<TransactionResult>;
+  void(transactionId: string): Promise<TransactionResult>;
+  refund(refund: {
+    reference: string;
+    transactionId: string;
+    amountCents: number;
+  }): Promise<TransactionResult>;
+  /** One transaction, or none for an id that the processor does not know. */
+  find(transactionId: string): Promise<Lookup>;
+  /** Every transaction with that reference, oldest first. */
+  search(reference: string): Promise<Lookup>;
+};

@@ -1,0 +1,9 @@
+/** What services need to know of the installation. Vendors' keys stay with the wiring. */
+export type Settings = {
+  /** Where people reach the web app, with no trailing slash. */
+  publicUrl: string;
+  /** Sign-ups allowed from one network address in an hour, or null for no limit. */
+  signUpsPerHour: number | null;
+  /** When set, new orders go to this Mower wherever the yard is, so that a visitor to the demo can follow one. */
+  soleMowerEmail: string | null;
+};

@@ -1,0 +1,164 @@
+import type { Address } from '@lawn/domain/types/address';
+import {
+  delayCauseSchema,
+  flagSchema,
+  orderStatusSchema,
+  statusEventSchema,
+  type UndoneService,
+} from '@lawn/domain/types/order';
+import { serviceCodeSchema, sizeTierSchema, type PriceLine } from '@lawn/domain/types/price';
+import { sql } from 'drizzle-orm';
+import {
+  bigserial,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { userRef } from './auth.ts';
+import { paymentMethods } from './cards.ts';
+import { cents, day, instant, oneOf } from './columns.ts';
+import { basisPoints } from './pricing.ts';
+import { yards } from './yards.ts';
+
+export const orders = pgTable(
+  'orders',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Rises with each order, so it also sorts them by age. */
+    number: integer().generatedByDefaultAsIdentity({ startWith: 1001 }).unique(),
+    /** Rises with each change, so that slow work can tell whether it is stale. */
+    version: integer().notNull().default(0),
+    status: text(oneOf(orderStatusSchema)).notNull(),
+    customerId: userRef().notNull(),
+    yardId: uuid()
+      .notNull()
+      .references(() => yards.id),
+    planId: uuid(),
+    /** The date that the plan's rhythm gave this visit, whatever delays did to it since. */
+    planDate: day(),
+    createdAt: instant().notNull(),
+
+    // As booked.
+    address: jsonb().$type<Address>(),
+    region: text().notNull(),
+    timeZone: text().notNull(),
+    sizeTier: text(oneOf(sizeTierSchema)).notNull(),
+    services: text(oneOf(serviceCodeSchema)).array().notNull(),
+    lines: jsonb().$type<PriceLine[]>().notNull(),
+    rateBasisPoints: basisPoints().notNull(),
+    subtotalCents: cents().notNull(),
+    taxCents: cents().notNull(),
+    totalCents: cents().notNull(),
+    workMinutes: integer().notNull(),
+
+    // When, and by whom.
+    earliestDate: day().notNull(),
+    serviceByDate: day().notNull(),
+    /** The end of the service-by date at the yard. Null once the job is over or has been flagged as late. */
+    overdueAt: instant(),
+    mowerId: userRef(),
+    plannedDate: day(),
+    stopIndex: integer(),
+    /** Set by an agent's own assignment, which replanning leaves alone. */
+    mowerPinned: boolean().notNull().default(false),
+    dayPinned: boolean().notNull().default(false),
+    announcedAt: instant(),
+    onMyWayAt: instant(),
+    rescheduleCount: integer().notNull().default(0),
+    delayCause: text(oneOf(delayCauseSchema)),
+    weatherNote: text(),
+
+    // The finished job.
+    completedAt: instant(),
+    completionNote: text(),
+    gateClosed: boolean(),
+    undone: jsonb().$type<UndoneService[]>().notNull().default([]),
+    billedSubtotalCents: cents(),
+    billedTaxCents: cents(),
+    billedTotalCents: cents(),
+    /** Fixed at completion, so that a later change of share leaves past weeks alone. */
+    mowerPayCents: cents(),
+    ratingStars: integer(),
+    ratingComment: text(),
+
+    // Money.
+    paymentMethodId: uuid()
+      .notNull()
+      .references(() => paymentMethods.id),
+    paymentDueCents: cents().notNull().default(0),
+    writtenOffCents: cents().notNull().default(0),
+    /** When the processor is next to be called about this order. */
+    moneyDueAt: instant(),
+    /** Held while a call runs, so that an order has one at a time. */
+    moneyLeasedUntil: instant(),
+    /** Since when something has been owed to, or unanswered by, the processor. */
+    moneyUnresolvedSince: instant(),
+  },
+  (t) => [
+    index().on(t.customerId, t.number),
+    index()
+      .on(t.planId, t.number)
+      .where(sql`${t.planId} is not null`),
+    index('orders_unpaid')
+      .on(t.customerId)
+      .where(sql`${t.status} = 'pending_payment' or ${t.paymentDueCents} > 0`),
+    index('orders_unfinished_jobs')
+      .on(t.mowerId, t.serviceByDate)
+      .where(sql`${t.status} in ('scheduled', 'rescheduled', 'in_progress')`),
+    index()
+      .on(t.plannedDate, t.mowerId)
+      .where(sql`${t.plannedDate} is not null`),
+    index()
+      .on(t.mowerId, t.completedAt)
+      .where(sql`${t.completedAt} is not null`),
+    index()
+      .on(t.overdueAt)
+      .where(sql`${t.overdueAt} is not null`),
+    index()
+      .on(t.moneyDueAt)
+      .where(sql`${t.moneyDueAt} is not null`),
+  ],
+);
+export type OrderRow = typeof orders.$inferSelect;
+
+export const orderRef = () => uuid().references(() => orders.id);
+
+export const statusEvents = pgTable(
+  'status_events',
+  {
+    orderId: orderRef().notNull(),
+    /** The order's version that this event made. */
+    version: integer().notNull(),
+    id: uuid().notNull().defaultRandom(),
+    action: text(oneOf(statusEventSchema.shape.action)).notNull(),
+    from: text('from_status', oneOf(orderStatusSchema)),
+    to: text('to_status', oneOf(orderStatusSchema)).notNull(),
+    byUserId: uuid(),
+    reason: text(),
+    at: instant().notNull(),
+  },
+  (t) => [primaryKey({ columns: [t.orderId, t.version] })],
+);
+
+export const orderFlags = pgTable(
+  'order_flags',
+  {
+    orderId: orderRef().notNull(),
+    flag: text(oneOf(flagSchema)).notNull(),
+    sequence: bigserial({ mode: 'number' }),
+    raisedAt: instant().notNull(),
+    /** Set when an agent clears a flag whose cause may still hold, so that it is not raised again. */
+    dismissedAt: instant(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.orderId, t.flag] }),
+    index()
+      .on(t.sequence)
+      .where(sql`${t.dismissedAt} is null`),
+  ],
+);

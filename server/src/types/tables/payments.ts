@@ -1,0 +1,76 @@
+import {
+  paymentKindSchema,
+  paymentProblemSchema,
+  paymentStatusSchema,
+  refundStatusSchema,
+} from '@lawn/domain/types/payment';
+import { sql } from 'drizzle-orm';
+import { boolean, check, integer, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { SaleSource } from '../processor.ts';
+import { userRef } from './auth.ts';
+import { paymentMethods } from './cards.ts';
+import { cents, instant, oneOf } from './columns.ts';
+import { orderRef } from './orders.ts';
+
+/** What sales and refunds share: each is one request that must take effect once, however often it is sent. */
+const attemptColumns = () => ({
+  id: uuid().primaryKey().defaultRandom(),
+  orderId: orderRef().notNull(),
+  /** Its place among the order's payments, or among its refunds. */
+  position: integer().notNull(),
+  amountCents: cents().notNull(),
+  processorTxnId: text(),
+  /** Set before each send, and cleared by a definite answer. */
+  unansweredSince: instant(),
+  /** Until when the processor is searched for a late copy of a request that went unanswered. */
+  watchUntil: instant(),
+  at: instant().notNull(),
+});
+
+export const payments = pgTable(
+  'payments',
+  {
+    ...attemptColumns(),
+    kind: text(oneOf(paymentKindSchema)).notNull(),
+    methodId: uuid()
+      .notNull()
+      .references(() => paymentMethods.id),
+    source: text().$type<SaleSource>(),
+    status: text(oneOf(paymentStatusSchema)).notNull(),
+    problem: text(oneOf(paymentProblemSchema)),
+    refundedCents: cents().notNull().default(0),
+    capturedAt: instant(),
+  },
+  (t) => [
+    unique().on(t.orderId, t.position),
+    uniqueIndex('one_unresolved_sale')
+      .on(t.orderId)
+      .where(sql`${t.status} = 'pending'`),
+    check('refunded_within_amount', sql`${t.refundedCents} between 0 and ${t.amountCents}`),
+  ],
+);
+export type PaymentRow = typeof payments.$inferSelect;
+
+export const refunds = pgTable(
+  'refunds',
+  {
+    ...attemptColumns(),
+    paymentId: uuid()
+      .notNull()
+      .references(() => payments.id),
+    agentId: userRef().notNull(),
+    reason: text(),
+    status: text(oneOf(refundStatusSchema)).notNull(),
+    /** True where the whole charge was voided before it settled, so that the processor has no credit. */
+    byVoid: boolean().notNull().default(false),
+    succeededAt: instant(),
+  },
+  (t) => [
+    unique().on(t.orderId, t.position),
+    uniqueIndex('one_unresolved_refund')
+      .on(t.orderId)
+      .where(sql`${t.unansweredSince} is not null`),
+    check('refund_above_zero', sql`${t.amountCents} > 0`),
+  ],
+);
+export type RefundRow = typeof refunds.$inferSelect;

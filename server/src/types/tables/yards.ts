@@ -1,0 +1,31 @@
+import { sizeTierSchema, type PriceLine } from '@lawn/domain/types/price';
+import { boolean, doublePrecision, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { userRef } from './auth.ts';
+import { instant, oneOf } from './columns.ts';
+
+export const yards = pgTable(
+  'yards',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    ownerId: userRef().notNull(),
+    line1: text().notNull(),
+    line2: text(),
+    city: text().notNull(),
+    region: text().notNull(),
+    postalCode: text().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    timeZone: text(),
+    sizeTier: text(oneOf(sizeTierSchema)).notNull(),
+    gateNotes: text().notNull().default(''),
+    hasDog: boolean().notNull().default(false),
+    avoidWeekdays: integer().array().notNull().default([]),
+    ownPrices: jsonb().$type<PriceLine[]>().notNull().default([]),
+    /** When to look for the pin of a yard that has none. */
+    geocodeDueAt: instant(),
+    deletedAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [index().on(t.ownerId, t.createdAt)],
+);
+export type YardRow = typeof yards.$inferSelect;
