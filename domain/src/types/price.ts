@@ -28,6 +28,7 @@ export const servicePriceSchema = z.object({
 export type ServicePrice = z.infer<typeof servicePriceSchema>;
 
 export const setServicePriceSchema = servicePriceSchema.partial({ minutes: true, active: true });
+export type SetServicePrice = z.infer<typeof setServicePriceSchema>;
 
 export const priceLineSchema = z.object({ serviceCode: serviceCodeSchema, priceCents: priceCentsSchema });
 export type PriceLine = z.infer<typeof priceLineSchema>;
@@ -55,3 +56,16 @@ export const taxRateSchema = z.object({
     ),
 });
 export type TaxRate = z.infer<typeof taxRateSchema>;
+
+/** Names one rate: a ZIP's own, or with no ZIP the state's. */
+export const taxPlaceSchema = taxRateSchema.pick({ region: true, postalCode: true });
+export type TaxPlace = z.infer<typeof taxPlaceSchema>;
+
+/** With none listed, every address that has a tax rate is served. */
+export const servedZipsSchema = z.object({
+  postalCodes: z
+    .array(postalCodeSchema)
+    .max(5000)
+    .overwrite((zips) => [...new Set(zips)].sort()),
+});
+export type ServedZips = z.infer<typeof servedZipsSchema>;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { addressInputSchema, addressSchema, pointSchema } from './address.ts';
 import { blankable, idSchema, instantSchema, text, weekdaysSchema } from './fields.ts';
 import { priceLineSchema, sizeTierSchema } from './price.ts';
+import { problem } from './wording.ts';
 
 export const yardSchema = addressSchema.extend({
   id: idSchema,
@@ -29,9 +30,27 @@ export const yardInputSchema = addressInputSchema.extend({
     .transform((notes) => notes ?? '')
     .optional(),
   hasDog: z.boolean().optional(),
-  avoidWeekdays: weekdaysSchema.optional(),
+  avoidWeekdays: weekdaysSchema
+    .refine(
+      (weekdays) => weekdays.length < 7,
+      problem({ en: 'Leave at least one day for us to come', es: 'Deja al menos un día para que vayamos' }),
+    )
+    .optional(),
 });
 export type YardInput = z.infer<typeof yardInputSchema>;
 
 export const yardChangeSchema = yardInputSchema.partial();
 export type YardChange = z.infer<typeof yardChangeSchema>;
+
+export const ownPricesSchema = z.object({
+  ownPrices: z
+    .array(priceLineSchema)
+    .refine(
+      (lines) => new Set(lines.map((line) => line.serviceCode)).size === lines.length,
+      problem({ en: 'Give each service one price', es: 'Pon un solo precio a cada servicio' }),
+    ),
+});
+
+/** The pin is null for an address that was not found. */
+export const geocodedSchema = z.object({ pin: pointSchema.nullable() });
+export type Geocoded = z.infer<typeof geocodedSchema>;
