@@ -1,0 +1,49 @@
+import type { Wording } from '@lawn/domain/types/wording';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { hash } from 'node:crypto';
+import type { Deps } from '../../types/deps.ts';
+import { attemptCounts } from '../../types/tables/http.ts';
+import { Failure } from './Failure.ts';
+
+/** The wording names the limit. Counts live in the database, so they hold across processes. */
+export type AttemptLimit = { name: string; most: number; minutes: number; wording: Wording };
+
+const keyOf = (limit: AttemptLimit, subject: string) =>
+  hash('sha256', `${limit.name} ${subject}`, 'base64url');
+
+/**
+ * Counts one attempt, or refuses with 429. Call it before the attempt and outside any transaction, so that
+ * simultaneous ones all count. Where only failures are limited, call `forgiveAttempt` after a success.
+ */
+export async function countAttempt({ db, clock }: Deps, limit: AttemptLimit, subject: string) {
+  const now = clock.now();
+  const resetsAt = new Date(now.getTime() + limit.minutes * 60_000);
+  const lapsed = lte(attemptCounts.resetsAt, now);
+  const counted = await db
+    .insert(attemptCounts)
+    .values({ key: keyOf(limit, subject), count: 1, resetsAt })
+    .onConflictDoUpdate({
+      target: attemptCounts.key,
+      set: {
+        count: sql`case when ${lapsed} then 1 else ${attemptCounts.count} + 1 end`,
+        resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${attemptCounts.resetsAt} end`,
+      },
+      setWhere: sql`${lapsed} or ${attemptCounts.count} < ${limit.most}`,
+    })
+    .returning({ count: attemptCounts.count });
+  if (counted.length === 0) {
+    throw new Failure(429, 'too_many_attempts', limit.wording, { retryAfterSeconds: limit.minutes * 60 });
+  }
+}
+
+export async function forgiveAttempt({ db }: Deps, limit: AttemptLimit, subject: string) {
+  await db
+    .update(attemptCounts)
+    .set({ count: sql`${attemptCounts.count} - 1` })
+    .where(and(eq(attemptCounts.key, keyOf(limit, subject)), gt(attemptCounts.count, 0)));
+}
+
+export async function sweepAttemptCounts({ db, clock }: Deps) {
+  const lapsed = lte(attemptCounts.resetsAt, clock.now());
+  return (await db.delete(attemptCounts).where(lapsed).returning({ key: attemptCounts.key })).length;
+}

@@ -1,0 +1,30 @@
+import type { Wording } from '@lawn/domain/types/wording';
+import { Failure } from './Failure.ts';
+
+export const notSignedIn = () =>
+  new Failure(401, 'not_signed_in', { en: 'Sign in to continue', es: 'Inicia sesión para continuar' });
+
+export const wrongRole = () =>
+  new Failure(403, 'wrong_role', { en: "Your account can't do this", es: 'Tu cuenta no puede hacer esto' });
+
+/** Also the answer for someone else's record, so that nobody learns that it exists. */
+export const notFound = () =>
+  new Failure(404, 'not_found', { en: "We couldn't find that", es: 'No encontramos lo que buscas' });
+
+/** The record that a query found, or a 404. */
+export function found<T>(record: T | undefined): T {
+  if (record === undefined) throw notFound();
+  return record;
+}
+
+export function badInput(fields: Record<string, Wording>) {
+  const summary = (language: keyof Wording) =>
+    Object.entries(fields)
+      .map(([field, wording]) => `${field || 'body'}: ${wording[language]}`)
+      .join('; ');
+  return new Failure(400, 'bad_input', { en: summary('en'), es: summary('es') }, { fields });
+}
+
+/** A 400 about one field, found by a rule that a schema cannot hold. */
+export const badField = (code: string, field: string, wording: Wording) =>
+  new Failure(400, code, wording, { fields: { [field]: wording } });

@@ -1,0 +1,66 @@
+import { eq, sql } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { hash, randomUUID } from 'node:crypto';
+import type { Caller, Intent } from '../../types/caller.ts';
+import type { Queryable, Tx } from '../../types/database.ts';
+import { intents } from '../../types/tables/http.ts';
+import { Failure } from './Failure.ts';
+import { badField } from './failures.ts';
+import { prepared } from './prepared.ts';
+
+const badKey = () =>
+  badField('bad_input', 'Idempotency-Key', {
+    en: 'An Idempotency-Key has 1 to 255 characters',
+    es: 'Una Idempotency-Key tiene de 1 a 255 caracteres',
+  });
+
+const keyReused = () =>
+  new Failure(409, 'idempotency_key_reused', {
+    en: 'That Idempotency-Key was already used for a different request',
+    es: 'Esa Idempotency-Key ya se usó para otra solicitud',
+  });
+
+/** A version 8 UUID that is always the same for the same name. */
+function uuidFrom(name: string) {
+  const hex = hash('sha256', name);
+  return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(13, 16)}-8${hex.slice(17, 20)}-${hex.slice(20, 32)}`;
+}
+
+export const freshIntent = (): Intent => ({ id: randomUUID(), fingerprint: null });
+
+export function intentOf(request: FastifyRequest): Intent {
+  const key = request.headers['idempotency-key'];
+  if (key === undefined) return freshIntent();
+  if (key.length < 1 || key.length > 255) throw badKey();
+  const { userId, customerId } = request.caller;
+  return {
+    id: uuidFrom(`${userId} ${key}`),
+    fingerprint: hash('sha256', JSON.stringify([request.url, customerId, request.body]), 'base64url'),
+  };
+}
+
+const claim = prepared('claim_intent', (db) =>
+  db
+    .insert(intents)
+    .values({ id: sql.placeholder('id'), fingerprint: sql.placeholder('fingerprint') })
+    .onConflictDoNothing()
+    .returning({ id: intents.id }),
+);
+
+/** Whether this request's work has committed, without claiming it: for a check before a call to a vendor. */
+export async function wasDone(db: Queryable, { intent }: Caller) {
+  if (!intent.fingerprint) return false;
+  const [earlier] = await db.select().from(intents).where(eq(intents.id, intent.id));
+  if (earlier && earlier.fingerprint !== intent.fingerprint) throw keyReused();
+  return earlier !== undefined;
+}
+
+/**
+ * Claims the caller's Idempotency-Key, and says whether its work was already done. The claim commits or rolls back
+ * with the work, so a crash cannot part them, and a simultaneous repeat waits here for the first to finish.
+ */
+export async function isRepeat(tx: Tx, caller: Caller) {
+  if (!caller.intent.fingerprint) return false;
+  const claimed = await claim(tx, caller.intent);
+  return claimed.length === 0 && wasDone(tx, caller);
+}
