@@ -117,6 +117,9 @@ export const orders = pgTable(
       .on(t.mowerId, t.completedAt)
       .where(sql`${t.completedAt} is not null`),
     index()
+      .on(t.completedAt)
+      .where(sql`${t.completedAt} is not null`),
+    index()
       .on(t.overdueAt)
       .where(sql`${t.overdueAt} is not null`),
     index()

@@ -5,7 +5,17 @@ import {
   refundStatusSchema,
 } from '@lawn/domain/types/payment';
 import { sql } from 'drizzle-orm';
-import { boolean, check, integer, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import type { SaleSource } from '../processor.ts';
 import { userRef } from './auth.ts';
 import { paymentMethods } from './cards.ts';
@@ -46,6 +56,9 @@ export const payments = pgTable(
     uniqueIndex('one_unresolved_sale')
       .on(t.orderId)
       .where(sql`${t.status} = 'pending'`),
+    index()
+      .on(t.capturedAt)
+      .where(sql`${t.capturedAt} is not null`),
     check('refunded_within_amount', sql`${t.refundedCents} between 0 and ${t.amountCents}`),
   ],
 );
@@ -70,6 +83,7 @@ export const refunds = pgTable(
     uniqueIndex('one_unresolved_refund')
       .on(t.orderId)
       .where(sql`${t.unansweredSince} is not null`),
+    index().on(t.succeededAt),
     check('refund_above_zero', sql`${t.amountCents} > 0`),
   ],
 );

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { idSchema } from './fields.ts';
+import { photoKindSchema } from './order.ts';
+
+export const photoSchema = z.object({ id: idSchema, kind: photoKindSchema });
+export type Photo = z.infer<typeof photoSchema>;
+export type PhotoKind = Photo['kind'];
+
+export const photoLimits = {
+  megabytes: 15,
+  megapixels: 50,
+  perOrder: 6,
+  /** The longer side of a photo as it is sent and stored. */
+  sidePixels: 1600,
+};
