@@ -237,6 +237,44 @@ CREATE TABLE "tax_rates" (
 	CONSTRAINT "tax_rates_region_postal_code_pk" PRIMARY KEY("region","postal_code")
 );
 --> statement-breakpoint
+CREATE TABLE "report_changes" (
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "report_days" (
+	"day" date PRIMARY KEY NOT NULL,
+	"time_zone" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "report_money" (
+	"day" date NOT NULL,
+	"region" text NOT NULL,
+	"work_cents" bigint DEFAULT 0 NOT NULL,
+	"tax_cents" bigint DEFAULT 0 NOT NULL,
+	"tip_cents" bigint DEFAULT 0 NOT NULL,
+	"refunded_work_cents" bigint DEFAULT 0 NOT NULL,
+	"refunded_tax_cents" bigint DEFAULT 0 NOT NULL,
+	"refunded_tip_cents" bigint DEFAULT 0 NOT NULL,
+	"refunds" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "report_money_day_region_pk" PRIMARY KEY("day","region")
+);
+--> statement-breakpoint
+CREATE TABLE "report_work" (
+	"day" date NOT NULL,
+	"mower_id" uuid,
+	"jobs" integer DEFAULT 0 NOT NULL,
+	"on_time_jobs" integer DEFAULT 0 NOT NULL,
+	"delayed_jobs" integer DEFAULT 0 NOT NULL,
+	"one_star" integer DEFAULT 0 NOT NULL,
+	"two_stars" integer DEFAULT 0 NOT NULL,
+	"three_stars" integer DEFAULT 0 NOT NULL,
+	"four_stars" integer DEFAULT 0 NOT NULL,
+	"five_stars" integer DEFAULT 0 NOT NULL,
+	"drive_seconds" integer DEFAULT 0 NOT NULL,
+	"pay_cents" integer DEFAULT 0 NOT NULL,
+	"net_tip_cents" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "yards" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -278,6 +316,8 @@ ALTER TABLE "photos" ADD CONSTRAINT "photos_order_id_orders_id_fk" FOREIGN KEY (
 ALTER TABLE "plans" ADD CONSTRAINT "plans_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_yard_id_yards_id_fk" FOREIGN KEY ("yard_id") REFERENCES "public"."yards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_payment_method_id_payment_methods_id_fk" FOREIGN KEY ("payment_method_id") REFERENCES "public"."payment_methods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_money" ADD CONSTRAINT "report_money_day_report_days_day_fk" FOREIGN KEY ("day") REFERENCES "public"."report_days"("day") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_work" ADD CONSTRAINT "report_work_day_report_days_day_fk" FOREIGN KEY ("day") REFERENCES "public"."report_days"("day") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "yards" ADD CONSTRAINT "yards_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "payment_methods_user_id_created_at_index" ON "payment_methods" USING btree ("user_id","created_at");--> statement-breakpoint
@@ -291,12 +331,17 @@ CREATE INDEX "orders_unpaid" ON "orders" USING btree ("customer_id") WHERE "orde
 CREATE INDEX "orders_unfinished_jobs" ON "orders" USING btree ("mower_id","service_by_date") WHERE "orders"."status" in ('scheduled', 'rescheduled', 'in_progress');--> statement-breakpoint
 CREATE INDEX "orders_planned_date_mower_id_index" ON "orders" USING btree ("planned_date","mower_id") WHERE "orders"."planned_date" is not null;--> statement-breakpoint
 CREATE INDEX "orders_mower_id_completed_at_index" ON "orders" USING btree ("mower_id","completed_at") WHERE "orders"."completed_at" is not null;--> statement-breakpoint
+CREATE INDEX "orders_completed_at_index" ON "orders" USING btree ("completed_at") WHERE "orders"."completed_at" is not null;--> statement-breakpoint
 CREATE INDEX "orders_overdue_at_index" ON "orders" USING btree ("overdue_at") WHERE "orders"."overdue_at" is not null;--> statement-breakpoint
 CREATE INDEX "orders_money_due_at_index" ON "orders" USING btree ("money_due_at") WHERE "orders"."money_due_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_unresolved_sale" ON "payments" USING btree ("order_id") WHERE "payments"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "payments_captured_at_index" ON "payments" USING btree ("captured_at") WHERE "payments"."captured_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_unresolved_refund" ON "refunds" USING btree ("order_id") WHERE "refunds"."unanswered_since" is not null;--> statement-breakpoint
+CREATE INDEX "refunds_succeeded_at_index" ON "refunds" USING btree ("succeeded_at");--> statement-breakpoint
 CREATE INDEX "photos_order_id_created_at_index" ON "photos" USING btree ("order_id","created_at");--> statement-breakpoint
 CREATE INDEX "plans_customer_id_created_at_index" ON "plans" USING btree ("customer_id","created_at");--> statement-breakpoint
 CREATE INDEX "plans_yard_id_index" ON "plans" USING btree ("yard_id");--> statement-breakpoint
 CREATE INDEX "plans_due_at_index" ON "plans" USING btree ("due_at") WHERE "plans"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "report_work_day_index" ON "report_work" USING btree ("day");--> statement-breakpoint
+CREATE INDEX "report_work_mower_id_day_index" ON "report_work" USING btree ("mower_id","day");--> statement-breakpoint
 CREATE INDEX "yards_owner_id_created_at_index" ON "yards" USING btree ("owner_id","created_at");
