@@ -33,6 +33,26 @@ CREATE TABLE "payment_methods" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "dispatch_state" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"last_evening" date,
+	"review_due_at" timestamp (3) with time zone,
+	"replan_due_at" timestamp (3) with time zone,
+	"replan_id" uuid,
+	"replan_leased_until" timestamp (3) with time zone,
+	"progress_percent" integer DEFAULT 0 NOT NULL,
+	"last_replan" jsonb,
+	CONSTRAINT "dispatch_state_is_one_row" CHECK ("dispatch_state"."only")
+);
+--> statement-breakpoint
+CREATE TABLE "forecast_cells" (
+	"cell" text PRIMARY KEY NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"wanted_until" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "forecasts" (
 	"cell" text NOT NULL,
 	"day" date NOT NULL,
@@ -47,6 +67,17 @@ CREATE TABLE "mowers" (
 	"weekdays" integer[] DEFAULT '{1,2,3,4,5,6}' NOT NULL,
 	"minutes_per_day" integer DEFAULT 480 NOT NULL,
 	"pay_share_basis_points" integer DEFAULT 7000 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rained_out_days" (
+	"day" date PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "time_off" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"mower_id" uuid NOT NULL,
+	"first_day" date NOT NULL,
+	"last_day" date NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "attempt_counts" (
@@ -299,6 +330,7 @@ CREATE TABLE "yards" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mowers" ADD CONSTRAINT "mowers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_off" ADD CONSTRAINT "time_off_mower_id_users_id_fk" FOREIGN KEY ("mower_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_agent_id_users_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_flags" ADD CONSTRAINT "order_flags_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -322,6 +354,7 @@ ALTER TABLE "yards" ADD CONSTRAINT "yards_owner_id_users_id_fk" FOREIGN KEY ("ow
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "payment_methods_user_id_created_at_index" ON "payment_methods" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_default_card" ON "payment_methods" USING btree ("user_id") WHERE "payment_methods"."is_default";--> statement-breakpoint
+CREATE INDEX "time_off_last_day_index" ON "time_off" USING btree ("last_day");--> statement-breakpoint
 CREATE INDEX "attempt_counts_resets_at_index" ON "attempt_counts" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_subject_id_id_index" ON "audit_entries" USING btree ("subject_id","id");--> statement-breakpoint
 CREATE INDEX "order_flags_sequence_index" ON "order_flags" USING btree ("sequence") WHERE "order_flags"."dismissed_at" is null;--> statement-breakpoint
