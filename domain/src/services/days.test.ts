@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { addDays, dayAt, daysBetween, daysFrom, instantOf, weekdayOf } from './days.ts';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { serviceCodeSchema } from '../types/price.ts';
 import { billFor, menuFor, quote, shareOf } from './pricing.ts';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { usTimeZones } from '../types/company.ts';
 import { addDays, daysBetween, daysFrom } from './days.ts';

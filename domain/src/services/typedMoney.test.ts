@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { formatMoney } from './formats.ts';
 import { typedMoneySchema } from './typedMoney.ts';
