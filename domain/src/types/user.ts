@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { postalCodeSchema } from './address.ts';
 import { blankable, emailSchema, idSchema, instantSchema, phoneSchema, text } from './fields.ts';
 import { languageSchema, problem } from './wording.ts';
 
@@ -29,6 +30,7 @@ export type Session = z.infer<typeof sessionSchema>;
 
 export const nameSchema = text(100);
 export const passwordSchema = z.string().min(8).max(128);
+const typedPasswordSchema = z.string().min(1).max(128);
 
 export const codeSchema = z
   .string()
@@ -47,16 +49,32 @@ export const signUpSchema = z.object({
   language: languageSchema.optional(),
 });
 
-export const signInSchema = z.object({ email: emailSchema, password: z.string().min(1).max(128) });
+export const signInSchema = z.object({ email: emailSchema, password: typedPasswordSchema });
 
 /** Without a code this asks for one; with a code it signs in. */
 export const oneTimeCodeSchema = z.object({
   email: emailSchema,
   code: codeSchema.optional(),
-  postalCode: z.string().trim().max(10).optional(),
+  postalCode: blankable(postalCodeSchema).optional(),
 });
 
+/** Without a code this asks for one; with a code it confirms the signed-in person's email. */
+export const confirmEmailSchema = z.object({ code: codeSchema.optional() });
+
+/**
+ * Replacing a password takes the current one or an emailed code. Neither is needed where there is no
+ * password, or within 15 minutes of signing in by code.
+ */
+export const setPasswordSchema = z.object({
+  password: passwordSchema,
+  currentPassword: typedPasswordSchema.optional(),
+  code: codeSchema.optional(),
+});
+
+export const changeEmailSchema = z.object({ email: emailSchema, currentPassword: typedPasswordSchema });
+
 export const platformSchema = z.enum(['android', 'ios']);
+export type Platform = z.infer<typeof platformSchema>;
 
 export const updateMeSchema = z
   .object({
@@ -68,3 +86,4 @@ export const updateMeSchema = z
     platform: platformSchema,
   })
   .partial();
+export type UpdateMe = z.infer<typeof updateMeSchema>;

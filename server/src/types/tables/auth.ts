@@ -1,6 +1,6 @@
 import { roleSchema } from '@lawn/domain/types/user';
 import { languageSchema } from '@lawn/domain/types/wording';
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, oneOf } from './columns.ts';
 
 export const users = pgTable('users', {
@@ -27,6 +27,20 @@ export const sessions = pgTable(
     tokenHash: text().primaryKey(),
     userId: userRef().notNull(),
     lastUsedAt: instant().notNull(),
+    /** Set by a sign-in by code, after which a forgotten password may be replaced. */
+    resetAllowedUntil: instant(),
   },
-  (t) => [index().on(t.userId)],
+  (t) => [index().on(t.userId), index().on(t.lastUsedAt)],
 );
+
+/** A person has one code at a time. It is made as it is mailed, so only its hash is ever stored. */
+export const oneTimeCodes = pgTable('one_time_codes', {
+  userId: userRef().primaryKey(),
+  /** New with each request, so that a slow send cannot overwrite a later one. */
+  requestId: uuid().notNull(),
+  codeHash: text(),
+  tries: integer().notNull(),
+  expiresAt: instant().notNull(),
+  /** Null once mailed. */
+  sendDueAt: instant(),
+});
