@@ -1,7 +1,17 @@
+CREATE TABLE "one_time_codes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"request_id" uuid NOT NULL,
+	"code_hash" text,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"send_due_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
-	"last_used_at" timestamp (3) with time zone NOT NULL
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	"reset_allowed_until" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -99,6 +109,50 @@ CREATE TABLE "audit_entries" (
 CREATE TABLE "intents" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"fingerprint" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "installation" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"kind" text NOT NULL,
+	"clock_offset_ms" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "installation_has_one_row" CHECK ("installation"."id")
+);
+--> statement-breakpoint
+CREATE TABLE "deliveries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"notice" jsonb NOT NULL,
+	"device" jsonb,
+	"failures" integer NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"session_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"platform" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "demo_outbox" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"channel" text NOT NULL,
+	"subject" text NOT NULL,
+	"text" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "phone_calls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"user_id" uuid NOT NULL,
+	"order_id" uuid,
+	"subject" text NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "phone_calls_sequence_unique" UNIQUE("sequence")
 );
 --> statement-breakpoint
 CREATE TABLE "order_flags" (
@@ -306,6 +360,40 @@ CREATE TABLE "report_work" (
 	"net_tip_cents" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "chat_access_changes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"change_id" uuid NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ticket_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ticket_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"author_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ticket_messages_ticketId_position_unique" UNIQUE("ticket_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"order_id" uuid,
+	"subject" text NOT NULL,
+	"category" text NOT NULL,
+	"status" text NOT NULL,
+	"message_count" integer DEFAULT 0 NOT NULL,
+	"customer_read_count" integer DEFAULT 0 NOT NULL,
+	"agent_read_count" integer DEFAULT 0 NOT NULL,
+	"mirrored_count" integer DEFAULT 0 NOT NULL,
+	"mirror_due_at" timestamp (3) with time zone,
+	"waiting_since" timestamp (3) with time zone,
+	"last_message_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "yards" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -327,12 +415,18 @@ CREATE TABLE "yards" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mowers" ADD CONSTRAINT "mowers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_off" ADD CONSTRAINT "time_off_mower_id_users_id_fk" FOREIGN KEY ("mower_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_agent_id_users_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_hash_sessions_token_hash_fk" FOREIGN KEY ("session_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "demo_outbox" ADD CONSTRAINT "demo_outbox_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "phone_calls" ADD CONSTRAINT "phone_calls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_flags" ADD CONSTRAINT "order_flags_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_yard_id_yards_id_fk" FOREIGN KEY ("yard_id") REFERENCES "public"."yards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -350,13 +444,25 @@ ALTER TABLE "plans" ADD CONSTRAINT "plans_yard_id_yards_id_fk" FOREIGN KEY ("yar
 ALTER TABLE "plans" ADD CONSTRAINT "plans_payment_method_id_payment_methods_id_fk" FOREIGN KEY ("payment_method_id") REFERENCES "public"."payment_methods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_money" ADD CONSTRAINT "report_money_day_report_days_day_fk" FOREIGN KEY ("day") REFERENCES "public"."report_days"("day") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_work" ADD CONSTRAINT "report_work_day_report_days_day_fk" FOREIGN KEY ("day") REFERENCES "public"."report_days"("day") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_access_changes" ADD CONSTRAINT "chat_access_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "yards" ADD CONSTRAINT "yards_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
 CREATE INDEX "payment_methods_user_id_created_at_index" ON "payment_methods" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_default_card" ON "payment_methods" USING btree ("user_id") WHERE "payment_methods"."is_default";--> statement-breakpoint
 CREATE INDEX "time_off_last_day_index" ON "time_off" USING btree ("last_day");--> statement-breakpoint
 CREATE INDEX "attempt_counts_resets_at_index" ON "attempt_counts" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_subject_id_id_index" ON "audit_entries" USING btree ("subject_id","id");--> statement-breakpoint
+CREATE INDEX "deliveries_due_at_index" ON "deliveries" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "deliveries_user_id_index" ON "deliveries" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "devices_token_index" ON "devices" USING hash ("token");--> statement-breakpoint
+CREATE INDEX "demo_outbox_user_id_id_index" ON "demo_outbox" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "phone_calls_user_id_index" ON "phone_calls" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "order_flags_sequence_index" ON "order_flags" USING btree ("sequence") WHERE "order_flags"."dismissed_at" is null;--> statement-breakpoint
 CREATE INDEX "orders_customer_id_number_index" ON "orders" USING btree ("customer_id","number");--> statement-breakpoint
 CREATE INDEX "orders_plan_id_number_index" ON "orders" USING btree ("plan_id","number") WHERE "orders"."plan_id" is not null;--> statement-breakpoint
@@ -377,4 +483,8 @@ CREATE INDEX "plans_yard_id_index" ON "plans" USING btree ("yard_id");--> statem
 CREATE INDEX "plans_due_at_index" ON "plans" USING btree ("due_at") WHERE "plans"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "report_work_day_index" ON "report_work" USING btree ("day");--> statement-breakpoint
 CREATE INDEX "report_work_mower_id_day_index" ON "report_work" USING btree ("mower_id","day");--> statement-breakpoint
+CREATE INDEX "tickets_user_id_last_message_at_index" ON "tickets" USING btree ("user_id","last_message_at");--> statement-breakpoint
+CREATE INDEX "tickets_status_last_message_at_id_index" ON "tickets" USING btree ("status","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "tickets_waiting" ON "tickets" USING btree ("waiting_since","id") WHERE "tickets"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "tickets_mirror_due_at_index" ON "tickets" USING btree ("mirror_due_at") WHERE "tickets"."mirror_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "yards_owner_id_created_at_index" ON "yards" USING btree ("owner_id","created_at");
