@@ -1,17 +1,19 @@
 /** Braintree's transaction statuses. */
-export type TransactionStatus =
-  | 'authorizing'
-  | 'authorized'
-  | 'authorization_expired'
-  | 'processor_declined'
-  | 'gateway_rejected'
-  | 'failed'
-  | 'voided'
-  | 'submitted_for_settlement'
-  | 'settlement_pending'
-  | 'settling'
-  | 'settled'
-  | 'settlement_declined';
+export const transactionStatuses = [
+  'authorizing',
+  'authorized',
+  'authorization_expired',
+  'processor_declined',
+  'gateway_rejected',
+  'failed',
+  'voided',
+  'submitted_for_settlement',
+  'settlement_pending',
+  'settling',
+  'settled',
+  'settlement_declined',
+] as const;
+export type TransactionStatus = (typeof transactionStatuses)[number];
 
 export type Transaction = {
   id: string;
@@ -43,12 +45,34 @@ export type VaultedCard = { token: string; brand: string; last4: string; expMont
 /** Left out where the customer is present for a single order. */
 export type SaleSource = 'recurring_first' | 'recurring' | 'unscheduled';
 
+export type Dispute = {
+  id: string;
+  transactionId: string;
+  status: 'open' | 'won' | 'lost';
+  amountCents: number;
+  /** The bank's reason, as the processor's code. */
+  reason: string;
+  replyByDate: string | null;
+  /** When the processor sent the news. Webhooks may arrive in any order. */
+  reportedAt: Date;
+};
+
+export type Webhook = { kind: 'dispute'; dispute: Dispute } | { kind: 'other' } | { kind: 'forged' };
+
+/** What the card page needs to turn a card into a nonce. */
+export type CardForm = { kind: 'hostedFields'; clientToken: string; sandbox: boolean } | { kind: 'standIn' };
+
+/** A call about one transaction ends within this time, so that two fit in the ten seconds that the app waits. */
+export const processorTimeoutMs = 4000;
+
 /** No call throws because of the network or the processor. */
 export type Processor = {
   /** Verifies and stores a card, making the processor's customer if there is none. */
   vaultCard(card: {
     customerId: string;
     nonce: string;
+    /** With a token of our choosing, a repeat finds the card that a lost reply left in the vault. */
+    token?: string;
   }): Promise<
     { outcome: 'approved'; card: VaultedCard } | { outcome: 'declined' } | { outcome: 'refused' } | Unknown
   >;
@@ -74,4 +98,9 @@ export type Processor = {
   find(transactionId: string): Promise<Lookup>;
   /** Every transaction with that reference, oldest first. */
   search(reference: string): Promise<Lookup>;
+  /** Every transaction made in that time, both ends included, oldest first. It may take minutes. */
+  list(from: Date, to: Date): Promise<Lookup>;
+
+  cardForm(): Promise<{ outcome: 'approved'; form: CardForm } | Unknown>;
+  readWebhook(signature: string, payload: string): Promise<Webhook>;
 };

@@ -26,3 +26,15 @@ export const paymentMethods = pgTable(
   ],
 );
 export type PaymentMethodRow = typeof paymentMethods.$inferSelect;
+
+/** What the processor is still to be told to forget. */
+export const vaultDeletions = pgTable(
+  'vault_deletions',
+  {
+    /** The card's token, or the customer's id. */
+    key: text().primaryKey(),
+    kind: text().$type<'card' | 'customer'>().notNull(),
+    dueAt: instant().notNull(),
+  },
+  (t) => [index().on(t.dueAt)],
+);

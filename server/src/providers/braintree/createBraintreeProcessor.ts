@@ -1,0 +1,150 @@
+import type { BraintreeGateway, TransactionSearchFn } from 'braintree';
+import type { FastifyBaseLogger } from 'fastify';
+import { processorTimeoutMs, type Lookup, type Processor, type Unknown } from '../../types/processor.ts';
+import { toAmount } from './amounts.ts';
+import { connectGateway, type BraintreeAccount } from './connectGateway.ts';
+import {
+  errorCodesOf,
+  isSdkError,
+  orMissing,
+  readCard,
+  readDispute,
+  readResult,
+  readTransaction,
+} from './replies.ts';
+
+const customerIdTaken = '91609';
+const listTimeoutMs = 10 * 60_000;
+
+async function searchFor(gateway: BraintreeGateway, criteria: TransactionSearchFn): Promise<Lookup> {
+  const stream = gateway.transaction.search(criteria);
+  // The stream can fail again after its reader has left, which would otherwise end the process.
+  stream.on('error', () => {});
+  const found = (await stream.toArray()) as { createdAt: string }[];
+  // Times are in whole seconds, and among equals the gateway lists the newest first.
+  found.reverse().sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+  return { outcome: 'found', transactions: found.map(readTransaction) };
+}
+
+async function vaultCard(
+  gateway: BraintreeGateway,
+  { customerId, nonce, token }: Parameters<Processor['vaultCard']>[0],
+): ReturnType<Processor['vaultCard']> {
+  const customer = await gateway.customer.create({ id: customerId });
+  if (!customer.success && !errorCodesOf(customer).includes(customerIdTaken)) {
+    throw new Error(`Braintree would not make a customer: ${customer.message}`);
+  }
+  const reply = await gateway.paymentMethod.create({
+    customerId,
+    paymentMethodNonce: nonce,
+    token,
+    options: { verifyCard: true },
+  });
+  if (reply.success) return { outcome: 'approved', card: readCard(reply.paymentMethod) };
+  if (errorCodesOf(reply).length === 0) return { outcome: 'declined' };
+  const earlier = token && (await orMissing(gateway.paymentMethod.find(token)));
+  return earlier ? { outcome: 'approved', card: readCard(earlier) } : { outcome: 'refused' };
+}
+
+type Options = { log: Pick<FastifyBaseLogger, 'warn'>; timeoutMs?: number };
+
+export function createBraintreeProcessor(
+  account: BraintreeAccount,
+  { log, timeoutMs = processorTimeoutMs }: Options,
+): Processor {
+  let connecting: Promise<BraintreeGateway> | undefined;
+  const connect = () => (connecting ??= connectGateway(account, timeoutMs));
+
+  /** The SDK's own time-out counts only silence, and for each of a call's requests apart. */
+  async function call<T>(
+    name: keyof Processor,
+    work: (gateway: BraintreeGateway) => Promise<T>,
+    limitMs = timeoutMs,
+  ): Promise<T | Unknown> {
+    const gateway = await connect();
+    const deadline = Promise.withResolvers<never>();
+    const timer = setTimeout(() => deadline.reject(new Error(`No answer in ${limitMs} ms`)), limitMs);
+    try {
+      return await Promise.race([work(gateway), deadline.promise]);
+    } catch (error) {
+      log.warn({ call: name, cause: String(error) }, 'Braintree gave no usable answer');
+      return { outcome: 'unknown' };
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  const gone = async (deletion: Promise<unknown>) => {
+    await orMissing(deletion);
+    return { outcome: 'approved' } as const;
+  };
+
+  return {
+    vaultCard: (card) => call('vaultCard', (gateway) => vaultCard(gateway, card), 2 * timeoutMs),
+    deleteCard: (token) => call('deleteCard', (gateway) => gone(gateway.paymentMethod.delete(token))),
+    deleteCustomer: (id) => call('deleteCustomer', (gateway) => gone(gateway.customer.delete(id))),
+
+    authorize: ({ reference, cardToken, amountCents, source }) =>
+      call('authorize', async (gateway) =>
+        readResult(
+          await gateway.transaction.sale({
+            orderId: reference,
+            paymentMethodToken: cardToken,
+            amount: toAmount(amountCents),
+            ...(source && { transactionSource: source }),
+          }),
+        ),
+      ),
+    capture: (id, amountCents) =>
+      call('capture', async (gateway) =>
+        readResult(await gateway.transaction.submitForSettlement(id, toAmount(amountCents))),
+      ),
+    void: (id) => call('void', async (gateway) => readResult(await gateway.transaction.void(id))),
+    refund: ({ reference, transactionId, amountCents }) =>
+      call('refund', async (gateway) => {
+        // The SDK also takes options here, though its published types know only an amount.
+        const options = { amount: toAmount(amountCents), orderId: reference } as unknown as string;
+        return readResult(await gateway.transaction.refund(transactionId, options));
+      }),
+
+    find: (id) =>
+      call('find', async (gateway) => {
+        const found = await orMissing(gateway.transaction.find(id));
+        return {
+          outcome: 'found',
+          transactions: found ? [readTransaction(found)] : [],
+        } as const satisfies Lookup;
+      }),
+    search: (reference) =>
+      call('search', (gateway) => searchFor(gateway, (where) => where.orderId().is(reference))),
+    list: (from, to) =>
+      call(
+        'list',
+        (gateway) => searchFor(gateway, (where) => where.createdAt().between(from, to)),
+        listTimeoutMs,
+      ),
+
+    async cardForm() {
+      if (typeof account.environment !== 'string') return { outcome: 'approved', form: { kind: 'standIn' } };
+      return call('cardForm', async (gateway) => {
+        const { success, message, clientToken } = await gateway.clientToken.generate({});
+        if (!success) throw new Error(message);
+        const sandbox = account.environment === 'sandbox';
+        return { outcome: 'approved', form: { kind: 'hostedFields', clientToken, sandbox } } as const;
+      });
+    },
+
+    async readWebhook(signature, payload) {
+      const gateway = await connect();
+      try {
+        const notification = await gateway.webhookNotification.parse(signature, payload);
+        return notification.kind.startsWith('dispute_')
+          ? { kind: 'dispute', dispute: readDispute(notification) }
+          : { kind: 'other' };
+      } catch (error) {
+        if (isSdkError(error, 'invalidSignatureError')) return { kind: 'forged' };
+        throw error;
+      }
+    },
+  };
+}

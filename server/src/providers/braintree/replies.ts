@@ -1,0 +1,103 @@
+import type { Transaction as SdkTransaction, ValidatedResponse } from 'braintree';
+import { z } from 'zod';
+import {
+  transactionStatuses,
+  type Dispute,
+  type Transaction,
+  type TransactionResult,
+  type VaultedCard,
+} from '../../types/processor.ts';
+import { toCents } from './amounts.ts';
+
+// The SDK passes on whatever it was sent. A reply that fails these schemas counts as no answer.
+
+const amountSchema = z
+  .string()
+  .regex(/^\d+(\.\d+)?$/)
+  .transform(toCents);
+
+const transactionSchema = z.object({
+  id: z.string(),
+  type: z.enum(['sale', 'credit']),
+  status: z.enum(transactionStatuses),
+  amount: amountSchema,
+  orderId: z.string().nullish(),
+  creditCard: z.object({ token: z.string().nullish() }).nullish(),
+});
+
+export function readTransaction(reply: unknown): Transaction {
+  const { amount, orderId, creditCard, ...rest } = transactionSchema.parse(reply);
+  return { ...rest, amountCents: amount, reference: orderId ?? '', cardToken: creditCard?.token ?? null };
+}
+
+export const errorCodesOf = (reply: Pick<ValidatedResponse<unknown>, 'errors'>) =>
+  reply.errors.deepErrors().map(({ code }) => code);
+
+export function readResult(reply: ValidatedResponse<SdkTransaction>): TransactionResult {
+  if (reply.success) return { outcome: 'approved', transaction: readTransaction(reply.transaction) };
+  const codes = errorCodesOf(reply);
+  if (codes.length > 0) return { outcome: 'refused', codes };
+  if (reply.transaction.gatewayRejectionReason === 'duplicate') return { outcome: 'duplicate' };
+  return { outcome: 'declined', transaction: readTransaction(reply.transaction) };
+}
+
+const cardSchema = z.object({
+  token: z.string(),
+  cardType: z.string(),
+  last4: z.string(),
+  expirationMonth: z.string().regex(/^\d+$/).transform(Number),
+  expirationYear: z.string().regex(/^\d+$/).transform(Number),
+});
+
+export function readCard(reply: unknown): VaultedCard {
+  const { token, cardType, last4, expirationMonth, expirationYear } = cardSchema.parse(reply);
+  const brand = cardType === 'MasterCard' ? 'Mastercard' : cardType;
+  return { token, brand, last4, expMonth: expirationMonth, expYear: expirationYear };
+}
+
+const disputeNotificationSchema = z.object({
+  timestamp: z.coerce.date(),
+  dispute: z.object({
+    id: z.string(),
+    status: z.string(),
+    amountDisputed: amountSchema,
+    reason: z.string(),
+    replyByDate: z.string().nullish(),
+    transaction: z.object({ id: z.string() }),
+  }),
+});
+
+/** Accepting a dispute, or letting its date pass, gives the money back just as losing it does. */
+const disputeEnds: Record<string, Dispute['status']> = {
+  won: 'won',
+  lost: 'lost',
+  accepted: 'lost',
+  auto_accepted: 'lost',
+  expired: 'lost',
+};
+
+export function readDispute(notification: unknown): Dispute {
+  const { timestamp, dispute } = disputeNotificationSchema.parse(notification);
+  return {
+    id: dispute.id,
+    transactionId: dispute.transaction.id,
+    status: disputeEnds[dispute.status] ?? 'open',
+    amountCents: dispute.amountDisputed,
+    reason: dispute.reason,
+    replyByDate: dispute.replyByDate || null,
+    reportedAt: timestamp,
+  };
+}
+
+export const isSdkError = (error: unknown, type: 'notFoundError' | 'invalidSignatureError') =>
+  error instanceof Object && 'type' in error && error.type === type;
+
+/** For calls where the processor's 404 is an answer. */
+export async function orMissing<T>(call: Promise<T>): Promise<T | null> {
+  try {
+    return await call;
+  } catch (error) {
+    if (isSdkError(error, 'notFoundError')) return null;
+    throw error;
+  }
+}
