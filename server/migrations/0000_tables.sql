@@ -43,6 +43,12 @@ CREATE TABLE "payment_methods" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "vault_deletions" (
+	"key" text PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "dispatch_state" (
 	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"last_evening" date,
@@ -88,6 +94,17 @@ CREATE TABLE "time_off" (
 	"mower_id" uuid NOT NULL,
 	"first_day" date NOT NULL,
 	"last_day" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "disputes" (
+	"id" text PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"reason" text NOT NULL,
+	"reply_by_date" date,
+	"reported_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "attempt_counts" (
@@ -360,6 +377,39 @@ CREATE TABLE "report_work" (
 	"net_tip_cents" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "stand_in_cards" (
+	"token" text PRIMARY KEY NOT NULL,
+	"customer_id" text NOT NULL,
+	"nonce" text,
+	"last4" text NOT NULL,
+	"exp_month" integer NOT NULL,
+	"exp_year" integer NOT NULL,
+	CONSTRAINT "stand_in_cards_nonce_unique" UNIQUE("nonce")
+);
+--> statement-breakpoint
+CREATE TABLE "stand_in_customers" (
+	"id" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stand_in_settings" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"mode" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stand_in_transactions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"type" text NOT NULL,
+	"status" text NOT NULL,
+	"status_set_at" timestamp (3) with time zone NOT NULL,
+	"rejection_reason" text,
+	"amount_cents" integer NOT NULL,
+	"reference" text NOT NULL,
+	"card_token" text NOT NULL,
+	"refunded_transaction_id" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "chat_access_changes" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"change_id" uuid NOT NULL,
@@ -420,6 +470,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mowers" ADD CONSTRAINT "mowers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_off" ADD CONSTRAINT "time_off_mower_id_users_id_fk" FOREIGN KEY ("mower_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disputes" ADD CONSTRAINT "disputes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disputes" ADD CONSTRAINT "disputes_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_agent_id_users_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -444,6 +496,7 @@ ALTER TABLE "plans" ADD CONSTRAINT "plans_yard_id_yards_id_fk" FOREIGN KEY ("yar
 ALTER TABLE "plans" ADD CONSTRAINT "plans_payment_method_id_payment_methods_id_fk" FOREIGN KEY ("payment_method_id") REFERENCES "public"."payment_methods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_money" ADD CONSTRAINT "report_money_day_report_days_day_fk" FOREIGN KEY ("day") REFERENCES "public"."report_days"("day") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_work" ADD CONSTRAINT "report_work_day_report_days_day_fk" FOREIGN KEY ("day") REFERENCES "public"."report_days"("day") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stand_in_cards" ADD CONSTRAINT "stand_in_cards_customer_id_stand_in_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."stand_in_customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_access_changes" ADD CONSTRAINT "chat_access_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -454,7 +507,9 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
 CREATE INDEX "payment_methods_user_id_created_at_index" ON "payment_methods" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_default_card" ON "payment_methods" USING btree ("user_id") WHERE "payment_methods"."is_default";--> statement-breakpoint
+CREATE INDEX "vault_deletions_due_at_index" ON "vault_deletions" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "time_off_last_day_index" ON "time_off" USING btree ("last_day");--> statement-breakpoint
+CREATE INDEX "disputes_order_id_index" ON "disputes" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "attempt_counts_resets_at_index" ON "attempt_counts" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_subject_id_id_index" ON "audit_entries" USING btree ("subject_id","id");--> statement-breakpoint
 CREATE INDEX "deliveries_due_at_index" ON "deliveries" USING btree ("due_at");--> statement-breakpoint
@@ -483,6 +538,9 @@ CREATE INDEX "plans_yard_id_index" ON "plans" USING btree ("yard_id");--> statem
 CREATE INDEX "plans_due_at_index" ON "plans" USING btree ("due_at") WHERE "plans"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "report_work_day_index" ON "report_work" USING btree ("day");--> statement-breakpoint
 CREATE INDEX "report_work_mower_id_day_index" ON "report_work" USING btree ("mower_id","day");--> statement-breakpoint
+CREATE INDEX "stand_in_cards_customer_id_index" ON "stand_in_cards" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "stand_in_transactions_reference_index" ON "stand_in_transactions" USING btree ("reference" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "stand_in_transactions_refunded_transaction_id_index" ON "stand_in_transactions" USING btree ("refunded_transaction_id") WHERE "stand_in_transactions"."refunded_transaction_id" is not null;--> statement-breakpoint
 CREATE INDEX "tickets_user_id_last_message_at_index" ON "tickets" USING btree ("user_id","last_message_at");--> statement-breakpoint
 CREATE INDEX "tickets_status_last_message_at_id_index" ON "tickets" USING btree ("status","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "tickets_waiting" ON "tickets" USING btree ("waiting_since","id") WHERE "tickets"."status" = 'open';--> statement-breakpoint
