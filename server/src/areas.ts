@@ -1,5 +1,7 @@
 import { httpArea } from './services/http/area.ts';
+import { pricingArea } from './services/pricing/area.ts';
+import { yardsArea } from './services/yards/area.ts';
 import type { Area } from './types/area.ts';
 
 /** Everything that the server offers, but for the demo's own calls. */
-export const areas: Area[] = [httpArea];
+export const areas: Area[] = [httpArea, pricingArea, yardsArea];

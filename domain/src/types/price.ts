@@ -57,6 +57,8 @@ export const taxRateSchema = z.object({
 });
 export type TaxRate = z.infer<typeof taxRateSchema>;
 
+export const savedTaxRateSchema = taxRateSchema.extend({ postalCode: z.string().nullable() });
+
 /** Names one rate: a ZIP's own, or with no ZIP the state's. */
 export const taxPlaceSchema = taxRateSchema.pick({ region: true, postalCode: true });
 export type TaxPlace = z.infer<typeof taxPlaceSchema>;

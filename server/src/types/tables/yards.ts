@@ -1,4 +1,5 @@
 import { sizeTierSchema, type PriceLine } from '@lawn/domain/types/price';
+import { sql } from 'drizzle-orm';
 import { boolean, doublePrecision, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { userRef } from './auth.ts';
 import { instant, oneOf } from './columns.ts';
@@ -26,6 +27,11 @@ export const yards = pgTable(
     deletedAt: instant(),
     createdAt: instant().notNull(),
   },
-  (t) => [index().on(t.ownerId, t.createdAt)],
+  (t) => [
+    index().on(t.ownerId, t.createdAt),
+    index()
+      .on(t.geocodeDueAt)
+      .where(sql`${t.geocodeDueAt} is not null`),
+  ],
 );
 export type YardRow = typeof yards.$inferSelect;

@@ -1,0 +1,73 @@
+import { addressInputSchema } from '@lawn/domain/types/address';
+import { pageOf } from '@lawn/domain/types/fields';
+import { geocodedSchema, ownPricesSchema, yardInputSchema, yardSchema } from '@lawn/domain/types/yard';
+import type { Area } from '../../types/area.ts';
+import { found } from '../http/failures.ts';
+import { idParams } from '../http/validation.ts';
+import { pageOfShortList, shortListQuery } from '../pricing/shortList.ts';
+import { addYard } from './addYard.ts';
+import { geocode } from './geocode.ts';
+import { setOwnPrices } from './setOwnPrices.ts';
+import { sweepUnplacedYards } from './sweepUnplacedYards.ts';
+import { listYards } from './yardViews.ts';
+
+export const yardsArea: Area = {
+  routes(api, deps) {
+    api.get(
+      '/yards',
+      {
+        config: { access: 'customer' },
+        schema: {
+          summary: "The customer's yards",
+          querystring: shortListQuery,
+          response: { 200: pageOf(yardSchema) },
+        },
+      },
+      async ({ caller, query }) => pageOfShortList(await listYards(deps.db, caller.customerId), query),
+    );
+    api.get(
+      '/yards/:id',
+      {
+        config: { access: 'customer' },
+        schema: { summary: 'One yard', params: idParams, response: { 200: yardSchema } },
+      },
+      async ({ caller, params }) =>
+        found((await listYards(deps.db, caller.customerId)).find((yard) => yard.id === params.id)),
+    );
+    api.post(
+      '/yards',
+      {
+        config: { access: 'customer' },
+        schema: { summary: 'Add a yard', body: yardInputSchema, response: { 201: yardSchema } },
+      },
+      async ({ caller, body }, reply) => reply.code(201).send(await addYard(deps, caller, body)),
+    );
+    api.put(
+      '/yards/:id/prices',
+      {
+        config: { access: ['agent'] },
+        schema: {
+          summary: "Replace a yard's own prices",
+          params: idParams,
+          body: ownPricesSchema,
+          response: { 200: yardSchema },
+        },
+      },
+      ({ caller, params, body }) => setOwnPrices(deps, caller, params.id, body.ownPrices),
+    );
+    // A POST, so that the address stays out of access logs.
+    api.post(
+      '/geocode',
+      {
+        config: { access: ['homeowner', 'agent'] },
+        schema: {
+          summary: 'Find the pin of an address',
+          body: addressInputSchema,
+          response: { 200: geocodedSchema },
+        },
+      },
+      ({ caller, body }) => geocode(deps, caller, { ...body, line2: null }),
+    );
+  },
+  sweeps: [sweepUnplacedYards],
+};
