@@ -545,4 +545,5 @@ CREATE INDEX "tickets_user_id_last_message_at_index" ON "tickets" USING btree ("
 CREATE INDEX "tickets_status_last_message_at_id_index" ON "tickets" USING btree ("status","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "tickets_waiting" ON "tickets" USING btree ("waiting_since","id") WHERE "tickets"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "tickets_mirror_due_at_index" ON "tickets" USING btree ("mirror_due_at") WHERE "tickets"."mirror_due_at" is not null;--> statement-breakpoint
-CREATE INDEX "yards_owner_id_created_at_index" ON "yards" USING btree ("owner_id","created_at");
+CREATE INDEX "yards_owner_id_created_at_index" ON "yards" USING btree ("owner_id","created_at");--> statement-breakpoint
+CREATE INDEX "yards_geocode_due_at_index" ON "yards" USING btree ("geocode_due_at") WHERE "yards"."geocode_due_at" is not null;
