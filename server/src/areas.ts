@@ -1,7 +1,9 @@
 import { httpArea } from './services/http/area.ts';
 import { pricingArea } from './services/pricing/area.ts';
 import { yardsArea } from './services/yards/area.ts';
+import { photosArea } from './services/orders/photos/area.ts';
+import { reportsArea } from './services/reports/area.ts';
 import type { Area } from './types/area.ts';
 
 /** Everything that the server offers, but for the demo's own calls. */
-export const areas: Area[] = [httpArea, pricingArea, yardsArea];
+export const areas: Area[] = [httpArea, pricingArea, yardsArea, photosArea, reportsArea];

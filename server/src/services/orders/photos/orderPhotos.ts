@@ -1,0 +1,68 @@
+import { jobStatuses } from '@lawn/domain/services/orderTransitions';
+import { photoLimits, type Photo, type PhotoKind } from '@lawn/domain/types/photo';
+import { and, eq } from 'drizzle-orm';
+import type { Caller } from '../../../types/caller.ts';
+import type { Queryable } from '../../../types/database.ts';
+import type { Deps } from '../../../types/deps.ts';
+import { orders } from '../../../types/tables/orders.ts';
+import { photos } from '../../../types/tables/photos.ts';
+import { lockCustomer } from '../../auth/lockCustomer.ts';
+import { found } from '../../http/failures.ts';
+import { isRepeat, wasDone } from '../../http/intents.ts';
+import { cleanPhoto } from './cleanPhoto.ts';
+import { orderTakesNoPhotos, photoIsProof, tooManyPhotos } from './failures.ts';
+
+type PhotoPath = { id: string; photoId: string };
+
+const isSeenBy = ({ role, userId }: Caller) =>
+  role === 'agent' ? undefined : eq(role === 'mower' ? orders.mowerId : orders.customerId, userId);
+
+async function findOrder(db: Queryable, caller: Caller, orderId: string) {
+  const [order] = await db
+    .select({ status: orders.status, customerId: orders.customerId })
+    .from(orders)
+    .where(and(eq(orders.id, orderId), isSeenBy(caller)));
+  return found(order);
+}
+
+async function findOrderWithRoom(db: Queryable, caller: Caller, orderId: string) {
+  const order = await findOrder(db, caller, orderId);
+  // An upload may arrive long after Complete, when the phone finds a signal again.
+  if (![...jobStatuses, 'completed'].includes(order.status)) throw orderTakesNoPhotos();
+  if ((await db.$count(photos, eq(photos.orderId, orderId))) >= photoLimits.perOrder) throw tooManyPhotos();
+  return order;
+}
+
+export async function addPhoto(
+  { db, clock }: Deps,
+  caller: Caller,
+  { orderId, kind, file }: { orderId: string; kind: PhotoKind; file: Buffer },
+): Promise<Photo> {
+  const photo = { id: caller.intent.id, kind };
+  if (await wasDone(db, caller)) return photo;
+  const { customerId } = await findOrderWithRoom(db, caller, orderId);
+  const jpeg = await cleanPhoto(file);
+  await db.transaction(async (tx) => {
+    // Uploads take turns with each other, and with the deletion of the account whose yard they show.
+    await lockCustomer(tx, customerId);
+    if (await isRepeat(tx, caller)) return;
+    await findOrderWithRoom(tx, caller, orderId);
+    await tx.insert(photos).values({ ...photo, orderId, jpeg, createdAt: clock.now() });
+  });
+  return photo;
+}
+
+export async function readPhoto({ db }: Deps, caller: Caller, { id, photoId }: PhotoPath) {
+  const [photo] = await db
+    .select({ jpeg: photos.jpeg })
+    .from(photos)
+    .innerJoin(orders, eq(orders.id, photos.orderId))
+    .where(and(eq(photos.id, photoId), eq(orders.id, id), isSeenBy(caller)));
+  return found(photo).jpeg;
+}
+
+export async function removePhoto({ db }: Deps, caller: Caller, { id, photoId }: PhotoPath) {
+  const { status } = await findOrder(db, caller, id);
+  if (!jobStatuses.includes(status)) throw photoIsProof();
+  await db.delete(photos).where(and(eq(photos.id, photoId), eq(photos.orderId, id)));
+}

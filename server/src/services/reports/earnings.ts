@@ -1,0 +1,106 @@
+import { addDays, dayAt, instantOf, laterDay } from '@lawn/domain/services/days';
+import { weekStartOf } from '@lawn/domain/services/reportFigures';
+import type { EarningsDetail, EarningsEntry, EarningsWeek } from '@lawn/domain/types/earnings';
+import { daySchema, type Day, type Page, type PageQuery } from '@lawn/domain/types/fields';
+import { and, between, eq, gte, isNotNull, lt, type Column } from 'drizzle-orm';
+import type { Caller } from '../../types/caller.ts';
+import type { Deps } from '../../types/deps.ts';
+import { orders } from '../../types/tables/orders.ts';
+import { payments, refunds } from '../../types/tables/payments.ts';
+import { reportWork } from '../../types/tables/reports.ts';
+import { readCursor, writeCursor } from '../http/paging.ts';
+import { readCompany } from '../pricing/company.ts';
+import { withFreshSums } from './refreshSums.ts';
+import { isTaken, isTip } from './sumDays.ts';
+
+const total = <Row>(rows: Row[], pick: (row: Row) => number) => rows.reduce((sum, row) => sum + pick(row), 0);
+
+/** Every week from this one back to the Mower's first job, newest first, quiet weeks included. */
+export async function listEarnings(
+  deps: Deps,
+  caller: Caller,
+  query: PageQuery,
+): Promise<Page<EarningsWeek>> {
+  const { timeZone } = await readCompany(deps.db);
+  const now = deps.clock.now();
+  const [firstJob] = await deps.db
+    .select({ at: orders.completedAt })
+    .from(orders)
+    .where(and(eq(orders.mowerId, caller.userId), isNotNull(orders.completedAt)))
+    .orderBy(orders.completedAt)
+    .limit(1);
+  const firstWeek = weekStartOf(dayAt(firstJob?.at ?? now, timeZone));
+  const newest = weekStartOf(readCursor(query, daySchema) ?? dayAt(now, timeZone));
+  const from = laterDay(firstWeek, addDays(newest, -7 * (query.limit - 1)));
+  const to = addDays(newest, 6);
+
+  const days = await withFreshSums(deps.db, { from, to, timeZone }, (tx) =>
+    tx
+      .select()
+      .from(reportWork)
+      .where(and(eq(reportWork.mowerId, caller.userId), between(reportWork.day, from, to))),
+  );
+  const byWeek = Map.groupBy(days, ({ day }) => weekStartOf(day));
+  const items: EarningsWeek[] = [];
+  for (let weekStart = newest; weekStart >= from; weekStart = addDays(weekStart, -7)) {
+    const week = byWeek.get(weekStart) ?? [];
+    items.push({
+      weekStart,
+      jobs: total(week, (day) => day.jobs),
+      payCents: total(week, (day) => day.payCents),
+      tipCents: total(week, (day) => day.netTipCents),
+    });
+  }
+  return { items, nextCursor: from > firstWeek ? writeCursor(addDays(from, -7)) : null };
+}
+
+const jobColumns = {
+  orderId: orders.id,
+  orderNumber: orders.number,
+  services: orders.services,
+  sizeTier: orders.sizeTier,
+  ratingStars: orders.ratingStars,
+};
+
+/** The jobs, tips and refunded tips of the week that holds that day, newest first. */
+export async function readEarnings(deps: Deps, caller: Caller, day: Day): Promise<EarningsDetail> {
+  const { db } = deps;
+  const { timeZone } = await readCompany(deps.db);
+  const weekStart = weekStartOf(day);
+  const theirsThatWeek = (at: Column) =>
+    and(
+      eq(orders.mowerId, caller.userId),
+      gte(at, instantOf(weekStart, timeZone)),
+      lt(at, instantOf(addDays(weekStart, 7), timeZone)),
+    );
+
+  const jobs = await db
+    .select({ ...jobColumns, id: orders.id, at: orders.completedAt, cents: orders.mowerPayCents })
+    .from(orders)
+    .where(theirsThatWeek(orders.completedAt));
+  const tips = await db
+    .select({ ...jobColumns, id: payments.id, at: payments.capturedAt, cents: payments.amountCents })
+    .from(payments)
+    .innerJoin(orders, eq(orders.id, payments.orderId))
+    .where(and(isTip, isTaken, theirsThatWeek(payments.capturedAt)));
+  const tipRefunds = await db
+    .select({ ...jobColumns, id: refunds.id, at: refunds.succeededAt, cents: refunds.amountCents })
+    .from(refunds)
+    .innerJoin(payments, eq(payments.id, refunds.paymentId))
+    .innerJoin(orders, eq(orders.id, refunds.orderId))
+    .where(and(isTip, eq(refunds.status, 'succeeded'), theirsThatWeek(refunds.succeededAt)));
+
+  const asEntries = (rows: typeof jobs, kind: EarningsEntry['kind'], sign = 1) =>
+    rows.flatMap(({ at, cents, ...row }) =>
+      at ? { ...row, kind, at, day: dayAt(at, timeZone), amountCents: sign * (cents ?? 0) } : [],
+    );
+  const jobEntries = asEntries(jobs, 'job');
+  const tipEntries = [...asEntries(tipRefunds, 'tip_refund', -1), ...asEntries(tips, 'tip')];
+  return {
+    weekStart,
+    jobs: jobs.length,
+    payCents: total(jobEntries, (entry) => entry.amountCents),
+    tipCents: total(tipEntries, (entry) => entry.amountCents),
+    entries: [...tipEntries, ...jobEntries].sort((a, b) => b.at.getTime() - a.at.getTime()),
+  };
+}

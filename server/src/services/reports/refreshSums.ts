@@ -1,0 +1,84 @@
+import { dayAt, daysFrom, instantOf } from '@lawn/domain/services/days';
+import type { Day } from '@lawn/domain/types/fields';
+import { between, inArray, lt, ne, or, sql } from 'drizzle-orm';
+import type { Db, Tx } from '../../types/database.ts';
+import type { Deps } from '../../types/deps.ts';
+import { reportChanges, reportDays, reportMoney, reportWork } from '../../types/tables/reports.ts';
+import { readCompany } from '../pricing/company.ts';
+import { sumDays } from './sumDays.ts';
+
+const daysAtOnce = 31;
+const rowsAtOnce = 1000;
+
+function chunks<T>(items: T[], size: number) {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
+
+/** Summing takes turns across processes. Nothing else takes this lock, so no order ever waits for a report. */
+const inTurn = <T>(db: Db, work: (tx: Tx) => Promise<T>) =>
+  db.transaction(async (tx) => {
+    // Compiling these queries would take longer than running them.
+    await tx.execute(
+      sql`select pg_advisory_xact_lock(hashtext('report sums')), set_config('jit', 'off', true)`,
+    );
+    return work(tx);
+  });
+
+/** Drops the sums of every day that changed, and returns those days. A change that commits later stays noted. */
+async function dropStaleSums(tx: Tx, timeZone: string) {
+  // Every zone's days begin on a quarter hour.
+  const { rows } = await tx.execute<{ quarter: number }>(sql`
+    with noted as (delete from ${reportChanges} returning at)
+    select distinct floor(extract(epoch from at) / 900)::integer as quarter from noted`);
+  const changed = [
+    ...new Set(rows.map(({ quarter }) => dayAt(new Date(quarter * 900_000), timeZone))),
+  ].sort();
+  await tx.delete(reportDays).where(or(inArray(reportDays.day, changed), ne(reportDays.timeZone, timeZone)));
+  return changed;
+}
+
+async function storeSums(tx: Tx, days: Day[], timeZone: string) {
+  for (const batch of chunks(days, daysAtOnce)) {
+    const { money, work } = await sumDays(tx, batch, timeZone);
+    await tx.insert(reportDays).values(batch.map((day) => ({ day, timeZone })));
+    for (const rows of chunks(money, rowsAtOnce)) await tx.insert(reportMoney).values(rows);
+    for (const rows of chunks(work, rowsAtOnce)) await tx.insert(reportWork).values(rows);
+  }
+}
+
+/** Runs `read` once those days' sums hold everything that was committed when it was asked for. */
+export function withFreshSums<T>(
+  db: Db,
+  { from, to, timeZone }: { from: Day; to: Day; timeZone: string },
+  read: (tx: Tx) => Promise<T>,
+) {
+  return inTurn(db, async (tx) => {
+    await dropStaleSums(tx, timeZone);
+    const summed = await tx
+      .select({ day: reportDays.day })
+      .from(reportDays)
+      .where(between(reportDays.day, from, to));
+    const summedDays = new Set(summed.map(({ day }) => day));
+    await storeSums(
+      tx,
+      daysFrom(from, to).filter((day) => !summedDays.has(day)),
+      timeZone,
+    );
+    return read(tx);
+  });
+}
+
+/** Sums days once they are over, so that a report seldom has more than today to add up. */
+export async function sweepReportSums(deps: Deps) {
+  const { timeZone } = await readCompany(deps.db);
+  const startOfToday = instantOf(dayAt(deps.clock.now(), timeZone), timeZone);
+  const [due] = await deps.db.select().from(reportChanges).where(lt(reportChanges.at, startOfToday)).limit(1);
+  if (!due) return 0;
+  return inTurn(deps.db, async (tx) => {
+    const changed = await dropStaleSums(tx, timeZone);
+    await storeSums(tx, changed, timeZone);
+    return changed.length;
+  });
+}
