@@ -1,0 +1,133 @@
+import { createPrivateKey } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
+import { z } from 'zod';
+import { CommandError } from './types/commandError.ts';
+
+const needed = (what: string) => ({
+  error: ({ input }: { input?: unknown }) =>
+    input === undefined ? `is missing: set it to ${what}` : `must be ${what}`,
+});
+const text = (what: string) => z.string(needed(what));
+const whole = (min: number, max: number) => {
+  const problem = needed(`a whole number from ${min} to ${max}`);
+  return z.coerce.number(problem).int(problem).min(min, problem).max(max, problem);
+};
+const address = (protocol: RegExp, what: string) => z.url({ protocol, ...needed(what) });
+const origin = (what: string) =>
+  address(/^https?$/, what)
+    .refine((url) => !URL.canParse(url) || new URL(url).pathname === '/', needed(`${what}, with no path`))
+    .transform((url) => new URL(url).origin);
+const list = text('a list with commas').transform((items) => items.split(/[\s,]+/).filter(Boolean));
+
+const databaseUrl = address(
+  /^postgres(ql)?$/,
+  'a PostgreSQL address, such as postgres://user:password@host/lawn',
+);
+const publicUrl = origin('the address at which people reach the app, such as https://app.example.com');
+const logLevel = z.enum(
+  ['debug', 'info', 'warn', 'error', 'silent'],
+  needed('debug, info, warn, error or silent'),
+);
+
+export const storageEnvironment = z.object({
+  DATABASE_URL: databaseUrl.optional(),
+  DATABASE_POOL_SIZE: whole(2, 1000).default(10),
+  DATA_DIR: text('a folder').default('.data'),
+  LOG_LEVEL: logLevel.default('warn'),
+});
+
+const serverEnvironment = storageEnvironment.extend({
+  PORT: whole(0, 65535).default(3000),
+  HOST: text('an address to listen on').default('127.0.0.1'),
+  // This file and its bundle are both two folders below the package's root.
+  WEB_DIR: text('a folder').default(fileURLToPath(new URL('../../dist/web', import.meta.url))),
+});
+
+export const demoEnvironment = serverEnvironment.extend({
+  PUBLIC_URL: publicUrl.optional(),
+  ALLOWED_ORIGINS: list
+    .pipe(z.array(origin('origins with commas, such as http://localhost:8081')))
+    .default([]),
+});
+
+const proxies = needed('addresses or ranges with commas, such as 10.0.0.0/8');
+
+function isPrivateKey(pem: string) {
+  try {
+    return Boolean(createPrivateKey(pem));
+  } catch {
+    return false;
+  }
+}
+// A key pasted from a JSON file has its line breaks spelled out.
+const privateKey = z
+  .string()
+  .transform((pem) => pem.replaceAll('\\n', '\n'))
+  .refine(isPrivateKey, 'must be a private key, from -----BEGIN PRIVATE KEY----- to its last line');
+
+/** Once any setting with the prefix is given, all of the named ones must be. */
+const together = (prefix: string, names: string[]) =>
+  z.superRefine<Record<string, unknown>>(
+    (given, context) => {
+      const first = Object.keys(given).find((name) => name.startsWith(prefix) && given[name] !== undefined);
+      for (const name of names.map((ending) => prefix + ending)) {
+        if (!first || given[name] !== undefined) continue;
+        context.addIssue({ code: 'custom', path: [name], message: `is missing: it goes with ${first}` });
+      }
+    },
+    { when: () => true },
+  );
+
+export const productionEnvironment = serverEnvironment
+  .extend({
+    DATABASE_URL: databaseUrl,
+    PUBLIC_URL: publicUrl,
+    BRAINTREE_ENVIRONMENT: z.enum(['sandbox', 'production'], needed('sandbox or production')),
+    BRAINTREE_MERCHANT_ID: text("the Braintree account's merchant ID"),
+    BRAINTREE_PUBLIC_KEY: text("the Braintree account's public key"),
+    BRAINTREE_PRIVATE_KEY: text("the Braintree account's private key"),
+    SMTP_URL: address(
+      /^smtps?$/,
+      "the mail server's address, such as smtps://user:password@smtp.example.com",
+    ),
+    MAIL_FROM: text('the sender of mail, such as Lawn Care <hello@example.com>').regex(
+      /\S@\S/,
+      'must hold an email address',
+    ),
+    FIREBASE_PROJECT_ID: z.string().optional(),
+    FIREBASE_CLIENT_EMAIL: z.email("must be the service account's email").optional(),
+    FIREBASE_PRIVATE_KEY: privateKey.optional(),
+    FIREBASE_WEB_API_KEY: z.string().optional(),
+    APNS_TEAM_ID: z.string().optional(),
+    APNS_KEY_ID: z.string().optional(),
+    APNS_PRIVATE_KEY: privateKey.optional(),
+    APNS_BUNDLE_ID: z.string().optional(),
+    APNS_SANDBOX: z.stringbool(needed('true or false')).optional(),
+    LOG_LEVEL: logLevel.default('info'),
+    TRUSTED_PROXIES: list
+      .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], proxies)))
+      .default([]),
+    METRICS_PORT: whole(1, 65535).optional(),
+    METRICS_HOST: text('an address to listen on').default('127.0.0.1'),
+    SIGN_UPS_PER_HOUR: whole(1, 1_000_000).default(10),
+    WEATHER_URL: address(/^https?$/, 'a web address').optional(),
+    GEOCODER_URL: address(/^https?$/, 'a web address').optional(),
+  })
+  .check(
+    together('FIREBASE_', ['PROJECT_ID', 'CLIENT_EMAIL', 'PRIVATE_KEY']),
+    together('APNS_', ['TEAM_ID', 'KEY_ID', 'PRIVATE_KEY', 'BUNDLE_ID']),
+  );
+
+export type StorageEnvironment = z.infer<typeof storageEnvironment>;
+export type ServerEnvironment = z.infer<typeof serverEnvironment>;
+export type DemoEnvironment = z.infer<typeof demoEnvironment>;
+export type ProductionEnvironment = z.infer<typeof productionEnvironment>;
+
+/** Names every setting that is missing or bad, and never repeats a value. An empty one counts as unset. */
+export function readEnvironment<T>(schema: z.ZodType<T>, variables: NodeJS.ProcessEnv = process.env): T {
+  const given = Object.entries(variables).map(([name, value]) => [name, value?.trim() || undefined]);
+  const { data, error } = schema.safeParse(Object.fromEntries(given));
+  if (!error) return data;
+  const problems = new Set(error.issues.map(({ path, message }) => `  ${String(path[0])} ${message}`));
+  throw new CommandError(['Check these settings:', ...problems].join('\n'));
+}

@@ -1,0 +1,92 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { BaseLogger } from 'pino';
+import { CommandError } from '../../types/commandError.ts';
+import type { Database, Db, Tx } from '../../types/database.ts';
+import { migrationsFolder } from './migrationsFolder.ts';
+
+// As on the embedded database, `count` and `sum` come back as numbers.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+type Options = { url: string; poolSize: number; log: Pick<BaseLogger, 'warn'> };
+
+export async function openPostgres({ url, poolSize, log }: Options): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: 8_000,
+    idleTimeoutMillis: 300_000,
+    keepAlive: true,
+    application_name: 'lawn',
+    // Compiling a query costs more than any of ours takes to run.
+    options: '-c timezone=UTC -c jit=off',
+  });
+  // A lost connection fails its own query and is replaced. Unheard, its event would end the process.
+  pool.on('error', ({ message }) => log.warn({ reason: message }, 'Lost an idle database connection'));
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  try {
+    await migrateUnderLock(await connect(pool));
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
+
+  return {
+    db: Object.assign(drizzle({ client: pool, casing: 'snake_case' }), {
+      transaction: transactionsOn(pool),
+    }) as unknown as Db,
+    embedded: false,
+    executeSql: (text, values) => pool.query(text, values),
+    close: () => pool.end(),
+  };
+}
+
+async function connect(pool: pg.Pool): Promise<pg.PoolClient> {
+  try {
+    return await pool.connect();
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new CommandError(`Cannot connect to the PostgreSQL of DATABASE_URL: ${message || code}`);
+  }
+}
+
+/** Processes that start together take turns. Ending the connection gives up the lock. */
+async function migrateUnderLock(client: pg.PoolClient): Promise<void> {
+  try {
+    await client.query("select pg_advisory_lock(hashtext('lawn migrations'))");
+    await migrate(drizzle({ client }), { migrationsFolder });
+  } finally {
+    client.release(true);
+  }
+}
+
+/** Each connection keeps one handle for life, because prepared statements are cached by handle. */
+function transactionsOn(pool: pg.Pool): Db['transaction'] {
+  const handles = new WeakMap<pg.PoolClient, Tx>();
+  const handleOf = (client: pg.PoolClient) => {
+    if (!handles.has(client)) {
+      const handle = Object.assign(drizzle({ client, casing: 'snake_case' }), { inTransaction: true });
+      handles.set(client, handle as unknown as Tx);
+    }
+    return handles.get(client)!;
+  };
+
+  return async (work) => {
+    const client = await pool.connect();
+    let broken = false;
+    try {
+      await client.query('begin');
+      const result = await work(handleOf(client));
+      const { command } = await client.query('commit');
+      if (command !== 'COMMIT') throw new Error('A statement failed, so the transaction was rolled back');
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch(() => (broken = true));
+      throw error;
+    } finally {
+      client.release(broken);
+    }
+  };
+}

@@ -1,0 +1,33 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { jobRunner, runSweeps } from './services/http/background.ts';
+import type { Area } from './types/area.ts';
+import type { Wiring } from './types/wiring.ts';
+
+const IDLE_PAUSE_MS = 2000;
+const BUSY_PAUSE_MS = 50;
+
+/** Runs jobs and sweeps. The returned function stops the sweeps, and closing the wiring stops the jobs. */
+export async function startBackground({ deps, areas, beforeWork }: Wiring): Promise<() => Promise<void>> {
+  const runJob = jobRunner(deps, areas);
+  await deps.jobs.start(async (job) => {
+    await beforeWork?.();
+    await runJob(job);
+  });
+
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  async function keepSweeping(area: Area) {
+    while (!signal.aborted) {
+      await beforeWork?.().catch((err: unknown) => deps.log.warn({ err }, 'Could not read the clock'));
+      const done = await runSweeps(deps, [area]);
+      await sleep(done > 0 ? BUSY_PAUSE_MS : IDLE_PAUSE_MS, undefined, { signal }).catch(() => {});
+    }
+  }
+  // A loop for each area, so that a slow vendor holds up only the area that waits for it.
+  const loops = areas.filter((area) => area.sweeps?.length).map(keepSweeping);
+
+  return async () => {
+    stopping.abort();
+    await Promise.all(loops);
+  };
+}

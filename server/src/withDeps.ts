@@ -1,0 +1,36 @@
+import type { Logger } from 'pino';
+import {
+  demoEnvironment,
+  productionEnvironment,
+  readEnvironment,
+  storageEnvironment,
+} from './environment.ts';
+import { openDatabase } from './openDatabase.ts';
+import { kindOfDatabase } from './providers/database/claimDatabase.ts';
+import { createLog } from './providers/log/createLog.ts';
+import type { Database } from './types/database.ts';
+import type { Deps } from './types/deps.ts';
+import type { Wiring } from './types/wiring.ts';
+
+/** Real card settings mean production, so that a command is never answered by a demo by mistake. */
+const hasProductionSettings = () => Boolean(process.env.BRAINTREE_MERCHANT_ID);
+
+async function wire(database: Database, log: Logger): Promise<Wiring> {
+  const kind = (await kindOfDatabase(database.db)) ?? (database.embedded ? 'demo' : 'production');
+  if (kind === 'demo' && !hasProductionSettings()) {
+    const { wireDemo } = await import('./wireDemo.ts');
+    return wireDemo({ database, log, environment: readEnvironment(demoEnvironment) });
+  }
+  const { wireProduction } = await import('./wireProduction.ts');
+  return wireProduction({ database, log, environment: readEnvironment(productionEnvironment) });
+}
+
+/** Runs a one-off command on the installation that the settings name. Jobs that it queues wait for a server. */
+export async function withDeps<T>(work: (deps: Deps) => Promise<T>): Promise<T> {
+  const environment = readEnvironment(hasProductionSettings() ? productionEnvironment : storageEnvironment);
+  const log = createLog('warn');
+  await using opened = new AsyncDisposableStack();
+  const database = opened.adopt(await openDatabase(environment, log), (it) => it.close());
+  const { deps } = opened.adopt(await wire(database, log), (it) => it.close());
+  return await work(deps);
+}

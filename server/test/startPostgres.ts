@@ -1,0 +1,54 @@
+import { execFile, execFileSync } from 'node:child_process';
+import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { findPostgres } from './findPostgres.ts';
+import { freePort } from './freePort.ts';
+
+/** PostgreSQL refuses to run as root. */
+function unprivilegedUser() {
+  if (process.getuid?.() !== 0) return undefined;
+  const id = (flag: string) => Number(execFileSync('id', [flag, 'nobody'], { encoding: 'utf8' }));
+  return { uid: id('-u'), gid: id('-g') };
+}
+
+/** Starts a throwaway PostgreSQL on loopback, with any settings besides its defaults. */
+export async function startPostgres(settings: Record<string, string | number> = {}) {
+  const programs = findPostgres();
+  if (!programs)
+    throw new Error('PostgreSQL is not installed: `apt install postgresql` or `brew install postgresql`');
+  const folder = mkdtempSync(join(tmpdir(), 'lawn-postgres-'));
+  const user = unprivilegedUser();
+  if (user) chownSync(folder, user.uid, user.gid);
+
+  const port = await freePort();
+  const options = Object.entries({
+    port,
+    listen_addresses: '127.0.0.1',
+    unix_socket_directories: folder,
+    ...settings,
+  })
+    .map(([name, value]) => `-c ${name}=${value}`)
+    .join(' ');
+  const run = (program: string, ...args: string[]) =>
+    promisify(execFile)(join(programs, program), ['-D', join(folder, 'data'), ...args], {
+      ...user,
+      cwd: folder,
+    });
+  const control = async (...args: string[]) =>
+    void (await run('pg_ctl', '-w', '-l', 'log', '-o', options, ...args));
+
+  await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C.UTF-8', '--no-sync');
+  await control('start');
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    programs,
+    /** `immediate` is a crash: nothing is saved, and the next start replays the log. */
+    restart: (mode: 'fast' | 'immediate') => control('restart', '-m', mode),
+    async stop() {
+      await control('stop', '-m', 'immediate');
+      rmSync(folder, { recursive: true });
+    },
+  };
+}
