@@ -1,3 +1,4 @@
+import { cardsArea } from './services/cards/area.ts';
 import { httpArea } from './services/http/area.ts';
 import { pricingArea } from './services/pricing/area.ts';
 import { yardsArea } from './services/yards/area.ts';
@@ -6,4 +7,4 @@ import { reportsArea } from './services/reports/area.ts';
 import type { Area } from './types/area.ts';
 
 /** Everything that the server offers, but for the demo's own calls. */
-export const areas: Area[] = [httpArea, pricingArea, yardsArea, photosArea, reportsArea];
+export const areas: Area[] = [httpArea, pricingArea, yardsArea, cardsArea, photosArea, reportsArea];

@@ -2,6 +2,8 @@
 export type Settings = {
   /** Where people reach the web app, with no trailing slash. */
   publicUrl: string;
+  /** Where else the web app runs, such as Expo's development server. */
+  otherOrigins?: string[];
   /** Sign-ups allowed from one network address in an hour, or null for no limit. */
   signUpsPerHour: number | null;
   /** When set, new orders go to this Mower wherever the yard is, so that a visitor to the demo can follow one. */

@@ -37,7 +37,7 @@ async function vaultCard(
   const reply = await gateway.paymentMethod.create({
     customerId,
     paymentMethodNonce: nonce,
-    token,
+    ...(token && { token }),
     options: { verifyCard: true },
   });
   if (reply.success) return { outcome: 'approved', card: readCard(reply.paymentMethod) };
@@ -78,6 +78,16 @@ export function createBraintreeProcessor(
     await orMissing(deletion);
     return { outcome: 'approved' } as const;
   };
+
+  // The card page is public, so visitors share a client token for a moment and cannot flood the gateway.
+  let recentForm: ReturnType<Processor['cardForm']> | undefined;
+  const hostedForm = () =>
+    call('cardForm', async (gateway) => {
+      const { success, message, clientToken } = await gateway.clientToken.generate({});
+      if (!success) throw new Error(message);
+      const sandbox = account.environment === 'sandbox';
+      return { outcome: 'approved', form: { kind: 'hostedFields', clientToken, sandbox } } as const;
+    }).finally(() => setTimeout(() => (recentForm = undefined), 2000).unref());
 
   return {
     vaultCard: (card) => call('vaultCard', (gateway) => vaultCard(gateway, card), 2 * timeoutMs),
@@ -126,12 +136,7 @@ export function createBraintreeProcessor(
 
     async cardForm() {
       if (typeof account.environment !== 'string') return { outcome: 'approved', form: { kind: 'standIn' } };
-      return call('cardForm', async (gateway) => {
-        const { success, message, clientToken } = await gateway.clientToken.generate({});
-        if (!success) throw new Error(message);
-        const sandbox = account.environment === 'sandbox';
-        return { outcome: 'approved', form: { kind: 'hostedFields', clientToken, sandbox } } as const;
-      });
+      return (recentForm ??= hostedForm());
     },
 
     async readWebhook(signature, payload) {

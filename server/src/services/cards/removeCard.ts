@@ -1,0 +1,33 @@
+import { eq } from 'drizzle-orm';
+import type { Tx } from '../../types/database.ts';
+import type { Deps } from '../../types/deps.ts';
+import { paymentMethods, type PaymentMethodRow } from '../../types/tables/cards.ts';
+import { found } from '../http/failures.ts';
+import { makeDefault, savedCards, unexpired } from './savedCards.ts';
+import { oweVaultDeletion } from './vaultDeletions.ts';
+
+/**
+ * Removes one of a locked customer's cards, and returns the default card afterwards, or null if none is left.
+ * The newest card that has not expired succeeds a default, and failing that the newest.
+ */
+export async function removeCard(
+  tx: Tx,
+  { clock }: Deps,
+  customerId: string,
+  cardId: string,
+): Promise<PaymentMethodRow | null> {
+  const now = clock.now();
+  const cards = await savedCards(tx, customerId);
+  const card = found(cards.find(({ id }) => id === cardId));
+  await tx
+    .update(paymentMethods)
+    .set({ isDefault: false, removedAt: now })
+    .where(eq(paymentMethods.id, cardId));
+  await oweVaultDeletion(tx, { kind: 'card', key: card.processorToken, dueAt: now });
+
+  const others = cards.filter((other) => other !== card);
+  const standing = others.find(({ isDefault }) => isDefault);
+  if (standing) return standing;
+  const successor = (await unexpired(tx, others, now))[0] ?? others[0];
+  return successor ? makeDefault(tx, successor) : null;
+}
