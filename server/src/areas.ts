@@ -4,7 +4,18 @@ import { pricingArea } from './services/pricing/area.ts';
 import { yardsArea } from './services/yards/area.ts';
 import { photosArea } from './services/orders/photos/area.ts';
 import { reportsArea } from './services/reports/area.ts';
+import { accountArea } from './services/account/area.ts';
+import { authArea } from './services/auth/area.ts';
 import type { Area } from './types/area.ts';
 
 /** Everything that the server offers, but for the demo's own calls. */
-export const areas: Area[] = [httpArea, pricingArea, yardsArea, cardsArea, photosArea, reportsArea];
+export const areas: Area[] = [
+  httpArea,
+  authArea,
+  accountArea,
+  pricingArea,
+  yardsArea,
+  cardsArea,
+  photosArea,
+  reportsArea,
+];

@@ -11,6 +11,9 @@ export type JobPayloads = {
   /** A price, a tax rate or the served area changed, for one yard or for all. */
   pricesChanged: { yardId?: string };
   mirrorChat: { ticketId: string };
+  /** Someone's sessions ended, or their account was deleted. */
+  syncChatAccess: { userId: string };
+  sendCode: { requestId: string };
 };
 
 export type JobName = keyof JobPayloads;

@@ -14,7 +14,7 @@ export type Lane = {
  * priorities within one queue, which lets a single statement enqueue jobs for several of them.
  */
 const ownLanes: Partial<Record<JobName, Lane>> = {
-  sendCodes: { priority: 5, pollingIntervalSeconds: 0.5, batchSize: 5, localConcurrency: 1 },
+  sendCode: { priority: 5, pollingIntervalSeconds: 0.5, batchSize: 5, localConcurrency: 1 },
   slotOrder: { priority: 4, pollingIntervalSeconds: 0.5, batchSize: 25, localConcurrency: 1 },
   notify: { priority: 3, pollingIntervalSeconds: 1, batchSize: 10, localConcurrency: 3 },
   mirrorChat: { priority: 2, pollingIntervalSeconds: 0.5, batchSize: 10, localConcurrency: 1 },

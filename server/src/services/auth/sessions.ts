@@ -1,6 +1,6 @@
-import { and, eq, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { hash, randomBytes } from 'node:crypto';
-import type { Queryable } from '../../types/database.ts';
+import type { Queryable, Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { sessions, users, type UserRow } from '../../types/tables/auth.ts';
 import { prepared } from '../http/prepared.ts';
@@ -11,9 +11,16 @@ const noteUseEveryMs = 3_600_000;
 
 export const hashToken = (token: string) => hash('sha256', token, 'base64url');
 
-export async function createSession(db: Queryable, user: Pick<UserRow, 'id' | 'role'>, now: Date) {
+export async function createSession(
+  db: Queryable,
+  user: Pick<UserRow, 'id' | 'role'>,
+  now: Date,
+  resetAllowedUntil?: Date,
+) {
   const token = `${user.role}.${randomBytes(32).toString('base64url')}`;
-  await db.insert(sessions).values({ tokenHash: hashToken(token), userId: user.id, lastUsedAt: now });
+  await db
+    .insert(sessions)
+    .values({ tokenHash: hashToken(token), userId: user.id, lastUsedAt: now, resetAllowedUntil });
   return token;
 }
 
@@ -47,7 +54,18 @@ export async function findSession({ db, clock }: Deps, tokenHash: string) {
   return session;
 }
 
-export async function sweepIdleSessions({ db, clock }: Deps) {
-  const idle = lte(sessions.lastUsedAt, new Date(clock.now().getTime() - idleLimitMs));
-  return (await db.delete(sessions).where(idle).returning({ userId: sessions.userId })).length;
+/** A session's device goes with it, and so does its right to read chats in Firestore. */
+async function deleteSessions(tx: Tx, { chat, jobs }: Deps, which: SQL | undefined) {
+  const ended = await tx.delete(sessions).where(which).returning({ userId: sessions.userId });
+  if (chat) await jobs.enqueue(tx, ...ended.map((payload) => ({ name: 'syncChatAccess' as const, payload })));
+  return ended.length;
+}
+
+/** Ends all of a person's sessions, or those that match. */
+export const endSessions = (tx: Tx, deps: Deps, userId: string, which?: SQL) =>
+  deleteSessions(tx, deps, and(eq(sessions.userId, userId), which));
+
+export function sweepIdleSessions(deps: Deps) {
+  const idle = lte(sessions.lastUsedAt, new Date(deps.clock.now().getTime() - idleLimitMs));
+  return deps.db.transaction((tx) => deleteSessions(tx, deps, idle));
 }

@@ -1,0 +1,140 @@
+export const en = {
+  service: { mow: 'Mowing', weed_eat: 'Weed eating', edge: 'Edging', blow: 'Blowing' },
+  mail: {
+    greeting: 'Hi {{name}},',
+    callUs: 'Questions? Call {{phone}}.',
+    yard: 'Yard: {{street}}',
+    order: 'Order #{{number}}: {{services}}',
+    yourMower: 'Your Mower',
+  },
+  open: {
+    order: 'See your order',
+    orders: 'See your orders',
+    pay: 'Choose a card',
+    plan: 'See your plan',
+    ticket: 'Read and reply',
+    receipt: 'Open your receipt',
+    signIn: 'Sign in',
+  },
+  code: {
+    subject: 'Your code is {{code}}',
+    intro: 'Enter this code to continue. It works once, for ten minutes.',
+    ignore: "Don't share it: we will never ask you for it. If you didn't ask for a code, ignore this email.",
+  },
+  orderScheduled: {
+    subject: 'Scheduled: done by {{serviceBy}}',
+    body: "Order #{{number}} is booked. We've put a hold of {{total}} on your card, and charge it only when the work is done.",
+  },
+  paymentFailed: {
+    subject: 'Card declined, choose another card',
+    body: "We couldn't place a hold of {{total}} for order #{{number}}, so it isn't booked yet. Nothing was charged.",
+  },
+  orderDateChanged: {
+    subject: 'New date: done by {{serviceBy}}',
+    body: 'Order #{{number}} will now be done by {{serviceBy}}.',
+  },
+  dayAnnounced: {
+    subject: "We're coming on {{day}}",
+    body: 'Please leave the gate unlocked, keep pets inside and clear anything lying on the lawn.',
+  },
+  onMyWay: {
+    subject: '{{mower}} is on the way',
+    body: 'Please unlock the gate and bring pets inside.',
+  },
+  orderStarted: {
+    subject: '{{mower}} has started on your yard',
+    body: "Order #{{number}} is in progress. We'll tell you when it's done.",
+  },
+  weatherDelay: {
+    subject: 'Rescheduled for weather: done by {{serviceBy}}',
+    body: "The weather kept us from order #{{number}}. We'll come as soon as we can, and by {{serviceBy}}. Nothing was charged.",
+  },
+  noAccess: {
+    subject: "Rescheduled: we couldn't get into your yard",
+    locked_gate: 'The gate was locked. Please unlock it, or add the code to your gate notes.',
+    loose_dog: 'A dog was loose. Please keep it inside for our next visit.',
+    other: 'Please open your order to see what stopped us.',
+    body: "{{cause}} We'll be back by {{serviceBy}}. Nothing was charged.",
+  },
+  orderCancelled: {
+    subject: 'Order #{{number}} is cancelled',
+    body: "You won't be charged. A hold on your card can take a few days to leave your statement.",
+  },
+  orderCompleted: {
+    subject: 'Your yard is done',
+    body: '{{mower}} completed order #{{number}}. Take a look, and tell us how it went.',
+    partlyDone:
+      "{{mower}} completed order #{{number}} but couldn't do: {{undone}}. You pay only for what was done.",
+    nothingDoneSubject: "We couldn't do your yard",
+    nothingDone: "{{mower}} couldn't do any of order #{{number}}, so you won't be charged.",
+  },
+  paymentDue: {
+    subject: 'Payment due: {{amount}}',
+    body: 'Order #{{number}} is done, but your card was declined. Please pay with any card before you book again.',
+  },
+  refundIssued: {
+    subject: "We've refunded {{amount}}",
+    body: 'The refund for order #{{number}} goes back to your card. It can take a few days to show.',
+  },
+  rainOut: {
+    subject: 'Rescheduled for weather: {{day}} is rained out',
+    body: "We'll come as soon as we can. Nothing was charged.",
+    order: 'Order #{{number}} will be done by {{serviceBy}}.',
+  },
+  planPriceRise: {
+    subject: 'Your plan needs your yes to a new price',
+    body: 'A visit would go from {{total}} to {{proposed}}. We book no visit at the new price until you agree.',
+  },
+  planCardDeclined: {
+    subject: 'Your plan is paused: card declined',
+    body: "We couldn't place a hold for your next visit. Choose another card and the plan goes on.",
+  },
+  planUnavailable: {
+    subject: 'Your plan is paused',
+    body: "We can't offer one of its services at that address for now. Open your plan to change it.",
+  },
+  ticketReply: {
+    subject: 'We replied to your message',
+    about: 'We replied: {{subject}}',
+    body: '{{agent}} from our team has answered.',
+  },
+  invitation: {
+    subject: "You're invited to {{company}}",
+    homeowner: 'Your account is ready. Book lawn care, follow each visit and pay from your phone.',
+    mower: 'Your Mower account is ready, with your jobs and each day’s route.',
+    agent: 'Your office account is ready.',
+    how: "Sign in with this email address. We'll send you a code, and then you choose a password.",
+  },
+  receipt: {
+    subject: 'Your receipt for order #{{number}}',
+    body: 'You paid {{paid}}. Thank you.',
+    title: 'Receipt',
+    heading: 'Order #{{number}}, completed {{day}}',
+    notDone: 'Not done, no charge',
+    subtotal: 'Subtotal',
+    tax: 'Tax ({{rate}}%)',
+    total: 'Total',
+    charged: 'Charged to {{brand}} ending in {{last4}}',
+    chargedToCard: 'Charged to your card',
+    tip: 'Tip, to {{brand}} ending in {{last4}}',
+    tipByCard: 'Tip',
+    refund: 'Refunded {{day}}',
+    refundPending: 'Refund on its way',
+    writtenOff: 'Waived',
+    due: 'Payment due',
+    paid: 'You paid',
+  },
+  deletionPage: {
+    title: 'Delete your account',
+    intro: 'You can delete your {{company}} account here, without the app, or in the app under Account.',
+    erasedHeading: 'What is erased',
+    erased:
+      'Your name, email, phone, addresses, gate notes, messages, photos, plans, saved cards and devices. This happens at once and cannot be undone.',
+    keptHeading: 'What is kept',
+    kept: "Each order's dates, amounts, tax and state, for our accounts. None of it names you.",
+    blocked: "An account with an open order can't be deleted until that order is finished or cancelled.",
+    signIn: "You'll be asked to sign in first, with your password or an emailed code.",
+    action: 'Continue to deletion',
+    otherLanguage: 'Español',
+  },
+};

@@ -1,0 +1,144 @@
+import type { en } from './en.ts';
+
+export const es: typeof en = {
+  service: { mow: 'Corte de césped', weed_eat: 'Desbroce', edge: 'Bordes', blow: 'Soplado' },
+  mail: {
+    greeting: 'Hola, {{name}}:',
+    callUs: '¿Preguntas? Llama al {{phone}}.',
+    yard: 'Jardín: {{street}}',
+    order: 'Pedido #{{number}}: {{services}}',
+    yourMower: 'Tu jardinero',
+  },
+  open: {
+    order: 'Ver tu pedido',
+    orders: 'Ver tus pedidos',
+    pay: 'Elegir una tarjeta',
+    plan: 'Ver tu plan',
+    ticket: 'Leer y responder',
+    receipt: 'Abrir tu recibo',
+    signIn: 'Iniciar sesión',
+  },
+  code: {
+    subject: 'Tu código es {{code}}',
+    intro: 'Escribe este código para continuar. Sirve una sola vez, durante diez minutos.',
+    ignore: 'No lo compartas: nunca te lo pediremos. Si no pediste un código, ignora este correo.',
+  },
+  orderScheduled: {
+    subject: 'Programado: listo a más tardar el {{serviceBy}}',
+    body: 'El pedido #{{number}} está reservado. Retuvimos {{total}} en tu tarjeta y solo cobraremos al terminar el trabajo.',
+  },
+  paymentFailed: {
+    subject: 'Tarjeta rechazada, elige otra tarjeta',
+    body: 'No pudimos retener {{total}} para el pedido #{{number}}, así que aún no está reservado. No se cobró nada.',
+  },
+  orderDateChanged: {
+    subject: 'Nueva fecha: listo a más tardar el {{serviceBy}}',
+    body: 'El pedido #{{number}} ahora estará listo a más tardar el {{serviceBy}}.',
+  },
+  dayAnnounced: {
+    subject: 'Vamos el {{day}}',
+    body: 'Deja el portón sin llave, mantén a las mascotas adentro y recoge lo que haya en el césped.',
+  },
+  onMyWay: {
+    subject: '{{mower}} va en camino',
+    body: 'Abre el portón y mete a las mascotas, por favor.',
+  },
+  orderStarted: {
+    subject: '{{mower}} empezó en tu jardín',
+    body: 'El pedido #{{number}} está en curso. Te avisaremos cuando esté listo.',
+  },
+  weatherDelay: {
+    subject: 'Reprogramado por el clima: listo a más tardar el {{serviceBy}}',
+    body: 'El clima nos impidió hacer el pedido #{{number}}. Iremos cuanto antes, a más tardar el {{serviceBy}}. No se cobró nada.',
+  },
+  noAccess: {
+    subject: 'Reprogramado: no pudimos entrar a tu jardín',
+    locked_gate: 'El portón tenía llave. Déjalo abierto o agrega el código a tus notas de acceso.',
+    loose_dog: 'Había un perro suelto. Mantenlo adentro en nuestra próxima visita.',
+    other: 'Abre tu pedido para ver qué nos lo impidió.',
+    body: '{{cause}} Volveremos a más tardar el {{serviceBy}}. No se cobró nada.',
+  },
+  orderCancelled: {
+    subject: 'El pedido #{{number}} está cancelado',
+    body: 'No se te cobrará. La retención en tu tarjeta puede tardar unos días en desaparecer.',
+  },
+  orderCompleted: {
+    subject: 'Tu jardín está listo',
+    body: '{{mower}} completó el pedido #{{number}}. Échale un vistazo y cuéntanos qué te pareció.',
+    partlyDone:
+      '{{mower}} completó el pedido #{{number}}, pero no pudo hacer: {{undone}}. Solo pagas lo que se hizo.',
+    nothingDoneSubject: 'No pudimos hacer tu jardín',
+    nothingDone: '{{mower}} no pudo hacer nada del pedido #{{number}}, así que no se te cobrará.',
+  },
+  paymentDue: {
+    subject: 'Pago pendiente: {{amount}}',
+    body: 'El pedido #{{number}} está listo, pero tu tarjeta fue rechazada. Paga con cualquier tarjeta antes de volver a reservar.',
+  },
+  refundIssued: {
+    subject: 'Te reembolsamos {{amount}}',
+    body: 'El reembolso del pedido #{{number}} vuelve a tu tarjeta. Puede tardar unos días en aparecer.',
+  },
+  rainOut: {
+    subject: 'Reprogramado por el clima: el {{day}} se suspende por lluvia',
+    body: 'Iremos cuanto antes. No se cobró nada.',
+    order: 'El pedido #{{number}} estará listo a más tardar el {{serviceBy}}.',
+  },
+  planPriceRise: {
+    subject: 'Tu plan necesita que aceptes un nuevo precio',
+    body: 'Cada visita pasaría de {{total}} a {{proposed}}. No reservaremos ninguna al nuevo precio hasta que lo aceptes.',
+  },
+  planCardDeclined: {
+    subject: 'Tu plan está en pausa: tarjeta rechazada',
+    body: 'No pudimos hacer la retención de tu próxima visita. Elige otra tarjeta y el plan continuará.',
+  },
+  planUnavailable: {
+    subject: 'Tu plan está en pausa',
+    body: 'Por ahora no podemos ofrecer uno de sus servicios en esa dirección. Abre tu plan para cambiarlo.',
+  },
+  ticketReply: {
+    subject: 'Respondimos a tu mensaje',
+    about: 'Te respondimos: {{subject}}',
+    body: '{{agent}}, de nuestro equipo, te respondió.',
+  },
+  invitation: {
+    subject: 'Te invitamos a {{company}}',
+    homeowner:
+      'Tu cuenta está lista. Reserva el cuidado de tu jardín, sigue cada visita y paga desde tu teléfono.',
+    mower: 'Tu cuenta de jardinero está lista, con tus trabajos y la ruta de cada día.',
+    agent: 'Tu cuenta de oficina está lista.',
+    how: 'Inicia sesión con este correo. Te enviaremos un código y luego elegirás una contraseña.',
+  },
+  receipt: {
+    subject: 'Tu recibo del pedido #{{number}}',
+    body: 'Pagaste {{paid}}. Gracias.',
+    title: 'Recibo',
+    heading: 'Pedido #{{number}}, completado el {{day}}',
+    notDone: 'No se hizo, sin cargo',
+    subtotal: 'Subtotal',
+    tax: 'Impuesto ({{rate}}%)',
+    total: 'Total',
+    charged: 'Cobrado a {{brand}} terminada en {{last4}}',
+    chargedToCard: 'Cobrado a tu tarjeta',
+    tip: 'Propina, con {{brand}} terminada en {{last4}}',
+    tipByCard: 'Propina',
+    refund: 'Reembolsado el {{day}}',
+    refundPending: 'Reembolso en camino',
+    writtenOff: 'Condonado',
+    due: 'Pago pendiente',
+    paid: 'Pagaste',
+  },
+  deletionPage: {
+    title: 'Elimina tu cuenta',
+    intro: 'Puedes eliminar tu cuenta de {{company}} aquí, sin la app, o en la app desde Cuenta.',
+    erasedHeading: 'Qué se borra',
+    erased:
+      'Tu nombre, correo, teléfono, direcciones, notas de acceso, mensajes, fotos, planes, tarjetas guardadas y dispositivos. Es inmediato y no se puede deshacer.',
+    keptHeading: 'Qué se conserva',
+    kept: 'Las fechas, los importes, el impuesto y el estado de EE. UU. de cada pedido, para nuestra contabilidad. Nada de eso te identifica.',
+    blocked:
+      'Una cuenta con un pedido abierto no se puede eliminar hasta que ese pedido termine o se cancele.',
+    signIn: 'Primero te pediremos iniciar sesión, con tu contraseña o con un código por correo.',
+    action: 'Continuar para eliminarla',
+    otherLanguage: 'English',
+  },
+};

@@ -1,0 +1,38 @@
+import { eq } from 'drizzle-orm';
+import type { Tx } from '../../types/database.ts';
+import type { Deps } from '../../types/deps.ts';
+import { oneTimeCodes, users, type UserRow } from '../../types/tables/auth.ts';
+import { emailTaken } from './failures.ts';
+import { lockUser } from './lockUser.ts';
+import { endSessions } from './sessions.ts';
+
+type Changes = Partial<Pick<UserRow, 'name' | 'phone' | 'email' | 'language' | 'notify'>>;
+
+const uniqueViolation = '23505';
+
+/** A new email starts unconfirmed, and a code that went to the old one no longer works. */
+export async function changeUser(tx: Tx, _deps: Deps, userId: string, changes: Changes): Promise<UserRow> {
+  const user = await lockUser(tx, userId);
+  const emailChanged = changes.email !== undefined && changes.email !== user.email;
+  if (emailChanged) await tx.delete(oneTimeCodes).where(eq(oneTimeCodes.userId, userId));
+  const [changed = user] = await tx
+    .update(users)
+    .set({ ...changes, emailConfirmedAt: emailChanged ? null : user.emailConfirmedAt })
+    .where(eq(users.id, userId))
+    .returning()
+    .catch((error: { cause?: { code?: string } }) => {
+      throw error.cause?.code === uniqueViolation ? emailTaken() : error;
+    });
+  return changed;
+}
+
+/** Deactivation signs the person out everywhere, so reactivating them brings no old session back. */
+export async function setDeactivated(tx: Tx, deps: Deps, userId: string, deactivated: boolean) {
+  await tx
+    .update(users)
+    .set({ deactivatedAt: deactivated ? deps.clock.now() : null })
+    .where(eq(users.id, userId));
+  if (!deactivated) return;
+  await tx.delete(oneTimeCodes).where(eq(oneTimeCodes.userId, userId));
+  await endSessions(tx, deps, userId);
+}
