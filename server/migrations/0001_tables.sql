@@ -125,7 +125,8 @@ CREATE TABLE "audit_entries" (
 --> statement-breakpoint
 CREATE TABLE "intents" (
 	"id" uuid PRIMARY KEY NOT NULL,
-	"fingerprint" text NOT NULL
+	"fingerprint" text NOT NULL,
+	"record_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "installation" (
@@ -170,6 +171,11 @@ CREATE TABLE "phone_calls" (
 	"text" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "phone_calls_sequence_unique" UNIQUE("sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"customer_id" uuid PRIMARY KEY NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "order_flags" (
@@ -228,6 +234,7 @@ CREATE TABLE "orders" (
 	"payment_method_id" uuid NOT NULL,
 	"payment_due_cents" integer DEFAULT 0 NOT NULL,
 	"written_off_cents" integer DEFAULT 0 NOT NULL,
+	"write_off_reason" text,
 	"money_due_at" timestamp (3) with time zone,
 	"money_leased_until" timestamp (3) with time zone,
 	"money_unresolved_since" timestamp (3) with time zone,
@@ -303,6 +310,7 @@ CREATE TABLE "plans" (
 	"payment_method_id" uuid,
 	"status" text NOT NULL,
 	"pause_reason" text,
+	"declined_order_id" uuid,
 	"total_cents" integer NOT NULL,
 	"proposed_total_cents" integer,
 	"next_date" date NOT NULL,
@@ -479,6 +487,7 @@ ALTER TABLE "devices" ADD CONSTRAINT "devices_session_hash_sessions_token_hash_f
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "demo_outbox" ADD CONSTRAINT "demo_outbox_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "phone_calls" ADD CONSTRAINT "phone_calls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_flags" ADD CONSTRAINT "order_flags_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_yard_id_yards_id_fk" FOREIGN KEY ("yard_id") REFERENCES "public"."yards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
