@@ -16,7 +16,7 @@ import { prepared } from '../http/prepared.ts';
 import { recordPriceChange } from './recordPriceChange.ts';
 
 /** What planning assumes until the office gives its own figures. */
-const usualMinutes: Record<ServiceCode, Record<SizeTier, number>> = {
+export const usualMinutes: Record<ServiceCode, Record<SizeTier, number>> = {
   mow: { small: 20, medium: 35, large: 55 },
   weed_eat: { small: 10, medium: 15, large: 20 },
   edge: { small: 8, medium: 12, large: 16 },
