@@ -1,22 +1,31 @@
 import { roleSchema } from '@lawn/domain/types/user';
 import { languageSchema } from '@lawn/domain/types/wording';
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, oneOf } from './columns.ts';
 
-export const users = pgTable('users', {
-  id: uuid().primaryKey().defaultRandom(),
-  role: text(oneOf(roleSchema)).notNull(),
-  name: text().notNull(),
-  email: text().unique(),
-  emailConfirmedAt: instant(),
-  phone: text(),
-  passwordHash: text(),
-  language: text(oneOf(languageSchema)).notNull().default('en'),
-  notify: boolean().notNull().default(true),
-  deactivatedAt: instant(),
-  deletedAt: instant(),
-  createdAt: instant().notNull(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    role: text(oneOf(roleSchema)).notNull(),
+    name: text().notNull(),
+    email: text().unique(),
+    emailConfirmedAt: instant(),
+    phone: text(),
+    passwordHash: text(),
+    language: text(oneOf(languageSchema)).notNull().default('en'),
+    notify: boolean().notNull().default(true),
+    deactivatedAt: instant(),
+    deletedAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [
+    index('customers_by_name')
+      .on(sql`search_fold(${t.name}) collate "C"`, t.id)
+      .where(sql`${t.role} = 'homeowner' and ${t.deletedAt} is null`),
+  ],
+);
 export type UserRow = typeof users.$inferSelect;
 
 export const userRef = () => uuid().references(() => users.id);

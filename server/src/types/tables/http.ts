@@ -6,6 +6,8 @@ import { instant } from './columns.ts';
 export const intents = pgTable('intents', {
   id: uuid().primaryKey(),
   fingerprint: text().notNull(),
+  /** Set where the request took up an existing record, and so made none with its own id. */
+  recordId: uuid(),
 });
 
 export const attemptCounts = pgTable(
@@ -32,5 +34,5 @@ export const auditEntries = pgTable(
     details: jsonb().$type<Record<string, string | number | boolean | null>>().notNull(),
     at: instant().notNull(),
   },
-  (t) => [index().on(t.subjectId, t.id)],
+  (t) => [index().on(t.subjectId, t.id), index().on(t.action, t.id)],
 );

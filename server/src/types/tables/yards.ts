@@ -29,6 +29,9 @@ export const yards = pgTable(
   },
   (t) => [
     index().on(t.ownerId, t.createdAt),
+    index('yards_unplaced')
+      .on(t.id)
+      .where(sql`${t.lat} is null and ${t.deletedAt} is null`),
     index()
       .on(t.geocodeDueAt)
       .where(sql`${t.geocodeDueAt} is not null`),
