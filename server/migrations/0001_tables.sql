@@ -514,6 +514,7 @@ ALTER TABLE "tickets" ADD CONSTRAINT "tickets_order_id_orders_id_fk" FOREIGN KEY
 ALTER TABLE "yards" ADD CONSTRAINT "yards_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
+CREATE INDEX "customers_by_name" ON "users" USING btree (search_fold("name") collate "C","id") WHERE "users"."role" = 'homeowner' and "users"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "payment_methods_user_id_created_at_index" ON "payment_methods" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_default_card" ON "payment_methods" USING btree ("user_id") WHERE "payment_methods"."is_default";--> statement-breakpoint
 CREATE INDEX "vault_deletions_due_at_index" ON "vault_deletions" USING btree ("due_at");--> statement-breakpoint
@@ -521,6 +522,7 @@ CREATE INDEX "time_off_last_day_index" ON "time_off" USING btree ("last_day");--
 CREATE INDEX "disputes_order_id_index" ON "disputes" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "attempt_counts_resets_at_index" ON "attempt_counts" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_subject_id_id_index" ON "audit_entries" USING btree ("subject_id","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_action_id_index" ON "audit_entries" USING btree ("action","id");--> statement-breakpoint
 CREATE INDEX "deliveries_due_at_index" ON "deliveries" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "deliveries_user_id_index" ON "deliveries" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
@@ -555,4 +557,5 @@ CREATE INDEX "tickets_status_last_message_at_id_index" ON "tickets" USING btree 
 CREATE INDEX "tickets_waiting" ON "tickets" USING btree ("waiting_since","id") WHERE "tickets"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "tickets_mirror_due_at_index" ON "tickets" USING btree ("mirror_due_at") WHERE "tickets"."mirror_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "yards_owner_id_created_at_index" ON "yards" USING btree ("owner_id","created_at");--> statement-breakpoint
+CREATE INDEX "yards_unplaced" ON "yards" USING btree ("id") WHERE "yards"."lat" is null and "yards"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "yards_geocode_due_at_index" ON "yards" USING btree ("geocode_due_at") WHERE "yards"."geocode_due_at" is not null;
