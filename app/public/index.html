@@ -1,0 +1,44 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>On Demand Lawn Care</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #f7f8f3;
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid #1d4f91;
+        outline-offset: 1px;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #0f1511;
+        }
+        :focus-visible {
+          outline-color: #9cc3f5;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>On Demand Lawn Care needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

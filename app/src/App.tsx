@@ -1,0 +1,45 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Root } from './components/navigation/Root';
+import { ConfirmHost } from './components/ui/ConfirmHost';
+import { KeyboardRoot } from './components/ui/keyboard';
+import { ToastHost } from './components/ui/ToastHost';
+import { QueryProvider } from './providers/api/QueryProvider';
+import { ConnectivityProvider } from './providers/connectivity/ConnectivityProvider';
+import { LanguageProvider } from './providers/language/LanguageProvider';
+import { SessionProvider } from './providers/session/SessionProvider';
+import { ThemeProvider } from './providers/theme/ThemeProvider';
+
+// The splash stays until the session and its cache are read, so that the first screen drawn is the right one.
+void preventAutoHideAsync();
+
+export function Providers({ children }: { children: ReactNode }) {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardRoot>
+        <ThemeProvider>
+          <LanguageProvider>
+            <ConnectivityProvider>
+              <SessionProvider>
+                <QueryProvider>
+                  <ToastHost>
+                    <ConfirmHost>{children}</ConfirmHost>
+                  </ToastHost>
+                </QueryProvider>
+              </SessionProvider>
+            </ConnectivityProvider>
+          </LanguageProvider>
+        </ThemeProvider>
+      </KeyboardRoot>
+    </SafeAreaProvider>
+  );
+}
+
+export function App() {
+  return (
+    <Providers>
+      <Root />
+    </Providers>
+  );
+}

@@ -1,0 +1,60 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { ScreensContext, tabsRoute } from '../../providers/navigation/useNav';
+import { useColors } from '../../providers/theme/useColors';
+import { isTab, type ScreenEntry } from '../../types/screens';
+import { Chrome } from './Chrome';
+import { linkingFor } from './linkingFor';
+import { screenComponentFor } from './screenComponentFor';
+import { tabsOf } from './tabsOf';
+
+const Stack = createStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const noTabBar = () => null;
+
+/** One stack for the role, with the tabs at its bottom. The tab bar is drawn around the stack, so it never leaves. */
+function navigatorFor(screens: ScreenEntry[]) {
+  const tabs = tabsOf(screens).map((screen) => (
+    <Tab.Screen key={screen.name} name={screen.name} component={screenComponentFor(screen)} />
+  ));
+  const Tabs = () => (
+    <Tab.Navigator tabBar={noTabBar} backBehavior="history" screenOptions={{ headerShown: false }}>
+      {tabs}
+    </Tab.Navigator>
+  );
+  return (
+    <Stack.Navigator
+      layout={({ state, children }) => <Chrome state={state}>{children}</Chrome>}
+      screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+    >
+      <Stack.Screen name={tabsRoute} component={Tabs} />
+      {screens
+        .filter((screen) => !isTab(screen))
+        .map((screen) => (
+          <Stack.Screen key={screen.name} name={screen.name} component={screenComponentFor(screen)} />
+        ))}
+    </Stack.Navigator>
+  );
+}
+
+export function RoleNavigator({ screens }: { screens: ScreenEntry[] }) {
+  const { background } = useColors();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+  const { linking, navigator } = useMemo(
+    () => ({ linking: linkingFor(screens), navigator: navigatorFor(screens) }),
+    [screens],
+  );
+  return (
+    <ScreensContext value={screens}>
+      <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+        {navigator}
+      </NavigationContainer>
+    </ScreensContext>
+  );
+}

@@ -1,0 +1,7 @@
+import { useFreshUser } from '../../providers/session/useFreshUser';
+
+/** Runs for as long as someone is signed in. `useNav` works here. */
+export function SignedInEffects() {
+  useFreshUser();
+  return null;
+}

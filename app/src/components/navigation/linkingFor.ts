@@ -1,0 +1,28 @@
+import { getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
+import { tabsRoute } from '../../providers/navigation/useNav';
+import { appLinkPrefixes } from '../../services/appLinks';
+import { isTab, type ScreenEntry } from '../../types/screens';
+
+const pathsOf = (screens: ScreenEntry[]) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+
+/** Gives each screen its URL. One opened by URL gets its tab beneath it, so Back has somewhere to go. */
+export function linkingFor(screens: ScreenEntry[]): LinkingOptions<ParamListBase> {
+  const stacked = screens.filter((screen) => !isTab(screen));
+  return {
+    prefixes: appLinkPrefixes,
+    config: {
+      screens: { [tabsRoute]: { screens: pathsOf(screens.filter(isTab)) }, ...pathsOf(stacked) } as never,
+    },
+    getStateFromPath(path, config) {
+      const state = getStateFromPath(path, config);
+      const opened = stacked.find(({ name }) => name === state?.routes[0]?.name);
+      if (!state || !opened) return state;
+      return {
+        index: 1,
+        routes: [{ name: tabsRoute, state: { routes: [{ name: opened.tab }] } }, ...state.routes],
+      };
+    },
+    // Without an action, a link resets the stack to that state, where the default would navigate to it and drop the tab.
+    getActionFromState: () => undefined,
+  };
+}

@@ -1,0 +1,34 @@
+import { useIsFocused, useRoute } from '@react-navigation/native';
+import { memo, useMemo } from 'react';
+import { InViewContext } from '../../providers/navigation/useIsInView';
+import { useNav } from '../../providers/navigation/useNav';
+import { ActingForContext } from '../../providers/session/useActingFor';
+import { isTab, type ScreenEntry } from '../../types/screens';
+import { ScreenContext } from '../ui/ScreenContext';
+import { CrashBoundary } from './CrashBoundary';
+
+/** Wraps a screen in what it needs to know: whether it is in view, whom it acts for, and the way back. */
+export function screenComponentFor(screen: ScreenEntry) {
+  const Content = memo(screen.component);
+  const Notice = screen.notice;
+  return function RoutedScreen() {
+    const params: { customerId?: string } | undefined = useRoute().params;
+    const { back } = useNav();
+    const surroundings = useMemo(
+      () => ({ onBack: isTab(screen) ? undefined : back, notice: Notice && <Notice /> }),
+      [back],
+    );
+    const customerId = screen.path.includes(':customerId') ? params?.customerId : undefined;
+    return (
+      <InViewContext value={useIsFocused()}>
+        <ActingForContext value={customerId}>
+          <ScreenContext value={surroundings}>
+            <CrashBoundary>
+              <Content />
+            </CrashBoundary>
+          </ScreenContext>
+        </ActingForContext>
+      </InViewContext>
+    );
+  };
+}

@@ -1,0 +1,45 @@
+import { View, type ViewProps } from 'react-native';
+import { makeStyles } from '../../providers/theme/makeStyles';
+import { radius, space, type Tone } from '../../providers/theme/tokens';
+import { useColors } from '../../providers/theme/useColors';
+import { gapOf, type Gap } from './Stack';
+import { Touchable } from './Touchable';
+
+type Props = ViewProps & {
+  onPress?: () => void;
+  disabled?: boolean;
+  selected?: boolean;
+  tone?: Tone;
+  gap?: Gap;
+  /** No padding: its content runs to the edge. */
+  flush?: boolean;
+};
+
+export function Card({ onPress, disabled, selected, tone, gap = 'sm', flush, style, ...props }: Props) {
+  const styles = useStyles();
+  const colors = useColors();
+  const look = [
+    styles.card,
+    flush ? styles.flush : [styles.padded, { gap: gapOf(gap) }],
+    tone && { backgroundColor: colors[`${tone}Tint`], borderColor: 'transparent' },
+    selected && styles.selected,
+    style,
+  ];
+  return onPress ? (
+    <Touchable onPress={onPress} disabled={disabled} style={look} {...(props as object)} />
+  ) : (
+    <View style={look} {...props} />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: {
+    backgroundColor: colors.surface,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
+  padded: { padding: space.lg },
+  flush: { overflow: 'hidden' },
+  selected: { backgroundColor: colors.primaryTint, borderColor: colors.primary },
+}));

@@ -1,0 +1,6 @@
+import { View } from 'react-native';
+import { useColors } from '../../providers/theme/useColors';
+
+export function Divider() {
+  return <View style={{ height: 1, backgroundColor: useColors().divider }} />;
+}

@@ -1,0 +1,67 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCommonText } from '../../providers/language/translations/useCommonText';
+import { space, touchTarget } from '../../providers/theme/tokens';
+import { font } from '../../providers/theme/typography';
+import { useLayout } from '../../providers/theme/useLayout';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { ScreenContext } from './ScreenContext';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export type HeaderProps = {
+  title: string;
+  subtitle?: string;
+  /** A chip or buttons beside the title. */
+  accessory?: ReactNode;
+};
+
+export function BackLink({ onPress }: { onPress: () => void }) {
+  const t = useCommonText();
+  return (
+    <Touchable onPress={onPress} style={styles.back}>
+      <Icon icon={ChevronLeft} tone="primary" size={22} />
+      <Text variant="strong" tone="primary">
+        {t('back')}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function ScreenHeader({ title, subtitle, accessory }: HeaderProps) {
+  const { notice, pane } = use(ScreenContext);
+  const { isLargeText } = useLayout();
+  return (
+    <View style={styles.header}>
+      {notice}
+      <Row wrap justify="between" gap="sm">
+        {/* Titles start large, so they grow less: a word of one must still fit across a small phone. */}
+        <Text
+          variant="title"
+          style={isLargeText && styles.restrained}
+          {...(pane === 'detail' && { 'aria-level': 2 })}
+        >
+          {title}
+        </Text>
+        {accessory}
+      </Row>
+      {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.xs, paddingBottom: space.xs },
+  restrained: font(20, 25, '700'),
+  back: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    minHeight: touchTarget,
+    marginLeft: -6,
+    paddingRight: space.lg,
+  },
+});

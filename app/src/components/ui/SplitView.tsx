@@ -1,0 +1,58 @@
+import { use, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { InViewContext } from '../../providers/navigation/useIsInView';
+import { makeStyles } from '../../providers/theme/makeStyles';
+import { useLayout } from '../../providers/theme/useLayout';
+import { ScreenContext } from './ScreenContext';
+
+type Props = {
+  list: ReactNode;
+  /** Null while nothing is chosen. */
+  detail: ReactNode;
+  /** Fills the detail's side while nothing is chosen. */
+  placeholder?: ReactNode;
+  onClose: () => void;
+};
+
+// The sidebar, the list and a readable detail.
+const minWidth = 1040;
+
+/** Two Screens side by side in a wide window. In a narrow one the detail covers the list. */
+export function SplitView({ list, detail, placeholder, onClose }: Props) {
+  const styles = useStyles();
+  const { width, fontScale } = useLayout();
+  const surroundings = use(ScreenContext);
+  const isInView = use(InViewContext);
+  const isSplit = width / fontScale >= minWidth;
+  const isCovered = !isSplit && Boolean(detail);
+  return (
+    <View style={styles.frame}>
+      <View
+        style={
+          isSplit ? [styles.list, { width: 380 * fontScale }] : isCovered ? styles.hidden : styles.filling
+        }
+      >
+        <InViewContext value={isInView && !isCovered}>
+          <ScreenContext value={isSplit ? { ...surroundings, pane: 'list' } : surroundings}>
+            {list}
+          </ScreenContext>
+        </InViewContext>
+      </View>
+      {detail ? (
+        <View style={styles.filling}>
+          <ScreenContext value={isSplit ? { pane: 'detail' } : { onBack: onClose }}>{detail}</ScreenContext>
+        </View>
+      ) : (
+        isSplit && <View style={[styles.filling, styles.centred]}>{placeholder}</View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
+  list: { borderRightWidth: 1, borderRightColor: colors.divider },
+  filling: { flex: 1 },
+  hidden: { display: 'none' },
+  centred: { justifyContent: 'center' },
+}));

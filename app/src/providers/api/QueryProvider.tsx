@@ -1,0 +1,66 @@
+import type { User } from '@lawn/domain/types/user';
+import { QueryClient, QueryClientProvider, useIsRestoring } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useState, type ReactNode } from 'react';
+import { queryPersister } from '../../services/queryPersister';
+import type { ApiFailure } from '../../types/apiFailure';
+import { useSession } from '../session/useSession';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiFailure;
+  }
+}
+
+const dayMs = 86_400_000;
+
+// A Mower's copy holds other people's addresses and gate notes.
+const cacheLifeMs = (user: User | null) => (user?.role === 'mower' ? dayMs : 21 * dayMs);
+
+const newClient = (gcTime: number) =>
+  new QueryClient({
+    defaultOptions: {
+      // Offline, a retry waits for the connection, so the screen recovers by itself.
+      queries: {
+        gcTime,
+        retry: (count, error) => error.kind === 'offline' || (error.status >= 500 && count < 2),
+      },
+      // A write is never queued to go out later, when its user no longer expects it.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+
+const Restored = ({ children }: { children: ReactNode }) => (useIsRestoring() ? null : children);
+
+function UserQueries({ user, children }: { user: User | null; children: ReactNode }) {
+  const maxAge = cacheLifeMs(user);
+  const [client] = useState(() => newClient(maxAge));
+  const [persister] = useState(() => user && queryPersister(user.id, maxAge));
+  useEffect(() => () => client.clear(), [client]);
+
+  if (!persister) return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+  return (
+    <PersistQueryClientProvider
+      client={client}
+      persistOptions={{
+        persister,
+        maxAge,
+        dehydrateOptions: {
+          shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.persist === true,
+        },
+      }}
+    >
+      <Restored>{children}</Restored>
+    </PersistQueryClientProvider>
+  );
+}
+
+/** Each user gets a new cache and a new tree beneath it, so nothing of one shows to the next. */
+export function QueryProvider({ children }: { children: ReactNode }) {
+  const { user } = useSession();
+  return (
+    <UserQueries key={user?.id} user={user}>
+      {children}
+    </UserQueries>
+  );
+}

@@ -1,0 +1,53 @@
+import { defineText } from '../defineText';
+
+export const useAuthText = defineText('auth', {
+  headline: {
+    en: 'A fresh-cut lawn, booked in a minute',
+    es: 'Tu césped recién cortado, reservado en un minuto',
+  },
+  'promise.price': { en: 'See the price as you pick', es: 'Ve el precio mientras eliges' },
+  'promise.date': { en: 'Done by the day you choose', es: 'Listo para el día que elijas' },
+  'promise.pay': { en: 'Charged only when it is done', es: 'Pagas solo cuando está hecho' },
+  otherLanguage: { en: 'Español', es: 'English' },
+  signUp: { en: 'Sign up', es: 'Crear cuenta' },
+  signUpTitle: { en: 'Create your account', es: 'Crea tu cuenta' },
+  signIn: { en: 'Sign in', es: 'Entrar' },
+  signInTitle: { en: 'Welcome back', es: 'Hola de nuevo' },
+  haveAccount: { en: 'I already have an account', es: 'Ya tengo una cuenta' },
+  noAccount: { en: "I'm new here", es: 'Aún no tengo cuenta' },
+  name: { en: 'Name', es: 'Nombre' },
+  email: { en: 'Email', es: 'Correo' },
+  password: { en: 'Password', es: 'Contraseña' },
+  passwordHint: { en: 'At least 8 characters', es: 'Al menos 8 caracteres' },
+  forgotPassword: { en: 'Forgot your password?', es: '¿Olvidaste tu contraseña?' },
+  useCode: { en: 'Email me a code instead', es: 'Recibir un código por correo' },
+  codeTitle: { en: 'Sign in with a code', es: 'Entra con un código' },
+  resetTitle: { en: 'Reset your password', es: 'Cambia tu contraseña' },
+  codeIntro: {
+    en: "We'll email you six digits. No password needed.",
+    es: 'Te enviaremos seis dígitos. No necesitas contraseña.',
+  },
+  resetIntro: {
+    en: "We'll email you six digits, and then you can choose a new one.",
+    es: 'Te enviaremos seis dígitos y luego podrás elegir una nueva.',
+  },
+  sendCode: { en: 'Send code', es: 'Enviar código' },
+  enterCodeTitle: { en: 'Check your email', es: 'Revisa tu correo' },
+  codeSent: {
+    en: 'If {{email}} has an account, a code is on its way. It works for ten minutes.',
+    es: 'Si {{email}} tiene una cuenta, el código va en camino. Sirve por diez minutos.',
+  },
+  code: { en: 'Code', es: 'Código' },
+  zip: { en: 'ZIP code of your yard', es: 'Código postal de tu jardín' },
+  zipHint: { en: 'So that we know it is you', es: 'Para saber que eres tú' },
+  sendAgain: { en: 'Send a new code', es: 'Enviar otro código' },
+  sentAgain: { en: 'A new code is on its way', es: 'Va en camino un código nuevo' },
+  newPasswordTitle: { en: 'Choose a password', es: 'Elige una contraseña' },
+  newPasswordIntro: {
+    en: "You'll use it the next time you sign in.",
+    es: 'La usarás la próxima vez que entres.',
+  },
+  newPassword: { en: 'New password', es: 'Nueva contraseña' },
+  savePassword: { en: 'Save password', es: 'Guardar contraseña' },
+  later: { en: 'Not now', es: 'Ahora no' },
+});

@@ -1,0 +1,43 @@
+import { defineText } from '../defineText';
+
+export const useCommonText = defineText('common', {
+  appName: { en: 'On Demand Lawn Care', es: 'On Demand Lawn Care' },
+  add: { en: 'Add', es: 'Agregar' },
+  back: { en: 'Back', es: 'Atrás' },
+  cancel: { en: 'Cancel', es: 'Cancelar' },
+  change: { en: 'Change', es: 'Cambiar' },
+  close: { en: 'Close', es: 'Cerrar' },
+  continue: { en: 'Continue', es: 'Continuar' },
+  delete: { en: 'Delete', es: 'Eliminar' },
+  done: { en: 'Done', es: 'Listo' },
+  edit: { en: 'Edit', es: 'Editar' },
+  retry: { en: 'Try again', es: 'Reintentar' },
+  save: { en: 'Save', es: 'Guardar' },
+  search: { en: 'Search', es: 'Buscar' },
+  choose: { en: 'Choose', es: 'Elegir' },
+  loading: { en: 'Loading', es: 'Cargando' },
+  noMatches: { en: 'Nothing matches that', es: 'No hay coincidencias' },
+  offline: { en: 'Offline', es: 'Sin conexión' },
+  needsConnection: { en: 'Needs connection', es: 'Necesita conexión' },
+  notSavedTitle: { en: 'Not saved on this device yet', es: 'Aún no está guardado aquí' },
+  notSavedMessage: {
+    en: 'It will load by itself when you are back online.',
+    es: 'Se cargará solo cuando vuelva la conexión.',
+  },
+  failedTitle: { en: "This didn't load", es: 'No se pudo cargar' },
+  missingTitle: { en: "We can't find that", es: 'No lo encontramos' },
+  crashedMessage: {
+    en: 'Check your connection and try again. What you had saved is safe.',
+    es: 'Revisa tu conexión e inténtalo de nuevo. Lo que guardaste está a salvo.',
+  },
+  showPassword: { en: 'Show password', es: 'Mostrar contraseña' },
+  hidePassword: { en: 'Hide password', es: 'Ocultar contraseña' },
+  checkFields: { en: 'Check what is marked above', es: 'Revisa lo marcado arriba' },
+  discardTitle: { en: 'Discard your changes?', es: '¿Descartar los cambios?' },
+  discardMessage: {
+    en: "What you entered here isn't saved.",
+    es: 'Lo que escribiste aquí no está guardado.',
+  },
+  discard: { en: 'Discard', es: 'Descartar' },
+  keepEditing: { en: 'Keep editing', es: 'Seguir editando' },
+});

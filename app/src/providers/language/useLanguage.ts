@@ -1,0 +1,4 @@
+import { use } from 'react';
+import { LanguageContext } from './LanguageProvider';
+
+export const useLanguage = () => use(LanguageContext);

@@ -1,0 +1,72 @@
+import {
+  CommonActions,
+  NavigationContainerRefContext,
+  NavigationRouteContext,
+  StackActions,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { createContext, use, useMemo } from 'react';
+import type { RouteName, Routes } from '../../types/routes';
+import { isTab, type ScreenEntry } from '../../types/screens';
+import { useActingFor } from '../session/useActingFor';
+
+/** The screens of the signed-in role. */
+export const ScreensContext = createContext<ScreenEntry[]>([]);
+
+/** The stack's first screen, which holds the tabs. */
+export const tabsRoute = 'Tabs';
+
+type Params<Name extends RouteName> =
+  | Routes[Name]
+  | (NonNullable<Routes[Name]> extends never
+      ? { customerId: string }
+      : Routes[Name] & { customerId: string });
+
+type Go = <Name extends RouteName>(
+  name: Name,
+  ...params: undefined extends Routes[Name] ? [params?: Params<Name>] : [params: Params<Name>]
+) => void;
+
+/** Moves between the role's screens by name, whether they are tabs or lie over them. */
+export function useNav() {
+  const root = use(NavigationContainerRefContext);
+  const routeKey = use(NavigationRouteContext)?.key;
+  const screens = use(ScreensContext);
+  const customerId = useActingFor();
+
+  return useMemo(() => {
+    const showTab = (screen: string, params?: object) =>
+      root?.dispatch(CommonActions.navigate(tabsRoute, { screen, params }, { pop: true }));
+
+    const going =
+      (actionFor: (screen: ScreenEntry, params?: object) => NavigationAction): Go =>
+      (name, ...[given]) => {
+        const screen = screens.find((entry) => entry.name === name);
+        if (!screen) throw new Error(`This role has no ${name} screen`);
+        const params = screen.path.includes(':customerId') ? { customerId, ...given } : given;
+        if (isTab(screen)) showTab(name, params);
+        else root?.dispatch(actionFor(screen, params));
+      };
+
+    const isOnTabs = () => root?.getRootState()?.index === 0;
+
+    return {
+      to: going(({ name }, params) => CommonActions.navigate(name, params)),
+      replace: going(({ name }, params) =>
+        isOnTabs() ? StackActions.push(name, params) : StackActions.replace(name, params),
+      ),
+      backTo: going(({ name }, params) => StackActions.popTo(name, params, { merge: true })),
+      /** Leaves the screens that led here, and opens this one over its own tab. */
+      open: going(({ name, tab }, params) => {
+        showTab(tab);
+        return StackActions.push(name, params);
+      }),
+      back() {
+        if (!isOnTabs()) root?.dispatch(StackActions.pop());
+      },
+      setParams: (params: Record<string, string | undefined>) =>
+        root?.dispatch({ ...CommonActions.setParams(params), source: routeKey }),
+      has: (name: RouteName) => screens.some((entry) => entry.name === name),
+    };
+  }, [root, routeKey, screens, customerId]);
+}

@@ -1,0 +1,4 @@
+import { use } from 'react';
+import { LayoutContext } from './ThemeProvider';
+
+export const useLayout = () => use(LayoutContext);

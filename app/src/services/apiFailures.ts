@@ -1,0 +1,27 @@
+import type { FailureBody } from '@lawn/domain/types/fields';
+import type { ApiFailure } from '../types/apiFailure';
+import { addTranslations, currentLanguage } from './i18n';
+
+const translators = addTranslations('failure', {
+  unreachable: {
+    en: "We couldn't reach the server. Check your connection and try again.",
+    es: 'No pudimos conectar con el servidor. Revisa tu conexión e inténtalo de nuevo.',
+  },
+  unexpected: {
+    en: 'Something went wrong on our side. Please try again.',
+    es: 'Algo falló de nuestro lado. Inténtalo de nuevo.',
+  },
+});
+
+export const offlineFailure = (): ApiFailure =>
+  Object.assign(new Error(translators[currentLanguage()]('unreachable')), { kind: 'offline' as const });
+
+/** `body` has no `error` when a proxy answered in the server's place. */
+export function refusal(status: number, body: Partial<FailureBody>): ApiFailure {
+  const {
+    code = 'unexpected',
+    message = translators[currentLanguage()]('unexpected'),
+    fields = {},
+  } = body.error ?? {};
+  return Object.assign(new Error(message), { kind: 'refused' as const, status, code, fields, body });
+}

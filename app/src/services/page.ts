@@ -1,0 +1,6 @@
+/** What only a web page has. A phone has no title bar, and scales text by itself. */
+export const page = {
+  setTitle(_title: string) {},
+  setLanguage(_language: string) {},
+  fontScale: undefined as number | undefined,
+};

@@ -1,0 +1,36 @@
+/** Every screen and its parameters. They are strings, because each screen has a URL. */
+export type Routes = {
+  // Signed out
+  Welcome: undefined;
+  SignUp: undefined;
+  SignIn: undefined;
+  EmailCode: { email?: string; reason?: 'forgot' } | undefined;
+
+  // Booking, yards, cards, orders and plans
+  Book: undefined;
+  Orders: undefined;
+
+  // Support and account
+  Support: undefined;
+  Inbox: { ticketId?: string } | undefined;
+  Account: undefined;
+
+  // Mower
+  Jobs: undefined;
+  Route: undefined;
+  Earnings: undefined;
+  Reports: undefined;
+
+  // Dispatch
+  Board: undefined;
+  Team: undefined;
+
+  // Office
+  Attention: undefined;
+  Customers: undefined;
+  Prices: undefined;
+  ToPhone: undefined;
+  Audit: undefined;
+};
+
+export type RouteName = keyof Routes;
