@@ -347,6 +347,12 @@ CREATE TABLE "tax_rates" (
 	CONSTRAINT "tax_rates_region_postal_code_pk" PRIMARY KEY("region","postal_code")
 );
 --> statement-breakpoint
+CREATE TABLE "reconciliation" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"compared_until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "report_changes" (
 	"at" timestamp (3) with time zone NOT NULL
 );
