@@ -1,5 +1,7 @@
 import { cardsArea } from './services/cards/area.ts';
 import { httpArea } from './services/http/area.ts';
+import { ordersArea } from './services/orders/area.ts';
+import { plansArea } from './services/plans/area.ts';
 import { pricingArea } from './services/pricing/area.ts';
 import { yardsArea } from './services/yards/area.ts';
 import { photosArea } from './services/orders/photos/area.ts';
@@ -16,6 +18,8 @@ export const areas: Area[] = [
   pricingArea,
   yardsArea,
   cardsArea,
+  ordersArea,
+  plansArea,
   photosArea,
   reportsArea,
 ];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { addressSchema, pointSchema } from './address.ts';
+import { disputeSchema } from './dispute.ts';
 import { centsSchema, daySchema, idSchema, instantSchema } from './fields.ts';
 import { paymentSchema, refundSchema } from './payment.ts';
 import { priceLineSchema, serviceCodeSchema, sizeTierSchema, totalsSchema } from './price.ts';
@@ -135,8 +136,10 @@ export const orderDetailSchema = jobSchema.extend({
   events: z.array(statusEventSchema),
   payments: z.array(paymentSchema),
   refunds: z.array(refundSchema),
+  disputes: z.array(disputeSchema),
   photos: z.array(z.object({ id: idSchema, kind: photoKindSchema })),
-  /** For agents only. */
+  /** These two are for agents only. */
+  writeOffReason: z.string().nullable().optional(),
   flags: z.array(flagSchema).optional(),
 });
 export type OrderDetail = z.infer<typeof orderDetailSchema>;

@@ -1,6 +1,6 @@
 import type { Day } from '@lawn/domain/types/fields';
 
-type OrderNoticeKind =
+export type OrderNoticeKind =
   | 'orderScheduled'
   | 'paymentFailed'
   | 'orderDateChanged'

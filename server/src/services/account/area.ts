@@ -1,8 +1,10 @@
 import type { Area } from '../../types/area.ts';
 import { meRoutes } from './meRoutes.ts';
+import { yardAndCardRoutes } from './yardAndCardRoutes.ts';
 
 export const accountArea: Area = {
   routes(api, deps) {
     meRoutes(api, deps);
+    yardAndCardRoutes(api, deps);
   },
 };

@@ -64,3 +64,14 @@ export async function isRepeat(tx: Tx, caller: Caller) {
   const claimed = await claim(tx, caller.intent);
   return claimed.length === 0 && wasDone(tx, caller);
 }
+
+/** Notes that the request took up an existing record, so that its repeats answer with that one. */
+export async function pointIntentAt(tx: Tx, { intent }: Caller, recordId: string) {
+  await tx.update(intents).set({ recordId }).where(eq(intents.id, intent.id));
+}
+
+/** The record that a repeated request made or took up. */
+export async function recordIdOf(tx: Tx, { intent }: Caller) {
+  const [earlier] = await tx.select().from(intents).where(eq(intents.id, intent.id));
+  return earlier?.recordId ?? intent.id;
+}

@@ -1,3 +1,4 @@
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 
 type Statement<Result> = { execute(values: Record<string, unknown>): Promise<Result> };
@@ -16,4 +17,13 @@ export function prepared<Result>(
     if (!statement) statements.set(db, (statement = build(db).prepare(name)));
     return statement.execute(values);
   };
+}
+
+/** A placeholder for each column, under the column's own name. Unlike drizzle's own, these take a null. */
+export function placeholdersFor<Key extends string>(columns: Record<Key, Column>, prefix = '') {
+  const placeholders = Object.entries<Column>(columns).map(([key, column]) => {
+    const mapToDriverValue = (value: unknown) => (value === null ? null : column.mapToDriverValue(value));
+    return [key, sql`${sql.param(sql.placeholder(prefix + key), { mapToDriverValue })}`];
+  });
+  return Object.fromEntries(placeholders) as Record<Key, SQL>;
 }

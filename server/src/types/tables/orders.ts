@@ -92,6 +92,7 @@ export const orders = pgTable(
       .references(() => paymentMethods.id),
     paymentDueCents: cents().notNull().default(0),
     writtenOffCents: cents().notNull().default(0),
+    writeOffReason: text(),
     /** When the processor is next to be called about this order. */
     moneyDueAt: instant(),
     /** Held while a call runs, so that an order has one at a time. */

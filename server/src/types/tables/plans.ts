@@ -20,6 +20,8 @@ export const plans = pgTable(
     paymentMethodId: uuid().references(() => paymentMethods.id),
     status: text(oneOf(planStatusSchema)).notNull(),
     pauseReason: text(oneOf(pauseReasonSchema)),
+    /** The visit whose decline paused the plan. Paying for it resumes the plan. */
+    declinedOrderId: uuid(),
     totalCents: cents().notNull(),
     proposedTotalCents: cents(),
     /** The service-by date of the first visit that is not yet an order. */

@@ -1,0 +1,73 @@
+import type { YardChange } from '@lawn/domain/types/yard';
+import type { Caller } from '../../types/caller.ts';
+import type { Deps } from '../../types/deps.ts';
+import { lockCustomer } from '../auth/lockCustomer.ts';
+import { removeCard } from '../cards/removeCard.ts';
+import { audit } from '../http/audit.ts';
+import { Failure } from '../http/Failure.ts';
+import { cancelFailedOrders } from '../orders/cancelOrder.ts';
+import { hasOpenOrders, isCardNeededByOrders, moveOrdersToCard } from '../orders/openOrders.ts';
+import { endPlansAtYard } from '../plans/endPlans.ts';
+import { isCardNeededByPlans, movePlansToCard } from '../plans/planCards.ts';
+import { findYard, isMove, markYardDeleted, updateYard } from '../yards/yardChanges.ts';
+import { readYard } from '../yards/yardViews.ts';
+
+const cannotMoveYard = () =>
+  new Failure(409, 'yard_has_open_order', {
+    en: "This yard has an open order, so its address and pin can't change yet",
+    es: 'Este jardín tiene un pedido abierto, así que aún no se puede cambiar su dirección ni su marcador',
+  });
+
+const cannotDeleteYard = () =>
+  new Failure(409, 'yard_has_open_order', {
+    en: "This yard has an open order, so it can't be deleted yet",
+    es: 'Este jardín tiene un pedido abierto, así que aún no se puede eliminar',
+  });
+
+const lastCardNeeded = () =>
+  new Failure(409, 'card_in_use', {
+    en: 'An open order or a plan needs this card. Add another card first',
+    es: 'Un pedido abierto o un plan necesita esta tarjeta. Agrega otra primero',
+  });
+
+export const changeYard = (deps: Deps, caller: Caller, id: string, change: YardChange) =>
+  deps.db.transaction(async (tx) => {
+    await lockCustomer(tx, caller.customerId);
+    const yard = await findYard(tx, caller.customerId, id);
+    if (isMove(yard, change)) {
+      if (await hasOpenOrders(tx, caller.customerId, id)) throw cannotMoveYard();
+      await cancelFailedOrders(tx, deps, caller.customerId, id);
+    }
+    await updateYard(tx, deps, yard, change);
+    await audit(tx, caller, deps.clock.now(), { action: 'yard_changed' });
+    return readYard(tx, id);
+  });
+
+export const deleteYard = (deps: Deps, caller: Caller, id: string) =>
+  deps.db.transaction(async (tx) => {
+    await lockCustomer(tx, caller.customerId);
+    const yard = await findYard(tx, caller.customerId, id);
+    if (await hasOpenOrders(tx, caller.customerId, id)) throw cannotDeleteYard();
+    await endPlansAtYard(tx, deps, id);
+    await cancelFailedOrders(tx, deps, caller.customerId, id);
+    await markYardDeleted(tx, deps, yard);
+    await audit(tx, caller, deps.clock.now(), { action: 'yard_deleted' });
+  });
+
+/** Open orders and plans on the card move to the default one. */
+export const deleteCard = (deps: Deps, caller: Caller, id: string) =>
+  deps.db.transaction(async (tx) => {
+    const { customerId } = caller;
+    await lockCustomer(tx, customerId);
+    const successor = await removeCard(tx, deps, customerId, id);
+    if (successor) {
+      await movePlansToCard(tx, customerId, id, successor.id);
+      await moveOrdersToCard(tx, customerId, id, successor.id);
+    } else if (
+      (await isCardNeededByOrders(tx, customerId, id)) ||
+      (await isCardNeededByPlans(tx, customerId, id))
+    ) {
+      throw lastCardNeeded();
+    }
+    await audit(tx, caller, deps.clock.now(), { action: 'card_removed' });
+  });

@@ -1,0 +1,39 @@
+import { eq } from 'drizzle-orm';
+import type { Caller } from '../../types/caller.ts';
+import type { Tx } from '../../types/database.ts';
+import type { Deps } from '../../types/deps.ts';
+import { orders, type OrderRow } from '../../types/tables/orders.ts';
+import { lockCustomer } from '../auth/lockCustomer.ts';
+import { found } from '../http/failures.ts';
+import { isRepeat } from '../http/intents.ts';
+import { lockOrder } from './changeOrder.ts';
+import { readOrder } from './orderViews.ts';
+import { settleMoney } from './settleMoney.ts';
+
+type Work = (tx: Tx, order: OrderRow) => Promise<unknown>;
+
+/** Does `work` once on the caller's locked order, then whatever the processor is owed, and returns the order. */
+export async function actOnOrder(deps: Deps, caller: Caller, orderId: string, work: Work) {
+  const isMoneyOwed = await deps.db.transaction(async (tx) => {
+    if (!(await isRepeat(tx, caller))) await work(tx, await lockOrder(tx, orderId, caller));
+    const [order] = await tx
+      .select({ since: orders.moneyUnresolvedSince })
+      .from(orders)
+      .where(eq(orders.id, orderId));
+    return Boolean(order?.since);
+  });
+  if (isMoneyOwed) await settleMoney(deps, orderId);
+  return readOrder(deps.db, caller, orderId);
+}
+
+/** Does `work` once with the customer locked as well, so that the card or the yard cannot go meanwhile. */
+export const actWithCard = (deps: Deps, caller: Caller, orderId: string, work: Work) =>
+  deps.db.transaction(async (tx) => {
+    if (await isRepeat(tx, caller)) return;
+    const [order] = await tx
+      .select({ customerId: orders.customerId })
+      .from(orders)
+      .where(eq(orders.id, orderId));
+    await lockCustomer(tx, found(order).customerId);
+    await work(tx, await lockOrder(tx, orderId, caller));
+  });

@@ -1,0 +1,13 @@
+import type { Area } from '../../types/area.ts';
+import { actionRoutes } from './actionRoutes.ts';
+import { orderRoutes } from './orderRoutes.ts';
+import { sweepMoney } from './settleMoney.ts';
+import { sweepOverdue } from './sweepOverdue.ts';
+
+export const ordersArea: Area = {
+  routes(api, deps) {
+    orderRoutes(api, deps);
+    actionRoutes(api, deps);
+  },
+  sweeps: [sweepMoney, sweepOverdue],
+};

@@ -1,0 +1,181 @@
+import { addDays, dayAt, instantOf } from '@lawn/domain/services/days';
+import { isCardExpired } from '@lawn/domain/services/paymentRules';
+import { menuFor, quote } from '@lawn/domain/services/pricing';
+import { earliestDay, isInWindow, serviceWindow } from '@lawn/domain/services/serviceWindow';
+import type { Day } from '@lawn/domain/types/fields';
+import type { ServiceCode, ServicePrice } from '@lawn/domain/types/price';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { Queryable } from '../../types/database.ts';
+import { paymentMethods, type PaymentMethodRow } from '../../types/tables/cards.ts';
+import { orders, type OrderRow } from '../../types/tables/orders.ts';
+import { servicePrices } from '../../types/tables/pricing.ts';
+import { yards, type YardRow } from '../../types/tables/yards.ts';
+import { found } from '../http/failures.ts';
+import { prepared } from '../http/prepared.ts';
+import { columnsOf, jsonListOf, jsonOf } from '../http/sqlJson.ts';
+import { yardRate } from '../pricing/yardRate.ts';
+import {
+  cardExpired,
+  notServed,
+  outsideWindow,
+  priceMismatch,
+  serviceUnavailable,
+  yardNotPlaced,
+} from './failures.ts';
+
+type Card = Pick<PaymentMethodRow, 'id' | 'processorToken' | 'expMonth' | 'expYear'>;
+type UnpaidOrder = Pick<
+  OrderRow,
+  'id' | 'status' | 'yardId' | 'serviceByDate' | 'services' | 'paymentDueCents'
+>;
+
+/** All that decides whether a yard can be booked, and at what price. */
+export type BookingFacts = {
+  yard: Pick<
+    YardRow,
+    | 'id'
+    | 'ownerId'
+    | 'line1'
+    | 'line2'
+    | 'city'
+    | 'region'
+    | 'postalCode'
+    | 'timeZone'
+    | 'sizeTier'
+    | 'ownPrices'
+  >;
+  rateBasisPoints: number | null;
+  prices: ServicePrice[];
+  card: Card | null;
+  /** The customer's orders that wait for a hold or have payment due. */
+  unpaid: UnpaidOrder[];
+};
+
+const selectFacts = prepared('select_booking_facts', (db) =>
+  db
+    .select({
+      yard: columnsOf(
+        yards,
+        'id',
+        'ownerId',
+        'line1',
+        'line2',
+        'city',
+        'region',
+        'postalCode',
+        'timeZone',
+        'sizeTier',
+        'ownPrices',
+      ),
+      rateBasisPoints: yardRate,
+      card: columnsOf(paymentMethods, 'id', 'processorToken', 'expMonth', 'expYear'),
+      prices: jsonListOf(
+        jsonOf<ServicePrice>(
+          columnsOf(servicePrices, 'serviceCode', 'sizeTier', 'priceCents', 'active', 'minutes'),
+        ),
+        {
+          from: servicePrices,
+          where: eq(servicePrices.sizeTier, yards.sizeTier),
+          orderBy: servicePrices.serviceCode,
+        },
+      ),
+      unpaid: jsonListOf(
+        jsonOf<UnpaidOrder>(
+          columnsOf(orders, 'id', 'status', 'yardId', 'serviceByDate', 'services', 'paymentDueCents'),
+        ),
+        {
+          from: orders,
+          where: sql`${orders.customerId} = ${yards.ownerId} and (${orders.status} = 'pending_payment' or ${orders.paymentDueCents} > 0)`,
+          orderBy: orders.createdAt,
+        },
+      ),
+    })
+    .from(yards)
+    .leftJoin(
+      paymentMethods,
+      and(
+        eq(paymentMethods.id, sql.placeholder('cardId')),
+        eq(paymentMethods.userId, yards.ownerId),
+        isNull(paymentMethods.removedAt),
+      ),
+    )
+    .where(
+      and(
+        eq(yards.id, sql.placeholder('yardId')),
+        eq(yards.ownerId, sql.placeholder('customerId')),
+        isNull(yards.deletedAt),
+      ),
+    ),
+);
+
+export const readBookingFacts = async (
+  db: Queryable,
+  of: { customerId: string; yardId: string; cardId: string | null },
+): Promise<BookingFacts> => found((await selectFacts(db, of))[0]);
+
+function quoteIfOffered({ yard, rateBasisPoints, prices }: BookingFacts, services: ServiceCode[]) {
+  const priced = rateBasisPoints === null ? null : quote(menuFor(yard, prices), services, rateBasisPoints);
+  return priced?.lines.length === services.length ? priced : null;
+}
+
+export const totalIfOffered = (facts: BookingFacts, services: ServiceCode[]) =>
+  quoteIfOffered(facts, services)?.totalCents ?? null;
+
+/** What an order keeps from the day that it is booked, or the reason why these services cannot be. */
+export function termsFor(facts: BookingFacts, services: ServiceCode[]) {
+  const { yard, rateBasisPoints } = facts;
+  if (rateBasisPoints === null) throw notServed();
+  const priced = quoteIfOffered(facts, services);
+  if (!priced) throw serviceUnavailable();
+  const { line1, line2, city, region, postalCode, sizeTier } = yard;
+  return {
+    ...priced,
+    services,
+    rateBasisPoints,
+    sizeTier,
+    region,
+    address: { line1, line2, city, region, postalCode },
+  };
+}
+
+export function timeZoneOf({ yard }: BookingFacts) {
+  if (!yard.timeZone) throw yardNotPlaced();
+  return yard.timeZone;
+}
+
+export function usableCard(card: Card | null | undefined, timeZone: string, now: Date) {
+  const chosen = found(card ?? undefined);
+  if (isCardExpired(chosen, dayAt(now, timeZone))) throw cardExpired();
+  return chosen;
+}
+
+export async function findUsableCard(db: Queryable, order: OrderRow, cardId: string, now: Date) {
+  const [card] = await db
+    .select()
+    .from(paymentMethods)
+    .where(
+      and(
+        eq(paymentMethods.id, cardId),
+        eq(paymentMethods.userId, order.customerId),
+        isNull(paymentMethods.removedAt),
+      ),
+    );
+  return usableCard(card, order.timeZone, now);
+}
+
+export function checkTotal(expectedTotalCents: number, totalCents: number) {
+  if (expectedTotalCents !== totalCents) throw priceMismatch(totalCents);
+}
+
+export const endOfDay = (day: Day, timeZone: string) => instantOf(addDays(day, 1), timeZone);
+
+/** An order's dates for a service-by date that someone chose, which must lie in the window. */
+export function datesFor(serviceByDate: Day, order: Pick<OrderRow, 'timeZone' | 'planId'>, now: Date) {
+  const window = serviceWindow(now, order.timeZone);
+  if (!isInWindow(serviceByDate, window)) throw outsideWindow(window);
+  return {
+    serviceByDate,
+    earliestDate: earliestDay(serviceByDate, window.today, order.planId !== null),
+    overdueAt: endOfDay(serviceByDate, order.timeZone),
+  };
+}

@@ -1,0 +1,138 @@
+import { nextStatus } from '@lawn/domain/services/orderTransitions';
+import type { AuditAction } from '@lawn/domain/types/audit';
+import type { OrderAction, StatusEvent } from '@lawn/domain/types/order';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import type { Caller } from '../../types/caller.ts';
+import type { Queryable, Tx } from '../../types/database.ts';
+import type { Deps } from '../../types/deps.ts';
+import type { Job } from '../../types/jobs.ts';
+import type { OrderNoticeKind } from '../../types/notices.ts';
+import { orders, statusEvents, type OrderRow } from '../../types/tables/orders.ts';
+import { audit } from '../http/audit.ts';
+import { found } from '../http/failures.ts';
+import { placeholdersFor, prepared } from '../http/prepared.ts';
+import { notInThisStatus } from './failures.ts';
+
+const orderId = sql.placeholder('id');
+const { number: _number, ...insertedColumns } = getTableColumns(orders);
+const {
+  id: _id,
+  customerId: _customerId,
+  yardId: _yardId,
+  createdAt: _createdAt,
+  ...changingColumns
+} = insertedColumns;
+
+const withEvent = (db: Queryable) => {
+  const { action, from, byUserId, reason, at } = statusEvents;
+  const event = placeholdersFor({ action, from, byUserId, reason, at });
+  const values = { ...event, orderId, version: sql.placeholder('version'), to: sql.placeholder('status') };
+  return db.with(db.$with('event').as(db.insert(statusEvents).values(values)));
+};
+
+const selectForUpdate = prepared('lock_order', (db) =>
+  db.select().from(orders).where(eq(orders.id, orderId)).for('no key update'),
+);
+const update = prepared('update_order', (db) =>
+  db.update(orders).set(placeholdersFor(changingColumns)).where(eq(orders.id, orderId)),
+);
+const updateWithEvent = prepared('update_order_with_event', (db) =>
+  withEvent(db).update(orders).set(placeholdersFor(changingColumns)).where(eq(orders.id, orderId)),
+);
+const insertWithEvent = prepared('insert_order_with_event', (db) =>
+  withEvent(db).insert(orders).values(placeholdersFor(insertedColumns)),
+);
+
+type EventValues = Pick<StatusEvent, 'action' | 'from' | 'byUserId' | 'reason'> & { at: Date };
+
+export const mayRead = (caller: Caller, order: Pick<OrderRow, 'customerId' | 'mowerId'>) =>
+  caller.role === 'agent' || order[caller.role === 'mower' ? 'mowerId' : 'customerId'] === caller.userId;
+
+/** Locks an order until the transaction ends. With a caller, someone else's order is not found. */
+export async function lockOrder(tx: Tx, id: string, caller?: Caller): Promise<OrderRow> {
+  const rows = await selectForUpdate(tx, { id });
+  return found(rows.find((order) => !caller || mayRead(caller, order)));
+}
+
+export async function insertOrder(tx: Tx, order: Omit<OrderRow, 'number'>, byUserId: string | null) {
+  const event: EventValues = { action: 'book', from: null, byUserId, reason: null, at: order.createdAt };
+  await insertWithEvent(tx, { ...order, ...event });
+}
+
+/** Writes bookkeeping that is no action of anyone's. The whole row is written, so `order` must be locked and current. */
+export async function saveOrder(
+  tx: Tx,
+  order: OrderRow,
+  set: Partial<Omit<OrderRow, 'status'>>,
+): Promise<OrderRow> {
+  const saved = { ...order, ...set };
+  await update(tx, saved);
+  return saved;
+}
+
+export const noticeJob = (order: Pick<OrderRow, 'id' | 'customerId'>, kind: OrderNoticeKind): Job => ({
+  name: 'notify',
+  payload: { userId: order.customerId, notice: { kind, orderId: order.id } },
+});
+
+export type OrderChange = {
+  action: OrderAction;
+  by: Caller | 'system';
+  set?: Partial<Omit<OrderRow, 'status'>>;
+  /** Shown in the order's history. */
+  reason?: string | null;
+  /** What to tell the customer. */
+  notice?: OrderNoticeKind;
+  jobs?: Job[];
+  /** Recorded when an agent does it. */
+  audit?: { action: AuditAction; details?: Record<string, string | number> };
+};
+
+export function assertAllowed(order: OrderRow, action: OrderAction, by: OrderChange['by']) {
+  const status = nextStatus(order.status, action, by === 'system' ? by : by.role);
+  if (!status) throw notInThisStatus(order.status);
+  return status;
+}
+
+/**
+ * The one way to act on an order: checks the table of transitions, and writes the order, its history and what
+ * follows from it together. `order` must come from `lockOrder` in this transaction, or from the last change to it.
+ */
+export async function changeOrder(
+  tx: Tx,
+  deps: Deps,
+  order: OrderRow,
+  change: OrderChange,
+): Promise<OrderRow> {
+  const { action, by } = change;
+  const now = deps.clock.now();
+  const changed = {
+    ...order,
+    ...change.set,
+    status: assertAllowed(order, action, by),
+    version: order.version + 1,
+  };
+  const jobs = [...(change.jobs ?? [])];
+  if (change.notice) jobs.push(noticeJob(order, change.notice));
+
+  if (changed.status !== order.status || changed.serviceByDate !== order.serviceByDate) {
+    const byUserId = by === 'system' ? null : by.userId;
+    const event: EventValues = {
+      action,
+      from: order.status,
+      byUserId,
+      reason: change.reason ?? null,
+      at: now,
+    };
+    await updateWithEvent(tx, { ...changed, ...event });
+    if (order.planId) jobs.push({ name: 'reviewPlan', payload: { planId: order.planId } });
+  } else {
+    await update(tx, changed);
+  }
+
+  if (jobs.length > 0) await deps.jobs.enqueue(tx, ...jobs);
+  if (change.audit && by !== 'system') {
+    await audit(tx, by, now, { ...change.audit, subjectId: order.customerId, orderId: order.id });
+  }
+  return changed;
+}

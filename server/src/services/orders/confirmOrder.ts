@@ -1,0 +1,144 @@
+import type { ConfirmOrder } from '@lawn/domain/types/orderRequests';
+import type { Caller } from '../../types/caller.ts';
+import type { Tx } from '../../types/database.ts';
+import type { Deps } from '../../types/deps.ts';
+import type { SaleSource } from '../../types/processor.ts';
+import { lockCustomer } from '../auth/lockCustomer.ts';
+import { audit } from '../http/audit.ts';
+import { isRepeat, pointIntentAt, recordIdOf } from '../http/intents.ts';
+import { beginSale } from '../payments/calls.ts';
+import {
+  checkTotal,
+  datesFor,
+  readBookingFacts,
+  termsFor,
+  timeZoneOf,
+  usableCard,
+  type BookingFacts,
+} from './booking.ts';
+import { insertOrder, lockOrder, saveOrder } from './changeOrder.ts';
+import { paymentIsDue } from './failures.ts';
+import { leaseFrom, type Lease } from './moneyTurn.ts';
+import { answerForSale } from './payOrder.ts';
+import { settleMoney } from './settleMoney.ts';
+
+const untouched = {
+  version: 0,
+  status: 'pending_payment',
+  mowerId: null,
+  plannedDate: null,
+  stopIndex: null,
+  mowerPinned: false,
+  dayPinned: false,
+  announcedAt: null,
+  onMyWayAt: null,
+  rescheduleCount: 0,
+  delayCause: null,
+  weatherNote: null,
+  completedAt: null,
+  completionNote: null,
+  gateClosed: null,
+  billedSubtotalCents: null,
+  billedTaxCents: null,
+  billedTotalCents: null,
+  mowerPayCents: null,
+  ratingStars: null,
+  ratingComment: null,
+  paymentDueCents: 0,
+  writtenOffCents: 0,
+  writeOffReason: null,
+} as const;
+
+type Booking = Pick<ConfirmOrder, 'services' | 'serviceByDate' | 'expectedTotalCents'> & {
+  id: string;
+  byUserId: string | null;
+  plan?: { id: string; source: SaleSource };
+};
+
+/** An order whose intent to hold the card is written. Pass it to `settleMoney` once the transaction has committed. */
+export type Placed = { orderId: string; lease?: Lease };
+
+/** Checks a booking and writes its order. The customer must be locked, and `facts` read since. */
+export async function placeOrder(tx: Tx, deps: Deps, facts: BookingFacts, booking: Booking): Promise<Placed> {
+  const { id, plan, serviceByDate } = booking;
+  const now = deps.clock.now();
+  const place = { timeZone: timeZoneOf(facts), planId: plan?.id ?? null };
+  const card = usableCard(facts.card, place.timeZone, now);
+  const dates = datesFor(serviceByDate, place, now);
+  const terms = termsFor(facts, booking.services);
+  const owing = facts.unpaid.find((order) => order.paymentDueCents > 0);
+  if (owing) throw paymentIsDue(owing.id);
+  checkTotal(booking.expectedTotalCents, terms.totalCents);
+
+  const lease = leaseFrom(now);
+  await insertOrder(
+    tx,
+    {
+      ...untouched,
+      ...place,
+      ...dates,
+      ...terms,
+      ...lease,
+      id,
+      customerId: facts.yard.ownerId,
+      yardId: facts.yard.id,
+      planDate: plan ? serviceByDate : null,
+      undone: [],
+      paymentMethodId: card.id,
+      moneyUnresolvedSince: now,
+      createdAt: now,
+    },
+    booking.byUserId,
+  );
+  const sale = {
+    orderId: id,
+    kind: 'service',
+    amountCents: terms.totalCents,
+    source: plan?.source ?? null,
+  } as const;
+  const call = await beginSale(tx, { payments: [], refunds: [] }, sale, card, now);
+  return { orderId: id, lease: { call, until: lease.moneyLeasedUntil } };
+}
+
+/** Takes up the same booking where it still waits for its hold, so that trying again never makes a second order. */
+export async function resumePending(tx: Tx, deps: Deps, facts: BookingFacts, input: ConfirmOrder) {
+  const pending = facts.unpaid.find(
+    (order) =>
+      order.status === 'pending_payment' &&
+      order.yardId === input.yardId &&
+      order.serviceByDate === input.serviceByDate &&
+      order.services.join() === input.services.join(),
+  );
+  if (!pending) return undefined;
+  const order = await lockOrder(tx, pending.id);
+  const card = usableCard(facts.card, order.timeZone, deps.clock.now());
+  checkTotal(input.expectedTotalCents, order.totalCents);
+  return order.status === 'pending_payment' ? saveOrder(tx, order, { paymentMethodId: card.id }) : order;
+}
+
+export async function lockAndReadFacts(tx: Tx, { customerId }: Caller, input: ConfirmOrder) {
+  await lockCustomer(tx, customerId);
+  return readBookingFacts(tx, { customerId, yardId: input.yardId, cardId: input.paymentMethodId });
+}
+
+export async function confirmOrder(deps: Deps, caller: Caller, input: ConfirmOrder) {
+  const { orderId, lease } = await deps.db.transaction(async (tx): Promise<Placed> => {
+    if (await isRepeat(tx, caller)) return { orderId: await recordIdOf(tx, caller) };
+    const facts = await lockAndReadFacts(tx, caller, input);
+    const resumed = await resumePending(tx, deps, facts, input);
+    if (resumed) {
+      await pointIntentAt(tx, caller, resumed.id);
+      return { orderId: resumed.id };
+    }
+    const placed = await placeOrder(tx, deps, facts, {
+      ...input,
+      id: caller.intent.id,
+      byUserId: caller.userId,
+    });
+    const details = { totalCents: input.expectedTotalCents };
+    await audit(tx, caller, deps.clock.now(), { action: 'order_booked', orderId: placed.orderId, details });
+    return placed;
+  });
+  await settleMoney(deps, orderId, 'payingCustomer', lease);
+  return answerForSale(deps, caller, orderId, 'service');
+}

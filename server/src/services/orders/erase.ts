@@ -1,0 +1,32 @@
+import { eq, inArray, sql } from 'drizzle-orm';
+import type { Tx } from '../../types/database.ts';
+import type { Deps } from '../../types/deps.ts';
+import { orders, statusEvents } from '../../types/tables/orders.ts';
+import { cancelFailedOrders } from './cancelOrder.ts';
+import { erasePhotos } from './photos/erasePhotos.ts';
+
+const undoneWithoutReasons = sql`(
+  select coalesce(jsonb_agg(service || '{"reason": ""}'), '[]') from jsonb_array_elements(${orders.undone}) service
+)`;
+
+/** Erases the address and all that people wrote. Totals, tax and the state stay for the books. */
+export async function erase(tx: Tx, deps: Deps, userId: string) {
+  await cancelFailedOrders(tx, deps, userId);
+  await erasePhotos(tx, userId);
+  const theirs = eq(orders.customerId, userId);
+  await tx
+    .update(orders)
+    .set({
+      address: null,
+      weatherNote: null,
+      completionNote: null,
+      ratingComment: null,
+      writeOffReason: null,
+      undone: undoneWithoutReasons,
+    })
+    .where(theirs);
+  await tx
+    .update(statusEvents)
+    .set({ reason: null })
+    .where(inArray(statusEvents.orderId, tx.select({ id: orders.id }).from(orders).where(theirs)));
+}

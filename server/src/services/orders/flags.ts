@@ -1,0 +1,34 @@
+import type { Flag } from '@lawn/domain/types/order';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
+import type { Queryable } from '../../types/database.ts';
+import { orderFlags } from '../../types/tables/orders.ts';
+
+/** These mark something that happened, so each new one is news. The rest mark a state, which an agent may accept. */
+const happenings: Flag[] = ['rescheduled_often', 'refund_failed', 'dispute', 'low_rating'];
+
+const flagsOf = (orderId: string, flags: Flag[]) =>
+  and(eq(orderFlags.orderId, orderId), inArray(orderFlags.flag, flags));
+
+/** Puts an order before the agents. */
+export async function raiseFlag(db: Queryable, orderId: string, flag: Flag, now: Date) {
+  if (happenings.includes(flag)) await clearFlags(db, orderId, [flag]);
+  await db.insert(orderFlags).values({ orderId, flag, raisedAt: now }).onConflictDoNothing();
+}
+
+/** For flags whose cause has gone. */
+export async function clearFlags(db: Queryable, orderId: string, flags: Flag[]) {
+  await db.delete(orderFlags).where(flagsOf(orderId, flags));
+}
+
+/** For an agent who has seen to flags whose cause may remain. Returns how many were showing. */
+export async function dismissFlags(db: Queryable, orderId: string, flags: Flag[], now: Date) {
+  const dismissed = await db
+    .update(orderFlags)
+    .set({ dismissedAt: now })
+    .where(and(flagsOf(orderId, flags), isNull(orderFlags.dismissedAt)))
+    .returning({ flag: orderFlags.flag });
+  return dismissed.length;
+}
+
+/** The flags that are about getting the job done, and so end with it. */
+export const jobFlags: Flag[] = ['rescheduled_often', 'overdue', 'at_risk', 'no_fit', 'no_mower'];

@@ -1,0 +1,61 @@
+import type { Tx } from '../../types/database.ts';
+import type { Deps } from '../../types/deps.ts';
+import type { OrderRow } from '../../types/tables/orders.ts';
+import type { Money } from '../payments/money.ts';
+import type { Step, StepResult } from '../payments/steps.ts';
+import { changeOrder, noticeJob, saveOrder, type OrderChange } from './changeOrder.ts';
+import { clearFlags, raiseFlag } from './flags.ts';
+
+const dayMs = 86_400_000;
+
+/** Tells the customer and the agents what one call to the processor came to. */
+export async function followResult(tx: Tx, deps: Deps, order: OrderRow, step: Step, result: StepResult) {
+  const now = deps.clock.now();
+  if (result.isMismatch) await raiseFlag(tx, order.id, 'processor_mismatch', now);
+  if (result.payment?.capturedAt) await deps.jobs.enqueue(tx, noticeJob(order, 'receipt'));
+  if (step.kind !== 'refund') return;
+  if (result.refund?.status === 'failed') await raiseFlag(tx, order.id, 'refund_failed', now);
+  if (result.refund?.status === 'succeeded') {
+    const notice = { kind: 'refundIssued', orderId: order.id, amountCents: step.refund.amountCents } as const;
+    await deps.jobs.enqueue(tx, { name: 'notify', payload: { userId: order.customerId, notice } });
+  }
+}
+
+/** What the answer to its hold does to an order that was waiting for it. */
+function bookingOutcome(order: OrderRow, { payments }: Money): Omit<OrderChange, 'by'> | undefined {
+  const sale = payments.at(-1);
+  if (order.status !== 'pending_payment' || !sale || sale.status === 'pending') return undefined;
+  // A plan speaks for its own visits, which are booked overnight.
+  if (sale.status !== 'authorized')
+    return { action: 'decline', notice: order.planId ? undefined : 'paymentFailed' };
+  return {
+    action: 'authorize',
+    notice: sale.source === 'recurring' ? undefined : 'orderScheduled',
+    jobs: [{ name: 'slotOrder', payload: { orderId: order.id } }],
+  };
+}
+
+type Standing = Pick<
+  OrderRow,
+  'paymentDueCents' | 'moneyDueAt' | 'moneyLeasedUntil' | 'moneyUnresolvedSince'
+>;
+
+/** Writes where the order's money now stands, with the status and the flags that follow from that. */
+export async function followStanding(tx: Tx, deps: Deps, order: OrderRow, money: Money, standing: Standing) {
+  const now = deps.clock.now();
+  const outcome = bookingOutcome(order, money);
+  if (outcome) await changeOrder(tx, deps, order, { ...outcome, by: 'system', set: standing });
+  else await saveOrder(tx, order, standing);
+
+  if (standing.paymentDueCents > order.paymentDueCents) {
+    await raiseFlag(tx, order.id, 'payment_due', now);
+    await deps.jobs.enqueue(tx, noticeJob(order, 'paymentDue'));
+  } else if (standing.paymentDueCents < order.paymentDueCents) {
+    await clearFlags(tx, order.id, ['payment_due']);
+  }
+
+  if (order.moneyUnresolvedSince && now.getTime() - order.moneyUnresolvedSince.getTime() >= dayMs) {
+    if (standing.moneyUnresolvedSince) await raiseFlag(tx, order.id, 'money_unresolved', now);
+    else await clearFlags(tx, order.id, ['money_unresolved']);
+  }
+}

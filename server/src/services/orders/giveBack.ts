@@ -1,0 +1,57 @@
+import { refundableCents, wasCaptured } from '@lawn/domain/services/paymentRules';
+import type { RefundOrder } from '@lawn/domain/types/orderRequests';
+import type { Caller } from '../../types/caller.ts';
+import type { Tx } from '../../types/database.ts';
+import type { Deps } from '../../types/deps.ts';
+import type { OrderRow } from '../../types/tables/orders.ts';
+import { addRefund, readMoney } from '../payments/money.ts';
+import { changeOrder } from './changeOrder.ts';
+import { notCaptured, nothingDue, paymentInProgress, refundTooLarge } from './failures.ts';
+import { clearFlags } from './flags.ts';
+import { moneyOwed } from './moneyTurn.ts';
+
+/** Records a refund on a locked order, for the processor to be told of afterwards. */
+export async function refundOrder(tx: Tx, deps: Deps, order: OrderRow, by: Caller, input: RefundOrder) {
+  const now = deps.clock.now();
+  const { amountCents, reason, paymentId } = input;
+  const money = await readMoney(tx, order.id);
+  const payment = money.payments
+    .filter(wasCaptured)
+    .find(({ id, kind }) => (paymentId ? id === paymentId : kind === 'service'));
+  if (!payment) throw notCaptured();
+  const leftCents = refundableCents(payment, money.refunds);
+  if (amountCents > leftCents) throw refundTooLarge(leftCents);
+
+  const refund = {
+    id: by.intent.id,
+    orderId: order.id,
+    paymentId: payment.id,
+    agentId: by.userId,
+    amountCents,
+    reason,
+  };
+  await addRefund(tx, money, refund, now);
+  await changeOrder(tx, deps, order, {
+    action: 'refund',
+    by,
+    set: moneyOwed(order, now),
+    audit: { action: 'order_refunded', details: { amountCents } },
+  });
+  await clearFlags(tx, order.id, ['refund_failed']);
+}
+
+/** Lets go of what is due on a locked order, so that the customer can book again. */
+export async function writeOffOrder(tx: Tx, deps: Deps, order: OrderRow, by: Caller, reason: string) {
+  const amountCents = order.paymentDueCents;
+  if (amountCents === 0) throw nothingDue();
+  const { payments } = await readMoney(tx, order.id);
+  if (payments.some(({ kind, status }) => kind === 'service' && status === 'pending'))
+    throw paymentInProgress();
+  await changeOrder(tx, deps, order, {
+    action: 'write_off',
+    by,
+    set: { paymentDueCents: 0, writtenOffCents: amountCents, writeOffReason: reason },
+    audit: { action: 'order_written_off', details: { amountCents } },
+  });
+  await clearFlags(tx, order.id, ['payment_due']);
+}

@@ -1,0 +1,66 @@
+import { billFor, shareOf } from '@lawn/domain/services/pricing';
+import type { CompleteOrder } from '@lawn/domain/types/orderRequests';
+import { eq } from 'drizzle-orm';
+import type { Caller } from '../../types/caller.ts';
+import type { Tx } from '../../types/database.ts';
+import type { Deps } from '../../types/deps.ts';
+import { mowers } from '../../types/tables/dispatch.ts';
+import type { OrderRow } from '../../types/tables/orders.ts';
+import { changeOrder } from './changeOrder.ts';
+import { notBooked } from './failures.ts';
+import { clearFlags, jobFlags } from './flags.ts';
+import { moneyOwed } from './moneyTurn.ts';
+
+const secondTapMs = 10 * 60_000;
+
+export function announceOnMyWay(tx: Tx, deps: Deps, order: OrderRow, by: Caller) {
+  const now = deps.clock.now();
+  const isSecondTap = order.onMyWayAt !== null && now.getTime() - order.onMyWayAt.getTime() < secondTapMs;
+  return changeOrder(tx, deps, order, {
+    action: 'on_my_way',
+    by,
+    ...(!isSecondTap && { set: { onMyWayAt: now }, notice: 'onMyWay' }),
+  });
+}
+
+export const startOrder = (tx: Tx, deps: Deps, order: OrderRow, by: Caller) =>
+  changeOrder(tx, deps, order, {
+    action: 'start',
+    by,
+    notice: 'orderStarted',
+    audit: { action: 'order_started' },
+  });
+
+async function mowerPayFor(tx: Tx, mowerId: string | null, subtotalCents: number) {
+  const [mower] = mowerId ? await tx.select().from(mowers).where(eq(mowers.userId, mowerId)) : [];
+  return mower ? shareOf(subtotalCents, mower.payShareBasisPoints) : null;
+}
+
+/** Fixes what the customer and the Mower are owed. The card is charged afterwards, so it cannot fail this. */
+export async function completeOrder(tx: Tx, deps: Deps, order: OrderRow, by: Caller, input: CompleteOrder) {
+  const now = deps.clock.now();
+  const undone = [...new Map(input.undone?.map((service) => [service.serviceCode, service])).values()];
+  const undoneCodes = undone.map((service) => service.serviceCode);
+  if (undoneCodes.some((code) => !order.services.includes(code))) throw notBooked();
+  const bill = billFor(order, undoneCodes);
+
+  await changeOrder(tx, deps, order, {
+    action: 'complete',
+    by,
+    set: {
+      completedAt: now,
+      completionNote: input.note ?? null,
+      gateClosed: input.gateClosed ?? null,
+      undone,
+      billedSubtotalCents: bill.subtotalCents,
+      billedTaxCents: bill.taxCents,
+      billedTotalCents: bill.totalCents,
+      mowerPayCents: await mowerPayFor(tx, order.mowerId, bill.subtotalCents),
+      overdueAt: null,
+      ...moneyOwed(order, now),
+    },
+    notice: 'orderCompleted',
+    audit: { action: 'order_completed', details: { totalCents: bill.totalCents } },
+  });
+  await clearFlags(tx, order.id, jobFlags);
+}

@@ -1,0 +1,148 @@
+import { jobStatuses } from '@lawn/domain/services/orderTransitions';
+import type { Dispute } from '@lawn/domain/types/dispute';
+import type { Job, Order, OrderDetail, StatusEvent } from '@lawn/domain/types/order';
+import type { Payment, Refund } from '@lawn/domain/types/payment';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Caller } from '../../types/caller.ts';
+import type { Queryable } from '../../types/database.ts';
+import { users } from '../../types/tables/auth.ts';
+import { paymentMethods } from '../../types/tables/cards.ts';
+import { disputes } from '../../types/tables/disputes.ts';
+import { orderFlags, orders, statusEvents } from '../../types/tables/orders.ts';
+import { payments, refunds } from '../../types/tables/payments.ts';
+import { photos } from '../../types/tables/photos.ts';
+import { yards } from '../../types/tables/yards.ts';
+import { found } from '../http/failures.ts';
+import { prepared } from '../http/prepared.ts';
+import { columnsOf, isoInstant, jsonListOf, jsonOf, type JsonFields } from '../http/sqlJson.ts';
+
+const byId = (value: SQLWrapper, table: SQLWrapper & { id: SQLWrapper }, id: SQLWrapper) =>
+  sql`(select ${value} from ${table} where ${table.id} = ${id})`;
+
+const ofOrder = <T>(
+  item: SQL<T>,
+  table: SQLWrapper & { orderId: SQLWrapper },
+  orderBy: SQLWrapper,
+  also = sql`true`,
+) => jsonListOf(item, { from: table, where: sql`${table.orderId} = ${orders.id} and ${also}`, orderBy });
+
+const unlessNull = (column: SQLWrapper, value: SQL) => sql`case when ${column} is not null then ${value} end`;
+
+const orderFields: JsonFields<Order> = {
+  ...columnsOf(orders, 'id', 'number', 'yardId', 'customerId', 'planId', 'address', 'sizeTier', 'timeZone'),
+  ...columnsOf(orders, 'services', 'lines', 'subtotalCents', 'taxCents', 'totalCents'),
+  ...columnsOf(orders, 'serviceByDate', 'plannedDate', 'status', 'mowerId', 'weatherNote', 'rescheduleCount'),
+  ...columnsOf(orders, 'paymentDueCents', 'billedTotalCents'),
+  completedAt: isoInstant(orders.completedAt),
+  createdAt: isoInstant(orders.createdAt),
+};
+
+const yardJson = jsonOf<Job['yard']>({
+  ...columnsOf(
+    yards,
+    'id',
+    'line1',
+    'line2',
+    'city',
+    'region',
+    'postalCode',
+    'lat',
+    'lng',
+    'gateNotes',
+    'hasDog',
+  ),
+  sizeTier: orders.sizeTier,
+});
+
+const firstName = sql`substring(${users.name} from '^\\S*')`;
+
+const jobFields: JsonFields<Job> = {
+  ...orderFields,
+  yard: byId(yardJson, yards, orders.yardId),
+  customer: byId(jsonOf<Job['customer']>({ firstName, phone: users.phone }), users, orders.customerId),
+  workMinutes: orders.workMinutes,
+  onMyWayAt: isoInstant(orders.onMyWayAt),
+};
+
+const eventJson = jsonOf<StatusEvent>({
+  ...columnsOf(statusEvents, 'id', 'orderId', 'action', 'from', 'to', 'byUserId', 'reason'),
+  at: isoInstant(statusEvents.at),
+});
+
+const paymentJson = jsonOf<Payment>({
+  ...columnsOf(payments, 'id', 'orderId', 'methodId', 'kind', 'amountCents', 'refundedCents'),
+  ...columnsOf(payments, 'processorTxnId', 'status', 'problem'),
+  card: byId(jsonOf(columnsOf(paymentMethods, 'brand', 'last4')), paymentMethods, payments.methodId),
+  at: isoInstant(payments.at),
+});
+
+const refundJson = jsonOf<Refund>({
+  ...columnsOf(refunds, 'id', 'orderId', 'paymentId', 'amountCents', 'reason', 'status'),
+  at: isoInstant(refunds.at),
+});
+
+const disputeJson = jsonOf<Dispute>(
+  columnsOf(disputes, 'id', 'paymentId', 'status', 'amountCents', 'replyByDate'),
+);
+
+const billedJson = jsonOf({
+  subtotalCents: orders.billedSubtotalCents,
+  taxCents: orders.billedTaxCents,
+  totalCents: orders.billedTotalCents,
+});
+
+const detailJson = jsonOf<OrderDetail>({
+  ...jobFields,
+  ...columnsOf(orders, 'rateBasisPoints', 'earliestDate', 'delayCause', 'completionNote', 'gateClosed'),
+  ...columnsOf(orders, 'undone', 'writtenOffCents', 'writeOffReason'),
+  mowerFirstName: byId(firstName, users, orders.mowerId),
+  billed: unlessNull(orders.billedTotalCents, billedJson),
+  rating: unlessNull(
+    orders.ratingStars,
+    jsonOf({ stars: orders.ratingStars, comment: orders.ratingComment }),
+  ),
+  events: ofOrder(eventJson, statusEvents, statusEvents.version),
+  payments: ofOrder(paymentJson, payments, payments.position),
+  refunds: ofOrder(refundJson, refunds, refunds.position),
+  disputes: ofOrder(disputeJson, disputes, disputes.reportedAt),
+  photos: ofOrder(jsonOf(columnsOf(photos, 'id', 'kind')), photos, photos.createdAt),
+  flags: ofOrder(
+    sql`${orderFlags.flag}`,
+    orderFlags,
+    orderFlags.sequence,
+    sql`${orderFlags.dismissedAt} is null`,
+  ),
+});
+
+/** Select either from `orders`. A job shows the address and gate notes: only for an unfinished job's own Mower. */
+export const orderJson = jsonOf<Order>(orderFields);
+export const jobJson = jsonOf<Job>(jobFields);
+
+const selectDetail = prepared('select_order_detail', (db) =>
+  db
+    .select({ detail: sql<OrderDetail>`${detailJson}` })
+    .from(orders)
+    .where(eq(orders.id, sql.placeholder('id'))),
+);
+
+function asMowerSees(detail: OrderDetail, mowerId: string): OrderDetail {
+  const isTheirJob = detail.mowerId === mowerId && jobStatuses.includes(detail.status);
+  return {
+    ...detail,
+    ...(!isTheirJob && { address: null, yard: undefined, customer: undefined }),
+    payments: detail.payments.map((payment) => ({ ...payment, card: null })),
+    refunds: detail.refunds.map((refund) => ({ ...refund, reason: null })),
+    disputes: [],
+  };
+}
+
+/** An order with what the caller's role may see. Whether it is theirs is for the use case to check. */
+export async function readOrder(db: Queryable, caller: Caller, id: string): Promise<OrderDetail> {
+  const { detail } = found((await selectDetail(db, { id }))[0]);
+  // The yard may have moved or gone since a finished order, whose own `address` is the one that holds.
+  if (!jobStatuses.includes(detail.status)) detail.yard = undefined;
+  if (caller.role === 'agent') return detail;
+  detail.flags = undefined;
+  detail.writeOffReason = undefined;
+  return caller.role === 'mower' ? asMowerSees(detail, caller.userId) : detail;
+}

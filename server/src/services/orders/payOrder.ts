@@ -1,0 +1,93 @@
+import type { Payment } from '@lawn/domain/types/payment';
+import type { PayOrder } from '@lawn/domain/types/orderRequests';
+import type { Caller } from '../../types/caller.ts';
+import type { Tx } from '../../types/database.ts';
+import type { Deps } from '../../types/deps.ts';
+import type { SaleSource } from '../../types/processor.ts';
+import type { OrderRow } from '../../types/tables/orders.ts';
+import { addSale, hasUnansweredAttempt, readMoney } from '../payments/money.ts';
+import { actWithCard } from './actOnOrder.ts';
+import { checkTotal, datesFor, findUsableCard, readBookingFacts, termsFor } from './booking.ts';
+import { assertAllowed, changeOrder } from './changeOrder.ts';
+import {
+  cardDeclined,
+  nothingDue,
+  paymentInProgress,
+  paymentIsDue,
+  paymentNotMade,
+  processorUnavailable,
+} from './failures.ts';
+import { moneyOwed } from './moneyTurn.ts';
+import { readOrder } from './orderViews.ts';
+import { settleMoney } from './settleMoney.ts';
+
+/** The order, where its latest sale of that kind went through. Otherwise the failure, with the order beside it. */
+export async function answerForSale(
+  deps: Deps,
+  caller: Caller,
+  orderId: string,
+  kind: Payment['kind'],
+  beside = {},
+) {
+  const order = await readOrder(deps.db, caller, orderId);
+  const sale = order.payments.findLast((payment) => payment.kind === kind);
+  if (sale?.status === 'pending') throw processorUnavailable({ order, ...beside });
+  if (sale?.problem === 'declined') throw cardDeclined({ order, ...beside });
+  if (sale?.status === 'failed' || order.status === 'payment_failed')
+    throw paymentNotMade({ order, ...beside });
+  return order;
+}
+
+/** After a decline nothing was promised, so the date and the price are checked as for a new booking. */
+async function rebook(tx: Tx, order: OrderRow, now: Date) {
+  const facts = await readBookingFacts(tx, {
+    customerId: order.customerId,
+    yardId: order.yardId,
+    cardId: null,
+  });
+  const owing = facts.unpaid.find((unpaid) => unpaid.paymentDueCents > 0);
+  if (owing) throw paymentIsDue(owing.id);
+  return { ...order, ...datesFor(order.serviceByDate, order, now), ...termsFor(facts, order.services) };
+}
+
+/** Records the intent to pay for a locked order with that card. A sale that is still unanswered is taken up again. */
+export async function startPaying(
+  tx: Tx,
+  deps: Deps,
+  locked: OrderRow,
+  payment: PayOrder & { by: Caller; source?: SaleSource },
+) {
+  const now = deps.clock.now();
+  assertAllowed(locked, 'pay', payment.by);
+  if (locked.status === 'completed' && locked.paymentDueCents === 0) throw nothingDue();
+  const card = await findUsableCard(tx, locked, payment.paymentMethodId, now);
+  const order = locked.status === 'payment_failed' ? await rebook(tx, locked, now) : locked;
+  const amountCents = order.status === 'completed' ? order.paymentDueCents : order.totalCents;
+  checkTotal(payment.expectedTotalCents, amountCents);
+
+  const money = await readMoney(tx, order.id);
+  if (!money.payments.some(({ kind, status }) => kind === 'service' && status === 'pending')) {
+    if (hasUnansweredAttempt(money)) throw paymentInProgress();
+    const source = payment.source ?? null;
+    await addSale(
+      tx,
+      money,
+      { orderId: order.id, kind: 'service', methodId: card.id, amountCents, source },
+      now,
+    );
+  }
+  await changeOrder(tx, deps, order, {
+    action: 'pay',
+    by: payment.by,
+    set: { paymentMethodId: card.id, ...moneyOwed(order, now) },
+    audit: { action: 'order_paid', details: { amountCents } },
+  });
+}
+
+export async function payOrder(deps: Deps, caller: Caller, orderId: string, input: PayOrder) {
+  await actWithCard(deps, caller, orderId, (tx, order) =>
+    startPaying(tx, deps, order, { ...input, by: caller }),
+  );
+  await settleMoney(deps, orderId, 'payingCustomer');
+  return answerForSale(deps, caller, orderId, 'service');
+}

@@ -1,0 +1,85 @@
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import type { Queryable, Tx } from '../../types/database.ts';
+import { payments, refunds, type PaymentRow, type RefundRow } from '../../types/tables/payments.ts';
+import { placeholdersFor, prepared } from '../http/prepared.ts';
+
+/** One order's payments and refunds, oldest first. They change only while that order is locked. */
+export type Money = { payments: PaymentRow[]; refunds: RefundRow[] };
+
+const { id: _id, orderId: _orderId, position: _position, ...changingColumns } = getTableColumns(payments);
+
+const selectPayments = prepared('select_payments', (db) =>
+  db
+    .select()
+    .from(payments)
+    .where(eq(payments.orderId, sql.placeholder('orderId')))
+    .orderBy(payments.position),
+);
+const insertPayment = prepared('insert_payment', (db) =>
+  db.insert(payments).values(placeholdersFor(getTableColumns(payments))),
+);
+const updatePayment = prepared('update_payment', (db) =>
+  db
+    .update(payments)
+    .set(placeholdersFor(changingColumns))
+    .where(eq(payments.id, sql.placeholder('id'))),
+);
+
+export async function readMoney(db: Queryable, orderId: string): Promise<Money> {
+  const found = await selectPayments(db, { orderId });
+  if (!found.some((payment) => payment.capturedAt)) return { payments: found, refunds: [] };
+  return {
+    payments: found,
+    refunds: await db.select().from(refunds).where(eq(refunds.orderId, orderId)).orderBy(refunds.position),
+  };
+}
+
+export type NewSale = Pick<PaymentRow, 'orderId' | 'kind' | 'methodId' | 'amountCents' | 'source'> &
+  Partial<Pick<PaymentRow, 'id' | 'unansweredSince'>>;
+
+/** Records the intent to place a hold. This and the functions below keep `money` in step with the rows. */
+export async function addSale(tx: Tx, money: Money, sale: NewSale, now: Date) {
+  const payment: PaymentRow = {
+    id: randomUUID(),
+    position: money.payments.length,
+    status: 'pending',
+    problem: null,
+    processorTxnId: null,
+    refundedCents: 0,
+    unansweredSince: null,
+    watchUntil: null,
+    capturedAt: null,
+    at: now,
+    ...sale,
+  };
+  await insertPayment(tx, payment);
+  money.payments.push(payment);
+  return payment;
+}
+
+export type NewRefund = Pick<
+  RefundRow,
+  'id' | 'orderId' | 'paymentId' | 'agentId' | 'amountCents' | 'reason'
+>;
+
+export async function addRefund(tx: Tx, money: Money, refund: NewRefund, now: Date) {
+  const values = { ...refund, position: money.refunds.length, status: 'pending' as const, at: now };
+  money.refunds.push(...(await tx.insert(refunds).values(values).returning()));
+}
+
+export async function changePayment(tx: Tx, payment: PaymentRow, change: Partial<PaymentRow>) {
+  await updatePayment(tx, Object.assign(payment, change));
+}
+
+export async function changeRefund(tx: Tx, refund: RefundRow, change: Partial<RefundRow>) {
+  await tx.update(refunds).set(change).where(eq(refunds.id, refund.id));
+  Object.assign(refund, change);
+}
+
+/** What the processor knows a sale or a refund by. It stays the same on a resend, so that a lost reply can be found. */
+export const referenceOf = (attempt: { id: string; orderId: string }) => `${attempt.orderId}:${attempt.id}`;
+
+export const hasUnansweredAttempt = (money: Money) =>
+  money.payments.some((payment) => payment.status === 'pending') ||
+  money.refunds.some((refund) => refund.unansweredSince);
