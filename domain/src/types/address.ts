@@ -60,3 +60,9 @@ export type Address = z.infer<typeof addressSchema>;
 
 export const pointSchema = z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) });
 export type Point = z.infer<typeof pointSchema>;
+
+/** Where the web map gets its pictures. With none, it draws pins and routes on a plain ground. */
+export const mapTilesSchema = z.object({
+  tiles: z.object({ url: z.string(), attribution: z.string() }).nullable(),
+});
+export type MapTiles = z.infer<typeof mapTilesSchema>;

@@ -1,0 +1,6 @@
+import { defineText } from '../defineText';
+
+export const useMapText = defineText('map', {
+  zoomIn: { en: 'Zoom in', es: 'Acercar' },
+  zoomOut: { en: 'Zoom out', es: 'Alejar' },
+});

@@ -1,0 +1,23 @@
+import type { ChangePlan, CreatePlan, Plan } from '@lawn/domain/types/plan';
+import { useApiQuery } from '../api/useApiQuery';
+import { usePagedQuery } from '../api/usePagedQuery';
+import { useWrite } from '../api/useWrite';
+
+const store = (plan: Plan) => `/plans/${plan.id}`;
+
+export const usePlans = () => usePagedQuery<Plan>('/plans');
+
+export const usePlan = (id: string) => useApiQuery<Plan>(`/plans/${id}`, { pollMs: 10_000 });
+
+export const useCreatePlan = () =>
+  useWrite<CreatePlan, Plan>((body) => ({ path: '/plans', body }), { store });
+
+export const useChangePlan = (id: string) =>
+  useWrite<ChangePlan, Plan>((body) => ({ method: 'PATCH', path: `/plans/${id}`, body }), { store });
+
+/** Only resuming takes a body: the card and the total that the customer agrees to. */
+export const usePlanAction = (id: string, action: 'skip' | 'pause' | 'resume' | 'end') =>
+  useWrite<Pick<ChangePlan, 'paymentMethodId' | 'expectedTotalCents'>, Plan>(
+    (body) => ({ path: `/plans/${id}/${action}`, body }),
+    { store },
+  );

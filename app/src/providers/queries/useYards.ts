@@ -1,0 +1,37 @@
+import type { Forecast } from '@lawn/domain/types/dispatch';
+import type { Page } from '@lawn/domain/types/fields';
+import type { Yard, YardChange, YardInput } from '@lawn/domain/types/yard';
+import { useEffect } from 'react';
+import { useApiQuery } from '../api/useApiQuery';
+import { useWrite } from '../api/useWrite';
+
+const refresh = ['/yards'];
+
+/** All of them: an account's yards fit on one page. */
+export const useYards = () => useApiQuery<Page<Yard>>('/yards');
+
+export const useAddYard = () => useWrite<YardInput, Yard>((body) => ({ path: '/yards', body }), { refresh });
+
+export const useChangeYard = (id: string) =>
+  useWrite<YardChange, Yard>((body) => ({ method: 'PATCH', path: `/yards/${id}`, body }), { refresh });
+
+export const useDeleteYard = (id: string) =>
+  useWrite(() => ({ method: 'DELETE', path: `/yards/${id}` }), { quiet: true });
+
+const firstForecastMs = 2500;
+
+/** A forecast is advice: with none, or with a failure, this is undefined or empty and nothing waits. */
+export function useRainChances(yardId: string | null) {
+  const { data, refetch } = useApiQuery<Forecast>(yardId && `/yards/${yardId}/forecast`, {
+    pollMs: false,
+    staleMs: 600_000,
+  });
+  const isEmpty = data !== undefined && Object.keys(data.rainChances).length === 0;
+  // The first to ask about an area sets the server fetching its forecast.
+  useEffect(() => {
+    if (!isEmpty) return;
+    const timer = setTimeout(() => void refetch(), firstForecastMs);
+    return () => clearTimeout(timer);
+  }, [isEmpty, refetch]);
+  return data?.rainChances;
+}
