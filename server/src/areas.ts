@@ -8,11 +8,16 @@ import { photosArea } from './services/orders/photos/area.ts';
 import { reportsArea } from './services/reports/area.ts';
 import { accountArea } from './services/account/area.ts';
 import { authArea } from './services/auth/area.ts';
+import { officeArea } from './services/office/area.ts';
+import { supportArea } from './services/support/area.ts';
+import { notificationsArea } from './services/notifications/area.ts';
 import type { Area } from './types/area.ts';
 
 /** Everything that the server offers, but for the demo's own calls. */
 export const areas: Area[] = [
   httpArea,
+  notificationsArea,
+  supportArea,
   authArea,
   accountArea,
   pricingArea,
@@ -21,5 +26,6 @@ export const areas: Area[] = [
   ordersArea,
   plansArea,
   photosArea,
+  officeArea,
   reportsArea,
 ];

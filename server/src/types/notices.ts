@@ -21,5 +21,5 @@ export type Notice =
   | { kind: 'refundIssued'; orderId: string; amountCents: number }
   | { kind: 'rainOut'; day: Day; orderIds: string[] }
   | { kind: 'planPriceRise' | 'planCardDeclined' | 'planUnavailable'; planId: string }
-  | { kind: 'ticketReply'; ticketId: string }
+  | { kind: 'ticketReply'; ticketId: string; messageId: string }
   | { kind: 'invitation' };

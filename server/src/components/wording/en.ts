@@ -95,7 +95,7 @@ export const en = {
   },
   ticketReply: {
     subject: 'We replied to your message',
-    about: 'We replied: {{subject}}',
+    about: 'About: {{subject}}',
     body: '{{agent}} from our team has answered.',
   },
   invitation: {
@@ -115,11 +115,10 @@ export const en = {
     tax: 'Tax ({{rate}}%)',
     total: 'Total',
     charged: 'Charged to {{brand}} ending in {{last4}}',
-    chargedToCard: 'Charged to your card',
     tip: 'Tip, to {{brand}} ending in {{last4}}',
-    tipByCard: 'Tip',
     refund: 'Refunded {{day}}',
     refundPending: 'Refund on its way',
+    chargePending: 'Charge on its way',
     writtenOff: 'Waived',
     due: 'Payment due',
     paid: 'You paid',

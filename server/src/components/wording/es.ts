@@ -97,7 +97,7 @@ export const es: typeof en = {
   },
   ticketReply: {
     subject: 'Respondimos a tu mensaje',
-    about: 'Te respondimos: {{subject}}',
+    about: 'Asunto: {{subject}}',
     body: '{{agent}}, de nuestro equipo, te respondió.',
   },
   invitation: {
@@ -118,11 +118,10 @@ export const es: typeof en = {
     tax: 'Impuesto ({{rate}}%)',
     total: 'Total',
     charged: 'Cobrado a {{brand}} terminada en {{last4}}',
-    chargedToCard: 'Cobrado a tu tarjeta',
     tip: 'Propina, con {{brand}} terminada en {{last4}}',
-    tipByCard: 'Propina',
     refund: 'Reembolsado el {{day}}',
     refundPending: 'Reembolso en camino',
+    chargePending: 'Cobro en proceso',
     writtenOff: 'Condonado',
     due: 'Pago pendiente',
     paid: 'Pagaste',

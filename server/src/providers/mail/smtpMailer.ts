@@ -25,7 +25,11 @@ export function smtpMailer(settings: SmtpSettings): Mailer {
   let transport: Promise<Transporter> | undefined;
   return {
     async send({ to, subject, text, html }) {
-      await (await (transport ??= connect(settings))).sendMail({ to, subject, text, html });
+      const smtp = await (transport ??= connect(settings));
+      await smtp.sendMail({ to, subject, text, html }).catch((error: Error) => {
+        // The library's error names the recipient, who must stay out of the log.
+        throw new Error(error.message.replaceAll(to, 'the recipient'));
+      });
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { Area } from '../../types/area.ts';
-import { meRoutes } from './meRoutes.ts';
+import { deletionPageRoute, meRoutes } from './meRoutes.ts';
 import { yardAndCardRoutes } from './yardAndCardRoutes.ts';
 
 export const accountArea: Area = {
@@ -7,4 +7,5 @@ export const accountArea: Area = {
     meRoutes(api, deps);
     yardAndCardRoutes(api, deps);
   },
+  pages: deletionPageRoute,
 };

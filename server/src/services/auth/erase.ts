@@ -18,6 +18,7 @@ export async function erase(tx: Tx, deps: Deps, userId: string) {
       passwordHash: null,
       language: 'en',
       notify: false,
+      deactivatedAt: deps.clock.now(),
       deletedAt: deps.clock.now(),
     })
     .where(eq(users.id, userId));

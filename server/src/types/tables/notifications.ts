@@ -1,5 +1,5 @@
 import { platformSchema } from '@lawn/domain/types/user';
-import { bigserial, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigserial, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { Device } from '../messaging.ts';
 import type { Notice } from '../notices.ts';
 import { sessions, userRef } from './auth.ts';
@@ -29,7 +29,6 @@ export const deliveries = pgTable(
     notice: jsonb().$type<Notice>().notNull(),
     /** Null for an email. */
     device: jsonb().$type<Device>(),
-    failures: integer().notNull(),
     dueAt: instant().notNull(),
     createdAt: instant().notNull(),
   },
@@ -45,6 +44,7 @@ export const phoneCalls = pgTable(
     sequence: bigserial({ mode: 'number' }).unique(),
     userId: userRef().notNull(),
     orderId: uuid(),
+    kind: text().$type<Notice['kind']>().notNull(),
     subject: text().notNull(),
     text: text().notNull(),
     createdAt: instant().notNull(),

@@ -1,0 +1,58 @@
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import type { Caller } from '../../types/caller.ts';
+import type { Tx } from '../../types/database.ts';
+import type { Deps } from '../../types/deps.ts';
+import { users } from '../../types/tables/auth.ts';
+import { orders } from '../../types/tables/orders.ts';
+import { erase as eraseSignIn } from '../auth/erase.ts';
+import { lockUser } from '../auth/lockUser.ts';
+import { erase as eraseCards } from '../cards/erase.ts';
+import { Failure } from '../http/Failure.ts';
+import { erase as eraseNotifications } from '../notifications/erase.ts';
+import { erase as eraseOrders } from '../orders/erase.ts';
+import { hasOpenOrders, isUnfinishedJob } from '../orders/openOrders.ts';
+import { erase as erasePayments } from '../payments/erase.ts';
+import { erase as erasePlans } from '../plans/erase.ts';
+import { erase as eraseSupport } from '../support/erase.ts';
+import { erase as eraseYards } from '../yards/erase.ts';
+
+const openOrders = () =>
+  new Failure(409, 'open_orders', {
+    en: 'You have an open order. Cancel it, or wait until it is done and paid, and then delete your account',
+    es: 'Tienes un pedido abierto. Cancélalo o espera a que esté hecho y pagado, y luego elimina tu cuenta',
+  });
+
+const openJobs = () =>
+  new Failure(409, 'open_jobs', {
+    en: 'You still have jobs. Finish them, or ask the office to move them, and then delete your account',
+    es: 'Aún tienes trabajos. Termínalos o pide a la oficina que los reasigne, y luego elimina tu cuenta',
+  });
+
+const lastAgent = () =>
+  new Failure(409, 'last_agent', {
+    en: 'You are the only agent. Add another before you delete your account',
+    es: 'No hay ningún otro agente. Agrega uno antes de eliminar tu cuenta',
+  });
+
+async function checkNothingDependsOn(tx: Tx, { userId, role }: Caller) {
+  if (role === 'homeowner' && (await hasOpenOrders(tx, userId))) throw openOrders();
+  if (role === 'mower' && (await tx.$count(orders, and(eq(orders.mowerId, userId), isUnfinishedJob))) > 0)
+    throw openJobs();
+  if (role !== 'agent') return;
+  // Two agents leaving at once must not each count on the other.
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('an agent leaves'))`);
+  const others = and(eq(users.role, 'agent'), ne(users.id, userId), isNull(users.deactivatedAt));
+  if ((await tx.$count(users, others)) === 0) throw lastAgent();
+}
+
+const customerErasers = [erasePlans, eraseOrders, erasePayments, eraseCards, eraseYards];
+const everyoneErasers = [eraseSupport, eraseNotifications, eraseSignIn];
+
+/** All of it goes in one transaction. What Braintree and Firebase hold is then owed until they confirm. */
+export const deleteAccount = (deps: Deps, caller: Caller) =>
+  deps.db.transaction(async (tx) => {
+    await lockUser(tx, caller.userId);
+    await checkNothingDependsOn(tx, caller);
+    const erasers = { homeowner: customerErasers, mower: [], agent: [] }[caller.role];
+    for (const erase of [...erasers, ...everyoneErasers]) await erase(tx, deps, caller.userId);
+  });

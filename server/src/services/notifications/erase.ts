@@ -1,0 +1,9 @@
+import { eq } from 'drizzle-orm';
+import type { Tx } from '../../types/database.ts';
+import type { Deps } from '../../types/deps.ts';
+import { deliveries, devices, outbox, phoneCalls } from '../../types/tables/notifications.ts';
+
+export async function erase(tx: Tx, _deps: Deps, userId: string) {
+  for (const table of [devices, deliveries, phoneCalls, outbox])
+    await tx.delete(table).where(eq(table.userId, userId));
+}

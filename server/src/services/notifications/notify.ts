@@ -1,0 +1,123 @@
+import { firstNameOf } from '@lawn/domain/services/formats';
+import { eq, inArray, lte } from 'drizzle-orm';
+import { renderEmail } from '../../components/emails/renderEmail.ts';
+import { translator } from '../../components/wording/translator.ts';
+import type { Deps } from '../../types/deps.ts';
+import type { Device } from '../../types/messaging.ts';
+import type { Notice } from '../../types/notices.ts';
+import { deliveries, type DeliveryRow } from '../../types/tables/notifications.ts';
+import { nextTryAt } from '../http/backoff.ts';
+import { readCompany } from '../pricing/company.ts';
+import { dropDevice } from './devices.ts';
+import { findRecipient } from './findRecipient.ts';
+import { addPhoneCall } from './phoneCalls.ts';
+import { wordNotice } from './wordNotice.ts';
+
+const neverSilenced: Notice['kind'][] = ['paymentFailed', 'paymentDue', 'planCardDeclined'];
+
+/** "On the way" is wrong the next day, so such notices are given up sooner. */
+const retryHours: Partial<Record<Notice['kind'], number>> = { onMyWay: 1, orderStarted: 1, dayAnnounced: 12 };
+const usualRetryHours = 72;
+const leaseMs = 10 * 60_000;
+const batchSize = 20;
+
+/** Reads everything afresh, so that a retry follows a new email, a sign-out or a deletion. */
+async function prepare({ db, pusher }: Deps, userId: string, notice: Notice) {
+  const recipient = await findRecipient(db, userId);
+  if (!recipient || (!recipient.notify && !neverSilenced.includes(notice.kind))) return null;
+  const company = await readCompany(db);
+  const message = await wordNotice({ db, recipient, company }, notice);
+  const devices = notice.kind === 'invitation' ? [] : pusher.reachable(recipient.devices);
+  return message && { kind: notice.kind, recipient, company, message, devices };
+}
+type Prepared = NonNullable<Awaited<ReturnType<typeof prepare>>>;
+
+async function sendEmail({ mailer, settings }: Deps, { recipient, company, message }: Prepared) {
+  const { id, email, name, language } = recipient;
+  if (!email) return;
+  const { subject, body, details = [], action } = message;
+  const blocks = [translator(language)('mail.greeting', { name: firstNameOf(name) }), body, ...details];
+  const link = { label: action.label, url: settings.publicUrl + action.path };
+  await mailer.send({
+    userId: id,
+    to: email,
+    ...renderEmail({ subject, blocks, action: link }, language, company),
+  });
+}
+
+async function sendPush({ db, pusher }: Deps, { recipient, message }: Prepared, device: Device) {
+  const { subject, body, pushBody, action } = message;
+  const push = { userId: recipient.id, title: subject, body: pushBody ?? body, path: action.path };
+  if ((await pusher.send(device, push)) === 'dead_token') await dropDevice(db, device);
+}
+
+/** Sends to a device, or with none by email, and says whether that went through. */
+async function trySend(deps: Deps, prepared: Prepared, device: Device | null) {
+  try {
+    await (device ? sendPush(deps, prepared, device) : sendEmail(deps, prepared));
+    return true;
+  } catch (err) {
+    const about = {
+      userId: prepared.recipient.id,
+      kind: prepared.kind,
+      channel: device?.platform ?? 'email',
+    };
+    deps.log.warn({ err, ...about }, 'A notification was not sent');
+    return false;
+  }
+}
+
+export async function notify(deps: Deps, { userId, notice }: { userId: string; notice: Notice }) {
+  const prepared = await prepare(deps, userId, notice);
+  if (!prepared) return;
+  if (!prepared.recipient.email) return addPhoneCall(deps, userId, notice, prepared.message);
+
+  const createdAt = deps.clock.now();
+  const dueAt = nextTryAt(createdAt, createdAt);
+  await Promise.all(
+    [null, ...prepared.devices].map(async (device) => {
+      if (await trySend(deps, prepared, device)) return;
+      await deps.db.insert(deliveries).values({ userId, notice, device, createdAt, dueAt });
+    }),
+  );
+}
+
+async function isOver(deps: Deps, { userId, notice, device, createdAt }: DeliveryRow) {
+  const ageHours = (deps.clock.now().getTime() - createdAt.getTime()) / 3_600_000;
+  if (ageHours >= (retryHours[notice.kind] ?? usualRetryHours)) {
+    deps.log.error({ userId, kind: notice.kind }, 'A notification was given up');
+    return true;
+  }
+  const prepared = await prepare(deps, userId, notice);
+  if (!prepared || (device && !prepared.devices.some(({ token }) => token === device.token))) return true;
+  return trySend(deps, prepared, device);
+}
+
+export async function retryDeliveries(deps: Deps) {
+  const { db, clock } = deps;
+  const due = db
+    .select({ id: deliveries.id })
+    .from(deliveries)
+    .where(lte(deliveries.dueAt, clock.now()))
+    .orderBy(deliveries.dueAt)
+    .limit(batchSize)
+    .for('update', { skipLocked: true });
+  const claimed = await db
+    .update(deliveries)
+    .set({ dueAt: new Date(clock.now().getTime() + leaseMs) })
+    .where(inArray(deliveries.id, due))
+    .returning();
+
+  await Promise.all(
+    claimed.map(async (delivery) => {
+      const row = eq(deliveries.id, delivery.id);
+      if (await isOver(deps, delivery)) await db.delete(deliveries).where(row);
+      else
+        await db
+          .update(deliveries)
+          .set({ dueAt: nextTryAt(clock.now(), delivery.createdAt) })
+          .where(row);
+    }),
+  );
+  return claimed.length;
+}

@@ -1,0 +1,103 @@
+import { firstNameOf, formatDay, formatMoney } from '@lawn/domain/services/formats';
+import { eq, inArray } from 'drizzle-orm';
+import { translator } from '../../components/wording/translator.ts';
+import type { Notice } from '../../types/notices.ts';
+import { users } from '../../types/tables/auth.ts';
+import { orders } from '../../types/tables/orders.ts';
+import { plans } from '../../types/tables/plans.ts';
+import { ticketMessages, tickets } from '../../types/tables/support.ts';
+import type { Context, Message } from './message.ts';
+import { wordOrderNotice } from './wordOrderNotice.ts';
+
+type NoticeWith<Field extends string> = Extract<Notice, Record<Field, unknown>>;
+
+async function wordRainOut(
+  { db, recipient: { language } }: Context,
+  { day, orderIds }: NoticeWith<'orderIds'>,
+) {
+  const t = translator(language);
+  const delayed = await db
+    .select({ number: orders.number, serviceByDate: orders.serviceByDate })
+    .from(orders)
+    .where(inArray(orders.id, orderIds))
+    .orderBy(orders.number);
+  const dates = delayed.map(({ number, serviceByDate }) =>
+    t('rainOut.order', { number, serviceBy: formatDay(serviceByDate, language) }),
+  );
+  return {
+    subject: t('rainOut.subject', { day: formatDay(day, language) }),
+    body: [...dates, t('rainOut.body')].join(' '),
+    action:
+      orderIds.length === 1
+        ? { label: t('open.order'), path: `/orders/${orderIds[0]}` }
+        : { label: t('open.orders'), path: '/orders' },
+  };
+}
+
+async function wordPlanNotice(
+  { db, recipient: { language } }: Context,
+  { kind, planId }: NoticeWith<'planId'>,
+) {
+  const [plan] = await db.select().from(plans).where(eq(plans.id, planId));
+  if (!plan || (kind === 'planPriceRise' && plan.proposedTotalCents === null)) return null;
+  const t = translator(language);
+  const prices = {
+    total: formatMoney(plan.totalCents, language),
+    proposed: formatMoney(plan.proposedTotalCents ?? plan.totalCents, language),
+  };
+  return {
+    subject: t(`${kind}.subject`),
+    body: t(`${kind}.body`, prices),
+    action: { label: t('open.plan'), path: `/plans/${planId}` },
+  };
+}
+
+async function wordReply({ db, recipient }: Context, { ticketId, messageId }: NoticeWith<'messageId'>) {
+  const [reply] = await db
+    .select({
+      subject: tickets.subject,
+      kind: tickets.kind,
+      body: ticketMessages.body,
+      agentName: users.name,
+    })
+    .from(ticketMessages)
+    .innerJoin(tickets, eq(tickets.id, ticketMessages.ticketId))
+    .innerJoin(users, eq(users.id, ticketMessages.authorId))
+    .where(eq(ticketMessages.id, messageId));
+  if (!reply) return null;
+  const t = translator(recipient.language);
+  const answered = t('ticketReply.body', { agent: firstNameOf(reply.agentName) });
+  // A chat's subject is its first words, and like any message may hold a gate code.
+  const about = reply.kind === 'ticket' ? t('ticketReply.about', { subject: reply.subject }) : null;
+  return {
+    subject: t('ticketReply.subject'),
+    body: answered,
+    pushBody: about ? `${answered} ${about}` : answered,
+    details: recipient.emailConfirmed ? [about ?? [], reply.body].flat() : [],
+    action: { label: t('open.ticket'), path: `/support/${ticketId}` },
+  };
+}
+
+function wordInvitation({ recipient: { language, role, email }, company }: Context) {
+  const t = translator(language);
+  return {
+    subject: t('invitation.subject', { company: company.name }),
+    body: t(`invitation.${role}`),
+    details: [t('invitation.how')],
+    action: { label: t('open.signIn'), path: `/code?email=${encodeURIComponent(email ?? '')}` },
+  };
+}
+
+/** Null where there is no longer anything to say. */
+export async function wordNotice(context: Context, notice: Notice): Promise<Message | null> {
+  if ('orderId' in notice) return wordOrderNotice(context, notice);
+  if ('planId' in notice) return wordPlanNotice(context, notice);
+  switch (notice.kind) {
+    case 'rainOut':
+      return wordRainOut(context, notice);
+    case 'ticketReply':
+      return wordReply(context, notice);
+    case 'invitation':
+      return wordInvitation(context);
+  }
+}

@@ -1,0 +1,82 @@
+import { firstNameOf, formatDay, formatMoney } from '@lawn/domain/services/formats';
+import type { ServiceCode } from '@lawn/domain/types/price';
+import { eq, sql } from 'drizzle-orm';
+import { receiptBlock } from '../../components/receipt/receiptBlock.ts';
+import { translator } from '../../components/wording/translator.ts';
+import type { Notice } from '../../types/notices.ts';
+import { users } from '../../types/tables/auth.ts';
+import { orders, type OrderRow } from '../../types/tables/orders.ts';
+import { prepared } from '../http/prepared.ts';
+import { loadReceipt } from './loadReceipt.ts';
+import type { Context, Message } from './message.ts';
+
+type OrderNotice = Extract<Notice, { orderId: string }>;
+
+const selectOrder = prepared('select_order_to_word', (db) =>
+  db
+    .select({ order: orders, mowerName: users.name })
+    .from(orders)
+    .leftJoin(users, eq(users.id, orders.mowerId))
+    .where(eq(orders.id, sql.placeholder('orderId'))),
+);
+
+async function wordReceipt({ db, recipient, company }: Context, order: OrderRow): Promise<Message | null> {
+  const { language, name, emailConfirmed } = recipient;
+  const t = translator(language);
+  const reader = { language, customerName: name, companyName: company.name, showsAddress: emailConfirmed };
+  const receipt = await loadReceipt(db, order, reader);
+  return (
+    receipt && {
+      subject: t('receipt.subject', { number: order.number }),
+      body: t('receipt.body', { paid: formatMoney(receipt.paidCents, language) }),
+      details: [receiptBlock(receipt, language)],
+      action: { label: t('open.receipt'), path: `/orders/${order.id}/receipt` },
+    }
+  );
+}
+
+/** Nothing that a Mower or the homeowner typed is quoted, since it may hold a gate code. */
+export async function wordOrderNotice(context: Context, notice: OrderNotice): Promise<Message | null> {
+  const [row] = await selectOrder(context.db, { orderId: notice.orderId });
+  if (!row) return null;
+  const { order, mowerName } = row;
+  const { kind } = notice;
+  if (kind === 'receipt') return wordReceipt(context, order);
+  // The order was paid, or taken off its day, before this could be said.
+  if (kind === 'paymentDue' && order.paymentDueCents === 0) return null;
+  if (kind === 'dayAnnounced' && !order.plannedDate) return null;
+
+  const { language, emailConfirmed } = context.recipient;
+  const t = translator(language);
+  const listOf = (codes: ServiceCode[]) => codes.map((code) => t(`service.${code}`)).join(', ');
+  const cause =
+    order.delayCause === 'locked_gate' || order.delayCause === 'loose_dog' ? order.delayCause : 'other';
+  const facts = {
+    number: order.number,
+    serviceBy: formatDay(order.serviceByDate, language),
+    day: formatDay(order.plannedDate ?? order.serviceByDate, language, 'long'),
+    total: formatMoney(order.totalCents, language),
+    amount: formatMoney('amountCents' in notice ? notice.amountCents : order.paymentDueCents, language),
+    mower: mowerName ? firstNameOf(mowerName) : t('mail.yourMower'),
+    cause: kind === 'noAccess' ? t(`noAccess.${cause}`) : '',
+    undone: listOf(order.undone.map(({ serviceCode }) => serviceCode)),
+  };
+  const summary = [t('mail.order', { number: order.number, services: listOf(order.services) })];
+  if (emailConfirmed && order.address) summary.push(t('mail.yard', { street: order.address.line1 }));
+
+  const needsCard = kind === 'paymentFailed' || kind === 'paymentDue';
+  const message = {
+    subject: t(`${kind}.subject`, facts),
+    body: t(`${kind}.body`, facts),
+    details: [summary.join('\n')],
+    action: { label: t(needsCard ? 'open.pay' : 'open.order'), path: `/orders/${order.id}` },
+  };
+  if (kind !== 'orderCompleted' || order.undone.length === 0) return message;
+  return order.undone.length < order.services.length
+    ? { ...message, body: t('orderCompleted.partlyDone', facts) }
+    : {
+        ...message,
+        subject: t('orderCompleted.nothingDoneSubject'),
+        body: t('orderCompleted.nothingDone', facts),
+      };
+}

@@ -1,0 +1,72 @@
+import { and, eq, lte, type SQL } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import type { Queryable } from '../../types/database.ts';
+import type { Deps } from '../../types/deps.ts';
+import type { ChatMirror } from '../../types/messaging.ts';
+import { sessions, users } from '../../types/tables/auth.ts';
+import { chatAccessChanges } from '../../types/tables/support.ts';
+
+const retryAfterMs = 60_000;
+
+/** What a Firebase token calls the session that it was made for. */
+export const chatSessionOf = (tokenHash: string) => tokenHash.slice(0, 22);
+
+async function readAccess(db: Queryable, userId: string) {
+  const rows = await db
+    .select({ deletedAt: users.deletedAt, tokenHash: sessions.tokenHash })
+    .from(users)
+    .leftJoin(sessions, eq(sessions.userId, users.id))
+    .where(eq(users.id, userId))
+    .orderBy(sessions.tokenHash);
+  if (rows[0]?.deletedAt) return 'deleted';
+  return rows.flatMap(({ tokenHash }) => (tokenHash ? chatSessionOf(tokenHash) : []));
+}
+
+/** Reads again after writing, so that a slow write cannot bring back a session that ended meanwhile. */
+export async function writeAccess(db: Queryable, chat: ChatMirror, userId: string) {
+  let access = await readAccess(db, userId);
+  for (let written; !isDeepStrictEqual(access, written); access = await readAccess(db, userId)) {
+    await (access === 'deleted' ? chat.eraseUser(userId) : chat.setAccess(userId, access));
+    written = access;
+  }
+}
+
+/** Records that Firebase must hear of this person, however long it stays out of reach. */
+export async function oweAccessChange(db: Queryable, userId: string, now: Date) {
+  const change = { changeId: randomUUID(), dueAt: now };
+  await db
+    .insert(chatAccessChanges)
+    .values({ userId, ...change })
+    .onConflictDoUpdate({ target: chatAccessChanges.userId, set: change });
+}
+
+async function applyChanges({ db, clock, chat, log }: Deps, which: SQL) {
+  if (!chat) return 0;
+  const dueAt = new Date(clock.now().getTime() + retryAfterMs);
+  const claimed = await db.update(chatAccessChanges).set({ dueAt }).where(which).returning();
+  await Promise.all(
+    claimed.map(async ({ userId, changeId }) => {
+      try {
+        await writeAccess(db, chat, userId);
+        await db
+          .delete(chatAccessChanges)
+          .where(and(eq(chatAccessChanges.userId, userId), eq(chatAccessChanges.changeId, changeId)));
+      } catch (err) {
+        log.warn(
+          { err, userId },
+          "Firebase was not told of a change to someone's access, and will be tried again",
+        );
+      }
+    }),
+  );
+  return claimed.length;
+}
+
+export async function syncChatAccess(deps: Deps, { userId }: { userId: string }) {
+  await oweAccessChange(deps.db, userId, deps.clock.now());
+  await applyChanges(deps, eq(chatAccessChanges.userId, userId));
+}
+
+export const sweepChatAccess = (deps: Deps) =>
+  applyChanges(deps, lte(chatAccessChanges.dueAt, deps.clock.now()));
