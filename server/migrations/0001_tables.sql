@@ -141,7 +141,6 @@ CREATE TABLE "deliveries" (
 	"user_id" uuid NOT NULL,
 	"notice" jsonb NOT NULL,
 	"device" jsonb,
-	"failures" integer NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -167,6 +166,7 @@ CREATE TABLE "phone_calls" (
 	"sequence" bigserial NOT NULL,
 	"user_id" uuid NOT NULL,
 	"order_id" uuid,
+	"kind" text NOT NULL,
 	"subject" text NOT NULL,
 	"text" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
