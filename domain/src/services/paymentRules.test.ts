@@ -19,8 +19,11 @@ it("counts a payment's waiting and finished refunds against it, and no others", 
     { paymentId: 'a', status: 'failed', amountCents: 2000 },
     { paymentId: 'tip', status: 'succeeded', amountCents: 300 },
   ];
-  expect(refundableCents(payment, refunds)).toBe(2500);
-  expect(refundableCents({ ...payment, status: 'authorized' }, [])).toBe(0);
+  expect(refundableCents(payment, refunds, [])).toBe(2500);
+  expect(refundableCents({ ...payment, status: 'authorized' }, [], [])).toBe(0);
+  const dispute = (status) => [{ paymentId: 'a', status, amountCents: 4000 }];
+  expect(refundableCents(payment, refunds, dispute('open'))).toBe(0);
+  expect(refundableCents(payment, refunds, dispute('won'))).toBe(2500);
 });
 
 it('takes a tip for 14 days', () => {

@@ -1,3 +1,4 @@
+import type { Dispute } from '../types/dispute.ts';
 import type { Day } from '../types/fields.ts';
 import type { Payment, PaymentMethod, Refund } from '../types/payment.ts';
 
@@ -8,15 +9,17 @@ export const isCardExpired = (card: Pick<PaymentMethod, 'expMonth' | 'expYear'>,
 export const wasCaptured = ({ status }: Pick<Payment, 'status'>) =>
   status === 'captured' || status === 'refunded';
 
-/** What may still be refunded. Refunds that are waiting count as gone. */
+/** What may still be refunded. A waiting refund counts as gone, and so does what a bank has taken back or may yet. */
 export function refundableCents(
   payment: Pick<Payment, 'id' | 'status' | 'amountCents'>,
   refunds: Pick<Refund, 'paymentId' | 'status' | 'amountCents'>[],
+  disputes: Pick<Dispute, 'paymentId' | 'status' | 'amountCents'>[],
 ) {
   if (!wasCaptured(payment)) return 0;
-  return refunds
-    .filter((refund) => refund.paymentId === payment.id && refund.status !== 'failed')
-    .reduce((left, refund) => left - refund.amountCents, payment.amountCents);
+  const goneCents = [...refunds, ...disputes]
+    .filter(({ paymentId, status }) => paymentId === payment.id && status !== 'failed' && status !== 'won')
+    .reduce((sum, { amountCents }) => sum + amountCents, 0);
+  return Math.max(0, payment.amountCents - goneCents);
 }
 
 export const tipDays = 14;

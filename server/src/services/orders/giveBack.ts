@@ -1,8 +1,10 @@
 import { refundableCents, wasCaptured } from '@lawn/domain/services/paymentRules';
 import type { RefundOrder } from '@lawn/domain/types/orderRequests';
+import { eq } from 'drizzle-orm';
 import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
+import { disputes } from '../../types/tables/disputes.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
 import { addRefund, readMoney } from '../payments/money.ts';
 import { changeOrder } from './changeOrder.ts';
@@ -19,7 +21,8 @@ export async function refundOrder(tx: Tx, deps: Deps, order: OrderRow, by: Calle
     .filter(wasCaptured)
     .find(({ id, kind }) => (paymentId ? id === paymentId : kind === 'service'));
   if (!payment) throw notCaptured();
-  const leftCents = refundableCents(payment, money.refunds);
+  const disputed = await tx.select().from(disputes).where(eq(disputes.orderId, order.id));
+  const leftCents = refundableCents(payment, money.refunds, disputed);
   if (amountCents > leftCents) throw refundTooLarge(leftCents);
 
   const refund = {

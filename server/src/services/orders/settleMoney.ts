@@ -19,8 +19,8 @@ async function runPass(deps: Deps, orderId: string, runBy: Pass['runBy'], firstL
   }
 }
 
-/** The passes that requests are running in this process, so that a second tap waits for the first one's answer. */
-const running = new Map<string, Promise<void>>();
+/** The passes that a server's requests are running, by order, so that a second tap waits for the first one's answer. */
+const runningByServer = new WeakMap<Deps, Map<string, Promise<void>>>();
 
 /** Does at once what the order owes the processor. Whatever is still owed afterwards is left to the sweep. */
 export async function settleMoney(
@@ -29,6 +29,8 @@ export async function settleMoney(
   runBy: 'request' | 'payingCustomer' = 'request',
   lease?: Lease,
 ) {
+  const running = runningByServer.get(deps) ?? new Map<string, Promise<void>>();
+  runningByServer.set(deps, running);
   const earlier = lease ? undefined : running.get(orderId);
   const run = () => runPass(deps, orderId, runBy, lease);
   const pass = (earlier ? earlier.then(run, run) : run()).finally(() => {

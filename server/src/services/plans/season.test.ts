@@ -1,0 +1,50 @@
+import { expect, it } from 'vitest';
+import { ok, useTestServer } from '../../../test/useTestServer.ts';
+
+const t = useTestServer({ now: '2027-04-05T15:00:00Z' });
+
+it('charges a weekly plan exactly right through a season of rain, a skip, a price rise and an expired card', async () => {
+  const [mower, agent] = [await t.aMower(), await t.anAgent()];
+  const customer = await t.aCustomer({ nonce: 'test-1111-7-2027-season' });
+  const plan = await ok(
+    customer.post('/plans', customer.booking({ everyWeeks: 1, serviceByDate: '2027-04-08' })),
+  );
+  const path = `/plans/${plan.id}`;
+  const jobsDue = async () =>
+    (await ok(mower.get('/jobs'))).items.filter((job) => job.serviceByDate <= t.day());
+
+  const happenings = {
+    '2027-04-22': async () => ok(mower.post(`/orders/${(await jobsDue())[0].id}/weather-delay`, {})),
+    '2027-05-10': () => ok(customer.post(`${path}/skip`, {})),
+    '2027-06-11': () => ok(agent.put('/prices', { serviceCode: 'mow', sizeTier: 'small', priceCents: 3500 })),
+    '2027-06-14': () => ok(customer.patch(path, { expectedTotalCents: 4871 })),
+    // The card was good through July. The visit of August 5 was held on it, and the next could not be.
+    '2027-08-16': async () => {
+      expect(await ok(customer.get(path))).toMatchObject({ status: 'paused', pauseReason: 'card_declined' });
+      const card = await ok(customer.post('/payment-methods', { nonce: 'fake-valid-mastercard-nonce' }));
+      await ok(customer.patch(path, { paymentMethodId: card.id }));
+    },
+    '2027-09-17': () => ok(customer.post(`${path}/end`, {})),
+  };
+
+  while (t.day() < '2027-09-25') {
+    await happenings[t.day()]?.();
+    for (const job of await jobsDue()) await t.finish(mower, job.id);
+    if (t.day().endsWith('1')) await Promise.all([ok(agent.get('/me')), ok(customer.get('/me'))]);
+    await t.advanceHours(24);
+  }
+
+  // 24 Thursdays from April 8 to September 16. Ten come before the rise, less the skip; of the 14 after, August 12 is lost.
+  const taken = (await t.standIn.ledger())
+    .filter(({ status }) => status === 'settled')
+    .map((sale) => sale.amountCents);
+  expect(taken).toEqual([...Array(9).fill(4330), ...Array(13).fill(4871)]);
+  expect((await t.standIn.ledger()).filter(({ status }) => status !== 'settled')).toMatchObject([
+    { status: 'voided' },
+  ]);
+
+  const visits = (await ok(customer.get('/orders'))).items.filter((order) => order.status === 'completed');
+  expect(visits.reduce((sum, order) => sum + order.billedTotalCents, 0)).toBe(102_293);
+  expect(visits.filter((order) => order.rescheduleCount > 0)).toHaveLength(1);
+  expect(visits.map((order) => order.serviceByDate)).toContain('2027-04-29');
+}, 180_000);
