@@ -1,4 +1,4 @@
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
 import { CommandError } from './types/commandError.ts';
 
 // Each command imports its own code, so that the light ones start at once.
@@ -9,6 +9,48 @@ lawn
   .description('serve the API and web app with made-up data, and stand-ins for outside services')
   .option('--empty', 'start with only prices, tax rates and the three accounts')
   .action(async (options) => (await import('./runDemo.ts')).runDemo(options));
+
+lawn
+  .command('serve')
+  .description('serve the API and web app in production, with PostgreSQL, Braintree and mail')
+  .action(async () => (await import('./runProduction.ts')).runProduction());
+
+lawn
+  .command('staff')
+  .description("look after the staff's accounts")
+  .command('add')
+  .description('make an account for a Mower or an agent, and invite them by email')
+  .addOption(new Option('--role <role>', 'what they do').choices(['mower', 'agent']).makeOptionMandatory())
+  .requiredOption('--name <name>', 'their full name')
+  .requiredOption('--email <email>', 'where their sign-in codes go')
+  .action(async (options) => {
+    const { withDeps } = await import('./withDeps.ts');
+    const { addStaff } = await import('./services/office/addStaff.ts');
+    const { role, name, email } = await withDeps((deps) => addStaff(deps, options));
+    console.log(
+      `Added ${name} as ${role === 'agent' ? 'an agent' : 'a Mower'}. They sign in with a code sent to ${email}.`,
+    );
+  });
+
+lawn
+  .command('backup')
+  .description('write all data, photos included, to one file')
+  .argument('<file>')
+  .action(async (file) => (await import('./runBackup.ts')).runBackup(file));
+
+lawn
+  .command('restore')
+  .description('read a backup into an empty database of either kind')
+  .argument('<file>')
+  .action(async (file) => (await import('./runBackup.ts')).runRestore(file));
+
+lawn
+  .command('import')
+  .description('bring customers in from a CSV file, and print each row as it was understood')
+  .argument('<file>', 'with the columns name, email, phone, address, city, state, zip and size')
+  .option('--dry-run', 'check the file and save nothing; needs no database')
+  .option('--invite', 'email an invitation to each customer in the file who has not had one')
+  .action(async (file, options) => (await import('./runImport.ts')).runImport(file, options));
 
 try {
   await lawn.parseAsync();

@@ -1,17 +1,35 @@
-import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import cors from '@fastify/cors';
+import Fastify, { LogController, type FastifyInstance, type FastifyReply } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import { createApi } from './createApi.ts';
+import type { ServerEnvironment } from './environment.ts';
+import { browserPolicy } from './services/http/browserPolicy.ts';
+import { livenessArea } from './services/http/livenessArea.ts';
+import { refuseOtherSites } from './services/http/refuseOtherSites.ts';
 import { serveWebApp } from './services/http/serveWebApp.ts';
+import type { Settings } from './types/settings.ts';
 import type { Wiring } from './types/wiring.ts';
 
+const firebaseOrigins = ['firestore', 'identitytoolkit', 'securetoken'].map(
+  (name) => `https://${name}.googleapis.com`,
+);
+
+/** A template may spread its tiles over subdomains, as `{s}`. */
+const tileOrigins = ({ mapTiles }: Settings) =>
+  mapTiles ? [new URL(mapTiles.url).origin.replace('{s}', '*')] : [];
+
 type Options = {
-  webDir: string;
   trustedProxies?: string[];
-  /** Adds hooks that run ahead of everything else. */
-  intercept?: (server: FastifyInstance) => void;
+  /** When given, these are the only other sites and host names that are answered. */
+  onlyOrigins?: string[];
+  onReply?: (reply: FastifyReply) => void;
 };
 
-export async function createServer({ deps, areas, beforeWork }: Wiring, options: Options) {
+export async function createServer(
+  { deps, areas, beforeWork }: Wiring,
+  environment: ServerEnvironment,
+  { trustedProxies, onlyOrigins, onReply }: Options = {},
+) {
   const server = Fastify({
     loggerInstance: deps.log,
     logController: new LogController({ disableRequestLogging: true }),
@@ -19,12 +37,40 @@ export async function createServer({ deps, areas, beforeWork }: Wiring, options:
     bodyLimit: 100_000,
     // Long enough to upload a photo on a weak signal.
     requestTimeout: 120_000,
-    trustProxy: options.trustedProxies?.length ? options.trustedProxies : false,
+    trustProxy: trustedProxies?.length ? trustedProxies : false,
   });
 
-  options.intercept?.(server);
-  if (beforeWork) server.addHook('onRequest', () => beforeWork());
-  await server.register(createApi(deps, areas));
-  await server.register(serveWebApp(options.webDir));
+  if (onlyOrigins) server.addHook('onRequest', refuseOtherSites(onlyOrigins));
+  if (onlyOrigins?.length) {
+    await server.register(cors, { origin: onlyOrigins, methods: '*', exposedHeaders: '*' });
+  }
+  server.addHook(
+    'onRequest',
+    browserPolicy({
+      imageOrigins: tileOrigins(deps.settings),
+      apiOrigins: deps.chat ? firebaseOrigins : [],
+      httpsOnly: deps.settings.publicUrl.startsWith('https:'),
+    }),
+  );
+  // A clock that cannot be read means a database that is down, which each route reports in its own way.
+  if (beforeWork) server.addHook('onRequest', () => beforeWork().catch(() => {}));
+  if (onReply) {
+    server.addHook('onResponse', (_request, reply, done) => {
+      onReply(reply);
+      done();
+    });
+  }
+  closeConnectionsAsTheyFinish(server);
+
+  await server.register(createApi(deps, [...areas, livenessArea]));
+  await server.register(serveWebApp(environment.WEB_DIR));
   return server;
+}
+
+/** A connection that was busy when closing began would otherwise be kept alive for over a minute. */
+function closeConnectionsAsTheyFinish(fastify: FastifyInstance) {
+  fastify.addHook('preClose', async () => {
+    const timer = setInterval(() => fastify.server.closeIdleConnections(), 50).unref();
+    fastify.server.once('close', () => clearInterval(timer));
+  });
 }

@@ -29,22 +29,41 @@ const logLevel = z.enum(
   needed('debug, info, warn, error or silent'),
 );
 
+/** Once any setting with the prefix is given, all of the named ones must be. */
+const together = (prefix: string, names: string[]) =>
+  z.superRefine<Record<string, unknown>>(
+    (given, context) => {
+      const first = Object.keys(given).find((name) => name.startsWith(prefix) && given[name] !== undefined);
+      for (const name of names.map((ending) => prefix + ending)) {
+        if (!first || given[name] !== undefined) continue;
+        context.addIssue({ code: 'custom', path: [name], message: `is missing: it goes with ${first}` });
+      }
+    },
+    { when: () => true },
+  );
+
 export const storageEnvironment = z.object({
   DATABASE_URL: databaseUrl.optional(),
   DATABASE_POOL_SIZE: whole(2, 1000).default(10),
   DATA_DIR: text('a folder').default('.data'),
-  LOG_LEVEL: logLevel.default('warn'),
 });
 
-const serverEnvironment = storageEnvironment.extend({
-  PORT: whole(0, 65535).default(3000),
-  HOST: text('an address to listen on').default('127.0.0.1'),
-  // This file and its bundle are both two folders below the package's root.
-  WEB_DIR: text('a folder').default(fileURLToPath(new URL('../../dist/web', import.meta.url))),
-});
+const serverEnvironment = storageEnvironment
+  .extend({
+    PORT: whole(0, 65535).default(3000),
+    HOST: text('an address to listen on').default('127.0.0.1'),
+    // This file and its bundle are both two folders below the package's root.
+    WEB_DIR: text('a folder').default(fileURLToPath(new URL('../../dist/web', import.meta.url))),
+    MAP_TILE_URL: address(/^https?$/, 'a template such as https://tiles.example.com/{z}/{x}/{y}.png')
+      .includes('{z}', 'must hold {z}, {x} and {y}')
+      .optional(),
+    MAP_ATTRIBUTION: z.string().optional(),
+  })
+  .check(together('MAP_', ['TILE_URL', 'ATTRIBUTION']));
 
-export const demoEnvironment = serverEnvironment.extend({
+export const demoEnvironment = serverEnvironment.safeExtend({
   PUBLIC_URL: publicUrl.optional(),
+  LOG_LEVEL: logLevel.default('warn'),
   ALLOWED_ORIGINS: list
     .pipe(z.array(origin('origins with commas, such as http://localhost:8081')))
     .default([]),
@@ -65,21 +84,8 @@ const privateKey = z
   .transform((pem) => pem.replaceAll('\\n', '\n'))
   .refine(isPrivateKey, 'must be a private key, from -----BEGIN PRIVATE KEY----- to its last line');
 
-/** Once any setting with the prefix is given, all of the named ones must be. */
-const together = (prefix: string, names: string[]) =>
-  z.superRefine<Record<string, unknown>>(
-    (given, context) => {
-      const first = Object.keys(given).find((name) => name.startsWith(prefix) && given[name] !== undefined);
-      for (const name of names.map((ending) => prefix + ending)) {
-        if (!first || given[name] !== undefined) continue;
-        context.addIssue({ code: 'custom', path: [name], message: `is missing: it goes with ${first}` });
-      }
-    },
-    { when: () => true },
-  );
-
 export const productionEnvironment = serverEnvironment
-  .extend({
+  .safeExtend({
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: publicUrl,
     BRAINTREE_ENVIRONMENT: z.enum(['sandbox', 'production'], needed('sandbox or production')),
@@ -122,6 +128,9 @@ export type StorageEnvironment = z.infer<typeof storageEnvironment>;
 export type ServerEnvironment = z.infer<typeof serverEnvironment>;
 export type DemoEnvironment = z.infer<typeof demoEnvironment>;
 export type ProductionEnvironment = z.infer<typeof productionEnvironment>;
+
+export const mapTilesOf = ({ MAP_TILE_URL: url, MAP_ATTRIBUTION: attribution }: ServerEnvironment) =>
+  url && attribution ? { url, attribution } : null;
 
 /** Names every setting that is missing or bad, and never repeats a value. An empty one counts as unset. */
 export function readEnvironment<T>(schema: z.ZodType<T>, variables: NodeJS.ProcessEnv = process.env): T {

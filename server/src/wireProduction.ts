@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 import { areas } from './areas.ts';
-import type { ProductionEnvironment } from './environment.ts';
+import { mapTilesOf, type ProductionEnvironment } from './environment.ts';
 import { createBraintreeProcessor } from './providers/braintree/createBraintreeProcessor.ts';
 import { systemClock as clock } from './providers/clock/systemClock.ts';
 import { claimDatabase } from './providers/database/claimDatabase.ts';
@@ -52,7 +52,12 @@ export async function wireProduction({ database, log, environment }: Options): P
   const jobs = await openJobQueue(database, log);
 
   const deps: Deps = {
-    settings: { publicUrl, signUpsPerHour: environment.SIGN_UPS_PER_HOUR, soleMowerEmail: null },
+    settings: {
+      publicUrl,
+      signUpsPerHour: environment.SIGN_UPS_PER_HOUR,
+      soleMowerEmail: null,
+      mapTiles: mapTilesOf(environment),
+    },
     log,
     clock,
     db,

@@ -29,8 +29,7 @@ async function wire(database: Database, log: Logger): Promise<Wiring> {
 export async function withDeps<T>(work: (deps: Deps) => Promise<T>): Promise<T> {
   const environment = readEnvironment(hasProductionSettings() ? productionEnvironment : storageEnvironment);
   const log = createLog('warn');
-  await using opened = new AsyncDisposableStack();
-  const database = opened.adopt(await openDatabase(environment, log), (it) => it.close());
-  const { deps } = opened.adopt(await wire(database, log), (it) => it.close());
-  return await work(deps);
+  await using database = await openDatabase(environment, log);
+  const { deps, close } = await wire(database, log);
+  return await work(deps).finally(close);
 }

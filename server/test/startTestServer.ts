@@ -15,7 +15,7 @@ export async function startTestServer({ now }: { now?: Date | string } = {}) {
   const wiring = await wireDemo({ database, log, environment, startAt: now ? new Date(now) : undefined });
   const { deps, areas, controls } = wiring;
   deps.settings.soleMowerEmail = null;
-  const server = await createServer(wiring, { webDir: environment.WEB_DIR });
+  const server = await createServer(wiring, environment);
 
   async function stop() {
     await server.close();

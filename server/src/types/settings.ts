@@ -8,4 +8,6 @@ export type Settings = {
   signUpsPerHour: number | null;
   /** When set, new orders go to this Mower wherever the yard is, so that a visitor to the demo can follow one. */
   soleMowerEmail: string | null;
+  /** Where the web app's map gets its pictures. With none, it shows a plain grid. */
+  mapTiles: { url: string; attribution: string } | null;
 };

@@ -27,10 +27,11 @@ export async function openPostgres({ url, poolSize, log }: Options): Promise<Dat
   pool.on('connect', (client) => client.on('error', () => {}));
 
   try {
-    await migrateUnderLock(await connect(pool));
+    (await pool.connect()).release();
   } catch (error) {
     await pool.end();
-    throw error;
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new CommandError(`Cannot connect to the PostgreSQL of DATABASE_URL: ${message || code}`);
   }
 
   return {
@@ -39,17 +40,9 @@ export async function openPostgres({ url, poolSize, log }: Options): Promise<Dat
     }) as unknown as Db,
     embedded: false,
     executeSql: (text, values) => pool.query(text, values),
+    migrate: async () => migrateUnderLock(await pool.connect()),
     close: () => pool.end(),
   };
-}
-
-async function connect(pool: pg.Pool): Promise<pg.PoolClient> {
-  try {
-    return await pool.connect();
-  } catch (error) {
-    const { message, code } = error as NodeJS.ErrnoException;
-    throw new CommandError(`Cannot connect to the PostgreSQL of DATABASE_URL: ${message || code}`);
-  }
 }
 
 /** Processes that start together take turns. Ending the connection gives up the lock. */
