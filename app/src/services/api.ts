@@ -12,7 +12,7 @@ export type ApiRequest = {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   query?: Query;
-  /** Sent as JSON, or as an upload if it is FormData or a Blob. */
+  /** Sent as JSON, or as an upload if it is FormData, a Blob or bytes. */
   body?: unknown;
   /** For a Blob, in place of its own type. */
   contentType?: string;
@@ -46,7 +46,8 @@ export const authHeaders = (token = credentials?.token): Record<string, string> 
   ...(token && { Authorization: `Bearer ${token}` }),
 });
 
-export const isUpload = (body: unknown) => body instanceof FormData || body instanceof Blob;
+export const isUpload = (body: unknown) =>
+  body instanceof FormData || body instanceof Blob || body instanceof Uint8Array;
 
 function fetchOptions({
   method,
@@ -62,11 +63,12 @@ function fetchOptions({
     headers: {
       ...authHeaders(token),
       ...(isJson && { 'Content-Type': 'application/json' }),
+      ...(body instanceof Uint8Array && { 'Content-Type': 'application/octet-stream' }),
       ...(contentType && { 'Content-Type': contentType }),
       ...(customerId && { 'X-Customer-Id': customerId }),
       ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
     },
-    body: isJson ? JSON.stringify(body) : (body as FormData | Blob | undefined),
+    body: isJson ? JSON.stringify(body) : (body as RequestInit['body']),
   };
 }
 
