@@ -1,6 +1,7 @@
 import { cardsArea } from './services/cards/area.ts';
 import { httpArea } from './services/http/area.ts';
 import { ordersArea } from './services/orders/area.ts';
+import { processorArea } from './services/orders/processorArea.ts';
 import { plansArea } from './services/plans/area.ts';
 import { pricingArea } from './services/pricing/area.ts';
 import { yardsArea } from './services/yards/area.ts';
@@ -24,6 +25,7 @@ export const areas: Area[] = [
   yardsArea,
   cardsArea,
   ordersArea,
+  processorArea,
   plansArea,
   photosArea,
   officeArea,

@@ -52,6 +52,12 @@ lawn
   .option('--invite', 'email an invitation to each customer in the file who has not had one')
   .action(async (file, options) => (await import('./runImport.ts')).runImport(file, options));
 
+lawn
+  .command('reconcile')
+  .description("compare our payments with the processor's, and exit 1 on a difference")
+  .option('--days <days>', 'how far back to look', '90')
+  .action(async (options) => (await import('./runReconcile.ts')).runReconcile(options));
+
 try {
   await lawn.parseAsync();
 } catch (error) {

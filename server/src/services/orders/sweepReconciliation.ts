@@ -1,0 +1,41 @@
+import { eq } from 'drizzle-orm';
+import type { Deps } from '../../types/deps.ts';
+import { reconciliation } from '../../types/tables/reconciliation.ts';
+import { reconcile } from './reconcile.ts';
+
+const hourMs = 3_600_000;
+const dayMs = 24 * hourMs;
+/** 09:00 UTC, which is night across the United States. */
+const nightMs = 9 * hourMs;
+/** A transaction is compared each night until its hold has had time to end. */
+const lookBackMs = 8 * dayMs;
+
+const nextNight = (now: Date) =>
+  new Date((Math.floor((now.getTime() - nightMs) / dayMs) + 1) * dayMs + nightMs);
+
+export async function sweepReconciliation(deps: Deps) {
+  const { db, log } = deps;
+  const now = deps.clock.now();
+  const [state] = await db.select().from(reconciliation);
+  if (!state)
+    await db
+      .insert(reconciliation)
+      .values({ dueAt: nextNight(now), comparedUntil: now })
+      .onConflictDoNothing();
+  if (!state || state.dueAt > now) return 0;
+
+  // Moving the deadline claims the night for this process, and is also the retry if it fails.
+  const claimed = await db
+    .update(reconciliation)
+    .set({ dueAt: new Date(now.getTime() + hourMs) })
+    .where(eq(reconciliation.dueAt, state.dueAt))
+    .returning();
+  if (claimed.length === 0) return 0;
+
+  const report = await reconcile(deps, new Date(state.comparedUntil.getTime() - lookBackMs));
+  if (!report) return 1;
+  for (const difference of report.differences)
+    log.warn(difference, "A payment differs from the processor's record");
+  await db.update(reconciliation).set({ dueAt: nextNight(now), comparedUntil: now });
+  return 1;
+}

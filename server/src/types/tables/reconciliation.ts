@@ -1,0 +1,9 @@
+import { boolean, pgTable } from 'drizzle-orm/pg-core';
+import { instant } from './columns.ts';
+
+/** One row, for the nightly comparison with the processor's records. */
+export const reconciliation = pgTable('reconciliation', {
+  id: boolean().primaryKey().default(true),
+  dueAt: instant().notNull(),
+  comparedUntil: instant().notNull(),
+});
