@@ -51,7 +51,7 @@ export type BookingFacts = {
   unpaid: UnpaidOrder[];
 };
 
-const selectFacts = prepared('select_booking_facts', (db) =>
+export const selectBookingFacts = prepared('select_booking_facts', (db) =>
   db
     .select({
       yard: columnsOf(
@@ -111,7 +111,7 @@ const selectFacts = prepared('select_booking_facts', (db) =>
 export const readBookingFacts = async (
   db: Queryable,
   of: { customerId: string; yardId: string; cardId: string | null },
-): Promise<BookingFacts> => found((await selectFacts(db, of))[0]);
+): Promise<BookingFacts> => found((await selectBookingFacts(db, of))[0]);
 
 function quoteIfOffered({ yard, rateBasisPoints, prices }: BookingFacts, services: ServiceCode[]) {
   const priced = rateBasisPoints === null ? null : quote(menuFor(yard, prices), services, rateBasisPoints);

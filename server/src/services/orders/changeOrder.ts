@@ -11,6 +11,7 @@ import { orders, statusEvents, type OrderRow } from '../../types/tables/orders.t
 import { audit } from '../http/audit.ts';
 import { found } from '../http/failures.ts';
 import { placeholdersFor, prepared } from '../http/prepared.ts';
+import { together } from '../http/together.ts';
 import { notInThisStatus } from './failures.ts';
 
 const orderId = sql.placeholder('id');
@@ -112,25 +113,18 @@ export async function changeOrder(
     status: assertAllowed(order, action, by),
     version: order.version + 1,
   };
+  const isHistory = changed.status !== order.status || changed.serviceByDate !== order.serviceByDate;
+  const byUserId = by === 'system' ? null : by.userId;
+  const event: EventValues = { action, from: order.status, byUserId, reason: change.reason ?? null, at: now };
+
   const jobs = [...(change.jobs ?? [])];
   if (change.notice) jobs.push(noticeJob(order, change.notice));
+  if (isHistory && order.planId) jobs.push({ name: 'reviewPlan', payload: { planId: order.planId } });
 
-  if (changed.status !== order.status || changed.serviceByDate !== order.serviceByDate) {
-    const byUserId = by === 'system' ? null : by.userId;
-    const event: EventValues = {
-      action,
-      from: order.status,
-      byUserId,
-      reason: change.reason ?? null,
-      at: now,
-    };
-    await updateWithEvent(tx, { ...changed, ...event });
-    if (order.planId) jobs.push({ name: 'reviewPlan', payload: { planId: order.planId } });
-  } else {
-    await update(tx, changed);
-  }
-
-  if (jobs.length > 0) await deps.jobs.enqueue(tx, ...jobs);
+  await together(
+    isHistory ? updateWithEvent(tx, { ...changed, ...event }) : update(tx, changed),
+    deps.jobs.enqueue(tx, ...jobs),
+  );
   if (change.audit && by !== 'system') {
     await audit(tx, by, now, { ...change.audit, subjectId: order.customerId, orderId: order.id });
   }

@@ -5,12 +5,14 @@ import type { Deps } from '../../types/deps.ts';
 import type { SaleSource } from '../../types/processor.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
 import { audit } from '../http/audit.ts';
+import { found } from '../http/failures.ts';
 import { isRepeat, pointIntentAt, recordIdOf } from '../http/intents.ts';
+import { together } from '../http/together.ts';
 import { beginSale } from '../payments/calls.ts';
 import {
   checkTotal,
   datesFor,
-  readBookingFacts,
+  selectBookingFacts,
   termsFor,
   timeZoneOf,
   usableCard,
@@ -71,32 +73,31 @@ export async function placeOrder(tx: Tx, deps: Deps, facts: BookingFacts, bookin
   checkTotal(booking.expectedTotalCents, terms.totalCents);
 
   const lease = leaseFrom(now);
-  await insertOrder(
-    tx,
-    {
-      ...untouched,
-      ...place,
-      ...dates,
-      ...terms,
-      ...lease,
-      id,
-      customerId: facts.yard.ownerId,
-      yardId: facts.yard.id,
-      planDate: plan ? serviceByDate : null,
-      undone: [],
-      paymentMethodId: card.id,
-      moneyUnresolvedSince: now,
-      createdAt: now,
-    },
-    booking.byUserId,
-  );
+  const order = {
+    ...untouched,
+    ...place,
+    ...dates,
+    ...terms,
+    ...lease,
+    id,
+    customerId: facts.yard.ownerId,
+    yardId: facts.yard.id,
+    planDate: plan ? serviceByDate : null,
+    undone: [],
+    paymentMethodId: card.id,
+    moneyUnresolvedSince: now,
+    createdAt: now,
+  };
   const sale = {
     orderId: id,
     kind: 'service',
     amountCents: terms.totalCents,
     source: plan?.source ?? null,
   } as const;
-  const call = await beginSale(tx, { payments: [], refunds: [] }, sale, card, now);
+  const [, call] = await together(
+    insertOrder(tx, order, booking.byUserId),
+    beginSale(tx, { payments: [], refunds: [] }, sale, card, now),
+  );
   return { orderId: id, lease: { call, until: lease.moneyLeasedUntil } };
 }
 
@@ -116,15 +117,21 @@ export async function resumePending(tx: Tx, deps: Deps, facts: BookingFacts, inp
   return order.status === 'pending_payment' ? saveOrder(tx, order, { paymentMethodId: card.id }) : order;
 }
 
-export async function lockAndReadFacts(tx: Tx, { customerId }: Caller, input: ConfirmOrder) {
-  await lockCustomer(tx, customerId);
-  return readBookingFacts(tx, { customerId, yardId: input.yardId, cardId: input.paymentMethodId });
+/** Locks the customer and reads what a booking needs. A repeated request gets the id of what it made instead. */
+export async function beginBooking(tx: Tx, caller: Caller, { yardId, paymentMethodId }: ConfirmOrder) {
+  const { customerId } = caller;
+  const [wasDone, , [facts]] = await together(
+    isRepeat(tx, caller),
+    lockCustomer(tx, customerId),
+    selectBookingFacts(tx, { customerId, yardId, cardId: paymentMethodId }),
+  );
+  return wasDone ? { madeId: await recordIdOf(tx, caller) } : { facts: found(facts) };
 }
 
 export async function confirmOrder(deps: Deps, caller: Caller, input: ConfirmOrder) {
   const { orderId, lease } = await deps.db.transaction(async (tx): Promise<Placed> => {
-    if (await isRepeat(tx, caller)) return { orderId: await recordIdOf(tx, caller) };
-    const facts = await lockAndReadFacts(tx, caller, input);
+    const { madeId, facts } = await beginBooking(tx, caller, input);
+    if (!facts) return { orderId: madeId };
     const resumed = await resumePending(tx, deps, facts, input);
     if (resumed) {
       await pointIntentAt(tx, caller, resumed.id);

@@ -2,6 +2,7 @@ import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { processorTimeoutMs } from '../../types/processor.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
+import { together } from '../http/together.ts';
 import { disownResult, prepareCall, recordResult, retryAt, type Call } from '../payments/calls.ts';
 import { addSale, readMoney, type Money } from '../payments/money.ts';
 import {
@@ -111,8 +112,8 @@ export async function firstTurn(tx: Tx, deps: Deps, orderId: string, pass: Pass)
 
 /** Records a call's result with all that follows from it, and leases the next step if there is one. */
 export async function nextTurn(tx: Tx, deps: Deps, { call, until }: Lease, result: StepResult, pass: Pass) {
-  const order = await lockOrder(tx, call.step.payment.orderId);
-  const money = await readMoney(tx, order.id);
+  const { orderId } = call.step.payment;
+  const [order, money] = await together(lockOrder(tx, orderId), readMoney(tx, orderId));
   if (order.moneyLeasedUntil?.getTime() !== until.getTime()) {
     await disownResult(tx, money, call.step, deps.clock.now());
     await saveOrder(tx, order, { moneyDueAt: deps.clock.now() });

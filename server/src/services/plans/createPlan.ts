@@ -8,10 +8,10 @@ import { orders } from '../../types/tables/orders.ts';
 import { plans } from '../../types/tables/plans.ts';
 import { audit } from '../http/audit.ts';
 import { found } from '../http/failures.ts';
-import { isRepeat, pointIntentAt, recordIdOf } from '../http/intents.ts';
+import { pointIntentAt } from '../http/intents.ts';
 import { timeZoneOf } from '../orders/booking.ts';
 import { saveOrder } from '../orders/changeOrder.ts';
-import { lockAndReadFacts, placeOrder, resumePending } from '../orders/confirmOrder.ts';
+import { beginBooking, placeOrder, resumePending } from '../orders/confirmOrder.ts';
 import type { Lease } from '../orders/moneyTurn.ts';
 import { answerForSale } from '../orders/payOrder.ts';
 import { settleMoney } from '../orders/settleMoney.ts';
@@ -36,7 +36,8 @@ async function writePlan(tx: Tx, deps: Deps, caller: Caller, input: CreatePlan):
     expectedTotalCents: totalCents,
   } = input;
   const now = deps.clock.now();
-  const facts = await lockAndReadFacts(tx, caller, input);
+  const { madeId, facts } = await beginBooking(tx, caller, input);
+  if (!facts) return { planId: madeId };
   const resumed = await resumePending(tx, deps, facts, input);
   if (resumed?.planId) {
     await tx.update(plans).set({ paymentMethodId }).where(eq(plans.id, resumed.planId));
@@ -79,11 +80,7 @@ async function writePlan(tx: Tx, deps: Deps, caller: Caller, input: CreatePlan):
 /** Makes a plan with its first visit, and fails as a confirm does where that visit's card cannot be held. */
 export async function createPlan(deps: Deps, caller: Caller, input: CreatePlan) {
   const { db } = deps;
-  const { planId, lease } = await db.transaction(async (tx): Promise<Written> =>
-    (await isRepeat(tx, caller))
-      ? { planId: await recordIdOf(tx, caller) }
-      : writePlan(tx, deps, caller, input),
-  );
+  const { planId, lease } = await db.transaction((tx) => writePlan(tx, deps, caller, input));
   const [firstVisit] = await db
     .select({ id: orders.id })
     .from(orders)
