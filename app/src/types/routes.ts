@@ -17,9 +17,10 @@ export type Routes = {
 
   // Mower
   Jobs: undefined;
-  Route: undefined;
-  Earnings: undefined;
-  Reports: undefined;
+  Job: { id: string };
+  Route: { day?: string } | undefined;
+  Earnings: { week?: string } | undefined;
+  Reports: { from?: string; to?: string } | undefined;
 
   // Dispatch
   Board: undefined;

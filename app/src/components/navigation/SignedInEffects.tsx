@@ -1,7 +1,9 @@
+import { usePhotoUploads } from '../../providers/photos/usePhotoUploads';
 import { useFreshUser } from '../../providers/session/useFreshUser';
 
 /** Runs for as long as someone is signed in. `useNav` works here. */
 export function SignedInEffects() {
   useFreshUser();
+  usePhotoUploads();
   return null;
 }

@@ -1,20 +1,16 @@
-import { addDays, dayAt, daysBetween, daysFrom } from '@lawn/domain/services/days';
+import { dayAt, daysFrom } from '@lawn/domain/services/days';
+import { checkFields } from '@lawn/domain/services/fieldErrors';
 import { monthStartOf, weekStartOf } from '@lawn/domain/services/reportFigures';
+import { reportPeriods, reportRangeSchema } from '@lawn/domain/services/reportPeriods';
 import type { Day } from '@lawn/domain/types/fields';
-import {
-  maxReportDays,
-  type MoneyFigures,
-  type Report,
-  type ReportQuery,
-  type WorkFigures,
-} from '@lawn/domain/types/reports';
+import type { MoneyFigures, Report, ReportQuery, WorkFigures } from '@lawn/domain/types/reports';
 import { between, inArray, sql } from 'drizzle-orm';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { users } from '../../types/tables/auth.ts';
 import { reportMoney, reportWork } from '../../types/tables/reports.ts';
+import { badInput } from '../http/failures.ts';
 import { readCompany } from '../pricing/company.ts';
-import { endsBeforeStart, rangeTooLong } from './failures.ts';
 import { withFreshSums } from './refreshSums.ts';
 import { sumOf } from './sums.ts';
 
@@ -112,9 +108,9 @@ function grainFor(dayCount: number): Grain {
 export async function readReport(deps: Deps, query: ReportQuery, wantedGrain?: Grain): Promise<Report> {
   const { timeZone } = await readCompany(deps.db);
   const today = dayAt(deps.clock.now(), timeZone);
-  const { to = today, from = addDays(to, -29) } = query;
-  if (to < from) throw endsBeforeStart();
-  if (daysBetween(from, to) >= maxReportDays) throw rangeTooLong();
+  const range = checkFields(reportRangeSchema, { ...reportPeriods(query.to ?? today).last30Days, ...query });
+  if (range.problems) throw badInput(range.problems);
+  const { from, to } = range.value;
 
   const { byDay, ...breakdowns } = await withFreshSums(deps.db, { from, to, timeZone }, (tx) =>
     readSums(tx, from, to),

@@ -1,0 +1,88 @@
+import { accessProblemSchema, type Job, type OrderDetail } from '@lawn/domain/types/order';
+import { noAccessSchema, weatherDelaySchema } from '@lawn/domain/types/orderRequests';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+import { useToast } from '../../providers/feedback/useToast';
+import { useJobsText } from '../../providers/language/translations/useJobsText';
+import { useFormats } from '../../providers/language/useFormats';
+import { useOrderAction } from '../../providers/queries/useOrders';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Dialog } from '../ui/Dialog';
+import { Form } from '../ui/form/Form';
+import { FormField } from '../ui/form/FormField';
+import { FormText } from '../ui/form/FormText';
+import { SubmitButton } from '../ui/form/SubmitButton';
+import { RadioCards } from '../ui/RadioCards';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+
+type DialogProps = { job: Job; onClose: () => void; onDelayed: (order: OrderDetail) => void };
+
+function WeatherDialog({ job, onClose, onDelayed }: DialogProps) {
+  const t = useJobsText();
+  const delay = useOrderAction(job.id, 'weather-delay');
+  return (
+    <Dialog title={t('weatherDelay')} onClose={onClose}>
+      <Form
+        discardable
+        schema={weatherDelaySchema}
+        onSubmit={(input) => delay.mutateAsync(input).then(onDelayed)}
+      >
+        <Text>{t('weatherDelayWhy', { name: job.customer.firstName })}</Text>
+        <FormText name="note" label={t('note')} />
+        <SubmitButton size="big" label={t('delayJob')} />
+      </Form>
+    </Dialog>
+  );
+}
+
+function NoAccessDialog({ job, onClose, onDelayed }: DialogProps) {
+  const t = useJobsText();
+  const delay = useOrderAction(job.id, 'no-access');
+  const causes = accessProblemSchema.options.map((value) => ({ value, label: t(`cause.${value}`) }));
+  return (
+    <Dialog title={t('cannotGetIn')} onClose={onClose}>
+      <Form
+        discardable
+        schema={noAccessSchema}
+        onSubmit={(input) => delay.mutateAsync(input).then(onDelayed)}
+      >
+        <Text>{t('cannotGetInWhy', { name: job.customer.firstName })}</Text>
+        <FormField name="cause">
+          {(field) => <RadioCards {...field} label={t('whatStopsYou')} options={causes} />}
+        </FormField>
+        <FormText name="note" label={t('note')} />
+        <SubmitButton size="big" label={t('delayJob')} />
+      </Form>
+    </Dialog>
+  );
+}
+
+/** The two ways to put a job off. */
+export function DelayButtons({ job }: { job: Job }) {
+  const t = useJobsText();
+  const toast = useToast();
+  const formats = useFormats();
+  const [open, setOpen] = useState<'weather' | 'noAccess' | null>(null);
+  const dialog: DialogProps = {
+    job,
+    onClose: () => setOpen(null),
+    onDelayed({ serviceByDate }) {
+      setOpen(null);
+      toast(t('delayedTo', { day: formats.day(serviceByDate) }));
+    },
+  };
+  const look = { writes: true, size: 'big', variant: 'secondary' } as const;
+  return (
+    <Section title={t('cannotWork')}>
+      <ButtonRow>
+        <Button {...look} icon={CloudRain} label={t('weatherDelay')} onPress={() => setOpen('weather')} />
+        <Button {...look} icon={Lock} label={t('cannotGetIn')} onPress={() => setOpen('noAccess')} />
+      </ButtonRow>
+      {open === 'weather' && <WeatherDialog {...dialog} />}
+      {open === 'noAccess' && <NoAccessDialog {...dialog} />}
+    </Section>
+  );
+}

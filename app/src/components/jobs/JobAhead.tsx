@@ -1,0 +1,54 @@
+import type { Job, OrderDetail } from '@lawn/domain/types/order';
+import { useDomainText } from '../../providers/language/translations/useDomainText';
+import { useJobsText } from '../../providers/language/translations/useJobsText';
+import { useFormats } from '../../providers/language/useFormats';
+import { Banner } from '../ui/Banner';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { Text } from '../ui/Text';
+import { ValueRow } from '../ui/ValueRow';
+import { CallButton } from './CallButton';
+import { DelayButtons } from './DelayButtons';
+import { DirectionsButton } from './DirectionsButton';
+import { GateNotes } from './GateNotes';
+import { JobFrame } from './JobFrame';
+import { JobMap } from './JobMap';
+import { OnMyWayButton } from './OnMyWayButton';
+import { JobPhotos } from './photos/JobPhotos';
+import { StartButton } from './StartButton';
+
+type Props = { job: Job; detail: OrderDetail | undefined };
+
+export function JobAhead({ job, detail }: Props) {
+  const t = useJobsText();
+  const domain = useDomainText();
+  const formats = useFormats();
+  const delayCause = job.status === 'rescheduled' && detail?.delayCause;
+  return (
+    <JobFrame job={job} footer={<StartButton job={job} />}>
+      {delayCause && <Banner title={t(`delayed.${delayCause}`)} message={job.weatherNote ?? undefined} />}
+      <JobMap yard={job.yard} />
+      <GateNotes yard={job.yard} />
+      <Card role="group" aria-label={t('services')}>
+        <Text variant="large">{job.services.map((code) => domain(`service.${code}`)).join(' · ')}</Text>
+        <Divider />
+        <ValueRow label={t('lawn')} value={domain(`size.${job.sizeTier}`)} />
+        <ValueRow label={t('usualTime')} value={formats.minutes(job.workMinutes)} />
+        <ValueRow
+          label={t('plannedDay')}
+          value={job.plannedDate ? formats.day(job.plannedDate) : t('notPlanned')}
+        />
+        <ValueRow label={t('serviceBy')} value={formats.day(job.serviceByDate)} />
+        <ValueRow label={t('customer')} value={job.customer.firstName} />
+      </Card>
+      <ButtonRow>
+        <DirectionsButton to={job.yard} />
+        <CallButton customer={job.customer} />
+      </ButtonRow>
+      <OnMyWayButton job={job} />
+      <JobPhotos order={job} saved={detail?.photos} />
+      <DelayButtons job={job} />
+    </JobFrame>
+  );
+}

@@ -1,0 +1,118 @@
+import { checkFields, problemsIn } from '@lawn/domain/services/fieldErrors';
+import { billFor } from '@lawn/domain/services/pricing';
+import type { Job, OrderDetail } from '@lawn/domain/types/order';
+import { completeOrderSchema } from '@lawn/domain/types/orderRequests';
+import { useState } from 'react';
+import { useConfirm } from '../../providers/feedback/useConfirm';
+import { useToast } from '../../providers/feedback/useToast';
+import { useJobsText } from '../../providers/language/translations/useJobsText';
+import { useFormats } from '../../providers/language/useFormats';
+import { useLanguage } from '../../providers/language/useLanguage';
+import { useOrderAction } from '../../providers/queries/useOrders';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Checkbox } from '../ui/Checkbox';
+import { Section } from '../ui/Section';
+import { TextField } from '../ui/TextField';
+import { CallButton } from './CallButton';
+import { DelayButtons } from './DelayButtons';
+import { DirectionsButton } from './DirectionsButton';
+import { GateNotes, hasGate } from './GateNotes';
+import { JobFrame } from './JobFrame';
+import { JobMap } from './JobMap';
+import { JobPhotos } from './photos/JobPhotos';
+import { useFinishDraft } from './useFinishDraft';
+import { WorkChecklist } from './WorkChecklist';
+
+type Props = { job: Job; detail: OrderDetail | undefined };
+
+export function JobUnderWay({ job, detail }: Props) {
+  const t = useJobsText();
+  const formats = useFormats();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const { language } = useLanguage();
+  const complete = useOrderAction(job.id, 'complete');
+  const { draft, change, discard } = useFinishDraft(job.id, job.rescheduleCount);
+  const [wasTried, setWasTried] = useState(false);
+
+  const undone = job.services.filter((code) => draft.reasons[code] !== undefined);
+  const checked = checkFields(completeOrderSchema, {
+    note: draft.note,
+    gateClosed: hasGate(job.yard) ? draft.gateClosed : undefined,
+    undone: undone.map((serviceCode) => ({ serviceCode, reason: draft.reasons[serviceCode] })),
+  });
+  const errors = wasTried && checked.problems ? problemsIn(checked.problems, language) : {};
+
+  function consequences() {
+    const name = job.customer.firstName;
+    const amount = detail && formats.money(billFor(detail, undone).totalCents);
+    const charge =
+      undone.length === job.services.length
+        ? t('completeNothing', { name })
+        : amount && t('completeCharge', { name, amount });
+    return [hasGate(job.yard) && !draft.gateClosed && t('completeGate'), charge].filter(Boolean).join(' ');
+  }
+
+  async function completeIfMeant() {
+    setWasTried(true);
+    if (checked.problems) return;
+    const question = {
+      title: t('completeTitle'),
+      message: consequences(),
+      confirmLabel: t('completeJob'),
+      cancelLabel: t('notNow'),
+    };
+    if (!(await confirm(question))) return;
+    await complete.mutateAsync(checked.value).then(discard, (error: Error) => toast(error.message, 'danger'));
+  }
+
+  const hasBadReason = Object.keys(errors).some((field) => field.startsWith('undone'));
+  const footer = (
+    <Button
+      writes
+      size="big"
+      label={t('complete')}
+      hint={hasBadReason ? t('needsReason') : errors.note}
+      busy={complete.isPending}
+      onPress={() => void completeIfMeant()}
+    />
+  );
+
+  return (
+    <JobFrame job={job} footer={footer}>
+      <GateNotes yard={job.yard} />
+      <WorkChecklist
+        services={job.services}
+        reasons={draft.reasons}
+        errorOf={(code) => errors[`undone.${undone.indexOf(code)}.reason`]}
+        onChange={(reasons) => change({ reasons })}
+      />
+      {hasGate(job.yard) && (
+        <Checkbox
+          card
+          label={t('gateClosed')}
+          description={t('gateClosedHint')}
+          value={draft.gateClosed}
+          onChange={(gateClosed) => change({ gateClosed })}
+        />
+      )}
+      <JobPhotos order={job} saved={detail?.photos} />
+      <TextField
+        kind="multiline"
+        label={t('note')}
+        error={errors.note}
+        value={draft.note}
+        onChange={(note) => change({ note })}
+      />
+      <DelayButtons job={job} />
+      <Section title={t('customer')}>
+        <JobMap yard={job.yard} />
+        <ButtonRow>
+          <DirectionsButton to={job.yard} />
+          <CallButton customer={job.customer} />
+        </ButtonRow>
+      </Section>
+    </JobFrame>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Job } from '@lawn/domain/types/order';
+import { useToday } from '../../providers/clock/useToday';
+import { useJobsText } from '../../providers/language/translations/useJobsText';
+import { useFormats } from '../../providers/language/useFormats';
+import { useNav } from '../../providers/navigation/useNav';
+import { useJobs } from '../../providers/queries/useJobs';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { ListScreen } from '../ui/ListScreen';
+import { Text } from '../ui/Text';
+import { JobHeading } from './JobHeading';
+import { UploadNotices } from './photos/UploadNotices';
+
+function JobCard({ job }: { job: Job }) {
+  const t = useJobsText();
+  const nav = useNav();
+  const formats = useFormats();
+  const isForToday = useToday(job.timeZone) === job.plannedDate;
+  const planned = job.plannedDate ? t('plannedFor', { day: formats.day(job.plannedDate) }) : t('notPlanned');
+  return (
+    <Card selected={job.status === 'in_progress'} onPress={() => nav.to('Job', { id: job.id })}>
+      <JobHeading job={job}>
+        <Text variant={isForToday ? 'strong' : 'body'} tone={isForToday ? 'primary' : 'muted'}>
+          {isForToday ? t('plannedToday') : planned}
+        </Text>
+      </JobHeading>
+    </Card>
+  );
+}
+
+export function JobsScreen() {
+  const t = useJobsText();
+  const jobs = useJobs();
+  return (
+    <ListScreen
+      title={t('myJobs')}
+      subtitle={jobs.items?.length ? t('myJobsOrder') : undefined}
+      query={jobs}
+      header={<UploadNotices />}
+      renderItem={(job) => <JobCard job={job} />}
+      empty={<EmptyState art="done" title={t('noJobs')} message={t('noJobsHint')} />}
+    />
+  );
+}

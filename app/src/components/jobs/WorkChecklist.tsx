@@ -1,0 +1,50 @@
+import type { ServiceCode } from '@lawn/domain/types/price';
+import { useDomainText } from '../../providers/language/translations/useDomainText';
+import { useJobsText } from '../../providers/language/translations/useJobsText';
+import { Checkbox } from '../ui/Checkbox';
+import { Section } from '../ui/Section';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import type { FinishDraft } from './useFinishDraft';
+
+type Props = {
+  services: ServiceCode[];
+  reasons: FinishDraft['reasons'];
+  errorOf: (service: ServiceCode) => string | undefined;
+  onChange: (reasons: FinishDraft['reasons']) => void;
+};
+
+/** Every service starts ticked, so that a job done in full needs no taps here. */
+export function WorkChecklist({ services, reasons, errorOf, onChange }: Props) {
+  const t = useJobsText();
+  const domain = useDomainText();
+  return (
+    <Section title={t('whatWasDone')}>
+      <Text tone="muted">{t('untickHint')}</Text>
+      {services.map((code) => {
+        const service = domain(`service.${code}`);
+        const setReason = (reason: string | undefined) => onChange({ ...reasons, [code]: reason });
+        return (
+          <Stack key={code} gap="sm">
+            <Checkbox
+              card
+              label={service}
+              value={reasons[code] === undefined}
+              onChange={(isDone) => setReason(isDone ? undefined : '')}
+            />
+            {reasons[code] !== undefined && (
+              <TextField
+                label={t('whyUndone', { service })}
+                hint={t('whyUndoneHint')}
+                error={errorOf(code)}
+                value={reasons[code]}
+                onChange={setReason}
+              />
+            )}
+          </Stack>
+        );
+      })}
+    </Section>
+  );
+}

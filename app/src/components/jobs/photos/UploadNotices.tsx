@@ -1,0 +1,33 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useJobsText } from '../../../providers/language/translations/useJobsText';
+import { useUnsentPhotos } from '../../../providers/photos/useUnsentPhotos';
+import { photoQueue } from '../../../services/photos/photoQueue';
+import { Banner } from '../../ui/Banner';
+
+/** What has not reached the server, of one job's photos or of all. */
+export function UploadNotices({ orderId }: { orderId?: string }) {
+  const t = useJobsText();
+  const unsent = useUnsentPhotos().filter((photo) => orderId === undefined || photo.orderId === orderId);
+  const waiting = unsent.filter(({ state }) => state === 'waiting');
+  const stuck = unsent.filter(({ state }) => state === 'refused' || state === 'lost');
+  return (
+    <>
+      {waiting.length > 0 && (
+        <Banner
+          icon={CloudUpload}
+          message={t('photosWaiting', { count: waiting.length })}
+          action={{ label: t('sendNow'), writes: true, onPress: () => void photoQueue.sendWaiting() }}
+        />
+      )}
+      {stuck.map(({ id, refusal }) => (
+        <Banner
+          key={id}
+          tone="danger"
+          title={t('photoStuck')}
+          message={refusal ?? t('photoLost')}
+          action={{ label: t('removePhoto'), onPress: () => void photoQueue.remove(id) }}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { addDays } from '@lawn/domain/services/days';
+import type { MowerRoute } from '@lawn/domain/types/dispatch';
+import { daySchema } from '@lawn/domain/types/fields';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useRouteText } from '../../../providers/language/translations/useRouteText';
+import { useFormats } from '../../../providers/language/useFormats';
+import { useNav } from '../../../providers/navigation/useNav';
+import { useParams } from '../../../providers/navigation/useParams';
+import { useMowerRoute } from '../../../providers/queries/useJobs';
+import { IconButton } from '../../ui/IconButton';
+import { QueryView } from '../../ui/QueryView';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { UploadNotices } from '../photos/UploadNotices';
+import { RouteDay } from './RouteDay';
+
+export function RouteScreen() {
+  const t = useRouteText();
+  const nav = useNav();
+  const formats = useFormats();
+  const today = useMowerRoute().data?.today;
+  const asked = daySchema.safeParse(useParams<'Route'>()?.day).data;
+  const laterDay = asked && (!today || asked > today) ? asked : undefined;
+  const route = useMowerRoute(laterDay);
+  const shownDay = laterDay ?? today;
+
+  function summaryOf({ stops, finished, driveMinutes, workMinutes }: MowerRoute) {
+    const total = stops.length + finished.length;
+    if (total === 0) return undefined;
+    return [
+      finished.length > 0 ? t('progress', { done: finished.length, total }) : t('stops', { count: total }),
+      t('driving', { time: formats.minutes(driveMinutes) }),
+      t('working', { time: formats.minutes(workMinutes) }),
+    ].join(' · ');
+  }
+
+  function step(days: number) {
+    const day = shownDay && addDays(shownDay, days);
+    nav.setParams({ day: day === today ? undefined : day });
+  }
+
+  return (
+    <Screen
+      title={laterDay ? formats.day(laterDay) : t('today')}
+      subtitle={route.data && summaryOf(route.data)}
+      onRefresh={route.refetch}
+      accessory={
+        <Row gap={0}>
+          <IconButton
+            icon={ChevronLeft}
+            label={t('dayBefore')}
+            disabled={!laterDay}
+            onPress={() => step(-1)}
+          />
+          <IconButton
+            icon={ChevronRight}
+            label={t('dayAfter')}
+            disabled={!shownDay}
+            onPress={() => step(1)}
+          />
+        </Row>
+      }
+    >
+      <UploadNotices />
+      <QueryView query={route}>{(data) => <RouteDay route={data} />}</QueryView>
+    </Screen>
+  );
+}

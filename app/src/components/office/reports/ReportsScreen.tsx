@@ -1,0 +1,77 @@
+import { chargedCents, refundedCents, revenueCents } from '@lawn/domain/services/reportFigures';
+import { reportRangeSchema } from '@lawn/domain/services/reportPeriods';
+import type { Report } from '@lawn/domain/types/reports';
+import { useReportsText } from '../../../providers/language/translations/useReportsText';
+import { useFormats } from '../../../providers/language/useFormats';
+import { useNav } from '../../../providers/navigation/useNav';
+import { useParams } from '../../../providers/navigation/useParams';
+import { useReport } from '../../../providers/queries/useReport';
+import { EmptyState } from '../../ui/EmptyState';
+import { Grid } from '../../ui/Grid';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { Stat } from '../../ui/Stat';
+import { MoneyOverTime, TaxByState } from './MoneyReports';
+import { DrivingPerJob, PayByMower } from './MowerReports';
+import { PeriodPicker } from './PeriodPicker';
+import { OnTimeRate, Ratings } from './ServiceReports';
+
+function Reports({ report }: { report: Report }) {
+  const t = useReportsText();
+  const formats = useFormats();
+  const { totals, regions, mowers } = report;
+  if (regions.length + mowers.length === 0)
+    return <EmptyState art="chart" title={t('none')} message={t('noneHint')} />;
+  return (
+    <>
+      <Grid minWidth={220}>
+        <Stat
+          label={t('netTaken')}
+          value={formats.money(chargedCents(totals) - refundedCents(totals))}
+          note={t('withTaxAndTips')}
+        />
+        <Stat
+          label={t('afterPay')}
+          value={formats.money(revenueCents(totals) - totals.payCents)}
+          note={t('revenueLessPay', { amount: formats.money(totals.payCents) })}
+        />
+        <Stat
+          label={t('jobsDone')}
+          value={formats.number(totals.jobs)}
+          note={t('delayed', { count: totals.delayedJobs })}
+        />
+      </Grid>
+      <MoneyOverTime name="revenue" report={report} />
+      <Grid minWidth={400}>
+        <PayByMower report={report} />
+        <DrivingPerJob report={report} />
+        <OnTimeRate report={report} />
+        <Ratings report={report} />
+        <MoneyOverTime name="refunds" report={report} />
+        <TaxByState report={report} />
+      </Grid>
+    </>
+  );
+}
+
+export function ReportsScreen() {
+  const t = useReportsText();
+  const nav = useNav();
+  const formats = useFormats();
+  const asked = reportRangeSchema.safeParse(useParams<'Reports'>()).data;
+  const query = useReport(asked ?? {});
+  const report = query.data;
+  return (
+    <Screen
+      width="wide"
+      title={t('title')}
+      subtitle={report && `${formats.day(report.from, 'withYear')} – ${formats.day(report.to, 'withYear')}`}
+      accessory={
+        report && <PeriodPicker today={report.today} range={asked ?? report} onChange={nav.setParams} />
+      }
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query}>{(data) => <Reports report={data} />}</QueryView>
+    </Screen>
+  );
+}

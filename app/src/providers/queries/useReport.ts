@@ -1,0 +1,21 @@
+import type { Report, ReportName, ReportQuery } from '@lawn/domain/types/reports';
+import { useMutation } from '@tanstack/react-query';
+import { saveDownload } from '../../services/files';
+import { useApiQuery } from '../api/useApiQuery';
+import { useToast } from '../feedback/useToast';
+
+export const useReport = (range: ReportQuery) =>
+  useApiQuery<Report>('/reports', { query: range, keepPrevious: true });
+
+export function useReportDownload(name: ReportName, { from, to }: Pick<Report, 'from' | 'to'>) {
+  const toast = useToast();
+  return useMutation({
+    mutationFn: () =>
+      saveDownload({
+        path: `/reports/${name}/csv`,
+        query: { from, to },
+        fileName: `${name}-${from}-${to}.csv`,
+      }),
+    onError: (error) => toast(error.message, 'danger'),
+  });
+}

@@ -1,0 +1,55 @@
+import moment from 'moment-timezone';
+import { z } from 'zod';
+import { daySchema, type Day } from '../types/fields.ts';
+import { maxReportDays } from '../types/reports.ts';
+import { problem } from '../types/wording.ts';
+import { addDays, daysBetween } from './days.ts';
+
+export type DayRange = { from: Day; to: Day };
+
+const dayOf = (date: moment.Moment): Day => date.format('YYYY-MM-DD');
+
+/** The ranges that an office asks for most. A week runs from Monday. */
+export function reportPeriods(today: Day) {
+  type Unit = 'isoWeek' | 'month' | 'quarter' | 'year';
+  const upTo = (to: Day, unit: Unit): DayRange => ({ from: dayOf(moment.utc(to).startOf(unit)), to });
+  const last = (unit: Unit) => upTo(addDays(upTo(today, unit).from, -1), unit);
+  return {
+    last30Days: { from: addDays(today, -29), to: today },
+    thisWeek: upTo(today, 'isoWeek'),
+    lastWeek: last('isoWeek'),
+    thisMonth: upTo(today, 'month'),
+    lastMonth: last('month'),
+    thisQuarter: upTo(today, 'quarter'),
+    lastQuarter: last('quarter'),
+    thisYear: upTo(today, 'year'),
+    lastYear: last('year'),
+  };
+}
+export type PeriodName = keyof ReturnType<typeof reportPeriods>;
+
+const endsBeforeStart = problem({
+  en: "The last day can't be before the first",
+  es: 'El último día no puede ser anterior al primero',
+});
+const tooLong = problem({
+  en: `A report covers ${maxReportDays} days at most`,
+  es: `Un informe abarca ${maxReportDays} días como máximo`,
+});
+const notADate = problem({ en: 'Enter a date like 5/31/2027', es: 'Escribe una fecha como 5/31/2027' });
+
+const typedFormats = ['YYYY-MM-DD', 'M-D-YYYY', 'MM-DD-YYYY', 'M-DD-YYYY', 'MM-D-YYYY', 'M-D-YY', 'MM-DD-YY'];
+
+/** A date as Americans type it, or year first. */
+const typedDaySchema = z
+  .string()
+  .transform((typed) => dayOf(moment.utc(typed.trim().replace(/[/.]/g, '-'), typedFormats, true)))
+  .refine((day) => daySchema.safeParse(day).success, { message: notADate, abort: true });
+
+export const reportRangeSchema = z
+  .object({ from: typedDaySchema, to: typedDaySchema })
+  .superRefine(({ from, to }, context) => {
+    if (to < from) context.addIssue({ code: 'custom', path: ['to'], message: endsBeforeStart });
+    if (daysBetween(from, to) >= maxReportDays)
+      context.addIssue({ code: 'custom', path: ['to'], message: tooLong });
+  });
