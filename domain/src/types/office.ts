@@ -1,0 +1,158 @@
+import { z } from 'zod';
+import { addressSchema } from './address.ts';
+import { auditActionSchema, type AuditAction } from './audit.ts';
+import {
+  blankable,
+  centsSchema,
+  emailSchema,
+  idSchema,
+  instantSchema,
+  pageOf,
+  pageQuerySchema,
+  phoneSchema,
+} from './fields.ts';
+import { flagSchema, orderSchema } from './order.ts';
+import { nameSchema, roleSchema, userSchema } from './user.ts';
+import { languageSchema, problem } from './wording.ts';
+
+export const setupStepSchema = z.enum(['company', 'prices', 'taxRates', 'servedZips', 'mower', 'customers']);
+export type SetupStep = z.infer<typeof setupStepSchema>;
+
+export const setupSchema = z.object({
+  done: z.record(setupStepSchema, z.boolean()),
+  /** Whether every step that bookings need is done. ZIPs and customers are optional. */
+  isReady: z.boolean(),
+});
+export type Setup = z.infer<typeof setupSchema>;
+
+export const officeCountsSchema = z.object({
+  flaggedOrders: z.int(),
+  ordersByFlag: z.partialRecord(flagSchema, z.int()),
+  pinsToPlace: z.int(),
+  /** Imported yards that the geocoder has not yet looked for. */
+  pinsBeingFound: z.int(),
+});
+export type OfficeCounts = z.infer<typeof officeCountsSchema>;
+
+const personSchema = z.object({ id: idSchema, name: z.string() });
+
+export const orderListItemSchema = orderSchema
+  .pick({
+    id: true,
+    number: true,
+    status: true,
+    address: true,
+    services: true,
+    serviceByDate: true,
+    paymentDueCents: true,
+  })
+  .extend({ totalCents: centsSchema, customer: personSchema });
+export type OrderListItem = z.infer<typeof orderListItemSchema>;
+
+export const flaggedOrderSchema = orderListItemSchema.extend({
+  flags: z.array(flagSchema),
+  flaggedAt: instantSchema,
+});
+export type FlaggedOrder = z.infer<typeof flaggedOrderSchema>;
+
+export const attentionQuerySchema = pageQuerySchema.extend({ flag: flagSchema.optional() });
+
+/** It names the flags that the agent saw, so that one raised since is not cleared unseen. */
+export const clearFlagsSchema = z.object({
+  orders: z
+    .array(z.object({ id: idSchema, flags: z.array(flagSchema).min(1).max(flagSchema.options.length) }))
+    .min(1)
+    .max(100),
+});
+export type ClearFlags = z.infer<typeof clearFlagsSchema>;
+
+export const searchQuerySchema = pageQuerySchema.extend({ q: z.string().trim().max(100).default('') });
+export type SearchQuery = z.infer<typeof searchQuerySchema>;
+
+export const orderFilterSchema = z.enum(['all', 'upcoming', 'unpaid', 'completed', 'cancelled']);
+export type OrderFilter = z.infer<typeof orderFilterSchema>;
+
+export const orderSearchSchema = searchQuerySchema.extend({
+  show: orderFilterSchema.default('all'),
+  customerId: idSchema.optional(),
+});
+export type OrderSearch = z.infer<typeof orderSearchSchema>;
+
+const contactSchema = userSchema.pick({ id: true, name: true, email: true, phone: true });
+
+export const customerListItemSchema = contactSchema.extend({
+  /** Of their first yard. */
+  address: addressSchema.nullable(),
+  yardCount: z.int(),
+});
+export type CustomerListItem = z.infer<typeof customerListItemSchema>;
+
+export const customerSchema = contactSchema.extend({
+  language: languageSchema,
+  /** True once they have signed up or signed in, which makes the email theirs to keep. */
+  usesApp: z.boolean(),
+  invitedAt: instantSchema.nullable(),
+  orderCount: z.int(),
+  paymentDueCents: z.int(),
+  createdAt: instantSchema,
+});
+export type Customer = z.infer<typeof customerSchema>;
+
+const customerFieldsSchema = z.object({
+  name: nameSchema,
+  phone: blankable(phoneSchema).optional(),
+  email: blankable(emailSchema).optional(),
+  language: languageSchema.optional(),
+});
+
+export const newCustomerSchema = customerFieldsSchema
+  .extend({ invite: z.boolean().optional() })
+  .refine((customer) => customer.phone || customer.email, {
+    path: ['phone'],
+    error: problem({ en: 'Enter a phone number or an email', es: 'Escribe un teléfono o un correo' }),
+  });
+export type NewCustomer = z.infer<typeof newCustomerSchema>;
+
+export const customerChangeSchema = customerFieldsSchema.partial();
+export type CustomerChange = z.infer<typeof customerChangeSchema>;
+
+export const unplacedYardSchema = addressSchema.extend({ id: idSchema, customer: personSchema });
+export type UnplacedYard = z.infer<typeof unplacedYardSchema>;
+
+export const auditTopicSchema = z.enum(['prices', 'money', 'orders', 'customers', 'team']);
+export type AuditTopic = z.infer<typeof auditTopicSchema>;
+
+// prettier-ignore
+export const auditTopics: Record<AuditAction, AuditTopic> = {
+  company_changed: 'prices', price_changed: 'prices', tax_rate_changed: 'prices', tax_rate_removed: 'prices',
+  served_zips_changed: 'prices', own_prices_changed: 'prices',
+  order_paid: 'money', order_refunded: 'money', order_written_off: 'money',
+  order_booked: 'orders', order_cancelled: 'orders', order_rescheduled: 'orders', order_assigned: 'orders',
+  order_started: 'orders', order_completed: 'orders', order_delayed: 'orders', flags_cleared: 'orders',
+  plan_created: 'orders', plan_changed: 'orders', plan_skipped: 'orders', plan_paused: 'orders',
+  plan_resumed: 'orders', plan_ended: 'orders',
+  customer_added: 'customers', customer_changed: 'customers', customer_invited: 'customers',
+  customers_imported: 'customers', yard_added: 'customers', yard_changed: 'customers', yard_deleted: 'customers',
+  card_added: 'customers', card_removed: 'customers', default_card_changed: 'customers',
+  mower_invited: 'team', mower_changed: 'team', mower_deactivated: 'team', mower_reactivated: 'team',
+  time_off_added: 'team', time_off_removed: 'team', day_rained_out: 'team', replanned: 'team',
+};
+
+export const auditQuerySchema = pageQuerySchema.extend({
+  topic: auditTopicSchema.optional(),
+  subjectId: idSchema.optional(),
+});
+export type AuditQuery = z.infer<typeof auditQuerySchema>;
+
+const auditEntrySchema = z.object({
+  id: z.int(),
+  action: auditActionSchema,
+  agentName: z.string(),
+  /** The customer or Mower concerned. Null also once their account is deleted. */
+  subject: personSchema.extend({ role: roleSchema }).nullable(),
+  order: orderSchema.pick({ id: true, number: true }).nullable(),
+  details: z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()])),
+  at: instantSchema,
+});
+export type AuditEntry = z.infer<typeof auditEntrySchema>;
+export const auditPageSchema = pageOf(auditEntrySchema);

@@ -1,0 +1,62 @@
+import type { CustomerChange, NewCustomer } from '@lawn/domain/types/office';
+import { eq } from 'drizzle-orm';
+import type { Caller } from '../../types/caller.ts';
+import type { Tx } from '../../types/database.ts';
+import type { Deps } from '../../types/deps.ts';
+import { invitations } from '../../types/tables/office.ts';
+import { changeUser } from '../auth/changeUser.ts';
+import { createUser } from '../auth/createUser.ts';
+import { lockCustomer } from '../auth/lockCustomer.ts';
+import { audit } from '../http/audit.ts';
+import { isRepeat } from '../http/intents.ts';
+import { alreadyUsesApp, emailNeededToSignIn, noEmailToInvite } from './failures.ts';
+import { readCustomer } from './readCustomer.ts';
+import { sendInvitation } from './sendInvitation.ts';
+
+async function invite(tx: Tx, deps: Deps, caller: Caller, customerId: string) {
+  await sendInvitation(tx, deps, customerId);
+  await audit(tx, caller, deps.clock.now(), { action: 'customer_invited', subjectId: customerId });
+}
+
+export const addCustomer = (deps: Deps, caller: Caller, { invite: isInvited, ...details }: NewCustomer) =>
+  deps.db.transaction(async (tx) => {
+    const { id } = caller.intent;
+    if (await isRepeat(tx, caller)) return readCustomer(tx, id);
+    await createUser(tx, deps, { ...details, id, role: 'homeowner', email: details.email ?? null });
+    await audit(tx, caller, deps.clock.now(), { action: 'customer_added', subjectId: id });
+    if (isInvited && details.email) await invite(tx, deps, caller, id);
+    return readCustomer(tx, id);
+  });
+
+export const changeCustomer = (deps: Deps, caller: Caller, customerId: string, change: CustomerChange) =>
+  deps.db.transaction(async (tx) => {
+    await lockCustomer(tx, customerId);
+    const before = await readCustomer(tx, customerId);
+    const changed = (['name', 'phone', 'email', 'language'] as const).filter(
+      (field) => change[field] !== undefined && change[field] !== before[field],
+    );
+    if (changed.length === 0) return before;
+    if (change.email === null && before.usesApp) throw emailNeededToSignIn();
+
+    await changeUser(
+      tx,
+      deps,
+      customerId,
+      Object.fromEntries(changed.map((field) => [field, change[field]])),
+    );
+    // The invitation went to the old address.
+    if (changed.includes('email')) await tx.delete(invitations).where(eq(invitations.customerId, customerId));
+    const details = { fields: changed.join() };
+    await audit(tx, caller, deps.clock.now(), { action: 'customer_changed', subjectId: customerId, details });
+    return readCustomer(tx, customerId);
+  });
+
+export const inviteCustomer = (deps: Deps, caller: Caller, customerId: string) =>
+  deps.db.transaction(async (tx) => {
+    const customer = await readCustomer(tx, customerId);
+    if (await isRepeat(tx, caller)) return customer;
+    if (!customer.email) throw noEmailToInvite();
+    if (customer.usesApp) throw alreadyUsesApp();
+    await invite(tx, deps, caller, customerId);
+    return readCustomer(tx, customerId);
+  });

@@ -1,0 +1,63 @@
+import { dayAt } from '@lawn/domain/services/days';
+import {
+  importBatchSchema,
+  importPreviewSchema,
+  importResultSchema,
+  mostImportBytes,
+} from '@lawn/domain/types/customerImport';
+import type { Language } from '@lawn/domain/types/wording';
+import type { Api } from '../../../types/area.ts';
+import type { Remark } from '../../../types/customerImport.ts';
+import type { Deps } from '../../../types/deps.ts';
+import { readCompany } from '../../pricing/company.ts';
+import { agentsOnly as config } from '../agentsOnly.ts';
+import { importRows, previewRows } from './importRows.ts';
+import { readCustomerFile } from './readCustomerFile.ts';
+
+const worded = (remarks: Remark[], language: Language) =>
+  remarks
+    .toSorted((a, b) => a.row - b.row)
+    .map(({ row, kind, wording }) => ({ row, kind, message: wording[language] }));
+
+async function previewFile({ db, clock }: Deps, bytes: Buffer, language: Language) {
+  const { timeZone } = await readCompany(db);
+  const file = await readCustomerFile(bytes, dayAt(clock.now(), timeZone));
+  const preview = await previewRows(db, file.rows);
+  return { ...preview, remarks: worded([...file.remarks, ...preview.remarks], language) };
+}
+
+export function importRoutes(api: Api, deps: Deps) {
+  api.post(
+    '/office/import',
+    {
+      config,
+      schema: {
+        summary: "Save some of a preview's rows",
+        body: importBatchSchema,
+        response: { 200: importResultSchema },
+      },
+    },
+    async ({ caller, body, language }) => {
+      const { counts, remarks } = await importRows(deps, caller, body);
+      return { counts, remarks: worded(remarks, language) };
+    },
+  );
+
+  void api.register(async (uploads: Api) => {
+    // Browsers label a CSV file in many ways, so the body is taken as it comes.
+    uploads.removeAllContentTypeParsers();
+    uploads.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+    uploads.post(
+      '/office/import/preview',
+      {
+        config,
+        bodyLimit: mostImportBytes,
+        schema: {
+          summary: 'Read the CSV file that is the body, and save nothing',
+          response: { 200: importPreviewSchema },
+        },
+      },
+      ({ body, language }) => previewFile(deps, Buffer.isBuffer(body) ? body : Buffer.alloc(0), language),
+    );
+  });
+}

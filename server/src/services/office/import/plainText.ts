@@ -1,0 +1,17 @@
+/** Lower case, with no accents or apostrophes, and single spaces for all other punctuation. */
+export const plainText = (typed: string) =>
+  typed
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\p{M}'’]/gu, '')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+
+/** Finds a value by any of its spellings, whatever their case, spacing or punctuation. */
+export function lookUpBySpelling<T>(spellings: [value: T, spellings: string][]) {
+  const squeezed = (typed: string) => plainText(typed).replaceAll(' ', '');
+  const values = new Map(
+    spellings.flatMap(([value, list]) => list.split(',').map((spelling) => [squeezed(spelling), value])),
+  );
+  return (typed: string) => values.get(squeezed(typed));
+}

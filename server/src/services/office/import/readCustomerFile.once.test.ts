@@ -1,0 +1,226 @@
+import * as fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { readCustomerFile } from './readCustomerFile.ts';
+import { ownPricesOf } from './rowPrices.ts';
+import { writeRows } from './writeRows.ts';
+
+const today = '2027-05-01';
+const pat = {
+  name: 'José O’Neil-Peña',
+  email: 'jose@example.com',
+  phone: '512-555-0101',
+  address: '418 Alder Lane',
+  city: 'Austin',
+  state: 'TX',
+  zip: '78704',
+  size: 'small',
+  notes: 'Side gate',
+  services: 'mow + edge',
+  frequency: 'weekly',
+  'next date': '2027-05-07',
+  price: '42.50',
+};
+const understood = {
+  name: 'José O’Neil-Peña',
+  email: 'jose@example.com',
+  phone: '+15125550101',
+  address: { line1: '418 Alder Lane', line2: null, city: 'Austin', region: 'TX', postalCode: '78704' },
+  sizeTier: 'small',
+  gateNotes: 'Side gate',
+  services: ['mow', 'edge'],
+  everyWeeks: 1,
+  nextDate: '2027-05-07',
+  priceCents: 4250,
+};
+const header = Object.keys(pat).join();
+const line = Object.values(pat).join();
+const clean = `${header}\n${line}\n`;
+
+const read = (file) => readCustomerFile(Buffer.from(file), today);
+const said = ({ remarks }) => remarks.map(({ row, kind, wording }) => `${row} ${kind} ${wording.en}`);
+const readRows = (...changes) =>
+  read(
+    [
+      header,
+      ...changes.map((change) =>
+        Object.values({ ...pat, ...change })
+          .map((cell) => `"${cell}"`)
+          .join(),
+      ),
+    ].join('\n'),
+  );
+
+describe('a file as a spreadsheet saves it', () => {
+  test.each(
+    Object.entries({
+      clean,
+      'with a byte-order mark and CRLF': `\ufeff${clean.replaceAll('\n', '\r\n')}`,
+      'as Unicode text with tabs': Buffer.from(`\ufeff${clean.replaceAll(',', '\t')}`, 'utf16le'),
+      'with semicolons and decimal commas': `sep=;\n${clean.replaceAll(',', ';').replace('42.50', '42,50')}`,
+      'under a title': `Customers, by name; May\n\n${clean}`,
+      'with empty rows and totals': `${header}\n,,,,\n\n${line}\n \nTotal,,,,,,,,,,,,42.50\n`,
+      'with its headings repeated': `${clean}${header}\n`,
+      'with spaces after commas': clean.replaceAll(',', ', ').replace('Side gate', '"Side gate"'),
+      'with other headings': `CUSTOMER NAME,E-mail,Cell,Street Address,Town,ST,Zip Code,Lawn_Size,Comments,Service,How often?,Next Visit,Rate (USD)\n${line}`,
+      'with the name in two columns': `${header.replace('name', 'First,Last')}\n${line.replace(' ', ',')}`,
+      'with a billing address too': `Address,${header.replace('address', 'Service address')}\nPO Box 1,${line}`,
+    }),
+  )('%s', async (_name, file) => {
+    const { rows, remarks } = await read(file);
+    expect(rows).toEqual([{ ...understood, row: expect.any(Number) }]);
+    expect(remarks.filter(({ kind }) => kind === 'error')).toEqual([]);
+  });
+
+  test('in an old Windows code page gives its plain rows, and never guesses at an accent', async () => {
+    const lines = [
+      'name,address,city,state,zip,size',
+      'Pat Lee,1 Oak St,Austin,TX,78704,s',
+      'Ángel Ibáñez,2 Oak St,Austin,TX,78704,s',
+    ];
+    const file = await read(Buffer.from(lines.join('\r\n'), 'latin1'));
+    expect(file.rows.map((row) => row.name)).toEqual(['Pat Lee']);
+    expect(said(file)).toContainEqual(expect.stringMatching(/^3 error name .*CSV UTF-8/));
+  });
+
+  test.each(
+    [
+      ['', 'No row names the columns'],
+      [`${header}\n`, 'no customers'],
+      ['name,email,address,city\nPat,,1 Oak St,Austin', 'Row 1 has no column for state, zip, size'],
+      [`${header},Phone\n${line}`, 'two columns called "Phone"'],
+      [`${clean}"Pat,${line}\n${line}`, 'Row 3 has a quotation mark that is not closed'],
+      ['PK\x03\x04\x14\0\x06\0[Content_Types].xml', 'not a CSV file'],
+      [header + '\nx'.repeat(20_001), '20,000 rows at most'],
+      ['x'.repeat(15_000_001), '15 MB'],
+    ].map(([file, cause]) => [cause, file]),
+  )('is refused whole: %s', async (cause, file) => {
+    await expect(read(file)).rejects.toThrow(cause);
+  });
+});
+
+describe('a cell as people write it', () => {
+  test.each([
+    [{ email: 'José <Jose@Example.com>' }, { email: 'jose@example.com' }],
+    [{ email: 'n/a' }, { email: null }],
+    [{ phone: '1 (512) 555.0101' }, { phone: '+15125550101' }],
+    [{ phone: '5125550101.0' }, { phone: '+15125550101' }],
+    [{ state: ' texas ', zip: '78704-2104' }, { address: { region: 'TX', postalCode: '78704' } }],
+    [{ state: 'MA', zip: '2125' }, { address: { postalCode: '02125' } }],
+    [{ state: 'MA', zip: '21251234' }, { address: { postalCode: '02125' } }],
+    [{ state: 'MA', zip: '=""02125""' }, { address: { postalCode: '02125' } }],
+    [{ size: 'Med.' }, { sizeTier: 'medium' }],
+    [{ size: 'L' }, { sizeTier: 'large' }],
+    [{ size: '4,500 sq. ft.' }, { sizeTier: 'small' }],
+    [{ size: '7500' }, { sizeTier: 'medium' }],
+    [{ size: '½ acre' }, { sizeTier: 'large' }],
+    [{ services: 'Mowing, Weed-eating & blowing' }, { services: ['mow', 'weed_eat', 'blow'] }],
+    [{ services: 'edge/trim' }, { services: ['weed_eat', 'edge'] }],
+    [{ services: 'Full service' }, { services: ['mow', 'weed_eat', 'edge', 'blow'] }],
+    [{ services: '' }, { services: ['mow'] }],
+    [{ frequency: 'Bi-Weekly' }, { everyWeeks: 2 }],
+    [{ frequency: 'every other week' }, { everyWeeks: 2 }],
+    [{ frequency: 'One-time' }, { everyWeeks: null }],
+    [{ price: '$1,200.00' }, { priceCents: 120_000 }],
+    [{ price: '$45/visit' }, { priceCents: 4500 }],
+    [{ notes: 'Dog\nin back' }, { gateNotes: 'Dog\nin back' }],
+    ...[
+      '5/7/2027',
+      '05/07/27',
+      '5-7-2027',
+      '5/7',
+      'May 7, 2027',
+      'Fri, May 7th',
+      '7-May-27',
+      '7-May',
+      '2027/5/7',
+      '20270507',
+      '46514',
+      '5/7/2027 12:00:00 AM',
+      '2027-05-07T00:00:00Z',
+    ].map((date) => [{ 'next date': date }, { nextDate: '2027-05-07' }]),
+  ])('%j', async (change, expected) => {
+    expect((await readRows(change)).rows).toMatchObject([expected]);
+  });
+
+  test.each([
+    [{ name: '' }, 'name is empty'],
+    [{ name: 'JosÃ© Lee' }, 'name "JosÃ© Lee": A letter is garbled'],
+    [{ email: 'a@example.com; b@example.com' }, 'Enter an email like'],
+    [{ phone: '5.12556E+09' }, 'phone "5.12556E+09": The spreadsheet rounded'],
+    [{ zip: '7870' }, 'zip "7870": Enter a five-digit ZIP'],
+    [{ size: '0.25' }, 'size "0.25": Write small, medium or large'],
+    [{ size: '5.000' }, 'size "5.000"'],
+    [{ services: 'mow, no edging' }, 'no service called "no"'],
+    [{ services: 'hedge trimming' }, 'no service called "hedge"'],
+    [{ frequency: 'monthly' }, 'frequency "monthly": A plan repeats every week or every two'],
+    [{ frequency: '2/week' }, 'frequency "2/week"'],
+    [{ 'next date': '2/30/2027' }, 'Write a date like'],
+    [{ 'next date': '05.07.2027' }, 'Write 2027-05-07 or 2027-07-05'],
+    [{ price: '1,200' }, 'price "1,200"'],
+    [{ price: '0' }, 'price "0": Write a price from $0.01'],
+    [{ notes: 'x'.repeat(301) }, 'at most 300 characters'],
+  ])('%j leaves its row out, and the error names the cause', async (change, cause) => {
+    const file = await readRows(change, { name: 'Dana Whitfield', email: 'dana@example.com' });
+    expect(file.rows.map((row) => row.row)).toEqual([3]);
+    expect(file.remarks).toMatchObject([
+      { row: 2, kind: 'error', wording: { en: expect.stringContaining(cause) } },
+    ]);
+  });
+});
+
+test('one date with the day first puts the others in doubt', async () => {
+  const file = await readRows(
+    { 'next date': '07/05/2027' },
+    { address: '2 Oak St', 'next date': '25/05/2027' },
+  );
+  expect(file.rows).toMatchObject([{ nextDate: '2027-05-25' }]);
+  expect(said(file)[0]).toMatch(/^2 error .*2027-07-05 or 2027-05-07/);
+});
+
+test('a comma that shifts the cells is an error', async () => {
+  expect(said(await read(clean.replace('Side gate', 'Side gate, left')))).toEqual([
+    expect.stringMatching(/^2 error It has more cells/),
+  ]);
+});
+
+test('a repeated row is skipped, and one that disagrees is an error', async () => {
+  const file = await readRows({}, {}, { address: '418 ALDER LN.', price: '50' });
+  expect(file.rows).toHaveLength(1);
+  expect(said(file)).toEqual([
+    expect.stringMatching(/^3 note .*same as row 2/),
+    expect.stringMatching(/^4 error Row 2 has the same customer/),
+  ]);
+});
+
+test('what is printed keeps text as text, and reads back the same', async () => {
+  const { rows } = await readRows({ name: '=1+1', notes: '-5° ""latch"", then\nleft' });
+  expect(writeRows(rows)).toContain(`"'=1+1"`);
+  expect((await read(writeRows(rows))).rows).toEqual(rows);
+});
+
+test("a visit's price is shared among its services to the cent", () => {
+  const codes = ['mow', 'weed_eat', 'edge', 'blow'];
+  const shares = (priceCents, listCents) =>
+    ownPricesOf(
+      { sizeTier: 'small', services: codes, priceCents },
+      listCents.map((cents, index) => ({
+        serviceCode: codes[index],
+        sizeTier: 'small',
+        priceCents: cents,
+        active: true,
+      })),
+    ).map((share) => share.priceCents);
+  expect(shares(6000, [3000, 1000])).toEqual([4500, 1500]);
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 4, max: 1e6 }),
+      fc.array(fc.integer({ min: 1, max: 1e6 }), { minLength: 1, maxLength: 4 }),
+      (price, list) => {
+        const parts = shares(price, list);
+        expect(parts.reduce((sum, part) => sum + part)).toBe(price);
+        expect(Math.min(...parts)).toBeGreaterThan(0);
+      },
+    ),
+    { seed: 7 },
+  );
+});

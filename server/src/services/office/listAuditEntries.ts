@@ -1,0 +1,48 @@
+import { auditActionSchema, type AuditAction } from '@lawn/domain/types/audit';
+import { auditTopics, type AuditEntry, type AuditQuery } from '@lawn/domain/types/office';
+import { and, desc, eq, inArray, isNull, lt } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
+import type { Queryable } from '../../types/database.ts';
+import { users } from '../../types/tables/auth.ts';
+import { auditEntries } from '../../types/tables/http.ts';
+import { orders } from '../../types/tables/orders.ts';
+import { readCursor, toPage } from '../http/paging.ts';
+
+const subjects = alias(users, 'subjects');
+
+/** Newest first. */
+export async function listAuditEntries(db: Queryable, query: AuditQuery) {
+  const before = readCursor(query, z.int());
+  const actions = auditActionSchema.options.filter((action) => auditTopics[action] === query.topic);
+  const { id, action, details, at } = auditEntries;
+  const rows = await db
+    .select({
+      id,
+      action,
+      details,
+      at,
+      agentName: users.name,
+      subject: { id: subjects.id, name: subjects.name, role: subjects.role },
+      order: { id: orders.id, number: orders.number },
+    })
+    .from(auditEntries)
+    .innerJoin(users, eq(users.id, auditEntries.agentId))
+    .leftJoin(subjects, and(eq(subjects.id, auditEntries.subjectId), isNull(subjects.deletedAt)))
+    .leftJoin(orders, eq(orders.id, auditEntries.orderId))
+    .where(
+      and(
+        query.topic && inArray(action, actions),
+        query.subjectId ? eq(auditEntries.subjectId, query.subjectId) : undefined,
+        before === undefined ? undefined : lt(id, before),
+      ),
+    )
+    .orderBy(desc(id))
+    .limit(query.limit + 1);
+  const entries = rows.map((row): AuditEntry => ({
+    ...row,
+    action: row.action as AuditAction,
+    at: row.at.toISOString(),
+  }));
+  return toPage(entries, query, (entry) => entry.id);
+}

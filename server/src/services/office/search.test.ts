@@ -1,0 +1,96 @@
+import { beforeAll, expect, test } from 'vitest';
+import { ok, useTestServer } from '../../../test/useTestServer.ts';
+
+const t = useTestServer();
+let agent, jose, dana, first, second, rental, danas;
+
+const search = async (what, query) => ok(agent.get(`/office/${what}?${new URLSearchParams(query)}`));
+const namesFor = async (q) => (await search('customers', { q })).items.map((customer) => customer.name);
+const ordersFor = async (query) => (await search('orders', query)).items.map((order) => order.id);
+
+beforeAll(async () => {
+  agent = await t.anAgent();
+  jose = await t.aCustomer({ name: "José O'Neil-Nguyễn", email: 'jo_se@example.com', phone: '+15125550101' });
+  dana = await t.aCustomer({
+    name: 'dana Whitfield',
+    email: 'dana@example.com',
+    phone: '+17375550102',
+    yard: { line1: '1001 Peña Court', postalCode: '78745' },
+  });
+  await t.aHomeowner({ name: 'Ángel 100% Green', email: 'angel@example.com' });
+  const { id, ...address } = jose.yard;
+  const otherYard = await ok(jose.post('/yards', { ...address, line1: '12 Cedar Way' }));
+  first = await jose.book();
+  second = await jose.book({ serviceByDate: t.day(5) });
+  rental = await jose.book({ yardId: otherYard.id });
+  danas = await dana.book();
+  await ok(agent.post(`/orders/${second.id}/cancel`, {}));
+  expect([first.number, first.yardId]).toEqual([1001, id]);
+});
+
+test.each([
+  'jose',
+  'JOSÉ',
+  'nguyen jose',
+  'O’Neil',
+  'oneil',
+  'jo_se@example.com',
+  '(512) 555-0101',
+  '+1 512.555.0101',
+  '555-0101',
+  'jose (512) 555-0101',
+  '418 Alder Lane, Austin, TX',
+  'cedar',
+  '78704-2104',
+])('"%s" finds the customer once', async (typed) =>
+  expect(await namesFor(typed)).toEqual(["José O'Neil-Nguyễn"]),
+);
+
+test('wildcards are only text', async () => {
+  expect(await namesFor('%')).toEqual(['Ángel 100% Green']);
+  expect(await namesFor('_')).toEqual(["José O'Neil-Nguyễn"]);
+  expect(await namesFor('\\')).toEqual([]);
+  expect(await namesFor(',')).toEqual([]);
+});
+
+test('customers come by name, whatever its case or accents, a page at a time, and staff never do', async () => {
+  const one = await search('customers', { limit: 2 });
+  const two = await search('customers', { limit: 2, cursor: one.nextCursor });
+  expect([...one.items, ...two.items]).toMatchObject([
+    { name: 'Ángel 100% Green', address: null, yardCount: 0 },
+    { name: 'dana Whitfield', address: { line1: '1001 Peña Court' }, yardCount: 1 },
+    { id: jose.id, yardCount: 2 },
+  ]);
+  expect(two.nextCursor).toBeNull();
+  expect(await namesFor('avery')).toEqual([]);
+});
+
+test("an order's number finds its customer", async () => {
+  expect(await namesFor(`#${danas.number}`)).toEqual(['dana Whitfield']);
+});
+
+test("a name finds all of a customer's orders, and an address only that yard's", async () => {
+  expect(await ordersFor({ q: 'jose' })).toEqual([rental.id, second.id, first.id]);
+  expect(await ordersFor({ q: '12 cedar' })).toEqual([rental.id]);
+  expect(await ordersFor({ q: 'pena' })).toEqual([danas.id]);
+  expect(await ordersFor({ q: 'nobody' })).toEqual([]);
+});
+
+test('a bare number finds that order first, and then orders at that house number', async () => {
+  expect(await ordersFor({ q: '1001' })).toEqual([first.id, danas.id]);
+  expect(await ordersFor({ q: '#1001' })).toEqual([first.id]);
+  const { nextCursor } = await search('orders', { q: '1001', limit: 1 });
+  expect(await ordersFor({ q: '1001', limit: 1, cursor: nextCursor })).toEqual([danas.id]);
+});
+
+test('orders can be narrowed by state and by customer, and paged', async () => {
+  expect(await ordersFor({ show: 'cancelled' })).toEqual([second.id]);
+  expect(await ordersFor({ show: 'upcoming', customerId: jose.id })).toEqual([rental.id, first.id]);
+  const { items, nextCursor } = await search('orders', { q: 'austin', limit: 3 });
+  expect(items[0]).toMatchObject({
+    number: danas.number,
+    totalCents: 4330,
+    customer: { id: dana.id, name: 'dana Whitfield' },
+  });
+  expect(await ordersFor({ q: 'austin', cursor: nextCursor })).toEqual([first.id]);
+});
