@@ -10,9 +10,11 @@ import { ConnectivityProvider } from './providers/connectivity/ConnectivityProvi
 import { LanguageProvider } from './providers/language/LanguageProvider';
 import { SessionProvider } from './providers/session/SessionProvider';
 import { ThemeProvider } from './providers/theme/ThemeProvider';
+import { page } from './services/page';
 
 // The splash stays until the session and its cache are read, so that the first screen drawn is the right one.
 void preventAutoHideAsync();
+page.keepForOffline();
 
 export function Providers({ children }: { children: ReactNode }) {
   return (

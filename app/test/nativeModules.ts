@@ -51,3 +51,5 @@ jest.mock('react-native-maps', () => ({
   Polyline: 'Polyline',
 }));
 jest.mock('react-native-webview', () => ({ __esModule: true, default: 'WebView', WebView: 'WebView' }));
+// The app follows its launch link once a process, and a test file launches many times.
+jest.mock('../src/services/launchLink', () => ({ launchLinkOptions: () => ({}) }));

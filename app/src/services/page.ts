@@ -2,5 +2,6 @@
 export const page = {
   setTitle(_title: string) {},
   setLanguage(_language: string) {},
+  keepForOffline() {},
   fontScale: undefined as number | undefined,
 };

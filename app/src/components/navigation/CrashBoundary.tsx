@@ -8,6 +8,7 @@ export function FailedScreen({ onRetry }: { onRetry: () => void }) {
   return (
     <Screen title={t('appName')}>
       <EmptyState
+        testID="failed-to-show"
         art="offline"
         title={t('failedTitle')}
         message={t('crashedMessage')}

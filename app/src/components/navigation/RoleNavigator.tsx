@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { ScreensContext, tabsRoute } from '../../providers/navigation/useNav';
+import { useSession } from '../../providers/session/useSession';
 import { useColors } from '../../providers/theme/useColors';
 import { isTab, type ScreenEntry } from '../../types/screens';
 import { Chrome } from './Chrome';
@@ -42,13 +43,14 @@ function navigatorFor(screens: ScreenEntry[]) {
 
 export function RoleNavigator({ screens }: { screens: ScreenEntry[] }) {
   const { background } = useColors();
+  const isSignedIn = useSession().user !== null;
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background],
   );
   const { linking, navigator } = useMemo(
-    () => ({ linking: linkingFor(screens), navigator: navigatorFor(screens) }),
-    [screens],
+    () => ({ linking: linkingFor(screens, isSignedIn), navigator: navigatorFor(screens) }),
+    [screens, isSignedIn],
   );
   return (
     <ScreensContext value={screens}>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../../providers/session/useSession';
 import { useColors } from '../../providers/theme/useColors';
+import { DemoSlot } from '../demo/DemoSlot';
 import { FailedScreen } from './CrashBoundary';
 import { OfflineBanner } from './OfflineBanner';
 import { RoleNavigator } from './RoleNavigator';
@@ -23,6 +24,7 @@ export function Root() {
   return (
     <View style={{ flex: 1, backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right }}>
       <StatusBar style="auto" />
+      <DemoSlot />
       <OfflineBanner />
       {screens ? <RoleNavigator screens={screens} /> : hasFailed && <FailedScreen onRetry={retry} />}
     </View>

@@ -1,15 +1,17 @@
 import { getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
 import { tabsRoute } from '../../providers/navigation/useNav';
 import { appLinkPrefixes } from '../../services/appLinks';
+import { launchLinkOptions } from '../../services/launchLink';
 import { isTab, type ScreenEntry } from '../../types/screens';
 
 const pathsOf = (screens: ScreenEntry[]) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 
 /** Gives each screen its URL. One opened by URL gets its tab beneath it, so Back has somewhere to go. */
-export function linkingFor(screens: ScreenEntry[]): LinkingOptions<ParamListBase> {
+export function linkingFor(screens: ScreenEntry[], isSignedIn: boolean): LinkingOptions<ParamListBase> {
   const stacked = screens.filter((screen) => !isTab(screen));
   return {
     prefixes: appLinkPrefixes,
+    ...launchLinkOptions(isSignedIn),
     config: {
       screens: { [tabsRoute]: { screens: pathsOf(screens.filter(isTab)) }, ...pathsOf(stacked) } as never,
     },

@@ -6,12 +6,19 @@ import { Button, type ButtonProps } from './Button';
 import { Illustration, type Art } from './Illustration';
 import { Text } from './Text';
 
-type Props = { art: Art; title: string; message?: string; action?: ButtonProps; children?: ReactNode };
+type Props = {
+  art: Art;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+  children?: ReactNode;
+  testID?: string;
+};
 
-export function EmptyState({ art, title, message, action, children }: Props) {
+export function EmptyState({ art, title, message, action, children, testID }: Props) {
   const { isLargeText } = useLayout();
   return (
-    <View style={styles.frame}>
+    <View style={styles.frame} testID={testID}>
       <Illustration art={art} size={isLargeText ? 96 : 152} />
       <View style={styles.words}>
         <Text variant="heading" align="center">

@@ -13,12 +13,23 @@ const isMissing = (error: ApiFailure | null) => error?.kind === 'refused' && err
 export function QueryPlaceholder({ query: { error, refetch } }: { query: QueryState }) {
   const t = useCommonText();
   const isOnline = useIsOnline();
-  if (isMissing(error)) return <EmptyState art="search" title={t('missingTitle')} message={error?.message} />;
+  if (isMissing(error))
+    return (
+      <EmptyState testID="failed-to-show" art="search" title={t('missingTitle')} message={error?.message} />
+    );
   if (!isOnline)
-    return <EmptyState art="offline" title={t('notSavedTitle')} message={t('notSavedMessage')} />;
+    return (
+      <EmptyState
+        testID="failed-to-show"
+        art="offline"
+        title={t('notSavedTitle')}
+        message={t('notSavedMessage')}
+      />
+    );
   if (!error) return <Skeleton />;
   return (
     <EmptyState
+      testID="failed-to-show"
       art="offline"
       title={t('failedTitle')}
       message={error.message}

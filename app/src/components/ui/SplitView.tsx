@@ -12,13 +12,14 @@ type Props = {
   /** Fills the detail's side while nothing is chosen. */
   placeholder?: ReactNode;
   onClose: () => void;
+  listWidth?: number;
 };
 
 // The sidebar, the list and a readable detail.
 const minWidth = 1040;
 
 /** Two Screens side by side in a wide window. In a narrow one the detail covers the list. */
-export function SplitView({ list, detail, placeholder, onClose }: Props) {
+export function SplitView({ list, detail, placeholder, onClose, listWidth = 380 }: Props) {
   const styles = useStyles();
   const { width, fontScale } = useLayout();
   const surroundings = use(ScreenContext);
@@ -29,7 +30,11 @@ export function SplitView({ list, detail, placeholder, onClose }: Props) {
     <View style={styles.frame}>
       <View
         style={
-          isSplit ? [styles.list, { width: 380 * fontScale }] : isCovered ? styles.hidden : styles.filling
+          isSplit
+            ? [styles.list, { width: listWidth * fontScale }]
+            : isCovered
+              ? styles.hidden
+              : styles.filling
         }
       >
         <InViewContext value={isInView && !isCovered}>

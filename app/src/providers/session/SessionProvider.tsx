@@ -22,8 +22,8 @@ function sessionActions(show: (user: User | null) => void) {
     show(session?.user ?? null);
   }
 
-  async function leave({ token, user }: Session) {
-    void endOnServer(token);
+  async function leave({ token, user }: Session, keepsToken = false) {
+    if (!keepsToken) void endOnServer(token);
     await Promise.all([eraseUserStorage(user.id), runSignOutTasks()]);
   }
 
@@ -33,11 +33,14 @@ function sessionActions(show: (user: User | null) => void) {
     await Promise.all([forgetSession(), leaving && leave(leaving)]);
   }
 
-  async function signIn(session: Session) {
+  /** Takes the place of whoever was signed in, and ends their session unless it is to be resumed. */
+  async function switchTo(session: Session, { keepsLastToken }: { keepsLastToken: boolean }) {
     const leaving = current?.user.id === session.user.id ? null : current;
     adopt(session);
-    await Promise.all([writeSession(session), leaving && leave(leaving)]);
+    await Promise.all([writeSession(session), leaving && leave(leaving, keepsLastToken)]);
   }
+
+  const signIn = (session: Session) => switchTo(session, { keepsLastToken: false });
 
   function setUser(user: User) {
     if (current?.user.id !== user.id || JSON.stringify(user) === JSON.stringify(current.user)) return;
@@ -46,7 +49,7 @@ function sessionActions(show: (user: User | null) => void) {
     void writeSession(current);
   }
 
-  return { restore: async () => adopt(await readSession()), signIn, signOut, setUser };
+  return { restore: async () => adopt(await readSession()), signIn, switchTo, signOut, setUser };
 }
 
 type SessionState = Omit<ReturnType<typeof sessionActions>, 'restore'> & { user: User | null };
