@@ -53,3 +53,5 @@ jest.mock('react-native-maps', () => ({
 jest.mock('react-native-webview', () => ({ __esModule: true, default: 'WebView', WebView: 'WebView' }));
 // The app follows its launch link once a process, and a test file launches many times.
 jest.mock('../src/services/launchLink', () => ({ launchLinkOptions: () => ({}) }));
+
+jest.mock('expo-notifications', () => jest.requireActual('./pushModule').pushModule);

@@ -12,8 +12,17 @@ export type Routes = {
 
   // Support and account
   Support: undefined;
+  NewTicket: { orderId?: string; category?: string } | undefined;
+  Ticket: { ticketId: string };
+  LiveChat: undefined;
+  Receipt: { id: string };
   Inbox: { ticketId?: string } | undefined;
   Account: undefined;
+  EditProfile: undefined;
+  ConfirmEmail: undefined;
+  ChangeEmail: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
 
   // Mower
   Jobs: undefined;

@@ -1,9 +1,11 @@
 import { usePhotoUploads } from '../../providers/photos/usePhotoUploads';
+import { usePushes } from '../../providers/push/usePushes';
 import { useFreshUser } from '../../providers/session/useFreshUser';
 
 /** Runs for as long as someone is signed in. `useNav` works here. */
 export function SignedInEffects() {
   useFreshUser();
   usePhotoUploads();
+  usePushes();
   return null;
 }

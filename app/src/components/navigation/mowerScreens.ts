@@ -3,6 +3,7 @@ import { EarningsScreen } from '../jobs/earnings/EarningsScreen';
 import { JobScreen } from '../jobs/JobScreen';
 import { JobsScreen } from '../jobs/JobsScreen';
 import { RouteScreen } from '../jobs/route/RouteScreen';
+import { accountScreens } from './accountScreens';
 
 export const mowerScreens: ScreenEntry[] = [
   // Tabs show in the order that tabIcons lists them.
@@ -10,4 +11,5 @@ export const mowerScreens: ScreenEntry[] = [
   { name: 'Job', path: 'jobs/:id', tab: 'Jobs', component: JobScreen },
   { name: 'Route', path: 'route', tab: 'Route', component: RouteScreen },
   { name: 'Earnings', path: 'earnings', tab: 'Earnings', component: EarningsScreen },
+  ...accountScreens,
 ];

@@ -21,10 +21,10 @@ export function apnsSender(settings: ApnsSettings): PushSender {
       defaultTopic: settings.bundleId,
       host: settings.sandbox ? Host.development : Host.production,
     });
+    // On iOS, expo-notifications hands the app only what lies under `body`.
+    const data = { body: { path } };
     try {
-      await client.send(
-        new Notification(token, { alert: { title, body }, sound: 'default', data: { path } }),
-      );
+      await client.send(new Notification(token, { alert: { title, body }, sound: 'default', data }));
       return 'sent';
     } catch (error) {
       if (!(error instanceof ApnsError)) throw error;

@@ -12,6 +12,7 @@ const retryAfterMs = 60_000;
 /** What a Firebase token calls the session that it was made for. */
 export const chatSessionOf = (tokenHash: string) => tokenHash.slice(0, 22);
 
+/** The person's sessions, or null once their account is deleted. */
 async function readAccess(db: Queryable, userId: string) {
   const rows = await db
     .select({ deletedAt: users.deletedAt, tokenHash: sessions.tokenHash })
@@ -19,7 +20,7 @@ async function readAccess(db: Queryable, userId: string) {
     .leftJoin(sessions, eq(sessions.userId, users.id))
     .where(eq(users.id, userId))
     .orderBy(sessions.tokenHash);
-  if (rows[0]?.deletedAt) return 'deleted';
+  if (rows[0]?.deletedAt) return null;
   return rows.flatMap(({ tokenHash }) => (tokenHash ? chatSessionOf(tokenHash) : []));
 }
 
@@ -27,7 +28,7 @@ async function readAccess(db: Queryable, userId: string) {
 export async function writeAccess(db: Queryable, chat: ChatMirror, userId: string) {
   let access = await readAccess(db, userId);
   for (let written; !isDeepStrictEqual(access, written); access = await readAccess(db, userId)) {
-    await (access === 'deleted' ? chat.eraseUser(userId) : chat.setAccess(userId, access));
+    await (access ? chat.setAccess(userId, access) : chat.eraseUser(userId));
     written = access;
   }
 }

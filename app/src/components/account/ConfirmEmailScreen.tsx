@@ -1,0 +1,52 @@
+import { confirmEmailSchema } from '@lawn/domain/types/user';
+import { useState } from 'react';
+import { useToast } from '../../providers/feedback/useToast';
+import { useAccountText } from '../../providers/language/translations/useAccountText';
+import { useNav } from '../../providers/navigation/useNav';
+import { useAskForOwnCode, useConfirmEmail } from '../../providers/queries/useAccount';
+import { useUser } from '../../providers/session/useUser';
+import { Button } from '../ui/Button';
+import { Form } from '../ui/form/Form';
+import { FormText } from '../ui/form/FormText';
+import { SubmitButton } from '../ui/form/SubmitButton';
+import { Screen } from '../ui/Screen';
+import { useSaveAndReturn } from './useSaveAndReturn';
+
+const typedCodeSchema = confirmEmailSchema.required();
+
+export function ConfirmEmailScreen() {
+  const t = useAccountText();
+  const nav = useNav();
+  const toast = useToast();
+  const { email } = useUser();
+  const ask = useAskForOwnCode();
+  const confirm = useSaveAndReturn(useConfirmEmail().mutateAsync, t('confirmed'));
+  const [sentTo, setSentTo] = useState<string | null>();
+  const isSent = sentTo === email;
+
+  const sendButton = (
+    <Button
+      writes
+      variant={isSent ? 'quiet' : 'primary'}
+      label={t(isSent ? 'sendAgain' : 'sendCode')}
+      busy={ask.isPending}
+      onPress={() =>
+        ask.mutate(undefined, { onSuccess: () => (isSent ? toast(t('sentAgain')) : setSentTo(email)) })
+      }
+    />
+  );
+  return (
+    <Form discardable schema={typedCodeSchema} onSubmit={confirm}>
+      <Screen title={t('confirmTitle')} subtitle={t(isSent ? 'codeSent' : 'confirmIntro', { email })}>
+        {isSent && (
+          <>
+            <FormText name="code" kind="code" label={t('code')} autoFocus />
+            <SubmitButton label={t('confirm')} />
+          </>
+        )}
+        {sendButton}
+        <Button variant="quiet" label={t('wrongAddress')} onPress={() => nav.replace('ChangeEmail')} />
+      </Screen>
+    </Form>
+  );
+}

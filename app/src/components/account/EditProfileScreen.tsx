@@ -1,0 +1,41 @@
+import { formatPhone } from '@lawn/domain/services/formats';
+import { updateMeSchema } from '@lawn/domain/types/user';
+import { useAccountText } from '../../providers/language/translations/useAccountText';
+import { useCommonText } from '../../providers/language/translations/useCommonText';
+import { useUpdateMe } from '../../providers/queries/useAccount';
+import { useUser } from '../../providers/session/useUser';
+import { Form } from '../ui/form/Form';
+import { FormText } from '../ui/form/FormText';
+import { SubmitButton } from '../ui/form/SubmitButton';
+import { Screen } from '../ui/Screen';
+import { Stack } from '../ui/Stack';
+import { useSaveAndReturn } from './useSaveAndReturn';
+
+const profileSchema = updateMeSchema.pick({ name: true, phone: true }).required();
+
+export function EditProfileScreen() {
+  const t = useAccountText();
+  const common = useCommonText();
+  const { name, phone, role } = useUser();
+  const save = useSaveAndReturn(useUpdateMe().mutateAsync, t('saved'));
+  return (
+    <Form
+      schema={profileSchema}
+      initialValues={{ name, phone: phone ? formatPhone(phone) : undefined }}
+      toInput={(values) => ({ phone: null, ...values })}
+      onSubmit={save}
+    >
+      <Screen title={t('profileTitle')} footer={<SubmitButton label={common('save')} />}>
+        <Stack gap="lg">
+          <FormText name="name" kind="name" label={t('name')} />
+          <FormText
+            name="phone"
+            kind="phone"
+            label={t('phone')}
+            hint={role === 'homeowner' ? t('phoneHint') : undefined}
+          />
+        </Stack>
+      </Screen>
+    </Form>
+  );
+}

@@ -1,0 +1,105 @@
+import type { Ticket } from '@lawn/domain/types/ticket';
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useLiveTicket } from '../../../providers/chat/useLiveTicket';
+import { useToast } from '../../../providers/feedback/useToast';
+import { useInboxText } from '../../../providers/language/translations/useInboxText';
+import { useCloseTicket, useReply } from '../../../providers/queries/useTickets';
+import { makeStyles } from '../../../providers/theme/makeStyles';
+import { space } from '../../../providers/theme/tokens';
+import { useLayout } from '../../../providers/theme/useLayout';
+import { Composer } from '../../support/Composer';
+import { Conversation } from '../../support/Conversation';
+import { Avatar } from '../../ui/Avatar';
+import { Button } from '../../ui/Button';
+import { focusableScroll } from '../../ui/focusableScroll';
+import { ListItem } from '../../ui/ListItem';
+import { Screen } from '../../ui/Screen';
+import { CustomerSummary } from '../customers/CustomerSummary';
+import { OrderTools } from '../orders/OrderTools';
+
+const minWidthForBoth = 680;
+
+function CustomerAndOrder({ ticket }: { ticket: Ticket }) {
+  return (
+    <>
+      <CustomerSummary customerId={ticket.userId} />
+      {ticket.orderId && <OrderTools orderId={ticket.orderId} />}
+    </>
+  );
+}
+
+/** The thread, with the customer and their order beside it, or a tap away where there is no room. */
+export function InboxTicket({ ticketId, onClosed }: { ticketId: string; onClosed: () => void }) {
+  const t = useInboxText();
+  const styles = useStyles();
+  const toast = useToast();
+  const { fontScale } = useLayout();
+  const live = useLiveTicket(ticketId);
+  const reply = useReply(ticketId);
+  const close = useCloseTicket(ticketId);
+  const [width, setWidth] = useState(0);
+  const [showsCustomer, setShowsCustomer] = useState(false);
+  const hasRoom = width / fontScale >= minWidthForBoth;
+  const ticket = live.data;
+  const aboutTitle = t(ticket?.orderId ? 'customerAndOrder' : 'customer');
+
+  const onSuccess = () => {
+    toast(t('closed'));
+    onClosed();
+  };
+  const footer = (
+    <>
+      <Composer draftKey={ticketId} onSend={reply.mutateAsync} />
+      {ticket?.status !== 'closed' && (
+        <Button
+          writes
+          variant="quiet"
+          size="small"
+          icon={Check}
+          label={t('close')}
+          busy={close.isPending}
+          onPress={() => close.mutate(undefined, { onSuccess })}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View style={styles.thread}>
+        {ticket && showsCustomer && !hasRoom ? (
+          <Screen title={aboutTitle} onBack={() => setShowsCustomer(false)}>
+            <CustomerAndOrder ticket={ticket} />
+          </Screen>
+        ) : (
+          <Conversation live={live} footer={footer}>
+            {ticket && !hasRoom && (
+              <ListItem
+                leading={<Avatar name={ticket.customerName} />}
+                title={ticket.customerName}
+                subtitle={aboutTitle}
+                onPress={() => setShowsCustomer(true)}
+              />
+            )}
+          </Conversation>
+        )}
+      </View>
+      {ticket && hasRoom && (
+        <View style={styles.side}>
+          <ScrollView contentContainerStyle={styles.sideContent} {...focusableScroll}>
+            <CustomerAndOrder ticket={ticket} />
+          </ScrollView>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  frame: { flex: 1, flexDirection: 'row' },
+  thread: { flex: 6 },
+  side: { flex: 5, maxWidth: 460, borderLeftWidth: 1, borderLeftColor: colors.divider },
+  sideContent: { gap: space.md, padding: space.lg, paddingTop: space.xl },
+}));

@@ -1,0 +1,72 @@
+import { checkFields } from '@lawn/domain/services/fieldErrors';
+import { newMessageSchema } from '@lawn/domain/types/ticket';
+import { useState } from 'react';
+import { Platform, View, type TextStyle } from 'react-native';
+import { useMessageDraft } from '../../providers/chat/useMessageDraft';
+import { useIsOnline } from '../../providers/connectivity/useIsOnline';
+import { useSupportText } from '../../providers/language/translations/useSupportText';
+import { useLanguage } from '../../providers/language/useLanguage';
+import { useLayout } from '../../providers/theme/useLayout';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Row';
+import { TextField } from '../ui/TextField';
+
+type Props = { draftKey: string; onSend: (message: { body: string }) => Promise<unknown> };
+
+type KeyPress = {
+  nativeEvent: { key: string; shiftKey?: boolean; isComposing?: boolean };
+  preventDefault(): void;
+};
+
+/** A phone's input grows with its text by itself, and a browser's has to be told to. */
+const growing = Platform.select({ web: { fieldSizing: 'content' } as TextStyle });
+
+export function Composer({ draftKey, onSend }: Props) {
+  const t = useSupportText();
+  const { language } = useLanguage();
+  const { isLargeText, isWide, fontScale } = useLayout();
+  const isOnline = useIsOnline();
+  const [draft, setDraft] = useMessageDraft(draftKey);
+  const [isSending, setIsSending] = useState(false);
+  const [failure, setFailure] = useState<string>();
+  const { value, problems } = checkFields(newMessageSchema, { body: draft });
+
+  async function send() {
+    if (!value || isSending || !isOnline) return;
+    setIsSending(true);
+    setFailure(undefined);
+    try {
+      await onSend(value);
+      // What was typed while it was on its way stays.
+      setDraft((typed = '') => (typed.startsWith(draft) ? typed.slice(draft.length) : typed));
+    } catch (error) {
+      setFailure((error as Error).message);
+    }
+    setIsSending(false);
+  }
+
+  function sendOnEnter(event: KeyPress) {
+    const { key, shiftKey, isComposing } = event.nativeEvent;
+    if (key !== 'Enter' || shiftKey || isComposing) return;
+    event.preventDefault();
+    void send();
+  }
+
+  return (
+    <Row stacks gap="sm" align="end">
+      <View style={!isLargeText && { flex: 1 }}>
+        <TextField
+          hideLabel
+          multiline
+          label={t('message')}
+          value={draft}
+          onChange={setDraft}
+          error={draft.trim() ? (problems?.body?.[language] ?? failure) : undefined}
+          onKeyPress={Platform.OS === 'web' && isWide ? sendOnEnter : undefined}
+          style={[growing, { maxHeight: 160 * fontScale }]}
+        />
+      </View>
+      <Button writes label={t('send')} disabled={!value} busy={isSending} onPress={() => void send()} />
+    </Row>
+  );
+}

@@ -1,0 +1,75 @@
+import { useRef, type ReactNode } from 'react';
+import type { ScrollViewInstance } from 'react-native';
+import type { LiveTicket } from '../../providers/chat/useLiveTicket';
+import { useSupportText } from '../../providers/language/translations/useSupportText';
+import { useUser } from '../../providers/session/useUser';
+import { EmptyState } from '../ui/EmptyState';
+import { QueryView } from '../ui/QueryView';
+import { Row } from '../ui/Row';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { Thread } from './Thread';
+import { TicketStatusChip } from './TicketStatusChip';
+import { useTopicOf } from './useTopicOf';
+
+type Props = {
+  live: LiveTicket;
+  footer: ReactNode;
+  /** Shown in place of a thread that has not begun. */
+  opening?: ReactNode;
+  /** Shown between the heading and the messages. */
+  children?: ReactNode;
+};
+
+/** A ticket or a chat, as either side sees it. */
+export function Conversation({ live, footer, opening, children }: Props) {
+  const t = useSupportText();
+  const topicOf = useTopicOf();
+  const isCustomer = useUser().role === 'homeowner';
+  const scroll = useRef<ScrollViewInstance>(null);
+  const shownCount = useRef(0);
+  const { data: ticket, isHidden } = live;
+  const title = opening || ticket?.kind === 'chat' ? t('liveChat') : (ticket?.subject ?? t('ticket'));
+
+  const showNewest = () => {
+    const count = ticket?.messages.length ?? 0;
+    if (count > shownCount.current) scroll.current?.scrollToEnd({ animated: shownCount.current > 0 });
+    shownCount.current = count;
+  };
+
+  if (isHidden) {
+    return (
+      <Screen title={title}>
+        <EmptyState art="chat" title={t('chatHiddenTitle')} message={t('chatHiddenMessage')} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={title}
+      scrollRef={scroll}
+      onContentSizeChange={showNewest}
+      footer={(ticket ?? opening) ? footer : undefined}
+    >
+      {opening ?? (
+        <QueryView query={live}>
+          {(shown) => (
+            <>
+              <Row wrap gap="sm">
+                <TicketStatusChip status={shown.status} />
+                {shown.kind === 'ticket' && <Text tone="muted">{topicOf(shown)}</Text>}
+              </Row>
+              {children}
+              <Thread ticket={shown} />
+              {isCustomer && shown.status !== 'answered' && (
+                <Text variant="caption" tone="muted" align="center">
+                  {t(shown.status === 'open' ? 'waitingNote' : 'closedNote')}
+                </Text>
+              )}
+            </>
+          )}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}

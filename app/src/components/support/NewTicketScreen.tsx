@@ -1,0 +1,66 @@
+import { newTicketSchema, ticketCategorySchema, type NewTicket } from '@lawn/domain/types/ticket';
+import { useSupportText } from '../../providers/language/translations/useSupportText';
+import { useFormats } from '../../providers/language/useFormats';
+import { useNav } from '../../providers/navigation/useNav';
+import { useParams } from '../../providers/navigation/useParams';
+import { useOrder, useOrders } from '../../providers/queries/useOrders';
+import { useOpenTicket } from '../../providers/queries/useTickets';
+import { Form } from '../ui/form/Form';
+import { FormField } from '../ui/form/FormField';
+import { FormText } from '../ui/form/FormText';
+import { SubmitButton } from '../ui/form/SubmitButton';
+import { Screen } from '../ui/Screen';
+import { Segmented } from '../ui/Segmented';
+import { Select } from '../ui/Select';
+import { Stack } from '../ui/Stack';
+
+/** The newest orders, and the one that the screen was opened from however old it is. */
+function useOrderOptions(openedFromId: string | undefined) {
+  const t = useSupportText();
+  const formats = useFormats();
+  const recent = useOrders().items ?? [];
+  const openedFrom = useOrder(recent.some(({ id }) => id === openedFromId) ? null : openedFromId).data;
+  return (openedFrom ? [openedFrom, ...recent] : recent).map((order) => ({
+    value: order.id,
+    label: `${t('order', { number: order.number })} · ${formats.day(order.serviceByDate)}`,
+    description: order.address?.line1,
+  }));
+}
+
+export function NewTicketScreen() {
+  const t = useSupportText();
+  const nav = useNav();
+  const { orderId, category } = useParams<'NewTicket'>();
+  const openTicket = useOpenTicket();
+  const orders = useOrderOptions(orderId);
+  const categories = ticketCategorySchema.options.map((value) => ({ value, label: t(`category.${value}`) }));
+
+  const send = async (ticket: NewTicket) =>
+    nav.replace('Ticket', { ticketId: (await openTicket.mutateAsync(ticket)).id });
+
+  return (
+    <Form schema={newTicketSchema} initialValues={{ orderId, category }} onSubmit={send}>
+      <Screen title={t('newTicket')} footer={<SubmitButton label={t('sendTicket')} />}>
+        <Stack gap="lg">
+          <FormText name="subject" label={t('subject')} />
+          <FormField name="category">
+            {(field) => <Segmented {...field} label={t('categoryLabel')} options={categories} />}
+          </FormField>
+          {orders.length > 0 && (
+            <FormField name="orderId">
+              {(field) => (
+                <Select
+                  {...field}
+                  value={field.value ?? ''}
+                  label={t('orderLabel')}
+                  options={[{ value: '', label: t('noOrder') }, ...orders]}
+                />
+              )}
+            </FormField>
+          )}
+          <FormText name="message" kind="multiline" label={t('message')} />
+        </Stack>
+      </Screen>
+    </Form>
+  );
+}

@@ -1,0 +1,72 @@
+import { formatPhone } from '@lawn/domain/services/formats';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
+import { Linking } from 'react-native';
+import { useSupportText } from '../../providers/language/translations/useSupportText';
+import { useNav } from '../../providers/navigation/useNav';
+import { useCompany } from '../../providers/queries/useCompany';
+import { useTickets } from '../../providers/queries/useTickets';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { ListGroup } from '../ui/ListGroup';
+import { ListItem } from '../ui/ListItem';
+import { ListScreen } from '../ui/ListScreen';
+import { Section } from '../ui/Section';
+import { TicketCard } from './TicketCard';
+import { TicketStatusChip } from './TicketStatusChip';
+import { useTopicOf } from './useTopicOf';
+
+function ContactOptions() {
+  const t = useSupportText();
+  const nav = useNav();
+  const phone = useCompany().data?.phone;
+  return (
+    <ListGroup>
+      <ListItem
+        icon={MessageCircle}
+        title={t('liveChat')}
+        subtitle={t('liveChatHint')}
+        onPress={() => nav.to('LiveChat')}
+      />
+      {phone ? (
+        <ListItem
+          icon={Phone}
+          title={t('call')}
+          subtitle={formatPhone(phone)}
+          onPress={() => void Linking.openURL(`tel:${phone}`)}
+        />
+      ) : null}
+    </ListGroup>
+  );
+}
+
+export function SupportScreen() {
+  const t = useSupportText();
+  const nav = useNav();
+  const tickets = useTickets();
+  const topicOf = useTopicOf();
+  return (
+    <ListScreen
+      title={t('title')}
+      query={tickets}
+      header={
+        <>
+          <ContactOptions />
+          {tickets.items?.length ? <Section title={t('yourTickets')} /> : null}
+        </>
+      }
+      renderItem={(ticket) => (
+        <TicketCard
+          ticket={ticket}
+          title={ticket.subject}
+          summary={ticket.preview}
+          note={topicOf(ticket)}
+          chip={<TicketStatusChip status={ticket.status} />}
+          onPress={() => nav.to('Ticket', { ticketId: ticket.id })}
+        />
+      )}
+      empty={<EmptyState art="chat" title={t('emptyTitle')} message={t('emptyMessage')} />}
+      footer={<Button label={t('newTicket')} onPress={() => nav.to('NewTicket')} />}
+    />
+  );
+}

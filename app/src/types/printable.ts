@@ -1,0 +1,1 @@
+export type Printable = { title: string; html: string; text: string };
