@@ -144,6 +144,23 @@ describe('a hold that has lapsed', () => {
     expect((await customer.book()).status).toBe('scheduled');
   });
 
+  it('is charged after a tip that was in doubt has been decided', async () => {
+    const { customer, id, path, read } = await anOrder();
+    await t.advanceHours(8 * 24);
+    await t.standIn.setMode('unreachable');
+    await t.finish(mower, id);
+    await customer.post(`${path}/tip`, { amountCents: 500, paymentMethodId: customer.card.id });
+    await t.standIn.setMode('approve');
+    await t.advanceHours(0.1);
+    await t.advanceHours(1);
+
+    expect((await read()).payments.map(({ kind, status }) => `${kind} ${status}`)).toEqual([
+      'service voided',
+      'tip failed',
+      'service captured',
+    ]);
+  });
+
   it('can be written off', async () => {
     const { customer, id, path } = await withPaymentDue();
     const order = await ok(agent.post(`${path}/write-off`, { reason: 'Moved away' }));

@@ -1,6 +1,6 @@
 import { wasCaptured } from '@lawn/domain/services/paymentRules';
 import type { PaymentRow, RefundRow } from '../../types/tables/payments.ts';
-import type { Money } from './money.ts';
+import { hasUnansweredAttempt, type Money } from './money.ts';
 
 /** What an order wants of the customer's card as things stand. */
 export type Bill = {
@@ -82,8 +82,9 @@ const isUncovered = (bill: Bill, { payments }: Money) =>
 
 const lateCharge = ({ payments }: Money) => payments.find((payment) => payment.source === 'unscheduled');
 
-/** Work done on a hold that has lapsed is charged to the saved card, once. */
-export const needsLateCharge = (bill: Bill, money: Money) => isUncovered(bill, money) && !lateCharge(money);
+/** Work done on a hold that has lapsed is charged to the saved card, once, when no other attempt is in doubt. */
+export const needsLateCharge = (bill: Bill, money: Money) =>
+  isUncovered(bill, money) && !lateCharge(money) && !hasUnansweredAttempt(money);
 
 /** What the customer must pay themselves, because that one charge failed. */
 export function paymentDueCents(bill: Bill, money: Money) {
