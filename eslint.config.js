@@ -76,6 +76,7 @@ export default defineConfig(
     rules: { 'no-restricted-imports': ['error', { paths: [allIcons] }] },
   },
   { files: tests, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+  { files: ['app/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   // Metro and Jest load their configuration and mocks as CommonJS.
   {
     files: ['app/*.js', 'app/test/**', 'app/**/*.test.{ts,tsx}'],

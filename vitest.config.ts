@@ -1,30 +1,26 @@
 import { defineConfig } from 'vitest/config';
 
-const server = {
-  include: ['server/**/*.test.ts'],
-  // These need no database or bring their own, so once is enough.
-  exclude: ['server/**/*.once.test.ts'],
-};
+/** A server test runs on both databases, unless its name says that it needs none or needs PostgreSQL. */
+const [all, once, postgresOnly] = ['', '.once', '.postgres'].map((mark) => `server/**/*${mark}.test.ts`);
+
+const projects = [
+  { name: 'domain', include: ['domain/**/*.test.ts'] },
+  { name: 'app', include: ['app/checks/*.test.ts'] },
+  { name: 'server', include: [once, 'bench/**/*.test.ts'] },
+  {
+    name: 'server-pglite',
+    include: [all],
+    exclude: [once, postgresOnly],
+    globalSetup: 'server/test/setUpPglite.ts',
+  },
+  { name: 'server-postgres', include: [all], exclude: [once], globalSetup: 'server/test/setUpPostgres.ts' },
+];
 
 export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 120_000,
     env: { METADATA_SERVER_DETECTION: 'none' },
-    projects: [
-      { extends: true, test: { name: 'domain', include: ['domain/**/*.test.ts'] } },
-      {
-        extends: true,
-        test: { name: 'server', include: ['server/**/*.once.test.ts', 'bench/**/*.test.ts'] },
-      },
-      {
-        extends: true,
-        test: { name: 'server-pglite', ...server, globalSetup: 'server/test/setUpPglite.ts' },
-      },
-      {
-        extends: true,
-        test: { name: 'server-postgres', ...server, globalSetup: 'server/test/setUpPostgres.ts' },
-      },
-    ],
+    projects: projects.map((test) => ({ extends: true, test })),
   },
 });

@@ -1,4 +1,4 @@
-// Runs every check, or those that are named: `npm test -- eslint server`.
+// Runs every check, or those that are named: `npm test -- eslint unit`.
 import { availableParallelism } from 'node:os';
 import { checks, type Check, type Counts } from './checks/checks.ts';
 import { runCheck, type Outcome } from './checks/runCheck.ts';

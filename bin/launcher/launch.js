@@ -28,7 +28,7 @@ const tasks = {
   bench: benchmark,
   build: () => ({ needs: ['server', 'web'] }),
   test: (args) => ({ needs: ['server'], entry: 'scripts/test.ts', args }),
-  simulate: (args) => ({ needs: [], entry: 'server/test/simulation/main.ts', args }),
+  simulate: (args) => ({ needs: [], entry: 'scripts/simulation/simulate.ts', args }),
   script: ([name, ...args]) => ({ needs: ['server'], entry: `scripts/${name}.ts`, args }),
 };
 

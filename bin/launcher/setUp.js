@@ -30,7 +30,7 @@ const steps = {
   },
 };
 
-const notAnInput = /^(node_modules|dist|test|ios|android|\.expo)$|\.test\.tsx?$/;
+const notAnInput = /^(node_modules|dist|test|checks|ios|android|\.expo)$|\.test\.tsx?$/;
 
 function filesUnder(path) {
   if (!statSync(join(root, path)).isDirectory()) return [path];

@@ -1,6 +1,5 @@
-import { globSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { findChromium } from '../../e2e/support/findChromium.ts';
 import { findPostgres } from '../../server/test/findPostgres.ts';
 
 export type Counts = { passed: number; failed: number; skipped: number };
@@ -44,7 +43,7 @@ export const checks: Check[] = [
   { name: 'knip', command: 'knip --no-progress' },
   { name: 'imports', command: 'depcruise app/src domain/src server/src' },
   { name: 'migrations', command: 'node scripts/checks/checkMigrations.ts' },
-  { name: 'server', command: vitest('domain', 'server', 'server-pglite'), count: jestCounts },
+  { name: 'unit', command: vitest('domain', 'app', 'server', 'server-pglite'), count: jestCounts },
   {
     name: 'postgres',
     command: vitest('server-postgres'),
@@ -64,7 +63,7 @@ export const checks: Check[] = [
       'node bin/run.js build && PLAYWRIGHT_JSON_OUTPUT_FILE="$REPORT" playwright test --reporter list,json',
     count: playwrightCounts,
     lacks:
-      !(process.env.PATH ?? '').split(delimiter).some((d) => globSync(join(d, 'chromium')).length) &&
-      'Chromium',
+      !findChromium() &&
+      'Chromium: `apt install chromium` or `npx playwright install chromium`, or set CHROMIUM_PATH',
   },
 ];

@@ -108,6 +108,17 @@ export const productionEnvironment = serverEnvironment
     APNS_KEY_ID: z.string().optional(),
     APNS_PRIVATE_KEY: privateKey.optional(),
     APNS_BUNDLE_ID: z.string().optional(),
+    ANDROID_APP_ID: z.string().optional(),
+    ANDROID_CERT_SHA256: list
+      .pipe(
+        z.array(
+          z
+            .string()
+            .toUpperCase()
+            .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be SHA-256 fingerprints, as AB:CD:…'),
+        ),
+      )
+      .optional(),
     APNS_SANDBOX: z.stringbool(needed('true or false')).optional(),
     LOG_LEVEL: logLevel.default('info'),
     TRUSTED_PROXIES: list
@@ -121,6 +132,7 @@ export const productionEnvironment = serverEnvironment
   })
   .check(
     together('FIREBASE_', ['PROJECT_ID', 'CLIENT_EMAIL', 'PRIVATE_KEY']),
+    together('ANDROID_', ['APP_ID', 'CERT_SHA256']),
     together('APNS_', ['TEAM_ID', 'KEY_ID', 'PRIVATE_KEY', 'BUNDLE_ID']),
   );
 

@@ -9,6 +9,7 @@ import { geoTimeZones } from './providers/geocoder/geoTimeZones.ts';
 import { openJobQueue } from './providers/jobs/openJobQueue.ts';
 import { liveMessaging } from './providers/liveMessaging.ts';
 import { nationalWeatherService } from './providers/weather/nationalWeatherService.ts';
+import { createAppLinksArea } from './services/http/createAppLinksArea.ts';
 import type { Database } from './types/database.ts';
 import type { Deps } from './types/deps.ts';
 import type { Wiring } from './types/wiring.ts';
@@ -44,6 +45,16 @@ const messagingSettings = (environment: ProductionEnvironment) => ({
     : null,
 });
 
+const phoneApps = ({
+  APNS_TEAM_ID,
+  APNS_BUNDLE_ID,
+  ANDROID_APP_ID,
+  ANDROID_CERT_SHA256,
+}: ProductionEnvironment) => ({
+  iosAppId: APNS_TEAM_ID ? `${APNS_TEAM_ID}.${APNS_BUNDLE_ID}` : null,
+  android: ANDROID_APP_ID ? { appId: ANDROID_APP_ID, fingerprints: ANDROID_CERT_SHA256! } : null,
+});
+
 /** The product with the real vendors. */
 export async function wireProduction({ database, log, environment }: Options): Promise<Wiring> {
   const { db } = database;
@@ -71,7 +82,7 @@ export async function wireProduction({ database, log, environment }: Options): P
 
   return {
     deps,
-    areas,
+    areas: [...areas, createAppLinksArea(phoneApps(environment))],
     async close() {
       await jobs.stop();
     },

@@ -18,13 +18,17 @@ export async function openPostgres({ url, poolSize, log }: Options): Promise<Dat
     connectionTimeoutMillis: 8_000,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
+    pipeline: true,
     application_name: 'lawn',
     // Compiling a query costs more than any of ours takes to run.
     options: '-c timezone=UTC -c jit=off',
   });
   // A lost connection fails its own query and is replaced. Unheard, its event would end the process.
   pool.on('error', ({ message }) => log.warn({ reason: message }, 'Lost an idle database connection'));
-  pool.on('connect', (client) => client.on('error', () => {}));
+  pool.on('connect', (client) => {
+    client.on('error', () => {});
+    shareWrites(client);
+  });
 
   try {
     (await pool.connect()).release();
@@ -42,6 +46,19 @@ export async function openPostgres({ url, poolSize, log }: Options): Promise<Dat
     executeSql: (text, values) => pool.query(text, values),
     migrate: async () => migrateUnderLock(await pool.connect()),
     close: () => pool.end(),
+  };
+}
+
+/** Statements issued in one turn of the event loop leave in one write, and wake the database once. */
+function shareWrites(client: pg.PoolClient) {
+  const { stream } = (client as pg.Client).connection;
+  const query = client.query.bind(client) as (...args: unknown[]) => never;
+  client.query = (...args: unknown[]) => {
+    if (!stream.writableCorked) {
+      stream.cork();
+      setImmediate(() => stream.uncork());
+    }
+    return query(...args);
   };
 }
 
@@ -70,8 +87,10 @@ function transactionsOn(pool: pg.Pool): Db['transaction'] {
     const client = await pool.connect();
     let broken = false;
     try {
-      await client.query('begin');
+      // `begin` travels with the work's first statements. Should it fail, the connection is cut under the work.
+      const begun = client.query('begin').catch(() => (client as pg.Client).connection.stream.destroy());
       const result = await work(handleOf(client));
+      await begun;
       const { command } = await client.query('commit');
       if (command !== 'COMMIT') throw new Error('A statement failed, so the transaction was rolled back');
       return result;

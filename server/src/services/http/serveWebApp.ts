@@ -18,9 +18,9 @@ export const serveWebApp = (folder: string) => async (site: FastifyInstance) => 
   // A wildcard route would also catch unknown paths under /api, which have a JSON answer of their own.
   site.setNotFoundHandler((request, reply) => {
     const path = request.url.split('?')[0]!;
-    const isFile = extname(path) !== '';
+    const isFile = extname(path) !== '' || path.startsWith('/.well-known/');
     const file = isFile ? path : '/index.html';
-    if (!['GET', 'HEAD'].includes(request.method) || file.includes('..') || !existsSync(join(folder, file))) {
+    if (!['GET', 'HEAD'].includes(request.method) || file.includes('/.') || !existsSync(join(folder, file))) {
       return reply.code(404).type('text/plain').send('Not found');
     }
     const cacheControl = hasContentHash(file) ? 'public, max-age=31536000, immutable' : 'no-cache';

@@ -1,0 +1,23 @@
+import fs from 'node:fs';
+import { join } from 'node:path';
+import { expect, test, vi } from 'vitest';
+import { temporaryFolder } from '../../../test/temporaryFolder.ts';
+import { startDurablePglite } from './startDurablePglite.ts';
+
+test("each commit syncs the write-ahead log's file before it is acknowledged", async () => {
+  using folder = temporaryFolder();
+  const path = join(folder.path, 'database');
+  await using pglite = await startDurablePglite(path);
+  await pglite.exec('create table notes (text text)');
+  const { rows } = await pglite.query<{ name: string }>(
+    'select pg_walfile_name(pg_current_wal_lsn()) as name',
+  );
+  const logFile = fs.statSync(join(path, 'pg_wal', rows[0].name)).ino;
+
+  using fsync = vi.spyOn(fs, 'fsyncSync');
+  for (const text of ['one', 'two', 'three']) {
+    fsync.mockClear();
+    await pglite.query('insert into notes values ($1)', [text]);
+    expect(fsync.mock.calls.map(([descriptor]) => fs.fstatSync(descriptor).ino)).toContain(logFile);
+  }
+});
