@@ -1,0 +1,61 @@
+import type { StandInFault, StandInRequest } from '../../server/src/types/standIn.ts';
+import type { Dice } from './Dice.ts';
+import { count } from './tally.ts';
+import type { Tally } from './types.ts';
+
+const minuteMs = 60_000;
+
+/** The processor's bad behaviour: now and then, and in outages that take every call. */
+export class Faults {
+  #outageCalls = 0;
+  readonly #late: { atMs: number; arrive(): Promise<void> }[] = [];
+  readonly #dice: Dice;
+  readonly #time: { ms: number };
+  readonly #tally: Tally;
+  readonly #faultRate: number;
+  readonly #declineRate: number;
+
+  constructor(dice: Dice, time: { ms: number }, tally: Tally) {
+    this.#dice = dice;
+    this.#time = time;
+    this.#tally = tally;
+    this.#faultRate = dice.pick([0.03, 0.1, 0.1, 0.3]);
+    this.#declineRate = dice.pick([0.03, 0.1, 0.25]);
+  }
+
+  choose({ operation }: StandInRequest): StandInFault | null {
+    const name = this.#nameOne(operation);
+    if (!name) return null;
+    count(this.#tally, `processor: ${name}`);
+    if (name !== 'late') return name;
+    // A refund is resent after five minutes, and the search for a late sale ends after a day.
+    const mostMinutes = operation === 'refund' ? 2 : this.#dice.pick([1, 60, 20 * 60]);
+    const atMs = this.#time.ms + this.#dice.between(1, mostMinutes * minuteMs);
+    return { late: (arrive) => this.#late.push({ atMs, arrive }) };
+  }
+
+  /** Moves the clock on, letting each late request arrive at its own time. */
+  async advance(ms: number) {
+    const untilMs = this.#time.ms + ms;
+    this.#late.sort((a, b) => a.atMs - b.atMs);
+    while (this.#late[0] && this.#late[0].atMs <= untilMs) {
+      const { atMs, arrive } = this.#late.shift()!;
+      this.#time.ms = atMs;
+      await arrive();
+    }
+    this.#time.ms = untilMs;
+  }
+
+  #nameOne(operation: StandInRequest['operation']) {
+    const dice = this.#dice;
+    if (dice.chance(0.002)) this.#outageCalls = dice.between(3, 30);
+    if (this.#outageCalls > 0 && this.#outageCalls--) return 'unreachable';
+    if (dice.chance(this.#faultRate)) {
+      const late = ['sale', 'capture', 'void', 'refund'].includes(operation) ? 3 : 0;
+      return dice.weighted({ unreachable: 2, unavailable: 1, 'lose-reply': 3, 'unavailable-after': 1, late });
+    }
+    if (!dice.chance(this.#declineRate)) return null;
+    if (operation === 'sale') return dice.weighted({ decline: 4, reject: 1 });
+    return operation === 'refund' ? 'decline' : null;
+  }
+}

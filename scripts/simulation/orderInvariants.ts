@@ -1,0 +1,127 @@
+import type { OrderStatus } from '@lawn/domain/types/order';
+import type { LedgerItem } from '../../server/src/types/standIn.ts';
+import type { Account } from './readBooks.ts';
+import { totalWithTax } from './totalWithTax.ts';
+
+// What must be true of each order once things have settled. No rule here is imported from the product.
+
+type Invariant = (account: Account) => Iterable<string>;
+
+const sum = (items: { amountCents: number }[]) =>
+  items.reduce((total, { amountCents }) => total + amountCents, 0);
+const isTaken = ({ status }: LedgerItem) => status === 'submitted_for_settlement' || status === 'settled';
+const isJob = (status: OrderStatus) => ['scheduled', 'rescheduled', 'in_progress'].includes(status);
+const wasCharged = ({ status }: { status: string }) => status === 'captured' || status === 'refunded';
+const isFor =
+  ({ id }: { id: string }) =>
+  (item: LedgerItem) =>
+    item.reference.endsWith(id);
+
+function billCents({ order }: Account) {
+  if (order.status !== 'completed') return 0;
+  const done = order.lines.filter(
+    (line) => !order.undone.some(({ serviceCode }) => serviceCode === line.serviceCode),
+  );
+  return totalWithTax(
+    done.reduce((subtotal, { priceCents }) => subtotal + priceCents, 0),
+    order.rateBasisPoints,
+  );
+}
+
+const holds: Invariant = function* ({ order, ledger }) {
+  const live = ledger.filter(({ status }) => status === 'authorized');
+  if (live.length > (isJob(order.status) ? 1 : 0)) yield `is ${order.status} with ${live.length} live holds`;
+  const wasHeld = ledger.some(
+    ({ status, amountCents }) =>
+      (status === 'authorized' || status === 'authorization_expired') && amountCents === order.totalCents,
+  );
+  if (isJob(order.status) && !wasHeld) yield `is ${order.status} with no hold for its total`;
+};
+
+const takenEqualsOwed: Invariant = function* (account) {
+  const { order, payments, refunds, ledger } = account;
+  const sales = ledger.filter((item) => item.type === 'sale' && isTaken(item));
+  const credits = ledger.filter((item) => item.type === 'credit' && isTaken(item));
+  const tips = payments.filter((payment) => payment.kind === 'tip' && wasCharged(payment));
+  const tipSales = sales.filter((sale) => tips.some((tip) => isFor(tip)(sale)));
+  if (tips.length > 1 || tipSales.length > 1) yield 'was tipped twice';
+  if (sales.length - tipSales.length > 1) yield 'was charged twice';
+
+  const refundedCents = sum(refunds.filter(({ status }) => status === 'succeeded'));
+  const owedCents =
+    billCents(account) - order.writtenOffCents - order.paymentDueCents + sum(tips) - refundedCents;
+  const takenCents = sum(sales) - sum(credits);
+  if (takenCents !== owedCents) yield `has ${takenCents} cents taken where ${owedCents} are owed`;
+  if (takenCents < 0) yield 'was refunded more than it was charged';
+};
+
+const unpaidIsShown: Invariant = function* (account) {
+  const { order, flags, ledger } = account;
+  const unpaidCents = order.paymentDueCents + order.writtenOffCents;
+  if (order.paymentDueCents > 0 !== flags.includes('payment_due'))
+    yield 'has a payment_due flag that is untrue or missing';
+  if (unpaidCents === 0) return;
+  if (unpaidCents !== billCents(account))
+    yield `shows ${unpaidCents} cents unpaid of a bill of ${billCents(account)}`;
+  const countOf = (...statuses: string[]) => ledger.filter(({ status }) => statuses.includes(status)).length;
+  // A second lapsed hold takes a week in which no server ran.
+  if (countOf('processor_declined', 'gateway_rejected') === 0 && countOf('authorization_expired') < 2) {
+    yield 'is unpaid though no card was declined';
+  }
+};
+
+const refundsAddUp: Invariant = function* ({ payments, refunds, ledger }) {
+  for (const payment of payments) {
+    const given = sum(
+      refunds.filter(({ paymentId, status }) => paymentId === payment.id && status === 'succeeded'),
+    );
+    if (given !== payment.refundedCents)
+      yield `shows ${payment.refundedCents} cents refunded where its refunds make ${given}`;
+    if (given > payment.amountCents) yield 'has refunds above their charge';
+  }
+  for (const refund of refunds.filter(({ status }) => status === 'failed')) {
+    if (!ledger.filter(isFor(refund)).some(({ status }) => status === 'processor_declined')) {
+      yield 'has a failed refund that the bank never declined';
+    }
+  }
+};
+
+const nothingIsStuck: Invariant = function* ({ order, payments, refunds, flags }) {
+  if (order.status === 'pending_payment') yield 'is stuck in pending_payment';
+  if ([...payments, ...refunds].some(({ status }) => status === 'pending'))
+    yield 'has a payment or refund stuck pending';
+  if (order.moneyDueAt || order.moneyUnresolvedSince || order.moneyLeasedUntil)
+    yield 'still owes the processor a call';
+  for (const flag of flags)
+    if (flag === 'money_unresolved' || flag === 'processor_mismatch') yield `is flagged ${flag}`;
+};
+
+const nextStatuses: Record<OrderStatus, OrderStatus[]> = {
+  pending_payment: ['scheduled', 'payment_failed', 'cancelled'],
+  payment_failed: ['pending_payment', 'payment_failed', 'cancelled'],
+  scheduled: ['scheduled', 'rescheduled', 'in_progress', 'cancelled'],
+  rescheduled: ['rescheduled', 'in_progress', 'cancelled'],
+  in_progress: ['completed', 'rescheduled', 'cancelled'],
+  completed: [],
+  cancelled: [],
+};
+
+const everyStatusHasItsEvent: Invariant = function* ({ order, events }) {
+  let status: OrderStatus | null = null;
+  for (const { from, to } of events) {
+    const allowed: OrderStatus[] = status ? nextStatuses[status] : ['pending_payment'];
+    if (from !== status || !allowed.includes(to))
+      yield `has an event from ${from} to ${to} while it was ${status}`;
+    status = to;
+  }
+  if (status !== order.status) yield `is ${order.status}, but its events end at ${status}`;
+};
+
+export const orderInvariants = [
+  holds,
+  takenEqualsOwed,
+  unpaidIsShown,
+  refundsAddUp,
+  nothingIsStuck,
+  everyStatusHasItsEvent,
+];

@@ -1,0 +1,171 @@
+import { and, inArray, isNull, sql } from 'drizzle-orm';
+import { createHash } from 'node:crypto';
+import { jobRunner, runSweeps } from '../../server/src/services/http/background.ts';
+import { reconcile } from '../../server/src/services/orders/reconcile.ts';
+import { orders } from '../../server/src/types/tables/orders.ts';
+import { Dice } from './Dice.ts';
+import { Faults } from './Faults.ts';
+import { describeViolation, findViolations } from './findViolations.ts';
+import { lullMs } from './lullMs.ts';
+import type { World } from './openWorld.ts';
+import { readBooks } from './readBooks.ts';
+import { moneyAreas, type SimulatedServer } from './SimulatedServer.ts';
+import { count } from './tally.ts';
+import { tallyBooks } from './tallyBooks.ts';
+import { Town } from './Town.ts';
+import type { Tally, Tap } from './types.ts';
+
+const [secondMs, minuteMs, hourMs, dayMs] = [1000, 60_000, 3_600_000, 86_400_000];
+
+/** Long enough to outlive a lease. A process that stalls for longer than this is as good as dead. */
+const longestStallMs = 150 * secondMs;
+const jumpsMs = [
+  6 * minuteMs,
+  6 * minuteMs,
+  35 * minuteMs,
+  35 * minuteMs,
+  3 * hourMs,
+  15 * hourMs,
+  2 * dayMs,
+  8 * dayMs,
+];
+
+export type RoundPlan = { seed: number; round: number; orders: number; trace?: (line: string) => void };
+export type RoundResult = { round: number; violations: string[]; tally: Tally; fingerprint: string };
+
+/** A fresh town, through storms of taps and faults, each followed by a lull in which the books are checked. */
+export async function runRound(world: World, plan: RoundPlan): Promise<RoundResult> {
+  const { db, time, clock, standIn, turns, jobs, servers } = world;
+  const dice = new Dice(`${plan.seed} ${plan.round}`);
+  const startAt = new Date(Date.UTC(2027, 0, dice.between(1, 365), dice.between(0, 23)));
+  const { people, mowerIdByYard } = await world.reset(startAt);
+  const town = new Town(people, dice, clock.now);
+  const tally: Tally = {};
+  const faults = new Faults(dice, time, tally);
+  const crashRate = dice.pick([0.005, 0.02, 0.06]);
+  const fingerprint = createHash('sha256');
+
+  function note(what: string) {
+    // Ids are random, and decide nothing.
+    fingerprint.update(`${time.ms} ${what.replace(/[\da-f-]{36}/g, '')}\n`);
+    plan.trace?.(`${clock.now().toISOString()} ${what}`);
+  }
+
+  /** Stands in for the planner: each yard has its regular Mower. */
+  async function giveMowers(orderIds: string[]) {
+    if (orderIds.length === 0) return;
+    await db
+      .update(orders)
+      .set({ mowerId: sql`(${JSON.stringify(mowerIdByYard)}::text::jsonb ->> ${orders.yardId}::text)::uuid` })
+      .where(and(inArray(orders.id, orderIds), isNull(orders.mowerId)));
+  }
+
+  /** Runs the jobs that are waiting. A job leaves the queue only once it is done, so it may run twice. */
+  async function runJobs(server: SimulatedServer) {
+    const waiting = [...jobs];
+    await giveMowers(waiting.flatMap((job) => (job.name === 'slotOrder' ? job.payload.orderId : [])));
+    for (const job of waiting) {
+      await jobRunner(server.deps, moneyAreas)(job);
+      if (jobs.includes(job)) jobs.splice(jobs.indexOf(job), 1);
+    }
+    return waiting.length;
+  }
+
+  const runBackground = async (server: SimulatedServer) =>
+    (await runJobs(server)) + (await runSweeps(server.deps, moneyAreas));
+
+  async function answer(server: SimulatedServer, tap: Tap) {
+    const reply = await server.send(tap);
+    const isHeard = !server.life?.isDead && !dice.chance(crashRate);
+    note(`${tap.key} ${isHeard ? `answered ${reply.status}` : 'got no reply'}`);
+    town.hear(tap, isHeard ? reply : null);
+  }
+
+  async function step() {
+    const chosen = dice.pick(turns.waiting);
+    const dies = dice.chance(crashRate);
+    note(`${chosen.life.label} ${dies ? 'CRASHES before' : 'runs'} ${chosen.step}`);
+    if (dies) count(tally, 'crashes');
+    await (dies ? turns.kill(chosen.life) : turns.resume(chosen));
+  }
+
+  async function start(label: string, work: (server: SimulatedServer) => Promise<unknown>) {
+    while (servers.every(({ life }) => life)) await step();
+    const server = servers.find(({ life }) => !life)!;
+    const life = (server.life = { label, isDead: false, startedAt: clock.now() });
+    await turns.start(async () => {
+      await work(server).catch(
+        (error: Error) => life.isDead || world.errors.push(error.stack ?? error.message),
+      );
+      server.life = null;
+    });
+  }
+
+  async function advance(ms: number) {
+    const wouldStallTooLong = () =>
+      turns.waiting.some(({ life }) => time.ms + ms - life.startedAt.getTime() > longestStallMs);
+    while (wouldStallTooLong()) await step();
+    await faults.advance(ms);
+  }
+
+  async function tapOnce() {
+    await advance(dice.between(1, 2 * secondMs));
+    for (const tap of town.nextTaps()) {
+      count(tally, 'requests');
+      note(`${tap.key} sends ${tap.method} ${tap.path} ${JSON.stringify(tap.body ?? {})}`);
+      await start(tap.key, (server) => answer(server, tap));
+    }
+    while (turns.waiting.length > 0 && dice.chance(0.85)) await step();
+  }
+
+  async function storm() {
+    standIn.setFaultHook((request) => {
+      const fault = faults.choose(request);
+      if (fault) note(`  processor's ${request.operation}: ${typeof fault === 'string' ? fault : 'late'}`);
+      return fault;
+    });
+    for (let moves = dice.between(100, 400); moves > 0 && town.orders.size < plan.orders; moves--) {
+      const move = dice.weighted({ tap: 80, jobs: 14, sweep: 3, stall: 2, jump: 1.5 });
+      if (move === 'tap') await tapOnce();
+      else if (move === 'jobs') await start('jobs', runJobs);
+      else {
+        if (move === 'jump') count(tally, 'clock jumps');
+        await advance(
+          move === 'jump' ? dice.pick(jumpsMs) : dice.between(1, move === 'stall' ? 100 : 10) * secondMs,
+        );
+        await start('sweep', runBackground);
+      }
+    }
+    while (turns.waiting.length > 0) await step();
+  }
+
+  async function lull() {
+    standIn.setFaultHook(() => null);
+    for (const ms of lullMs) {
+      await faults.advance(ms);
+      for (let passes = 0; (await runBackground(servers[0]!)) > 0; passes++) {
+        if (passes > 100) return void world.errors.push('Due work never ends');
+      }
+    }
+  }
+
+  for (;;) {
+    await storm();
+    await lull();
+    const books = await readBooks(db, await standIn.ledger());
+    const violations = [
+      ...new Set(world.errors),
+      ...findViolations(books, town.journal, clock.now()).map(describeViolation),
+    ];
+    town.catchUp(books.accounts.map(({ order }) => order));
+    note(`lull: ${books.accounts.length} orders, ${books.ledger.length} transactions`);
+    if (violations.length === 0 && books.accounts.length < plan.orders) continue;
+
+    // The product's own comparison must agree with ours, and raise no false alarm.
+    const report = violations.length === 0 ? await reconcile(servers[0]!.deps, startAt) : undefined;
+    if (report === null || report?.differences.length)
+      violations.push(`Reconcile found ${JSON.stringify(report?.differences)}`);
+    tallyBooks(tally, books);
+    return { round: plan.round, violations, tally, fingerprint: fingerprint.digest('hex') };
+  }
+}

@@ -1,0 +1,78 @@
+import { program, type Command } from 'commander';
+import { randomInt } from 'node:crypto';
+import { availableParallelism } from 'node:os';
+import { findPostgres } from '../../server/test/findPostgres.ts';
+import { Dice } from './Dice.ts';
+import { openCluster } from './openCluster.ts';
+import { runKills } from './runKills.ts';
+import { runRaces } from './runRaces.ts';
+import { ordersPerRound, runSimulation, type SimulationOptions } from './runSimulation.ts';
+import { describeTally } from './tally.ts';
+import type { Tally } from './types.ts';
+import { wholeNumber } from './wholeNumber.ts';
+
+type Outcome = { tally: Tally; violations: string[]; fingerprint?: string };
+type Shared = { seed: number; embedded?: boolean };
+
+/** Runs a proof, prints what it found, and stops whatever it started, even on Ctrl+C. */
+async function prove({ seed, embedded }: Shared, run: (opened: AsyncDisposableStack) => Promise<Outcome>) {
+  await using opened = new AsyncDisposableStack();
+  const interrupted = new Promise<Outcome>((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM'])
+      process.once(signal, () => resolve({ tally: {}, violations: ['Interrupted'] }));
+  });
+  console.error(`Running with seed ${seed} on ${embedded ? 'the embedded database' : 'PostgreSQL'}`);
+  const { tally, violations, fingerprint } = await Promise.race([run(opened), interrupted]);
+
+  const size = `${tally.orders ?? 0} orders in ${Math.round(process.uptime())} s${fingerprint ? `, fingerprint ${fingerprint}` : ''}`;
+  const verdict = violations.length > 0 ? 'FAILED' : 'every invariant held';
+  console.log(
+    [describeTally(tally), ...violations.slice(0, 20), `Seed ${seed}: ${size}, ${verdict}`].join('\n'),
+  );
+  process.exitCode = violations.length > 0 ? 1 : 0;
+}
+
+const onCluster = (drive: typeof runRaces) => (options: Shared & { rounds: number }) =>
+  prove(options, async (opened) => {
+    const dice = new Dice(String(options.seed));
+    const cluster = await openCluster(opened, dice, options.embedded === true);
+    const violations = await drive(cluster, dice, options.rounds);
+    return { tally: cluster.tally, violations: [...violations, ...(await cluster.finish())] };
+  });
+
+const seeded = (command: Command) =>
+  command.option('--seed <n>', 'decides the choices', wholeNumber(0), randomInt(1_000_000));
+const embedded = [
+  '--embedded',
+  'use the embedded database even where PostgreSQL is installed',
+  !findPostgres(),
+] as const;
+
+program.name('npm run simulate --').description('Checks that money stays right through faults');
+
+seeded(program.command('run', { isDefault: true }))
+  .description('random taps, processor faults, clock jumps and crashes, the same for the same seed')
+  .option('--orders <n>', 'how many orders to make, at least', wholeNumber(1), 1000)
+  .option('--round <n>', 'replay only this round of the run', wholeNumber(1))
+  .option('--trace', 'print every step')
+  .option('--threads <n>', 'how many cores to use', wholeNumber(1), Math.ceil(availableParallelism() / 2))
+  .option(...embedded)
+  .action((options: SimulationOptions) => {
+    const { orders, round = 1 } = options;
+    if (round > Math.ceil(orders / ordersPerRound))
+      program.error(`A run of ${orders} orders has no round ${round}`);
+    return prove(options, (opened) => runSimulation(opened, options));
+  });
+
+seeded(program.command('races'))
+  .description('rival requests sent at once to two server processes on PostgreSQL')
+  .option('--rounds <n>', 'how many times to run each race', wholeNumber(1), 100)
+  .action(onCluster(runRaces));
+
+seeded(program.command('kills'))
+  .description('kill -9 of real server processes under load')
+  .option('--rounds <n>', 'how many kills', wholeNumber(1), 50)
+  .option(...embedded)
+  .action(onCluster(runKills));
+
+await program.parseAsync();

@@ -1,0 +1,11 @@
+import type { Tally } from './types.ts';
+
+export function count(tally: Tally, name: string, amount = 1) {
+  tally[name] = (tally[name] ?? 0) + amount;
+}
+
+export const describeTally = (tally: Tally) =>
+  Object.entries(tally)
+    .sort(([a], [b]) => a.localeCompare(b))
+    .map(([name, amount]) => `${amount.toLocaleString('en-US').padStart(11)}  ${name}`)
+    .join('\n');

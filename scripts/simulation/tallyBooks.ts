@@ -1,0 +1,24 @@
+import type { Books } from './readBooks.ts';
+import { count } from './tally.ts';
+import type { Tally } from './types.ts';
+
+export function tallyBooks(tally: Tally, { accounts, plans }: Books) {
+  count(tally, 'orders', accounts.length);
+  count(tally, 'plans', plans.length);
+  for (const { order, payments, refunds, ledger } of accounts) {
+    const known = [...payments, ...refunds].map(({ processorTxnId }) => processorTxnId);
+    const surplus = ledger.filter(({ id, status }) => status === 'voided' && !known.includes(id));
+    const counts = {
+      [`orders ${order.status}`]: 1,
+      'plan visits': Number(order.planId !== null),
+      'orders written off': Number(order.writtenOffCents > 0),
+      'charges after a lapsed hold': payments.filter(({ source }) => source === 'unscheduled').length,
+      'tips charged': payments.filter(({ kind, capturedAt }) => kind === 'tip' && capturedAt).length,
+      'refunds by credit': refunds.filter(({ status, byVoid }) => status === 'succeeded' && !byVoid).length,
+      'refunds by void': refunds.filter(({ byVoid }) => byVoid).length,
+      'refunds declined': refunds.filter(({ status }) => status === 'failed').length,
+      'surplus holds voided': surplus.length,
+    };
+    for (const [name, amount] of Object.entries(counts)) count(tally, name, amount);
+  }
+}

@@ -1,0 +1,3 @@
+/** Worked out here rather than by the product's own rule, so that a mistake in that rule shows. */
+export const totalWithTax = (subtotalCents: number, rateBasisPoints: number) =>
+  subtotalCents + Number((BigInt(subtotalCents) * BigInt(rateBasisPoints * 100) + 500_000n) / 1_000_000n);
