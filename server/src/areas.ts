@@ -1,4 +1,6 @@
 import { cardsArea } from './services/cards/area.ts';
+import { dispatchArea } from './services/dispatch/area.ts';
+import { forecastArea } from './services/dispatch/forecast/area.ts';
 import { httpArea } from './services/http/area.ts';
 import { ordersArea } from './services/orders/area.ts';
 import { processorArea } from './services/orders/processorArea.ts';
@@ -25,6 +27,8 @@ export const areas: Area[] = [
   yardsArea,
   cardsArea,
   ordersArea,
+  forecastArea,
+  dispatchArea,
   processorArea,
   plansArea,
   photosArea,

@@ -45,6 +45,14 @@ lawn
   .action(async (file) => (await import('./runBackup.ts')).runRestore(file));
 
 lawn
+  .command('plan')
+  .description('choose days, Mowers and routes for a problem file, and print the plan as JSON')
+  .argument('<file>', 'JSON with days, mowers and jobs')
+  .option('--seconds <seconds>', 'how long to take; without it, the same seed always gives the same plan')
+  .option('--seed <number>', 'which random choices to make', '1')
+  .action(async (file, options) => (await import('./services/dispatch/planFile.ts')).planFile(file, options));
+
+lawn
   .command('import')
   .description('bring customers in from a CSV file, and print each row as it was understood')
   .argument('<file>', 'with the columns name, email, phone, address, city, state, zip and size')

@@ -41,6 +41,7 @@ export const auditActionSchema = z.enum([
   'time_off_added',
   'time_off_removed',
   'day_rained_out',
+  'day_reopened',
   'replanned',
 ]);
 export type AuditAction = z.infer<typeof auditActionSchema>;

@@ -37,6 +37,7 @@ export type AssignOrder = z.infer<typeof assignOrderSchema>;
 export const moveOptionsSchema = z.object({
   mowerId: idSchema.nullable(),
   plannedDate: daySchema.nullable(),
+  workMinutes: z.int(),
   days: z.array(z.object({ day: daySchema, rainChance: z.int().nullable(), avoided: z.boolean() })),
   mowers: z.array(
     z.object({
@@ -83,8 +84,10 @@ export const boardSchema = z.object({
   today: daySchema,
   /** The seven days around `day`, each with the highest rain chance over its yards. */
   week: z.array(z.object({ day: daySchema, jobCount: z.int(), rainChance: z.int().nullable() })),
+  /** The office called the day off, so nothing is planned on it. */
+  rainedOut: z.boolean(),
   routes: z.array(boardRouteSchema),
-  /** Jobs with no Mower, whatever their day. */
+  /** The most urgent 100 jobs with no Mower, whatever their day. */
   unassigned: z.array(boardStopSchema),
 });
 export type Board = z.infer<typeof boardSchema>;
@@ -104,7 +107,7 @@ export const replanSchema = z.object({
 });
 export type Replan = z.infer<typeof replanSchema>;
 
-export const rainOutSchema = z.object({ day: daySchema, note: optionalText(300) });
+export const rainOutSchema = z.object({ note: optionalText(300) });
 export type RainOut = z.infer<typeof rainOutSchema>;
 
 /** What raining out a day would do, or has done. */

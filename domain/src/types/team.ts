@@ -7,7 +7,7 @@ import { languageSchema, problem } from './wording.ts';
 const hoursProblem = problem({ en: 'Enter 1 to 16 hours', es: 'Escribe de 1 a 16 horas' });
 const shareProblem = problem({ en: 'Enter a share from 0 to 100%', es: 'Escribe un porcentaje de 0 a 100' });
 
-export const mowerProfileSchema = z
+const mowerProfileSchema = z
   .object({
     base: pointSchema.nullable(),
     weekdays: weekdaysSchema.min(1, problem({ en: 'Pick at least one day', es: 'Elige al menos un día' })),
@@ -24,6 +24,9 @@ export const inviteMowerSchema = mowerProfileSchema.extend({
   language: languageSchema.optional(),
 });
 export type InviteMower = z.infer<typeof inviteMowerSchema>;
+
+export const mowerChangeSchema = inviteMowerSchema.omit({ email: true, language: true }).partial();
+export type MowerChange = z.infer<typeof mowerChangeSchema>;
 
 export const timeOffInputSchema = z
   .object({ firstDay: daySchema, lastDay: daySchema })

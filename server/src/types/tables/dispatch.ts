@@ -53,7 +53,7 @@ export const forecasts = pgTable(
 /** The squares of the map whose forecast somebody wants. */
 export const forecastCells = pgTable('forecast_cells', {
   cell: text().primaryKey(),
-  /** A yard in the square, since its centre may lie at sea or abroad. */
+  /** Near a yard in the square, since its centre may lie at sea or abroad. */
   lat: doublePrecision().notNull(),
   lng: doublePrecision().notNull(),
   wantedUntil: instant().notNull(),

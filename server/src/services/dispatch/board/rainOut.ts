@@ -1,0 +1,101 @@
+import { dayAt } from '@lawn/domain/services/days';
+import { forecastCell } from '@lawn/domain/services/forecastCell';
+import { unstartedStatuses } from '@lawn/domain/services/orderTransitions';
+import { dayAfterDelay } from '@lawn/domain/services/serviceWindow';
+import type { RainOut, RainOutSummary } from '@lawn/domain/types/dispatch';
+import type { Day } from '@lawn/domain/types/fields';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import type { Caller } from '../../../types/caller.ts';
+import type { Queryable } from '../../../types/database.ts';
+import type { Deps } from '../../../types/deps.ts';
+import { users } from '../../../types/tables/auth.ts';
+import { rainedOutDays } from '../../../types/tables/dispatch.ts';
+import { orders } from '../../../types/tables/orders.ts';
+import { yards } from '../../../types/tables/yards.ts';
+import { audit } from '../../http/audit.ts';
+import { isRepeat } from '../../http/intents.ts';
+import { columnsOf } from '../../http/sqlJson.ts';
+import { lockOrder } from '../../orders/changeOrder.ts';
+import { delayOrder } from '../../orders/delayOrder.ts';
+import { companyDay } from '../companyDay.ts';
+import { dayHasPassed } from '../failures.ts';
+import { readRainChances } from '../forecast/readRainChances.ts';
+import { lockDispatch } from '../lockDispatch.ts';
+import { requestReplan } from '../replan/requestReplan.ts';
+import { unfinishedOn } from './stopsOn.ts';
+
+/** A job under way is left to its Mower, who can see the sky. */
+async function readAffected(db: Queryable, day: Day, now: Date) {
+  const { today, workingWeekdays } = await companyDay(db, now);
+  if (day < today) throw dayHasPassed('day');
+  const jobs = await db
+    .select({
+      orderId: orders.id,
+      ...columnsOf(orders, 'number', 'customerId', 'serviceByDate', 'timeZone'),
+      customerName: users.name,
+      lat: sql<number>`${yards.lat}`,
+      lng: sql<number>`${yards.lng}`,
+    })
+    .from(orders)
+    .innerJoin(yards, eq(yards.id, orders.yardId))
+    .innerJoin(users, eq(users.id, orders.customerId))
+    .where(and(unfinishedOn(day, today), ne(orders.status, 'in_progress')))
+    .orderBy(orders.number);
+  const chances = await readRainChances(db, jobs);
+  return jobs.map((job) => ({
+    ...job,
+    newServiceByDate: dayAfterDelay({
+      serviceByDate: job.serviceByDate,
+      today: dayAt(now, job.timeZone),
+      workingWeekdays,
+      rainChances: chances.get(forecastCell(job)) ?? {},
+    }),
+  }));
+}
+
+const summaryOf = (day: Day, jobs: Awaited<ReturnType<typeof readAffected>>): RainOutSummary => ({
+  day,
+  customerCount: new Set(jobs.map((job) => job.customerId)).size,
+  jobs,
+});
+
+export const previewRainOut = async ({ db, clock }: Deps, day: Day) =>
+  summaryOf(day, await readAffected(db, day, clock.now()));
+
+/** Delays a day's unstarted jobs for the weather, tells each customer once, and plans nothing more on that day. */
+export const rainOut = (deps: Deps, caller: Caller, day: Day, { note }: RainOut) =>
+  deps.db.transaction(async (tx) => {
+    if (await isRepeat(tx, caller)) return summaryOf(day, []);
+    const now = deps.clock.now();
+    await lockDispatch(tx);
+    const delayed = [];
+    for (const job of await readAffected(tx, day, now)) {
+      const order = await lockOrder(tx, job.orderId);
+      // Started, cancelled or put off since it was read.
+      if (!unstartedStatuses.includes(order.status) || order.plannedDate === null) continue;
+      await delayOrder(tx, deps, order, { by: caller, cause: 'weather', note, isQuiet: true });
+      delayed.push(job);
+    }
+
+    const notices = [...Map.groupBy(delayed, (job) => job.customerId)].map(([userId, jobs]) => ({
+      name: 'notify' as const,
+      payload: {
+        userId,
+        notice: { kind: 'rainOut' as const, day, orderIds: jobs.map((job) => job.orderId) },
+      },
+    }));
+    await deps.jobs.enqueue(tx, ...notices);
+    await tx.insert(rainedOutDays).values({ day }).onConflictDoNothing();
+    await requestReplan(tx, deps);
+    await audit(tx, caller, now, { action: 'day_rained_out', details: { day, jobCount: delayed.length } });
+    return summaryOf(day, delayed);
+  });
+
+/** Lets work be planned on the day again. Customers who were given a later date keep it. */
+export const reopenDay = (deps: Deps, caller: Caller, day: Day) =>
+  deps.db.transaction(async (tx) => {
+    const reopened = await tx.delete(rainedOutDays).where(eq(rainedOutDays.day, day)).returning();
+    if (reopened.length === 0) return;
+    await requestReplan(tx, deps);
+    await audit(tx, caller, deps.clock.now(), { action: 'day_reopened', details: { day } });
+  });

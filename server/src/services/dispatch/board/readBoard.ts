@@ -1,0 +1,91 @@
+import { addDays, daysBetween, daysFrom } from '@lawn/domain/services/days';
+import type { Board } from '@lawn/domain/types/dispatch';
+import type { Day } from '@lawn/domain/types/fields';
+import type { Flag } from '@lawn/domain/types/order';
+import { and, between, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../../../types/database.ts';
+import type { Deps } from '../../../types/deps.ts';
+import { users } from '../../../types/tables/auth.ts';
+import { rainedOutDays } from '../../../types/tables/dispatch.ts';
+import { orderFlags, orders } from '../../../types/tables/orders.ts';
+import { yards } from '../../../types/tables/yards.ts';
+import { columnsOf, jsonListOf } from '../../http/sqlJson.ts';
+import { isUnfinishedJob } from '../../orders/openOrders.ts';
+import { companyDay } from '../companyDay.ts';
+import { rainChancesAt } from '../forecast/readRainChances.ts';
+import { readCrew, worksOn } from '../schedule/readCrew.ts';
+import { drivingOrder, minutesOf, pointOf, stopsOn } from './stopsOn.ts';
+
+const selectStops = (db: Queryable, which: SQL | undefined) =>
+  db
+    .select({
+      orderId: orders.id,
+      ...columnsOf(orders, 'number', 'status', 'services', 'workMinutes', 'serviceByDate', 'mowerId'),
+      ...columnsOf(yards, 'lat', 'lng'),
+      customerName: users.name,
+      line1: sql<string | null>`${orders.address}->>'line1'`,
+      pinned: orders.mowerPinned,
+      flags: jsonListOf(sql<Flag>`${orderFlags.flag}`, {
+        from: orderFlags,
+        where: sql`${orderFlags.orderId} = ${orders.id} and ${orderFlags.dismissedAt} is null`,
+        orderBy: orderFlags.sequence,
+      }),
+    })
+    .from(orders)
+    .innerJoin(yards, eq(yards.id, orders.yardId))
+    .innerJoin(users, eq(users.id, orders.customerId))
+    .where(which);
+
+const withPoint = <T extends Parameters<typeof pointOf>[0]>(row: T) => ({ ...row, point: pointOf(row) });
+
+export async function readBoard({ db, clock }: Deps, askedDay?: Day): Promise<Board> {
+  const office = await companyDay(db, clock.now());
+  const { today } = office;
+  const day = askedDay ?? today;
+  const weekStart = addDays(today, 7 * Math.floor(daysBetween(today, day) / 7));
+  const weekEnd = addDays(weekStart, 6);
+
+  const [crew, stops, unassigned, counts, rainOuts] = await Promise.all([
+    readCrew(db, day, undefined),
+    selectStops(db, stopsOn(day, office)).orderBy(...drivingOrder),
+    selectStops(db, and(isNull(orders.mowerId), isUnfinishedJob))
+      .orderBy(orders.serviceByDate)
+      .limit(100),
+    db
+      .select({ day: orders.plannedDate, jobCount: count() })
+      .from(orders)
+      .where(between(orders.plannedDate, weekStart, weekEnd))
+      .groupBy(orders.plannedDate),
+    db.select().from(rainedOutDays).where(eq(rainedOutDays.day, day)),
+  ]);
+
+  const stopsByMower = Map.groupBy(stops.map(withPoint), (stop) => stop.mowerId);
+  const routes = crew
+    .filter((mower) => !mower.deactivatedAt || stopsByMower.has(mower.id))
+    .map((mower) => {
+      const own = stopsByMower.get(mower.id) ?? [];
+      return {
+        mowerId: mower.id,
+        name: mower.name,
+        base: mower.base,
+        availableMinutes: !mower.deactivatedAt && worksOn(mower, day) ? mower.minutesPerDay : 0,
+        ...minutesOf(mower.base, own),
+        stops: own,
+      };
+    });
+  const places = [...routes.map(({ base }) => base), ...stops.map(pointOf)].filter((place) => place !== null);
+  const chances = await rainChancesAt(db, ...places);
+
+  return {
+    day,
+    today,
+    week: daysFrom(weekStart, weekEnd).map((each) => ({
+      day: each,
+      jobCount: each === day ? stops.length : (counts.find((row) => row.day === each)?.jobCount ?? 0),
+      rainChance: chances[each] ?? null,
+    })),
+    rainedOut: rainOuts.length > 0,
+    routes,
+    unassigned: unassigned.map(withPoint),
+  };
+}

@@ -1,0 +1,48 @@
+import type { MowerRoute } from '@lawn/domain/types/dispatch';
+import type { Day } from '@lawn/domain/types/fields';
+import { and, eq, gt, min, ne } from 'drizzle-orm';
+import type { Caller } from '../../../types/caller.ts';
+import type { Deps } from '../../../types/deps.ts';
+import { users } from '../../../types/tables/auth.ts';
+import { orders } from '../../../types/tables/orders.ts';
+import { yards } from '../../../types/tables/yards.ts';
+import { isUnfinishedJob } from '../../orders/openOrders.ts';
+import { jobJson } from '../../orders/orderViews.ts';
+import { companyDay } from '../companyDay.ts';
+import { rainChancesAt } from '../forecast/readRainChances.ts';
+import { readCrew } from '../schedule/readCrew.ts';
+import { drivingOrder, minutesOf, pointOf, stopsOn } from './stopsOn.ts';
+
+export async function readRoute({ db, clock }: Deps, caller: Caller, askedDay?: Day): Promise<MowerRoute> {
+  const office = await companyDay(db, clock.now());
+  const day = askedDay ?? office.today;
+  const isTheirs = eq(orders.mowerId, caller.userId);
+  const [mower] = await readCrew(db, day, eq(users.id, caller.userId));
+  const base = mower?.base ?? null;
+  const rows = await db
+    .select({ job: jobJson, lat: yards.lat, lng: yards.lng })
+    .from(orders)
+    .innerJoin(yards, eq(yards.id, orders.yardId))
+    .where(and(isTheirs, stopsOn(day, office)))
+    .orderBy(...drivingOrder);
+  const [next] = await db
+    .select({ day: min(orders.plannedDate) })
+    .from(orders)
+    .where(and(isTheirs, isUnfinishedJob, ne(orders.status, 'in_progress'), gt(orders.plannedDate, day)));
+
+  const stops = rows.map((row) => ({ point: pointOf(row), workMinutes: row.job.workMinutes }));
+  const places = [base, ...stops.map(({ point }) => point)].filter((place) => place !== null);
+  const jobs = rows.map(({ job }) => job);
+  return {
+    day,
+    today: office.today,
+    nextDay: next?.day ?? null,
+    base,
+    stops: jobs.filter((job) => job.status !== 'completed'),
+    finished: jobs
+      .filter((job) => job.status === 'completed')
+      .map(({ yard: _yard, customer: _customer, ...order }) => ({ ...order, address: null })),
+    ...minutesOf(base, stops),
+    rainChance: (await rainChancesAt(db, ...places))[day] ?? null,
+  };
+}

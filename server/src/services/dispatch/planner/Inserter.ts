@@ -1,0 +1,139 @@
+import type { Reach } from './Reach.ts';
+import { tolerance, type Routes } from './Routes.ts';
+import { pick, type Random } from './seededRandom.ts';
+
+/** About one good place in this many is passed over, so that the same jobs do not always fall the same way. */
+const blinkPeriod = 100;
+/** With more shifts to choose from than this, a job is usually offered only those around it. */
+const manyShifts = 80;
+const nearbyJobCount = 40;
+const strayShiftCount = 2;
+
+/** Puts jobs into routes where they cost least. */
+export class Inserter {
+  /** What each unit over a shift's limit costs. Infinity forbids going over. */
+  overfillCost = Infinity;
+
+  private readonly routes: Routes;
+  private readonly reach: Reach;
+  private readonly random: Random;
+  private readonly offeredAt: Int32Array;
+  private offerCount = 0;
+  private untilBlink = 0;
+  private bestCost = Infinity;
+  private bestNode = -1;
+
+  constructor(routes: Routes, reach: Reach, random: Random) {
+    this.routes = routes;
+    this.reach = reach;
+    this.random = random;
+    this.offeredAt = new Int32Array(routes.instance.shiftCount);
+  }
+
+  /** Looks at every place, and passes over none. False if there is no room. */
+  insertAtBest(job: number) {
+    this.untilBlink = 2 ** 30;
+    const inserted = this.insert(job, Infinity, true);
+    this.untilBlink = 0;
+    return inserted;
+  }
+
+  /** False if no place was found that costs less than `allowance`. */
+  insert(job: number, allowance: number, lookEverywhere: boolean) {
+    const { reach } = this;
+    this.bestCost = allowance;
+    this.bestNode = -1;
+    if (lookEverywhere || reach.shiftCount[job]! <= manyShifts) {
+      // Its last shift is often the best again, and a good bid early rules most others out unseen.
+      const lastShift = this.routes.lastShiftOf[job]!;
+      if (lastShift >= 0) this.offer(job, lastShift);
+      for (let shift = reach.firstShift[job]!, end = reach.endShift[job]!; shift < end; shift++) {
+        if (shift !== lastShift) this.offer(job, shift);
+      }
+    } else {
+      this.offerNearby(job);
+    }
+    return this.takeBest(job);
+  }
+
+  insertInto(job: number, shift: number) {
+    this.bestCost = Infinity;
+    this.bestNode = -1;
+    this.offer(job, shift);
+    return this.takeBest(job);
+  }
+
+  /** Any shift on one of the job's days. */
+  randomShiftFor(job: number) {
+    const first = this.reach.firstShift[job]!;
+    return first + pick(this.random, this.reach.endShift[job]! - first);
+  }
+
+  private takeBest(job: number) {
+    if (this.bestNode < 0) return false;
+    this.routes.insert(job, this.bestNode);
+    return true;
+  }
+
+  private offerNearby(job: number) {
+    const { shiftOf, lastShiftOf, distances } = this.routes;
+    const nearest = distances.nearest(job);
+    const homeShifts = this.reach.homeShifts(job);
+    this.offerCount++;
+    this.offerOnce(job, lastShiftOf[job]!);
+    for (let rank = 1; rank < Math.min(nearbyJobCount, nearest.length); rank++) {
+      this.offerOnce(job, shiftOf[nearest[rank]!]!);
+    }
+    for (let rank = 0; rank < homeShifts.length; rank++) this.offerOnce(job, homeShifts[rank]!);
+    for (let stray = 0; stray < strayShiftCount; stray++) this.offerOnce(job, this.randomShiftFor(job));
+  }
+
+  private offerOnce(job: number, shift: number) {
+    if (shift < 0 || this.offeredAt[shift] === this.offerCount) return;
+    this.offeredAt[shift] = this.offerCount;
+    this.offer(job, shift);
+  }
+
+  private offer(job: number, shift: number) {
+    const { routes, overfillCost } = this;
+    const spare = Math.max(0, routes.room[shift]!) - routes.instance.jobSize[job]!;
+    let fixedCost = spare < -tolerance ? -spare * overfillCost : 0;
+    if (fixedCost >= this.bestCost) return;
+    fixedCost += routes.preferenceCost(job, shift);
+    if (fixedCost < this.bestCost) this.bid(job, shift, fixedCost, Math.max(0, spare));
+  }
+
+  /** Walks one route for the shortest detour. Most of the planner's time is spent here. */
+  private bid(job: number, shift: number, fixedCost: number, spare: number) {
+    const { next, leg, distances, instance } = this.routes;
+    const base = instance.jobCount + shift;
+    let shortest = this.bestCost - fixedCost;
+    let after = -1;
+    let node = base;
+    let toNode = distances.between(job, base);
+    do {
+      const following = next[node]!;
+      const toFollowing = distances.between(job, following);
+      const detour = toNode + toFollowing - leg[node]!;
+      if (detour < shortest && !this.blinks()) {
+        shortest = detour;
+        after = node;
+      }
+      node = following;
+      toNode = toFollowing;
+    } while (node !== base);
+    if (after < 0) return;
+
+    const over = shortest * instance.drivingWeight - spare;
+    const cost = fixedCost + shortest + (over > tolerance ? over * this.overfillCost : 0);
+    if (cost >= this.bestCost) return;
+    this.bestCost = cost;
+    this.bestNode = after;
+  }
+
+  private blinks() {
+    if (this.untilBlink-- > 0) return false;
+    this.untilBlink = pick(this.random, 2 * blinkPeriod);
+    return true;
+  }
+}

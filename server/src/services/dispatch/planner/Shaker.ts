@@ -1,0 +1,144 @@
+import type { Inserter } from './Inserter.ts';
+import type { LooseJobs } from './LooseJobs.ts';
+import { unplanned, type Routes } from './Routes.ts';
+import { pick, type Random } from './seededRandom.ts';
+
+const meanJobsRemoved = 9;
+const longestString = 10;
+const routeSwapShare = 0.06;
+const tailSwapShare = 0.08;
+const newRouteShare = 0.05;
+const tailSwapNeighbourCount = 15;
+
+/** Disturbs a plan around one job, and leaves the jobs that it takes out in `loose`. */
+export class Shaker {
+  private readonly routes: Routes;
+  private readonly inserter: Inserter;
+  private readonly loose: LooseJobs;
+  private readonly random: Random;
+  private readonly cutAt: Int32Array;
+  private shakeCount = 0;
+
+  constructor(routes: Routes, inserter: Inserter, loose: LooseJobs, random: Random) {
+    this.routes = routes;
+    this.inserter = inserter;
+    this.loose = loose;
+    this.random = random;
+    this.cutAt = new Int32Array(routes.instance.shiftCount);
+  }
+
+  shake(job: number) {
+    const move = this.routes.shiftOf[job] === unplanned ? 1 : this.random();
+    if (move < routeSwapShare) return this.swapRoutes(job);
+    if (move < routeSwapShare + tailSwapShare) return this.swapTails(job);
+    this.removeStrings(job);
+    if (this.random() < newRouteShare) this.openRoute();
+  }
+
+  /** Cuts a string of stops from each of a few routes that pass near the job (Christiaens and Vanden Berghe's ruin). */
+  private removeStrings(job: number) {
+    const { routes, random } = this;
+    const longest = Math.min(longestString, routes.plannedCount / routes.usedShiftCount);
+    let stringsLeft = 1 + pick(random, (4 * meanJobsRemoved) / (1 + longest) - 1);
+    const nearest = routes.distances.nearest(job);
+    this.shakeCount++;
+    for (let rank = 0; rank < nearest.length && stringsLeft > 0; rank++) {
+      const shift = routes.shiftOf[nearest[rank]!]!;
+      if (shift === unplanned || this.cutAt[shift] === this.shakeCount) continue;
+      this.cutAt[shift] = this.shakeCount;
+      this.removeString(nearest[rank]!, routes.stopCount[shift]!, longest);
+      stringsLeft--;
+    }
+  }
+
+  private removeString(around: number, stopCount: number, longest: number) {
+    const { routes, random } = this;
+    const length = 1 + pick(random, Math.min(stopCount, longest));
+    // Half of the strings spare a run of stops in their middle.
+    let spared = 0;
+    if (length > 1 && length < stopCount && random() < 0.5) {
+      for (spared = 1; length + spared < stopCount && random() < 0.9;) spared++;
+    }
+    const sparedFrom = spared > 0 ? 1 + pick(random, length - 1) : length;
+
+    let job = around;
+    for (let back = pick(random, length + spared); back > 0; back--) job = this.step(routes.previous, job);
+    for (let index = 0; index < length + spared; index++) {
+      const following = this.step(routes.next, job);
+      if (index < sparedFrom || index >= sparedFrom + spared) this.takeOut(job);
+      job = following;
+    }
+  }
+
+  /** Cheapest insertion alone hardly ever pays for the first trip out from a base. */
+  private openRoute() {
+    const { loose, inserter } = this;
+    if (loose.count === 0) return;
+    const job = loose.jobs[loose.count - 1]!;
+    const shift = inserter.randomShiftFor(job);
+    if (this.routes.stopCount[shift] === 0 && inserter.insertInto(job, shift)) loose.count--;
+  }
+
+  /** Gives the job's route to another Mower or day, in exchange for the one there. */
+  private swapRoutes(job: number) {
+    const { routes, loose, inserter } = this;
+    const { shiftDay, shiftMower } = routes.instance;
+    const here = routes.shiftOf[job]!;
+    const there = inserter.randomShiftFor(job);
+    if (shiftDay[here] === shiftDay[there] && shiftMower[here] === shiftMower[there]) {
+      return this.removeStrings(job);
+    }
+    this.takeOutRest(routes.next, routes.baseOf(here));
+    const fromHere = loose.count;
+    this.takeOutRest(routes.next, routes.baseOf(there));
+    this.keepLoose((moved, index) => !inserter.insertInto(moved, index < fromHere ? there : here));
+  }
+
+  /** Crosses two routes, so that the job is followed by a near one from the other. */
+  private swapTails(job: number) {
+    const { routes, loose, random } = this;
+    const nearest = routes.distances.nearest(job);
+    const other = nearest[pick(random, Math.min(tailSwapNeighbourCount, nearest.length))]!;
+    const here = routes.shiftOf[job]!;
+    const there = routes.shiftOf[other]!;
+    if (there === unplanned || there === here) return this.removeStrings(job);
+
+    const forwards = random() < 0.5;
+    this.takeOutRest(routes.next, job);
+    const fromHere = loose.count;
+    if (forwards) this.takeOutRest(routes.next, routes.previous[other]!);
+    else this.takeOutRest(routes.previous, routes.next[other]!);
+    this.keepLoose((moved, index) => {
+      const shift = index < fromHere ? there : here;
+      if (routes.preferenceCost(moved, shift) === Infinity) return true;
+      if (shift === there && !forwards) routes.insert(moved, routes.baseOf(shift));
+      else routes.append(moved, shift);
+      return false;
+    });
+  }
+
+  private keepLoose(staysLoose: (job: number, index: number) => boolean) {
+    const { loose } = this;
+    const { count } = loose;
+    loose.count = 0;
+    for (let index = 0; index < count; index++) {
+      if (staysLoose(loose.jobs[index]!, index)) loose.add(loose.jobs[index]!);
+    }
+  }
+
+  /** Every stop between a node and the base, in the direction of `links`. */
+  private takeOutRest(links: Int32Array, node: number) {
+    while (this.routes.isJob(links[node]!)) this.takeOut(links[node]!);
+  }
+
+  private takeOut(job: number) {
+    this.routes.remove(job);
+    this.loose.add(job);
+  }
+
+  /** The next stop in the direction of `links`, passing through the base. */
+  private step(links: Int32Array, job: number) {
+    const node = links[job]!;
+    return this.routes.isJob(node) ? node : links[node]!;
+  }
+}

@@ -1,0 +1,18 @@
+import { parentPort, workerData } from 'node:worker_threads';
+import { replanBudget } from './budgets.ts';
+import type { WorkerInput } from './planInWorker.ts';
+import { planRoutes } from './planRoutes.ts';
+
+const { problem, seed, percentDone } = workerData as WorkerInput;
+const spent = replanBudget(problem.jobs.length);
+
+parentPort?.postMessage(
+  planRoutes(problem, {
+    seed,
+    budget(stepCount) {
+      const share = spent(stepCount);
+      Atomics.store(percentDone, 0, Math.min(99, share * 100));
+      return share;
+    },
+  }),
+);

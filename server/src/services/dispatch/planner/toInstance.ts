@@ -1,0 +1,63 @@
+import type { Point } from '@lawn/domain/types/address';
+import type { Day } from '@lawn/domain/types/fields';
+import { dayCost, unusualMowerMinutes } from './dayCost.ts';
+import { drivingAmong } from './driving.ts';
+import type { Instance } from './Instance.ts';
+import type { PlanJob, PlanMower, Problem } from './problem.ts';
+
+export type Shift = { mower: PlanMower; day: Day };
+
+export const baseOf = ({ lat, lng }: PlanMower): Point | null =>
+  lat === undefined || lng === undefined ? null : { lat, lng };
+
+/** `shifts` are in order of day. */
+export function toInstance(problem: Problem, jobs: PlanJob[], shifts: Shift[]): Instance {
+  const days = [...new Set(shifts.map((shift) => shift.day))];
+  const dayIndex = new Map(days.map((day, index) => [day, index]));
+  const mowerIndex = new Map(problem.mowers.map((mower, index) => [mower.id, index]));
+  const routeOf = new Map(problem.routes?.flatMap((route) => route.jobIds.map((id) => [id, route])));
+
+  const instance: Instance = {
+    jobCount: jobs.length,
+    shiftCount: shifts.length,
+    dayCount: days.length,
+    distance: drivingAmong([...jobs, ...shifts.map((shift) => baseOf(shift.mower))]),
+    jobSize: Float64Array.from(jobs, (job) => job.minutes),
+    drivingWeight: 1,
+    shiftLimit: Float64Array.from(shifts, (shift) => shift.mower.minutesPerDay),
+    shiftDay: Int32Array.from(shifts, (shift) => dayIndex.get(shift.day)!),
+    shiftMower: Int32Array.from(shifts, (shift) => mowerIndex.get(shift.mower.id)!),
+    dayCost: new Float32Array(jobs.length * days.length).fill(Infinity),
+    jobMower: new Int32Array(jobs.length).fill(-1),
+    otherMowerCost: new Float32Array(jobs.length),
+    jobPinned: new Uint8Array(jobs.length),
+  };
+
+  jobs.forEach((job, index) => {
+    const route = routeOf.get(job.id);
+    const pinnedTo = job.pinned ? route : undefined;
+    const onlyMowerId = pinnedTo?.mowerId ?? job.onlyMowerId;
+    const mower = mowerIndex.get(onlyMowerId ?? job.usualMowerId ?? '');
+    instance.jobMower[index] = mower ?? -1;
+    if (onlyMowerId !== undefined) instance.otherMowerCost[index] = Infinity;
+    else if (mower !== undefined) instance.otherMowerCost[index] = unusualMowerMinutes;
+
+    const costs = instance.dayCost.subarray(index * days.length);
+    if (pinnedTo) {
+      instance.jobPinned[index] = 1;
+      costs[dayIndex.get(pinnedTo.day)!] = 0;
+      return;
+    }
+    const span = days.filter((day) => day >= job.earliest && day <= job.serviceBy);
+    span.forEach((day, daysBefore) => {
+      costs[dayIndex.get(day)!] = dayCost(job, {
+        day,
+        daysBefore,
+        daysAfter: span.length - 1 - daysBefore,
+        plannedDay: route?.day,
+        moreToCome: problem.moreToCome ?? false,
+      });
+    });
+  });
+  return instance;
+}

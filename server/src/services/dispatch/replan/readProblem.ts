@@ -1,0 +1,48 @@
+import { addDays, daysFrom } from '@lawn/domain/services/days';
+import { and, gte, isNotNull, ne } from 'drizzle-orm';
+import type { Queryable } from '../../../types/database.ts';
+import { orders } from '../../../types/tables/orders.ts';
+import { isUnfinishedJob } from '../../orders/openOrders.ts';
+import { companyDay } from '../companyDay.ts';
+import type { Problem } from '../planner/problem.ts';
+import { Outlook, routesOf } from '../schedule/Outlook.ts';
+import { isActiveMower, readCrew } from '../schedule/readCrew.ts';
+import { readJobs, readUsualMowers } from '../schedule/readJobs.ts';
+
+/** Every unstarted job that has a place after today. One that has none yet is in the queue to be slotted. */
+export async function readReplannedJobs(db: Queryable, now: Date) {
+  const { today } = await companyDay(db, now);
+  const which = and(
+    isUnfinishedJob,
+    ne(orders.status, 'in_progress'),
+    isNotNull(orders.mowerId),
+    // The day at a yard may be one behind the office's.
+    gte(orders.plannedDate, today),
+  );
+  const jobs = await readJobs(db, which);
+  const outlook = await Outlook.read(db, now, jobs);
+  const firstDay = jobs.reduce(
+    (first, job) => earlierOf(first, outlook.daysAt(job).tomorrow),
+    addDays(today, 1),
+  );
+  return { which, outlook, firstDay, jobs: jobs.filter((job) => (job.plannedDate ?? '') >= firstDay) };
+}
+
+const earlierOf = (a: string, b: string) => (a < b ? a : b);
+
+export async function readProblem(db: Queryable, now: Date) {
+  const { which, outlook, firstDay, jobs: all } = await readReplannedJobs(db, now);
+  const jobs = all.filter((job) => !(job.fitsNowhere && outlook.isSettled(job)));
+  const lastDay = jobs.reduce((last, job) => (job.serviceByDate > last ? job.serviceByDate : last), firstDay);
+  const days = daysFrom(firstDay, lastDay);
+  const crew = await readCrew(db, firstDay, isActiveMower);
+  const usualMowers = await readUsualMowers(db, which);
+  const problem: Problem = {
+    days,
+    mowers: crew.map((mower) => outlook.toPlanMower(mower, days)),
+    jobs: jobs.map((job) => ({ ...outlook.toPlanJob(job, days), usualMowerId: usualMowers.get(job.id) })),
+    routes: routesOf(jobs.filter((job) => !job.fitsNowhere)),
+    moreToCome: true,
+  };
+  return { problem, versions: new Map(all.map(({ id, version }) => [id, version])) };
+}

@@ -1,0 +1,70 @@
+import type { Replan } from '@lawn/domain/types/dispatch';
+import type { Tx } from '../../../types/database.ts';
+import type { Deps } from '../../../types/deps.ts';
+import { slotAgain, writeAssignments, type Assignment } from '../../orders/assignments.ts';
+import { clearFlags } from '../../orders/flags.ts';
+import { driveMinutesOf } from '../planner/planRoutes.ts';
+import type { Plan, Problem } from '../planner/problem.ts';
+import { stopGap } from '../schedule/findPlace.ts';
+import { readReplannedJobs } from './readProblem.ts';
+
+type Result = { problem: Problem; versions: Map<string, number>; plan: Plan };
+
+/** Applies a plan to the jobs that have not changed since it was begun, and has the rest find room around it. */
+export async function savePlan(
+  tx: Tx,
+  deps: Deps,
+  { problem, versions, plan }: Result,
+): Promise<Replan['last']> {
+  const now = deps.clock.now();
+  const { outlook, jobs } = await readReplannedJobs(tx, now);
+  const jobById = new Map(jobs.map((job) => [job.id, job]));
+  const assignments: Assignment[] = [];
+  const placed = new Set<string>();
+  const moved = new Set<string>();
+
+  for (const { mowerId, day, jobIds } of plan.routes) {
+    for (const [position, id] of jobIds.entries()) {
+      const job = jobById.get(id);
+      if (!job || job.version !== versions.get(id)) continue;
+      // Midnight may have passed meanwhile.
+      const { today } = outlook.daysAt(job);
+      if (day <= today || (job.plannedDate ?? '') <= today) continue;
+      placed.add(id);
+      if (job.mowerId !== mowerId || job.plannedDate !== day) moved.add(id);
+      const stopIndex = position * stopGap;
+      if (moved.has(id) || job.stopIndex !== stopIndex) {
+        assignments.push({ id, version: job.version, mowerId, plannedDate: day, stopIndex });
+      }
+    }
+  }
+
+  const written = new Set(await writeAssignments(tx, assignments));
+  for (const { id } of assignments) if (!written.has(id)) placed.delete(id);
+  for (const job of jobs) if (job.fitsNowhere && placed.has(job.id)) await clearFlags(tx, job.id, ['no_fit']);
+  const leftOver = jobs.filter((job) => !placed.has(job.id) && !outlook.isSettled(job));
+  await slotAgain(
+    tx,
+    deps,
+    leftOver.map(({ id }) => id),
+  );
+
+  // Only jobs that had a place both before and after are compared.
+  const before = problem.routes ?? [];
+  const hadPlace = new Set(before.flatMap((route) => route.jobIds));
+  for (const id of plan.unplanned) hadPlace.delete(id);
+  const drivingOf = (routes: Plan['routes']) =>
+    Math.round(
+      driveMinutesOf(
+        problem,
+        routes.map((route) => ({ ...route, jobIds: route.jobIds.filter((id) => hadPlace.has(id)) })),
+      ),
+    );
+  return {
+    finishedAt: now.toISOString(),
+    jobCount: problem.jobs.length,
+    movedCount: [...moved].filter((id) => placed.has(id)).length,
+    driveMinutesBefore: drivingOf(before),
+    driveMinutesAfter: drivingOf(plan.routes),
+  };
+}

@@ -1,0 +1,41 @@
+import { weekdayOf } from '@lawn/domain/services/days';
+import type { Day } from '@lawn/domain/types/fields';
+import { and, eq, gte, isNull, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../../../types/database.ts';
+import { users } from '../../../types/tables/auth.ts';
+import { mowers, timeOff } from '../../../types/tables/dispatch.ts';
+import { columnsOf, jsonListOf, jsonOf } from '../../http/sqlJson.ts';
+
+type TimeOff = { id: string; firstDay: Day; lastDay: Day };
+
+export const isActiveMower = and(isNull(users.deactivatedAt), isNull(users.deletedAt));
+
+/** Mowers by name, each with their time off from a day on. */
+export async function readCrew(db: Queryable, from: Day, which: SQL | undefined) {
+  const rows = await db
+    .select({
+      ...columnsOf(users, 'id', 'name', 'email', 'phone', 'emailConfirmedAt', 'deactivatedAt'),
+      ...columnsOf(mowers, 'baseLat', 'baseLng', 'weekdays', 'minutesPerDay', 'payShareBasisPoints'),
+      timeOff: jsonListOf(jsonOf<TimeOff>(columnsOf(timeOff, 'id', 'firstDay', 'lastDay')), {
+        from: timeOff,
+        where: and(eq(timeOff.mowerId, mowers.userId), gte(timeOff.lastDay, from))!,
+        orderBy: timeOff.firstDay,
+      }),
+    })
+    .from(mowers)
+    .innerJoin(users, eq(users.id, mowers.userId))
+    .where(which)
+    .orderBy(users.name, users.id);
+  return rows.map(({ baseLat: lat, baseLng: lng, ...mower }) => ({
+    ...mower,
+    base: lat === null || lng === null ? null : { lat, lng },
+  }));
+}
+
+export type CrewMember = Awaited<ReturnType<typeof readCrew>>[number];
+
+export const isAway = (mower: CrewMember, day: Day) =>
+  mower.timeOff.some(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
+
+export const worksOn = (mower: CrewMember, day: Day) =>
+  mower.weekdays.includes(weekdayOf(day)) && !isAway(mower, day);
