@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Root } from './components/navigation/Root';
 import { ConfirmHost } from './components/ui/ConfirmHost';
-import { KeyboardRoot } from './components/ui/keyboard';
 import { ToastHost } from './components/ui/ToastHost';
 import { QueryProvider } from './providers/api/QueryProvider';
 import { ConnectivityProvider } from './providers/connectivity/ConnectivityProvider';
@@ -19,21 +18,19 @@ page.keepForOffline();
 export function Providers({ children }: { children: ReactNode }) {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <KeyboardRoot>
-        <ThemeProvider>
-          <LanguageProvider>
-            <ConnectivityProvider>
-              <SessionProvider>
-                <QueryProvider>
-                  <ToastHost>
-                    <ConfirmHost>{children}</ConfirmHost>
-                  </ToastHost>
-                </QueryProvider>
-              </SessionProvider>
-            </ConnectivityProvider>
-          </LanguageProvider>
-        </ThemeProvider>
-      </KeyboardRoot>
+      <ThemeProvider>
+        <LanguageProvider>
+          <ConnectivityProvider>
+            <SessionProvider>
+              <QueryProvider>
+                <ToastHost>
+                  <ConfirmHost>{children}</ConfirmHost>
+                </ToastHost>
+              </QueryProvider>
+            </SessionProvider>
+          </ConnectivityProvider>
+        </LanguageProvider>
+      </ThemeProvider>
     </SafeAreaProvider>
   );
 }

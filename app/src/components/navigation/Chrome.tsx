@@ -10,6 +10,7 @@ import { Sidebar } from './Sidebar';
 import { SignedInEffects } from './SignedInEffects';
 import { TabBar } from './TabBar';
 import { tabsOf } from './tabsOf';
+import { useIsKeyboardUp } from './useIsKeyboardUp';
 
 /** What stays around every screen: a tab bar, or for an agent the sidebar or its phone form. */
 export function Chrome({ state, children }: { state: NavigationState; children: ReactNode }) {
@@ -18,6 +19,7 @@ export function Chrome({ state, children }: { state: NavigationState; children: 
   const { user } = useSession();
   const { isWide } = useLayout();
   const { bottom } = useSafeAreaInsets();
+  const isKeyboardUp = useIsKeyboardUp();
   const [tabsState] = state.routes;
   const current = (tabsState && getFocusedRouteNameFromRoute(tabsState)) ?? tabs[0]?.name;
   const hasSidebar = user?.role === 'agent' && isWide;
@@ -25,13 +27,24 @@ export function Chrome({ state, children }: { state: NavigationState; children: 
   return (
     <View style={[styles.filling, hasSidebar && styles.row]}>
       {hasSidebar && <Sidebar tabs={tabs} current={current} />}
-      <View role="main" style={[styles.filling, (!user || hasSidebar) && { paddingBottom: bottom }]}>
+      <View
+        role="main"
+        style={[styles.filling, (!user || hasSidebar) && !isKeyboardUp && { paddingBottom: bottom }]}
+      >
         {children}
       </View>
-      {user && !hasSidebar && <Bar tabs={tabs} current={current} />}
+      {user && !hasSidebar && (
+        <View style={isKeyboardUp && styles.hidden}>
+          <Bar tabs={tabs} current={current} />
+        </View>
+      )}
       {user && <SignedInEffects />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ filling: { flex: 1 }, row: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  filling: { flex: 1 },
+  hidden: { display: 'none' },
+  row: { flexDirection: 'row' },
+});

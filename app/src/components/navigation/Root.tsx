@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../../providers/session/useSession';
 import { useColors } from '../../providers/theme/useColors';
 import { DemoSlot } from '../demo/DemoSlot';
+import { AboveKeyboard } from '../ui/AboveKeyboard';
 import { FailedScreen } from './CrashBoundary';
 import { OfflineBanner } from './OfflineBanner';
 import { RoleNavigator } from './RoleNavigator';
@@ -22,11 +23,13 @@ export function Root() {
   }, [isReady]);
 
   return (
-    <View style={{ flex: 1, backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right }}>
-      <StatusBar style="auto" />
-      <DemoSlot />
-      <OfflineBanner />
-      {screens ? <RoleNavigator screens={screens} /> : hasFailed && <FailedScreen onRetry={retry} />}
-    </View>
+    <AboveKeyboard>
+      <View style={{ flex: 1, backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right }}>
+        <StatusBar style="auto" />
+        <DemoSlot />
+        <OfflineBanner />
+        {screens ? <RoleNavigator screens={screens} /> : hasFailed && <FailedScreen onRetry={retry} />}
+      </View>
+    </AboveKeyboard>
   );
 }

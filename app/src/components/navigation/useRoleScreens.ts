@@ -19,7 +19,11 @@ export function useRoleScreens(role: Role | undefined) {
   const isOnline = useIsOnline();
 
   useEffect(() => {
-    if (role && role !== 'homeowner') loaders[role]().then(setLoaded, () => setHasFailed(true));
+    if (!role || role === 'homeowner') return;
+    loaders[role]().then(setLoaded, (error) => {
+      console.error(error);
+      setHasFailed(true);
+    });
   }, [role, attempt, isOnline]);
 
   const screens = role === undefined ? signedOutScreens : role === 'homeowner' ? homeownerScreens : loaded;

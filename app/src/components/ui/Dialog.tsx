@@ -9,7 +9,7 @@ import { useLayout } from '../../providers/theme/useLayout';
 import { InButtonRowContext } from './Button';
 import { focusableScroll } from './focusableScroll';
 import { IconButton } from './IconButton';
-import { AboveKeyboard } from './keyboard';
+import { AboveKeyboard } from './AboveKeyboard';
 import { InListGroupContext } from './ListGroup';
 import { Text } from './Text';
 

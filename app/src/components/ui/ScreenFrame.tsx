@@ -6,7 +6,6 @@ import { contentWidths, space } from '../../providers/theme/tokens';
 import { useColors } from '../../providers/theme/useColors';
 import { useLayout } from '../../providers/theme/useLayout';
 import { page } from '../../services/page';
-import { AboveKeyboard } from './keyboard';
 import { ScreenContext } from './ScreenContext';
 import { BackLink, type HeaderProps } from './ScreenHeader';
 
@@ -69,15 +68,13 @@ export function ScreenFrame({
   const { backLink, footer } = frame.pinned;
   return (
     <View style={styles.screen}>
-      <AboveKeyboard>
-        {backLink && <View style={[frame.column, isWide && styles.roomy]}>{backLink}</View>}
-        {children}
-        {footer ? (
-          <View style={styles.footer}>
-            <View style={[frame.column, styles.footerContent]}>{footer}</View>
-          </View>
-        ) : null}
-      </AboveKeyboard>
+      {backLink && <View style={[frame.column, isWide && styles.roomy]}>{backLink}</View>}
+      {children}
+      {footer ? (
+        <View style={styles.footer}>
+          <View style={[frame.column, styles.footerContent]}>{footer}</View>
+        </View>
+      ) : null}
     </View>
   );
 }

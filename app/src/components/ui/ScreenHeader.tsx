@@ -45,7 +45,7 @@ export function ScreenHeader({ title, subtitle, accessory }: HeaderProps) {
         >
           {title}
         </Text>
-        {accessory}
+        {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
       </Row>
       {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
     </View>
@@ -54,6 +54,7 @@ export function ScreenHeader({ title, subtitle, accessory }: HeaderProps) {
 
 const styles = StyleSheet.create({
   header: { gap: space.xs, paddingBottom: space.xs },
+  accessory: { maxWidth: '100%' },
   restrained: font(20, 25, '700'),
   back: {
     flexDirection: 'row',
