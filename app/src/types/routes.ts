@@ -1,3 +1,6 @@
+/** A booking's choices so far. Services are joined by hyphens, and `every` counts weeks. */
+export type BookingParams = { yardId: string; services: string; date?: string; every?: string };
+
 /** Every screen and its parameters. They are strings, because each screen has a URL. */
 export type Routes = {
   // Signed out
@@ -8,7 +11,21 @@ export type Routes = {
 
   // Booking, yards, cards, orders and plans
   Book: undefined;
-  Orders: undefined;
+  BookYard: { yardId?: string } | undefined;
+  BookDate: BookingParams;
+  BookReview: BookingParams;
+  Yards: undefined;
+  AddYard: undefined;
+  EditYard: { id: string };
+  Cards: undefined;
+  AddCard: undefined;
+  OrderDetail: { id: string };
+  PayOrder: { id: string };
+  Tip: { id: string };
+  Plans: undefined;
+  PlanDetail: { id: string };
+  ChangePlan: { id: string };
+  Orders: { id?: string; show?: string } | undefined;
 
   // Support and account
   Support: undefined;
@@ -36,11 +53,15 @@ export type Routes = {
   Team: undefined;
 
   // Office
-  Attention: undefined;
-  Customers: undefined;
+  Attention: { id?: string; flag?: string } | undefined;
+  Customers: { id?: string } | undefined;
+  Import: undefined;
+  Pins: undefined;
+  Setup: undefined;
   Prices: undefined;
+  EditPrices: undefined;
   ToPhone: undefined;
-  Audit: undefined;
+  Audit: { topic?: string; subjectId?: string } | undefined;
 };
 
 export type RouteName = keyof Routes;

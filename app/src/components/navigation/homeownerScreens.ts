@@ -1,4 +1,9 @@
 import type { ScreenEntry } from '../../types/screens';
+import { BookScreen } from '../booking/BookScreen';
+import { OrderDetailScreen } from '../orders/OrderDetailScreen';
+import { OrdersScreen } from '../orders/OrdersScreen';
+import { TipScreen } from '../orders/TipScreen';
+import { ownScreens } from './customerScreens';
 import { useTicketCount } from '../../providers/queries/useTickets';
 import { ReceiptScreen } from '../orders/receipt/ReceiptScreen';
 import { LiveChatScreen } from '../support/LiveChatScreen';
@@ -9,6 +14,11 @@ import { accountScreens } from './accountScreens';
 
 export const homeownerScreens: ScreenEntry[] = [
   // Tabs show in the order that tabIcons lists them.
+  { name: 'Book', path: 'book', tab: 'Book', component: BookScreen },
+  { name: 'Orders', path: 'orders', tab: 'Orders', component: OrdersScreen },
+  { name: 'OrderDetail', path: 'orders/:id', tab: 'Orders', component: OrderDetailScreen },
+  { name: 'Tip', path: 'orders/:id/tip', tab: 'Orders', component: TipScreen },
+  ...ownScreens,
   { name: 'Receipt', path: 'orders/:id/receipt', tab: 'Orders', component: ReceiptScreen },
   { name: 'Support', path: 'support', tab: 'Support', component: SupportScreen, useCount: useTicketCount },
   { name: 'NewTicket', path: 'support/new', tab: 'Support', component: NewTicketScreen },

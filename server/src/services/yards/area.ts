@@ -1,4 +1,4 @@
-import { addressInputSchema } from '@lawn/domain/types/address';
+import { addressInputSchema, mapTilesSchema } from '@lawn/domain/types/address';
 import { pageOf } from '@lawn/domain/types/fields';
 import { geocodedSchema, ownPricesSchema, yardInputSchema, yardSchema } from '@lawn/domain/types/yard';
 import type { Area } from '../../types/area.ts';
@@ -54,6 +54,14 @@ export const yardsArea: Area = {
         },
       },
       ({ caller, params, body }) => setOwnPrices(deps, caller, params.id, body.ownPrices),
+    );
+    api.get(
+      '/map-tiles',
+      {
+        config: { access: 'signedIn' },
+        schema: { summary: "Where the web map's tiles come from", response: { 200: mapTilesSchema } },
+      },
+      async () => ({ tiles: deps.settings.mapTiles ?? null }),
     );
     // A POST, so that the address stays out of access logs.
     api.post(

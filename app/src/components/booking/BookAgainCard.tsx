@@ -1,0 +1,29 @@
+import { quote, type MenuItem } from '@lawn/domain/services/pricing';
+import type { Order } from '@lawn/domain/types/order';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useBookingText } from '../../providers/language/translations/useBookingText';
+import { useFormats } from '../../providers/language/useFormats';
+import { useNav } from '../../providers/navigation/useNav';
+import { ListItem } from '../ui/ListItem';
+import { toBookingParams } from './bookingParams';
+import { useServiceNames } from './useServiceNames';
+
+type Props = { order: Order; menu: MenuItem[]; rateBasisPoints: number };
+
+/** Straight to the review, with a past order's services at today's price. */
+export function BookAgainCard({ order, menu, rateBasisPoints }: Props) {
+  const t = useBookingText();
+  const nav = useNav();
+  const formats = useFormats();
+  const namesOf = useServiceNames();
+  const { lines, totalCents } = quote(menu, order.services, rateBasisPoints);
+  if (lines.length < order.services.length) return null;
+  return (
+    <ListItem
+      icon={RotateCcw}
+      title={t('again')}
+      subtitle={`${namesOf(order.services)} · ${formats.money(totalCents)}`}
+      onPress={() => nav.to('BookReview', toBookingParams(order))}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { menuFor } from '@lawn/domain/services/pricing';
+import { useBookingText } from '../../providers/language/translations/useBookingText';
+import { useParams } from '../../providers/navigation/useParams';
+import { useOrders } from '../../providers/queries/useOrders';
+import { usePaymentMethods } from '../../providers/queries/usePaymentMethods';
+import { usePrices } from '../../providers/queries/usePrices';
+import { useYards } from '../../providers/queries/useYards';
+import { QueryPlaceholder } from '../ui/QueryView';
+import { Screen } from '../ui/Screen';
+import { useListChoice } from '../ui/useListChoice';
+import { NoYards } from '../yards/NoYards';
+import { isBookable } from '../yards/yardFacts';
+import { BookAgainCard } from './BookAgainCard';
+import { BookingObstacle } from './BookingObstacle';
+import { ServicesStep } from './ServicesStep';
+import { YardChooser } from './YardChooser';
+
+export function BookScreen() {
+  const t = useBookingText();
+  const { yardId } = useParams<'BookYard'>();
+  const yardsQuery = useYards();
+  const pricesQuery = usePrices();
+  const orders = useOrders().items ?? [];
+  // Fetched ahead, so that the review opens whole.
+  usePaymentMethods();
+  const yards = yardsQuery.data?.items ?? [];
+  const { chosen, choose, expectNew } = useListChoice(yards);
+  const yard =
+    chosen ??
+    yards.find(({ id }) => id === (yardId ?? orders[0]?.yardId)) ??
+    yards.find(isBookable) ??
+    yards[0];
+
+  if (!yard || !pricesQuery.data)
+    return (
+      <Screen title={t('title')}>
+        {yardsQuery.data && !yard ? (
+          <NoYards />
+        ) : (
+          <QueryPlaceholder query={yard ? pricesQuery : yardsQuery} />
+        )}
+      </Screen>
+    );
+
+  const chooser = <YardChooser yards={yards} value={yard} onChange={choose} onAdding={expectNew} />;
+  const menu = menuFor(yard, pricesQuery.data.items);
+  const owing = orders.find((order) => order.paymentDueCents > 0);
+  if (owing || !isBookable(yard) || menu.length === 0)
+    return (
+      <Screen title={t('title')}>
+        {chooser}
+        <BookingObstacle yard={yard} owing={owing} />
+      </Screen>
+    );
+
+  const lastJob = orders.find((order) => order.yardId === yard.id && order.status === 'completed');
+  return (
+    <ServicesStep yard={yard} menu={menu} newestOrderId={orders[0]?.id}>
+      {chooser}
+      {lastJob && <BookAgainCard order={lastJob} menu={menu} rateBasisPoints={yard.rateBasisPoints} />}
+    </ServicesStep>
+  );
+}

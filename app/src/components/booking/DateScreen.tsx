@@ -1,0 +1,64 @@
+import { isInWindow } from '@lawn/domain/services/serviceWindow';
+import { daySchema } from '@lawn/domain/types/fields';
+import { useBookingText } from '../../providers/language/translations/useBookingText';
+import { useNav } from '../../providers/navigation/useNav';
+import { useParams } from '../../providers/navigation/useParams';
+import type { BookingParams } from '../../types/routes';
+import { Button } from '../ui/Button';
+import { Screen } from '../ui/Screen';
+import { Segmented } from '../ui/Segmented';
+import { rhythmIn, type Rhythm } from './bookingParams';
+import { ServiceDatePicker } from './ServiceDatePicker';
+import { TotalBar } from './TotalBar';
+import { useVisitDays } from './useVisitDays';
+import { WithBooking, type Booking } from './WithBooking';
+
+const rhythms: Rhythm[] = [0, 1, 2];
+
+function DateStep({ yard, priced, params }: Booking & { params: BookingParams }) {
+  const t = useBookingText();
+  const nav = useNav();
+  const rhythm = rhythmIn(params);
+  const terms = { timeZone: yard.timeZone, avoidWeekdays: yard.avoidWeekdays, isPlanVisit: rhythm > 0 };
+  const { window } = useVisitDays(terms);
+  const given = daySchema.safeParse(params.date).data;
+  const date = given && isInWindow(given, window) ? given : undefined;
+  return (
+    <Screen
+      title={t('dateTitle')}
+      footer={
+        <TotalBar
+          totalCents={priced.totalCents}
+          note={!date ? t('pickDate') : rhythm ? t('perVisit') : undefined}
+        >
+          <Button label={t('review')} disabled={!date} onPress={() => nav.to('BookReview', params)} />
+        </TotalBar>
+      }
+    >
+      <ServiceDatePicker
+        {...terms}
+        yardId={yard.id}
+        value={date}
+        onChange={(day) => nav.setParams({ date: day })}
+      />
+      <Segmented
+        hideLabel
+        label={t('howOften')}
+        hint={rhythm ? t('planPromise') : undefined}
+        options={rhythms.map((value) => ({ value, label: t(`every.${value}`) }))}
+        value={rhythm}
+        onChange={(weeks) => nav.setParams({ every: String(weeks) })}
+      />
+    </Screen>
+  );
+}
+
+export function DateScreen() {
+  const t = useBookingText();
+  const params = useParams<'BookDate'>();
+  return (
+    <WithBooking title={t('dateTitle')} params={params}>
+      {(booking) => <DateStep {...booking} params={params} />}
+    </WithBooking>
+  );
+}

@@ -1,0 +1,59 @@
+import type { MenuItem } from '@lawn/domain/services/pricing';
+import type { ServiceCode } from '@lawn/domain/types/price';
+import { memo, type Dispatch, type SetStateAction } from 'react';
+import { useBookingText } from '../../providers/language/translations/useBookingText';
+import { useDomainText } from '../../providers/language/translations/useDomainText';
+import { useFormats } from '../../providers/language/useFormats';
+import { Checkbox } from '../ui/Checkbox';
+import { Section } from '../ui/Section';
+import { Stack } from '../ui/Stack';
+
+type SetServices = Dispatch<SetStateAction<ServiceCode[]>>;
+type RowProps = { code: ServiceCode; priceCents: number; isChosen: boolean; onChange: SetServices };
+
+// A tap draws its own row again and leaves the other three alone.
+const ServiceRow = memo(function ServiceRow({ code, priceCents, isChosen, onChange }: RowProps) {
+  const t = useBookingText();
+  const names = useDomainText();
+  return (
+    <Checkbox
+      card
+      label={names(`service.${code}`)}
+      description={t(`about.${code}`)}
+      trailing={useFormats().money(priceCents)}
+      value={isChosen}
+      onChange={() =>
+        onChange((chosen) =>
+          chosen.includes(code) ? chosen.filter((other) => other !== code) : [...chosen, code],
+        )
+      }
+    />
+  );
+});
+
+export function ServicePicker({
+  menu,
+  value,
+  onChange,
+}: {
+  menu: MenuItem[];
+  value: ServiceCode[];
+  onChange: SetServices;
+}) {
+  const t = useBookingText();
+  return (
+    <Section title={t('needs')}>
+      <Stack gap="sm" role="group" aria-label={t('needs')}>
+        {menu.map(({ serviceCode, priceCents }) => (
+          <ServiceRow
+            key={serviceCode}
+            code={serviceCode}
+            priceCents={priceCents}
+            isChosen={value.includes(serviceCode)}
+            onChange={onChange}
+          />
+        ))}
+      </Stack>
+    </Section>
+  );
+}

@@ -1,0 +1,19 @@
+import { usePaymentMethods } from '../../providers/queries/usePaymentMethods';
+import { useListChoice } from '../ui/useListChoice';
+import { useCardExpiry } from './useCardExpiry';
+
+/** The card to pay with: the user's choice, or else the preferred or the default one. Never one that has expired. */
+export function useCardChoice(timeZone: string | null | undefined, preferredId?: string | null) {
+  const query = usePaymentMethods();
+  const expiryOf = useCardExpiry(timeZone);
+  const usable = query.data?.items.filter((card) => !expiryOf(card).isExpired) ?? [];
+  const { chosen, choose, expectNew } = useListChoice(usable);
+  const card =
+    chosen ??
+    usable.find(({ id }) => id === preferredId) ??
+    usable.find(({ isDefault }) => isDefault) ??
+    usable[0];
+  return { query, card, choose, expectNew, expiryOf };
+}
+
+export type CardChoice = ReturnType<typeof useCardChoice>;

@@ -1,0 +1,70 @@
+import { isInWindow, serviceWindow } from '@lawn/domain/services/serviceWindow';
+import type { Order } from '@lawn/domain/types/order';
+import { useState } from 'react';
+import { useNow } from '../../providers/clock/useNow';
+import { useToast } from '../../providers/feedback/useToast';
+import { useOrdersText } from '../../providers/language/translations/useOrdersText';
+import { useFormats } from '../../providers/language/useFormats';
+import { useOrderAction } from '../../providers/queries/useOrders';
+import { useYards } from '../../providers/queries/useYards';
+import { ActingForContext } from '../../providers/session/useActingFor';
+import { useUser } from '../../providers/session/useUser';
+import { ServiceDatePicker } from '../booking/ServiceDatePicker';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+
+type Props = { order: Order; onClose: () => void };
+
+function OrderDatePicker({
+  order,
+  ...props
+}: {
+  order: Order;
+  value: string | undefined;
+  onChange: (day: string) => void;
+}) {
+  const yard = useYards().data?.items.find(({ id }) => id === order.yardId);
+  return (
+    <ServiceDatePicker
+      yardId={order.yardId}
+      timeZone={order.timeZone}
+      avoidWeekdays={yard?.avoidWeekdays}
+      isPlanVisit={order.planId !== null}
+      {...props}
+    />
+  );
+}
+
+export function ChangeDateDialog({ order, onClose }: Props) {
+  const t = useOrdersText();
+  const formats = useFormats();
+  const toast = useToast();
+  const isAgent = useUser().role === 'agent';
+  const window = serviceWindow(useNow(), order.timeZone);
+  const [day, setDay] = useState(isInWindow(order.serviceByDate, window) ? order.serviceByDate : undefined);
+  const reschedule = useOrderAction(order.id, 'reschedule', { quiet: true });
+  const newDay = day === order.serviceByDate ? undefined : day;
+
+  const onSuccess = () => {
+    toast(t('dateChanged'));
+    onClose();
+  };
+
+  return (
+    <Dialog dismissable title={t('changeDate')} onClose={onClose}>
+      {/* The yard and its forecast are the customer's, so an agent asks in their name. */}
+      <ActingForContext value={isAgent ? order.customerId : undefined}>
+        <OrderDatePicker order={order} value={day} onChange={setDay} />
+      </ActingForContext>
+      {reschedule.error && <Banner tone="danger" message={reschedule.error.message} />}
+      <Button
+        writes
+        label={newDay ? t('moveTo', { day: formats.day(newDay) }) : t('changeDate')}
+        disabled={!newDay}
+        busy={reschedule.isPending}
+        onPress={() => newDay && reschedule.mutate({ serviceByDate: newDay }, { onSuccess })}
+      />
+    </Dialog>
+  );
+}

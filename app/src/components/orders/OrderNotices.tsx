@@ -1,0 +1,62 @@
+import type { OrderDetail } from '@lawn/domain/types/order';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import { useDomainText } from '../../providers/language/translations/useDomainText';
+import { useOrderMoneyText } from '../../providers/language/translations/useOrderMoneyText';
+import { useOrdersText } from '../../providers/language/translations/useOrdersText';
+import { useFormats } from '../../providers/language/useFormats';
+import { useNav } from '../../providers/navigation/useNav';
+import { SaleProblem } from '../booking/SaleProblem';
+import { Banner } from '../ui/Banner';
+import { lastSaleOf } from './orderMoney';
+import { useSaleVerdict } from './useSaleVerdict';
+
+function DelayNotice({ order: { delayCause, weatherNote, yardId } }: { order: OrderDetail }) {
+  const t = useOrdersText();
+  const nav = useNav();
+  const cause = delayCause ?? 'weather';
+  const words = {
+    title: t(`delay.${cause}`),
+    message: [weatherNote && `“${weatherNote}”`, t(`advice.${cause}`)].filter(Boolean).join('\n'),
+  };
+  if (cause === 'weather') return <Banner tone="info" icon={CloudRain} {...words} />;
+  return (
+    <Banner
+      tone="warning"
+      {...words}
+      action={{ label: t('editGateNotes'), onPress: () => nav.to('EditYard', { id: yardId }) }}
+    />
+  );
+}
+
+/** Whatever about an order needs its customer's eye first. */
+export function OrderNotices({ order }: { order: OrderDetail }) {
+  const t = useOrdersText();
+  const moneyText = useOrderMoneyText();
+  const names = useDomainText();
+  const formats = useFormats();
+  const verdict = useSaleVerdict(order);
+  const isChecking =
+    order.status === 'pending_payment' ||
+    (order.paymentDueCents > 0 && lastSaleOf(order)?.status === 'pending');
+  return (
+    <>
+      <SaleProblem failure={null} isChecking={isChecking} verdict={verdict} />
+      {order.paymentDueCents > 0 && !isChecking && (
+        <Banner
+          tone="danger"
+          title={moneyText('due', { amount: formats.money(order.paymentDueCents) })}
+          message={moneyText('dueMessage')}
+        />
+      )}
+      {order.status === 'rescheduled' && <DelayNotice order={order} />}
+      {order.undone.map(({ serviceCode, reason }) => (
+        <Banner
+          key={serviceCode}
+          tone="info"
+          title={t('undone', { service: names(`service.${serviceCode}`) })}
+          message={reason}
+        />
+      ))}
+    </>
+  );
+}

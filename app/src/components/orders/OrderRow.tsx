@@ -1,0 +1,52 @@
+import { dayAt } from '@lawn/domain/services/days';
+import { unstartedStatuses } from '@lawn/domain/services/orderTransitions';
+import type { Order } from '@lawn/domain/types/order';
+import { memo } from 'react';
+import { useOrdersText } from '../../providers/language/translations/useOrdersText';
+import { useFormats } from '../../providers/language/useFormats';
+import { useNav } from '../../providers/navigation/useNav';
+import { useServiceNames } from '../booking/useServiceNames';
+import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { Row } from '../ui/Row';
+import { StatusChip } from '../ui/StatusChip';
+import { Text } from '../ui/Text';
+
+export const OrderRow = memo(function OrderRow({ order, thisYear }: { order: Order; thisYear: string }) {
+  const t = useOrdersText();
+  const formats = useFormats();
+  const nav = useNav();
+  const namesOf = useServiceNames();
+  const { status, completedAt, plannedDate, serviceByDate } = order;
+  const dayOf = (day: string) => formats.day(day, day < thisYear ? 'withYear' : 'short');
+
+  function when() {
+    if (completedAt) return dayOf(dayAt(new Date(completedAt), order.timeZone));
+    if (plannedDate && unstartedStatuses.includes(status)) return t('expected', { day: dayOf(plannedDate) });
+    return t('by', { day: dayOf(serviceByDate) });
+  }
+
+  return (
+    <Card gap="xs" onPress={() => nav.to('OrderDetail', { id: order.id })}>
+      <Row wrap gap="xs" justify="between">
+        <Text variant="strong">{when()}</Text>
+        {order.paymentDueCents > 0 ? (
+          <Chip tone="danger" label={t('paymentDue')} />
+        ) : (
+          <StatusChip status={status} />
+        )}
+      </Row>
+      <Text>{namesOf(order.services)}</Text>
+      <Row stacks justify="between" align="start">
+        <Text variant="caption" tone="muted">
+          {[order.address?.line1, t('number', { number: order.number })].filter(Boolean).join(' · ')}
+        </Text>
+        {status !== 'cancelled' && (
+          <Text variant="label" style={{ flexShrink: 0 }}>
+            {formats.money(order.billedTotalCents ?? order.totalCents)}
+          </Text>
+        )}
+      </Row>
+    </Card>
+  );
+});

@@ -1,0 +1,136 @@
+import { menuFor, quote } from '@lawn/domain/services/pricing';
+import { isInWindow, serviceWindow } from '@lawn/domain/services/serviceWindow';
+import type { OrderDetail } from '@lawn/domain/types/order';
+import { useState } from 'react';
+import { useNow } from '../../providers/clock/useNow';
+import { useToast } from '../../providers/feedback/useToast';
+import { useBookingText } from '../../providers/language/translations/useBookingText';
+import { useCardsText } from '../../providers/language/translations/useCardsText';
+import { useOrderMoneyText } from '../../providers/language/translations/useOrderMoneyText';
+import { useOrdersText } from '../../providers/language/translations/useOrdersText';
+import { useFormats } from '../../providers/language/useFormats';
+import { useNav } from '../../providers/navigation/useNav';
+import { useOrderAction } from '../../providers/queries/useOrders';
+import { usePrices } from '../../providers/queries/usePrices';
+import { useYards } from '../../providers/queries/useYards';
+import { useUser } from '../../providers/session/useUser';
+import { SaleProblem } from '../booking/SaleProblem';
+import { TotalBar } from '../booking/TotalBar';
+import { useAgreedTotal } from '../booking/useAgreedTotal';
+import { CardPicker } from '../cards/CardPicker';
+import { useCardChoice } from '../cards/useCardChoice';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { isBookable } from '../yards/yardFacts';
+import { ChangeDateDialog } from './ChangeDateDialog';
+import { awaitsPayment, lastSaleOf } from './orderMoney';
+import { PriceLines } from './PriceLines';
+import { useSaleVerdict } from './useSaleVerdict';
+import { WithOrder } from './WithOrder';
+
+/** After a decline nothing was promised, so the order is priced as a new booking would be. */
+function usePriceToday(order: OrderDetail) {
+  const yard = useYards().data?.items.find(({ id }) => id === order.yardId);
+  const prices = usePrices().data?.items;
+  if (order.status !== 'payment_failed' || !yard || !prices || !isBookable(yard)) return order;
+  return quote(menuFor(yard, prices), order.services, yard.rateBasisPoints);
+}
+
+function Pay({ order }: { order: OrderDetail }) {
+  const t = useOrderMoneyText();
+  const orderText = useOrdersText();
+  const bookingText = useBookingText();
+  const cardText = useCardsText();
+  const formats = useFormats();
+  const nav = useNav();
+  const toast = useToast();
+  const now = useNow();
+  const { role } = useUser();
+  const isDue = order.status === 'completed';
+  const priced = usePriceToday(order);
+  const { totalCents, correctFrom } = useAgreedTotal(isDue ? order.paymentDueCents : priced.totalCents);
+  const cardChoice = useCardChoice(order.timeZone);
+  const { card } = cardChoice;
+  const pay = useOrderAction(order.id, 'pay');
+  const verdict = useSaleVerdict(order);
+  const [isChangingDate, setIsChangingDate] = useState(false);
+  const needsNewDate =
+    order.status === 'payment_failed' && !isInWindow(order.serviceByDate, serviceWindow(now, order.timeZone));
+
+  const onSuccess = () => {
+    toast(isDue ? t('paid') : bookingText('booked'));
+    nav.back();
+  };
+  const send = () =>
+    card &&
+    pay.mutate(
+      { paymentMethodId: card.id, expectedTotalCents: totalCents },
+      { onSuccess, onError: correctFrom },
+    );
+
+  if (!awaitsPayment(order, role) && !pay.isPending && !pay.isSuccess)
+    return (
+      <Screen title={t('payTitle')}>
+        <EmptyState
+          art="done"
+          title={t('nothingDue')}
+          action={{ label: t('seeOrder'), onPress: () => nav.open('OrderDetail', { id: order.id }) }}
+        />
+      </Screen>
+    );
+  const lastSale = lastSaleOf(order);
+  const failedAgain = isDue && pay.isError && lastSale?.status === 'failed' ? t('notMade') : undefined;
+  return (
+    <Screen
+      title={t('payTitle')}
+      subtitle={`${orderText('number', { number: order.number })} · ${orderText('serviceBy', { day: formats.day(order.serviceByDate) })}`}
+      footer={
+        <>
+          {!pay.isPending && (
+            <SaleProblem
+              failure={pay.error}
+              isChecking={lastSale?.status === 'pending'}
+              verdict={verdict ?? failedAgain}
+            />
+          )}
+          <TotalBar
+            totalCents={totalCents}
+            note={!card && cardChoice.query.data ? cardText('needed') : undefined}
+          >
+            <Button
+              writes
+              label={isDue ? t('pay') : bookingText('confirm')}
+              disabled={!card || needsNewDate}
+              busy={pay.isPending}
+              onPress={send}
+            />
+          </TotalBar>
+        </>
+      }
+    >
+      {needsNewDate && (
+        <Banner
+          tone="warning"
+          message={t('datePassed')}
+          action={{ label: orderText('changeDate'), onPress: () => setIsChangingDate(true) }}
+        />
+      )}
+      <PriceLines order={priced} />
+      <CardPicker choice={cardChoice} />
+      {!isDue && (
+        <Text variant="caption" tone="muted">
+          {bookingText('hold')}
+        </Text>
+      )}
+      {isChangingDate && <ChangeDateDialog order={order} onClose={() => setIsChangingDate(false)} />}
+    </Screen>
+  );
+}
+
+export function PayOrderScreen() {
+  const t = useOrderMoneyText();
+  return <WithOrder title={t('payTitle')}>{(order) => <Pay order={order} />}</WithOrder>;
+}

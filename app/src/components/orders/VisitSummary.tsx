@@ -1,0 +1,52 @@
+import { addDays } from '@lawn/domain/services/days';
+import { jobStatuses } from '@lawn/domain/services/orderTransitions';
+import type { OrderDetail } from '@lawn/domain/types/order';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useToday } from '../../providers/clock/useToday';
+import { useOrdersText } from '../../providers/language/translations/useOrdersText';
+import { useFormats } from '../../providers/language/useFormats';
+import { useServiceNames } from '../booking/useServiceNames';
+import { Avatar } from '../ui/Avatar';
+import { ListGroup } from '../ui/ListGroup';
+import { ListItem } from '../ui/ListItem';
+
+/** Who is coming and when, or who came, above the date that was promised. */
+export function VisitSummary({ order }: { order: OrderDetail }) {
+  const t = useOrdersText();
+  const formats = useFormats();
+  const namesOf = useServiceNames();
+  const today = useToday(order.timeZone);
+  const { status, plannedDate, mowerFirstName } = order;
+  const mower = mowerFirstName ?? t('mower');
+
+  function progress(): { title: string; subtitle?: string } {
+    if (status === 'completed') {
+      const notes = [
+        order.completionNote && `“${order.completionNote}”`,
+        order.gateClosed && t('gateClosed'),
+      ];
+      return { title: t('mowerDone', { mower }), subtitle: notes.filter(Boolean).join('\n') };
+    }
+    if (status === 'in_progress') return { title: t('mowerWorking', { mower }) };
+    if (order.onMyWayAt) return { title: t('mowerOnTheWay', { mower }) };
+    if (!plannedDate || plannedDate < today) return { title: t('unplanned') };
+    if (plannedDate === today) return { title: t('mowerToday', { mower }) };
+    return {
+      title: t('mowerExpected', { mower, day: formats.day(plannedDate) }),
+      subtitle: plannedDate > addDays(today, 1) ? t('mayMove') : undefined,
+    };
+  }
+
+  return (
+    <ListGroup>
+      {(jobStatuses.includes(status) || status === 'completed') && (
+        <ListItem leading={mowerFirstName && <Avatar name={mowerFirstName} />} {...progress()} />
+      )}
+      <ListItem
+        icon={CalendarDays}
+        title={t('serviceBy', { day: formats.day(order.serviceByDate) })}
+        subtitle={namesOf(order.services)}
+      />
+    </ListGroup>
+  );
+}

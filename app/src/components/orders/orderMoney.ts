@@ -1,0 +1,18 @@
+import { isInTipPeriod, tipOf } from '@lawn/domain/services/paymentRules';
+import { canDo } from '@lawn/domain/services/orderTransitions';
+import type { OrderDetail } from '@lawn/domain/types/order';
+import type { Role } from '@lawn/domain/types/user';
+
+/** The latest attempt to pay for the work itself. */
+export const lastSaleOf = (order: OrderDetail) =>
+  order.payments.filter(({ kind }) => kind === 'service').at(-1);
+
+export const awaitsPayment = (order: OrderDetail, role: Role) =>
+  canDo(order.status, 'pay', role) && (order.status !== 'completed' || order.paymentDueCents > 0);
+
+export const canTip = (order: OrderDetail, role: Role, now: Date) =>
+  canDo(order.status, 'tip', role) &&
+  order.mowerId !== null &&
+  order.completedAt !== null &&
+  isInTipPeriod(new Date(order.completedAt), now) &&
+  !tipOf(order.payments);

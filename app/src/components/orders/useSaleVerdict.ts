@@ -1,0 +1,10 @@
+import type { OrderDetail } from '@lawn/domain/types/order';
+import { useOrderMoneyText } from '../../providers/language/translations/useOrderMoneyText';
+import { lastSaleOf } from './orderMoney';
+
+/** Why an order's payment failed, or undefined if it has not. */
+export function useSaleVerdict(order: OrderDetail | undefined) {
+  const t = useOrderMoneyText();
+  if (order?.status !== 'payment_failed') return undefined;
+  return t(lastSaleOf(order)?.problem === 'declined' ? 'declined' : 'notMade');
+}

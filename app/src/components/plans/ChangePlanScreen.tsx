@@ -1,0 +1,137 @@
+import { menuFor, quote, type MenuItem } from '@lawn/domain/services/pricing';
+import type { EveryWeeks, Plan } from '@lawn/domain/types/plan';
+import { useState } from 'react';
+import { useToast } from '../../providers/feedback/useToast';
+import { useBookingText } from '../../providers/language/translations/useBookingText';
+import { useCardsText } from '../../providers/language/translations/useCardsText';
+import { useCommonText } from '../../providers/language/translations/useCommonText';
+import { usePlansText } from '../../providers/language/translations/usePlansText';
+import { useNav } from '../../providers/navigation/useNav';
+import { useChangePlan, usePlanAction } from '../../providers/queries/usePlans';
+import { usePrices } from '../../providers/queries/usePrices';
+import { useYards } from '../../providers/queries/useYards';
+import { isApiFailure, type ApiFailure } from '../../types/apiFailure';
+import { BookingObstacle } from '../booking/BookingObstacle';
+import { SaleProblem } from '../booking/SaleProblem';
+import { ServicePicker } from '../booking/ServicePicker';
+import { TotalBar } from '../booking/TotalBar';
+import { useAgreedTotal } from '../booking/useAgreedTotal';
+import { CardPicker } from '../cards/CardPicker';
+import { useCardChoice } from '../cards/useCardChoice';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { QueryPlaceholder } from '../ui/QueryView';
+import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
+import { Segmented } from '../ui/Segmented';
+import { Text } from '../ui/Text';
+import { isBookable, type BookableYard } from '../yards/yardFacts';
+import { WithPlan } from './WithPlan';
+
+const rhythms: EveryWeeks[] = [1, 2];
+
+function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: MenuItem[] }) {
+  const t = usePlansText();
+  const bookingText = useBookingText();
+  const cardText = useCardsText();
+  const common = useCommonText();
+  const nav = useNav();
+  const toast = useToast();
+  const [services, setServices] = useState(plan.services);
+  const [everyWeeks, setEveryWeeks] = useState(plan.everyWeeks);
+  const [failure, setFailure] = useState<ApiFailure>();
+  const cardChoice = useCardChoice(yard.timeZone, plan.paymentMethodId);
+  const { card } = cardChoice;
+  const priced = quote(menu, services, yard.rateBasisPoints);
+  const { totalCents, correctFrom } = useAgreedTotal(priced.totalCents);
+  const change = useChangePlan(plan.id);
+  const resume = usePlanAction(plan.id, 'resume');
+  // A pause that the customer asked for outlasts a change. Saving ends any other.
+  const startsIt = plan.pauseReason !== null && plan.pauseReason !== 'requested';
+
+  const save = async () => {
+    setFailure(undefined);
+    try {
+      const choices = {
+        services: priced.lines.map((line) => line.serviceCode),
+        everyWeeks,
+        paymentMethodId: card?.id,
+      };
+      const changed = await change.mutateAsync({ ...choices, expectedTotalCents: totalCents });
+      const saved =
+        startsIt && changed.pauseReason && changed.pauseReason !== 'card_declined'
+          ? await resume.mutateAsync({})
+          : changed;
+      if (saved.pauseReason === 'card_declined') toast(t('pause.card_declined'), 'danger');
+      else toast(t('changed'));
+      nav.back();
+    } catch (error) {
+      if (!isApiFailure(error)) throw error;
+      setFailure(error);
+      correctFrom(error);
+    }
+  };
+
+  const missing = priced.lines.length === 0 ? bookingText('pickOne') : card ? undefined : cardText('needed');
+  return (
+    <Screen
+      title={t(plan.pauseReason === 'imported' ? 'start' : 'change')}
+      subtitle={startsIt ? undefined : t('changeNote')}
+      footer={
+        <>
+          <SaleProblem failure={failure} />
+          <TotalBar totalCents={totalCents} note={missing ?? bookingText('perVisit')}>
+            <Button
+              writes
+              label={startsIt ? t('start') : common('save')}
+              disabled={missing !== undefined}
+              busy={change.isPending || resume.isPending}
+              onPress={() => void save()}
+            />
+          </TotalBar>
+        </>
+      }
+    >
+      <ServicePicker menu={menu} value={services} onChange={setServices} />
+      <Section title={bookingText('howOften')}>
+        <Segmented
+          hideLabel
+          label={bookingText('howOften')}
+          options={rhythms.map((value) => ({ value, label: bookingText(`every.${value}`) }))}
+          value={everyWeeks}
+          onChange={setEveryWeeks}
+        />
+      </Section>
+      <CardPicker choice={cardChoice} />
+      <Text variant="caption" tone="muted">
+        {t('holdNote')}
+      </Text>
+    </Screen>
+  );
+}
+
+function ChangePlan({ plan }: { plan: Plan }) {
+  const t = usePlansText();
+  const yards = useYards();
+  const prices = usePrices();
+  const yard = yards.data?.items.find(({ id }) => id === plan.yardId);
+  const menu = yard && prices.data ? menuFor(yard, prices.data.items) : [];
+
+  function obstacle() {
+    if (plan.status === 'ended') return <EmptyState art="done" title={t('done.end')} />;
+    return yard && prices.data ? (
+      <BookingObstacle yard={yard} />
+    ) : (
+      <QueryPlaceholder query={yard ? prices : yards} />
+    );
+  }
+
+  if (plan.status !== 'ended' && yard && isBookable(yard) && menu.length > 0)
+    return <PlanForm plan={plan} yard={yard} menu={menu} />;
+  return <Screen title={t('change')}>{obstacle()}</Screen>;
+}
+
+export function ChangePlanScreen() {
+  const t = usePlansText();
+  return <WithPlan title={t('change')}>{(plan) => <ChangePlan plan={plan} />}</WithPlan>;
+}

@@ -1,0 +1,97 @@
+import type { Plan } from '@lawn/domain/types/plan';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Sprout from 'lucide-react-native/icons/sprout';
+import { useOrdersText } from '../../providers/language/translations/useOrdersText';
+import { usePlansText } from '../../providers/language/translations/usePlansText';
+import { useFormats } from '../../providers/language/useFormats';
+import { useNav } from '../../providers/navigation/useNav';
+import { usePaymentMethods } from '../../providers/queries/usePaymentMethods';
+import { useYards } from '../../providers/queries/useYards';
+import { useServiceNames } from '../booking/useServiceNames';
+import { cardName } from '../cards/cardName';
+import { Banner } from '../ui/Banner';
+import { ButtonRow } from '../ui/ButtonRow';
+import { ListGroup } from '../ui/ListGroup';
+import { ListItem } from '../ui/ListItem';
+import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
+import { StatusChip } from '../ui/StatusChip';
+import { streetOf } from '../yards/yardFacts';
+import { PlanActionButton } from './PlanActionButton';
+import { PlanChip } from './PlanChip';
+import { PlanFooter } from './PlanFooter';
+import { WithPlan } from './WithPlan';
+
+function ComingVisits({ plan }: { plan: Plan }) {
+  const t = usePlansText();
+  const orderText = useOrdersText();
+  const formats = useFormats();
+  const nav = useNav();
+  if (plan.visits.length === 0) return null;
+  return (
+    <Section title={t('visits')}>
+      <ListGroup>
+        {plan.visits.map(({ serviceByDate, orderId, status }) => (
+          <ListItem
+            key={orderId ?? serviceByDate}
+            title={orderText('by', { day: formats.day(serviceByDate) })}
+            subtitle={orderId ? undefined : t('notBooked')}
+            trailing={status && <StatusChip status={status} />}
+            onPress={orderId ? () => nav.to('OrderDetail', { id: orderId }) : undefined}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
+
+function Detail({ plan }: { plan: Plan }) {
+  const t = usePlansText();
+  const { money } = useFormats();
+  const namesOf = useServiceNames();
+  const yard = useYards().data?.items.find(({ id }) => id === plan.yardId);
+  const card = usePaymentMethods().data?.items.find(({ id }) => id === plan.paymentMethodId);
+  const { status, pauseReason, proposedTotalCents, totalCents } = plan;
+  return (
+    <Screen
+      title={t(`name.${plan.everyWeeks}`)}
+      subtitle={yard && streetOf(yard)}
+      accessory={<PlanChip plan={plan} />}
+      footer={status === 'ended' ? undefined : <PlanFooter plan={plan} />}
+    >
+      {pauseReason && (
+        <Banner tone={pauseReason === 'requested' ? 'info' : 'warning'} message={t(`pause.${pauseReason}`)} />
+      )}
+      {proposedTotalCents !== null && (
+        <Banner
+          tone="warning"
+          title={t('riseTitle', { amount: money(proposedTotalCents) })}
+          message={t('riseMessage', { amount: money(totalCents) })}
+        />
+      )}
+      <ListGroup>
+        <ListItem
+          icon={Sprout}
+          title={namesOf(plan.services)}
+          subtitle={totalCents > 0 ? t('perVisit', { amount: money(totalCents) }) : undefined}
+        />
+        {(card || !plan.paymentMethodId) && (
+          <ListItem icon={CreditCard} title={card ? cardName(card) : t('noCard')} />
+        )}
+      </ListGroup>
+      <ComingVisits plan={plan} />
+      {status === 'active' && (
+        <ButtonRow>
+          <PlanActionButton plan={plan} action="skip" />
+          <PlanActionButton plan={plan} action="pause" />
+        </ButtonRow>
+      )}
+      {status !== 'ended' && <PlanActionButton plan={plan} action="end" />}
+    </Screen>
+  );
+}
+
+export function PlanDetailScreen() {
+  const t = usePlansText();
+  return <WithPlan title={t('plan')}>{(plan) => <Detail plan={plan} />}</WithPlan>;
+}

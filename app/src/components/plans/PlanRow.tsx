@@ -1,0 +1,27 @@
+import type { Plan } from '@lawn/domain/types/plan';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { usePlansText } from '../../providers/language/translations/usePlansText';
+import { useFormats } from '../../providers/language/useFormats';
+import { useNav } from '../../providers/navigation/useNav';
+import { useYards } from '../../providers/queries/useYards';
+import { ListItem } from '../ui/ListItem';
+import { PlanChip } from './PlanChip';
+
+export function PlanRow({ plan }: { plan: Plan }) {
+  const t = usePlansText();
+  const formats = useFormats();
+  const nav = useNav();
+  const yard = useYards().data?.items.find(({ id }) => id === plan.yardId);
+  const next = plan.status === 'active' ? plan.visits[0] : undefined;
+  return (
+    <ListItem
+      icon={Repeat}
+      title={t(`name.${plan.everyWeeks}`)}
+      subtitle={[yard?.line1, next && t('next', { day: formats.day(next.serviceByDate) })]
+        .filter(Boolean)
+        .join('\n')}
+      trailing={<PlanChip plan={plan} />}
+      onPress={() => nav.to('PlanDetail', { id: plan.id })}
+    />
+  );
+}

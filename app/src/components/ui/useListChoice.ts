@@ -1,0 +1,13 @@
+import { useState } from 'react';
+
+/** One choice from a list that the user can also go away and add to. What they add is then the choice. */
+export function useListChoice<T extends { id: string }>(items: T[]) {
+  const [choice, setChoice] = useState<{ id?: string; idsBeforeAdding?: string[] }>({});
+  const added = choice.idsBeforeAdding && items.find(({ id }) => !choice.idsBeforeAdding?.includes(id));
+  return {
+    chosen: added ?? items.find(({ id }) => id === choice.id),
+    choose: (id: string) => setChoice({ id }),
+    /** Call it on leaving to add one. */
+    expectNew: () => setChoice({ id: added?.id ?? choice.id, idsBeforeAdding: items.map(({ id }) => id) }),
+  };
+}

@@ -1,0 +1,90 @@
+import type { Yard } from '@lawn/domain/types/yard';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useForm } from 'react-final-form';
+import { useConfirm } from '../../providers/feedback/useConfirm';
+import { useToast } from '../../providers/feedback/useToast';
+import { useCommonText } from '../../providers/language/translations/useCommonText';
+import { useYardsText } from '../../providers/language/translations/useYardsText';
+import { useNav } from '../../providers/navigation/useNav';
+import { useParams } from '../../providers/navigation/useParams';
+import { useChangeYard, useDeleteYard, useYards } from '../../providers/queries/useYards';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Divider } from '../ui/Divider';
+import { EmptyState } from '../ui/EmptyState';
+import { QueryView } from '../ui/QueryView';
+import { Screen } from '../ui/Screen';
+import { YardForm } from './YardForm';
+
+function DeleteYard({ yard }: { yard: Yard }) {
+  const t = useYardsText();
+  const nav = useNav();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const form = useForm();
+  const deletion = useDeleteYard(yard.id);
+
+  const askAndDelete = async () => {
+    const question = {
+      title: t('deleteTitle', { street: yard.line1 }),
+      message: t('deleteMessage'),
+      confirmLabel: t('delete'),
+      danger: true,
+    };
+    if (!(await confirm(question))) return;
+    deletion.mutate(undefined, {
+      onSuccess() {
+        // Edits to a yard that has gone are not worth asking about.
+        form.reset();
+        toast(t('deleted'));
+        nav.back();
+      },
+    });
+  };
+
+  return (
+    <>
+      <Divider />
+      {deletion.error && <Banner tone="danger" message={deletion.error.message} />}
+      <Button
+        writes
+        variant="danger"
+        icon={Trash}
+        label={t('delete')}
+        busy={deletion.isPending}
+        onPress={() => void askAndDelete()}
+      />
+    </>
+  );
+}
+
+function EditYard({ id }: { id: string }) {
+  const t = useYardsText();
+  const common = useCommonText();
+  const query = useYards();
+  const changeYard = useChangeYard(id);
+  // Held from the first sight, so that the form does not vanish under the user.
+  const [yard, setYard] = useState<Yard>();
+  const listed = query.data?.items.find((item) => item.id === id);
+  if (listed && !yard) setYard(listed);
+
+  if (!yard)
+    return (
+      <Screen title={t('editTitle')}>
+        <QueryView query={query}>
+          {() => <EmptyState art="search" title={common('missingTitle')} message={t('gone')} />}
+        </QueryView>
+      </Screen>
+    );
+  return (
+    <YardForm title={t('editTitle')} yard={yard} onSave={(input) => changeYard.mutateAsync(input)}>
+      <DeleteYard yard={yard} />
+    </YardForm>
+  );
+}
+
+export function EditYardScreen() {
+  const { id } = useParams<'EditYard'>();
+  return <EditYard key={id} id={id} />;
+}

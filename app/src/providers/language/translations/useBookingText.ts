@@ -1,0 +1,92 @@
+import { defineText } from '../defineText';
+
+export const useBookingText = defineText('booking', {
+  title: { en: 'Book lawn care', es: 'Reserva tu servicio' },
+  whichYard: { en: 'Which yard?', es: '¿Qué jardín?' },
+  manageYards: { en: 'Edit yards', es: 'Editar jardines' },
+  notServed: { en: "We don't serve this address yet", es: 'Aún no damos servicio en esta dirección' },
+  notServedMessage: {
+    en: 'The yard stays saved for when we do. Check that its state and ZIP code are right.',
+    es: 'El jardín queda guardado para cuando lleguemos. Revisa que el estado y el código postal sean correctos.',
+  },
+  checkAddress: { en: 'Check the address', es: 'Revisar la dirección' },
+  unplaced: { en: 'This yard needs a pin', es: 'A este jardín le falta el marcador' },
+  unplacedMessage: {
+    en: 'Show us where it is on the map, and it can be booked.',
+    es: 'Muéstranos dónde está en el mapa y podrás reservar.',
+  },
+  placePin: { en: 'Place the pin', es: 'Colocar el marcador' },
+  noMenu: { en: 'No services are on offer for this yard yet', es: 'Aún no hay servicios para este jardín' },
+  paymentDue: { en: '{{amount}} is due for the last job', es: 'Se deben {{amount}} del último trabajo' },
+  paymentDueMessage: {
+    en: 'Once it is paid, you can book again.',
+    es: 'Cuando se pague, podrás volver a reservar.',
+  },
+  payNow: { en: 'Pay now', es: 'Pagar ahora' },
+  again: { en: 'Book again', es: 'Reservar de nuevo' },
+  needs: { en: 'What does it need?', es: '¿Qué necesita?' },
+  'about.mow': { en: 'The whole lawn, cut evenly', es: 'Todo el césped, bien parejo' },
+  'about.weed_eat': { en: 'Fences, trees and beds', es: 'Cercas, árboles y canteros' },
+  'about.edge': { en: 'Driveway and walks', es: 'Entrada y caminos' },
+  'about.blow': { en: 'Clippings off hard surfaces', es: 'Superficies libres de recortes' },
+  onlyWhatYouPick: { en: 'You pay only for what you pick.', es: 'Solo pagas lo que eliges.' },
+  pickOne: { en: 'Pick at least one service', es: 'Elige al menos un servicio' },
+  includesTax: { en: 'includes {{amount}} tax', es: 'incluye {{amount}} de impuesto' },
+  perVisit: { en: 'per visit', es: 'por visita' },
+
+  dateTitle: { en: 'Done by when?', es: '¿Para cuándo?' },
+  dateLabel: { en: 'Service-by date', es: 'Fecha límite' },
+  dateHelp: {
+    en: "Pick a date, and we'll come on or before it.",
+    es: 'Elige una fecha e iremos ese día o antes.',
+  },
+  pickDate: { en: 'Pick a date', es: 'Elige una fecha' },
+  span: { en: "We'll come {{first}} to {{last}}", es: 'Iremos entre el {{first}} y el {{last}}' },
+  spanNote: {
+    en: 'We tell you the day on the evening before. Nobody needs to be home.',
+    es: 'Te avisamos la tarde anterior. No hace falta estar en casa.',
+  },
+  spanRain: {
+    en: 'Rain is likely on {{days}}. We plan around it.',
+    es: 'Es probable que llueva el {{days}}. Lo tenemos en cuenta.',
+  },
+  spanClosed: {
+    en: 'Each of these is a day off for us or a day to avoid for this yard. A later date is safer.',
+    es: 'Todos son días de descanso o días a evitar en este jardín. Es mejor una fecha posterior.',
+  },
+  howOften: { en: 'How often?', es: '¿Con qué frecuencia?' },
+  'every.0': { en: 'Once', es: 'Una vez' },
+  'every.1': { en: 'Weekly', es: 'Cada semana' },
+  'every.2': { en: 'Every two weeks', es: 'Cada dos semanas' },
+  planPromise: {
+    en: 'No minimum and no fee. Skip, pause or end at any time.',
+    es: 'Sin mínimo ni cargos. Omite, pausa o termina cuando quieras.',
+  },
+  review: { en: 'Review', es: 'Revisar' },
+
+  reviewTitle: { en: 'Review and confirm', es: 'Revisa y confirma' },
+  doneBy: { en: 'Done by {{day}}', es: 'Listo para el {{day}}' },
+  firstBy: { en: '{{rhythm}}, first by {{day}}', es: '{{rhythm}}, la primera para el {{day}}' },
+  hold: {
+    en: 'We place a hold on the card now, and charge it only when the work is done. Cancel free until the work starts.',
+    es: 'Ahora retenemos el importe en la tarjeta y solo cobramos al terminar el trabajo. Cancela gratis antes de que empiece.',
+  },
+  holdForPlan: {
+    en: 'We place a hold for the first visit now, and for each later one five days ahead. The card is charged only when a visit is done. Skip, pause or end at any time.',
+    es: 'Ahora retenemos el importe de la primera visita, y el de las demás cinco días antes. Solo cobramos al terminar cada visita. Omite, pausa o termina cuando quieras.',
+  },
+  confirm: { en: 'Confirm', es: 'Confirmar' },
+  booked: { en: 'Booked', es: 'Reservado' },
+  dropped: {
+    en: 'No longer offered here, and left out: {{services}}.',
+    es: 'Ya no se ofrece aquí y no se incluye: {{services}}.',
+  },
+  staleTitle: { en: "This can't be booked as it was", es: 'Ya no se puede reservar así' },
+  staleMessage: { en: 'The yard or its services have changed.', es: 'El jardín o sus servicios cambiaron.' },
+  startAgain: { en: 'Start again', es: 'Empezar de nuevo' },
+  checking: { en: 'Checking payment', es: 'Verificando pago' },
+  checkingMessage: {
+    en: "The card processor hasn't answered. We keep checking, or you can try again. You won't be charged twice.",
+    es: 'El procesador de pagos no ha respondido. Seguimos verificando, o puedes reintentar. No se te cobrará dos veces.',
+  },
+});
