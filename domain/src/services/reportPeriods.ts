@@ -38,7 +38,11 @@ const tooLong = problem({
 });
 const notADate = problem({ en: 'Enter a date like 5/31/2027', es: 'Escribe una fecha como 5/31/2027' });
 
-const typedFormats = ['YYYY-MM-DD', 'M-D-YYYY', 'MM-DD-YYYY', 'M-DD-YYYY', 'MM-D-YYYY', 'M-D-YY', 'MM-DD-YY'];
+const typedFormats = ['M-D', 'MM-D', 'M-DD', 'MM-DD'].flatMap((monthDay) => [
+  `YYYY-${monthDay}`,
+  `${monthDay}-YYYY`,
+  `${monthDay}-YY`,
+]);
 
 /** A date as Americans type it, or year first. */
 const typedDaySchema = z

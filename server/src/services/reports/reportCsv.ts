@@ -12,12 +12,10 @@ import type { MoneyFigures, Report, ReportName, WorkFigures } from '@lawn/domain
 import type { Language } from '@lawn/domain/types/wording';
 import Papa from 'papaparse';
 
-/** Text is a string. A figure is a number, or an object that prints it with fixed decimals. */
-type Cell = string | number | { toString(): string } | null;
+type Cell = string | number | null;
 type Column<Row> = [en: string, es: string, value: (row: Row) => Cell];
 
-const fixed = (value: number | null, decimals: number): Cell =>
-  value === null ? null : { toString: () => value.toFixed(decimals) };
+const fixed = (value: number | null, decimals: number) => value?.toFixed(decimals) ?? null;
 const dollars = (cents: number) => fixed(cents / 100, 2);
 const percent = (rate: number | null) => fixed(rate === null ? null : rate * 100, 1);
 
@@ -100,8 +98,8 @@ const tables: Record<ReportName, (report: Report, language: Language) => Cell[][
 /** Without this mark Excel reads the file as Windows text, and garbles accents. */
 const byteOrderMark = '\uFEFF';
 
-/** Papa's own pattern misses a cell of several lines. It escapes only strings, so a negative figure stays a number. */
-const startsAFormula = /^[=+\-@\t\r]/;
+/** Papa's own pattern misses a cell of several lines, and would turn a loss into text. */
+const startsAFormula = /^(?!-\d+\.\d+$)[=+\-@\t\r]/;
 
 export const reportCsv = (report: Report, name: ReportName, language: Language) =>
   `${byteOrderMark}${Papa.unparse(tables[name](report, language), { escapeFormulae: startsAFormula })}\r\n`;
