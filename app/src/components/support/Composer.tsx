@@ -29,14 +29,14 @@ export function Composer({ draftKey, onSend }: Props) {
   const [draft, setDraft] = useMessageDraft(draftKey);
   const [isSending, setIsSending] = useState(false);
   const [failure, setFailure] = useState<string>();
-  const { value, problems } = checkFields(newMessageSchema, { body: draft });
+  const checked = checkFields(newMessageSchema, { body: draft });
 
   async function send() {
-    if (!value || isSending || !isOnline) return;
+    if (checked.problems || isSending || !isOnline) return;
     setIsSending(true);
     setFailure(undefined);
     try {
-      await onSend(value);
+      await onSend(checked.value);
       // What was typed while it was on its way stays.
       setDraft((typed = '') => (typed.startsWith(draft) ? typed.slice(draft.length) : typed));
     } catch (error) {
@@ -61,12 +61,18 @@ export function Composer({ draftKey, onSend }: Props) {
           label={t('message')}
           value={draft}
           onChange={setDraft}
-          error={draft.trim() ? (problems?.body?.[language] ?? failure) : undefined}
+          error={draft.trim() ? (checked.problems?.body?.[language] ?? failure) : undefined}
           onKeyPress={Platform.OS === 'web' && isWide ? sendOnEnter : undefined}
           style={[growing, { maxHeight: 160 * fontScale }]}
         />
       </View>
-      <Button writes label={t('send')} disabled={!value} busy={isSending} onPress={() => void send()} />
+      <Button
+        writes
+        label={t('send')}
+        disabled={Boolean(checked.problems)}
+        busy={isSending}
+        onPress={() => void send()}
+      />
     </Row>
   );
 }

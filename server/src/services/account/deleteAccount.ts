@@ -7,6 +7,7 @@ import { orders } from '../../types/tables/orders.ts';
 import { erase as eraseSignIn } from '../auth/erase.ts';
 import { lockUser } from '../auth/lockUser.ts';
 import { erase as eraseCards } from '../cards/erase.ts';
+import { erase as eraseMower } from '../dispatch/team/erase.ts';
 import { Failure } from '../http/Failure.ts';
 import { erase as eraseNotifications } from '../notifications/erase.ts';
 import { erase as eraseOrders } from '../orders/erase.ts';
@@ -53,6 +54,6 @@ export const deleteAccount = (deps: Deps, caller: Caller) =>
   deps.db.transaction(async (tx) => {
     await lockUser(tx, caller.userId);
     await checkNothingDependsOn(tx, caller);
-    const erasers = { homeowner: customerErasers, mower: [], agent: [] }[caller.role];
+    const erasers = { homeowner: customerErasers, mower: [eraseMower], agent: [] }[caller.role];
     for (const erase of [...erasers, ...everyoneErasers]) await erase(tx, deps, caller.userId);
   });
