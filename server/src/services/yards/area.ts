@@ -61,7 +61,7 @@ export const yardsArea: Area = {
         config: { access: 'signedIn' },
         schema: { summary: "Where the web map's tiles come from", response: { 200: mapTilesSchema } },
       },
-      async () => ({ tiles: deps.settings.mapTiles ?? null }),
+      async () => ({ tiles: deps.settings.mapTiles }),
     );
     // A POST, so that the address stays out of access logs.
     api.post(
