@@ -18,9 +18,11 @@ import { languageSchema, problem } from './wording.ts';
 export const setupStepSchema = z.enum(['company', 'prices', 'taxRates', 'servedZips', 'mower', 'customers']);
 export type SetupStep = z.infer<typeof setupStepSchema>;
 
+/** What a booking needs. The other steps are optional. */
+export const neededSetupSteps: SetupStep[] = ['company', 'prices', 'taxRates', 'mower'];
+
 export const setupSchema = z.object({
   done: z.record(setupStepSchema, z.boolean()),
-  /** Whether every step that bookings need is done. ZIPs and customers are optional. */
   isReady: z.boolean(),
 });
 export type Setup = z.infer<typeof setupSchema>;
@@ -136,6 +138,7 @@ export const auditTopics: Record<AuditAction, AuditTopic> = {
   card_added: 'customers', card_removed: 'customers', default_card_changed: 'customers',
   mower_invited: 'team', mower_changed: 'team', mower_deactivated: 'team', mower_reactivated: 'team',
   time_off_added: 'team', time_off_removed: 'team', day_rained_out: 'team', replanned: 'team',
+  day_reopened: 'team',
 };
 
 export const auditQuerySchema = pageQuerySchema.extend({

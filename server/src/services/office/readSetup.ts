@@ -1,4 +1,4 @@
-import type { Setup } from '@lawn/domain/types/office';
+import { neededSetupSteps, type Setup } from '@lawn/domain/types/office';
 import { sizeTierSchema } from '@lawn/domain/types/price';
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
@@ -16,5 +16,5 @@ export async function readSetup(db: Queryable): Promise<Setup> {
     ) as "mower",
     exists (select from users where role = 'homeowner' and deleted_at is null) as "customers"`);
   const done = found(rows[0]);
-  return { done, isReady: done.company && done.prices && done.taxRates && done.mower };
+  return { done, isReady: neededSetupSteps.every((step) => done[step]) };
 }

@@ -13,7 +13,7 @@ import { orderListColumns } from './orderListColumns.ts';
 const filters: Record<OrderFilter, SQL | undefined> = {
   all: undefined,
   upcoming: sql`${orders.status} in ('scheduled', 'rescheduled', 'in_progress')`,
-  unpaid: sql`(${orders.status} in ('pending_payment', 'payment_failed') or ${orders.paymentDueCents} > 0)`,
+  unpaid: sql`(${orders.status} = 'payment_failed' or ${orders.paymentDueCents} > 0)`,
   completed: sql`${orders.status} = 'completed'`,
   cancelled: sql`${orders.status} = 'cancelled'`,
 };

@@ -108,6 +108,12 @@ export const orders = pgTable(
     index('orders_unpaid')
       .on(t.customerId)
       .where(sql`${t.status} = 'pending_payment' or ${t.paymentDueCents} > 0`),
+    index('orders_owing')
+      .on(t.number)
+      .where(sql`${t.status} = 'payment_failed' or ${t.paymentDueCents} > 0`),
+    index('orders_cancelled')
+      .on(t.number)
+      .where(sql`${t.status} = 'cancelled'`),
     index('orders_unfinished_jobs')
       .on(t.mowerId, t.serviceByDate)
       .where(sql`${t.status} in ('scheduled', 'rescheduled', 'in_progress')`),
