@@ -539,6 +539,8 @@ CREATE INDEX "order_flags_sequence_index" ON "order_flags" USING btree ("sequenc
 CREATE INDEX "orders_customer_id_number_index" ON "orders" USING btree ("customer_id","number");--> statement-breakpoint
 CREATE INDEX "orders_plan_id_number_index" ON "orders" USING btree ("plan_id","number") WHERE "orders"."plan_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_unpaid" ON "orders" USING btree ("customer_id") WHERE "orders"."status" = 'pending_payment' or "orders"."payment_due_cents" > 0;--> statement-breakpoint
+CREATE INDEX "orders_owing" ON "orders" USING btree ("number") WHERE "orders"."status" = 'payment_failed' or "orders"."payment_due_cents" > 0;--> statement-breakpoint
+CREATE INDEX "orders_cancelled" ON "orders" USING btree ("number") WHERE "orders"."status" = 'cancelled';--> statement-breakpoint
 CREATE INDEX "orders_unfinished_jobs" ON "orders" USING btree ("mower_id","service_by_date") WHERE "orders"."status" in ('scheduled', 'rescheduled', 'in_progress');--> statement-breakpoint
 CREATE INDEX "orders_planned_date_mower_id_index" ON "orders" USING btree ("planned_date","mower_id") WHERE "orders"."planned_date" is not null;--> statement-breakpoint
 CREATE INDEX "orders_mower_id_completed_at_index" ON "orders" USING btree ("mower_id","completed_at") WHERE "orders"."completed_at" is not null;--> statement-breakpoint
