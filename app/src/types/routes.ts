@@ -49,8 +49,8 @@ export type Routes = {
   Reports: { from?: string; to?: string } | undefined;
 
   // Dispatch
-  Board: undefined;
-  Team: undefined;
+  Board: { day?: string; mower?: string } | undefined;
+  Team: { id?: string } | undefined;
 
   // Office
   Attention: { id?: string; flag?: string } | undefined;

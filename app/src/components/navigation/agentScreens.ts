@@ -1,9 +1,25 @@
+import { useFlaggedOrderCount } from '../../providers/queries/useOffice';
+import { usePhoneCallCount } from '../../providers/queries/usePhoneCalls';
+import { useTicketCount } from '../../providers/queries/useTickets';
 import type { ScreenEntry } from '../../types/screens';
+import { AttentionScreen } from '../office/attention/AttentionScreen';
+import { AuditScreen } from '../office/audit/AuditScreen';
+import { ActingForNotice } from '../office/customers/ActingForNotice';
+import { CustomersScreen } from '../office/customers/CustomersScreen';
+import { PinsScreen } from '../office/customers/PinsScreen';
+import { ImportScreen } from '../office/import/ImportScreen';
+import { InboxScreen } from '../office/inbox/InboxScreen';
+import { OfficeOrderScreen } from '../office/orders/OfficeOrderScreen';
+import { OfficeOrdersScreen } from '../office/orders/OfficeOrdersScreen';
+import { ToPhoneScreen } from '../office/phone/ToPhoneScreen';
+import { EditPricesScreen } from '../office/prices/EditPricesScreen';
+import { PricesScreen } from '../office/prices/PricesScreen';
 import { ReportsScreen } from '../office/reports/ReportsScreen';
+import { SetupNotice } from '../office/setup/SetupNotice';
+import { SetupScreen } from '../office/setup/SetupScreen';
 import { ReceiptScreen } from '../orders/receipt/ReceiptScreen';
 import { accountScreens } from './accountScreens';
-import { useTicketCount } from '../../providers/queries/useTickets';
-import { InboxScreen } from '../office/inbox/InboxScreen';
+import { customerScreens } from './customerScreens';
 
 export const agentScreens: ScreenEntry[] = [
   // Tabs show in the order that tabIcons lists them.
@@ -11,10 +27,35 @@ export const agentScreens: ScreenEntry[] = [
   { name: 'Receipt', path: 'office/orders/:id/receipt', tab: 'Orders', component: ReceiptScreen },
   ...accountScreens,
   {
+    name: 'Attention',
+    path: 'office/attention/:id?',
+    tab: 'Attention',
+    component: AttentionScreen,
+    useCount: useFlaggedOrderCount,
+  },
+  { name: 'Orders', path: 'office/orders/:id?', tab: 'Orders', component: OfficeOrdersScreen },
+  { name: 'OrderDetail', path: 'orders/:id', tab: 'Orders', component: OfficeOrderScreen },
+  { name: 'Customers', path: 'office/customers/:id?', tab: 'Customers', component: CustomersScreen },
+  { name: 'Import', path: 'office/import', tab: 'Customers', component: ImportScreen },
+  { name: 'Pins', path: 'office/pins', tab: 'Customers', component: PinsScreen },
+  ...customerScreens.map((screen) => ({ ...screen, notice: ActingForNotice })),
+  {
+    name: 'ToPhone',
+    path: 'office/to-phone',
+    tab: 'ToPhone',
+    component: ToPhoneScreen,
+    useCount: usePhoneCallCount,
+  },
+  { name: 'Prices', path: 'office/prices', tab: 'Prices', component: PricesScreen },
+  { name: 'EditPrices', path: 'office/prices/edit', tab: 'Prices', component: EditPricesScreen },
+  { name: 'Setup', path: 'office/setup', tab: 'Prices', component: SetupScreen },
+  { name: 'Audit', path: 'office/audit', tab: 'Audit', component: AuditScreen },
+  {
     name: 'Inbox',
     path: 'office/inbox/:ticketId?',
     tab: 'Inbox',
     component: InboxScreen,
     useCount: useTicketCount,
+    notice: SetupNotice,
   },
 ];

@@ -1,0 +1,68 @@
+import type { ImportCounts } from '@lawn/domain/types/customerImport';
+import type { AuditEntry } from '@lawn/domain/types/office';
+import { flagSchema } from '@lawn/domain/types/order';
+import { serviceCodeSchema, type ServicePrice, type TaxRate } from '@lawn/domain/types/price';
+import { useAuditText } from '../../../providers/language/translations/useAuditText';
+import { useDomainText } from '../../../providers/language/translations/useDomainText';
+import { useFlagsText } from '../../../providers/language/translations/useFlagsText';
+import { useFormats } from '../../../providers/language/useFormats';
+import { dotted } from '../phrases';
+import { percentOf, taxPlaceName } from '../prices/taxWording';
+
+const customerFields = ['name', 'phone', 'email', 'language'] as const;
+
+/** Words the amounts, codes and dates that an entry holds. */
+export function useAuditDetails() {
+  const t = useAuditText();
+  const names = useDomainText();
+  const flagNames = useFlagsText();
+  const formats = useFormats();
+
+  return ({ action, details }: AuditEntry): string => {
+    const money = (key: string) =>
+      typeof details[key] === 'number' ? formats.money(details[key]) : undefined;
+    const day = (key: string) => (typeof details[key] === 'string' ? formats.day(details[key]) : undefined);
+    const named = <T extends string>(key: string, options: readonly T[]) =>
+      options.filter((option) => String(details[key]).split(',').includes(option));
+
+    switch (action) {
+      case 'price_changed': {
+        const { serviceCode, sizeTier, active, minutes } = details as ServicePrice;
+        const [from, to] = [money('previousPriceCents'), money('priceCents')];
+        const price = from && from !== to ? t('priceMoved', { from, to }) : to;
+        return dotted(
+          `${names(`service.${serviceCode}`)}, ${names(`size.${sizeTier}`)}`,
+          active ? price : t('notOffered'),
+          active && formats.minutes(minutes),
+        );
+      }
+      case 'tax_rate_changed':
+      case 'tax_rate_removed': {
+        const rate = details as TaxRate;
+        return dotted(taxPlaceName(rate), `${formats.number(percentOf(rate.rateBasisPoints), 4)}%`);
+      }
+      case 'own_prices_changed':
+        return (
+          dotted(
+            ...serviceCodeSchema.options.map(
+              (code) => money(code) && `${names(`service.${code}`)} ${money(code)}`,
+            ),
+          ) || t('listPrices')
+        );
+      case 'served_zips_changed':
+        return t('zips', { count: Number(details.count) });
+      case 'customers_imported':
+        return t('imported', details as ImportCounts);
+      case 'customer_changed':
+        return dotted(...named('fields', customerFields).map((field) => t(`field.${field}`)));
+      case 'flags_cleared':
+        return dotted(...named('flags', flagSchema.options).map((flag) => flagNames(`name.${flag}`)));
+      default:
+        return dotted(
+          money('amountCents') ?? money('totalCents'),
+          day('serviceByDate') ?? day('plannedDate') ?? day('day'),
+          [...new Set([day('firstDay'), day('lastDay')])].filter(Boolean).join(' – '),
+        );
+    }
+  };
+}

@@ -1,0 +1,123 @@
+import { dayAt } from '@lawn/domain/services/days';
+import type { Customer } from '@lawn/domain/types/office';
+import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
+import ScrollTextIcon from 'lucide-react-native/icons/scroll-text';
+import { useState } from 'react';
+import { useToast } from '../../../providers/feedback/useToast';
+import { useCommonText } from '../../../providers/language/translations/useCommonText';
+import { useCustomersText } from '../../../providers/language/translations/useCustomersText';
+import { useFormats } from '../../../providers/language/useFormats';
+import { useNav } from '../../../providers/navigation/useNav';
+import { useCompany } from '../../../providers/queries/useCompany';
+import { useCustomer, useInviteCustomer } from '../../../providers/queries/useCustomers';
+import { ActingForContext } from '../../../providers/session/useActingFor';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Chip } from '../../ui/Chip';
+import { QueryView } from '../../ui/QueryView';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { CallButton } from './CallButton';
+import { EditCustomerDialog } from './customerDialogs';
+import { CustomerCards, CustomerOrders, CustomerPlans, CustomerTickets } from './customerSections';
+import { CustomerYards } from './CustomerYards';
+
+function reachOf({ usesApp, email, invitedAt }: Customer) {
+  if (usesApp) return 'usesApp';
+  if (!email) return 'byPhone';
+  return invitedAt ? 'invited' : 'notInvited';
+}
+
+function Contact({ customer }: { customer: Customer }) {
+  const t = useCustomersText();
+  const common = useCommonText();
+  const toast = useToast();
+  const invite = useInviteCustomer(customer.id);
+  const [isEditing, setIsEditing] = useState(false);
+  const { email, phone, usesApp } = customer;
+  return (
+    <Card gap="md">
+      <Row wrap gap="sm">
+        <Chip tone={usesApp ? 'primary' : 'info'} label={t(reachOf(customer))} />
+        {customer.language === 'es' && <Chip label={t('speaksSpanish')} />}
+        {email && <Text selectable>{email}</Text>}
+      </Row>
+      <Row wrap stacks gap="sm">
+        {phone && <CallButton phone={phone} />}
+        <Button
+          variant="secondary"
+          size="small"
+          label={common('edit')}
+          aria-label={t('editTitle')}
+          onPress={() => setIsEditing(true)}
+        />
+        {email && !usesApp && (
+          <Button
+            writes
+            variant="secondary"
+            size="small"
+            label={t(customer.invitedAt ? 'inviteAgain' : 'invite')}
+            busy={invite.isPending}
+            onPress={() => invite.mutate(undefined, { onSuccess: () => toast(t('inviteSent', { email })) })}
+          />
+        )}
+      </Row>
+      {isEditing && <EditCustomerDialog customer={customer} onClose={() => setIsEditing(false)} />}
+    </Card>
+  );
+}
+
+function CustomerPage({ id }: { id: string }) {
+  const t = useCustomersText();
+  const formats = useFormats();
+  const nav = useNav();
+  const query = useCustomer(id);
+  const timeZone = useCompany().data?.timeZone ?? 'UTC';
+  const known = query.data;
+  return (
+    <Screen
+      title={known?.name ?? t('aCustomer')}
+      subtitle={
+        known && t('since', { day: formats.day(dayAt(new Date(known.createdAt), timeZone), 'withYear') })
+      }
+      accessory={
+        known && <Button icon={CalendarPlusIcon} label={t('book')} onPress={() => nav.to('BookYard')} />
+      }
+    >
+      <QueryView query={query}>
+        {(customer) => (
+          <>
+            {customer.paymentDueCents > 0 && (
+              <Banner
+                tone="danger"
+                title={t('owes', { amount: formats.money(customer.paymentDueCents) })}
+                message={t('owesMessage')}
+              />
+            )}
+            <Contact customer={customer} />
+            <CustomerYards />
+            <CustomerPlans />
+            <CustomerOrders customerId={id} />
+            <CustomerCards />
+            <CustomerTickets />
+            <Button
+              variant="quiet"
+              icon={ScrollTextIcon}
+              label={t('changes')}
+              onPress={() => nav.to('Audit', { subjectId: id })}
+            />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+/** Everything within acts for the customer, so it uses the homeowner's own hooks and screens. */
+export const CustomerPane = ({ id }: { id: string }) => (
+  <ActingForContext value={id}>
+    <CustomerPage id={id} />
+  </ActingForContext>
+);

@@ -1,0 +1,124 @@
+import { formatPhone } from '@lawn/domain/services/formats';
+import type { Customer, CustomerListItem } from '@lawn/domain/types/office';
+import UploadIcon from 'lucide-react-native/icons/upload';
+import UserPlusIcon from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { useCustomersText } from '../../../providers/language/translations/useCustomersText';
+import { useNav } from '../../../providers/navigation/useNav';
+import { useParams } from '../../../providers/navigation/useParams';
+import { useCustomerSearch } from '../../../providers/queries/useCustomers';
+import { Avatar } from '../../ui/Avatar';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { EmptyState } from '../../ui/EmptyState';
+import { ListItem } from '../../ui/ListItem';
+import { ListScreen } from '../../ui/ListScreen';
+import { SplitView } from '../../ui/SplitView';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { useSettled } from '../useSettled';
+import { NewCustomerDialog } from './customerDialogs';
+import { CustomerPane } from './CustomerPane';
+import { PinsNotice } from './PinsNotice';
+
+function CustomerRow({
+  customer,
+  ...props
+}: {
+  customer: CustomerListItem;
+  selected: boolean;
+  onPress: () => void;
+}) {
+  const t = useCustomersText();
+  const { name, phone, email, address, yardCount } = customer;
+  return (
+    <ListItem
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={phone ? formatPhone(phone) : email}
+      {...props}
+    >
+      {address && (
+        <Text variant="caption" tone="muted">
+          {yardCount > 1 ? t('moreYards', { address: address.line1, count: yardCount - 1 }) : address.line1}
+        </Text>
+      )}
+    </ListItem>
+  );
+}
+
+export function CustomersScreen() {
+  const t = useCustomersText();
+  const nav = useNav();
+  const { id } = useParams<'Customers'>();
+  const [typed, setTyped] = useState('');
+  const [isAdding, setIsAdding] = useState(false);
+  const q = useSettled(typed);
+  const customers = useCustomerSearch(q);
+
+  const onAdded = (customer: Customer) => {
+    setIsAdding(false);
+    nav.setParams({ id: customer.id });
+  };
+
+  const list = (
+    <ListScreen
+      title={t('title')}
+      header={
+        <>
+          <TextField
+            hideLabel
+            kind="search"
+            label={t('search')}
+            maxLength={100}
+            value={typed}
+            onChange={setTyped}
+          />
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              size="small"
+              icon={UserPlusIcon}
+              label={t('new')}
+              onPress={() => setIsAdding(true)}
+            />
+            <Button
+              variant="secondary"
+              size="small"
+              icon={UploadIcon}
+              label={t('import')}
+              onPress={() => nav.to('Import')}
+            />
+          </ButtonRow>
+          <PinsNotice />
+        </>
+      }
+      query={customers}
+      renderItem={(customer) => (
+        <CustomerRow
+          customer={customer}
+          selected={customer.id === id}
+          onPress={() => nav.setParams({ id: customer.id })}
+        />
+      )}
+      empty={
+        q ? (
+          <EmptyState art="search" title={t('noMatches')} message={t('noMatchesMessage')} />
+        ) : (
+          <EmptyState art="people" title={t('noCustomers')} message={t('noCustomersMessage')} />
+        )
+      }
+    />
+  );
+  return (
+    <>
+      <SplitView
+        list={list}
+        detail={id ? <CustomerPane key={id} id={id} /> : null}
+        placeholder={customers.items?.length ? <EmptyState art="people" title={t('pick')} /> : null}
+        onClose={() => nav.setParams({ id: undefined })}
+      />
+      {isAdding && <NewCustomerDialog onAdded={onAdded} onClose={() => setIsAdding(false)} />}
+    </>
+  );
+}

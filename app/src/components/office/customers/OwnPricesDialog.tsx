@@ -1,0 +1,58 @@
+import { menuFor } from '@lawn/domain/services/pricing';
+import { serviceCodeSchema } from '@lawn/domain/types/price';
+import type { Yard } from '@lawn/domain/types/yard';
+import { z } from 'zod';
+import { useCommonText } from '../../../providers/language/translations/useCommonText';
+import { useCustomersText } from '../../../providers/language/translations/useCustomersText';
+import { useDomainText } from '../../../providers/language/translations/useDomainText';
+import { useFormats } from '../../../providers/language/useFormats';
+import { useSetOwnPrices } from '../../../providers/queries/useCustomers';
+import { usePrices } from '../../../providers/queries/usePrices';
+import { Dialog } from '../../ui/Dialog';
+import { Form } from '../../ui/form/Form';
+import { FormMoney } from '../../ui/form/FormMoney';
+import { SubmitButton } from '../../ui/form/SubmitButton';
+import { QueryView } from '../../ui/QueryView';
+import { Text } from '../../ui/Text';
+import { typedPriceSchema } from '../prices/typedPriceSchema';
+
+const formSchema = z.partialRecord(serviceCodeSchema, typedPriceSchema).transform((centsByService) =>
+  serviceCodeSchema.options.flatMap((serviceCode) => {
+    const priceCents = centsByService[serviceCode];
+    return priceCents ? { serviceCode, priceCents } : [];
+  }),
+);
+
+export function OwnPricesDialog({ yard, onClose }: { yard: Yard; onClose: () => void }) {
+  const t = useCustomersText();
+  const common = useCommonText();
+  const names = useDomainText();
+  const formats = useFormats();
+  const setOwnPrices = useSetOwnPrices(yard.id);
+  return (
+    <Dialog title={t('ownPricesOf', { address: yard.line1 })} onClose={onClose}>
+      <QueryView query={usePrices()}>
+        {({ items }) => (
+          <Form
+            schema={formSchema}
+            initialValues={Object.fromEntries(
+              yard.ownPrices.map((line) => [line.serviceCode, line.priceCents]),
+            )}
+            onSubmit={(lines) => setOwnPrices.mutateAsync(lines).then(onClose)}
+          >
+            <Text tone="muted">{t('ownPricesHelp')}</Text>
+            {menuFor({ sizeTier: yard.sizeTier, ownPrices: [] }, items).map(({ serviceCode, priceCents }) => (
+              <FormMoney
+                key={serviceCode}
+                name={serviceCode}
+                label={names(`service.${serviceCode}`)}
+                hint={t('listPrice', { amount: formats.money(priceCents) })}
+              />
+            ))}
+            <SubmitButton label={common('save')} />
+          </Form>
+        )}
+      </QueryView>
+    </Dialog>
+  );
+}

@@ -1,0 +1,26 @@
+import MapPinIcon from 'lucide-react-native/icons/map-pin';
+import { useCustomersText } from '../../../providers/language/translations/useCustomersText';
+import { useNav } from '../../../providers/navigation/useNav';
+import { useOfficeCounts } from '../../../providers/queries/useOffice';
+import { Banner } from '../../ui/Banner';
+
+export function PinsNotice() {
+  const t = useCustomersText();
+  const nav = useNav();
+  const { pinsToPlace = 0, pinsBeingFound = 0 } = useOfficeCounts().data ?? {};
+  return (
+    <>
+      {pinsToPlace > 0 && (
+        <Banner
+          tone="warning"
+          icon={MapPinIcon}
+          title={t('pinsToPlace', { count: pinsToPlace })}
+          action={{ label: t('placePins'), onPress: () => nav.to('Pins') }}
+        />
+      )}
+      {pinsBeingFound > 0 && (
+        <Banner icon={MapPinIcon} message={t('pinsBeingFound', { count: pinsBeingFound })} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ImportRemark } from '@lawn/domain/types/customerImport';
+import { useImportText } from '../../../providers/language/translations/useImportText';
+import { Button } from '../../ui/Button';
+import { ListGroup } from '../../ui/ListGroup';
+import { ListItem } from '../../ui/ListItem';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { useShowMore } from '../useShowMore';
+
+function RemarkList({ remarks, firstCount }: { remarks: ImportRemark[]; firstCount: number }) {
+  const t = useImportText();
+  const { shown, showMore } = useShowMore({ items: remarks }, firstCount);
+  return (
+    <>
+      <ListGroup>
+        {shown.map(({ row, kind, message }, index) => (
+          <ListItem key={index} title={t('row', { row })} tone={kind === 'error' ? 'danger' : undefined}>
+            <Text>{message}</Text>
+          </ListItem>
+        ))}
+      </ListGroup>
+      {showMore && <Button variant="quiet" label={t('more')} onPress={showMore} />}
+    </>
+  );
+}
+
+export function ImportRemarks({ remarks }: { remarks: ImportRemark[] }) {
+  const t = useImportText();
+  const errors = remarks.filter(({ kind }) => kind === 'error');
+  const notes = remarks.filter(({ kind }) => kind === 'note');
+  return (
+    <>
+      {errors.length > 0 && (
+        <Section title={t('errors', { count: new Set(errors.map(({ row }) => row)).size })}>
+          <Text tone="muted">{t('errorsHelp')}</Text>
+          <RemarkList remarks={errors} firstCount={10} />
+        </Section>
+      )}
+      {notes.length > 0 && (
+        <Section title={t('notes', { count: notes.length })}>
+          <RemarkList remarks={notes} firstCount={3} />
+        </Section>
+      )}
+    </>
+  );
+}

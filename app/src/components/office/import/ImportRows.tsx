@@ -1,0 +1,57 @@
+import { formatPhone } from '@lawn/domain/services/formats';
+import type { ImportRow } from '@lawn/domain/types/customerImport';
+import { useDomainText } from '../../../providers/language/translations/useDomainText';
+import { useImportText } from '../../../providers/language/translations/useImportText';
+import { useFormats } from '../../../providers/language/useFormats';
+import { useServiceNames } from '../../booking/useServiceNames';
+import { Button } from '../../ui/Button';
+import { ListGroup } from '../../ui/ListGroup';
+import { ListItem } from '../../ui/ListItem';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { addressLine, dotted } from '../phrases';
+import { useShowMore } from '../useShowMore';
+
+function RowAsRead({ row }: { row: ImportRow }) {
+  const t = useImportText();
+  const names = useDomainText();
+  const serviceNames = useServiceNames();
+  const formats = useFormats();
+  const work = dotted(
+    names(`size.${row.sizeTier}`),
+    row.services && serviceNames(row.services),
+    row.everyWeeks && t('everyWeeks', { count: row.everyWeeks }),
+    row.everyWeeks && row.nextDate && t('next', { day: formats.day(row.nextDate, 'withYear') }),
+  );
+  return (
+    <ListItem
+      title={row.name}
+      subtitle={dotted(t('row', { row: row.row }), row.phone && formatPhone(row.phone), row.email)}
+      trailing={row.priceCents ? formats.money(row.priceCents) : undefined}
+    >
+      <Text variant="caption">{addressLine(row.address)}</Text>
+      <Text variant="caption">{work}</Text>
+      {row.gateNotes ? (
+        <Text variant="caption" tone="muted">
+          {row.gateNotes}
+        </Text>
+      ) : null}
+    </ListItem>
+  );
+}
+
+export function ImportRows({ rows }: { rows: ImportRow[] }) {
+  const t = useImportText();
+  const { shown, showMore } = useShowMore({ items: rows }, 10);
+  if (rows.length === 0) return null;
+  return (
+    <Section title={t('rows')}>
+      <ListGroup>
+        {shown.map((row) => (
+          <RowAsRead key={row.row} row={row} />
+        ))}
+      </ListGroup>
+      {showMore && <Button variant="quiet" label={t('more')} onPress={showMore} />}
+    </Section>
+  );
+}

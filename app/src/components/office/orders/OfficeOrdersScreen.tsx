@@ -1,0 +1,73 @@
+import { orderFilterSchema } from '@lawn/domain/types/office';
+import { useState } from 'react';
+import { useOrderToolsText } from '../../../providers/language/translations/useOrderToolsText';
+import { useNav } from '../../../providers/navigation/useNav';
+import { useParams } from '../../../providers/navigation/useParams';
+import { useOrderSearch } from '../../../providers/queries/useOffice';
+import { EmptyState } from '../../ui/EmptyState';
+import { ListScreen } from '../../ui/ListScreen';
+import { Select } from '../../ui/Select';
+import { SplitView } from '../../ui/SplitView';
+import { TextField } from '../../ui/TextField';
+import { useSettled } from '../useSettled';
+import { OrderPane } from './OrderPane';
+import { OrderRow } from './OrderRow';
+
+export function OfficeOrdersScreen() {
+  const t = useOrderToolsText();
+  const nav = useNav();
+  const params = useParams<'Orders'>();
+  const show = orderFilterSchema.safeParse(params.show).data ?? 'all';
+  const [typed, setTyped] = useState('');
+  const q = useSettled(typed);
+  const orders = useOrderSearch({ q, show });
+  const filters = orderFilterSchema.options.map((value) => ({ value, label: t(`filter.${value}`) }));
+
+  const list = (
+    <ListScreen
+      title={t('title')}
+      header={
+        <>
+          <TextField
+            hideLabel
+            kind="search"
+            label={t('search')}
+            maxLength={100}
+            value={typed}
+            onChange={setTyped}
+          />
+          <Select
+            hideLabel
+            label={t('show')}
+            options={filters}
+            value={show}
+            onChange={(value) => nav.setParams({ show: value })}
+          />
+        </>
+      }
+      query={orders}
+      renderItem={(order) => (
+        <OrderRow
+          order={order}
+          selected={order.id === params.id}
+          onPress={() => nav.setParams({ id: order.id })}
+        />
+      )}
+      empty={
+        q || show !== 'all' ? (
+          <EmptyState art="search" title={t('noMatches')} message={t('noMatchesMessage')} />
+        ) : (
+          <EmptyState art="orders" title={t('noOrders')} message={t('noOrdersMessage')} />
+        )
+      }
+    />
+  );
+  return (
+    <SplitView
+      list={list}
+      detail={params.id ? <OrderPane key={params.id} id={params.id} /> : null}
+      placeholder={orders.items?.length ? <EmptyState art="orders" title={t('pick')} /> : null}
+      onClose={() => nav.setParams({ id: undefined })}
+    />
+  );
+}

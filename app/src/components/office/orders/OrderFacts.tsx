@@ -1,0 +1,56 @@
+import { jobStatuses } from '@lawn/domain/services/orderTransitions';
+import type { OrderDetail } from '@lawn/domain/types/order';
+import { useDomainText } from '../../../providers/language/translations/useDomainText';
+import { useOrderToolsText } from '../../../providers/language/translations/useOrderToolsText';
+import { useFormats } from '../../../providers/language/useFormats';
+import { useServiceNames } from '../../booking/useServiceNames';
+import { Card } from '../../ui/Card';
+import { Divider } from '../../ui/Divider';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { ValueRow } from '../../ui/ValueRow';
+import { addressLine, dotted } from '../phrases';
+
+function Note({ label, text }: { label: string; text?: string | null }) {
+  return (
+    <Stack gap={2}>
+      <Text variant="label" tone="muted">
+        {label}
+      </Text>
+      {text ? <Text>{text}</Text> : null}
+    </Stack>
+  );
+}
+
+/** Where, when and by whom. */
+export function OrderFacts({ order }: { order: OrderDetail }) {
+  const t = useOrderToolsText();
+  const names = useDomainText();
+  const serviceNames = useServiceNames();
+  const formats = useFormats();
+  const { address, yard, rating, completedAt } = order;
+  const isJob = jobStatuses.includes(order.status);
+  return (
+    <Card>
+      <Stack gap={2}>
+        {address && <Text variant="strong">{addressLine(address)}</Text>}
+        <Text variant="caption" tone="muted">
+          {dotted(serviceNames(order.services), names(`size.${order.sizeTier}`), yard?.hasDog && t('hasDog'))}
+        </Text>
+      </Stack>
+      <Divider />
+      <ValueRow label={t('serviceBy')} value={formats.day(order.serviceByDate)} />
+      {isJob && (
+        <ValueRow
+          label={t('plannedFor')}
+          value={order.plannedDate ? formats.day(order.plannedDate) : t('notYet')}
+        />
+      )}
+      {completedAt && <ValueRow label={t('finished')} value={formats.instant(completedAt, order.timeZone)} />}
+      {(isJob || completedAt) && <ValueRow label={t('mower')} value={order.mowerFirstName ?? t('notYet')} />}
+      {yard?.gateNotes ? <Note label={t('gateNotes')} text={yard.gateNotes} /> : null}
+      {order.completionNote ? <Note label={t('mowerNote')} text={order.completionNote} /> : null}
+      {rating && <Note label={t('rating', { count: rating.stars })} text={rating.comment} />}
+    </Card>
+  );
+}

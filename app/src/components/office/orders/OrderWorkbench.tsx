@@ -1,0 +1,73 @@
+import type { OrderDetail } from '@lawn/domain/types/order';
+import { useState, type ReactNode } from 'react';
+import { useOrderToolsText } from '../../../providers/language/translations/useOrderToolsText';
+import { useNav } from '../../../providers/navigation/useNav';
+import { OrderHistory } from '../../orders/OrderHistory';
+import { OrderPayments } from '../../orders/OrderPayments';
+import { PriceLines } from '../../orders/PriceLines';
+import { PhotoGallery } from '../../photos/PhotoGallery';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { MoneyNotes } from './MoneyNotes';
+import { OrderFacts } from './OrderFacts';
+import { OrderFlags } from './OrderFlags';
+import { ToolDialog } from './ToolDialog';
+import { toolsByFlag, toolsFor, type Tool } from './toolsFor';
+
+type Props = { order: OrderDetail; /** Drawn under the flags. */ customer?: ReactNode };
+
+/** An order with all that an agent can do about it. */
+export function OrderWorkbench({ order, customer }: Props) {
+  const t = useOrderToolsText();
+  const nav = useNav();
+  const [dialog, setDialog] = useState<Exclude<Tool, 'pay'>>();
+  const onTool = (tool: Tool) =>
+    tool === 'pay' ? nav.to('PayOrder', { id: order.id, customerId: order.customerId }) : setDialog(tool);
+  const besideFlags = order.flags?.flatMap((flag) => toolsByFlag[flag]) ?? [];
+  const tools = toolsFor(order).filter((tool) => !besideFlags.includes(tool));
+
+  return (
+    <>
+      <OrderFlags order={order} onTool={onTool} />
+      {customer}
+      <OrderFacts order={order} />
+      {tools.length > 0 && (
+        <Row wrap stacks gap="sm">
+          {tools.map((tool) => (
+            <Button
+              key={tool}
+              writes
+              size="small"
+              variant={tool === 'cancel' ? 'danger' : 'secondary'}
+              label={t(`tool.${tool}`)}
+              onPress={() => onTool(tool)}
+            />
+          ))}
+        </Row>
+      )}
+      <PhotoGallery order={order} />
+      <Section
+        title={t('payments')}
+        action={
+          order.status === 'completed' && (
+            <Button
+              variant="quiet"
+              size="small"
+              label={t('tool.receipt')}
+              onPress={() => nav.to('Receipt', { id: order.id })}
+            />
+          )
+        }
+      >
+        <MoneyNotes order={order} />
+        <PriceLines order={order} />
+        <OrderPayments order={order} />
+      </Section>
+      <Section title={t('history')}>
+        <OrderHistory order={order} />
+      </Section>
+      {dialog && <ToolDialog tool={dialog} order={order} onClose={() => setDialog(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Flag } from '@lawn/domain/types/order';
+
+const urgentFlags: Flag[] = ['overdue', 'payment_due', 'refund_failed', 'dispute', 'processor_mismatch'];
+
+export const flagTone = (flag: Flag) => (urgentFlags.includes(flag) ? 'danger' : 'warning');

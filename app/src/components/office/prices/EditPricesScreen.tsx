@@ -1,0 +1,99 @@
+import {
+  serviceCodeSchema,
+  sizeTierSchema,
+  type ServiceCode,
+  type ServicePrice,
+} from '@lawn/domain/types/price';
+import { useState } from 'react';
+import { useToast } from '../../../providers/feedback/useToast';
+import { useDomainText } from '../../../providers/language/translations/useDomainText';
+import { usePriceSettingsText } from '../../../providers/language/translations/usePriceSettingsText';
+import { useNav } from '../../../providers/navigation/useNav';
+import { usePrices, useSetPrice } from '../../../providers/queries/usePrices';
+import { Card } from '../../ui/Card';
+import { Form } from '../../ui/form/Form';
+import { FormMoney } from '../../ui/form/FormMoney';
+import { FormNumber } from '../../ui/form/FormNumber';
+import { SubmitButton } from '../../ui/form/SubmitButton';
+import { Grid } from '../../ui/Grid';
+import { QueryPlaceholder } from '../../ui/QueryView';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { changedPrices, gridOf, priceGridSchema } from './priceGrid';
+
+function ServiceFields({ serviceCode }: { serviceCode: ServiceCode }) {
+  const t = usePriceSettingsText();
+  const names = useDomainText();
+  const service = names(`service.${serviceCode}`);
+  return (
+    <Card gap="md">
+      <Text variant="heading">{service}</Text>
+      <Grid minWidth={230} gap="lg">
+        {sizeTierSchema.options.map((sizeTier) => {
+          const size = names(`size.${sizeTier}`);
+          const cell = `${serviceCode}.${sizeTier}`;
+          return (
+            <Row key={sizeTier} stacks gap="sm" align="start">
+              <Stack grow style={{ flexGrow: 3 }}>
+                <FormMoney
+                  name={`${cell}.priceCents`}
+                  label={size}
+                  aria-label={t('priceOf', { service, size })}
+                />
+              </Stack>
+              <Stack grow style={{ flexGrow: 2 }}>
+                <FormNumber
+                  name={`${cell}.minutes`}
+                  label={t('minutes')}
+                  aria-label={t('minutesOf', { service, size })}
+                />
+              </Stack>
+            </Row>
+          );
+        })}
+      </Grid>
+    </Card>
+  );
+}
+
+function PricesForm({ prices }: { prices: ServicePrice[] }) {
+  const t = usePriceSettingsText();
+  const nav = useNav();
+  const toast = useToast();
+  const setPrice = useSetPrice();
+  const [before] = useState(prices);
+  return (
+    <Form
+      schema={priceGridSchema}
+      initialValues={gridOf(before)}
+      onSubmit={async (grid) => {
+        for (const price of changedPrices(before, grid)) await setPrice.mutateAsync(price);
+        toast(t('saved'));
+        nav.back();
+      }}
+    >
+      <Screen title={t('prices')} width="wide" footer={<SubmitButton label={t('savePrices')} />}>
+        <Text tone="muted">{t('pricesHelp')}</Text>
+        {serviceCodeSchema.options.map((serviceCode) => (
+          <ServiceFields key={serviceCode} serviceCode={serviceCode} />
+        ))}
+        <Text variant="caption" tone="muted">
+          {t('pricesEffect')}
+        </Text>
+      </Screen>
+    </Form>
+  );
+}
+
+export function EditPricesScreen() {
+  const t = usePriceSettingsText();
+  const prices = usePrices();
+  if (prices.data) return <PricesForm prices={prices.data.items} />;
+  return (
+    <Screen title={t('prices')} width="wide">
+      <QueryPlaceholder query={prices} />
+    </Screen>
+  );
+}

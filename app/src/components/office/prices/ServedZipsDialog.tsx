@@ -1,0 +1,54 @@
+import { postalCodeSchema } from '@lawn/domain/types/address';
+import { servedZipsSchema } from '@lawn/domain/types/price';
+import { useCommonText } from '../../../providers/language/translations/useCommonText';
+import { usePriceSettingsText } from '../../../providers/language/translations/usePriceSettingsText';
+import { useServedZips, useSetServedZips } from '../../../providers/queries/useServiceArea';
+import { Dialog } from '../../ui/Dialog';
+import { Form } from '../../ui/form/Form';
+import { FormInput } from '../../ui/form/FormInput';
+import { SubmitButton } from '../../ui/form/SubmitButton';
+import { useFormField } from '../../ui/form/useFormField';
+import { QueryView } from '../../ui/QueryView';
+
+const zipsIn = (typed = '') => ({ postalCodes: typed.split(/[\s,;]+/).filter(Boolean) });
+
+/** In a long pasted list, the error has to say which one is wrong. */
+function ZipsField() {
+  const t = usePriceSettingsText();
+  const field = useFormField<string>('postalCodes');
+  const wrong = zipsIn(field.value).postalCodes.find((zip) => !postalCodeSchema.safeParse(zip).success);
+  const error = field.error && wrong ? `"${wrong}": ${field.error}` : field.error;
+  return (
+    <FormInput
+      {...field}
+      name="postalCodes"
+      kind="multiline"
+      label={t('zips')}
+      hint={t('zipsHint')}
+      error={error}
+    />
+  );
+}
+
+export function ServedZipsDialog({ onClose }: { onClose: () => void }) {
+  const t = usePriceSettingsText();
+  const common = useCommonText();
+  const setZips = useSetServedZips();
+  return (
+    <Dialog title={t('servedZips')} onClose={onClose}>
+      <QueryView query={useServedZips()}>
+        {({ postalCodes }) => (
+          <Form
+            schema={servedZipsSchema}
+            initialValues={{ postalCodes: postalCodes.join(', ') }}
+            toInput={(values) => zipsIn(values.postalCodes)}
+            onSubmit={(input) => setZips.mutateAsync(input).then(onClose)}
+          >
+            <ZipsField />
+            <SubmitButton label={common('save')} />
+          </Form>
+        )}
+      </QueryView>
+    </Dialog>
+  );
+}

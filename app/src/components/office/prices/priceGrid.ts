@@ -1,0 +1,47 @@
+import {
+  serviceCodeSchema,
+  servicePriceSchema,
+  sizeTierSchema,
+  type ServiceCode,
+  type ServicePrice,
+  type SetServicePrice,
+  type SizeTier,
+} from '@lawn/domain/types/price';
+import { z } from 'zod';
+import { typedPriceSchema } from './typedPriceSchema';
+
+const cellSchema = z
+  .object({ priceCents: typedPriceSchema, minutes: servicePriceSchema.shape.minutes.nullish() })
+  .optional();
+
+/** The form's values: `mow.small.priceCents`. An empty price means "not offered". */
+export const priceGridSchema = z.partialRecord(
+  serviceCodeSchema,
+  z.partialRecord(sizeTierSchema, cellSchema),
+);
+type PriceGrid = z.infer<typeof priceGridSchema>;
+
+export const findPrice = (prices: ServicePrice[], serviceCode: ServiceCode, sizeTier: SizeTier) =>
+  prices.find((price) => price.serviceCode === serviceCode && price.sizeTier === sizeTier);
+
+export function gridOf(prices: ServicePrice[]) {
+  const grid: PriceGrid = {};
+  for (const { serviceCode, sizeTier, active, priceCents, minutes } of prices) {
+    (grid[serviceCode] ??= {})[sizeTier] = { priceCents: active ? priceCents : null, minutes };
+  }
+  return grid;
+}
+
+/** Only what was edited is sent, so the audit trail stays true and another agent's change is not undone. */
+export const changedPrices = (before: ServicePrice[], grid: PriceGrid): SetServicePrice[] =>
+  serviceCodeSchema.options.flatMap((serviceCode) =>
+    sizeTierSchema.options.flatMap((sizeTier) => {
+      const old = findPrice(before, serviceCode, sizeTier);
+      const cell = grid[serviceCode]?.[sizeTier];
+      const active = Boolean(cell?.priceCents);
+      const priceCents = cell?.priceCents ?? old?.priceCents;
+      const minutes = cell?.minutes ?? old?.minutes;
+      const isSame = old?.active === active && old.priceCents === priceCents && old.minutes === minutes;
+      return priceCents === undefined || isSame ? [] : { serviceCode, sizeTier, priceCents, active, minutes };
+    }),
+  );

@@ -1,0 +1,82 @@
+import { defineText } from '../defineText';
+
+export const useFlagsText = defineText('flags', {
+  title: { en: 'Needs attention', es: 'Por atender' },
+  reason: { en: 'Reason', es: 'Motivo' },
+  allReasons: { en: 'All reasons', es: 'Todos los motivos' },
+  emptyTitle: { en: 'All clear', es: 'Todo en orden' },
+  emptyMessage: {
+    en: 'An order shows here when it is late, unpaid, disputed or badly rated.',
+    es: 'Un pedido aparece aquí si está atrasado, sin pagar, en disputa o mal calificado.',
+  },
+  pick: { en: 'Pick an order to see what it needs', es: 'Elige un pedido para ver qué necesita' },
+  select: { en: 'Select', es: 'Seleccionar' },
+  selectAll: { en: 'Select all', es: 'Seleccionar todo' },
+  clear: { en: 'Clear the flag', es: 'Quitar el aviso' },
+  clearNamed: { en: 'Clear the flag: {{flag}}', es: 'Quitar el aviso: {{flag}}' },
+  clearMany_zero: { en: 'Clear flags', es: 'Quitar avisos' },
+  clearMany_one: { en: 'Clear {{count}} order', es: 'Quitar {{count}} pedido' },
+  clearMany_other: { en: 'Clear {{count}} orders', es: 'Quitar {{count}} pedidos' },
+  clearTitle: { en: 'Clear these flags?', es: '¿Quitar estos avisos?' },
+  clearMessage: {
+    en: 'The orders leave this list and nothing else about them changes. Anything due stays due.',
+    es: 'Los pedidos salen de esta lista y nada más cambia. Lo que se debe se sigue debiendo.',
+  },
+  cleared: { en: 'Cleared', es: 'Aviso quitado' },
+
+  'name.rescheduled_often': { en: 'Rescheduled often', es: 'Muchos aplazamientos' },
+  'why.rescheduled_often': {
+    en: 'This job has been put off three times or more. Agree on a date with the customer.',
+    es: 'Este trabajo se aplazó tres veces o más. Acuerda una fecha con el cliente.',
+  },
+  'name.overdue': { en: 'Overdue', es: 'Atrasado' },
+  'why.overdue': {
+    en: "Its service-by date has passed and the work isn't done.",
+    es: 'Pasó su fecha límite y el trabajo no está hecho.',
+  },
+  'name.at_risk': { en: 'At risk', es: 'En riesgo' },
+  'why.at_risk': {
+    en: 'As it is planned now, it may miss its service-by date.',
+    es: 'Tal como está planeado, podría no cumplir su fecha límite.',
+  },
+  'name.no_fit': { en: "Doesn't fit a day", es: 'No cabe en ningún día' },
+  'why.no_fit': {
+    en: "No Mower has room for it in time, so it overfills someone's day.",
+    es: 'Ningún jardinero tiene espacio a tiempo, así que sobrecarga el día de alguien.',
+  },
+  'name.no_mower': { en: 'No Mower', es: 'Sin jardinero' },
+  'why.no_mower': {
+    en: 'You have no active Mower. It is assigned as soon as you have one.',
+    es: 'No tienes jardineros activos. Se asignará en cuanto tengas uno.',
+  },
+  'name.payment_due': { en: 'Payment due', es: 'Pago pendiente' },
+  'why.payment_due': {
+    en: "The work is done but the card was declined. The customer can't book until it is paid or written off.",
+    es: 'El trabajo está hecho, pero se rechazó la tarjeta. El cliente no puede reservar hasta que se pague o se condone.',
+  },
+  'name.money_unresolved': { en: 'Payment unconfirmed', es: 'Pago sin confirmar' },
+  'why.money_unresolved': {
+    en: "Braintree hasn't confirmed a payment for over a day. We keep trying; if it stays, ask their support.",
+    es: 'Braintree lleva más de un día sin confirmar un pago. Seguimos intentando; si continúa, consulta a su soporte.',
+  },
+  'name.refund_failed': { en: 'Refund failed', es: 'Reembolso fallido' },
+  'why.refund_failed': {
+    en: "A refund was refused, so the customer hasn't had that money. Try again, or pay them another way.",
+    es: 'Se rechazó un reembolso, así que el cliente no recibió ese dinero. Inténtalo de nuevo o págale de otra forma.',
+  },
+  'name.dispute': { en: 'Disputed', es: 'En disputa' },
+  'why.dispute': {
+    en: 'The customer challenged a charge with their bank. The details are under Payments.',
+    es: 'El cliente impugnó un cargo con su banco. Los detalles están en Pagos.',
+  },
+  'name.processor_mismatch': { en: 'Records differ', es: 'Registros distintos' },
+  'why.processor_mismatch': {
+    en: "Our payment records differ from Braintree's. Compare this order's payments with theirs.",
+    es: 'Nuestros registros de pago no coinciden con los de Braintree. Compara los pagos de este pedido con los suyos.',
+  },
+  'name.low_rating': { en: 'Low rating', es: 'Calificación baja' },
+  'why.low_rating': {
+    en: 'The customer gave two stars or fewer. Get in touch, and put it right.',
+    es: 'El cliente dio dos estrellas o menos. Habla con él y soluciónalo.',
+  },
+});

@@ -1,0 +1,40 @@
+import type {
+  Customer,
+  CustomerChange,
+  CustomerListItem,
+  NewCustomer,
+  UnplacedYard,
+} from '@lawn/domain/types/office';
+import type { PriceLine } from '@lawn/domain/types/price';
+import { useApiQuery } from '../api/useApiQuery';
+import { usePagedQuery } from '../api/usePagedQuery';
+import { useWrite } from '../api/useWrite';
+
+const pathOf = ({ id }: { id: string }) => `/office/customers/${id}`;
+
+export const useCustomerSearch = (q: string) =>
+  usePagedQuery<CustomerListItem>('/office/customers', { query: { q }, keepPrevious: true, persist: !q });
+
+export const useCustomer = (id: string | undefined) => useApiQuery<Customer>(id ? pathOf({ id }) : null);
+
+export const useAddCustomer = () =>
+  useWrite<NewCustomer, Customer>((body) => ({ path: '/office/customers', body }), { store: pathOf });
+
+export const useChangeCustomer = (id: string) =>
+  useWrite<CustomerChange, Customer>((body) => ({ method: 'PATCH', path: pathOf({ id }), body }), {
+    store: pathOf,
+  });
+
+export const useInviteCustomer = (id: string) =>
+  useWrite<void, Customer>(() => ({ path: `${pathOf({ id })}/invite` }), { store: pathOf });
+
+export const useSetOwnPrices = (yardId: string) =>
+  useWrite<PriceLine[]>(
+    (ownPrices) => ({ method: 'PUT', path: `/yards/${yardId}/prices`, body: { ownPrices } }),
+    {
+      refresh: ['/yards'],
+    },
+  );
+
+export const useUnplacedYards = () =>
+  usePagedQuery<UnplacedYard>('/office/unplaced-yards', { pollMs: 10_000 });

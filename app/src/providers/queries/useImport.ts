@@ -1,0 +1,43 @@
+import { addImportCounts, noImportCounts } from '@lawn/domain/services/importCounts';
+import {
+  importBatchRows,
+  type ImportPreview,
+  type ImportResult,
+  type ImportRow,
+} from '@lawn/domain/types/customerImport';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { api } from '../../services/api';
+import type { ApiFailure } from '../../types/apiFailure';
+
+export const usePreviewImport = () =>
+  useMutation<ImportPreview, ApiFailure, Blob>({
+    mutationFn: (body) => api({ path: '/office/import/preview', body, contentType: 'text/csv' }),
+  });
+
+/** Saves the rows batch by batch. After a failure, running it again goes on from where it stopped. */
+export function useRunImport(rows: ImportRow[]) {
+  const client = useQueryClient();
+  const [progress, setProgress] = useState<ImportResult & { savedRows: number }>({
+    savedRows: 0,
+    counts: noImportCounts,
+    remarks: [],
+  });
+
+  const run = useMutation<void, ApiFailure, { invite: boolean }>({
+    async mutationFn({ invite }) {
+      for (let first = progress.savedRows; first < rows.length; first += importBatchRows) {
+        const batch = rows.slice(first, first + importBatchRows);
+        const saved = await api<ImportResult>({ path: '/office/import', body: { rows: batch, invite } });
+        setProgress(({ counts, remarks }) => ({
+          savedRows: first + batch.length,
+          counts: addImportCounts(counts, saved.counts),
+          remarks: [...remarks, ...saved.remarks],
+        }));
+      }
+    },
+    onSettled: () => void client.invalidateQueries(),
+  });
+
+  return { run, progress };
+}

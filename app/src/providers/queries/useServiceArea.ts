@@ -1,0 +1,26 @@
+import type { CompanyInput } from '@lawn/domain/types/company';
+import type { ServedZips, TaxPlace, TaxRate } from '@lawn/domain/types/price';
+import { useApiQuery } from '../api/useApiQuery';
+import { usePagedQuery } from '../api/usePagedQuery';
+import { useWrite } from '../api/useWrite';
+
+export const useSetCompany = () =>
+  useWrite<CompanyInput>((body) => ({ method: 'PUT', path: '/company', body }), { store: '/company' });
+
+export const useTaxRates = () => usePagedQuery<TaxRate>('/tax-rates', { query: { limit: 100 } });
+
+export const useSetTaxRate = () =>
+  useWrite<TaxRate>((body) => ({ method: 'PUT', path: '/tax-rates', body }), { refresh: ['/tax-rates'] });
+
+export const useRemoveTaxRate = () =>
+  useWrite<TaxPlace>(
+    ({ region, postalCode }) => ({ method: 'DELETE', path: '/tax-rates', query: { region, postalCode } }),
+    {
+      refresh: ['/tax-rates'],
+    },
+  );
+
+export const useServedZips = () => useApiQuery<ServedZips>('/served-zips');
+
+export const useSetServedZips = () =>
+  useWrite<ServedZips>((body) => ({ method: 'PUT', path: '/served-zips', body }), { store: '/served-zips' });
