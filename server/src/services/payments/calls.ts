@@ -42,9 +42,9 @@ async function prepareSale(tx: Tx, { payment, isWanted }: Step & { kind: 'sale' 
     .where(eq(paymentMethods.id, payment.methodId));
   const cards = await tx.select().from(paymentMethods).where(inArray(paymentMethods.userId, owner));
   const methodId = payment.kind === 'tip' ? payment.methodId : bill.methodId;
-  const shouldSend = isWanted && (!wasSent || occasion.customerAsks || !isAttended(payment));
-  const sendOn = (shouldSend && cards.find((card) => card.id === methodId)) || null;
   const mayGiveUp = !isWanted || now >= giveUpAt(payment);
+  const shouldSend = isWanted && (occasion.customerAsks || !isAttended(payment) || (!wasSent && !mayGiveUp));
+  const sendOn = (shouldSend && cards.find((card) => card.id === methodId)) || null;
   if (sendOn) await changePayment(tx, payment, { methodId, unansweredSince: now });
   return saleCall({ payment, wasSent, sendOn, mayGiveUp, cards }, isWanted);
 }

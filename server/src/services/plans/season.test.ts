@@ -1,3 +1,4 @@
+import { weekdayOf } from '@lawn/domain/services/days';
 import { expect, it } from 'vitest';
 import { ok, useTestServer } from '../../../test/useTestServer.ts';
 
@@ -15,23 +16,25 @@ it('charges a weekly plan exactly right through a season of rain, a skip, a pric
 
   const happenings = {
     '2027-04-22': async () => ok(mower.post(`/orders/${(await jobsDue())[0].id}/weather-delay`, {})),
-    '2027-05-10': () => ok(customer.post(`${path}/skip`, {})),
-    '2027-06-11': () => ok(agent.put('/prices', { serviceCode: 'mow', sizeTier: 'small', priceCents: 3500 })),
-    '2027-06-14': () => ok(customer.patch(path, { expectedTotalCents: 4871 })),
+    '2027-05-08': () => ok(customer.post(`${path}/skip`, {})),
+    '2027-06-10': () => ok(agent.put('/prices', { serviceCode: 'mow', sizeTier: 'small', priceCents: 3500 })),
+    '2027-06-12': () => ok(customer.patch(path, { expectedTotalCents: 4871 })),
     // The card was good through July. The visit of August 5 was held on it, and the next could not be.
-    '2027-08-16': async () => {
+    '2027-08-14': async () => {
       expect(await ok(customer.get(path))).toMatchObject({ status: 'paused', pauseReason: 'card_declined' });
       const card = await ok(customer.post('/payment-methods', { nonce: 'fake-valid-mastercard-nonce' }));
       await ok(customer.patch(path, { paymentMethodId: card.id }));
     },
-    '2027-09-17': () => ok(customer.post(`${path}/end`, {})),
+    '2027-09-18': () => ok(customer.post(`${path}/end`, {})),
   };
 
   while (t.day() < '2027-09-25') {
     await happenings[t.day()]?.();
     for (const job of await jobsDue()) await t.finish(mower, job.id);
-    if (t.day().endsWith('1')) await Promise.all([ok(agent.get('/me')), ok(customer.get('/me'))]);
-    await t.advanceHours(24);
+    // A session ends after sixty days unused.
+    for (const person of [agent, customer]) await ok(person.get('/me'));
+    // Visits fall on Thursdays, and are booked on the Saturdays before.
+    await t.advanceHours(24 * { 1: 3, 4: 2, 6: 5 }[weekdayOf(t.day())]);
   }
 
   // 24 Thursdays from April 8 to September 16. Ten come before the rise, less the skip; of the 14 after, August 12 is lost.
