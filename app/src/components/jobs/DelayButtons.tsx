@@ -7,8 +7,6 @@ import { useToast } from '../../providers/feedback/useToast';
 import { useJobsText } from '../../providers/language/translations/useJobsText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useOrderAction } from '../../providers/queries/useOrders';
-import { Button } from '../ui/Button';
-import { ButtonRow } from '../ui/ButtonRow';
 import { Dialog } from '../ui/Dialog';
 import { Form } from '../ui/form/Form';
 import { FormField } from '../ui/form/FormField';
@@ -17,6 +15,7 @@ import { SubmitButton } from '../ui/form/SubmitButton';
 import { RadioCards } from '../ui/RadioCards';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { ActionTile, ActionTiles } from './ActionTile';
 
 type DialogProps = { job: Job; onClose: () => void; onDelayed: (order: OrderDetail) => void };
 
@@ -74,13 +73,12 @@ export function DelayButtons({ job }: { job: Job }) {
       toast(t('delayedTo', { day: formats.day(serviceByDate) }));
     },
   };
-  const look = { writes: true, size: 'big', variant: 'secondary' } as const;
   return (
     <Section title={t('cannotWork')}>
-      <ButtonRow>
-        <Button {...look} icon={CloudRain} label={t('weatherDelay')} onPress={() => setOpen('weather')} />
-        <Button {...look} icon={Lock} label={t('cannotGetIn')} onPress={() => setOpen('noAccess')} />
-      </ButtonRow>
+      <ActionTiles>
+        <ActionTile writes icon={CloudRain} label={t('weatherDelay')} onPress={() => setOpen('weather')} />
+        <ActionTile writes icon={Lock} label={t('cannotGetIn')} onPress={() => setOpen('noAccess')} />
+      </ActionTiles>
       {open === 'weather' && <WeatherDialog {...dialog} />}
       {open === 'noAccess' && <NoAccessDialog {...dialog} />}
     </Section>

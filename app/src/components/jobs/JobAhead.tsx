@@ -3,18 +3,15 @@ import { useDomainText } from '../../providers/language/translations/useDomainTe
 import { useJobsText } from '../../providers/language/translations/useJobsText';
 import { useFormats } from '../../providers/language/useFormats';
 import { Banner } from '../ui/Banner';
-import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Text } from '../ui/Text';
 import { ValueRow } from '../ui/ValueRow';
-import { CallButton } from './CallButton';
+import { ArrivalActions } from './ArrivalActions';
 import { DelayButtons } from './DelayButtons';
-import { DirectionsButton } from './DirectionsButton';
 import { GateNotes } from './GateNotes';
 import { JobFrame } from './JobFrame';
 import { JobMap } from './JobMap';
-import { OnMyWayButton } from './OnMyWayButton';
 import { JobPhotos } from './photos/JobPhotos';
 import { StartButton } from './StartButton';
 
@@ -30,6 +27,7 @@ export function JobAhead({ job, detail }: Props) {
       {delayCause && <Banner title={t(`delayed.${delayCause}`)} message={job.weatherNote ?? undefined} />}
       <JobMap yard={job.yard} />
       <GateNotes yard={job.yard} />
+      <ArrivalActions job={job} />
       <Card role="group" aria-label={t('services')}>
         <Text variant="large">{job.services.map((code) => domain(`service.${code}`)).join(' · ')}</Text>
         <Divider />
@@ -42,11 +40,6 @@ export function JobAhead({ job, detail }: Props) {
         <ValueRow label={t('serviceBy')} value={formats.day(job.serviceByDate)} />
         <ValueRow label={t('customer')} value={job.customer.firstName} />
       </Card>
-      <ButtonRow>
-        <DirectionsButton to={job.yard} />
-        <CallButton customer={job.customer} />
-      </ButtonRow>
-      <OnMyWayButton job={job} />
       <JobPhotos order={job} saved={detail?.photos} />
       <DelayButtons job={job} />
     </JobFrame>

@@ -1,6 +1,5 @@
 import type { Job } from '@lawn/domain/types/order';
 import type { ReactNode } from 'react';
-import { useLayout } from '../../providers/theme/useLayout';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { StatusChip } from '../ui/StatusChip';
@@ -8,23 +7,23 @@ import { Text } from '../ui/Text';
 import { DueChip } from './DueChip';
 import { useWorkSummary } from './useWorkSummary';
 
-type Props = { job: Job; stopNumber?: number; children?: ReactNode };
+type Props = { job: Job; stopNumber?: number; /** A last line. */ children?: ReactNode };
 
 /** Where, what and by when: the top of every card about a job. */
 export function JobHeading({ job, stopNumber, children }: Props) {
-  const { isLargeText } = useLayout();
   const summaryOf = useWorkSummary();
+  const summary = <Text tone="muted">{summaryOf(job)}</Text>;
   return (
-    <Row stacks align="start" justify="between">
-      <Stack grow gap={2}>
+    <Stack gap={2}>
+      <Row stacks gap="sm" align="start" justify="between">
         <Text variant="large">{stopNumber ? `${stopNumber} · ${job.yard.line1}` : job.yard.line1}</Text>
-        <Text tone="muted">{summaryOf(job)}</Text>
-        {children}
-      </Stack>
-      <Stack gap="xs" align={isLargeText ? 'flex-start' : 'flex-end'}>
         <DueChip job={job} />
+      </Row>
+      {children ? summary : null}
+      <Row stacks gap="sm" justify="between">
+        {children ?? summary}
         {job.status !== 'scheduled' && <StatusChip status={job.status} />}
-      </Stack>
-    </Row>
+      </Row>
+    </Stack>
   );
 }

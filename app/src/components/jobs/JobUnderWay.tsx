@@ -10,13 +10,11 @@ import { useFormats } from '../../providers/language/useFormats';
 import { useLanguage } from '../../providers/language/useLanguage';
 import { useOrderAction } from '../../providers/queries/useOrders';
 import { Button } from '../ui/Button';
-import { ButtonRow } from '../ui/ButtonRow';
 import { Checkbox } from '../ui/Checkbox';
 import { Section } from '../ui/Section';
 import { TextField } from '../ui/TextField';
-import { CallButton } from './CallButton';
+import { ArrivalActions } from './ArrivalActions';
 import { DelayButtons } from './DelayButtons';
-import { DirectionsButton } from './DirectionsButton';
 import { GateNotes, hasGate } from './GateNotes';
 import { JobFrame } from './JobFrame';
 import { JobMap } from './JobMap';
@@ -106,12 +104,9 @@ export function JobUnderWay({ job, detail }: Props) {
         onChange={(note) => change({ note })}
       />
       <DelayButtons job={job} />
-      <Section title={t('customer')}>
+      <Section title={t('yardOf', { name: job.customer.firstName })}>
         <JobMap yard={job.yard} />
-        <ButtonRow>
-          <DirectionsButton to={job.yard} />
-          <CallButton customer={job.customer} />
-        </ButtonRow>
+        <ArrivalActions job={job} />
       </Section>
     </JobFrame>
   );

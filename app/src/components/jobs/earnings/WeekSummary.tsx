@@ -30,6 +30,7 @@ export function WeekSummary({ weeks, week, onChoose }: Props) {
   const colors = useColors();
   const dollarTick = useDollarTick();
   const index = weeks.indexOf(week);
+  const before = weeks[index + 1];
   const firstCharted = index - (index % weeksCharted);
   const span = [week.weekStart, addDays(week.weekStart, 6)]
     .map((day) => formats.day(day, 'monthDay'))
@@ -42,17 +43,22 @@ export function WeekSummary({ weeks, week, onChoose }: Props) {
 
   return (
     <Card gap="md">
-      <Row wrap justify="between" align="start">
-        <Stack gap={2} style={{ maxWidth: '100%' }}>
+      <Row stacks gap={0} align="start">
+        <Stack grow gap={2}>
           <Text variant="strong" tone="muted" live>
             {index === 0 ? t('thisWeek') : span}
           </Text>
           <Text variant="figure" live testID="week-total">
             {formats.money(week.payCents + week.tipCents)}
           </Text>
+          {before && (
+            <Text tone="muted">
+              {t('weekBeforeWas', { amount: formats.money(before.payCents + before.tipCents) })}
+            </Text>
+          )}
         </Stack>
         <Row gap={0}>
-          <IconButton icon={ChevronLeft} label={t('weekBefore')} {...stepTo(weeks[index + 1])} />
+          <IconButton icon={ChevronLeft} label={t('weekBefore')} {...stepTo(before)} />
           <IconButton icon={ChevronRight} label={t('weekAfter')} {...stepTo(weeks[index - 1])} />
         </Row>
       </Row>

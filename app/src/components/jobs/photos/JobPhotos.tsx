@@ -7,11 +7,10 @@ import { usePhotosText } from '../../../providers/language/translations/usePhoto
 import { useUnsentPhotos } from '../../../providers/photos/useUnsentPhotos';
 import { useRemovePhoto } from '../../../providers/queries/usePhotos';
 import { SavedPhoto } from '../../photos/SavedPhoto';
-import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { ActionTile, ActionTiles } from '../ActionTile';
 import { AddPhotoDialog } from './AddPhotoDialog';
 import { RemovePhotoButton } from './RemovePhotoButton';
 import { UnsentPhotoTile } from './UnsentPhotoTile';
@@ -47,20 +46,18 @@ export function JobPhotos({ order, saved = [] }: Props) {
       )}
       <UploadNotices orderId={order.id} />
       {count < photoLimits.perOrder ? (
-        <ButtonRow>
+        <ActionTiles>
           {photoKindSchema.options
             .filter((kind) => isStarted || kind === 'before')
             .map((kind) => (
-              <Button
+              <ActionTile
                 key={kind}
-                size="big"
-                variant="secondary"
                 icon={Camera}
                 label={t(`addPhoto.${kind}`)}
                 onPress={() => setAdding(kind)}
               />
             ))}
-        </ButtonRow>
+        </ActionTiles>
       ) : (
         <Text tone="muted">{t('photosFull', { most: photoLimits.perOrder })}</Text>
       )}

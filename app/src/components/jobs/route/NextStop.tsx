@@ -2,13 +2,11 @@ import type { Job } from '@lawn/domain/types/order';
 import { useRouteText } from '../../../providers/language/translations/useRouteText';
 import { useNav } from '../../../providers/navigation/useNav';
 import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { Touchable } from '../../ui/Touchable';
-import { DirectionsButton } from '../DirectionsButton';
+import { ArrivalActions } from '../ArrivalActions';
 import { GateNotes } from '../GateNotes';
 import { JobHeading } from '../JobHeading';
-import { OnMyWayButton } from '../OnMyWayButton';
 import { StartButton } from '../StartButton';
 
 export function NextStop({ job, stopNumber }: { job: Job; stopNumber: number }) {
@@ -21,15 +19,12 @@ export function NextStop({ job, stopNumber }: { job: Job; stopNumber: number }) 
         <JobHeading job={job} stopNumber={stopNumber} />
       </Touchable>
       <GateNotes yard={job.yard} />
-      <ButtonRow>
-        <DirectionsButton to={job.yard} />
-        {job.status === 'in_progress' ? (
-          <Button size="big" label={t('finishUp')} onPress={open} />
-        ) : (
-          <StartButton job={job} onStarted={open} />
-        )}
-      </ButtonRow>
-      <OnMyWayButton job={job} />
+      <ArrivalActions job={job} />
+      {job.status === 'in_progress' ? (
+        <Button size="big" label={t('finishUp')} onPress={open} />
+      ) : (
+        <StartButton job={job} onStarted={open} />
+      )}
     </Card>
   );
 }

@@ -4,6 +4,7 @@ export const useEarningsText = defineText('earnings', {
   title: { en: 'Earnings', es: 'Ingresos' },
   thisWeek: { en: 'This week', es: 'Esta semana' },
   weekBefore: { en: 'Week before', es: 'Semana anterior' },
+  weekBeforeWas: { en: '{{amount}} the week before', es: '{{amount}} la semana anterior' },
   weekAfter: { en: 'Week after', es: 'Semana siguiente' },
   jobs: { en: 'Jobs', es: 'Trabajos' },
   pay: { en: 'Pay', es: 'Pago' },

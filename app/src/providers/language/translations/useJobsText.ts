@@ -9,7 +9,7 @@ export const useJobsText = defineText('jobs', {
     es: 'Los nuevos aparecerán aquí en cuanto sean tuyos.',
   },
   job: { en: 'Job', es: 'Trabajo' },
-  orderNumber: { en: 'Order {{number}}', es: 'Pedido {{number}}' },
+  orderNumber: { en: 'Order #{{number}}', es: 'Pedido #{{number}}' },
   allServices: { en: 'All four', es: 'Los cuatro' },
   dueToday: { en: 'By today', es: 'Para hoy' },
   dueBy: { en: 'By {{day}}', es: 'Para el {{day}}' },
@@ -28,7 +28,9 @@ export const useJobsText = defineText('jobs', {
   customer: { en: 'Customer', es: 'Cliente' },
 
   directions: { en: 'Directions', es: 'Cómo llegar' },
-  call: { en: 'Call {{name}}', es: 'Llamar a {{name}}' },
+  call: { en: 'Call', es: 'Llamar' },
+  knows: { en: '{{name}} knows', es: '{{name}} ya sabe' },
+  yardOf: { en: "{{name}}'s yard", es: 'El jardín de {{name}}' },
   cannotCall: {
     en: "This device can't call. The number is {{phone}}",
     es: 'Este dispositivo no puede llamar. El número es {{phone}}',

@@ -1,0 +1,53 @@
+import { dayAt } from '@lawn/domain/services/days';
+import { formatPhone } from '@lawn/domain/services/formats';
+import { canDo } from '@lawn/domain/services/orderTransitions';
+import type { Job } from '@lawn/domain/types/order';
+import Check from 'lucide-react-native/icons/check';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Phone from 'lucide-react-native/icons/phone';
+import Truck from 'lucide-react-native/icons/truck';
+import { Linking } from 'react-native';
+import { useToday } from '../../providers/clock/useToday';
+import { useToast } from '../../providers/feedback/useToast';
+import { useJobsText } from '../../providers/language/translations/useJobsText';
+import { useOrderAction } from '../../providers/queries/useOrders';
+import { openDirections } from '../../services/directions';
+import { ActionTile, ActionTiles } from './ActionTile';
+
+function OnMyWay({ job }: { job: Job }) {
+  const t = useJobsText();
+  const toast = useToast();
+  const today = useToday(job.timeZone);
+  const announce = useOrderAction(job.id, 'on-my-way');
+  const name = job.customer.firstName;
+  const isTold = job.onMyWayAt !== null && dayAt(new Date(job.onMyWayAt), job.timeZone) === today;
+  return (
+    <ActionTile
+      writes
+      icon={isTold ? Check : Truck}
+      label={isTold ? t('knows', { name }) : t('onMyWay')}
+      disabled={isTold}
+      busy={announce.isPending}
+      onPress={() => announce.mutate({}, { onSuccess: () => toast(t('toldOnMyWay', { name })) })}
+    />
+  );
+}
+
+/** What gets a Mower to the yard: directions, a call, and word that they are coming. */
+export function ArrivalActions({ job }: { job: Job }) {
+  const t = useJobsText();
+  const toast = useToast();
+  const { phone } = job.customer;
+  const drive = () => void openDirections(job.yard).catch(() => toast(t('cannotOpenMaps'), 'danger'));
+  const call = (number: string) =>
+    void Linking.openURL(`tel:${number}`).catch(() =>
+      toast(t('cannotCall', { phone: formatPhone(number) }), 'danger'),
+    );
+  return (
+    <ActionTiles>
+      <ActionTile icon={Navigation} label={t('directions')} onPress={drive} />
+      {canDo(job.status, 'on_my_way', 'mower') && <OnMyWay job={job} />}
+      {phone && <ActionTile icon={Phone} label={t('call')} onPress={() => call(phone)} />}
+    </ActionTiles>
+  );
+}

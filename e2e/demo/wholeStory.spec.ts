@@ -1,0 +1,90 @@
+import {
+  agree,
+  button,
+  calendarDay,
+  fillAddress,
+  ledgerOf,
+  reviewPath,
+  saveCard,
+  service,
+  shown,
+} from '../support/booking.ts';
+import { completeJob, startEarly } from '../support/mowing.ts';
+import { expect, test } from '../support/test.ts';
+
+test.use({ ownServer: 'story' });
+
+const demoBar = (page) => page.getByTestId('demo-bar');
+
+test('a visitor signs up, adds a yard and a card, books, mows it as the Mower, and sees the card charged', async ({
+  page,
+  api,
+}) => {
+  const [email, password] = ['jose@example.com', 'a long password'];
+  await page.goto('/');
+  await button(page, 'Sign up').click();
+  await page.getByLabel('Name').fill("José O'Neil-Nguyễn");
+  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await button(page, 'Sign up').click();
+
+  await button(page, 'Add a yard').click();
+  await fillAddress(page, '418 Alder Lane');
+  await button(page, 'Continue').click();
+  await button(page, 'Save yard').click();
+  await service(page, 'Mowing').click();
+  await service(page, 'Edging').click();
+  await button(page, 'Continue').click();
+  await calendarDay(page, await api.dayAhead({ timeZone: 'America/Los_Angeles' }, 5)).click();
+  await button(page, 'Review').click();
+  await button(page, /Add a card/).click();
+  await saveCard(page, 'Visa');
+  await button(page, 'Confirm').click();
+  await expect(shown(page, 'Held on Visa 1111')).toBeVisible();
+  const orderId = new URL(page.url()).pathname.split('/').at(-1);
+
+  await demoBar(page).getByRole('radio', { name: 'Mower' }).click();
+  await button(page, /418 Alder Lane.*Mowing, edging · Small.*Planned for/).click();
+  await startEarly(page);
+  await completeJob(page, "José's card is charged $40.00.");
+
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await button(page, 'Sign out').click();
+  await page.getByRole('heading', { name: 'Account' }).waitFor({ state: 'detached' });
+  await page.goto('/sign-in');
+  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await button(page, 'Sign in').click();
+  await page.getByRole('tab', { name: 'Orders' }).click();
+  await button(page, /Completed/).click();
+  await expect(shown(page, 'Charged to Visa 1111')).toBeVisible();
+  expect(await ledgerOf(api, orderId)).toEqual(['submitted_for_settlement 4000']);
+});
+
+test('the demo bar declines a card, shows the mail about it, moves the clock and changes account', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const owner = await api.aHomeowner();
+  await signIn(owner, await reviewPath(api, owner));
+  const nowMs = async () => Date.parse((await api.get(null, '/demo/clock')).now);
+
+  await button(page, 'Demo controls').click();
+  await page.getByRole('radio', { name: 'Decline' }).click();
+  await expect(page.getByRole('radio', { name: 'Decline' })).toBeChecked();
+  await agree(page, 'Close');
+  await button(page, 'Confirm').click();
+  await expect(shown(page, /Card declined, choose another card/)).toBeVisible();
+
+  await button(page, 'Outbox').click();
+  await expect(page.getByRole('dialog')).toContainText(/declined/i);
+  await agree(page, 'Close');
+
+  const beforeMs = await nowMs();
+  await button(page, 'Demo controls: Decline').click();
+  await agree(page, '+1 day');
+  await expect.poll(async () => Math.round(((await nowMs()) - beforeMs) / 3_600_000)).toBe(24);
+  await page.getByRole('dialog').getByRole('radio', { name: 'Agent' }).click();
+  await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
+});

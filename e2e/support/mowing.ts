@@ -1,0 +1,17 @@
+import { expect, type Page } from '@playwright/test';
+import { agree, button } from './booking.ts';
+
+/** Starts the job on screen. A new order is never planned for today, so the Mower is warned first. */
+export async function startEarly(page: Page) {
+  await button(page, 'Start').click();
+  await expect(page.getByRole('dialog')).toContainText(/This job is planned for \w+day/);
+  await agree(page, 'Start anyway');
+  await expect(button(page, 'Complete')).toBeVisible();
+}
+
+export async function completeJob(page: Page, warning: string | RegExp) {
+  await button(page, 'Complete').click();
+  await expect(page.getByRole('dialog')).toContainText(warning);
+  await agree(page, 'Complete job');
+  await expect(page.getByRole('heading', { name: 'Job done' })).toBeVisible();
+}
