@@ -4,6 +4,7 @@ import { useTicketCount } from '../../providers/queries/useTickets';
 import type { ScreenEntry } from '../../types/screens';
 import { AttentionScreen } from '../office/attention/AttentionScreen';
 import { AuditScreen } from '../office/audit/AuditScreen';
+import { BoardScreen } from '../office/board/BoardScreen';
 import { ActingForNotice } from '../office/customers/ActingForNotice';
 import { CustomersScreen } from '../office/customers/CustomersScreen';
 import { PinsScreen } from '../office/customers/PinsScreen';
@@ -17,6 +18,7 @@ import { PricesScreen } from '../office/prices/PricesScreen';
 import { ReportsScreen } from '../office/reports/ReportsScreen';
 import { SetupNotice } from '../office/setup/SetupNotice';
 import { SetupScreen } from '../office/setup/SetupScreen';
+import { TeamScreen } from '../office/team/TeamScreen';
 import { ReceiptScreen } from '../orders/receipt/ReceiptScreen';
 import { accountScreens } from './accountScreens';
 import { customerScreens } from './customerScreens';
@@ -26,6 +28,8 @@ export const agentScreens: ScreenEntry[] = [
   { name: 'Reports', path: 'office/reports', tab: 'Reports', component: ReportsScreen },
   { name: 'Receipt', path: 'office/orders/:id/receipt', tab: 'Orders', component: ReceiptScreen },
   ...accountScreens,
+  { name: 'Board', path: 'office/board', tab: 'Board', component: BoardScreen },
+  { name: 'Team', path: 'office/team/:id?', tab: 'Team', component: TeamScreen },
   {
     name: 'Attention',
     path: 'office/attention/:id?',

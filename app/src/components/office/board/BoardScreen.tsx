@@ -1,0 +1,118 @@
+import { addDays } from '@lawn/domain/services/days';
+import { isWet } from '@lawn/domain/services/serviceWindow';
+import type { Board } from '@lawn/domain/types/dispatch';
+import CloudRainIcon from 'lucide-react-native/icons/cloud-rain';
+import RouteIcon from 'lucide-react-native/icons/route';
+import { useState } from 'react';
+import { useBoardText } from '../../../providers/language/translations/useBoardText';
+import { useFormats } from '../../../providers/language/useFormats';
+import { useNav } from '../../../providers/navigation/useNav';
+import { useParams } from '../../../providers/navigation/useParams';
+import { useBoard, useReopenDay } from '../../../providers/queries/useBoard';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { QueryView } from '../../ui/QueryView';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { DayRoutes } from './DayRoutes';
+import { RainOutDialog } from './RainOutDialog';
+import { ReplanNews } from './ReplanNews';
+import { stopsInTrouble } from './stopsInTrouble';
+import { useWatchedReplan } from './useWatchedReplan';
+import { WeekStrip } from './WeekStrip';
+
+function DayChips({ board }: { board: Board }) {
+  const t = useBoardText();
+  const chanceOn = (day: string) => board.week.find((each) => each.day === day)?.rainChance;
+  const chance = chanceOn(board.day);
+  const tomorrow = board.day === board.today ? chanceOn(addDays(board.today, 1)) : null;
+  const troubleCount = stopsInTrouble(board).length;
+  return (
+    <>
+      {isWet(chance) && <Chip tone="info" icon={CloudRainIcon} label={t('rain', { chance })} />}
+      {isWet(tomorrow) && <Chip tone="info" label={t('rainTomorrow', { chance: tomorrow })} />}
+      {troubleCount > 0 && <Chip tone="danger" label={t('atRisk', { count: troubleCount })} />}
+    </>
+  );
+}
+
+function RainedOutBanner({ day }: { day: string }) {
+  const t = useBoardText();
+  const reopen = useReopenDay(day);
+  return (
+    <Banner
+      icon={CloudRainIcon}
+      title={t('rainedOut')}
+      message={t('rainedOutMessage')}
+      action={{ label: t('reopen'), writes: true, busy: reopen.isPending, onPress: () => reopen.mutate() }}
+    />
+  );
+}
+
+export function BoardScreen() {
+  const t = useBoardText();
+  const formats = useFormats();
+  const nav = useNav();
+  const { day, mower } = useParams<'Board'>();
+  const query = useBoard(day);
+  const replan = useWatchedReplan(query.refetch);
+  const [rainOutDay, setRainOutDay] = useState<string>();
+  const known = query.data;
+  const title = known ? formats.day(known.day, 'long') : t('title');
+
+  const actions = known && (
+    <Row wrap gap="sm">
+      <DayChips board={known} />
+      <Row wrap gap="sm" align="start">
+        {known.day >= known.today && !known.rainedOut && (
+          <Button
+            writes
+            variant="secondary"
+            size="small"
+            label={t('rainOut')}
+            disabled={query.isPlaceholderData}
+            onPress={() => setRainOutDay(known.day)}
+          />
+        )}
+        <Button
+          writes
+          size="small"
+          icon={RouteIcon}
+          label={t('replan')}
+          busy={replan.isBusy}
+          onPress={replan.start}
+        />
+      </Row>
+    </Row>
+  );
+
+  return (
+    <Screen
+      width="full"
+      title={title.charAt(0).toUpperCase() + title.slice(1)}
+      accessory={actions}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query}>
+        {(board) => (
+          <>
+            <ReplanNews replan={replan} />
+            <WeekStrip
+              board={board}
+              onChange={(picked) => nav.setParams({ day: picked === board.today ? undefined : picked })}
+            />
+            {board.rainedOut && board.day >= board.today && <RainedOutBanner day={board.day} />}
+            <DayRoutes board={board} mowerId={mower} onMowerChange={(id) => nav.setParams({ mower: id })} />
+            <Text variant="caption" tone="muted">
+              {replan.last && `${t('lastReplan', { when: formats.instant(replan.last.finishedAt) })} `}
+              {t('estimate')}
+            </Text>
+          </>
+        )}
+      </QueryView>
+      {rainOutDay && <RainOutDialog day={rainOutDay} onClose={() => setRainOutDay(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { isWet } from '@lawn/domain/services/serviceWindow';
+import type { Day } from '@lawn/domain/types/fields';
+import { useBoardText } from '../../../providers/language/translations/useBoardText';
+import { useFormats } from '../../../providers/language/useFormats';
+import { space } from '../../../providers/theme/tokens';
+import { useLayout } from '../../../providers/theme/useLayout';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+
+type Props = {
+  day: Day;
+  jobCount?: number;
+  rainChance: number | null;
+  isChosen: boolean;
+  /** There is room for words as well as figures. */
+  isRoomy?: boolean;
+  onPress: () => void;
+};
+
+const notableRainFrom = 30;
+
+export function DayTile({ day, jobCount, rainChance, isChosen, isRoomy, onPress }: Props) {
+  const t = useBoardText();
+  const formats = useFormats();
+  const { fontScale } = useLayout();
+  const jobs = jobCount === undefined ? null : t('jobs', { count: jobCount });
+  const rain = (rainChance ?? 0) >= notableRainFrom ? t('rain', { chance: rainChance }) : null;
+  const [weekday, date] = [formats.day(day, 'weekdayShort'), Number(day.slice(8))];
+  const tone = isChosen ? 'primary' : 'text';
+  return (
+    <Card
+      role="radio"
+      aria-checked={isChosen}
+      aria-label={[formats.day(day, 'long'), jobs, rain].filter(Boolean).join(', ')}
+      selected={isChosen}
+      tone={isWet(rainChance) ? 'info' : undefined}
+      gap={0}
+      onPress={onPress}
+      style={{
+        flexGrow: 1,
+        flexBasis: 44 * fontScale,
+        maxWidth: isRoomy ? undefined : 72 * fontScale,
+        alignItems: 'center',
+        paddingHorizontal: 0,
+        paddingVertical: space.sm,
+      }}
+    >
+      {isRoomy ? (
+        <>
+          <Text variant="strong" tone={tone}>{`${weekday} ${date}`}</Text>
+          <Text variant="caption" tone="muted">
+            {jobs}
+          </Text>
+        </>
+      ) : (
+        <>
+          <Text variant="caption" tone="muted">
+            {weekday}
+          </Text>
+          <Text variant="strong" tone={tone}>
+            {date}
+          </Text>
+        </>
+      )}
+      {rain && (
+        <Text variant="label" tone="info">
+          {isRoomy ? rain : `${rainChance}%`}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import { canDo } from '@lawn/domain/services/orderTransitions';
+import type { BoardStop } from '@lawn/domain/types/dispatch';
+import PinIcon from 'lucide-react-native/icons/pin';
+import { useState } from 'react';
+import { useBoardText } from '../../../providers/language/translations/useBoardText';
+import { useFlagsText } from '../../../providers/language/translations/useFlagsText';
+import { useFormats } from '../../../providers/language/useFormats';
+import { useNav } from '../../../providers/navigation/useNav';
+import { useServiceNames } from '../../booking/useServiceNames';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { Card } from '../../ui/Card';
+import { Chip } from '../../ui/Chip';
+import { Dialog } from '../../ui/Dialog';
+import { Row } from '../../ui/Row';
+import { StatusChip } from '../../ui/StatusChip';
+import { ValueRow } from '../../ui/ValueRow';
+import { flagTone } from '../orders/flagTone';
+import { MoveJobDialog } from './MoveJobDialog';
+
+export function StopDialog({ stop, onClose }: { stop: BoardStop; onClose: () => void }) {
+  const t = useBoardText();
+  const flags = useFlagsText();
+  const formats = useFormats();
+  const serviceNames = useServiceNames();
+  const nav = useNav();
+  const [isMoving, setIsMoving] = useState(false);
+  if (isMoving) return <MoveJobDialog orderId={stop.orderId} onClose={onClose} />;
+
+  const canMove = canDo(stop.status, 'assign', 'agent');
+  const openOrder = () => {
+    onClose();
+    nav.to('OrderDetail', { id: stop.orderId });
+  };
+  return (
+    <Dialog dismissable title={stop.line1 ?? t('noAddress')} onClose={onClose}>
+      <Row wrap gap="sm">
+        <StatusChip status={stop.status} />
+        <Chip label={t('order', { number: stop.number })} />
+        {stop.pinned && canMove && <Chip icon={PinIcon} label={t('pinned')} />}
+      </Row>
+      {stop.flags.map((flag) => (
+        <Banner
+          key={flag}
+          tone={flagTone(flag)}
+          title={flags(`name.${flag}`)}
+          message={flags(`why.${flag}`)}
+        />
+      ))}
+      <Card>
+        {stop.customerName ? <ValueRow label={t('customer')} value={stop.customerName} /> : null}
+        <ValueRow label={t('work')} value={serviceNames(stop.services)} />
+        <ValueRow label={t('time')} value={formats.minutes(stop.workMinutes)} />
+        <ValueRow label={t('serviceBy')} value={formats.day(stop.serviceByDate)} />
+      </Card>
+      <ButtonRow>
+        <Button variant="secondary" label={t('openOrder')} onPress={openOrder} />
+        {canMove && <Button writes label={t('move')} onPress={() => setIsMoving(true)} />}
+      </ButtonRow>
+    </Dialog>
+  );
+}

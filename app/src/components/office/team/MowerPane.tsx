@@ -1,0 +1,140 @@
+import type { Mower } from '@lawn/domain/types/team';
+import { useState } from 'react';
+import { useConfirm } from '../../../providers/feedback/useConfirm';
+import { useToast } from '../../../providers/feedback/useToast';
+import { useCommonText } from '../../../providers/language/translations/useCommonText';
+import { useTeamText } from '../../../providers/language/translations/useTeamText';
+import { useFormats } from '../../../providers/language/useFormats';
+import { useNav } from '../../../providers/navigation/useNav';
+import { useMower, useMowerAction } from '../../../providers/queries/useTeam';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { QueryView } from '../../ui/QueryView';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { ValueRow } from '../../ui/ValueRow';
+import { CallButton } from '../customers/CallButton';
+import { MowerBase } from './MowerBase';
+import { MowerChip } from './MowerChip';
+import { EditMowerDialog } from './mowerDialogs';
+import { MowerTimeOff } from './MowerTimeOff';
+import { useTeamFormats } from './useTeamFormats';
+
+function Shortcuts({ mower }: { mower: Mower }) {
+  const t = useTeamText();
+  const nav = useNav();
+  const toast = useToast();
+  const invite = useMowerAction(mower.id, 'invite');
+  const inviteAgain = () =>
+    invite.mutate(undefined, { onSuccess: () => toast(t('invited', { email: mower.email })) });
+  return (
+    <Row wrap stacks gap="sm" align="start">
+      {mower.phone && <CallButton phone={mower.phone} />}
+      <Button
+        variant="secondary"
+        size="small"
+        label={t('onBoard')}
+        onPress={() => nav.to('Board', { mower: mower.id })}
+      />
+      {mower.status === 'invited' && (
+        <Button
+          writes
+          variant="secondary"
+          size="small"
+          label={t('sendAgain')}
+          busy={invite.isPending}
+          onPress={inviteAgain}
+        />
+      )}
+    </Row>
+  );
+}
+
+function WorkAndPay({ mower }: { mower: Mower }) {
+  const t = useTeamText();
+  const common = useCommonText();
+  const formats = useFormats();
+  const { weekdays } = useTeamFormats();
+  const [isEditing, setIsEditing] = useState(false);
+  const edit = (
+    <Button
+      writes
+      variant="quiet"
+      size="small"
+      label={common('edit')}
+      aria-label={t('editTitle')}
+      onPress={() => setIsEditing(true)}
+    />
+  );
+  return (
+    <Section title={t('work')} action={edit}>
+      <Card>
+        <ValueRow label={t('weekdays')} value={weekdays(mower.weekdays)} />
+        <ValueRow label={t('hours')} value={formats.minutes(mower.minutesPerDay)} />
+        <ValueRow
+          label={t('pay')}
+          value={t('payOf', { percent: formats.number(mower.payShareBasisPoints / 100, 2) })}
+        />
+      </Card>
+      {isEditing && <EditMowerDialog mower={mower} onClose={() => setIsEditing(false)} />}
+    </Section>
+  );
+}
+
+function MowerDetails({ mower }: { mower: Mower }) {
+  const t = useTeamText();
+  const confirm = useConfirm();
+  const deactivate = useMowerAction(mower.id, 'deactivate');
+  const reactivate = useMowerAction(mower.id, 'reactivate');
+  const askToDeactivate = async () => {
+    const question = { title: t('deactivateTitle', { name: mower.name }), message: t('deactivateMessage') };
+    if (await confirm({ ...question, confirmLabel: t('deactivate'), danger: true })) deactivate.mutate();
+  };
+
+  if (mower.status === 'deactivated') {
+    const action = {
+      label: t('reactivate'),
+      writes: true,
+      busy: reactivate.isPending,
+      onPress: () => reactivate.mutate(),
+    };
+    return (
+      <>
+        <Banner tone="muted" message={t('deactivatedMessage')} action={action} />
+        <WorkAndPay mower={mower} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Shortcuts mower={mower} />
+      <WorkAndPay mower={mower} />
+      <MowerTimeOff mower={mower} />
+      <MowerBase mower={mower} />
+      <Button
+        writes
+        variant="danger"
+        label={t('deactivate')}
+        busy={deactivate.isPending}
+        onPress={() => void askToDeactivate()}
+      />
+    </>
+  );
+}
+
+export function MowerPane({ id }: { id: string }) {
+  const t = useTeamText();
+  const query = useMower(id);
+  const known = query.data;
+  return (
+    <Screen
+      title={known?.name ?? t('aMower')}
+      subtitle={known?.email ?? undefined}
+      accessory={known && <MowerChip mower={known} />}
+    >
+      <QueryView query={query}>{(mower) => <MowerDetails mower={mower} />}</QueryView>
+    </Screen>
+  );
+}

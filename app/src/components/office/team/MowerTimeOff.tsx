@@ -1,0 +1,129 @@
+import { addDays } from '@lawn/domain/services/days';
+import { firstNameOf } from '@lawn/domain/services/formats';
+import type { Day } from '@lawn/domain/types/fields';
+import type { Mower, TimeOffInput } from '@lawn/domain/types/team';
+import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
+import TrashIcon from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useToast } from '../../../providers/feedback/useToast';
+import { useCommonText } from '../../../providers/language/translations/useCommonText';
+import { useTeamText } from '../../../providers/language/translations/useTeamText';
+import { useAddTimeOff, useRemoveTimeOff } from '../../../providers/queries/useTeam';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Calendar } from '../../ui/Calendar';
+import { Card } from '../../ui/Card';
+import { Dialog } from '../../ui/Dialog';
+import { IconButton } from '../../ui/IconButton';
+import { ListGroup } from '../../ui/ListGroup';
+import { ListItem } from '../../ui/ListItem';
+import { Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { useOfficeToday } from './useOfficeToday';
+import { useTeamFormats } from './useTeamFormats';
+
+const daysShown = 28;
+
+/** A later day picked after a single one ends the stretch. Any other pick starts again. */
+function extended(stretch: TimeOffInput | null, day: Day): TimeOffInput {
+  const isEnd = stretch && stretch.firstDay === stretch.lastDay && day > stretch.firstDay;
+  return { firstDay: isEnd ? stretch.firstDay : day, lastDay: day };
+}
+
+function TimeOffDialog({ mower, onClose }: { mower: Mower; onClose: () => void }) {
+  const t = useTeamText();
+  const formats = useTeamFormats();
+  const toast = useToast();
+  const add = useAddTimeOff(mower.id);
+  const [page, setPage] = useState(0);
+  const [stretch, setStretch] = useState<TimeOffInput | null>(null);
+  const first = addDays(useOfficeToday(), page * daysShown);
+
+  const saved = () => {
+    toast(t('timeOffSaved'));
+    onClose();
+  };
+  return (
+    <Dialog title={t('timeOffFor', { name: firstNameOf(mower.name) })} onClose={onClose}>
+      <Text tone="muted">{t('pickDays')}</Text>
+      <Calendar
+        label={t('timeOff')}
+        first={first}
+        last={addDays(first, daysShown - 1)}
+        value={stretch?.lastDay}
+        spanStart={stretch?.firstDay}
+        onChange={(day) => setStretch(extended(stretch, day))}
+      />
+      <Row wrap justify="between" gap="xs">
+        <Button
+          variant="quiet"
+          size="small"
+          label={t('earlierDates')}
+          disabled={page === 0}
+          onPress={() => setPage(page - 1)}
+        />
+        <Button variant="quiet" size="small" label={t('laterDates')} onPress={() => setPage(page + 1)} />
+      </Row>
+      {stretch && (
+        <Banner icon={CalendarOffIcon} title={formats.days(stretch)} message={t('timeOffEffect')} />
+      )}
+      {add.error && <Banner tone="danger" message={add.error.message} />}
+      <Button
+        writes
+        label={t('addTimeOff')}
+        disabled={!stretch}
+        busy={add.isPending}
+        onPress={() => stretch && void add.mutateAsync(stretch).then(saved, () => {})}
+      />
+    </Dialog>
+  );
+}
+
+export function MowerTimeOff({ mower }: { mower: Mower }) {
+  const t = useTeamText();
+  const common = useCommonText();
+  const formats = useTeamFormats();
+  const remove = useRemoveTimeOff(mower.id);
+  const [isAdding, setIsAdding] = useState(false);
+  const add = (
+    <Button
+      writes
+      variant="quiet"
+      size="small"
+      label={common('add')}
+      aria-label={t('addTimeOff')}
+      onPress={() => setIsAdding(true)}
+    />
+  );
+  return (
+    <Section title={t('timeOff')} action={add}>
+      {mower.timeOff.length === 0 ? (
+        <Card>
+          <Text tone="muted">{t('noTimeOff')}</Text>
+        </Card>
+      ) : (
+        <ListGroup>
+          {mower.timeOff.map((stretch) => (
+            <ListItem
+              key={stretch.id}
+              icon={CalendarOffIcon}
+              title={formats.days(stretch)}
+              trailing={
+                <IconButton
+                  writes
+                  icon={TrashIcon}
+                  tone="muted"
+                  label={t('removeTimeOff', { days: formats.days(stretch) })}
+                  disabled={remove.isPending}
+                  onPress={() => remove.mutate(stretch.id)}
+                />
+              }
+            />
+          ))}
+        </ListGroup>
+      )}
+      {isAdding && <TimeOffDialog mower={mower} onClose={() => setIsAdding(false)} />}
+    </Section>
+  );
+}

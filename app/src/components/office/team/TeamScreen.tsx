@@ -1,0 +1,64 @@
+import type { Mower } from '@lawn/domain/types/team';
+import UserPlusIcon from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { useTeamText } from '../../../providers/language/translations/useTeamText';
+import { useNav } from '../../../providers/navigation/useNav';
+import { useParams } from '../../../providers/navigation/useParams';
+import { useTeam } from '../../../providers/queries/useTeam';
+import { Avatar } from '../../ui/Avatar';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { ListItem } from '../../ui/ListItem';
+import { ListScreen } from '../../ui/ListScreen';
+import { SplitView } from '../../ui/SplitView';
+import { MowerChip } from './MowerChip';
+import { InviteMowerDialog } from './mowerDialogs';
+import { MowerPane } from './MowerPane';
+import { useTeamFormats } from './useTeamFormats';
+
+export function TeamScreen() {
+  const t = useTeamText();
+  const formats = useTeamFormats();
+  const nav = useNav();
+  const { id } = useParams<'Team'>();
+  const team = useTeam();
+  const [isInviting, setIsInviting] = useState(false);
+
+  const onInvited = (mower: Mower) => {
+    setIsInviting(false);
+    nav.setParams({ id: mower.id });
+  };
+  const summaryOf = ({ status, weekdays, unfinishedJobCount: count }: Mower) =>
+    status === 'deactivated' ? null : `${formats.weekdays(weekdays)} · ${t('jobs', { count })}`;
+
+  const list = (
+    <ListScreen
+      title={t('title')}
+      query={team}
+      footer={<Button writes icon={UserPlusIcon} label={t('invite')} onPress={() => setIsInviting(true)} />}
+      renderItem={(mower) => (
+        <ListItem
+          leading={<Avatar name={mower.name} />}
+          title={mower.name}
+          subtitle={summaryOf(mower)}
+          trailing={<MowerChip mower={mower} />}
+          selected={mower.id === id}
+          onPress={() => nav.setParams({ id: mower.id })}
+        />
+      )}
+      empty={<EmptyState art="people" title={t('empty')} message={t('emptyMessage')} />}
+    />
+  );
+  return (
+    <>
+      <SplitView
+        list={list}
+        listWidth={440}
+        detail={id ? <MowerPane key={id} id={id} /> : null}
+        placeholder={team.items?.length ? <EmptyState art="people" title={t('pick')} /> : null}
+        onClose={() => nav.setParams({ id: undefined })}
+      />
+      {isInviting && <InviteMowerDialog onInvited={onInvited} onClose={() => setIsInviting(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { formatPhone } from '@lawn/domain/services/formats';
+import { inviteMowerSchema, mowerChangeSchema, type InviteMower, type Mower } from '@lawn/domain/types/team';
+import { useToast } from '../../../providers/feedback/useToast';
+import { useCommonText } from '../../../providers/language/translations/useCommonText';
+import { useTeamText } from '../../../providers/language/translations/useTeamText';
+import { useChangeMower, useInviteMower } from '../../../providers/queries/useTeam';
+import { Dialog } from '../../ui/Dialog';
+import { Form, type FormValues } from '../../ui/form/Form';
+import { FormField } from '../../ui/form/FormField';
+import { FormNumber } from '../../ui/form/FormNumber';
+import { FormText } from '../../ui/form/FormText';
+import { SubmitButton } from '../../ui/form/SubmitButton';
+import { Segmented } from '../../ui/Segmented';
+import { WeekdayPicker } from '../../ui/WeekdayPicker';
+
+/** Each language in its own words. */
+const languages = [
+  { value: 'en', label: 'English' },
+  { value: 'es', label: 'Español' },
+];
+
+export function InviteMowerDialog({
+  onInvited,
+  onClose,
+}: {
+  onInvited: (mower: Mower) => void;
+  onClose: () => void;
+}) {
+  const t = useTeamText();
+  const toast = useToast();
+  const invite = useInviteMower();
+  const send = async (input: InviteMower) => {
+    onInvited(await invite.mutateAsync(input));
+    toast(t('invited', { email: input.email }));
+  };
+  // Autofill would offer the agent's own details.
+  return (
+    <Dialog title={t('invite')} onClose={onClose}>
+      <Form schema={inviteMowerSchema} initialValues={{ language: 'en' }} onSubmit={send}>
+        <FormText name="name" kind="name" autoComplete="off" label={t('name')} />
+        <FormText name="email" kind="email" autoComplete="off" label={t('email')} hint={t('emailHint')} />
+        <FormText name="phone" kind="phone" autoComplete="off" label={t('phone')} />
+        <FormField name="language">
+          {(field) => <Segmented {...field} label={t('language')} options={languages} />}
+        </FormField>
+        <SubmitButton label={t('sendInvitation')} />
+      </Form>
+    </Dialog>
+  );
+}
+
+/** The fields are named as the server names them, so that its errors land on them, but hold hours and percent. */
+const toChange = (values: FormValues) => ({
+  name: values.name ?? '',
+  phone: values.phone ?? null,
+  weekdays: values.weekdays ?? [],
+  minutesPerDay: Math.round((values.minutesPerDay ?? NaN) * 60),
+  payShareBasisPoints: Math.round((values.payShareBasisPoints ?? NaN) * 100),
+});
+
+export function EditMowerDialog({ mower, onClose }: { mower: Mower; onClose: () => void }) {
+  const t = useTeamText();
+  const common = useCommonText();
+  const change = useChangeMower(mower.id);
+  const values = {
+    name: mower.name,
+    phone: mower.phone && formatPhone(mower.phone),
+    weekdays: mower.weekdays,
+    minutesPerDay: Number((mower.minutesPerDay / 60).toFixed(2)),
+    payShareBasisPoints: mower.payShareBasisPoints / 100,
+  };
+  return (
+    <Dialog title={t('editTitle')} onClose={onClose}>
+      <Form
+        schema={mowerChangeSchema}
+        initialValues={values}
+        toInput={toChange}
+        onSubmit={(input) => change.mutateAsync(input).then(onClose)}
+      >
+        <FormText name="name" kind="name" autoComplete="off" label={t('name')} />
+        <FormText name="phone" kind="phone" autoComplete="off" label={t('phone')} />
+        <FormField name="weekdays">{(field) => <WeekdayPicker {...field} label={t('weekdays')} />}</FormField>
+        <FormNumber name="minutesPerDay" label={t('hours')} hint={t('hoursHint')} />
+        <FormNumber name="payShareBasisPoints" label={t('share')} hint={t('shareHint')} />
+        <SubmitButton label={common('save')} />
+      </Form>
+    </Dialog>
+  );
+}
