@@ -6,10 +6,10 @@ const [all, once, postgresOnly] = ['', '.once', '.postgres'].map((mark) => `serv
 const projects = [
   { name: 'domain', include: ['domain/**/*.test.ts'] },
   { name: 'app', include: ['app/checks/*.test.ts'] },
-  { name: 'server', include: [once, 'bench/**/*.test.ts'] },
+  { name: 'server', include: [once, '{bench,scripts}/**/*.test.ts'] },
   {
     name: 'server-pglite',
-    include: [all],
+    include: [all, 'e2e/firestore/*.test.ts'],
     exclude: [once, postgresOnly],
     globalSetup: 'server/test/setUpPglite.ts',
   },

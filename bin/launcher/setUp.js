@@ -14,7 +14,7 @@ const steps = {
   },
   server: {
     doing: 'Building the server',
-    inputs: ['package-lock.json', 'domain/src', 'server/src', 'scripts/buildServer.ts'],
+    inputs: ['package-lock.json', 'domain/src', 'server/src', 'scripts/buildServer.ts', 'scripts/bundle.ts'],
     stamp: 'dist/server/.stamp',
     run: () => run(process.execPath, ['scripts/buildServer.ts']),
   },

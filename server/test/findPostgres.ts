@@ -1,4 +1,4 @@
-import { globSync } from 'node:fs';
+import { globSync, realpathSync } from 'node:fs';
 import { delimiter, dirname, join } from 'node:path';
 
 const usualFolders = [
@@ -12,5 +12,5 @@ const usualFolders = [
 export function findPostgres(): string | undefined {
   const folders = [...(process.env.PATH ?? '').split(delimiter), ...usualFolders];
   const initdb = folders.flatMap((folder) => globSync(join(folder, 'initdb')).sort().reverse())[0];
-  return initdb && dirname(initdb);
+  return initdb && dirname(realpathSync(initdb));
 }

@@ -1,0 +1,46 @@
+# The server, PostgreSQL, and Caddy for HTTPS. Copy .env.example to .env and fill it in first.
+services:
+  server:
+    build: .
+    init: true
+    restart: unless-stopped
+    stop_grace_period: 30s
+    env_file: .env
+    environment:
+      DATABASE_URL: postgres://lawn:${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}@database/lawn
+      # Only Caddy can reach the server, from this network.
+      TRUSTED_PROXIES: 172.29.0.0/24
+    depends_on:
+      database:
+        condition: service_healthy
+
+  database:
+    image: postgres:17
+    restart: unless-stopped
+    shm_size: 256mb
+    environment:
+      POSTGRES_USER: lawn
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD}
+    volumes:
+      - database:/var/lib/postgresql/data
+    healthcheck:
+      test: [CMD, pg_isready, --host, 127.0.0.1, --username, lawn]
+      interval: 5s
+
+  proxy:
+    image: caddy:2
+    restart: unless-stopped
+    command: [caddy, reverse-proxy, --from, '${PUBLIC_URL:?Set PUBLIC_URL in .env}', --to, 'server:3000']
+    ports: ['80:80', '443:443']
+    volumes:
+      - certificates:/data
+
+networks:
+  default:
+    ipam:
+      config:
+        - subnet: 172.29.0.0/24
+
+volumes:
+  database:
+  certificates:
