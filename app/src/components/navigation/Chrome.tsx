@@ -6,6 +6,7 @@ import { ScreensContext } from '../../providers/navigation/useNav';
 import { useSession } from '../../providers/session/useSession';
 import { useLayout } from '../../providers/theme/useLayout';
 import { OfficeMenu } from './OfficeMenu';
+import { OfflineCopy } from './OfflineCopy';
 import { Sidebar } from './Sidebar';
 import { SignedInEffects } from './SignedInEffects';
 import { TabBar } from './TabBar';
@@ -39,6 +40,7 @@ export function Chrome({ state, children }: { state: NavigationState; children: 
         </View>
       )}
       {user && <SignedInEffects />}
+      {user?.role === 'homeowner' && <OfflineCopy />}
     </View>
   );
 }

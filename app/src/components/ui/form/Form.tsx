@@ -1,10 +1,11 @@
 import { checkFields, problemsIn } from '@lawn/domain/services/fieldErrors';
-import { FORM_ERROR, setIn, type FormApi } from 'final-form';
+import { FORM_ERROR, type FormApi } from 'final-form';
 import { useState, type ReactNode } from 'react';
 import { Form as FinalForm } from 'react-final-form';
 import type { z } from 'zod';
 import { useLanguage } from '../../../providers/language/useLanguage';
 import { isApiFailure } from '../../../types/apiFailure';
+import { nestedErrors } from './formErrors';
 import { InputOrder, InputOrderContext } from './InputOrder';
 import { LeaveGuard } from './LeaveGuard';
 
@@ -24,16 +25,6 @@ type Props<Clean> = {
   children: ReactNode;
 };
 
-/** Puts each problem on its field. One that has no field on the screen goes beside the submit button. */
-function placed(problems: Record<string, string>, fieldNames: string[]) {
-  let errors: object = {};
-  for (const [path, message] of Object.entries(problems)) {
-    const name = fieldNames.find((field) => `${path}.`.startsWith(`${field.replace(/\[(\d+)]/g, '.$1')}.`));
-    errors = setIn(errors, name ?? FORM_ERROR, message) ?? errors;
-  }
-  return errors;
-}
-
 /** Checks its fields with the schema that the server uses. It draws nothing, so it may wrap a whole Screen. */
 export function Form<Clean>({
   schema,
@@ -49,21 +40,19 @@ export function Form<Clean>({
 
   const validate = (values: FormValues) => {
     const { problems } = checkFields(schema, toInput(values));
-    return problems && placed(problemsIn(problems, language), inputOrder.fieldNames());
+    return problems && nestedErrors(problemsIn(problems, language));
   };
 
   const submit = async (values: FormValues, form: FormApi<FormValues>) => {
     const checked = checkFields(schema, toInput(values));
-    if (checked.problems) return placed(problemsIn(checked.problems, language), form.getRegisteredFields());
+    if (checked.problems) return nestedErrors(problemsIn(checked.problems, language));
     try {
       await onSubmit(checked.value, form);
       return undefined;
     } catch (error) {
       if (!isApiFailure(error)) throw error;
       const fields = error.kind === 'refused' ? error.fields : {};
-      return Object.keys(fields).length > 0
-        ? placed(fields, form.getRegisteredFields())
-        : { [FORM_ERROR]: error.message };
+      return Object.keys(fields).length > 0 ? nestedErrors(fields) : { [FORM_ERROR]: error.message };
     }
   };
 

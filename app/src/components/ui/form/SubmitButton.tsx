@@ -1,15 +1,16 @@
-import { useFormState } from 'react-final-form';
+import { useForm, useFormState } from 'react-final-form';
 import { useCommonText } from '../../../providers/language/translations/useCommonText';
 import { Banner } from '../Banner';
 import { Button, type ButtonProps } from '../Button';
 import { Text } from '../Text';
+import { firstMessage } from './formErrors';
 import { useSubmit } from './useSubmit';
 
 const subscription = {
   submitting: true,
   submitFailed: true,
-  submitError: true,
-  error: true,
+  submitErrors: true,
+  errors: true,
   hasValidationErrors: true,
 };
 
@@ -19,7 +20,9 @@ export function SubmitButton(props: Omit<ButtonProps, 'onPress'>) {
   const submit = useSubmit();
   const state = useFormState({ subscription });
   const hasFailed = state.submitFailed && !state.submitting;
-  const problem = (hasFailed ? (state.error ?? state.submitError) : undefined) as string | undefined;
+  const fields = useForm().getRegisteredFields();
+  const problem =
+    hasFailed && (firstMessage(state.errors, fields) ?? firstMessage(state.submitErrors, fields));
   return (
     <>
       {problem ? <Banner tone="danger" message={problem} /> : null}
