@@ -3,6 +3,7 @@ import { useLanguage } from '../../providers/language/useLanguage';
 import { useUpdateMe } from '../../providers/queries/useAccount';
 import { useUser } from '../../providers/session/useUser';
 import { Card } from '../ui/Card';
+import { ListGroup } from '../ui/ListGroup';
 import { Segmented } from '../ui/Segmented';
 import { Switch } from '../ui/Switch';
 
@@ -14,23 +15,27 @@ export function Preferences() {
   const { choice, choose } = useLanguage();
   const update = useUpdateMe();
   return (
-    <Card gap="lg">
+    <>
       {/* Staff are sent nothing that could be silenced. */}
       {role === 'homeowner' && (
-        <Switch
-          writes
-          label={t('notifications')}
-          description={t('notificationsHint')}
-          value={update.isPending ? update.variables.notify : notify}
-          onChange={(isOn) => update.mutate({ notify: isOn })}
-        />
+        <ListGroup>
+          <Switch
+            writes
+            label={t('notifications')}
+            description={t('notificationsHint')}
+            value={update.isPending ? update.variables.notify : notify}
+            onChange={(isOn) => update.mutate({ notify: isOn })}
+          />
+        </ListGroup>
       )}
-      <Segmented
-        label={t('language')}
-        value={choice}
-        onChange={choose}
-        options={choices.map((value) => ({ value, label: t(`language.${value}`) }))}
-      />
-    </Card>
+      <Card>
+        <Segmented
+          label={t('language')}
+          value={choice}
+          onChange={choose}
+          options={choices.map((value) => ({ value, label: t(`language.${value}`) }))}
+        />
+      </Card>
+    </>
   );
 }

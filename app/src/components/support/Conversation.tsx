@@ -1,5 +1,5 @@
-import { useRef, type ReactNode } from 'react';
-import type { ScrollViewInstance } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, type ScrollViewInstance } from 'react-native';
 import type { LiveTicket } from '../../providers/chat/useLiveTicket';
 import { useSupportText } from '../../providers/language/translations/useSupportText';
 import { useUser } from '../../providers/session/useUser';
@@ -27,15 +27,16 @@ export function Conversation({ live, footer, opening, children }: Props) {
   const topicOf = useTopicOf();
   const isCustomer = useUser().role === 'homeowner';
   const scroll = useRef<ScrollViewInstance>(null);
-  const shownCount = useRef(0);
   const { data: ticket, isHidden } = live;
   const title = opening || ticket?.kind === 'chat' ? t('liveChat') : (ticket?.subject ?? t('ticket'));
 
   const showNewest = () => {
-    const count = ticket?.messages.length ?? 0;
-    if (count > shownCount.current) scroll.current?.scrollToEnd({ animated: shownCount.current > 0 });
-    shownCount.current = count;
+    if (ticket) scroll.current?.scrollToEnd({ animated: false });
   };
+  useEffect(() => {
+    const keyboard = Keyboard.addListener('keyboardDidShow', () => scroll.current?.scrollToEnd());
+    return () => keyboard.remove();
+  }, []);
 
   if (isHidden) {
     return (

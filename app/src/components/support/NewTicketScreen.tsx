@@ -1,4 +1,4 @@
-import { newTicketSchema, ticketCategorySchema, type NewTicket } from '@lawn/domain/types/ticket';
+import { newTicketSchema, type NewTicket } from '@lawn/domain/types/ticket';
 import { useSupportText } from '../../providers/language/translations/useSupportText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
@@ -10,9 +10,9 @@ import { FormField } from '../ui/form/FormField';
 import { FormText } from '../ui/form/FormText';
 import { SubmitButton } from '../ui/form/SubmitButton';
 import { Screen } from '../ui/Screen';
-import { Segmented } from '../ui/Segmented';
 import { Select } from '../ui/Select';
 import { Stack } from '../ui/Stack';
+import { CategoryPicker } from './CategoryPicker';
 
 /** The newest orders, and the one that the screen was opened from however old it is. */
 function useOrderOptions(openedFromId: string | undefined) {
@@ -33,7 +33,6 @@ export function NewTicketScreen() {
   const { orderId, category } = useParams<'NewTicket'>();
   const openTicket = useOpenTicket();
   const orders = useOrderOptions(orderId);
-  const categories = ticketCategorySchema.options.map((value) => ({ value, label: t(`category.${value}`) }));
 
   const send = async (ticket: NewTicket) =>
     nav.replace('Ticket', { ticketId: (await openTicket.mutateAsync(ticket)).id });
@@ -43,9 +42,7 @@ export function NewTicketScreen() {
       <Screen title={t('newTicket')} footer={<SubmitButton label={t('sendTicket')} />}>
         <Stack gap="lg">
           <FormText name="subject" label={t('subject')} />
-          <FormField name="category">
-            {(field) => <Segmented {...field} label={t('categoryLabel')} options={categories} />}
-          </FormField>
+          <FormField name="category">{(field) => <CategoryPicker {...field} />}</FormField>
           {orders.length > 0 && (
             <FormField name="orderId">
               {(field) => (

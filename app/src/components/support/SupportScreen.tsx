@@ -60,7 +60,9 @@ export function SupportScreen() {
           ticket={ticket}
           title={ticket.subject}
           summary={ticket.preview}
-          note={topicOf(ticket)}
+          note={
+            topicOf(ticket) + (ticket.orderNumber ? ` · ${t('order', { number: ticket.orderNumber })}` : '')
+          }
           chip={<TicketStatusChip status={ticket.status} />}
           onPress={() => nav.to('Ticket', { ticketId: ticket.id })}
         />

@@ -19,17 +19,21 @@ import { Text } from '../../ui/Text';
 import { ValueRow } from '../../ui/ValueRow';
 
 function ReceiptCard({ receipt }: { receipt: Receipt }) {
+  const t = useReceiptText();
   const { money } = useFormats();
   return (
     <Card gap="md">
-      <Stack gap="xs">
-        <Text variant="heading" tone="primary">
-          {receipt.companyName}
-        </Text>
-        <Text variant="caption" tone="muted">
-          {receipt.billedTo.join('\n')}
-        </Text>
-      </Stack>
+      <Text variant="heading" tone="primary">
+        {receipt.companyName}
+      </Text>
+      {receipt.billedTo.length > 0 && (
+        <Stack gap="xs">
+          <Text variant="label">{t('billedTo')}</Text>
+          <Text variant="caption" tone="muted">
+            {receipt.billedTo.join('\n')}
+          </Text>
+        </Stack>
+      )}
       {receipt.sections.map((rows, section) => (
         <Fragment key={section}>
           <Divider />

@@ -7,8 +7,8 @@ export const useAccountText = defineText('account', {
   plans: { en: 'Repeat plans', es: 'Planes' },
   notifications: { en: 'Notifications', es: 'Notificaciones' },
   notificationsHint: {
-    en: 'Visits and replies, by email and push. Codes and payment problems always reach you.',
-    es: 'Visitas y respuestas, por correo y en el teléfono. Los códigos y los problemas de pago siempre te llegan.',
+    en: 'Email and push. Codes and payment problems always reach you.',
+    es: 'Por correo y en el teléfono. Los códigos y problemas de pago siempre llegan.',
   },
   pushChannel: { en: 'Orders and replies', es: 'Pedidos y respuestas' },
   language: { en: 'Language', es: 'Idioma' },
