@@ -2,6 +2,7 @@ import { isInWindow } from '@lawn/domain/services/serviceWindow';
 import { daySchema } from '@lawn/domain/types/fields';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
 import { useCardsText } from '../../providers/language/translations/useCardsText';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
@@ -18,7 +19,6 @@ import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { ListItem } from '../ui/ListItem';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
 import { useYardSummary } from '../yards/useYardSummary';
 import { streetOf } from '../yards/yardFacts';
 import { rhythmIn, servicesIn } from './bookingParams';
@@ -95,10 +95,8 @@ function Review({ yard, services, priced, params }: Booking & { params: BookingP
         />
       </ListGroup>
       <PriceLines order={priced} />
+      <Banner tone="primary" icon={ShieldCheck} message={t(rhythm ? 'holdForPlan' : 'hold')} />
       <CardPicker choice={cardChoice} />
-      <Text variant="caption" tone="muted">
-        {t(rhythm ? 'holdForPlan' : 'hold')}
-      </Text>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import type { PaymentMethod } from '@lawn/domain/types/payment';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCardsText } from '../../providers/language/translations/useCardsText';
 import { useNav } from '../../providers/navigation/useNav';
@@ -7,6 +8,9 @@ import { RadioCards } from '../ui/RadioCards';
 import { Section } from '../ui/Section';
 import { cardName } from './cardName';
 import type { CardChoice } from './useCardChoice';
+
+const defaultFirst = (cards: PaymentMethod[]) =>
+  [...cards].sort((a, b) => Number(b.isDefault) - Number(a.isDefault));
 
 export function CardPicker({ choice: { query, card, choose, expectNew, expiryOf } }: { choice: CardChoice }) {
   const t = useCardsText();
@@ -26,7 +30,7 @@ export function CardPicker({ choice: { query, card, choose, expectNew, expiryOf 
                 label={t('payWith')}
                 value={card?.id}
                 onChange={choose}
-                options={items.map((saved) => {
+                options={defaultFirst(items).map((saved) => {
                   const { isExpired, words } = expiryOf(saved);
                   return { value: saved.id, label: cardName(saved), description: words, disabled: isExpired };
                 })}

@@ -1,5 +1,7 @@
 import type { PaymentMethod } from '@lawn/domain/types/payment';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Trash from 'lucide-react-native/icons/trash';
+import { useIsOnline } from '../../providers/connectivity/useIsOnline';
 import { useConfirm } from '../../providers/feedback/useConfirm';
 import { useCardsText } from '../../providers/language/translations/useCardsText';
 import {
@@ -8,17 +10,16 @@ import {
 } from '../../providers/queries/usePaymentMethods';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
-import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { ListItem } from '../ui/ListItem';
 import { Row } from '../ui/Row';
-import { Stack } from '../ui/Stack';
-import { Text } from '../ui/Text';
 import { cardName } from './cardName';
 import { useCardExpiry } from './useCardExpiry';
 
 export function SavedCard({ card }: { card: PaymentMethod }) {
   const t = useCardsText();
+  const isOnline = useIsOnline();
   const confirm = useConfirm();
   const removal = useRemovePaymentMethod();
   const makeDefault = useSetDefaultPaymentMethod();
@@ -36,40 +37,37 @@ export function SavedCard({ card }: { card: PaymentMethod }) {
   };
 
   return (
-    <Card>
-      <Row stacks>
-        <Icon icon={CreditCard} tone={isExpired ? 'muted' : 'primary'} size={24} />
-        <Stack grow gap={2}>
-          <Text variant="strong">{named.card}</Text>
-          <Text variant="caption" tone={isExpired ? 'danger' : 'muted'}>
-            {words}
-          </Text>
-        </Stack>
-        {card.isDefault && <Chip tone="primary" label={t('default')} />}
-      </Row>
+    <>
+      <ListItem
+        icon={CreditCard}
+        tone={isExpired ? 'muted' : undefined}
+        title={named.card}
+        subtitle={words}
+        trailing={
+          <Row wrap gap="xs">
+            {card.isDefault && <Chip tone="primary" label={t('default')} />}
+            {!card.isDefault && !isExpired && (
+              <Button
+                size="small"
+                variant="quiet"
+                label={t('makeDefault')}
+                aria-label={t('makeDefaultNamed', named)}
+                disabled={!isOnline || makeDefault.isPending}
+                onPress={() => makeDefault.mutate(card.id)}
+              />
+            )}
+            <IconButton
+              writes
+              icon={Trash}
+              tone="muted"
+              label={t('removeNamed', named)}
+              disabled={removal.isPending}
+              onPress={() => void askAndRemove()}
+            />
+          </Row>
+        }
+      />
       {removal.error && <Banner tone="danger" message={removal.error.message} />}
-      <Row stacks wrap gap="sm" justify="end">
-        {!card.isDefault && !isExpired && (
-          <Button
-            writes
-            size="small"
-            variant="secondary"
-            label={t('makeDefault')}
-            aria-label={t('makeDefaultNamed', named)}
-            busy={makeDefault.isPending}
-            onPress={() => makeDefault.mutate(card.id)}
-          />
-        )}
-        <Button
-          writes
-          size="small"
-          variant="secondary"
-          label={t('remove')}
-          aria-label={t('removeNamed', named)}
-          busy={removal.isPending}
-          onPress={() => void askAndRemove()}
-        />
-      </Row>
-    </Card>
+    </>
   );
 }

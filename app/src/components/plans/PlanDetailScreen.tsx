@@ -79,13 +79,13 @@ function Detail({ plan }: { plan: Plan }) {
           <ListItem icon={CreditCard} title={card ? cardName(card) : t('noCard')} />
         )}
       </ListGroup>
-      <ComingVisits plan={plan} />
       {status === 'active' && (
         <ButtonRow>
           <PlanActionButton plan={plan} action="skip" />
           <PlanActionButton plan={plan} action="pause" />
         </ButtonRow>
       )}
+      <ComingVisits plan={plan} />
       {status !== 'ended' && <PlanActionButton plan={plan} action="end" />}
     </Screen>
   );

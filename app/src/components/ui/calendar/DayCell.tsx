@@ -38,7 +38,7 @@ export function DayCell({ day, isOffered, isChosen, span, rainChance, isTile, on
         testID={`day-${day}`}
         disabled={!isOffered}
         onPress={onPress}
-        style={[styles.day, isChosen && styles.chosen, !isOffered && styles.off]}
+        style={[styles.day, !isTile && styles.levelled, isChosen && styles.chosen, !isOffered && styles.off]}
       >
         <Text
           variant={isOffered ? 'strong' : 'body'}
@@ -84,6 +84,8 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: space.xs,
     borderRadius: radius.card,
   },
+  // Numbers keep one line across the week, with or without a note beneath.
+  levelled: { minHeight: 54, justifyContent: 'flex-start', paddingTop: 10, paddingBottom: 2 },
   chosen: { backgroundColor: colors.primary },
   off: { opacity: 0.5 },
   note: { marginTop: -space.xs },

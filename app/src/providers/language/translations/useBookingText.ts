@@ -68,11 +68,11 @@ export const useBookingText = defineText('booking', {
   doneBy: { en: 'Done by {{day}}', es: 'Listo para el {{day}}' },
   firstBy: { en: '{{rhythm}}, first by {{day}}', es: '{{rhythm}}, la primera para el {{day}}' },
   hold: {
-    en: 'We place a hold on the card now, and charge it only when the work is done. Cancel free until the work starts.',
+    en: 'A hold now, and a charge only when the work is done. Cancel free until it starts.',
     es: 'Ahora retenemos el importe en la tarjeta y solo cobramos al terminar el trabajo. Cancela gratis antes de que empiece.',
   },
   holdForPlan: {
-    en: 'We place a hold for the first visit now, and for each later one five days ahead. The card is charged only when a visit is done. Skip, pause or end at any time.',
+    en: 'A hold now for the first visit, and five days ahead for each later one. A charge only when the work is done. Skip, pause or end at any time.',
     es: 'Ahora retenemos el importe de la primera visita, y el de las demás cinco días antes. Solo cobramos al terminar cada visita. Omite, pausa o termina cuando quieras.',
   },
   confirm: { en: 'Confirm', es: 'Confirmar' },

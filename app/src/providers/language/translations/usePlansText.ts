@@ -10,7 +10,7 @@ export const usePlansText = defineText('plans', {
     es: 'Elige Cada semana o Cada dos semanas al reservar. Sin mínimo ni cargos.',
   },
   'name.1': { en: 'Weekly plan', es: 'Plan semanal' },
-  'name.2': { en: 'Every-two-weeks plan', es: 'Plan quincenal' },
+  'name.2': { en: 'Two-week plan', es: 'Plan quincenal' },
   'status.active': { en: 'Active', es: 'Activo' },
   'status.paused': { en: 'Paused', es: 'En pausa' },
   'status.ended': { en: 'Ended', es: 'Terminado' },
@@ -19,7 +19,7 @@ export const usePlansText = defineText('plans', {
   perVisit: { en: '{{amount}} a visit', es: '{{amount}} por visita' },
   noCard: { en: 'No card yet', es: 'Aún sin tarjeta' },
   visits: { en: 'Coming visits', es: 'Próximas visitas' },
-  notBooked: { en: 'Booked five days ahead', es: 'Se reserva cinco días antes' },
+  notBooked: { en: 'We book it five days before', es: 'Se reserva cinco días antes' },
 
   riseTitle: { en: 'A visit now costs {{amount}}', es: 'Una visita ahora cuesta {{amount}}' },
   riseMessage: {

@@ -1,0 +1,24 @@
+import { button, ordersOf, reviewPath, saveCard, shown } from '../support/booking.ts';
+import { expect, test } from '../support/test.ts';
+
+test('a declined card fails the order and asks for another, which then pays the same order', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const owner = await api.aHomeowner();
+  await signIn(owner, await reviewPath(api, owner));
+  await api.setProcessor('decline');
+  await button(page, 'Confirm').click();
+  await expect(shown(page, 'Card declined, choose another card')).toBeVisible();
+  const [declined] = await ordersOf(api, owner);
+  expect(declined.status).toBe('payment_failed');
+
+  await api.setProcessor('approve');
+  await button(page, 'Use a new card').click();
+  await saveCard(page, 'Mastercard');
+  await expect(page.getByRole('radio', { name: /4444/ })).toBeChecked();
+  await button(page, 'Confirm').click();
+  await expect(shown(page, /^Held on Master[cC]ard 4444$/)).toBeVisible();
+  expect(await ordersOf(api, owner)).toMatchObject([{ id: declined.id, status: 'scheduled' }]);
+});
