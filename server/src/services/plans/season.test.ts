@@ -42,9 +42,9 @@ it('charges a weekly plan exactly right through a season of rain, a skip, a pric
     .filter(({ status }) => status === 'settled')
     .map((sale) => sale.amountCents);
   expect(taken).toEqual([...Array(9).fill(4330), ...Array(13).fill(4871)]);
-  expect((await t.standIn.ledger()).filter(({ status }) => status !== 'settled')).toMatchObject([
-    { status: 'voided' },
-  ]);
+  // The rained-off visit outlasted its hold. The skip and the end each released one.
+  const untaken = (await t.standIn.ledger()).filter(({ status }) => status !== 'settled');
+  expect(untaken.map(({ status }) => status)).toEqual(['authorization_expired', 'voided', 'voided']);
 
   const visits = (await ok(customer.get('/orders'))).items.filter((order) => order.status === 'completed');
   expect(visits.reduce((sum, order) => sum + order.billedTotalCents, 0)).toBe(102_293);
