@@ -21,7 +21,7 @@ export const pushModule = {
   AndroidImportance: {},
   setNotificationHandler() {},
   setNotificationChannelAsync: async () => null,
-  getPermissionsAsync: async () => ({ status: 'undetermined', granted: false }),
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
   requestPermissionsAsync: async () => ({ status: pushes.answer, granted: pushes.answer === 'granted' }),
   async getDevicePushTokenAsync() {
     pushes.isRegistered = true;

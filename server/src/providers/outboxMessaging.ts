@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Db } from '../types/database.ts';
 import type { Clock } from '../types/deps.ts';
 import type { Device, Messaging } from '../types/messaging.ts';
@@ -10,16 +10,13 @@ const imaginedPhone: Device = { token: 'demo-phone', platform: 'android' };
 
 /** The stand-in for mail and push: both land in the demo's outbox. */
 export function outboxMessaging(db: Db, clock: Clock): Messaging {
-  const store = (sent: Omit<typeof outbox.$inferInsert, 'at'>) =>
-    db.transaction(async (tx) => {
-      // The lock keeps a message from landing just after its recipient's account was erased.
-      const [recipient] = await tx
-        .select({ id: users.id })
-        .from(users)
-        .where(and(eq(users.id, sent.userId), isNull(users.deletedAt)))
-        .for('share');
-      if (recipient) await tx.insert(outbox).values({ ...sent, at: clock.now() });
-    });
+  // The lock keeps a message from landing just after its recipient's account was erased.
+  async function store({ userId, channel, subject, text }: Omit<typeof outbox.$inferInsert, 'at'>) {
+    await db.execute(sql`
+      insert into ${outbox} (user_id, channel, subject, text, at)
+      select id, ${channel}, ${subject}, ${text}, ${clock.now().toISOString()}
+      from ${users} where id = ${userId} and deleted_at is null for share`);
+  }
 
   return {
     mailer: { send: ({ userId, subject, text }) => store({ userId, channel: 'email', subject, text }) },

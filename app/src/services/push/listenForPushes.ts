@@ -24,11 +24,13 @@ async function askForToken(channelName: string) {
     importance: Notifications.AndroidImportance.HIGH,
   });
   const known = await Notifications.getPermissionsAsync();
-  const { granted } = known.status === 'undetermined' ? await Notifications.requestPermissionsAsync() : known;
+  // Android reports "denied" before it has ever asked, so the status alone cannot decide.
+  const { granted } =
+    !known.granted && known.canAskAgain ? await Notifications.requestPermissionsAsync() : known;
   return granted ? Notifications.getDevicePushTokenAsync() : null;
 }
 
-/** Asks for permission once, and returns the way to stop. Without permission or a token, nothing happens. */
+/** Asks for permission if the system allows that, and returns the way to stop. Without permission or a token, nothing happens. */
 export function listenForPushes(channelName: string, listener: PushListener) {
   let isListening = true;
   const onToken = (token: Notifications.DevicePushToken | null) => {

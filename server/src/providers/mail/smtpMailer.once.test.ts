@@ -63,3 +63,15 @@ it('reports a refusal with its cause and without the address', async () => {
   expect(error.message).toContain('mailbox full');
   expect(JSON.stringify(error, Object.getOwnPropertyNames(error))).not.toContain('full@example.com');
 });
+
+// 127.0.0.2 stays on this machine, but is not among the names that the mailer trusts. Only Linux has it.
+it.runIf(process.platform === 'linux')('sends nothing unencrypted to another host', async () => {
+  const plain = new SMTPServer({ disabledCommands: ['STARTTLS', 'AUTH'], disableReverseLookup: true });
+  await once(plain.listen(0, '127.0.0.2'), 'listening');
+  const remote = smtpMailer({
+    url: `smtp://127.0.0.2:${plain.server.address().port}`,
+    from: 'hello@example.com',
+  });
+  await expect(remote.send(mail)).rejects.toThrow('STARTTLS');
+  await new Promise((resolve) => plain.close(resolve));
+});
