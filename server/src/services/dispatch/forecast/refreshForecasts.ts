@@ -5,8 +5,8 @@ import { and, eq, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
 import type { Deps } from '../../../types/deps.ts';
 import { forecastCells, forecasts } from '../../../types/tables/dispatch.ts';
 import { orders } from '../../../types/tables/orders.ts';
-import { slotAgain } from '../../orders/assignments.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
+import { requestReplan } from '../replan/requestReplan.ts';
 import { readJobs } from '../schedule/readJobs.ts';
 
 const refreshEveryMs = 2 * 3_600_000;
@@ -67,6 +67,6 @@ async function saveForecast(deps: Deps, { cell }: Cell, chances: RainChances) {
     deps.db,
     and(inArray(orders.plannedDate, turnedWet), isUnfinishedJob, isNull(orders.announcedAt)),
   );
-  const ids = planned.filter((job) => forecastCell(job) === cell).map(({ id }) => id);
-  await deps.db.transaction((tx) => slotAgain(tx, deps, ids));
+  if (planned.some((job) => forecastCell(job) === cell))
+    await deps.db.transaction((tx) => requestReplan(tx, deps));
 }

@@ -26,6 +26,8 @@ export class Annealer {
   private readonly shaker: Shaker;
   /** The jobs that some shift could hold. */
   private readonly jobs: number[];
+  /** Those of them that the plan has no room for. Each step tries one again. */
+  private leftOut: number[] = [];
   private bestScore: number;
   private overfillCost: number;
 
@@ -54,12 +56,12 @@ export class Annealer {
     const { routes, jobs } = this;
     const mayOverfill = routes.plannedCount === jobs.length && jobs.length <= mostJobsToOverfill;
     this.inserter.overfillCost = mayOverfill ? this.overfillCost : Infinity;
-    const leftOut =
+    this.leftOut =
       routes.plannedCount < jobs.length ? jobs.filter((job) => routes.shiftOf[job] === unplanned) : [];
 
     let feasibleCount = 0;
     for (let step = 0; step < stepsPerRound; step++) {
-      this.step(temperature, leftOut);
+      this.step(temperature);
       if (routes.excess <= tolerance) feasibleCount++;
     }
     this.stepCount += stepsPerRound;
@@ -68,12 +70,12 @@ export class Annealer {
     this.overfillCost = Math.min(unplannedCost, Math.max(tolerance, this.overfillCost * change));
   }
 
-  private step(temperature: number, leftOut: number[]) {
-    const { routes, random, loose } = this;
+  private step(temperature: number) {
+    const { routes, random, loose, leftOut } = this;
     // Drawn first, so that a change can be dropped as soon as it has cost too much.
     const acceptable = this.score() - temperature * Math.log(1 - random());
-    const candidate = leftOut.length > 0 ? leftOut[pick(random, leftOut.length)]! : -1;
-    const retried = candidate >= 0 && routes.shiftOf[candidate] === unplanned ? candidate : -1;
+    const retriedAt = pick(random, leftOut.length);
+    const retried = leftOut.length > 0 ? leftOut[retriedAt]! : -1;
 
     loose.count = 0;
     this.shaker.shake(retried >= 0 && random() < 0.3 ? retried : this.jobs[pick(random, this.jobs.length)]!);
@@ -82,6 +84,10 @@ export class Annealer {
     if (!this.reinsert(acceptable, retried) || this.score() > acceptable) return routes.undo();
 
     routes.commit();
+    if (retried >= 0) {
+      leftOut.splice(retriedAt, 1);
+      leftOut.push(...loose.jobs.subarray(0, loose.count).filter((job) => routes.shiftOf[job] === unplanned));
+    }
     if (routes.excess <= tolerance && this.score() < this.bestScore - tolerance) {
       this.bestScore = this.score();
       this.best.set(routes.next);

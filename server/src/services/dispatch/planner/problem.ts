@@ -38,8 +38,6 @@ export type Problem = {
   jobs: PlanJob[];
   /** The plan as it stands. */
   routes?: Route[];
-  /** More jobs will be booked, so that later days will be busier than they look. */
-  moreToCome?: boolean;
 };
 
 export type Plan = { routes: Route[]; unplanned: string[]; driveMinutes: number };

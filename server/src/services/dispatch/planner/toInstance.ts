@@ -49,15 +49,9 @@ export function toInstance(problem: Problem, jobs: PlanJob[], shifts: Shift[]): 
       return;
     }
     const span = days.filter((day) => day >= job.earliest && day <= job.serviceBy);
-    span.forEach((day, daysBefore) => {
-      costs[dayIndex.get(day)!] = dayCost(job, {
-        day,
-        daysBefore,
-        daysAfter: span.length - 1 - daysBefore,
-        plannedDay: route?.day,
-        moreToCome: problem.moreToCome ?? false,
-      });
-    });
+    span.forEach(
+      (day, daysWaited) => (costs[dayIndex.get(day)!] = dayCost(job, day, daysWaited, route?.day)),
+    );
   });
   return instance;
 }

@@ -59,7 +59,6 @@ export async function findPlace(
         },
       ],
       routes: routesOf(others),
-      moreToCome: true,
     },
     { seed: 1 },
   );

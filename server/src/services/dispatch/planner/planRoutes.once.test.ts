@@ -1,0 +1,158 @@
+import { addDays } from '@lawn/domain/services/days';
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { checkPlan } from '../../../../test/checkPlan.ts';
+import { stepBudget } from './budgets.ts';
+import { routeDriveMinutes } from './driving.ts';
+import { planRoutes } from './planRoutes.ts';
+import { seededRandom } from './seededRandom.ts';
+
+const days = ['2027-05-03', '2027-05-04', '2027-05-05'];
+const [monday, tuesday, wednesday] = days;
+const mower = (id, changes = {}) => ({ id, lat: 35, lng: -90, minutesPerDay: 480, ...changes });
+const job = (id, changes = {}) => ({
+  id,
+  lat: 35.05,
+  lng: -90,
+  minutes: 60,
+  earliest: monday,
+  serviceBy: wednesday,
+  ...changes,
+});
+const plan = (problem, steps = 1000, seed = 1) =>
+  planRoutes({ days, ...problem }, { seed, budget: stepBudget(steps) });
+const placeOf = ({ routes }, id) =>
+  routes.filter(({ jobIds }) => jobIds.includes(id)).map(({ mowerId, day }) => `${mowerId} ${day}`)[0];
+
+function scatteredJobs(count, seed) {
+  const random = seededRandom(seed);
+  return Array.from({ length: count }, (_, n) =>
+    job(`j${n}`, { lat: 34.9 + random() / 5, lng: -90.1 + random() / 5, minutes: 30 }),
+  );
+}
+
+test('any problem gets a valid plan, however crowded or odd', () => {
+  const place = {
+    lat: fc.constantFrom(35, 35.01, 35.1, 35.3, -35),
+    lng: fc.constantFrom(-90, -90.02, -90.2),
+  };
+  const day = fc.integer({ min: -1, max: 3 }).map((offset) => addDays(monday, offset));
+  const someDays = fc.subarray(days, { maxLength: 2 });
+  const mowers = fc.array(
+    fc.record({ ...place, minutesPerDay: fc.constantFrom(0, 90, 240, 480), daysOff: someDays }),
+    { maxLength: 4 },
+  );
+  const jobs = fc.array(
+    fc.record({
+      ...place,
+      minutes: fc.constantFrom(0, 30, 45, 90, 500),
+      earliest: fc.oneof(fc.constant(monday), day),
+      serviceBy: fc.oneof(fc.constant(wednesday), day),
+      avoidDays: someDays,
+      wetDays: someDays,
+      urgent: fc.boolean(),
+      onlyMowerId: fc.constantFrom(undefined, undefined, 'm0', 'nobody'),
+    }),
+    { maxLength: 40, size: 'max' },
+  );
+  const named = (prefix, list) => list.map((each, index) => ({ ...each, id: prefix + index }));
+  fc.assert(
+    fc.property(mowers, jobs, (someMowers, someJobs) => {
+      const problem = { days, mowers: named('m', someMowers), jobs: named('j', someJobs) };
+      checkPlan(problem, plan(problem, 500));
+    }),
+    { seed: 5, numRuns: 200 },
+  );
+});
+
+test('a small round is the shortest there is', () => {
+  const orders = (stops) =>
+    stops.length <= 1
+      ? [stops]
+      : stops.flatMap((stop, at) => orders(stops.toSpliced(at, 1)).map((rest) => [stop, ...rest]));
+  for (const seed of [1, 2, 3]) {
+    const jobs = scatteredJobs(7, seed);
+    const shortest = Math.min(
+      ...orders(jobs).map((stops) => routeDriveMinutes({ lat: 35, lng: -90 }, stops)),
+    );
+    expect(plan({ mowers: [mower('m')], jobs }).driveMinutes).toBeCloseTo(shortest, 6);
+  }
+});
+
+test('a seed always gives the same plan', () => {
+  const problem = { mowers: [mower('a'), mower('b', { lat: 35.1 })], jobs: scatteredJobs(50, 1) };
+  expect(plan(problem)).toEqual(plan(problem));
+  expect(plan(problem, 1000, 2)).not.toEqual(plan(problem));
+});
+
+test('a company with hundreds of shifts gets a valid plan that searching has improved', () => {
+  const mowers = scatteredJobs(40, 2).map(({ id, lat, lng }) => mower(id, { lat, lng }));
+  const problem = { days, mowers, jobs: scatteredJobs(600, 3) };
+  const searched = plan(problem, 15_000);
+  checkPlan(problem, searched);
+  expect(searched.unplanned).toEqual([]);
+  expect(searched.driveMinutes).toBeLessThan(0.9 * planRoutes(problem, { seed: 1 }).driveMinutes);
+});
+
+test('every job is planned where only an exact packing holds them all', () => {
+  const jobs = [100, 100, 100, 160, 160, 160, 220, 220, 220].map((minutes, n) =>
+    job(`j${n}`, { lat: 35, minutes }),
+  );
+  expect(planRoutes({ days, mowers: [mower('m')], jobs }, { seed: 1 }).unplanned).not.toEqual([]);
+  expect(plan({ mowers: [mower('m')], jobs }).unplanned).toEqual([]);
+});
+
+test('impossible jobs are listed, and the rest are planned', () => {
+  const jobs = [
+    job('fine'),
+    job('long', { minutes: 481 }),
+    job('far', { lat: 45 }),
+    job('past', { serviceBy: '2027-05-01' }),
+  ];
+  expect(plan({ mowers: [mower('m')], jobs }).unplanned).toEqual(['long', 'far', 'past']);
+  expect(plan({ mowers: [], jobs })).toEqual({
+    routes: [],
+    unplanned: ['fine', 'long', 'far', 'past'],
+    driveMinutes: 0,
+  });
+});
+
+test('rain and urgency outweigh a shared trip, but a wet day beats no day', () => {
+  const anchor = job('anchor', { earliest: wednesday });
+  const placed = (changes) => placeOf(plan({ mowers: [mower('m')], jobs: [anchor, job('j', changes)] }), 'j');
+  expect(placed({})).toBe(`m ${wednesday}`);
+  expect(placed({ wetDays: [monday, wednesday] })).toBe(`m ${tuesday}`);
+  expect(placed({ wetDays: days })).toBe(`m ${wednesday}`);
+  expect(placed({ urgent: true })).toBe(`m ${monday}`);
+  expect(placed({ urgent: true, wetDays: [monday] })).toBe(`m ${tuesday}`);
+});
+
+test('the usual Mower is worth a short detour and not a long one', () => {
+  const withUsualAt = (lat) =>
+    placeOf(
+      plan({ mowers: [mower('near'), mower('usual', { lat })], jobs: [job('j', { usualMowerId: 'usual' })] }),
+      'j',
+    );
+  expect(withUsualAt(34.995)).toMatch(/^usual/);
+  expect(withUsualAt(34.9)).toMatch(/^near/);
+});
+
+test('pinned jobs stay where they are, even on an overfull day or a day off', () => {
+  const routes = [
+    { mowerId: 'far', day: monday, jobIds: ['a'] },
+    { mowerId: 'far', day: tuesday, jobIds: ['b', 'free', 'c'] },
+    { mowerId: 'far', day: wednesday, jobIds: ['d'] },
+  ];
+  const result = plan({
+    mowers: [mower('near'), mower('far', { lat: 35.4, daysOff: [wednesday] })],
+    jobs: [
+      ...['a', 'b', 'c', 'd'].map((id) => job(id, { pinned: true, minutes: 250 })),
+      job('free', { earliest: tuesday }),
+    ],
+    routes,
+  });
+  expect(['a', 'b', 'c', 'd'].map((id) => placeOf(result, id))).toEqual(
+    [monday, tuesday, tuesday, wednesday].map((day) => `far ${day}`),
+  );
+  expect(placeOf(result, 'free')).toMatch(/^near/);
+});
