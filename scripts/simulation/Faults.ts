@@ -14,6 +14,8 @@ export class Faults {
   readonly #tally: Tally;
   readonly #faultRate: number;
   readonly #declineRate: number;
+  /** Fails half of the time, so that the rarer calls meet several faults in a row. */
+  readonly #weakSpot: StandInRequest['operation'] | null;
 
   constructor(dice: Dice, time: { ms: number }, tally: Tally) {
     this.#dice = dice;
@@ -21,6 +23,7 @@ export class Faults {
     this.#tally = tally;
     this.#faultRate = dice.pick([0.03, 0.1, 0.1, 0.3]);
     this.#declineRate = dice.pick([0.03, 0.1, 0.25]);
+    this.#weakSpot = dice.pick([null, 'sale', 'capture', 'void', 'refund', 'refund', 'find', 'search']);
   }
 
   choose({ operation }: StandInRequest): StandInFault | null {
@@ -50,7 +53,7 @@ export class Faults {
     const dice = this.#dice;
     if (dice.chance(0.002)) this.#outageCalls = dice.between(3, 30);
     if (this.#outageCalls > 0 && this.#outageCalls--) return 'unreachable';
-    if (dice.chance(this.#faultRate)) {
+    if (dice.chance(operation === this.#weakSpot ? 0.5 : this.#faultRate)) {
       const late = ['sale', 'capture', 'void', 'refund'].includes(operation) ? 3 : 0;
       return dice.weighted({ unreachable: 2, unavailable: 1, 'lose-reply': 3, 'unavailable-after': 1, late });
     }

@@ -13,9 +13,9 @@ import { Turns } from './Turns.ts';
 import type { ApiRequest } from './types.ts';
 
 const serverCount = 4;
-const headcount = { homeowner: 18, mower: 2, agent: 2 };
-/** Time-outs are the dice's to choose, so a busy machine must never cause one. */
+/** The socket's own time-out is no timer of ours, so it is put out of reach. */
 const timeoutMs = 600_000;
+const headcount = { homeowner: 18, mower: 2, agent: 2 };
 
 /** A database, the stand-in and a few server processes, all on one clock that moves only when told. */
 export async function openWorld(database: Database) {

@@ -79,6 +79,10 @@ const refundsAddUp: Invariant = function* ({ payments, refunds, ledger }) {
       yield `shows ${payment.refundedCents} cents refunded where its refunds make ${given}`;
     if (given > payment.amountCents) yield 'has refunds above their charge';
   }
+  for (const refund of refunds) {
+    const credits = ledger.filter(isFor(refund)).filter(({ status }) => status !== 'processor_declined');
+    if (credits.length > 1) yield 'had one refund paid twice';
+  }
   for (const refund of refunds.filter(({ status }) => status === 'failed')) {
     if (!ledger.filter(isFor(refund)).some(({ status }) => status === 'processor_declined')) {
       yield 'has a failed refund that the bank never declined';

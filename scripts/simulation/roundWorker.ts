@@ -17,6 +17,12 @@ async function openDatabase(postgresUrl?: string): Promise<Database> {
   return wrapPglite(await PGlite.create());
 }
 
+// A request stops waiting after some real seconds, which on a busy machine could change the run.
+const realSetTimeout = setTimeout;
+const patientSetTimeout = (callback: (...args: unknown[]) => void, ms = 0, ...args: unknown[]) =>
+  realSetTimeout(callback, ms > 5000 ? 86_400_000 : ms, ...args);
+Object.assign(globalThis, { setTimeout: patientSetTimeout });
+
 const idleWorlds: World[] = [];
 
 /** Runs one round in a thread of the pool. Rounds that run at once each have a world of their own. */

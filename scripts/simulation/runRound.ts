@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { jobRunner, runSweeps } from '../../server/src/services/http/background.ts';
 import { reconcile } from '../../server/src/services/orders/reconcile.ts';
 import { orders } from '../../server/src/types/tables/orders.ts';
+import { blindResendAlarm } from './blindResendAlarm.ts';
 import { Dice } from './Dice.ts';
 import { Faults } from './Faults.ts';
 import { describeViolation, findViolations } from './findViolations.ts';
@@ -44,6 +45,8 @@ export async function runRound(world: World, plan: RoundPlan): Promise<RoundResu
   const faults = new Faults(dice, time, tally);
   const crashRate = dice.pick([0.005, 0.02, 0.06]);
   const fingerprint = createHash('sha256');
+
+  const listenIn = blindResendAlarm((problem) => world.errors.push(problem));
 
   function note(what: string) {
     // Ids are random, and decide nothing.
@@ -120,6 +123,7 @@ export async function runRound(world: World, plan: RoundPlan): Promise<RoundResu
 
   async function storm() {
     standIn.setFaultHook((request) => {
+      listenIn(request);
       const fault = faults.choose(request);
       if (fault) note(`  processor's ${request.operation}: ${typeof fault === 'string' ? fault : 'late'}`);
       return fault;
@@ -140,7 +144,7 @@ export async function runRound(world: World, plan: RoundPlan): Promise<RoundResu
   }
 
   async function lull() {
-    standIn.setFaultHook(() => null);
+    standIn.setFaultHook(listenIn);
     for (const ms of lullMs) {
       await faults.advance(ms);
       for (let passes = 0; (await runBackground(servers[0]!)) > 0; passes++) {

@@ -1,0 +1,48 @@
+import { execFile } from 'node:child_process';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { expect, test } from 'vitest';
+import { findPostgres } from '../../server/test/findPostgres.ts';
+
+const timeout = 300_000;
+
+async function simulate(args: string) {
+  const script = join(import.meta.dirname, 'simulate.ts');
+  const { stdout } = await promisify(execFile)(process.execPath, [script, ...args.split(' ')]).catch(
+    (failure) => expect.fail(`${failure.stdout}${failure.stderr}`),
+  );
+  expect(stdout).toContain('every invariant held');
+  const countOf = (name: string) => Number(new RegExp(`^ *(\\d+)  ${name}$`, 'm').exec(stdout)?.[1]);
+  return { countOf, fingerprint: /fingerprint (\w+)/.exec(stdout)?.[1] };
+}
+
+test('a short seeded run meets every kind of trouble, and the money stays right', { timeout }, async () => {
+  const { countOf } = await simulate('--seed 1 --orders 400 --threads 1');
+  const troubles = ['crashes', 'processor: late', 'processor: lose-reply', 'charges after a lapsed hold'];
+  for (const name of [...troubles, 'plan visits', 'tips charged', 'refunds by credit']) {
+    expect(countOf(name), name).toBeGreaterThan(0);
+  }
+});
+
+test('a seed gives the same run on either database', { timeout }, async () => {
+  const [usual, embedded] = [
+    await simulate('--seed 2 --orders 40'),
+    await simulate('--seed 2 --orders 40 --embedded'),
+  ];
+  expect(usual.fingerprint).toMatch(/^\w{12}$/);
+  expect(embedded.fingerprint).toBe(usual.fingerprint);
+});
+
+test.runIf(findPostgres())(
+  'races between two processes on PostgreSQL have one winner each',
+  { timeout },
+  async () => {
+    expect(
+      (await simulate('races --seed 1 --rounds 5')).countOf('Refunds after settlement: refund won'),
+    ).toBe(5);
+  },
+);
+
+test('the money stays right through kill -9 under load', { timeout }, async () => {
+  expect((await simulate('kills --seed 1 --rounds 1 --embedded')).countOf('kills')).toBe(1);
+});
