@@ -41,12 +41,14 @@ jest.mock('react-native-keychain', () => {
 });
 
 // These two draw as plain views that keep their props, so a test can fire their events.
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: 'MapView',
-  Marker: 'Marker',
-  Polyline: 'Polyline',
-}));
+jest.mock('react-native-maps', () => {
+  const { createElement, useImperativeHandle } = jest.requireActual('react');
+  function MapView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ animateToRegion() {} }));
+    return createElement('MapView', props);
+  }
+  return { __esModule: true, default: MapView, Marker: 'Marker', Polyline: 'Polyline' };
+});
 jest.mock('react-native-webview', () => ({ __esModule: true, default: 'WebView', WebView: 'WebView' }));
 // The app follows its launch link once a process, and a test file launches many times.
 jest.mock('../src/services/launchLink', () => ({ launchLinkOptions: () => ({}) }));

@@ -3,6 +3,7 @@ import { formatDay } from '@lawn/domain/services/formats';
 import {
   button,
   calendarDay,
+  confirmBooking,
   ledgerOf,
   ordersOf,
   reviewPath,
@@ -34,8 +35,7 @@ test('a price that changed meanwhile is shown, and nothing is booked until it is
   await expect(shown(page, '$35.00')).toBeVisible();
   expect(await ordersOf(api, owner)).toEqual([]);
 
-  await button(page, 'Confirm').click();
-  await expect(page.getByRole('heading', { name: "You're booked" })).toBeVisible();
+  await confirmBooking(page);
   expect(await ordersOf(api, owner)).toMatchObject([{ totalCents: 4500 }]);
 });
 
@@ -53,8 +53,7 @@ test('with the processor out of reach the payment is being checked, and trying a
   expect(pending.status).toBe('pending_payment');
 
   await api.setProcessor('approve');
-  await button(page, 'Try again').click();
-  await expect(page.getByRole('heading', { name: "You're booked" })).toBeVisible();
+  await confirmBooking(page, 'Try again');
   expect(await ordersOf(api, owner)).toMatchObject([{ id: pending.id, status: 'scheduled' }]);
   expect(await ledgerOf(api, pending.id)).toEqual(['authorized 4000']);
 });
@@ -65,8 +64,7 @@ test('Book again takes two taps, at the price of today', async ({ page, api, sig
   await setOwnMow(api, owner, 3200);
   await signIn(owner);
   await button(page, /Book again.*Mowing and edging · \$42\.00/).click();
-  await button(page, 'Confirm').click();
-  await expect(page.getByRole('heading', { name: "You're booked" })).toBeVisible();
+  await confirmBooking(page);
   expect((await ordersOf(api, owner))[0]).toMatchObject({
     status: 'scheduled',
     services: ['mow', 'edge'],

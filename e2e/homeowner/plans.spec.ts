@@ -89,3 +89,36 @@ test('a declined visit pauses the plan until another card is picked', async ({ p
     payments: [{ card: { last4: '4444' } }],
   });
 });
+
+test('an agent starts an imported plan for a customer on the phone, once there is a card', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const agent = await api.signIn('agent');
+  const address = { line1: '12 Cedar Way', city: 'Salem', region: 'OR', postalCode: '97301' };
+  const customer = {
+    name: 'Imported Ida',
+    email: null,
+    phone: '5035550142',
+    address,
+    sizeTier: 'small',
+    gateNotes: '',
+  };
+  await api.post(agent, '/office/import', {
+    rows: [{ row: 2, ...customer, services: ['mow'], everyWeeks: 2, nextDate: null, priceCents: 2700 }],
+  });
+  await api.advanceClock(0);
+  const [{ id }] = (await api.get(agent, '/office/customers?search=Imported')).items;
+
+  await signIn(agent, `/customers/${id}/plans`);
+  await button(page, /Two-week plan/).click();
+  await button(page, 'Check and start').click();
+  await expect(total(page)).toHaveText('$27.00');
+  await expect(button(page, 'Start plan')).toBeDisabled();
+  await button(page, 'Add a card').click();
+  await saveCard(page, 'Visa');
+  await button(page, 'Start plan').click();
+  await expect(shown(page, 'Active')).toBeVisible();
+  await expect(button(page, /^By .*Scheduled/)).toBeVisible();
+});

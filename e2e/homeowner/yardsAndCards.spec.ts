@@ -2,6 +2,7 @@ import {
   agree,
   button,
   calendarDay,
+  confirmBooking,
   fillAddress,
   ordersOf,
   saveCard,
@@ -55,6 +56,22 @@ test("the device's position moves the pin, and a yard with an open order stays p
 
   const order = await api.anOrder(owner);
   await page.goto(`/yards/${owner.yard.id}`);
+  await button(page, 'Move the pin').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('group')
+    .click({ position: { x: 60, y: 200 } });
+  await agree(page, 'Save yard');
+  await expect(page.getByRole('alert')).toContainText('open order');
+  await page.getByLabel('Gate notes').fill('Code 4821');
+  await button(page, 'Save yard').click();
+  await expect(shown(page, 'Yard saved')).toBeVisible();
+  expect(await api.get(owner, `/yards/${owner.yard.id}`)).toMatchObject({
+    lat: 45.5,
+    gateNotes: 'Code 4821',
+  });
+
+  await page.goto(`/yards/${owner.yard.id}`);
   await button(page, 'Delete yard').click();
   await agree(page, 'Delete yard');
   await expect(page.getByRole('alert')).toContainText('open order');
@@ -92,8 +109,7 @@ test('a yard and a card added while booking keep the choices, and a card that ex
   );
   await button(page, 'Add a card').click();
   await saveCard(page, 'Expires this month');
-  await button(page, 'Confirm').click();
-  await expect(page.getByRole('heading', { name: "You're booked" })).toBeVisible();
+  await confirmBooking(page);
   expect(await ordersOf(api, owner)).toMatchObject([
     { services: ['mow'], serviceByDate, address: { line1: '77 Birch Court' } },
   ]);
@@ -122,4 +138,23 @@ test('a card that could not be saved stays in the form, and removing the default
   expect((await api.get(owner, '/payment-methods')).items).toMatchObject([
     { last4: '0005', isDefault: true },
   ]);
+});
+
+test('tiles that are set are asked for and credited, and the pin shows when they fail', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const owner = await api.aHomeowner();
+  await page.route('**/api/map-tiles', (route) =>
+    route.fulfill({
+      json: { tiles: { url: '/tiles/{z}/{x}/{y}.png', attribution: '© <b>Made-up</b> Maps' } },
+    }),
+  );
+  await page.route('**/tiles/**', (route) => route.abort());
+  const askedForTile = page.waitForRequest(/\/tiles\/\d+\/\d+\/\d+\.png$/);
+  await signIn(owner, `/yards/${owner.yard.id}`);
+  await askedForTile;
+  await expect(shown(page, '© <b>Made-up</b> Maps')).toBeVisible();
+  await expect(page.locator('.map-pin')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import type { Page as ListPage } from '@lawn/domain/types/fields';
 import type { Order, OrderDetail } from '@lawn/domain/types/order';
 import type { Session } from '@lawn/domain/types/user';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { DemoApi, Homeowner } from './DemoApi.ts';
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
@@ -20,6 +20,12 @@ export const calendarDay = (page: Page, day: string) =>
 /** Answers the question that an action asks before it acts. */
 export const agree = (page: Page, label: string) =>
   page.getByRole('dialog').getByRole('button', { name: label, exact: true }).click();
+
+/** Confirms on the review, and waits for the order's own screen. */
+export async function confirmBooking(page: Page, label = 'Confirm') {
+  await button(page, label).click();
+  await expect(page.getByRole('heading', { name: "You're booked" })).toBeVisible();
+}
 
 /** The review of a mow and an edge, $40.00 at a Small yard with no tax. */
 export const reviewPath = async (api: DemoApi, { yard }: Homeowner) =>

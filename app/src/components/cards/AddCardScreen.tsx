@@ -1,12 +1,10 @@
 import type { PaymentMethod } from '@lawn/domain/types/payment';
-import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useIsOnline } from '../../providers/connectivity/useIsOnline';
 import { useToast } from '../../providers/feedback/useToast';
 import { useCardsText } from '../../providers/language/translations/useCardsText';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { useNav } from '../../providers/navigation/useNav';
-import { Banner } from '../ui/Banner';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 import { CardForm } from './CardForm';
@@ -34,7 +32,6 @@ export function AddCardScreen() {
       ) : (
         <CardForm key={loads} onAdded={onAdded} onReload={() => setLoads(loads + 1)} />
       )}
-      <Banner tone="muted" icon={Lock} message={t('secure')} />
     </Screen>
   );
 }

@@ -2,11 +2,11 @@ import { addDays } from '@lawn/domain/services/days';
 import { jobStatuses } from '@lawn/domain/services/orderTransitions';
 import type { OrderDetail } from '@lawn/domain/types/order';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useToday } from '../../providers/clock/useToday';
 import { useOrdersText } from '../../providers/language/translations/useOrdersText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useServiceNames } from '../booking/useServiceNames';
-import { Avatar } from '../ui/Avatar';
 import { ListGroup } from '../ui/ListGroup';
 import { ListItem } from '../ui/ListItem';
 
@@ -40,7 +40,7 @@ export function VisitSummary({ order }: { order: OrderDetail }) {
   return (
     <ListGroup>
       {(jobStatuses.includes(status) || status === 'completed') && (
-        <ListItem leading={mowerFirstName && <Avatar name={mowerFirstName} />} {...progress()} />
+        <ListItem icon={UserRound} {...progress()} />
       )}
       <ListItem
         icon={CalendarDays}

@@ -1,4 +1,4 @@
-import type { Yard } from '@lawn/domain/types/yard';
+import type { Yard, YardChange, YardInput } from '@lawn/domain/types/yard';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useForm } from 'react-final-form';
@@ -16,6 +16,16 @@ import { EmptyState } from '../ui/EmptyState';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { YardForm } from './YardForm';
+
+/** Only what was edited, so that a form opened from an old copy cannot undo a change made elsewhere. */
+function changesTo(yard: Yard, { lat, lng, ...details }: YardInput): YardChange {
+  const edited = Object.fromEntries(
+    Object.entries(details).filter(
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(yard[field as keyof Yard]),
+    ),
+  );
+  return lat === yard.lat && lng === yard.lng ? edited : { ...edited, lat, lng };
+}
 
 function DeleteYard({ yard }: { yard: Yard }) {
   const t = useYardsText();
@@ -78,7 +88,11 @@ function EditYard({ id }: { id: string }) {
       </Screen>
     );
   return (
-    <YardForm title={t('editTitle')} yard={yard} onSave={(input) => changeYard.mutateAsync(input)}>
+    <YardForm
+      title={t('editTitle')}
+      yard={yard}
+      onSave={(input) => changeYard.mutateAsync(changesTo(yard, input))}
+    >
       <DeleteYard yard={yard} />
     </YardForm>
   );

@@ -1,4 +1,5 @@
 import { yardInputSchema, type Yard, type YardInput } from '@lawn/domain/types/yard';
+import type { FormApi } from 'final-form';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useRef, type ReactNode } from 'react';
 import { FormSpy } from 'react-final-form';
@@ -7,6 +8,7 @@ import { useCommonText } from '../../providers/language/translations/useCommonTe
 import { useYardsText } from '../../providers/language/translations/useYardsText';
 import { useNav } from '../../providers/navigation/useNav';
 import { refusal } from '../../services/apiFailures';
+import type { ApiFailure } from '../../types/apiFailure';
 import { Button } from '../ui/Button';
 import { Form } from '../ui/form/Form';
 import { SubmitButton } from '../ui/form/SubmitButton';
@@ -47,23 +49,26 @@ export function YardForm({ title, yard, onSave, children }: Props) {
   const common = useCommonText();
   const nav = useNav();
   const toast = useToast();
-  const { question, ask, pinFor } = usePinQuestion(yard);
+  const { question, ask, savedPinFor } = usePinQuestion(yard);
   const wantsToMove = useRef(false);
 
-  const save = async (details: Omit<YardInput, 'lat' | 'lng'>) => {
-    // A pin that is not yet saved is shown again, since it may be what the server refused.
-    const isSettled = yard !== undefined && pinFor(details)?.lat === yard.lat && !wantsToMove.current;
+  const save = async (details: Omit<YardInput, 'lat' | 'lng'>, form: FormApi) => {
+    const pin = (!wantsToMove.current && savedPinFor(details)) || (await ask(details));
     wantsToMove.current = false;
-    const pin = isSettled ? pinFor(details) : await ask(details);
+    if (!pin && !form.getState().dirty) return;
     if (!pin) throw refusal(400, { error: { code: 'pin_unchecked', message: t('pinUnchecked') } });
-    await onSave({ ...details, ...pin });
+    await onSave({ ...details, ...pin }).catch((failure: ApiFailure) => {
+      // A move that never reached the server is offered again. One that was refused must not block other changes.
+      wantsToMove.current = failure.kind === 'offline' && pin.lat !== yard?.lat;
+      throw failure;
+    });
     toast(t('saved'));
     nav.back();
   };
 
   const submitButton = (
     <FormSpy subscription={{ values: true }}>
-      {({ values }) => <SubmitButton label={yard && pinFor(values ?? {}) ? t('save') : common('continue')} />}
+      {({ values }) => <SubmitButton label={savedPinFor(values ?? {}) ? t('save') : common('continue')} />}
     </FormSpy>
   );
 

@@ -13,13 +13,12 @@ const keyOf = ({ line1, city, region, postalCode }: Partial<Place>) =>
 export function usePinQuestion(yard?: Yard) {
   const [seen, setSeen] = useState({ key: yard && keyOf(yard), pin: yard ? pinOf(yard) : null });
   const [question, setQuestion] = useState<PinQuestion>();
-  const pinFor = (address: Partial<Place>) => (keyOf(address) === seen.key ? seen.pin : null);
 
   const ask = (address: Place) =>
     new Promise<Point | null>((resolve) =>
       setQuestion({
         address,
-        pin: pinFor(address),
+        pin: keyOf(address) === seen.key ? seen.pin : null,
         near: seen.pin,
         answer(pin) {
           setQuestion(undefined);
@@ -29,5 +28,9 @@ export function usePinQuestion(yard?: Yard) {
       }),
     );
 
-  return { question, ask, pinFor };
+  /** The yard's own pin, while its address is unchanged. */
+  const savedPinFor = (address: Partial<Place>) =>
+    yard && keyOf(address) === keyOf(yard) ? pinOf(yard) : null;
+
+  return { question, ask, savedPinFor };
 }

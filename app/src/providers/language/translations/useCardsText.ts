@@ -10,10 +10,6 @@ export const useCardsText = defineText('cards', {
   add: { en: 'Add a card', es: 'Agregar una tarjeta' },
   addAnother: { en: 'Use a new card', es: 'Usar otra tarjeta' },
   added: { en: '{{card}} saved', es: '{{card}} guardada' },
-  secure: {
-    en: 'The number goes straight to the card processor. We keep only the brand, last four digits and expiry.',
-    es: 'El número va directo al procesador de pagos. Solo guardamos la marca, los últimos cuatro dígitos y el vencimiento.',
-  },
   formLabel: { en: 'Secure card form', es: 'Formulario seguro de tarjeta' },
   formFailed: {
     en: "The card form didn't load. Check your connection and try again.",
