@@ -41,20 +41,15 @@ test('a visitor signs up, adds a yard and a card, books, mows it as the Mower, a
   await saveCard(page, 'Visa');
   await button(page, 'Confirm').click();
   await expect(shown(page, 'Held on Visa 1111')).toBeVisible();
-  const orderId = new URL(page.url()).pathname.split('/').at(-1);
 
   await demoBar(page).getByRole('radio', { name: 'Mower' }).click();
   await button(page, /418 Alder Lane.*Mowing, edging · Small.*Planned for/).click();
   await startEarly(page);
   await completeJob(page, "José's card is charged $40.00.");
 
-  await page.getByRole('tab', { name: 'Account' }).click();
-  await button(page, 'Sign out').click();
-  await page.getByRole('heading', { name: 'Account' }).waitFor({ state: 'detached' });
-  await page.goto('/sign-in');
-  await page.getByLabel('Email').fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await button(page, 'Sign in').click();
+  const orderId = new URL(page.url()).pathname.split('/').at(-1);
+
+  await demoBar(page).getByRole('radio', { name: 'Homeowner' }).click();
   await page.getByRole('tab', { name: 'Orders' }).click();
   await button(page, /Completed/).click();
   await expect(shown(page, 'Charged to Visa 1111')).toBeVisible();

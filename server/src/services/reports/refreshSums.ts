@@ -16,15 +16,22 @@ function chunks<T>(items: T[], size: number) {
   );
 }
 
-/** Summing takes turns across processes. Nothing else takes this lock, so no order ever waits for a report. */
-const inTurn = <T>(db: Db, work: (tx: Tx) => Promise<T>) =>
-  db.transaction(async (tx) => {
-    // Compiling these queries would take longer than running them.
-    await tx.execute(
-      sql`select pg_advisory_xact_lock(hashtext('report sums')), set_config('jit', 'off', true)`,
-    );
-    return work(tx);
-  });
+const lastTurns = new WeakMap<Db, Promise<unknown>>();
+
+/** Summing takes turns across processes. Within one it queues first, so that waiting reports hold no connections. */
+function inTurn<T>(db: Db, work: (tx: Tx) => Promise<T>) {
+  const take = () =>
+    db.transaction(async (tx) => {
+      // Compiling these queries would take longer than running them.
+      await tx.execute(
+        sql`select pg_advisory_xact_lock(hashtext('report sums')), set_config('jit', 'off', true)`,
+      );
+      return work(tx);
+    });
+  const turn = (lastTurns.get(db) ?? Promise.resolve()).then(take, take);
+  lastTurns.set(db, turn);
+  return turn;
+}
 
 /** Drops the sums of every day that changed, and returns those days. A change that commits later stays noted. */
 async function dropStaleSums(tx: Tx, timeZone: string) {

@@ -9,7 +9,7 @@ export const useJobsText = defineText('jobs', {
     es: 'Los nuevos aparecerán aquí en cuanto sean tuyos.',
   },
   job: { en: 'Job', es: 'Trabajo' },
-  orderNumber: { en: 'Order #{{number}}', es: 'Pedido #{{number}}' },
+  orderNumber: { en: 'Order {{number}}', es: 'Pedido {{number}}' },
   allServices: { en: 'All four', es: 'Los cuatro' },
   dueToday: { en: 'By today', es: 'Para hoy' },
   dueBy: { en: 'By {{day}}', es: 'Para el {{day}}' },
