@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { madeUpCustomers } from '../office/madeUpCustomers.ts';
 import type { Audience } from './registeredPaths.ts';
 
 type State = {
@@ -18,6 +19,21 @@ const pressInTurn =
   async (page: Page) => {
     for (const name of names) await press(name)(page);
   };
+
+/** The first stop of a later day, which no Mower has finished. */
+async function openBoardStop(page: Page) {
+  await page
+    .getByRole('radio', { name: /, [1-9]\d* (job|trabajo)/, checked: false })
+    .first()
+    .click();
+  await pressInTurn(/\d (stops?|paradas?) ·/, /^1 · /)(page);
+}
+
+async function previewImport(page: Page) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(/CSV/)(page)]);
+  await chooser.setFiles(madeUpCustomers('2027-05-07'));
+  await page.getByRole('checkbox').waitFor();
+}
 
 /** Dialogs and steps that have no URL of their own. */
 export const states: Record<Audience, State[]> = {
@@ -68,11 +84,41 @@ export const states: Record<Audience, State[]> = {
     { name: 'the week before', path: '/earnings', reach: press(/Week before|Semana anterior/) },
   ],
   agent: [
+    { name: 'refund', path: '/orders/:id', reach: press(/^(Refund|Reembolsar)$/) },
+    { name: 'selecting', path: '/office/attention', reach: press(/^(Select|Seleccionar)$/) },
+    { name: 'new customer', path: '/office/customers', reach: press(/^(New customer|Cliente nuevo)$/) },
+    {
+      name: 'own prices',
+      path: '/office/customers/:id?',
+      reach: press(/^(Own prices for|Precios propios de)/),
+    },
+    { name: 'company', path: '/office/prices', reach: press(/^(Edit the company|Editar la empresa)$/) },
+    { name: 'tax rate', path: '/office/prices', reach: press(/^(Add a tax rate|Agregar un impuesto)$/) },
+    {
+      name: 'served ZIPs',
+      path: '/office/prices',
+      reach: press(/^(Edit the served ZIPs|Editar los códigos)/),
+    },
+    { name: 'preview', path: '/office/import', reach: previewImport },
     {
       name: 'customer and order',
       path: '/office/inbox/:ticketId?',
       isNarrowOnly: true,
       reach: press(/Customer and order|Cliente y pedido/),
+    },
+    { name: 'rain out', path: '/office/board', reach: press(/Rain out this day|Suspender por lluvia/) },
+    { name: 'a stop', path: '/office/board', reach: openBoardStop },
+    {
+      name: 'move a job',
+      path: '/office/board',
+      reach: (page) => openBoardStop(page).then(() => press(/Move job|Mover trabajo/)(page)),
+    },
+    { name: 'edit', path: '/office/team/:id?', reach: press(/Edit Mower|Editar jardinero/) },
+    { name: 'time off', path: '/office/team/:id?', reach: press(/Add time off|Agregar tiempo libre/) },
+    {
+      name: 'base',
+      path: '/office/team/:id?',
+      reach: pressInTurn(/Change the base|Cambiar la base/, /by address|por dirección/),
     },
     { name: 'other dates', path: '/office/reports', reach: press(/^(Other dates|Otras fechas)$/) },
     {

@@ -3,6 +3,7 @@ import { useAuditText } from '../../../providers/language/translations/useAuditT
 import { useFormats } from '../../../providers/language/useFormats';
 import { useNav } from '../../../providers/navigation/useNav';
 import { useParams } from '../../../providers/navigation/useParams';
+import { useCompany } from '../../../providers/queries/useCompany';
 import { useCustomer } from '../../../providers/queries/useCustomers';
 import { useAuditEntries } from '../../../providers/queries/useOffice';
 import { Avatar } from '../../ui/Avatar';
@@ -20,6 +21,7 @@ function AuditRow({ entry }: { entry: AuditEntry }) {
   const t = useAuditText();
   const formats = useFormats();
   const nav = useNav();
+  const timeZone = useCompany().data?.timeZone;
   const { subject, order } = entry;
   const about = dotted(
     useAuditDetails()(entry),
@@ -36,7 +38,7 @@ function AuditRow({ entry }: { entry: AuditEntry }) {
     >
       {about ? <Text>{about}</Text> : null}
       <Text variant="caption" tone="muted">
-        {dotted(entry.agentName, formats.instant(entry.at))}
+        {dotted(entry.agentName, formats.instant(entry.at, timeZone))}
       </Text>
     </ListItem>
   );

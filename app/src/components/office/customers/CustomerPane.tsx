@@ -83,7 +83,9 @@ function CustomerPage({ id }: { id: string }) {
         known && t('since', { day: formats.day(dayAt(new Date(known.createdAt), timeZone), 'withYear') })
       }
       accessory={
-        known && <Button icon={CalendarPlusIcon} label={t('book')} onPress={() => nav.to('BookYard')} />
+        known && (
+          <Button size="small" icon={CalendarPlusIcon} label={t('book')} onPress={() => nav.to('BookYard')} />
+        )
       }
     >
       <QueryView query={query}>

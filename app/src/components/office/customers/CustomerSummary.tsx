@@ -4,7 +4,6 @@ import { useCustomer } from '../../../providers/queries/useCustomers';
 import { Avatar } from '../../ui/Avatar';
 import { ListItem } from '../../ui/ListItem';
 import { Skeleton } from '../../ui/Skeleton';
-import { dotted } from '../phrases';
 
 /** Who it is and how to reach them, leading to their page. A deleted account shows nothing. */
 export function CustomerSummary({ customerId }: { customerId: string }) {
@@ -15,7 +14,7 @@ export function CustomerSummary({ customerId }: { customerId: string }) {
     <ListItem
       leading={<Avatar name={customer.name} />}
       title={customer.name}
-      subtitle={dotted(customer.phone && formatPhone(customer.phone), customer.email)}
+      subtitle={[customer.phone && formatPhone(customer.phone), customer.email].filter(Boolean).join('\n')}
       onPress={() => nav.to('Customers', { id: customerId })}
     />
   );

@@ -3,6 +3,7 @@ import CheckIcon from 'lucide-react-native/icons/check';
 import { usePhoneCallsText } from '../../../providers/language/translations/usePhoneCallsText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { useNav } from '../../../providers/navigation/useNav';
+import { useCompany } from '../../../providers/queries/useCompany';
 import { useFinishPhoneCall, usePhoneCalls } from '../../../providers/queries/usePhoneCalls';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -18,6 +19,7 @@ function CallCard({ call }: { call: PhoneCall }) {
   const formats = useFormats();
   const nav = useNav();
   const finish = useFinishPhoneCall();
+  const timeZone = useCompany().data?.timeZone;
   const { customer, orderId } = call;
   return (
     <Card gap="md">
@@ -25,7 +27,7 @@ function CallCard({ call }: { call: PhoneCall }) {
         <Stack gap={2} style={{ flexShrink: 1 }}>
           <Text variant="heading">{customer.name}</Text>
           <Text variant="caption" tone="muted">
-            {formats.instant(call.createdAt)}
+            {formats.instant(call.createdAt, timeZone)}
           </Text>
         </Stack>
         {customer.phone && <CallButton phone={customer.phone} />}

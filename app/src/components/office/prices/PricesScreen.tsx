@@ -102,27 +102,16 @@ export function PricesScreen() {
   const t = usePriceSettingsText();
   const nav = useNav();
   return (
-    <Screen
-      title={t('title')}
-      width="wide"
-      accessory={
-        <Button
-          variant="secondary"
-          size="small"
-          icon={ListChecksIcon}
-          label={t('checklist')}
-          onPress={() => nav.to('Setup')}
-        />
-      }
-    >
+    <Screen title={t('title')} width="wide">
       <PriceList />
-      <Grid minWidth={340}>
+      <Grid minWidth={340} gap="xl">
         <Stack>
           <CompanyDetails />
           <ServedZipList />
         </Stack>
         <TaxRates />
       </Grid>
+      <Button variant="quiet" icon={ListChecksIcon} label={t('checklist')} onPress={() => nav.to('Setup')} />
     </Screen>
   );
 }

@@ -46,7 +46,7 @@ export const useCustomersText = defineText('customers', {
   inviteAgain: { en: 'Invite again', es: 'Invitar de nuevo' },
   inviteSent: { en: 'Invitation sent to {{email}}', es: 'Invitación enviada a {{email}}' },
   call: { en: 'Call {{phone}}', es: 'Llamar al {{phone}}' },
-  book: { en: 'Book for them', es: 'Reservarle' },
+  book: { en: 'Book', es: 'Reservar' },
   owes: { en: '{{amount}} is due', es: 'Debe {{amount}}' },
   owesMessage: {
     en: "They can't book until it is paid or written off. Open the order below.",

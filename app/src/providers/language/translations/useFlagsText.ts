@@ -12,7 +12,7 @@ export const useFlagsText = defineText('flags', {
   pick: { en: 'Pick an order to see what it needs', es: 'Elige un pedido para ver qué necesita' },
   select: { en: 'Select', es: 'Seleccionar' },
   selectAll: { en: 'Select all', es: 'Seleccionar todo' },
-  clear: { en: 'Clear the flag', es: 'Quitar el aviso' },
+  clear: { en: 'Clear', es: 'Quitar' },
   clearNamed: { en: 'Clear the flag: {{flag}}', es: 'Quitar el aviso: {{flag}}' },
   clearMany_zero: { en: 'Clear flags', es: 'Quitar avisos' },
   clearMany_one: { en: 'Clear {{count}} order', es: 'Quitar {{count}} pedido' },

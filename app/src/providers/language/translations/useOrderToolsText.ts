@@ -20,7 +20,7 @@ export const useOrderToolsText = defineText('orderTools', {
     es: 'Prueba con menos palabras o muestra todos los pedidos.',
   },
   pick: { en: 'Pick an order', es: 'Elige un pedido' },
-  order: { en: 'Order #{{number}}', es: 'Pedido #{{number}}' },
+  order: { en: 'Order {{number}}', es: 'Pedido {{number}}' },
   anOrder: { en: 'Order', es: 'Pedido' },
   by: { en: 'By {{day}}', es: 'Para el {{day}}' },
   due: { en: '{{amount}} due', es: 'Debe {{amount}}' },
@@ -61,7 +61,7 @@ export const useOrderToolsText = defineText('orderTools', {
     es: 'Se le avisa al cliente que el trabajo empezó, y ya no podrá cancelar.',
   },
   started: { en: 'Job started', es: 'Trabajo empezado' },
-  cancelTitle: { en: 'Cancel order #{{number}}?', es: '¿Cancelar el pedido #{{number}}?' },
+  cancelTitle: { en: 'Cancel order {{number}}?', es: '¿Cancelar el pedido {{number}}?' },
   cancelMessage: {
     en: "The customer is told, any hold on their card is released, and nothing is charged. This can't be undone.",
     es: 'Se le avisa al cliente, se libera la retención de su tarjeta y no se cobra nada. No se puede deshacer.',
@@ -88,7 +88,7 @@ export const useOrderToolsText = defineText('orderTools', {
   completeAndCharge: { en: 'Complete and charge {{amount}}', es: 'Completar y cobrar {{amount}}' },
   completed: { en: 'Job completed', es: 'Trabajo completado' },
 
-  refundTitle: { en: 'Refund order #{{number}}', es: 'Reembolsar el pedido #{{number}}' },
+  refundTitle: { en: 'Refund order {{number}}', es: 'Reembolsar el pedido {{number}}' },
   refundOf: { en: 'What to refund', es: 'Qué reembolsar' },
   'kind.service': { en: 'The work', es: 'El trabajo' },
   'kind.tip': { en: 'The tip', es: 'La propina' },

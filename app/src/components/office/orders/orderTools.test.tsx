@@ -1,0 +1,43 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { api } from '../../../../test/api';
+import { renderApp, setConnected } from '../../../../test/renderApp';
+import { changedPrices, gridOf } from '../prices/priceGrid';
+
+const button = (name) => screen.findByRole('button', { name });
+
+test('on a phone, an agent completes a job for its Mower, and only what was done is charged', async () => {
+  const owner = await api.aHomeowner();
+  const order = await api.anOrder(owner, { services: ['mow', 'edge'] });
+  await api.post(await api.signIn('mower'), `/orders/${order.id}/start`);
+  const user = await renderApp({ role: 'agent', path: `/orders/${order.id}` });
+
+  await user.press(await button('Complete for Mower'));
+  expect(screen.queryByRole('button', { name: 'Change date' })).toBeNull();
+  await user.press(screen.getByRole('checkbox', { name: /Edging/ }));
+  await user.press(await button('Complete and charge $30.00'));
+  expect(await screen.findByText('This is required')).toBeOnTheScreen();
+  await user.type(screen.getByLabelText('Why not?'), 'Car parked');
+  await user.press(await button('Complete and charge $30.00'));
+
+  expect(await button('Refund')).toBeEnabled();
+  expect(await api.get(owner, `/orders/${order.id}`)).toMatchObject({
+    billedTotalCents: 3000,
+    undone: [{ serviceCode: 'edge', reason: 'Car parked' }],
+  });
+  await setConnected(false);
+  await waitFor(async () => expect(await button('Refund')).toBeDisabled());
+});
+
+test('the price form sends only what was edited, and an emptied price is no longer offered', () => {
+  const mow = { serviceCode: 'mow', sizeTier: 'small', priceCents: 3000, active: true, minutes: 20 };
+  const before = [mow, { ...mow, sizeTier: 'large' }, { ...mow, serviceCode: 'edge', active: false }];
+  const grid = gridOf(before);
+  expect(changedPrices(before, grid)).toEqual([]);
+
+  grid.mow.large.priceCents = null;
+  grid.blow = { small: { priceCents: 800 }, large: { minutes: 9 } };
+  expect(changedPrices(before, grid)).toEqual([
+    { ...mow, sizeTier: 'large', active: false },
+    { serviceCode: 'blow', sizeTier: 'small', priceCents: 800, active: true },
+  ]);
+});
