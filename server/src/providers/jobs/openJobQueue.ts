@@ -34,6 +34,8 @@ export async function openJobQueue({ embedded, executeSql }: Database, log: Log)
     superviseIntervalSeconds: 15,
     monitorIntervalSeconds: 15,
     maintenanceIntervalSeconds: 60,
+    // No job depends on another.
+    flowIntervalSeconds: 3600,
   });
   boss.on('error', (err) => log.warn({ err }, 'The job queue could not use the database'));
   await boss.start();
