@@ -24,7 +24,7 @@ export type Home = {
   planIds: string[];
 };
 
-export type Prices = Record<ServiceCode, number>;
+type Prices = Record<ServiceCode, number>;
 
 export type SeenOrder = Pick<
   Order,

@@ -57,7 +57,7 @@ export type Dispute = {
   reportedAt: Date;
 };
 
-export type Webhook = { kind: 'dispute'; dispute: Dispute } | { kind: 'other' } | { kind: 'forged' };
+type Webhook = { kind: 'dispute'; dispute: Dispute } | { kind: 'other' } | { kind: 'forged' };
 
 /** What the card page needs to turn a card into a nonce. */
 export type CardForm = { kind: 'hostedFields'; clientToken: string; sandbox: boolean } | { kind: 'standIn' };
