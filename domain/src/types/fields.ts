@@ -20,7 +20,11 @@ export const weekdaysSchema = z
   .max(7)
   .overwrite((weekdays) => [...new Set(weekdays)].sort());
 
-export const text = (maxLength: number) => z.string().trim().min(1).max(maxLength);
+/** Half an emoji, as a length limit can leave behind, cannot be stored. */
+const withWholeCharacters = (typed: string) => typed.replace(/[\uD800-\uDFFF]/gu, '\uFFFD');
+
+export const text = (maxLength: number) =>
+  z.string().overwrite(withWholeCharacters).trim().min(1).max(maxLength);
 
 /** A field left blank and a null both mean "none". */
 export const blankable = <T extends z.ZodType>(schema: T) =>

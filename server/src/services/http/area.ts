@@ -2,10 +2,7 @@ import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Area } from '../../types/area.ts';
 import { sweepAttemptCounts } from './attemptLimits.ts';
-import { Failure } from './Failure.ts';
-
-const notReady = () =>
-  new Failure(503, 'not_ready', { en: 'The database is not answering', es: 'La base de datos no responde' });
+import { databaseDown } from './failures.ts';
 
 export const httpArea: Area = {
   routes(api, { db }) {
@@ -19,7 +16,7 @@ export const httpArea: Area = {
         },
       },
       async () => {
-        await db.execute(sql`select 1`).catch(() => Promise.reject(notReady()));
+        await db.execute(sql`select 1`).catch(() => Promise.reject(databaseDown()));
         return { status: 'ok' as const };
       },
     );

@@ -11,6 +11,17 @@ export const wrongRole = () =>
 export const notFound = () =>
   new Failure(404, 'not_found', { en: "We couldn't find that", es: 'No encontramos lo que buscas' });
 
+export const databaseDown = () =>
+  new Failure(
+    503,
+    'not_ready',
+    {
+      en: 'The database is not answering. Try again in a moment',
+      es: 'La base de datos no responde. Inténtalo de nuevo en un momento',
+    },
+    { retryAfterSeconds: 2 },
+  );
+
 /** The record that a query found, or a 404. */
 export function found<T>(record: T | undefined): T {
   if (record === undefined) throw notFound();

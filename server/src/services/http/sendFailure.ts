@@ -1,6 +1,7 @@
 import { problemsIn } from '@lawn/domain/services/fieldErrors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Failure } from './Failure.ts';
+import { databaseDown } from './failures.ts';
 
 const bodyTooLarge = (limitBytes: number) =>
   new Failure(413, 'too_large', {
@@ -21,6 +22,10 @@ const unstorableText = new Failure(400, 'bad_input', {
 /** PostgreSQL's codes for a null or half a surrogate pair in text or JSON. */
 const unstorableTextCodes = ['22021', '22P05'];
 
+/** The network's and PostgreSQL's codes for a lost connection, and the messages of pg's own errors, which have none. */
+const lostDatabase =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|57P0[123]) |^ (Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+
 function asFailure(error: FastifyError, request: FastifyRequest): Failure {
   if (error instanceof Failure) return error;
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') return bodyTooLarge(request.routeOptions.bodyLimit);
@@ -28,8 +33,9 @@ function asFailure(error: FastifyError, request: FastifyRequest): Failure {
     const code = error.statusCode === 413 ? 'too_large' : 'bad_request';
     return new Failure(error.statusCode, code, { en: error.message, es: 'La solicitud no es válida' });
   }
-  const databaseError = error.cause as { code?: string } | undefined;
-  return unstorableTextCodes.includes(databaseError?.code ?? '') ? unstorableText : ourFault;
+  const { code = '', message } = (error.cause ?? error) as NodeJS.ErrnoException;
+  if (unstorableTextCodes.includes(code)) return unstorableText;
+  return lostDatabase.test(`${code} ${message}`) ? databaseDown() : ourFault;
 }
 
 export function sendFailure(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {

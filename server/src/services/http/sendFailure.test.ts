@@ -1,0 +1,43 @@
+import { afterEach, expect, it, vi } from 'vitest';
+import { austinYard, ok, useTestServer } from '../../../test/useTestServer.ts';
+
+const t = useTestServer();
+afterEach(() => vi.restoreAllMocks());
+
+it('keeps whole emoji, mends half of one, and names a character that cannot be stored', async () => {
+  const homeowner = await t.aHomeowner();
+  const add = (gateNotes) => homeowner.post('/yards', { ...austinYard, gateNotes });
+
+  expect((await ok(add('Mind the 🌻 and the \ud83c'))).gateNotes).toBe('Mind the 🌻 and the \uFFFD');
+  expect(await add('a\0b')).toMatchObject({
+    status: 400,
+    body: { error: { message: expect.stringContaining('null') } },
+  });
+});
+
+it.each([
+  Object.assign(new Error('connect ECONNREFUSED 127.0.0.1:5432'), { code: 'ECONNREFUSED' }),
+  new Error('Failed query', { cause: new Error('Connection terminated unexpectedly') }),
+])('answers 503 when the database is lost: %s', async (error) => {
+  const homeowner = await t.aHomeowner();
+  vi.spyOn(t.deps.db, 'transaction').mockRejectedValue(error);
+  expect(await homeowner.post('/yards', austinYard)).toMatchObject({
+    status: 503,
+    headers: { 'retry-after': '2' },
+  });
+});
+
+it('refuses a body past the limit, broken JSON and an overlong key, each by name', async () => {
+  const homeowner = await t.aHomeowner();
+  const messageOf = async (reply) => `${(await reply).status} ${(await reply).body.error.message}`;
+
+  expect(await messageOf(homeowner.post('/yards', { line1: 'x'.repeat(100_001) }))).toBe(
+    '413 A request can be 100 kB at most',
+  );
+  expect(
+    await messageOf(homeowner.post('/yards', '{"line1', { 'content-type': 'application/json' })),
+  ).toMatch(/^400 .*JSON/);
+  expect(
+    await messageOf(homeowner.post('/yards', austinYard, { 'idempotency-key': 'k'.repeat(256) })),
+  ).toMatch(/^400 .*255/);
+});
