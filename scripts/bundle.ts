@@ -18,7 +18,8 @@ export async function bundle(entryPoints: Record<string, string>, folder: string
     format: 'esm',
     platform: 'node',
     target: 'node24',
-    external: Object.keys(manifest.dependencies),
+    // Drizzle is hundreds of small files, and reading them one by one would be a third of start-up.
+    external: Object.keys(manifest.dependencies).filter((name) => name !== 'drizzle-orm'),
     logLevel: 'warning',
   });
   return outdir;

@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import { residentMegabytes } from '../bench/support/residentMegabytes.ts';
 import { httpClient } from '../server/test/httpClient.ts';
 import { startPostgres } from '../server/test/startPostgres.ts';
-import { lawnBundle, runProcess, startProcess } from '../server/test/startProcess.ts';
+import { lawnBundle, runProcess, startTunedProcess } from '../server/test/startProcess.ts';
 import { createTraffic } from './soak/createTraffic.ts';
 
 const { values } = parseArgs({
@@ -17,7 +17,8 @@ const MOST_GROWTH = 1.1;
 await using opened = new AsyncDisposableStack();
 const postgres = opened.adopt(await startPostgres(), (it) => it.stop());
 const settings = { DATABASE_URL: postgres.url };
-const startServer = async () => opened.use(await startProcess([lawnBundle, 'demo', '--empty'], settings));
+const startServer = async () =>
+  opened.use(await startTunedProcess([lawnBundle, 'demo', '--empty'], settings));
 const [survivor, victim] = await Promise.all([startServer(), startServer()]);
 const urls = [survivor.url, victim.url];
 

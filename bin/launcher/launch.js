@@ -7,6 +7,7 @@ import { delimiter, dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { isRecentEnough, privateNode } from './privateNode.js';
 import { root, SetUpError } from './run.js';
+import { serverTuning } from './serverTuning.js';
 import { setUp } from './setUp.js';
 
 function benchmark([name, ...args]) {
@@ -18,8 +19,9 @@ function benchmark([name, ...args]) {
 }
 
 function lawn(args) {
-  const servesWeb = ['demo', 'serve'].includes(args[0]) && !process.env.WEB_DIR;
-  return { needs: servesWeb ? ['server', 'web'] : ['server'], entry: 'dist/server/cli.js', args };
+  const serves = ['demo', 'serve'].includes(args[0]);
+  const needs = serves && !process.env.WEB_DIR ? ['server', 'web'] : ['server'];
+  return { needs, entry: 'dist/server/cli.js', args, tuning: serves ? serverTuning : {} };
 }
 
 /** What each task needs built, and the module that it then runs. */
@@ -32,12 +34,28 @@ const tasks = {
   script: ([name, ...args]) => ({ needs: ['server'], entry: `scripts/${name}.ts`, args }),
 };
 
-/** Runs this same command again under another Node, and ends as it ends. */
-function relaunch(node) {
-  const env = { ...process.env, PATH: dirname(node) + delimiter + process.env.PATH, LAWN_RELAUNCHED: '1' };
-  const child = spawn(node, process.argv.slice(1), { env, stdio: ['inherit', 'inherit', 'inherit', 'ipc'] });
+/** This same command line and environment, for a new Node. */
+function again({ flags = [], environment = {} }) {
+  return {
+    args: [...flags, ...process.execArgv, ...process.argv.slice(1)],
+    env: { ...environment, ...process.env },
+  };
+}
+
+/** Runs the command under another Node, and ends as it ends. */
+function relaunch(node, { args, env }) {
+  const child = spawn(node, args, {
+    env: { ...env, PATH: dirname(node) + delimiter + env.PATH, LAWN_RELAUNCHED: '1' },
+    stdio: ['inherit', 'inherit', 'inherit', 'ipc'],
+  });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => child.kill(signal));
   child.on('exit', (code, signal) => process.exit(code ?? 128 + constants.signals[signal]));
+}
+
+/** Becomes a new Node with the same process id, which Windows cannot do. */
+function restart({ args, env }) {
+  if (process.platform === 'win32') return relaunch(process.execPath, { args, env });
+  process.execve(process.execPath, [process.execPath, ...args], env);
 }
 
 /** Killing the launcher must not leave behind a server that holds the port and the data folder. */
@@ -49,10 +67,11 @@ function endWithLauncher() {
 
 export async function launch(name, taskArgs) {
   try {
-    if (!isRecentEnough(process.version)) return relaunch(privateNode());
+    const { needs, entry, args, tuning = {} } = tasks[name](taskArgs);
+    if (!isRecentEnough(process.version)) return relaunch(privateNode(), again(tuning));
+    if (tuning.flags && !process.execArgv.includes(tuning.flags[0])) return restart(again(tuning));
     if (process.env.LAWN_RELAUNCHED) endWithLauncher();
 
-    const { needs, entry, args } = tasks[name](taskArgs);
     const isCheckout = existsSync(join(root, 'server/src'));
     if (isCheckout) setUp(needs);
     if (!entry) return;

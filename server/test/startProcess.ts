@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
+import { serverTuning } from '../../bin/launcher/serverTuning.js';
 
 export const lawnSource = join(import.meta.dirname, '../src/cli.ts');
 export const lawnBundle = join(import.meta.dirname, '../../dist/server/cli.js');
@@ -66,3 +67,7 @@ export async function startProcess(args: string[], settings: Settings = {}) {
     [Symbol.asyncDispose]: async () => void (await stop('SIGKILL')),
   };
 }
+
+/** Starts a server as the launcher does, for when its speed or memory is what is measured. */
+export const startTunedProcess = (args: string[], settings: Settings) =>
+  startProcess([...serverTuning.flags, ...args], { ...serverTuning.environment, ...settings });
