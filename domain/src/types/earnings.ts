@@ -12,7 +12,7 @@ export const earningsWeekSchema = z.object({
 });
 export type EarningsWeek = z.infer<typeof earningsWeekSchema>;
 
-export const earningsEntrySchema = z.object({
+const earningsEntrySchema = z.object({
   id: idSchema,
   kind: z.enum(['job', 'tip', 'tip_refund']),
   day: daySchema,
