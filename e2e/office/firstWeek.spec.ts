@@ -218,14 +218,16 @@ test("an owner's first week, from an empty database", async ({ page, api, demo, 
       await office.ok('POST', `/orders/${id}/assign`, { mowerId, plannedDate: day });
     await wakeOn(day);
     const { email: neighbourEmail } = await office.ok('GET', `/office/customers/${neighbour.customerId}`);
-    const mailBefore = (await api.outbox(neighbourEmail)).length;
+    const mailCount = async () =>
+      (await api.outbox(neighbourEmail)).filter(({ channel }) => channel === 'email').length;
+    const mailBefore = await mailCount();
 
     await page.goto('/office/board');
     await sees(formatDay(day, 'en', 'long'));
     await press('Rain out this day');
     await press('Rain out and tell customers');
     await sees('Rained out');
-    expect(await api.outbox(neighbourEmail)).toHaveLength(mailBefore + 1);
+    expect(await mailCount()).toBe(mailBefore + 1);
     expect((await boardOn(day)).routes.flatMap((route) => route.stops)).toEqual([]);
 
     await openSection('To phone');

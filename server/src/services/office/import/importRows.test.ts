@@ -129,6 +129,17 @@ test("a yard and its gate notes never go to an account that may be someone else'
   expect((await ok(namesake.get('/yards'))).items).toEqual([]);
 });
 
+test('the preview says once where yards could not be booked', async () => {
+  const { rows, remarks } = await preview(
+    'Al Roy,al@example.com,,1 Oak St,Boston,MA,02125,s,,,,,',
+    'Bo Roy,bo@example.com,,2 Oak St,Boston,MA,02125,s,,,,,',
+  );
+  expect(rows).toHaveLength(2);
+  expect(remarks).toEqual([
+    { row: 2, kind: 'note', message: expect.stringContaining("MA 02125 can't be booked") },
+  ]);
+});
+
 test('a yard that was deleted does not come back', async () => {
   const line = 'Max Stone,max@example.com,,9 Ash St,Austin,TX,78704,s,,mow,weekly,,';
   await bringIn(line);

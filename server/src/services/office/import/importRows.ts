@@ -15,6 +15,7 @@ import { sendInvitation } from '../sendInvitation.ts';
 import { findKnownAccounts } from './findKnownAccounts.ts';
 import { countSteps, planImport } from './planImport.ts';
 import { objectionToWork, ownPricesOf } from './rowPrices.ts';
+import { unservedRemarks } from './unservedRemarks.ts';
 
 async function decide(db: Queryable, rows: ImportRow[]) {
   const prices = await listPrices(db);
@@ -27,7 +28,12 @@ async function decide(db: Queryable, rows: ImportRow[]) {
 /** What importing these rows would do. `rows` are those that would not be refused. */
 export async function previewRows(db: Queryable, rows: ImportRow[]) {
   const { steps, remarks } = await decide(db, rows);
-  return { rows: steps.map((step) => step.row), counts: countSteps(steps), remarks };
+  const accepted = steps.map((step) => step.row);
+  return {
+    rows: accepted,
+    counts: countSteps(steps),
+    remarks: [...remarks, ...(await unservedRemarks(db, accepted))],
+  };
 }
 
 async function takeStep(tx: Tx, deps: Deps, step: ImportStep, prices: ServicePrice[]) {
