@@ -109,7 +109,7 @@ test('an agent starts an imported plan for a customer on the phone, once there i
     rows: [{ row: 2, ...customer, services: ['mow'], everyWeeks: 2, nextDate: null, priceCents: 2700 }],
   });
   await api.advanceClock(0);
-  const [{ id }] = (await api.get(agent, '/office/customers?search=Imported')).items;
+  const [{ id }] = (await api.get(agent, '/office/customers?q=Imported')).items;
 
   await signIn(agent, `/customers/${id}/plans`);
   await button(page, /Two-week plan/).click();
