@@ -12,7 +12,7 @@ test('a ticket about an order reaches the inbox, and its reply comes back as Ans
 
   await signIn(pat, `/orders/${order.id}`);
   await page.getByRole('button', { name: 'Get help' }).click();
-  await expect(page.getByRole('button', { name: `Order (optional): Order #${order.number}` })).toBeVisible();
+  await expect(page.getByRole('button', { name: `Order (optional): Order ${order.number}` })).toBeVisible();
   await page.getByLabel('Subject').fill(subject);
   await page.getByRole('radio', { name: 'Quality' }).click();
   await page.getByLabel('Message').fill('A strip by the fence was missed.');

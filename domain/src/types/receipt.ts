@@ -11,7 +11,7 @@ const receiptRowSchema = z.object({
 export type ReceiptRow = z.infer<typeof receiptRowSchema>;
 
 /** Already worded, so that the screen, the email and the printed page cannot differ. */
-export const receiptSchema = z.object({
+const receiptSchema = z.object({
   orderId: idSchema,
   companyName: z.string(),
   heading: z.string(),

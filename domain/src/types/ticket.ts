@@ -11,7 +11,7 @@ export type TicketStatus = z.infer<typeof ticketStatusSchema>;
 export const ticketKindSchema = z.enum(['ticket', 'chat']);
 
 export const subjectMaxLength = 80;
-export const messageMaxLength = 2000;
+const messageMaxLength = 2000;
 
 export const ticketSchema = z.object({
   id: idSchema,
@@ -69,7 +69,7 @@ export type TicketQuery = z.infer<typeof ticketQuerySchema>;
 /** For a homeowner, their tickets with an unread reply. For an agent, all open tickets. */
 export const ticketCountSchema = z.object({ count: z.int() });
 
-export const firebaseWebConfigSchema = z.object({ projectId: z.string(), apiKey: z.string() });
+const firebaseWebConfigSchema = z.object({ projectId: z.string(), apiKey: z.string() });
 export type FirebaseWebConfig = z.infer<typeof firebaseWebConfigSchema>;
 
 /** `firebase` is null where chat runs on our own API. */

@@ -29,10 +29,10 @@ export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
 export const nameSchema = text(100);
-export const passwordSchema = z.string().min(8).max(128);
+const passwordSchema = z.string().min(8).max(128);
 const typedPasswordSchema = z.string().min(1).max(128);
 
-export const codeSchema = z
+const codeSchema = z
   .string()
   .max(20)
   .overwrite((typed) => typed.replace(/[\s-]/g, ''))

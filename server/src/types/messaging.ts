@@ -1,7 +1,7 @@
 import type { FirebaseWebConfig } from '@lawn/domain/types/ticket';
 import type { Platform, Role } from '@lawn/domain/types/user';
 
-export type Mail = { userId: string; to: string; subject: string; text: string; html: string };
+type Mail = { userId: string; to: string; subject: string; text: string; html: string };
 
 /** Throws when the message was not accepted. */
 export type Mailer = { send(mail: Mail): Promise<void> };
@@ -9,7 +9,7 @@ export type Mailer = { send(mail: Mail): Promise<void> };
 export type Device = { token: string; platform: Platform };
 
 /** `path` is the screen that a tap opens, such as `/orders/<id>`. */
-export type PushMessage = { userId: string; title: string; body: string; path: string };
+type PushMessage = { userId: string; title: string; body: string; path: string };
 
 /** Throws when the send is worth another try. */
 export type PushSender = (device: Device, message: PushMessage) => Promise<'sent' | 'dead_token'>;
@@ -20,7 +20,7 @@ export type Pusher = {
   send: PushSender;
 };
 
-export type MirroredMessage = { id: string; authorId: string; body: string; at: Date };
+type MirroredMessage = { id: string; authorId: string; body: string; at: Date };
 
 /** A read-only copy of ticket threads that apps can listen to. Every call can be repeated safely. */
 export type ChatMirror = {

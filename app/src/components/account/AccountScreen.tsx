@@ -11,7 +11,6 @@ import { useNav } from '../../providers/navigation/useNav';
 import { useSession } from '../../providers/session/useSession';
 import { useUser } from '../../providers/session/useUser';
 import { Avatar } from '../ui/Avatar';
-import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { ListItem } from '../ui/ListItem';
 import { Screen } from '../ui/Screen';
@@ -47,14 +46,14 @@ export function AccountScreen() {
           title={t(hasPassword ? 'changePassword' : 'choosePassword')}
           onPress={() => nav.to('ChangePassword')}
         />
-        <ListItem
-          icon={UserRoundX}
-          tone="danger"
-          title={t('deleteTitle')}
-          onPress={() => nav.to('DeleteAccount')}
-        />
+        <ListItem icon={LogOut} title={t('signOut')} onPress={() => void signOut()} />
       </ListGroup>
-      <Button variant="secondary" icon={LogOut} label={t('signOut')} onPress={() => void signOut()} />
+      <ListItem
+        icon={UserRoundX}
+        tone="danger"
+        title={t('deleteTitle')}
+        onPress={() => nav.to('DeleteAccount')}
+      />
     </Screen>
   );
 }

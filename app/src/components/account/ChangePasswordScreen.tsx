@@ -30,24 +30,24 @@ export function ChangePasswordScreen() {
         subtitle={t('passwordIntro')}
         footer={<SubmitButton label={t('savePassword')} />}
       >
-        <Stack gap="lg">
+        <Stack gap="sm">
           {proof === 'password' && (
             <FormText name="currentPassword" kind="password" label={t('currentPassword')} />
           )}
           {proof === 'code' && (
             <FormText name="code" kind="code" label={t('code')} hint={t('codeSent', { email })} autoFocus />
           )}
+          {proof !== 'none' && (
+            <Button
+              writes
+              variant="quiet"
+              label={t(proof === 'code' ? 'sendAgain' : 'forgot')}
+              busy={ask.isPending}
+              onPress={() => ask.mutate(undefined, { onSuccess: () => setProof('code') })}
+            />
+          )}
           <FormText name="password" kind="newPassword" label={t('newPassword')} hint={t('passwordHint')} />
         </Stack>
-        {proof !== 'none' && (
-          <Button
-            writes
-            variant="quiet"
-            label={t(proof === 'code' ? 'sendAgain' : 'forgot')}
-            busy={ask.isPending}
-            onPress={() => ask.mutate(undefined, { onSuccess: () => setProof('code') })}
-          />
-        )}
       </Screen>
     </Form>
   );

@@ -2,6 +2,7 @@ import type { TicketDetail } from '@lawn/domain/types/ticket';
 import { View } from 'react-native';
 import { useSupportText } from '../../providers/language/translations/useSupportText';
 import { useFormats } from '../../providers/language/useFormats';
+import { useCompany } from '../../providers/queries/useCompany';
 import { useUser } from '../../providers/session/useUser';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space } from '../../providers/theme/tokens';
@@ -17,6 +18,8 @@ export function Thread({ ticket: { messages, userId: customerId, customerName } 
   const styles = useStyles();
   const { isLargeText } = useLayout();
   const me = useUser();
+  const companyZone = useCompany().data?.timeZone;
+  const timeZone = me.role === 'agent' ? companyZone : undefined;
   return (
     <View role="log" aria-label={t('messages')} aria-live="polite" style={styles.thread}>
       {messages.map(({ id, authorId, authorFirstName, body, at }, index) => {
@@ -34,7 +37,7 @@ export function Thread({ ticket: { messages, userId: customerId, customerName } 
           >
             {startsBurst && (
               <Text variant="caption" tone="muted">
-                {`${author} · ${formats.instant(at)}`}
+                {`${author} · ${formats.instant(at, timeZone)}`}
               </Text>
             )}
             <View style={[styles.bubble, isMySide ? styles.mine : styles.theirs, isLargeText && styles.full]}>

@@ -4,7 +4,7 @@ export const en = {
     greeting: 'Hi {{name}},',
     callUs: 'Questions? Call {{phone}}.',
     yard: 'Yard: {{street}}',
-    order: 'Order #{{number}}: {{services}}',
+    order: 'Order {{number}}: {{services}}',
     yourMower: 'Your Mower',
   },
   open: {
@@ -23,15 +23,15 @@ export const en = {
   },
   orderScheduled: {
     subject: 'Scheduled: done by {{serviceBy}}',
-    body: "Order #{{number}} is booked. We've put a hold of {{total}} on your card, and charge it only when the work is done.",
+    body: "Order {{number}} is booked. We've put a hold of {{total}} on your card, and charge it only when the work is done.",
   },
   paymentFailed: {
     subject: 'Card declined, choose another card',
-    body: "We couldn't place a hold of {{total}} for order #{{number}}, so it isn't booked yet. Nothing was charged.",
+    body: "We couldn't place a hold of {{total}} for order {{number}}, so it isn't booked yet. Nothing was charged.",
   },
   orderDateChanged: {
     subject: 'New date: done by {{serviceBy}}',
-    body: 'Order #{{number}} will now be done by {{serviceBy}}.',
+    body: 'Order {{number}} will now be done by {{serviceBy}}.',
   },
   dayAnnounced: {
     subject: "We're coming on {{day}}",
@@ -43,11 +43,11 @@ export const en = {
   },
   orderStarted: {
     subject: '{{mower}} has started on your yard',
-    body: "Order #{{number}} is in progress. We'll tell you when it's done.",
+    body: "Order {{number}} is in progress. We'll tell you when it's done.",
   },
   weatherDelay: {
     subject: 'Rescheduled for weather: done by {{serviceBy}}',
-    body: "The weather kept us from order #{{number}}. We'll come as soon as we can, and by {{serviceBy}}. Nothing was charged.",
+    body: "The weather kept us from order {{number}}. We'll come as soon as we can, and by {{serviceBy}}. Nothing was charged.",
   },
   noAccess: {
     subject: "Rescheduled: we couldn't get into your yard",
@@ -57,29 +57,29 @@ export const en = {
     body: "{{cause}} We'll be back by {{serviceBy}}. Nothing was charged.",
   },
   orderCancelled: {
-    subject: 'Order #{{number}} is cancelled',
+    subject: 'Order {{number}} is cancelled',
     body: "You won't be charged. A hold on your card can take a few days to leave your statement.",
   },
   orderCompleted: {
     subject: 'Your yard is done',
-    body: '{{mower}} completed order #{{number}}. Take a look, and tell us how it went.',
+    body: '{{mower}} completed order {{number}}. Take a look, and tell us how it went.',
     partlyDone:
-      "{{mower}} completed order #{{number}} but couldn't do: {{undone}}. You pay only for what was done.",
+      "{{mower}} completed order {{number}} but couldn't do: {{undone}}. You pay only for what was done.",
     nothingDoneSubject: "We couldn't do your yard",
-    nothingDone: "{{mower}} couldn't do any of order #{{number}}, so you won't be charged.",
+    nothingDone: "{{mower}} couldn't do any of order {{number}}, so you won't be charged.",
   },
   paymentDue: {
     subject: 'Payment due: {{amount}}',
-    body: 'Order #{{number}} is done, but your card was declined. Please pay with any card before you book again.',
+    body: 'Order {{number}} is done, but your card was declined. Please pay with any card before you book again.',
   },
   refundIssued: {
     subject: "We've refunded {{amount}}",
-    body: 'The refund for order #{{number}} goes back to your card. It can take a few days to show.',
+    body: 'The refund for order {{number}} goes back to your card. It can take a few days to show.',
   },
   rainOut: {
     subject: 'Rescheduled for weather: {{day}} is rained out',
     body: "We'll come as soon as we can. Nothing was charged.",
-    order: 'Order #{{number}} will be done by {{serviceBy}}.',
+    order: 'Order {{number}} will be done by {{serviceBy}}.',
   },
   planPriceRise: {
     subject: 'Your plan needs your yes to a new price',
@@ -106,10 +106,10 @@ export const en = {
     how: "Sign in with this email address. We'll send you a code, and then you choose a password.",
   },
   receipt: {
-    subject: 'Your receipt for order #{{number}}',
+    subject: 'Your receipt for order {{number}}',
     body: 'You paid {{paid}}. Thank you.',
     title: 'Receipt',
-    heading: 'Order #{{number}}, completed {{day}}',
+    heading: 'Order {{number}}, completed {{day}}',
     notDone: 'Not done, no charge',
     subtotal: 'Subtotal',
     tax: 'Tax ({{rate}}%)',

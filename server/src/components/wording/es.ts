@@ -6,7 +6,7 @@ export const es: typeof en = {
     greeting: 'Hola, {{name}}:',
     callUs: '¿Preguntas? Llama al {{phone}}.',
     yard: 'Jardín: {{street}}',
-    order: 'Pedido #{{number}}: {{services}}',
+    order: 'Pedido {{number}}: {{services}}',
     yourMower: 'Tu jardinero',
   },
   open: {
@@ -25,15 +25,15 @@ export const es: typeof en = {
   },
   orderScheduled: {
     subject: 'Programado: listo a más tardar el {{serviceBy}}',
-    body: 'El pedido #{{number}} está reservado. Retuvimos {{total}} en tu tarjeta y solo cobraremos al terminar el trabajo.',
+    body: 'El pedido {{number}} está reservado. Retuvimos {{total}} en tu tarjeta y solo cobraremos al terminar el trabajo.',
   },
   paymentFailed: {
     subject: 'Tarjeta rechazada, elige otra tarjeta',
-    body: 'No pudimos retener {{total}} para el pedido #{{number}}, así que aún no está reservado. No se cobró nada.',
+    body: 'No pudimos retener {{total}} para el pedido {{number}}, así que aún no está reservado. No se cobró nada.',
   },
   orderDateChanged: {
     subject: 'Nueva fecha: listo a más tardar el {{serviceBy}}',
-    body: 'El pedido #{{number}} ahora estará listo a más tardar el {{serviceBy}}.',
+    body: 'El pedido {{number}} ahora estará listo a más tardar el {{serviceBy}}.',
   },
   dayAnnounced: {
     subject: 'Vamos el {{day}}',
@@ -45,11 +45,11 @@ export const es: typeof en = {
   },
   orderStarted: {
     subject: '{{mower}} empezó en tu jardín',
-    body: 'El pedido #{{number}} está en curso. Te avisaremos cuando esté listo.',
+    body: 'El pedido {{number}} está en curso. Te avisaremos cuando esté listo.',
   },
   weatherDelay: {
     subject: 'Reprogramado por el clima: listo a más tardar el {{serviceBy}}',
-    body: 'El clima nos impidió hacer el pedido #{{number}}. Iremos cuanto antes, a más tardar el {{serviceBy}}. No se cobró nada.',
+    body: 'El clima nos impidió hacer el pedido {{number}}. Iremos cuanto antes, a más tardar el {{serviceBy}}. No se cobró nada.',
   },
   noAccess: {
     subject: 'Reprogramado: no pudimos entrar a tu jardín',
@@ -59,29 +59,29 @@ export const es: typeof en = {
     body: '{{cause}} Volveremos a más tardar el {{serviceBy}}. No se cobró nada.',
   },
   orderCancelled: {
-    subject: 'El pedido #{{number}} está cancelado',
+    subject: 'El pedido {{number}} está cancelado',
     body: 'No se te cobrará. La retención en tu tarjeta puede tardar unos días en desaparecer.',
   },
   orderCompleted: {
     subject: 'Tu jardín está listo',
-    body: '{{mower}} completó el pedido #{{number}}. Échale un vistazo y cuéntanos qué te pareció.',
+    body: '{{mower}} completó el pedido {{number}}. Échale un vistazo y cuéntanos qué te pareció.',
     partlyDone:
-      '{{mower}} completó el pedido #{{number}}, pero no pudo hacer: {{undone}}. Solo pagas lo que se hizo.',
+      '{{mower}} completó el pedido {{number}}, pero no pudo hacer: {{undone}}. Solo pagas lo que se hizo.',
     nothingDoneSubject: 'No pudimos hacer tu jardín',
-    nothingDone: '{{mower}} no pudo hacer nada del pedido #{{number}}, así que no se te cobrará.',
+    nothingDone: '{{mower}} no pudo hacer nada del pedido {{number}}, así que no se te cobrará.',
   },
   paymentDue: {
     subject: 'Pago pendiente: {{amount}}',
-    body: 'El pedido #{{number}} está listo, pero tu tarjeta fue rechazada. Paga con cualquier tarjeta antes de volver a reservar.',
+    body: 'El pedido {{number}} está listo, pero tu tarjeta fue rechazada. Paga con cualquier tarjeta antes de volver a reservar.',
   },
   refundIssued: {
     subject: 'Te reembolsamos {{amount}}',
-    body: 'El reembolso del pedido #{{number}} vuelve a tu tarjeta. Puede tardar unos días en aparecer.',
+    body: 'El reembolso del pedido {{number}} vuelve a tu tarjeta. Puede tardar unos días en aparecer.',
   },
   rainOut: {
     subject: 'Reprogramado por el clima: el {{day}} se suspende por lluvia',
     body: 'Iremos cuanto antes. No se cobró nada.',
-    order: 'El pedido #{{number}} estará listo a más tardar el {{serviceBy}}.',
+    order: 'El pedido {{number}} estará listo a más tardar el {{serviceBy}}.',
   },
   planPriceRise: {
     subject: 'Tu plan necesita que aceptes un nuevo precio',
@@ -109,10 +109,10 @@ export const es: typeof en = {
     how: 'Inicia sesión con este correo. Te enviaremos un código y luego elegirás una contraseña.',
   },
   receipt: {
-    subject: 'Tu recibo del pedido #{{number}}',
+    subject: 'Tu recibo del pedido {{number}}',
     body: 'Pagaste {{paid}}. Gracias.',
     title: 'Recibo',
-    heading: 'Pedido #{{number}}, completado el {{day}}',
+    heading: 'Pedido {{number}}, completado el {{day}}',
     notDone: 'No se hizo, sin cargo',
     subtotal: 'Subtotal',
     tax: 'Impuesto ({{rate}}%)',

@@ -41,7 +41,7 @@ describe('what is said', () => {
       'Morgan is on the way',
       'Morgan has started on your yard',
     ]);
-    expect(emails.slice(4).sort()).toEqual([`Your receipt for order #${number}`, 'Your yard is done']);
+    expect(emails.slice(4).sort()).toEqual([`Your receipt for order ${number}`, 'Your yard is done']);
     expect((await subjects(pat, 'push')).sort()).toEqual(emails.sort());
     const everything = JSON.stringify(await sentTo(t, pat.email));
     expect(everything).toContain('418 Alder Lane');

@@ -7,7 +7,7 @@ export const useInboxText = defineText('inbox', {
   'filter.answered': { en: 'Answered', es: 'Respondidas' },
   'filter.closed': { en: 'Closed', es: 'Cerradas' },
   'empty.open': { en: 'Nobody is waiting', es: 'Nadie está esperando' },
-  'empty.answered': { en: 'Nothing is answered and still unclosed', es: 'No hay respondidas sin cerrar' },
+  'empty.answered': { en: 'No answered tickets', es: 'No hay solicitudes respondidas' },
   'empty.closed': { en: 'Nothing is closed yet', es: 'Aún no hay cerradas' },
   emptyMessage: {
     en: 'New tickets and chats show up here by themselves.',
