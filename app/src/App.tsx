@@ -22,11 +22,11 @@ export function Providers({ children }: { children: ReactNode }) {
         <LanguageProvider>
           <ConnectivityProvider>
             <SessionProvider>
-              <QueryProvider>
-                <ToastHost>
+              <ToastHost>
+                <QueryProvider>
                   <ConfirmHost>{children}</ConfirmHost>
-                </ToastHost>
-              </QueryProvider>
+                </QueryProvider>
+              </ToastHost>
             </SessionProvider>
           </ConnectivityProvider>
         </LanguageProvider>

@@ -28,19 +28,20 @@ export function TabButton({ icon, label, count, selected, onPress }: Props) {
       onPress={onPress}
       style={styles.tab}
     >
+      <Text tone={tone} align="center" style={font(size, size * 1.34, selected ? '700' : '500')}>
+        {label}
+      </Text>
       <View style={[styles.pill, selected && styles.chosen]}>
         <Icon icon={icon} tone={tone} size={22} strokeWidth={selected ? 2.4 : 2} />
         <TabCount count={count} style={styles.count} />
       </View>
-      <Text tone={tone} align="center" style={font(size, size * 1.34, selected ? '700' : '500')}>
-        {label}
-      </Text>
     </Touchable>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  // Reversed, so that the label is read before the count.
+  tab: { flex: 1, flexDirection: 'column-reverse', alignItems: 'center', gap: 2, paddingVertical: 6 },
   pill: { paddingHorizontal: space.lg + 2, paddingVertical: space.xs, borderRadius: radius.pill },
   chosen: { backgroundColor: colors.primaryTint },
   count: { position: 'absolute', top: -4, left: 34 },

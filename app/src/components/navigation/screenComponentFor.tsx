@@ -1,5 +1,5 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { InViewContext } from '../../providers/navigation/useIsInView';
 import { useNav } from '../../providers/navigation/useNav';
 import { ActingForContext } from '../../providers/session/useActingFor';
@@ -18,9 +18,11 @@ export function screenComponentFor(screen: ScreenEntry) {
       () => ({ onBack: isTab(screen) ? undefined : back, notice: Notice && <Notice /> }),
       [back],
     );
+    // Deferred, so that starting and stopping a screen's polling comes after the frame that shows the change.
+    const isInView = useDeferredValue(useIsFocused());
     const customerId = screen.path.includes(':customerId') ? params?.customerId : undefined;
     return (
-      <InViewContext value={useIsFocused()}>
+      <InViewContext value={isInView}>
         <ActingForContext value={customerId}>
           <ScreenContext value={surroundings}>
             <CrashBoundary>

@@ -8,8 +8,6 @@ export const useCommonText = defineText('common', {
   change: { en: 'Change', es: 'Cambiar' },
   close: { en: 'Close', es: 'Cerrar' },
   continue: { en: 'Continue', es: 'Continuar' },
-  delete: { en: 'Delete', es: 'Eliminar' },
-  done: { en: 'Done', es: 'Listo' },
   edit: { en: 'Edit', es: 'Editar' },
   retry: { en: 'Try again', es: 'Reintentar' },
   save: { en: 'Save', es: 'Guardar' },
