@@ -9,6 +9,7 @@ import { useFormats } from '../../../providers/language/useFormats';
 import { useNav } from '../../../providers/navigation/useNav';
 import { useParams } from '../../../providers/navigation/useParams';
 import { useBoard, useReopenDay } from '../../../providers/queries/useBoard';
+import { useCompany } from '../../../providers/queries/useCompany';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
@@ -57,6 +58,7 @@ export function BoardScreen() {
   const nav = useNav();
   const { day, mower } = useParams<'Board'>();
   const query = useBoard(day);
+  const timeZone = useCompany().data?.timeZone;
   const replan = useWatchedReplan(query.refetch);
   const [rainOutDay, setRainOutDay] = useState<string>();
   const known = query.data;
@@ -65,7 +67,7 @@ export function BoardScreen() {
   const actions = known && (
     <Row wrap gap="sm">
       <DayChips board={known} />
-      <Row wrap gap="sm" align="start">
+      <Row wrap gap="sm" align="start" style={{ maxWidth: '100%' }}>
         {known.day >= known.today && !known.rainedOut && (
           <Button
             writes
@@ -106,7 +108,8 @@ export function BoardScreen() {
             {board.rainedOut && board.day >= board.today && <RainedOutBanner day={board.day} />}
             <DayRoutes board={board} mowerId={mower} onMowerChange={(id) => nav.setParams({ mower: id })} />
             <Text variant="caption" tone="muted">
-              {replan.last && `${t('lastReplan', { when: formats.instant(replan.last.finishedAt) })} `}
+              {replan.last &&
+                `${t('lastReplan', { when: formats.instant(replan.last.finishedAt, timeZone) })} `}
               {t('estimate')}
             </Text>
           </>

@@ -39,7 +39,7 @@ export function DayTile({ day, jobCount, rainChance, isChosen, isRoomy, onPress 
       style={{
         flexGrow: 1,
         flexBasis: 44 * fontScale,
-        maxWidth: isRoomy ? undefined : 72 * fontScale,
+        maxWidth: isRoomy ? undefined : 52 * fontScale,
         alignItems: 'center',
         paddingHorizontal: 0,
         paddingVertical: space.sm,

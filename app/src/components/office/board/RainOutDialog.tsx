@@ -29,7 +29,7 @@ function Preview({ jobs, customerCount }: RainOutSummary) {
         {shown.map((job) => (
           <ListItem
             key={job.orderId}
-            title={`${job.customerName} · #${job.number}`}
+            title={`${job.customerName} · ${t('order', { number: job.number })}`}
             subtitle={t('newDate', {
               from: formats.day(job.serviceByDate),
               to: formats.day(job.newServiceByDate),

@@ -36,7 +36,7 @@ export const useBoardText = defineText('board', {
   dayOff: { en: 'Day off', es: 'Día libre' },
   nothingPlanned: { en: 'Nothing planned', es: 'Nada planeado' },
 
-  order: { en: 'Order #{{number}}', es: 'Pedido #{{number}}' },
+  order: { en: 'Order {{number}}', es: 'Pedido {{number}}' },
   by: { en: 'By {{day}}', es: 'Para el {{day}}' },
   noAddress: { en: 'Address erased', es: 'Dirección borrada' },
   customer: { en: 'Customer', es: 'Cliente' },

@@ -15,9 +15,11 @@ export type SearchOptions = {
   budget?: Budget;
 };
 
-/** Temperatures, as multiples of the first plan's mean leg. */
-const hottest = 0.8;
-const coldest = 0.06;
+/** First temperatures, as multiples of the first plan's mean leg. Moving work between days takes more heat. */
+const heatForOneDay = 0.5;
+const heatForManyDays = 1.1;
+/** The last temperature's share of the first. */
+const cooling = 0.07;
 const stageCount = 20;
 
 /** Each shift's jobs in order. As many jobs as possible are planned, and then at the least cost. */
@@ -62,6 +64,7 @@ function race(routes: Routes, reach: Reach, jobs: number[], random: Random, budg
     0,
   );
   const meanLeg = Math.max(0.01, driving / (routes.plannedCount + routes.usedShiftCount));
+  const hottest = meanLeg * (routes.instance.dayCount > 1 ? heatForManyDays : heatForOneDay);
   const annealer = new Annealer(routes, reach, jobs, meanLeg, random);
   const firstRivalCount = Math.min(8, Math.max(1, Math.round(360 / jobs.length)));
   const rivals = Array.from({ length: firstRivalCount }, () => ({ next: routes.next.slice(), score: 0 }));
@@ -82,7 +85,7 @@ function race(routes: Routes, reach: Reach, jobs: number[], random: Random, budg
       // From 0 to 1 over this rival's turn.
       const turn = () => (progress() * stageCount - stage) * rivals.length - index;
       for (let done = turn(); done < 1 - tolerance; done = turn()) {
-        annealer.round(meanLeg * hottest * (coldest / hottest) ** ((stage + Math.max(0, done)) / stageCount));
+        annealer.round(hottest * cooling ** ((stage + Math.max(0, done)) / stageCount));
         // Smoothed, since a warm plan's score jumps about.
         rival.score = rival.score === 0 ? annealer.score() : 0.7 * rival.score + 0.3 * annealer.score();
       }
