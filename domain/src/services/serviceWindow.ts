@@ -20,6 +20,9 @@ export type RainChances = Record<Day, number>;
 
 export const isWet = (rainChance: number | null | undefined) => (rainChance ?? 0) >= 60;
 
+/** Lower chances would fill a calendar with figures that change nobody's plans. */
+export const isRainNotable = (rainChance: number | null | undefined) => (rainChance ?? 0) >= 30;
+
 /** The service-by date after a delay: the first dry working day of the next three. */
 export function dayAfterDelay(delay: {
   serviceByDate: Day;

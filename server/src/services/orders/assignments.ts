@@ -14,12 +14,17 @@ export type Assignment = Seen & { mowerId: string; plannedDate: Day; stopIndex: 
 
 const nextVersion = sql`${orders.version} + 1`;
 
-/** Waiting for many rows at once could deadlock, and a row that is locked is being changed anyway. */
-const unchangedSince = (seen: Seen[]) => sql`${orders.id} in (
-  select ${orders.id} from ${orders}
-  join json_to_recordset(${JSON.stringify(seen)}::text::json) as seen(id uuid, version int)
-    on seen.id = ${orders.id} and seen.version = ${orders.version}
-  for no key update of ${orders} skip locked)`;
+/**
+ * The given rows whose orders are unchanged, as the table `given`. Waiting for many orders at once could
+ * deadlock, and one that is locked is being changed anyway.
+ */
+const unchanged = (rows: Seen[]) => sql`(
+  select seen.* from json_to_recordset(${JSON.stringify(rows)}::text::json)
+    as seen(id uuid, version int, "mowerId" uuid, "plannedDate" date, "stopIndex" int)
+  join ${orders} as current on current.id = seen.id and current.version = seen.version
+  for no key update of current skip locked) as given`;
+
+const isGiven = eq(orders.id, sql`given.id`);
 
 /** Gives jobs their Mower, day and place, except those that have changed meanwhile. Returns the ids written. */
 export async function writeAssignments(tx: Tx, assignments: Assignment[], pins?: { mowerPinned: true }) {
@@ -33,16 +38,8 @@ export async function writeAssignments(tx: Tx, assignments: Assignment[], pins?:
       version: nextVersion,
       ...pins,
     })
-    .from(
-      sql`json_to_recordset(${JSON.stringify(assignments)}::text::json)
-        as given(id uuid, "mowerId" uuid, "plannedDate" date, "stopIndex" int)`,
-    )
-    .where(
-      and(
-        eq(orders.id, sql`given.id`),
-        unchangedSince(assignments.map(({ id, version }) => ({ id, version }))),
-      ),
-    )
+    .from(unchanged(assignments))
+    .where(isGiven)
     .returning({ id: orders.id });
   return written.map(({ id }) => id);
 }
@@ -53,7 +50,8 @@ export async function announceDays(tx: Tx, deps: Deps, seen: Seen[]) {
   const announced = await tx
     .update(orders)
     .set({ announcedAt: deps.clock.now(), version: nextVersion })
-    .where(unchangedSince(seen.map(({ id, version }) => ({ id, version }))))
+    .from(unchanged(seen.map(({ id, version }) => ({ id, version }))))
+    .where(isGiven)
     .returning({ id: orders.id, customerId: orders.customerId });
   await deps.jobs.enqueue(tx, ...announced.map((order) => noticeJob(order, 'dayAnnounced')));
   return announced.length;

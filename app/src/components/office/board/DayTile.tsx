@@ -1,4 +1,4 @@
-import { isWet } from '@lawn/domain/services/serviceWindow';
+import { isRainNotable, isWet } from '@lawn/domain/services/serviceWindow';
 import type { Day } from '@lawn/domain/types/fields';
 import { useBoardText } from '../../../providers/language/translations/useBoardText';
 import { useFormats } from '../../../providers/language/useFormats';
@@ -17,14 +17,12 @@ type Props = {
   onPress: () => void;
 };
 
-const notableRainFrom = 30;
-
 export function DayTile({ day, jobCount, rainChance, isChosen, isRoomy, onPress }: Props) {
   const t = useBoardText();
   const formats = useFormats();
   const { fontScale } = useLayout();
   const jobs = jobCount === undefined ? null : t('jobs', { count: jobCount });
-  const rain = (rainChance ?? 0) >= notableRainFrom ? t('rain', { chance: rainChance }) : null;
+  const rain = isRainNotable(rainChance) ? t('rain', { chance: rainChance }) : null;
   const [weekday, date] = [formats.day(day, 'weekdayShort'), Number(day.slice(8))];
   const tone = isChosen ? 'primary' : 'text';
   return (

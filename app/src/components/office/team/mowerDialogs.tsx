@@ -10,14 +10,8 @@ import { FormField } from '../../ui/form/FormField';
 import { FormNumber } from '../../ui/form/FormNumber';
 import { FormText } from '../../ui/form/FormText';
 import { SubmitButton } from '../../ui/form/SubmitButton';
-import { Segmented } from '../../ui/Segmented';
 import { WeekdayPicker } from '../../ui/WeekdayPicker';
-
-/** Each language in its own words. */
-const languages = [
-  { value: 'en', label: 'English' },
-  { value: 'es', label: 'Español' },
-];
+import { LanguageField } from '../LanguageField';
 
 export function InviteMowerDialog({
   onInvited,
@@ -40,9 +34,7 @@ export function InviteMowerDialog({
         <FormText name="name" kind="name" autoComplete="off" label={t('name')} />
         <FormText name="email" kind="email" autoComplete="off" label={t('email')} hint={t('emailHint')} />
         <FormText name="phone" kind="phone" autoComplete="off" label={t('phone')} />
-        <FormField name="language">
-          {(field) => <Segmented {...field} label={t('language')} options={languages} />}
-        </FormField>
+        <LanguageField label={t('language')} />
         <SubmitButton label={t('sendInvitation')} />
       </Form>
     </Dialog>

@@ -1,6 +1,6 @@
 import { weekdayOf } from '@lawn/domain/services/days';
 import type { Day } from '@lawn/domain/types/fields';
-import { and, eq, gte, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../../types/database.ts';
 import { users } from '../../../types/tables/auth.ts';
 import { mowers, timeOff } from '../../../types/tables/dispatch.ts';
@@ -18,7 +18,7 @@ export async function readCrew(db: Queryable, from: Day, which: SQL | undefined)
       ...columnsOf(mowers, 'baseLat', 'baseLng', 'weekdays', 'minutesPerDay', 'payShareBasisPoints'),
       timeOff: jsonListOf(jsonOf<TimeOff>(columnsOf(timeOff, 'id', 'firstDay', 'lastDay')), {
         from: timeOff,
-        where: and(eq(timeOff.mowerId, mowers.userId), gte(timeOff.lastDay, from))!,
+        where: sql`${timeOff.mowerId} = ${mowers.userId} and ${timeOff.lastDay} >= ${from}`,
         orderBy: timeOff.firstDay,
       }),
     })
