@@ -3,6 +3,7 @@ import { formatDay } from '@lawn/domain/services/formats';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { httpClient } from '../../server/test/httpClient.ts';
 import { startProcess } from '../../server/test/startProcess.ts';
 import { button, calendarDay, saveCard, service, shown, total } from '../support/booking.ts';
@@ -16,10 +17,13 @@ const test = base.extend({
   demo: [
     async ({}, provide) => {
       const DATA_DIR = mkdtempSync(join(tmpdir(), 'lawn-office-'));
-      const server = await startProcess([join(import.meta.dirname, 'serveEmptyOffice.ts'), email], {
-        DATA_DIR,
-        WEB_DIR: process.env.WEB_DIR,
-      });
+      const server = await startProcess(
+        [fileURLToPath(import.meta.resolve('./serveEmptyOffice.ts')), email],
+        {
+          DATA_DIR,
+          WEB_DIR: process.env.WEB_DIR,
+        },
+      );
       await provide({ url: server.url, log: () => server.output.stderr });
       await server.stop('SIGKILL');
       rmSync(DATA_DIR, { recursive: true });

@@ -15,8 +15,7 @@ import { ListItem } from '../../ui/ListItem';
 import { ListScreen } from '../../ui/ListScreen';
 import { SplitView } from '../../ui/SplitView';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
-import { useSettled } from '../useSettled';
+import { SearchField } from '../SearchField';
 import { NewCustomerDialog } from './customerDialogs';
 import { CustomerPane } from './CustomerPane';
 import { PinsNotice } from './PinsNotice';
@@ -51,9 +50,8 @@ export function CustomersScreen() {
   const t = useCustomersText();
   const nav = useNav();
   const { id } = useParams<'Customers'>();
-  const [typed, setTyped] = useState('');
+  const [q, setQ] = useState('');
   const [isAdding, setIsAdding] = useState(false);
-  const q = useSettled(typed);
   const customers = useCustomerSearch(q);
 
   const onAdded = (customer: Customer) => {
@@ -66,14 +64,7 @@ export function CustomersScreen() {
       title={t('title')}
       header={
         <>
-          <TextField
-            hideLabel
-            kind="search"
-            label={t('search')}
-            maxLength={100}
-            value={typed}
-            onChange={setTyped}
-          />
+          <SearchField label={t('search')} onSearch={setQ} />
           <ButtonRow>
             <Button
               variant="secondary"

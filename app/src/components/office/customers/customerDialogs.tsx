@@ -10,13 +10,7 @@ import { FormField } from '../../ui/form/FormField';
 import { FormText } from '../../ui/form/FormText';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { useFormField } from '../../ui/form/useFormField';
-import { Segmented } from '../../ui/Segmented';
-
-/** Each language in its own words. */
-const languages = [
-  { value: 'en', label: 'English' },
-  { value: 'es', label: 'Español' },
-];
+import { LanguageField } from '../LanguageField';
 
 /** An emptied field must reach the server as "none", not as "unchanged". */
 const withBlanks = (values: FormValues) => ({
@@ -40,9 +34,7 @@ function CustomerFields({ usesApp }: { usesApp?: boolean }) {
         label={t('email')}
         hint={t(usesApp ? 'emailSignsIn' : 'emailHint')}
       />
-      <FormField name="language">
-        {(field) => <Segmented {...field} label={t('language')} options={languages} />}
-      </FormField>
+      <LanguageField label={t('language')} />
     </>
   );
 }

@@ -11,6 +11,7 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { Checkbox } from '../../ui/Checkbox';
 import { Grid } from '../../ui/Grid';
 import { ProgressBar } from '../../ui/ProgressBar';
+import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Stat } from '../../ui/Stat';
@@ -102,20 +103,17 @@ export function ImportReview({ fileName, preview, onChooseAnother }: Props) {
   );
 
   return (
-    <Screen
-      title={t('title')}
-      subtitle={fileName}
-      accessory={
+    <Screen title={t('title')} footer={footer}>
+      <Row wrap justify="between" gap="sm">
+        <Text variant="strong">{fileName}</Text>
         <Button
-          variant="secondary"
+          variant="quiet"
           size="small"
           label={t('chooseAnother')}
           disabled={run.isPending}
           onPress={onChooseAnother}
         />
-      }
-      footer={footer}
-    >
+      </Row>
       <CountTiles counts={counts} />
       {counts.invitations > 0 && (
         <Checkbox

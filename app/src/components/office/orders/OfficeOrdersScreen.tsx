@@ -8,8 +8,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ListScreen } from '../../ui/ListScreen';
 import { Select } from '../../ui/Select';
 import { SplitView } from '../../ui/SplitView';
-import { TextField } from '../../ui/TextField';
-import { useSettled } from '../useSettled';
+import { SearchField } from '../SearchField';
 import { OrderPane } from './OrderPane';
 import { OrderRow } from './OrderRow';
 
@@ -18,8 +17,7 @@ export function OfficeOrdersScreen() {
   const nav = useNav();
   const params = useParams<'Orders'>();
   const show = orderFilterSchema.safeParse(params.show).data ?? 'all';
-  const [typed, setTyped] = useState('');
-  const q = useSettled(typed);
+  const [q, setQ] = useState('');
   const orders = useOrderSearch({ q, show });
   const filters = orderFilterSchema.options.map((value) => ({ value, label: t(`filter.${value}`) }));
 
@@ -28,14 +26,7 @@ export function OfficeOrdersScreen() {
       title={t('title')}
       header={
         <>
-          <TextField
-            hideLabel
-            kind="search"
-            label={t('search')}
-            maxLength={100}
-            value={typed}
-            onChange={setTyped}
-          />
+          <SearchField label={t('search')} onSearch={setQ} />
           <Select
             hideLabel
             label={t('show')}

@@ -36,7 +36,12 @@ function FlagBanner({ order, flag, onTool }: Props & { flag: Flag }) {
             />
           ))}
         {flag === 'no_mower' && (
-          <Button size="small" label={toolNames('tool.team')} onPress={() => nav.to('Team')} />
+          <Button
+            size="small"
+            variant="secondary"
+            label={toolNames('tool.team')}
+            onPress={() => nav.to('Team')}
+          />
         )}
         <Button
           writes

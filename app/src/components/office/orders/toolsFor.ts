@@ -38,7 +38,7 @@ export const toolsByFlag: Record<Flag, Tool[]> = {
   overdue: ['complete', 'assign', 'reschedule'],
   at_risk: ['assign', 'reschedule'],
   no_fit: ['assign', 'reschedule'],
-  no_mower: [],
+  no_mower: ['assign'],
   payment_due: ['pay', 'write_off'],
   money_unresolved: [],
   refund_failed: ['refund'],

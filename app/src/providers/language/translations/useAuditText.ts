@@ -17,7 +17,7 @@ export const useAuditText = defineText('audit', {
     en: 'Each change that an agent makes is listed here.',
     es: 'Cada cambio que hace un agente aparece aquí.',
   },
-  order: { en: 'Order {{number}}', es: 'Pedido {{number}}' },
+  order: { en: 'Order\u00a0{{number}}', es: 'Pedido\u00a0{{number}}' },
   priceMoved: { en: '{{from}} to {{to}}', es: 'de {{from}} a {{to}}' },
   notOffered: { en: 'not offered', es: 'no se ofrece' },
   listPrices: { en: 'Back to the list prices', es: 'Vuelve a los precios de lista' },

@@ -46,8 +46,8 @@ export const useFlagsText = defineText('flags', {
   },
   'name.no_mower': { en: 'No Mower', es: 'Sin jardinero' },
   'why.no_mower': {
-    en: 'You have no active Mower. It is assigned as soon as you have one.',
-    es: 'No tienes jardineros activos. Se asignará en cuanto tengas uno.',
+    en: 'No active Mower has this job. Give it to one, or invite one.',
+    es: 'Ningún jardinero activo tiene este trabajo. Asígnaselo a uno o invita a alguien.',
   },
   'name.payment_due': { en: 'Payment due', es: 'Pago pendiente' },
   'why.payment_due': {

@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+import { TextField } from '../ui/TextField';
+
+const pauseMs = 200;
+
+/** Reports what was typed once the typing pauses, so the list under it is not drawn again for each letter. */
+export function SearchField({ label, onSearch }: { label: string; onSearch: (words: string) => void }) {
+  const [typed, setTyped] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => onSearch(typed.trim()), pauseMs);
+    return () => clearTimeout(timer);
+  }, [typed, onSearch]);
+  return (
+    <TextField hideLabel kind="search" label={label} maxLength={100} value={typed} onChange={setTyped} />
+  );
+}
