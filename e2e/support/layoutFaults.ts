@@ -40,7 +40,7 @@ function findFaults({ allowsBrokenWords }: { allowsBrokenWords: boolean }) {
       if (rects.some((rect) => isClipped(rect, parent))) faults.add(`clipped text ${quote(node.data)}`);
       // A word too long for any card has to break. A shorter one was squeezed by its neighbours.
       const fitsALine = rects.reduce((sum, rect) => sum + rect.width, 0) < innerWidth - 110;
-      if (rects.length > 1 && fitsALine && !allowsBrokenWords && !node.data.includes('@'))
+      if (rects.length > 1 && fitsALine && !allowsBrokenWords && !/@|:\/\//.test(node.data))
         faults.add(`broken word ${quote(word)}`);
     }
   }

@@ -3,8 +3,6 @@ import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { space, touchTarget } from '../../providers/theme/tokens';
-import { font } from '../../providers/theme/typography';
-import { useLayout } from '../../providers/theme/useLayout';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { ScreenContext } from './ScreenContext';
@@ -32,15 +30,13 @@ export function BackLink({ onPress }: { onPress: () => void }) {
 
 export function ScreenHeader({ title, subtitle, accessory }: HeaderProps) {
   const { notice, pane } = use(ScreenContext);
-  const { isLargeText } = useLayout();
   return (
     <View style={styles.header}>
       {notice}
       <Row wrap justify="between" gap="sm">
-        {/* Titles start large, so they grow less: a word of one must still fit across a small phone. */}
         <Text
           variant="title"
-          style={isLargeText && styles.restrained}
+
           {...(pane === 'detail' && { 'aria-level': 2 })}
         >
           {title}
@@ -55,7 +51,6 @@ export function ScreenHeader({ title, subtitle, accessory }: HeaderProps) {
 const styles = StyleSheet.create({
   header: { gap: space.xs, paddingBottom: space.xs },
   accessory: { maxWidth: '100%' },
-  restrained: font(20, 25, '700'),
   back: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,8 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import type { Tone } from '../../providers/theme/tokens';
-import { typography, type TextVariant } from '../../providers/theme/typography';
+import { restrainedTypography, typography, type TextVariant } from '../../providers/theme/typography';
+import { useLayout } from '../../providers/theme/useLayout';
 
 export type TextTone = Tone | 'text' | 'onPrimary' | 'onForest';
 
@@ -18,6 +19,7 @@ const headingLevels: Partial<Record<TextVariant, number>> = { title: 1, heading:
 
 export function Text({ variant = 'body', tone = 'text', align, live, style, ...props }: Props) {
   const tones = useTones();
+  const variants = useLayout().isLargeText ? restrained : regular;
   const level = headingLevels[variant];
   return (
     <>
@@ -46,7 +48,8 @@ function Announcement({ children }: { children: ReactNode }) {
   return null;
 }
 
-const variants = StyleSheet.create(typography);
+const regular = StyleSheet.create(typography);
+const restrained = StyleSheet.create(restrainedTypography);
 
 const styles = StyleSheet.create({
   base: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },

@@ -1,6 +1,7 @@
 import type { User } from '@lawn/domain/types/user';
 import { QueryClient, QueryClientProvider, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
 import { useEffect, useState, type ReactNode } from 'react';
 import { queryPersister } from '../../services/queryPersister';
 import type { ApiFailure } from '../../types/apiFailure';
@@ -36,7 +37,20 @@ function UserQueries({ user, children }: { user: User | null; children: ReactNod
   const maxAge = cacheLifeMs(user);
   const [client] = useState(() => newClient(maxAge));
   const [persister] = useState(() => user && queryPersister(user.id, maxAge));
-  useEffect(() => () => client.clear(), [client]);
+  useEffect(() => {
+    // A screen that stays open offline keeps its data from ever being collected.
+    const timer = setInterval(
+      () =>
+        void client.resetQueries({
+          predicate: ({ state }) => state.data !== undefined && Date.now() - state.dataUpdatedAt > maxAge,
+        }),
+      60_000,
+    );
+    return () => {
+      clearInterval(timer);
+      client.clear();
+    };
+  }, [client, maxAge]);
 
   if (!persister) return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
   return (
@@ -45,6 +59,8 @@ function UserQueries({ user, children }: { user: User | null; children: ReactNod
       persistOptions={{
         persister,
         maxAge,
+        // Another release may expect other shapes.
+        buster: Constants.expoConfig?.version,
         dehydrateOptions: {
           shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.persist === true,
         },

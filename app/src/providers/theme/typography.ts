@@ -30,4 +30,11 @@ export const typography = {
   label: font(14, 20, '600'),
 } satisfies Record<string, TextStyle>;
 
+/** These start large, so at large text they grow less: a word or an amount must still fit across a small phone. */
+export const restrainedTypography = {
+  ...typography,
+  title: font(20, 25, '700'),
+  figure: font(17, 23, '700'),
+};
+
 export type TextVariant = keyof typeof typography;
