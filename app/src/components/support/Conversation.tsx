@@ -7,6 +7,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { QueryView } from '../ui/QueryView';
 import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
+import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Thread } from './Thread';
 import { TicketStatusChip } from './TicketStatusChip';
@@ -50,7 +51,13 @@ export function Conversation({ live, footer, opening, children }: Props) {
       title={title}
       scrollRef={scroll}
       onContentSizeChange={showNewest}
-      footer={(ticket ?? opening) ? footer : undefined}
+      footer={
+        (ticket ?? opening) ? (
+          <Stack gap="sm" onLayout={showNewest}>
+            {footer}
+          </Stack>
+        ) : undefined
+      }
     >
       {opening ?? (
         <QueryView query={live}>
