@@ -1,4 +1,5 @@
 // Draws the icon, splash and favicon files from mark.json: `node app/assets/drawIcons.mjs`.
+import { Buffer } from 'node:buffer';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import mark from './mark.json' with { type: 'json' };

@@ -30,7 +30,6 @@ function SidebarItem({
     <Touchable
       role="tab"
       aria-selected={selected}
-      aria-label={count ? `${label}, ${count}` : label}
       onPress={() => nav.to(tab)}
       style={[styles.item, selected && styles.chosen, tab === 'Account' && styles.last]}
     >

@@ -21,13 +21,7 @@ export function TabButton({ icon, label, count, selected, onPress }: Props) {
   // Labels grow with the text until they fill their tab, and no further, so that none is cut or broken.
   const size = Math.min(labelSize, Math.min(width, 640) / 4 / labelWidthEms / fontScale);
   return (
-    <Touchable
-      role="tab"
-      aria-selected={selected}
-      aria-label={count ? `${label}, ${count}` : label}
-      onPress={onPress}
-      style={styles.tab}
-    >
+    <Touchable role="tab" aria-selected={selected} onPress={onPress} style={styles.tab}>
       <Text tone={tone} align="center" style={font(size, size * 1.34, selected ? '700' : '500')}>
         {label}
       </Text>

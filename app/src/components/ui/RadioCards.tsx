@@ -3,7 +3,7 @@ import { ChoiceRow } from './ChoiceRow';
 import { Field, type FieldProps } from './Field';
 import { Stack } from './Stack';
 
-export type Option<T> = {
+type Option<T> = {
   value: T;
   label: string;
   description?: string;
