@@ -23,7 +23,7 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid #1d4f91;
         outline-offset: 1px;
       }
@@ -31,7 +31,7 @@
         body {
           background: #0f1511;
         }
-        :focus-visible {
+        :where(:focus-visible) {
           outline-color: #9cc3f5;
         }
       }
