@@ -1,5 +1,5 @@
 import { addDays, daysFrom, weekdayOf } from '@lawn/domain/services/days';
-import type { RainChances } from '@lawn/domain/services/serviceWindow';
+import { isRainNotable, type RainChances } from '@lawn/domain/services/serviceWindow';
 import type { Day } from '@lawn/domain/types/fields';
 import { StyleSheet } from 'react-native';
 import { useCalendarText } from '../../providers/language/translations/useCalendarText';
@@ -24,9 +24,6 @@ type Props = {
   rainChances?: RainChances;
 };
 
-/** Lower chances would fill the calendar with figures that change nobody's plans. */
-const notableRainFrom = 30;
-
 /** Whole weeks, with at least a day to either side, so that both ends of the choice can be seen. */
 function weeksAround(first: Day, last: Day) {
   const [before, after] = [addDays(first, -1), addDays(last, 1)];
@@ -47,7 +44,7 @@ export function Calendar({ label, first, last, value, onChange, spanStart, rainC
   const weeks = weeksAround(first, last);
 
   const rainOn = (day: Day) =>
-    day >= first && day <= last && (rainChances[day] ?? 0) >= notableRainFrom ? rainChances[day] : undefined;
+    day >= first && day <= last && isRainNotable(rainChances[day]) ? rainChances[day] : undefined;
   const spanAt = (day: Day) => {
     if (!value || !spanStart || day < spanStart || day > value || spanStart === value) return undefined;
     return day === value ? 'end' : day === spanStart ? 'start' : 'middle';
