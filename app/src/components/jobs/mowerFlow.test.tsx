@@ -76,7 +76,7 @@ test("an iPhone's photo taken with no signal outlives a restart, and arrives as 
   expect([...phoneFiles.keys()]).toEqual([expect.stringMatching(/^documents\/unsent-photos\/.+\.jpg$/)]);
 
   await screen.unmount();
-  await renderApp({ role: 'mower' });
+  await renderApp();
   await waitFor(async () => expect((await job.read()).photos).toMatchObject([{ kind: 'before' }]));
   await waitFor(() => expect(phoneFiles.size).toBe(0));
 });
