@@ -11,7 +11,7 @@ export function httpClient(url: string, token?: string) {
         }),
         ...headers,
       },
-      body: isFile ? body : JSON.stringify(body),
+      body: isFile ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body),
       signal: AbortSignal.timeout(30_000),
     });
     const isJson = reply.headers.get('content-type')?.includes('json');
