@@ -4,7 +4,7 @@ import { codeEmail } from '../../components/emails/codeEmail.ts';
 import type { Deps } from '../../types/deps.ts';
 import { oneTimeCodes, users } from '../../types/tables/auth.ts';
 import { countAttempt } from '../http/attemptLimits.ts';
-import { readCompany } from '../pricing/company.ts';
+import { readCompany } from '../http/readCompany.ts';
 import { codeRequests } from './limits.ts';
 import { hashPassword } from './passwords.ts';
 

@@ -4,7 +4,7 @@ import { badField } from '../http/failures.ts';
 export const mostCards = 20;
 
 export const tooManyCards = () =>
-  new Failure(409, 'too_many_cards', {
+  new Failure(429, 'too_many_cards', {
     en: `An account can have ${mostCards} cards. Remove one first`,
     es: `Una cuenta puede tener ${mostCards} tarjetas. Quita una primero`,
   });

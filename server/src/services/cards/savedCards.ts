@@ -3,7 +3,7 @@ import { dayAt } from '@lawn/domain/services/days';
 import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { Queryable, Tx } from '../../types/database.ts';
 import { paymentMethods, type PaymentMethodRow } from '../../types/tables/cards.ts';
-import { readCompany } from '../pricing/company.ts';
+import { readCompany } from '../http/readCompany.ts';
 
 /** The cards that a customer has not removed, newest first. */
 export const savedCards = (db: Queryable, customerId: string) =>

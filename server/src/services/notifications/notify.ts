@@ -7,7 +7,7 @@ import type { Device } from '../../types/messaging.ts';
 import type { Notice } from '../../types/notices.ts';
 import { deliveries, type DeliveryRow } from '../../types/tables/notifications.ts';
 import { nextTryAt } from '../http/backoff.ts';
-import { readCompany } from '../pricing/company.ts';
+import { readCompany } from '../http/readCompany.ts';
 import { dropDevice } from './devices.ts';
 import { findRecipient } from './findRecipient.ts';
 import { addPhoneCall } from './phoneCalls.ts';

@@ -10,7 +10,7 @@ import { users } from '../../types/tables/auth.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { Failure } from '../http/Failure.ts';
 import { found } from '../http/failures.ts';
-import { readCompany } from '../pricing/company.ts';
+import { readCompany } from '../http/readCompany.ts';
 import { loadReceipt } from './loadReceipt.ts';
 
 const noReceiptYet = () =>

@@ -11,7 +11,7 @@ import type { Job } from '../../types/jobs.ts';
 import { forecasts } from '../../types/tables/dispatch.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
 import { yards } from '../../types/tables/yards.ts';
-import { readCompany } from '../pricing/company.ts';
+import { readCompany } from '../http/readCompany.ts';
 import { datesFor, endOfDay } from './booking.ts';
 import { assertAllowed, changeOrder } from './changeOrder.ts';
 import { clearFlags, raiseFlag } from './flags.ts';

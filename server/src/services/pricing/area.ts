@@ -11,7 +11,8 @@ import {
 import { z } from 'zod';
 import type { Api, Area } from '../../types/area.ts';
 import type { Deps } from '../../types/deps.ts';
-import { readCompany, setCompany } from './company.ts';
+import { readCompany } from '../http/readCompany.ts';
+import { setCompany } from './company.ts';
 import { listPrices, setPrice } from './prices.ts';
 import { readServedZips, setServedZips } from './servedZips.ts';
 import { pageOfShortList, shortListQuery } from './shortList.ts';

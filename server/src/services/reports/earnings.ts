@@ -9,7 +9,7 @@ import { orders } from '../../types/tables/orders.ts';
 import { payments, refunds } from '../../types/tables/payments.ts';
 import { reportWork } from '../../types/tables/reports.ts';
 import { readCursor, writeCursor } from '../http/paging.ts';
-import { readCompany } from '../pricing/company.ts';
+import { readCompany } from '../http/readCompany.ts';
 import { withFreshSums } from './refreshSums.ts';
 import { isTaken, isTip } from './sumDays.ts';
 

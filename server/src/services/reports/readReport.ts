@@ -10,7 +10,7 @@ import type { Deps } from '../../types/deps.ts';
 import { users } from '../../types/tables/auth.ts';
 import { reportMoney, reportWork } from '../../types/tables/reports.ts';
 import { badInput } from '../http/failures.ts';
-import { readCompany } from '../pricing/company.ts';
+import { readCompany } from '../http/readCompany.ts';
 import { withFreshSums } from './refreshSums.ts';
 import { sumOf } from './sums.ts';
 

@@ -4,7 +4,7 @@ import { between, inArray, lt, ne, or, sql } from 'drizzle-orm';
 import type { Db, Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { reportChanges, reportDays, reportMoney, reportWork } from '../../types/tables/reports.ts';
-import { readCompany } from '../pricing/company.ts';
+import { readCompany } from '../http/readCompany.ts';
 import { sumDays } from './sumDays.ts';
 
 const daysAtOnce = 31;

@@ -9,7 +9,7 @@ import type { Language } from '@lawn/domain/types/wording';
 import type { Api } from '../../../types/area.ts';
 import type { Remark } from '../../../types/customerImport.ts';
 import type { Deps } from '../../../types/deps.ts';
-import { readCompany } from '../../pricing/company.ts';
+import { readCompany } from '../../http/readCompany.ts';
 import { agentsOnly as config } from '../agentsOnly.ts';
 import { importRows, previewRows } from './importRows.ts';
 import { readCustomerFile } from './readCustomerFile.ts';
