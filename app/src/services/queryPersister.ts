@@ -15,9 +15,17 @@ function trimmed(query: StoredQuery): StoredQuery {
       ? { pages: pages.slice(0, maxPages), pageParams: pageParams.slice(0, maxPages) }
       : query.state.data;
   // A refresh that failed leaves good data behind, and that is what the next launch needs.
+  // It is always fetched again then, since the last change may not have been stored yet.
   return {
     ...query,
-    state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },
+    state: {
+      ...query.state,
+      data,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+      isInvalidated: true,
+    },
   };
 }
 
