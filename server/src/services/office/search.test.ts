@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { beforeAll, expect, test } from 'vitest';
 import { ok, useTestServer } from '../../../test/useTestServer.ts';
 
@@ -38,6 +39,11 @@ test.each([
   '(512) 555-0101',
   '+1 512.555.0101',
   '555-0101',
+  '0101',
+  'ngu',
+  'jo_se@exa',
+  'jose cedar',
+  '418 Alder Lane, Austin, TX 78704-2104',
   'jose (512) 555-0101',
   '418 Alder Lane, Austin, TX',
   'cedar',
@@ -46,11 +52,24 @@ test.each([
   expect(await namesFor(typed)).toEqual(["José O'Neil-Nguyễn"]),
 );
 
-test('wildcards are only text', async () => {
-  expect(await namesFor('%')).toEqual(['Ángel 100% Green']);
-  expect(await namesFor('_')).toEqual(["José O'Neil-Nguyễn"]);
-  expect(await namesFor('\\')).toEqual([]);
-  expect(await namesFor(',')).toEqual([]);
+test.each([
+  '%',
+  '_',
+  '\\',
+  ',',
+  "'",
+  '!',
+  'jose | dana',
+  'a@b\\',
+  "a@b':* | 'jose",
+  'se@example.com',
+  'whitfield cedar',
+])('"%s" finds nobody', async (typed) =>
+  expect([await namesFor(typed), await ordersFor({ q: typed })]).toEqual([[], []]),
+);
+
+test('a customer with no yard is found', async () => {
+  expect(await namesFor('100% green')).toEqual(['Ángel 100% Green']);
 });
 
 test('customers come by name, whatever its case or accents, a page at a time, and staff never do', async () => {
@@ -93,4 +112,30 @@ test('orders can be narrowed by state and by customer, and paged', async () => {
     customer: { id: dana.id, name: 'dana Whitfield' },
   });
   expect(await ordersFor({ q: 'austin', cursor: nextCursor })).toEqual([first.id]);
+});
+
+test('a deleted yard finds its orders, but no longer its customer', async () => {
+  await ok(agent.post(`/orders/${rental.id}/cancel`, {}));
+  await ok(jose.delete(`/yards/${rental.yardId}`));
+  expect([await namesFor('cedar'), await namesFor('jose cedar')]).toEqual([[], []]);
+  expect(await ordersFor({ q: 'jose cedar' })).toEqual([rental.id]);
+});
+
+test('words that a great many share find the same, a page at a time', async () => {
+  await t.deps.db.execute(sql`
+    with added as (
+      insert into users (role, name, created_at)
+      select 'homeowner', 'Whitney ' || n, now() from generate_series(2001, 3100) as n returning id)
+    insert into yards (owner_id, line1, city, region, postal_code, size_tier, created_at)
+    select id, '1 Cedar Way', 'Dallas', 'TX', '75201', 'small', now() from added limit 1050`);
+  const one = await search('customers', { q: 'whit', limit: 2 });
+  const two = await search('customers', { q: 'whit', limit: 1, cursor: one.nextCursor });
+  expect([...one.items, ...two.items].map(({ name }) => name)).toEqual([
+    'dana Whitfield',
+    'Whitney 2001',
+    'Whitney 2002',
+  ]);
+  expect((await namesFor('cedar'))[0]).toMatch(/^Whitney/);
+  expect(await ordersFor({ q: 'whit' })).toEqual([danas.id]);
+  expect(await ordersFor({ q: 'cedar' })).toEqual([rental.id]);
 });

@@ -1,14 +1,13 @@
 import type { Address } from '@lawn/domain/types/address';
 import type { CustomerListItem, SearchQuery } from '@lawn/domain/types/office';
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from '../../types/database.ts';
 import { users } from '../../types/tables/auth.ts';
 import { orders } from '../../types/tables/orders.ts';
-import { yards } from '../../types/tables/yards.ts';
 import { isLiveCustomer } from '../auth/lockCustomer.ts';
 import { readCursor, toPage } from '../http/paging.ts';
-import { matchesSearch, orderNumberIn } from './matchesSearch.ts';
+import { lookUpMatches, matchesSearch, orderNumberIn } from './matchesSearch.ts';
 
 const sortName = sql<string>`search_fold(users.name) collate "C"`;
 const ownYards = sql`yards where yards.owner_id = users.id and yards.deleted_at is null`;
@@ -17,15 +16,22 @@ const firstAddress = sql<Address | null>`(
   select json_build_object('line1', line1, 'line2', line2, 'city', city, 'region', region, 'postalCode', postal_code)
   from ${ownYards} order by yards.created_at, yards.id limit 1)`;
 
-function idsMatching(db: Queryable, typed: string) {
-  const byText = db
-    .select({ id: users.id })
-    .from(users)
-    .leftJoin(yards, and(eq(yards.ownerId, users.id), isNull(yards.deletedAt)))
-    .where(matchesSearch(typed));
+async function matchesTyped(db: Queryable, typed: string) {
   const number = orderNumberIn(typed);
-  if (number === undefined) return byText;
-  return byText.unionAll(db.select({ id: orders.customerId }).from(orders).where(eq(orders.number, number)));
+  const numbered =
+    number === undefined
+      ? []
+      : await db.select({ customerId: orders.customerId }).from(orders).where(eq(orders.number, number));
+  const matches = await lookUpMatches(db, typed);
+  const ids = [...numbered, ...(matches?.filter(({ isCurrent }) => isCurrent) ?? [])].map(
+    ({ customerId }) => customerId,
+  );
+  const isLookedUp = sql`users.id = any(${sql.param(ids)}::uuid[])`;
+  if (matches) return isLookedUp;
+  // A subquery that gives a value runs only for the customers that are read, where `exists` may run for all.
+  return sql`(${isLookedUp} or (
+    select bool_or(${matchesSearch(typed)})
+    from (select) as anyone left join yards on yards.owner_id = users.id and yards.deleted_at is null))`;
 }
 
 /** By name. An order's number finds its customer. */
@@ -45,7 +51,7 @@ export async function searchCustomers(db: Queryable, query: SearchQuery) {
     .from(users)
     .where(
       and(
-        isLiveCustomer(query.q ? inArray(users.id, idsMatching(db, query.q)) : sql`true`),
+        isLiveCustomer(query.q ? await matchesTyped(db, query.q) : sql`true`),
         after
           ? sql`(${sortName}, users.id) > ((select ${sortName} from users where id = ${after}), ${after})`
           : undefined,

@@ -4,9 +4,8 @@ import { z } from 'zod';
 import type { Queryable } from '../../types/database.ts';
 import { users } from '../../types/tables/auth.ts';
 import { orders } from '../../types/tables/orders.ts';
-import { yards } from '../../types/tables/yards.ts';
 import { readCursor, toPage } from '../http/paging.ts';
-import { matchesSearch, orderNumberIn } from './matchesSearch.ts';
+import { lookUpMatches, matchesSearch, orderNumberIn } from './matchesSearch.ts';
 import { orderListColumns } from './orderListColumns.ts';
 
 /** Spelled out as the partial indexes on `orders` are, so that the database can use those. */
@@ -32,12 +31,10 @@ const selectOrders = (db: Queryable, where: SQL | undefined, limit: number) =>
 
 /** Picks out the newest orders of the yards that match, without reading more than a page of each. */
 async function atMatchingYards(db: Queryable, typed: string, wanted: SQL | undefined, limit: number) {
-  const matches = await db
-    .select({ id: yards.id })
-    .from(yards)
-    .innerJoin(users, eq(users.id, yards.ownerId))
-    .where(matchesSearch(typed));
-  const yardIds = sql`${`{${matches.map(({ id }) => id).join()}}`}::uuid[]`;
+  const matches = await lookUpMatches(db, typed);
+  if (!matches)
+    return and(wanted, sql`(select ${matchesSearch(typed)} from yards where yards.id = orders.yard_id)`);
+  const yardIds = sql`${sql.param(matches.map(({ yardId }) => yardId))}::uuid[]`;
   if (matches.length > mostYardsReadOneByOne) return and(wanted, sql`${orders.yardId} = any(${yardIds})`);
   return sql`${orders.number} = any(array(
     select newest.number from yards, lateral (
