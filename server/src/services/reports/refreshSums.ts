@@ -1,14 +1,21 @@
-import { dayAt, daysFrom, instantOf } from '@lawn/domain/services/days';
+import { addDays, dayAt, daysBetween, daysFrom, instantOf } from '@lawn/domain/services/days';
 import type { Day } from '@lawn/domain/types/fields';
-import { between, inArray, lt, ne, or, sql } from 'drizzle-orm';
+import { and, between, eq, inArray, lt, min, ne, or, sql } from 'drizzle-orm';
 import type { Db, Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
+import { orders } from '../../types/tables/orders.ts';
 import { reportChanges, reportDays, reportMoney, reportWork } from '../../types/tables/reports.ts';
 import { readCompany } from '../http/readCompany.ts';
 import { sumDays } from './sumDays.ts';
 
 const daysAtOnce = 31;
 const rowsAtOnce = 1000;
+/** Few enough that a report never waits long for its turn. */
+const daysInOneSweep = 7;
+/** This year and all of the last. */
+const daysKeptReady = 731;
+
+type Span = { from: Day; to: Day; timeZone: string };
 
 function chunks<T>(items: T[], size: number) {
   return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
@@ -33,17 +40,14 @@ function inTurn<T>(db: Db, work: (tx: Tx) => Promise<T>) {
   return turn;
 }
 
-/** Drops the sums of every day that changed, and returns those days. A change that commits later stays noted. */
+/** Drops the sums of every day that changed. A change that commits later stays noted. */
 async function dropStaleSums(tx: Tx, timeZone: string) {
   // Every zone's days begin on a quarter hour.
   const { rows } = await tx.execute<{ quarter: number }>(sql`
     with noted as (delete from ${reportChanges} returning at)
     select distinct floor(extract(epoch from at) / 900)::integer as quarter from noted`);
-  const changed = [
-    ...new Set(rows.map(({ quarter }) => dayAt(new Date(quarter * 900_000), timeZone))),
-  ].sort();
+  const changed = [...new Set(rows.map(({ quarter }) => dayAt(new Date(quarter * 900_000), timeZone)))];
   await tx.delete(reportDays).where(or(inArray(reportDays.day, changed), ne(reportDays.timeZone, timeZone)));
-  return changed;
 }
 
 async function storeSums(tx: Tx, days: Day[], timeZone: string) {
@@ -55,37 +59,43 @@ async function storeSums(tx: Tx, days: Day[], timeZone: string) {
   }
 }
 
+async function unsummedDays(tx: Tx, { from, to }: Span) {
+  const summed = await tx
+    .select({ day: reportDays.day })
+    .from(reportDays)
+    .where(between(reportDays.day, from, to));
+  const summedDays = new Set(summed.map(({ day }) => day));
+  return daysFrom(from, to).filter((day) => !summedDays.has(day));
+}
+
 /** Runs `read` once those days' sums hold everything that was committed when it was asked for. */
-export function withFreshSums<T>(
-  db: Db,
-  { from, to, timeZone }: { from: Day; to: Day; timeZone: string },
-  read: (tx: Tx) => Promise<T>,
-) {
+export function withFreshSums<T>(db: Db, span: Span, read: (tx: Tx) => Promise<T>) {
   return inTurn(db, async (tx) => {
-    await dropStaleSums(tx, timeZone);
-    const summed = await tx
-      .select({ day: reportDays.day })
-      .from(reportDays)
-      .where(between(reportDays.day, from, to));
-    const summedDays = new Set(summed.map(({ day }) => day));
-    await storeSums(
-      tx,
-      daysFrom(from, to).filter((day) => !summedDays.has(day)),
-      timeZone,
-    );
+    await dropStaleSums(tx, span.timeZone);
+    await storeSums(tx, await unsummedDays(tx, span), span.timeZone);
     return read(tx);
   });
 }
 
-/** Sums days once they are over, so that a report seldom has more than today to add up. */
-export async function sweepReportSums(deps: Deps) {
-  const { timeZone } = await readCompany(deps.db);
-  const startOfToday = instantOf(dayAt(deps.clock.now(), timeZone), timeZone);
-  const [due] = await deps.db.select().from(reportChanges).where(lt(reportChanges.at, startOfToday)).limit(1);
-  if (!due) return 0;
-  return inTurn(deps.db, async (tx) => {
-    const changed = await dropStaleSums(tx, timeZone);
-    await storeSums(tx, changed, timeZone);
-    return changed.length;
+/** Sums the days that are over, newest first, so that a report seldom has more than today to add up. */
+export async function sweepReportSums({ db, clock }: Deps) {
+  const { timeZone } = await readCompany(db);
+  const today = dayAt(clock.now(), timeZone);
+  const [first] = await db.select({ at: min(orders.completedAt) }).from(orders);
+  if (!first?.at) return 0;
+  const from = [dayAt(first.at, timeZone), addDays(today, -daysKeptReady)].sort().at(-1)!;
+  const span = { from, to: addDays(today, -1), timeZone };
+  if (span.from > span.to) return 0;
+
+  const changedBeforeToday = lt(reportChanges.at, instantOf(today, timeZone));
+  const [change] = await db.select().from(reportChanges).where(changedBeforeToday).limit(1);
+  const isSummed = and(between(reportDays.day, from, span.to), eq(reportDays.timeZone, timeZone));
+  if (!change && (await db.$count(reportDays, isSummed)) > daysBetween(from, span.to)) return 0;
+
+  return inTurn(db, async (tx) => {
+    await dropStaleSums(tx, timeZone);
+    const days = (await unsummedDays(tx, span)).slice(-daysInOneSweep);
+    await storeSums(tx, days, timeZone);
+    return days.length;
   });
 }

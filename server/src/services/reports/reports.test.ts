@@ -1,3 +1,4 @@
+import { addDays, daysFrom } from '@lawn/domain/services/days';
 import { chargedCents, refundedCents } from '@lawn/domain/services/reportFigures';
 import { reportNameSchema } from '@lawn/domain/types/reports';
 import Papa from 'papaparse';
@@ -181,6 +182,16 @@ test("earnings are the Mower's own, by week, and a new pay share leaves past wee
     'job 2800',
   ]);
   expect((await ok(other.get('/earnings/2027-05-06'))).entries).toHaveLength(1);
+});
+
+test('days whose sums are gone, as after a bulk load, are summed again with nobody asking', async () => {
+  const kept = await report();
+  await t.deps.db.delete(reportDays);
+  await t.deps.db.delete(reportChanges);
+  await t.settle();
+  const summed = await t.deps.db.select().from(reportDays).orderBy(reportDays.day);
+  expect(summed.map(({ day }) => day)).toEqual(daysFrom('2027-05-03', addDays(kept.today, -1)));
+  expect(await report()).toEqual(kept);
 });
 
 test.each([
