@@ -24,5 +24,3 @@ export const dayAt = (instant: Date, timeZone: string): Day =>
 /** The moment when clocks in that zone show `hour` o'clock on that day. */
 export const instantOf = (day: Day, timeZone: string, hour = 0) =>
   moment.tz(day, timeZone).hour(hour).toDate();
-
-export const isTimeZone = (name: string) => moment.tz.zone(name) !== null;

@@ -23,7 +23,7 @@ export function shareOf(cents: number, basisPoints: number) {
   return Math.floor((cents * millionths + 500_000) / 1_000_000);
 }
 
-export function totalsOf(lines: PriceLine[], rateBasisPoints: number): Totals {
+function totalsOf(lines: PriceLine[], rateBasisPoints: number): Totals {
   const subtotalCents = lines.reduce((sum, line) => sum + line.priceCents, 0);
   const taxCents = shareOf(subtotalCents, rateBasisPoints);
   return { subtotalCents, taxCents, totalCents: subtotalCents + taxCents };

@@ -24,7 +24,6 @@ export const paymentStatusSchema = z.enum([
   'refunded',
   'failed',
 ]);
-export type PaymentStatus = z.infer<typeof paymentStatusSchema>;
 
 export const paymentKindSchema = z.enum(['service', 'tip']);
 

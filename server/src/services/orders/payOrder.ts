@@ -3,7 +3,6 @@ import type { PayOrder } from '@lawn/domain/types/orderRequests';
 import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
-import type { SaleSource } from '../../types/processor.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
 import { addSale, hasUnansweredAttempt, readMoney } from '../payments/money.ts';
 import { actWithCard } from './actOnOrder.ts';
@@ -51,14 +50,9 @@ async function rebook(tx: Tx, order: OrderRow, now: Date) {
 }
 
 /** Records the intent to pay for a locked order with that card. A sale that is still unanswered is taken up again. */
-export async function startPaying(
-  tx: Tx,
-  deps: Deps,
-  locked: OrderRow,
-  payment: PayOrder & { by: Caller; source?: SaleSource },
-) {
+async function startPaying(tx: Tx, deps: Deps, locked: OrderRow, by: Caller, payment: PayOrder) {
   const now = deps.clock.now();
-  assertAllowed(locked, 'pay', payment.by);
+  assertAllowed(locked, 'pay', by);
   if (locked.status === 'completed' && locked.paymentDueCents === 0) throw nothingDue();
   const card = await findUsableCard(tx, locked, payment.paymentMethodId, now);
   const order = locked.status === 'payment_failed' ? await rebook(tx, locked, now) : locked;
@@ -68,26 +62,23 @@ export async function startPaying(
   const money = await readMoney(tx, order.id);
   if (!money.payments.some(({ kind, status }) => kind === 'service' && status === 'pending')) {
     if (hasUnansweredAttempt(money)) throw paymentInProgress();
-    const source = payment.source ?? null;
     await addSale(
       tx,
       money,
-      { orderId: order.id, kind: 'service', methodId: card.id, amountCents, source },
+      { orderId: order.id, kind: 'service', methodId: card.id, amountCents, source: null },
       now,
     );
   }
   await changeOrder(tx, deps, order, {
     action: 'pay',
-    by: payment.by,
+    by,
     set: { paymentMethodId: card.id, ...moneyOwed(order, now) },
     audit: { action: 'order_paid', details: { amountCents } },
   });
 }
 
 export async function payOrder(deps: Deps, caller: Caller, orderId: string, input: PayOrder) {
-  await actWithCard(deps, caller, orderId, (tx, order) =>
-    startPaying(tx, deps, order, { ...input, by: caller }),
-  );
+  await actWithCard(deps, caller, orderId, (tx, order) => startPaying(tx, deps, order, caller, input));
   await settleMoney(deps, orderId, 'payingCustomer');
   return answerForSale(deps, caller, orderId, 'service');
 }

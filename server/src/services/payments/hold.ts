@@ -4,7 +4,7 @@ import type { PaymentRow } from '../../types/tables/payments.ts';
 import type { StepResult } from './steps.ts';
 import { followSale, isTaken } from './transactions.ts';
 
-export function transactionIdOf(payment: PaymentRow) {
+function transactionIdOf(payment: PaymentRow) {
   if (!payment.processorTxnId)
     throw new Error(`Payment ${payment.id} is ${payment.status} without a transaction`);
   return payment.processorTxnId;
