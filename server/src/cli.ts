@@ -1,8 +1,12 @@
 import { Command, Option } from 'commander';
+import manifest from '../../package.json' with { type: 'json' };
 import { CommandError } from './types/commandError.ts';
 
 // Each command imports its own code, so that the light ones start at once.
-const lawn = new Command('lawn').description('Runs and looks after On Demand Lawn Care').showHelpAfterError();
+const lawn = new Command('lawn')
+  .description('Runs and looks after On Demand Lawn Care')
+  .version(manifest.version)
+  .showHelpAfterError();
 
 lawn
   .command('demo')
@@ -57,6 +61,7 @@ lawn
   .description('bring customers in from a CSV file, and print each row as it was understood')
   .argument('<file>', 'with the columns name, email, phone, address, city, state, zip and size')
   .option('--dry-run', 'check the file and save nothing; needs no database')
+  .option('--encoding <name>', "windows-1252 for Excel's plain CSV on Windows", 'utf-8')
   .option('--invite', 'email an invitation to each customer in the file who has not had one')
   .action(async (file, options) => (await import('./runImport.ts')).runImport(file, options));
 
@@ -69,7 +74,8 @@ lawn
 try {
   await lawn.parseAsync();
 } catch (error) {
-  if (!(error instanceof CommandError)) throw error;
+  // The system's own refusals, such as a folder that can't be made, name their cause too.
+  if (!(error instanceof CommandError || (error instanceof Error && 'syscall' in error))) throw error;
   console.error(error.message);
   process.exitCode = 1;
 }

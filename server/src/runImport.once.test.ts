@@ -25,6 +25,20 @@ test('a dry run prints rows and remarks apart, fails on an error, and opens no d
   expect([exitCode, existsSync(dataDir)]).toEqual([1, false]);
 });
 
+test('Windows text is read with the option that its error names', async () => {
+  const file = join(folder, 'windows.csv');
+  writeFileSync(
+    file,
+    'name,address,city,state,zip,size\r\nZoë Peña,1 Oak St,Austin,TX,78704,s\r\n',
+    'latin1',
+  );
+  const [option] = /--encoding \S+/.exec((await lawnImport(file, '--dry-run')).stderr);
+  expect(await lawnImport(file, '--dry-run', ...option.split(' '))).toMatchObject({
+    exitCode: 0,
+    stdout: expect.stringContaining('Zoë Peña'),
+  });
+});
+
 test('a file that is not there is named', async () => {
   expect(await lawnImport('nowhere.csv')).toMatchObject({
     exitCode: 1,

@@ -1,5 +1,11 @@
+import { normalizeEncoding } from '@exodus/bytes/encoding-lite.js';
 import { dayAt } from '@lawn/domain/services/days';
-import { importBatchRows, mostImportBytes, type ImportRow } from '@lawn/domain/types/customerImport';
+import {
+  importBatchRows,
+  importEncodingSchema,
+  mostImportBytes,
+  type ImportRow,
+} from '@lawn/domain/types/customerImport';
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { systemClock } from './providers/clock/systemClock.ts';
@@ -9,11 +15,17 @@ import { joinOutcomes, printImport, type ImportOutcome } from './services/office
 import { readCustomerFile } from './services/office/import/readCustomerFile.ts';
 import { CommandError } from './types/commandError.ts';
 
-async function readRows(path: string) {
+async function readRows(path: string, typedEncoding: string) {
+  const encoding = importEncodingSchema.safeParse(normalizeEncoding(typedEncoding)).data;
+  if (!encoding) throw new CommandError(`--encoding must be ${importEncodingSchema.options.join(' or ')}`);
   const today = dayAt(systemClock.now(), Intl.DateTimeFormat().resolvedOptions().timeZone);
   try {
     // One byte past the limit is enough to refuse a file of any size.
-    return await readCustomerFile(await buffer(createReadStream(path, { end: mostImportBytes })), today);
+    return await readCustomerFile(
+      await buffer(createReadStream(path, { end: mostImportBytes })),
+      today,
+      encoding,
+    );
   } catch (error) {
     if (error instanceof Failure) throw new CommandError(`${path}: ${error.message}`);
     if (error instanceof Error && 'syscall' in error)
@@ -40,8 +52,8 @@ async function saveRows(rows: ImportRow[], invite: boolean) {
   });
 }
 
-export async function runImport(path: string, { dryRun = false, invite = false }) {
-  const file = await readRows(path);
+export async function runImport(path: string, { dryRun = false, invite = false, encoding = 'utf-8' }) {
+  const file = await readRows(path, encoding);
   const outcome = dryRun ? tryRows(file.rows) : await saveRows(file.rows, invite);
   const leftOut = printImport({ ...outcome, remarks: [...file.remarks, ...outcome.remarks] }, dryRun);
   if (leftOut > 0) process.exitCode = 1;

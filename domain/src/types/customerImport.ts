@@ -11,6 +11,10 @@ export const mostImportBytes = 15_000_000;
 /** Rows are saved a few at a time, so that each request is short and a large file shows its progress. */
 export const importBatchRows = 25;
 
+/** How a file's bytes stand for letters. Excel's plain CSV on Windows is the second, and nothing in the file says so. */
+export const importEncodingSchema = z.enum(['utf-8', 'windows-1252']);
+export type ImportEncoding = z.infer<typeof importEncodingSchema>;
+
 /** One row of a customer file, as it was understood. */
 export const importRowSchema = z.object({
   /** As a spreadsheet numbers it. */
@@ -54,7 +58,11 @@ export const importResultSchema = z.object({
 });
 export type ImportResult = z.infer<typeof importResultSchema>;
 
-export const importPreviewSchema = importResultSchema.extend({ rows: z.array(z.custom<ImportRow>()) });
+export const importPreviewSchema = importResultSchema.extend({
+  rows: z.array(z.custom<ImportRow>()),
+  /** Some rows were left out for letters that another encoding may read. */
+  hasUnreadLetters: z.boolean(),
+});
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
 
 export const importBatchSchema = z.object({

@@ -5,7 +5,7 @@ import type { Wording } from '@lawn/domain/types/wording';
 /** A remark that is not yet put into one language. */
 export type Remark = Omit<ImportRemark, 'message'> & { wording: Wording };
 
-export type CustomerFile = { rows: ImportRow[]; remarks: Remark[] };
+export type CustomerFile = { rows: ImportRow[]; remarks: Remark[]; hasUnreadLetters: boolean };
 
 /** A cell's value, with a note where it was repaired, or else what to write instead. */
 export type Reading<T> = { value: T; note?: Wording; fix?: undefined } | { fix: Wording };

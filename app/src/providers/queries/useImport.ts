@@ -1,6 +1,7 @@
 import { addImportCounts, noImportCounts } from '@lawn/domain/services/importCounts';
 import {
   importBatchRows,
+  type ImportEncoding,
   type ImportPreview,
   type ImportResult,
   type ImportRow,
@@ -11,8 +12,9 @@ import { api } from '../../services/api';
 import type { ApiFailure } from '../../types/apiFailure';
 
 export const usePreviewImport = () =>
-  useMutation<ImportPreview, ApiFailure, Blob>({
-    mutationFn: (body) => api({ path: '/office/import/preview', body, contentType: 'text/csv' }),
+  useMutation<ImportPreview, ApiFailure, { name: string; content: Blob; encoding?: ImportEncoding }>({
+    mutationFn: ({ content, encoding }) =>
+      api({ path: '/office/import/preview', query: { encoding }, body: content, contentType: 'text/csv' }),
   });
 
 /** Saves the rows batch by batch. After a failure, running it again goes on from where it stopped. */

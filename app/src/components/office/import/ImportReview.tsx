@@ -6,7 +6,7 @@ import { useFormats } from '../../../providers/language/useFormats';
 import { useNav } from '../../../providers/navigation/useNav';
 import { useRunImport } from '../../../providers/queries/useImport';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
+import { Button, type ButtonProps } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Checkbox } from '../../ui/Checkbox';
 import { Grid } from '../../ui/Grid';
@@ -56,9 +56,14 @@ function ImportDone({ counts, remarks, onChooseAnother }: ImportResult & { onCho
   );
 }
 
-type Props = { fileName: string; preview: ImportPreview; onChooseAnother: () => void };
+type Props = {
+  fileName: string;
+  preview: ImportPreview;
+  onChooseAnother: () => void;
+  readAsWindows?: ButtonProps;
+};
 
-export function ImportReview({ fileName, preview, onChooseAnother }: Props) {
+export function ImportReview({ fileName, preview, onChooseAnother, readAsWindows }: Props) {
   const t = useImportText();
   const common = useCommonText();
   const { rows, counts } = preview;
@@ -114,6 +119,9 @@ export function ImportReview({ fileName, preview, onChooseAnother }: Props) {
           onPress={onChooseAnother}
         />
       </Row>
+      {preview.hasUnreadLetters && !run.isPending && (
+        <Banner tone="warning" title={t('unreadTitle')} message={t('unreadMessage')} action={readAsWindows} />
+      )}
       <CountTiles counts={counts} />
       {counts.invitations > 0 && (
         <Checkbox

@@ -1,5 +1,4 @@
 import UploadIcon from 'lucide-react-native/icons/upload';
-import { useState } from 'react';
 import { useToast } from '../../../providers/feedback/useToast';
 import { useImportText } from '../../../providers/language/translations/useImportText';
 import { usePreviewImport } from '../../../providers/queries/useImport';
@@ -16,30 +15,47 @@ export function ImportScreen() {
   const t = useImportText();
   const toast = useToast();
   const preview = usePreviewImport();
-  const [fileName, setFileName] = useState('');
+  const file = preview.variables;
 
   const choose = () =>
     void pickFile().then(
-      (file) => {
-        if (!file) return;
-        setFileName(file.name);
-        preview.mutate(file.content);
-      },
+      (picked) => picked && preview.mutate(picked),
       () => toast(t('notPicked'), 'danger'),
     );
 
-  if (preview.data)
+  const readAsWindows =
+    file && file.encoding === undefined
+      ? {
+          label: t('readAsWindows'),
+          writes: true,
+          onPress: () => preview.mutate({ ...file, encoding: 'windows-1252' }),
+        }
+      : undefined;
+
+  if (file && preview.data)
     return (
       <ImportReview
         key={preview.submittedAt}
-        fileName={fileName}
+        fileName={file.name}
         preview={preview.data}
         onChooseAnother={choose}
+        readAsWindows={readAsWindows}
       />
     );
   return (
     <Screen title={t('title')}>
-      {preview.error && <Banner tone="danger" title={fileName} message={preview.error.message} />}
+      {preview.error && (
+        <Banner
+          tone="danger"
+          title={file?.name}
+          message={preview.error.message}
+          action={
+            preview.error.kind === 'refused' && preview.error.code === 'unread_letters'
+              ? readAsWindows
+              : undefined
+          }
+        />
+      )}
       <EmptyState
         art="people"
         title={t('startTitle')}

@@ -27,6 +27,12 @@ export const useImportText = defineText('import', {
     en: 'Importing a file twice is safe: what is already here is left as it is.',
     es: 'Puedes importar un archivo dos veces: lo que ya existe se queda igual.',
   },
+  unreadTitle: { en: "Some letters couldn't be read", es: 'No se pudieron leer algunas letras' },
+  unreadMessage: {
+    en: 'Excel on Windows saves accents in its own way. Read the file that way, then check the names.',
+    es: 'Excel en Windows guarda los acentos a su manera. Lee el archivo así y revisa los nombres.',
+  },
+  readAsWindows: { en: 'Read as Windows text', es: 'Leer como texto de Windows' },
   'count.customers': { en: 'Customers', es: 'Clientes' },
   'count.yards': { en: 'Yards', es: 'Jardines' },
   'count.plans': { en: 'Repeat plans', es: 'Planes' },

@@ -1,6 +1,7 @@
 import { mostImportBytes, mostImportRows } from '@lawn/domain/types/customerImport';
 import type { Wording } from '@lawn/domain/types/wording';
 import { Failure } from '../../http/Failure.ts';
+import { unreadLetterFix } from './garbledLetters.ts';
 
 const unreadable = (wording: Wording) => new Failure(400, 'unreadable_file', wording);
 
@@ -14,6 +15,12 @@ export const noHeader = () =>
   unreadable({
     en: 'No row names the columns. Start the file with: name, email, phone, address, city, state, zip, size',
     es: 'Ninguna fila nombra las columnas. Empieza el archivo con: name, email, phone, address, city, state, zip, size',
+  });
+
+export const headingUnread = (row: number, heading: string) =>
+  new Failure(400, 'unread_letters', {
+    en: `Row ${row}, heading "${heading}": ${unreadLetterFix.en}`,
+    es: `Fila ${row}, encabezado "${heading}": ${unreadLetterFix.es}`,
   });
 
 export const columnsMissing = (row: number, columns: string[]) =>

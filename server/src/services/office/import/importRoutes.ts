@@ -1,11 +1,14 @@
 import { dayAt } from '@lawn/domain/services/days';
 import {
   importBatchSchema,
+  importEncodingSchema,
   importPreviewSchema,
   importResultSchema,
   mostImportBytes,
+  type ImportEncoding,
 } from '@lawn/domain/types/customerImport';
 import type { Language } from '@lawn/domain/types/wording';
+import { z } from 'zod';
 import type { Api } from '../../../types/area.ts';
 import type { Remark } from '../../../types/customerImport.ts';
 import type { Deps } from '../../../types/deps.ts';
@@ -19,11 +22,11 @@ const worded = (remarks: Remark[], language: Language) =>
     .toSorted((a, b) => a.row - b.row)
     .map(({ row, kind, wording }) => ({ row, kind, message: wording[language] }));
 
-async function previewFile({ db, clock }: Deps, bytes: Buffer, language: Language) {
+async function previewFile({ db, clock }: Deps, bytes: Buffer, encoding: ImportEncoding, language: Language) {
   const { timeZone } = await readCompany(db);
-  const file = await readCustomerFile(bytes, dayAt(clock.now(), timeZone));
+  const file = await readCustomerFile(bytes, dayAt(clock.now(), timeZone), encoding);
   const preview = await previewRows(db, file.rows);
-  return { ...preview, remarks: worded([...file.remarks, ...preview.remarks], language) };
+  return { ...file, ...preview, remarks: worded([...file.remarks, ...preview.remarks], language) };
 }
 
 export function importRoutes(api: Api, deps: Deps) {
@@ -54,10 +57,12 @@ export function importRoutes(api: Api, deps: Deps) {
         bodyLimit: mostImportBytes,
         schema: {
           summary: 'Read the CSV file that is the body, and save nothing',
+          querystring: z.object({ encoding: importEncodingSchema.default('utf-8') }),
           response: { 200: importPreviewSchema },
         },
       },
-      ({ body, language }) => previewFile(deps, Buffer.isBuffer(body) ? body : Buffer.alloc(0), language),
+      ({ body, query, language }) =>
+        previewFile(deps, Buffer.isBuffer(body) ? body : Buffer.alloc(0), query.encoding, language),
     );
   });
 }

@@ -36,7 +36,7 @@ const header = Object.keys(pat).join();
 const line = Object.values(pat).join();
 const clean = `${header}\n${line}\n`;
 
-const read = (file) => readCustomerFile(Buffer.from(file), today);
+const read = (file, encoding = 'utf-8') => readCustomerFile(Buffer.from(file), today, encoding);
 const said = ({ remarks }) => remarks.map(({ row, kind, wording }) => `${row} ${kind} ${wording.en}`);
 const readRows = (...changes) =>
   read(
@@ -71,15 +71,46 @@ describe('a file as a spreadsheet saves it', () => {
     expect(remarks.filter(({ kind }) => kind === 'error')).toEqual([]);
   });
 
-  test('in an old Windows code page gives its plain rows, and never guesses at an accent', async () => {
-    const lines = [
-      'name,address,city,state,zip,size',
-      'Pat Lee,1 Oak St,Austin,TX,78704,s',
-      'Ángel Ibáñez,2 Oak St,Austin,TX,78704,s',
-    ];
-    const file = await read(Buffer.from(lines.join('\r\n'), 'latin1'));
-    expect(file.rows.map((row) => row.name)).toEqual(['Pat Lee']);
-    expect(said(file)).toContainEqual(expect.stringMatching(/^3 error name .*CSV UTF-8/));
+  describe("in Windows' own encoding", () => {
+    const windowsText = (text) => Buffer.from(text.replaceAll('’', '\x92'), 'latin1');
+    const fix = /Read as Windows text.*--encoding windows-1252/;
+
+    test('reads like a clean one when that is chosen', async () => {
+      expect(await read(windowsText(clean), 'windows-1252')).toEqual(await read(clean));
+    });
+
+    test('otherwise gives its plain rows, and names the fix for the rest', async () => {
+      const file = await read(
+        windowsText(
+          'first,last,address,city,state,zip,size\nPat,Lee,1 Oak St,Austin,TX,78704,s\nAna,Ibáñez,2 Oak St,Austin,TX,78704,s',
+        ),
+      );
+      expect(file).toMatchObject({ rows: [{ name: 'Pat Lee' }], hasUnreadLetters: true });
+      expect(said(file).at(-1)).toMatch(/^3 error last /);
+      expect(said(file).at(-1)).toMatch(fix);
+    });
+
+    test('never loses a column to an accent in its heading', async () => {
+      const file = windowsText(clean.replace('phone', 'Teléfono'));
+      await expect(read(file)).rejects.toThrow(fix);
+      expect((await read(file, 'windows-1252')).rows).toMatchObject([understood]);
+    });
+
+    test('chosen by mistake garbles no name', async () => {
+      expect(said(await read(clean, 'windows-1252'))).toEqual([expect.stringMatching(/^2 error .*garbled/)]);
+      expect((await read(`\ufeff${clean}`, 'windows-1252')).rows).toMatchObject([understood]);
+    });
+  });
+
+  test.each([
+    ['First,Last', 'Leeann,Lee', 'Leeann Lee'],
+    ['Nombre,Apellido', 'Martina,Martin', 'Martina Martin'],
+    ['Name,Last name', 'Ann Lee,Lee', 'Ann Lee'],
+    ['First,Last', 'Ann,n/a', 'Ann'],
+    ['First,Last', ',Lee', 'Lee'],
+  ])('under %s, %s is %s', async (headings, cells, name) => {
+    const { rows } = await read(clean.replace('name', headings).replace(pat.name, cells));
+    expect(rows).toMatchObject([{ name }]);
   });
 
   test.each(
@@ -121,6 +152,11 @@ describe('a cell as people write it', () => {
     [{ frequency: 'every other week' }, { everyWeeks: 2 }],
     [{ frequency: 'One-time' }, { everyWeeks: null }],
     [{ price: '$1,200.00' }, { priceCents: 120_000 }],
+    ...['1.250,00', '1 250,00', '$1,250', '1.25000E+03', '1250.0000'].map((price) => [
+      { price },
+      { priceCents: 125_000 },
+    ]),
+    [{ phone: '5.125550101E+09' }, { phone: '+15125550101' }],
     [{ price: '$45/visit' }, { priceCents: 4500 }],
     [{ notes: 'Dog\nin back' }, { gateNotes: 'Dog\nin back' }],
     ...[
@@ -157,6 +193,8 @@ describe('a cell as people write it', () => {
     [{ 'next date': '2/30/2027' }, 'Write a date like'],
     [{ 'next date': '05.07.2027' }, 'Write 2027-05-07 or 2027-07-05'],
     [{ price: '1,200' }, 'price "1,200"'],
+    [{ price: '1.250' }, 'at most two decimals'],
+    [{ price: '4.25E+01' }, 'The spreadsheet rounded'],
     [{ price: '0' }, 'price "0": Write a price from $0.01'],
     [{ notes: 'x'.repeat(301) }, 'at most 300 characters'],
   ])('%j leaves its row out, and the error names the cause', async (change, cause) => {
@@ -168,13 +206,17 @@ describe('a cell as people write it', () => {
   });
 });
 
-test('one date with the day first puts the others in doubt', async () => {
-  const file = await readRows(
-    { 'next date': '07/05/2027' },
-    { address: '2 Oak St', 'next date': '25/05/2027' },
-  );
-  expect(file.rows).toMatchObject([{ nextDate: '2027-05-25' }]);
-  expect(said(file)[0]).toMatch(/^2 error .*2027-07-05 or 2027-05-07/);
+test("a date that reads both ways follows the file's others, and is an error if they disagree", async () => {
+  const readDates = (...dates) =>
+    readRows(...dates.map((date, n) => ({ address: `${n} Oak St`, 'next date': date })));
+  const dayFirst = await readDates('07.05.2027', '25.05.2027');
+  expect(dayFirst.rows).toMatchObject([{ nextDate: '2027-05-07' }, { nextDate: '2027-05-25' }]);
+  expect(said(dayFirst)[0]).toMatch(/^2 note .*Read as May 7, 2027/);
+  expect((await readDates('05.07.2027', '05.25.2027')).rows[0].nextDate).toBe('2027-05-07');
+
+  const mixed = await readDates('07/05/2027', '25/05/2027', '05/26/2027');
+  expect(mixed.rows).toMatchObject([{ nextDate: '2027-05-25' }, { nextDate: '2027-05-26' }]);
+  expect(said(mixed)[0]).toMatch(/^2 error .*2027-07-05 or 2027-05-07/);
 });
 
 test('a comma that shifts the cells is an error', async () => {

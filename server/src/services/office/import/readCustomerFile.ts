@@ -1,12 +1,13 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { mostImportBytes, type ImportRow } from '@lawn/domain/types/customerImport';
+import { mostImportBytes, type ImportEncoding, type ImportRow } from '@lawn/domain/types/customerImport';
 import type { Day } from '@lawn/domain/types/fields';
 import { setImmediate } from 'node:timers/promises';
 import type { CustomerFile, Remark } from '../../../types/customerImport.ts';
 import { addressKey } from './addressKey.ts';
 import { fileTooLarge } from './failures.ts';
+import { hasUnreadLetter } from './garbledLetters.ts';
 import { plainText } from './plainText.ts';
-import { isDayFirst } from './readDate.ts';
+import { dateOrderOf } from './readDate.ts';
 import { readRow } from './readRow.ts';
 import { readTable, type Table, type TableRow } from './readTable.ts';
 
@@ -56,12 +57,16 @@ function headerRemarks({ row, unread }: Table['header']): Remark[] {
 }
 
 /** The rows that can be imported, and what to say about the others. It needs no database. */
-export async function readCustomerFile(bytes: Buffer, today: Day): Promise<CustomerFile> {
+export async function readCustomerFile(
+  bytes: Buffer,
+  today: Day,
+  encoding: ImportEncoding,
+): Promise<CustomerFile> {
   if (bytes.length > mostImportBytes) throw fileTooLarge();
-  const { header, rows } = readTable(legacyHookDecode(bytes, 'utf-8'));
-  const hasDayFirstDates = rows.some(({ cells }) => isDayFirst(cells[header.positions.nextDate ?? -1] ?? ''));
+  const { header, rows } = readTable(legacyHookDecode(bytes, encoding));
+  const dateOrder = dateOrderOf(rows.map(({ cells }) => cells[header.positions.nextDate ?? -1] ?? ''));
 
-  const file: CustomerFile = { rows: [], remarks: headerRemarks(header) };
+  const file: CustomerFile = { rows: [], remarks: headerRemarks(header), hasUnreadLetters: false };
   const byCustomerAndAddress = new Map<string, ImportRow>();
   for (const [index, tableRow] of rows.entries()) {
     // A long file must not hold up the server's other requests.
@@ -70,7 +75,8 @@ export async function readCustomerFile(bytes: Buffer, today: Day): Promise<Custo
       file.remarks.push(skipped(tableRow.row));
       continue;
     }
-    const { value, remarks } = readRow(tableRow, { header, today, hasDayFirstDates });
+    const { value, remarks } = readRow(tableRow, { header, today, dateOrder });
+    if (!value && tableRow.cells.some(hasUnreadLetter)) file.hasUnreadLetters = true;
     const keys = value
       ? [plainText(value.name), value.email]
           .filter(Boolean)

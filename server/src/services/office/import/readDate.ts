@@ -65,16 +65,26 @@ function fromParts(year: string | undefined, month: number, date: number, today:
   return year ? { value: day } : readAs(day);
 }
 
-/** True for a date such as 25/05/2027, which shows that its file may not put the month first. */
-export function isDayFirst(cell: string) {
-  const [, first, , second] = yearLast.exec(bare(cell)) ?? [];
-  return Number(first) > 12 && Number(second) <= 12;
+export type DateOrder = 'monthFirst' | 'dayFirst' | 'mixed' | 'unknown';
+
+/** What a file's dates show of its habit: 25/05/2027 can only have the day first. */
+export function dateOrderOf(cells: string[]): DateOrder {
+  const pairs = cells.map((cell) => {
+    const [, first, , second] = yearLast.exec(bare(cell)) ?? [];
+    return { first: Number(first), second: Number(second) };
+  });
+  const hasDayFirst = pairs.some(({ first, second }) => first > 12 && first <= 31 && second <= 12);
+  const hasMonthFirst = pairs.some(({ first, second }) => second > 12 && second <= 31 && first <= 12);
+  if (hasDayFirst) return hasMonthFirst ? 'mixed' : 'dayFirst';
+  return hasMonthFirst ? 'monthFirst' : 'unknown';
 }
 
-/** The month comes first, as in the US, unless dots or the file's other dates put that in doubt. */
-export function readDate(cell: string, file: { today: Day; hasDayFirstDates: boolean }): Reading<Day> {
+/** A date that reads both ways follows the file's others. With no such sign the month is first, unless dots put that in doubt. */
+export function readDate(
+  cell: string,
+  { today, dateOrder }: { today: Day; dateOrder: DateOrder },
+): Reading<Day> {
   const typed = bare(cell);
-  const { today } = file;
   if (serialNumber.test(typed)) return readAs(addDays(serialDayZero, Math.floor(Number(typed))));
 
   const iso = yearFirst.exec(typed);
@@ -88,7 +98,9 @@ export function readDate(cell: string, file: { today: Day; hasDayFirstDates: boo
   const dayFirst = fromParts(year, Number(second), Number(first), today);
   if (dayFirst.fix) return monthFirst;
   if (monthFirst.fix) return readAs(dayFirst.value);
-  if (monthFirst.value === dayFirst.value || !(separator === '.' || file.hasDayFirstDates)) return monthFirst;
+  if (monthFirst.value === dayFirst.value || dateOrder === 'monthFirst') return monthFirst;
+  if (dateOrder === 'dayFirst') return readAs(dayFirst.value);
+  if (dateOrder === 'unknown' && separator !== '.') return monthFirst;
   return {
     fix: {
       en: `The month or the day could be first. Write ${monthFirst.value} or ${dayFirst.value}`,

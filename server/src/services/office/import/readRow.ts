@@ -5,24 +5,20 @@ import { nameSchema } from '@lawn/domain/types/user';
 import type { Wording } from '@lawn/domain/types/wording';
 import type { Reading, Remark } from '../../../types/customerImport.ts';
 import type { Column } from './columns.ts';
-import { readDate } from './readDate.ts';
+import { fixForLetters } from './garbledLetters.ts';
+import { plainText } from './plainText.ts';
+import { readDate, type DateOrder } from './readDate.ts';
 import { readFrequency, readServices, readSize } from './readLawnCells.ts';
 import type { Table, TableRow } from './readTable.ts';
 import { readBy, readEmail, readPhone, readPrice, readZip } from './readTypedCells.ts';
 
-type FileFacts = { header: Table['header']; today: Day; hasDayFirstDates: boolean };
+type FileFacts = { header: Table['header']; today: Day; dateOrder: DateOrder };
 
 const nothing = /^(|[-–—?]+|#?n\/?a|none|null|nan|nil|unknown|tbd|no (email|phone))$/i;
-/** "Jos�" or "JosÃ©": what is left of an accent once a program has misread a file. */
-const garbled = /\ufffd|[ÃÂ][¡-¿]|â€/;
 const longestQuote = 60;
 
 const wordings = {
   empty: (heading: string) => ({ en: `${heading} is empty. Fill it in`, es: `Falta ${heading}. Escríbelo` }),
-  garbled: {
-    en: 'A letter is garbled. Save the file as "CSV UTF-8", and retype the letter if it is wrong in your spreadsheet too',
-    es: 'Hay una letra ilegible. Guarda el archivo como "CSV UTF-8", y corrige la letra si también se ve mal en tu hoja de cálculo',
-  },
   tooManyCells: {
     en: 'It has more cells than there are headings. Put quotation marks round a value that holds a comma',
     es: 'Tiene más celdas que encabezados. Pon entre comillas los valores que lleven una coma',
@@ -48,7 +44,8 @@ function cellReader({ row, cells }: TableRow, { header }: FileFacts) {
   function optional<T>(column: Column, read: (cell: string) => Reading<T>): T | null {
     if (!has(column)) return null;
     const cell = column === 'notes' ? cellIn(column) : cellIn(column).replace(/\s+/g, ' ');
-    const reading: Reading<T> = garbled.test(cell) ? { fix: wordings.garbled } : read(cell);
+    const fix = fixForLetters(cell);
+    const reading: Reading<T> = fix ? { fix } : read(cell);
     const said = reading.fix ?? reading.note;
     if (said) {
       const value = cell.length > longestQuote ? `${cell.slice(0, longestQuote).toWellFormed()}…` : cell;
@@ -69,19 +66,20 @@ function cellReader({ row, cells }: TableRow, { header }: FileFacts) {
   const required = <T>(column: Column, read: (cell: string) => Reading<T>) =>
     oneOf(column) ? optional(column, read) : null;
 
-  return { remarks, remark, has, cellIn, optional, required, oneOf };
+  return { remarks, remark, has, optional, required, oneOf };
 }
 
 type CellReader = ReturnType<typeof cellReader>;
 
-function readName({ oneOf, optional, cellIn }: CellReader) {
+function readName({ oneOf, optional }: CellReader) {
   const column = oneOf('name', 'firstName', 'lastName');
   if (!column) return null;
-  // "Nombre" beside "Apellido" is a first name, but "Name" beside "Last name" may be the whole of it.
-  const lastName = cellIn('lastName');
-  return optional(column, (cell) =>
-    readBy(nameSchema, cell.includes(lastName) ? cell : `${cell} ${lastName}`),
-  );
+  const lastName = (column !== 'lastName' && optional('lastName', (cell) => ({ value: cell }))) || '';
+  return optional(column, (cell) => {
+    // "Nombre" beside "Apellido" is a first name, but "Name" beside "Last name" may be the whole of it.
+    const isWhole = column === 'name' && ` ${plainText(cell)} `.includes(` ${plainText(lastName)} `);
+    return readBy(nameSchema, isWhole ? cell : `${cell} ${lastName}`);
+  });
 }
 
 function readAddress({ optional, required }: CellReader) {

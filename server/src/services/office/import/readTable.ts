@@ -4,12 +4,14 @@ import { missingColumns, readHeader, type Header } from './columns.ts';
 import {
   columnDoubled,
   columnsMissing,
+  headingUnread,
   noHeader,
   noRows,
   notText,
   quoteNotClosed,
   tooManyRows,
 } from './failures.ts';
+import { hasUnreadLetter } from './garbledLetters.ts';
 
 export type TableRow = { row: number; cells: string[] };
 export type Table = { header: Header & TableRow; rows: TableRow[] };
@@ -46,6 +48,9 @@ function findHeader(text: string) {
     undefined,
   );
   if (!header) throw text.includes('\0') ? notText() : noHeader();
+  // Going on would drop a column such as "Teléfono" from every row.
+  const garbled = header.unread.find(hasUnreadLetter);
+  if (garbled) throw headingUnread(header.row, garbled.slice(0, 40));
   const missing = missingColumns(header);
   if (missing.length > 0) throw columnsMissing(header.row, missing);
   if (header.doubled[0]) throw columnDoubled(header.row, header.doubled[0]);

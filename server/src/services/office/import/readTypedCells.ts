@@ -12,24 +12,34 @@ export function readBy<T>(schema: z.ZodType<T>, cell: string): Reading<T> {
   return checked.problems ? { fix: Object.values(checked.problems)[0]! } : checked;
 }
 
+const scientific = /^\d[.,](\d+)E\+?(\d\d?)$/i;
+
+/** 4.250E+01 as 42.5, unless the spreadsheet rounded away some of its digits, counting that many decimals. */
+function withoutExponent(cell: string, decimals = 0) {
+  const [, fraction, exponent] = scientific.exec(cell) ?? [];
+  const isExact = fraction !== undefined && fraction.length >= Number(exponent) + decimals;
+  return isExact ? String(Number(cell.replace(',', '.'))) : cell;
+}
+
 /** A spreadsheet that takes digits for a quantity adds separators and decimals to them. */
 const digitsOf = (cell: string) =>
-  cell
+  withoutExponent(cell)
     .replace(/^([\d,]+)[.,]0{1,2}$/, '$1')
     .replace(/^\d{1,3}(,\d{3})+$/, (grouped) => grouped.replaceAll(',', ''));
+
+const rounded = {
+  fix: {
+    en: 'The spreadsheet rounded this number. Format the column as text and save the file again',
+    es: 'La hoja de cálculo redondeó este número. Dale formato de texto a la columna y guarda el archivo de nuevo',
+  },
+};
 
 export const readEmail = (cell: string) =>
   readBy(emailSchema, cell.replace(/^[^<>@]*<([^<>]+)>$/, '$1').replace(/^mailto:|[,;.]$/gi, ''));
 
 export function readPhone(cell: string): Reading<string> {
-  if (!/^\d[.,]\d+E\+?\d+$/i.test(cell))
-    return readBy(phoneSchema, digitsOf(cell).replace(/\p{Pd}|\//gu, '-'));
-  return {
-    fix: {
-      en: 'The spreadsheet rounded this number. Format the column as text and save the file again',
-      es: 'La hoja de cálculo redondeó este número. Dale formato de texto a la columna y guarda el archivo de nuevo',
-    },
-  };
+  const typed = digitsOf(cell);
+  return scientific.test(typed) ? rounded : readBy(phoneSchema, typed.replace(/\p{Pd}|\//gu, '-'));
 }
 
 const statesWithZeroZips = ['CT', 'MA', 'ME', 'NH', 'NJ', 'NY', 'RI', 'VT'];
@@ -45,8 +55,16 @@ export function readZip(cell: string, region: string | null): Reading<string> {
 
 const priceWords = /^US(?=\$)|\b(USD|dollars)\b|( ?\/ ?| per | a )(visit|cut|mow|service)$| (each|ea\.?)$/gi;
 
+/** Takes off the number formats that can be read only one way: `1.250,00`, `1 250,00`, `$1,250` and `42.5000`. */
+const plainAmount = (cell: string) =>
+  withoutExponent(cell.replace(priceWords, '').trim(), 2)
+    .replace(/(?<=^\D*\d\d?)( (?=\d{3}\b)|\.(?=\d{3},)|(?<=\$.*),(?=\d{3}$))/, '')
+    .replace(/(?<=[.,]\d\d)0{2,}$/, '');
+
 export function readPrice(cell: string): Reading<number> {
-  const cents = readBy(typedMoneySchema, cell.replace(priceWords, ''));
+  const amount = plainAmount(cell);
+  if (scientific.test(amount)) return rounded;
+  const cents = readBy(typedMoneySchema, amount);
   if (cents.fix || priceCentsSchema.safeParse(cents.value).success) return cents;
   return {
     fix: {
