@@ -10,11 +10,11 @@ const log = createLog('warn');
 /** Says each table as it begins, and how far a long one has got once a second. */
 function showProgress() {
   let [total, lastTable, shownAt] = [0, '', 0];
-  const summary = () => `${total.toLocaleString('en')} rows`;
+  const summary = () => `${total.toLocaleString('en')} row${total === 1 ? '' : 's'}`;
   function progress(table: string, rows: number) {
     total += rows;
     if (table === lastTable && performance.now() - shownAt < 1000) return;
-    console.error(`${table.padEnd(28)}${summary()} so far`);
+    console.error(`${table.padEnd(28)}${summary()} in all so far`);
     [lastTable, shownAt] = [table, performance.now()];
   }
   return { progress, summary };

@@ -1,3 +1,4 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { readFile } from 'node:fs/promises';
 import { CommandError } from '../../types/commandError.ts';
 import { parseProblem } from './parseProblem.ts';
@@ -24,7 +25,7 @@ export async function planFile(file: string, options: Options) {
       `Cannot read ${file}: ${error.code === 'ENOENT' ? 'there is no such file' : error.message}`,
     );
   });
-  const problem = parseProblem(new TextDecoder().decode(bytes), file);
+  const problem = parseProblem(legacyHookDecode(bytes), file);
 
   // Starting up counts against the time, but never takes more than half of it from the search.
   const budget =
