@@ -5,26 +5,16 @@ import type { Queryable } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { paymentMethods, type PaymentMethodRow } from '../../types/tables/cards.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
-import { countAttempt, forgiveAttempt, type AttemptLimit } from '../http/attemptLimits.ts';
+import { countAttempt, forgiveAttempt } from '../http/attemptLimits.ts';
 import { audit } from '../http/audit.ts';
 import { found } from '../http/failures.ts';
 import { isRepeat, wasDone } from '../http/intents.ts';
+import { failedCards } from './failedCards.ts';
 import { badNonce, cardNotVerified, mostCards, tooManyCards, vaultUnavailable } from './failures.ts';
 import { makeDefault, savedCards, unexpired } from './savedCards.ts';
 import { dropVaultDeletion, oweVaultDeletion } from './vaultDeletions.ts';
 
-const dayMinutes = 24 * 60;
-
-/** Keeps the card form from being used to try out stolen numbers. */
-const failedCards: AttemptLimit = {
-  name: 'card',
-  most: 10,
-  minutes: dayMinutes,
-  wording: {
-    en: 'An account can have 10 failed card attempts a day. Try again tomorrow, or contact support',
-    es: 'Una cuenta puede tener 10 intentos fallidos con tarjeta al día. Inténtalo mañana o escribe a soporte',
-  },
-};
+const dayMs = 86_400_000;
 
 const cardOfIntent = async (db: Queryable, { intent }: Caller) =>
   found((await db.select().from(paymentMethods).where(eq(paymentMethods.id, intent.id)))[0]);
@@ -33,7 +23,7 @@ async function vault(deps: Deps, { customerId, intent }: Caller, nonce: string) 
   await countAttempt(deps, failedCards, customerId);
   const token = hash('sha256', `${intent.id} ${customerId} ${nonce}`).slice(0, 32);
   // Owed until the card is ours, so that a crash or a lost reply leaves no stray card in the vault.
-  const dueAt = new Date(deps.clock.now().getTime() + dayMinutes * 60_000);
+  const dueAt = new Date(deps.clock.now().getTime() + dayMs);
   await oweVaultDeletion(deps.db, { kind: 'card', key: token, dueAt });
 
   const result = await deps.processor.vaultCard({ customerId, nonce, token });

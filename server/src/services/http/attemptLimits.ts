@@ -1,9 +1,11 @@
 import type { Wording } from '@lawn/domain/types/wording';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { hash } from 'node:crypto';
+import type { Queryable } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { attemptCounts } from '../../types/tables/http.ts';
 import { Failure } from './Failure.ts';
+import { prepared } from './prepared.ts';
 
 /** The wording names the limit. Counts live in the database, so they hold across processes. */
 export type AttemptLimit = { name: string; most: number; minutes: number; wording: Wording };
@@ -11,12 +13,11 @@ export type AttemptLimit = { name: string; most: number; minutes: number; wordin
 const keyOf = (limit: AttemptLimit, subject: string) =>
   hash('sha256', `${limit.name} ${subject}`, 'base64url');
 
-/**
- * Counts one attempt, or refuses with 429. Call it before the attempt and outside any transaction, so that
- * simultaneous ones all count. Where only failures are limited, call `forgiveAttempt` after a success.
- */
-export async function countAttempt({ db, clock }: Deps, limit: AttemptLimit, subject: string) {
-  const now = clock.now();
+export const tooManyAttempts = (limit: AttemptLimit) =>
+  new Failure(429, 'too_many_attempts', limit.wording, { retryAfterSeconds: limit.minutes * 60 });
+
+/** Counts one attempt, and says whether the limit had room for it. */
+export async function noteAttempt(db: Queryable, now: Date, limit: AttemptLimit, subject: string) {
   const resetsAt = new Date(now.getTime() + limit.minutes * 60_000);
   const lapsed = lte(attemptCounts.resetsAt, now);
   const counted = await db
@@ -31,9 +32,28 @@ export async function countAttempt({ db, clock }: Deps, limit: AttemptLimit, sub
       setWhere: sql`${lapsed} or ${attemptCounts.count} < ${limit.most}`,
     })
     .returning({ count: attemptCounts.count });
-  if (counted.length === 0) {
-    throw new Failure(429, 'too_many_attempts', limit.wording, { retryAfterSeconds: limit.minutes * 60 });
-  }
+  return counted.length > 0;
+}
+
+/**
+ * Counts one attempt, or refuses with 429. Call it before the attempt and outside any transaction, so that
+ * simultaneous ones all count. Where only failures are limited, call `forgiveAttempt` after a success.
+ */
+export async function countAttempt({ db, clock }: Deps, limit: AttemptLimit, subject: string) {
+  if (!(await noteAttempt(db, clock.now(), limit, subject))) throw tooManyAttempts(limit);
+}
+
+const selectCount = prepared('select_attempt_count', (db) =>
+  db
+    .select({ count: attemptCounts.count, resetsAt: attemptCounts.resetsAt })
+    .from(attemptCounts)
+    .where(eq(attemptCounts.key, sql.placeholder('key'))),
+);
+
+/** For attempts whose outcome comes too late to forgive them: ask this before, and `noteAttempt` a failure after. */
+export async function isAtLimit(db: Queryable, now: Date, limit: AttemptLimit, subject: string) {
+  const [counted] = await selectCount(db, { key: keyOf(limit, subject) });
+  return counted !== undefined && counted.resetsAt > now && counted.count >= limit.most;
 }
 
 export async function forgiveAttempt({ db }: Deps, limit: AttemptLimit, subject: string) {

@@ -4,6 +4,8 @@ import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { orders, type OrderRow } from '../../types/tables/orders.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
+import { failedCards } from '../cards/failedCards.ts';
+import { isAtLimit, tooManyAttempts } from '../http/attemptLimits.ts';
 import { found } from '../http/failures.ts';
 import { isRepeat } from '../http/intents.ts';
 import { lockOrder } from './changeOrder.ts';
@@ -34,6 +36,9 @@ export const actWithCard = (deps: Deps, caller: Caller, orderId: string, work: W
       .select({ customerId: orders.customerId })
       .from(orders)
       .where(eq(orders.id, orderId));
-    await lockCustomer(tx, found(order).customerId);
-    await work(tx, await lockOrder(tx, orderId, caller));
+    const { customerId } = found(order);
+    await lockCustomer(tx, customerId);
+    const locked = await lockOrder(tx, orderId, caller);
+    if (await isAtLimit(tx, deps.clock.now(), failedCards, customerId)) throw tooManyAttempts(failedCards);
+    await work(tx, locked);
   });

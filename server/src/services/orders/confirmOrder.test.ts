@@ -193,6 +193,24 @@ describe('a declined card', () => {
     expect((await pay()).status).toBe(409);
   });
 
+  it('counts toward ten failed card attempts a day, past which no card is tried', async () => {
+    const { customer, order, pay } = await declinedOrder();
+    await t.standIn.setMode('decline');
+    for (let attempt = 2; attempt <= 10; attempt++) expect((await pay()).status).toBe(402);
+    await t.standIn.setMode('approve');
+
+    const refusals = [
+      await pay(),
+      await customer.post('/orders/confirm', customer.booking()),
+      await customer.post('/plans', customer.booking({ everyWeeks: 1 })),
+      await customer.post('/payment-methods', { nonce: 'fake-valid-nonce' }),
+    ];
+    expect(refusals.map(({ status }) => status)).toEqual([429, 429, 429, 429]);
+    expect(await t.ledger(order.id)).toHaveLength(10);
+    await t.advanceHours(24);
+    expect((await ok(pay())).status).toBe('scheduled');
+  });
+
   it('has its price checked again', async () => {
     const { customer, pay } = await declinedOrder();
     await ok(customer.patch(`/yards/${customer.yard.id}`, { sizeTier: 'medium' }));

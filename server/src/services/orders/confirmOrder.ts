@@ -4,6 +4,8 @@ import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import type { SaleSource } from '../../types/processor.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
+import { failedCards } from '../cards/failedCards.ts';
+import { isAtLimit, tooManyAttempts } from '../http/attemptLimits.ts';
 import { audit } from '../http/audit.ts';
 import { found } from '../http/failures.ts';
 import { isRepeat, pointIntentAt, recordIdOf } from '../http/intents.ts';
@@ -118,19 +120,27 @@ export async function resumePending(tx: Tx, deps: Deps, facts: BookingFacts, inp
 }
 
 /** Locks the customer and reads what a booking needs. A repeated request gets the id of what it made instead. */
-export async function beginBooking(tx: Tx, caller: Caller, { yardId, paymentMethodId }: ConfirmOrder) {
+export async function beginBooking(
+  tx: Tx,
+  deps: Deps,
+  caller: Caller,
+  { yardId, paymentMethodId }: ConfirmOrder,
+) {
   const { customerId } = caller;
-  const [wasDone, , [facts]] = await together(
+  const [wasDone, , [facts], isBarred] = await together(
     isRepeat(tx, caller),
     lockCustomer(tx, customerId),
     selectBookingFacts(tx, { customerId, yardId, cardId: paymentMethodId }),
+    isAtLimit(tx, deps.clock.now(), failedCards, customerId),
   );
-  return wasDone ? { madeId: await recordIdOf(tx, caller) } : { facts: found(facts) };
+  if (wasDone) return { madeId: await recordIdOf(tx, caller) };
+  if (isBarred) throw tooManyAttempts(failedCards);
+  return { facts: found(facts) };
 }
 
 export async function confirmOrder(deps: Deps, caller: Caller, input: ConfirmOrder) {
   const { orderId, lease } = await deps.db.transaction(async (tx): Promise<Placed> => {
-    const { madeId, facts } = await beginBooking(tx, caller, input);
+    const { madeId, facts } = await beginBooking(tx, deps, caller, input);
     if (!facts) return { orderId: madeId };
     const resumed = await resumePending(tx, deps, facts, input);
     if (resumed) {

@@ -1,7 +1,10 @@
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
+import { failedCards } from '../cards/failedCards.ts';
+import { noteAttempt } from '../http/attemptLimits.ts';
 import type { Money } from '../payments/money.ts';
+import { isAttended } from '../payments/sale.ts';
 import type { Step, StepResult } from '../payments/steps.ts';
 import { changeOrder, noticeJob, saveOrder, type OrderChange } from './changeOrder.ts';
 import { clearFlags, raiseFlag } from './flags.ts';
@@ -13,6 +16,9 @@ export async function followResult(tx: Tx, deps: Deps, order: OrderRow, step: St
   const now = deps.clock.now();
   if (result.isMismatch) await raiseFlag(tx, order.id, 'processor_mismatch', now);
   if (result.payment?.capturedAt) await deps.jobs.enqueue(tx, noticeJob(order, 'receipt'));
+  if (result.payment?.problem === 'declined' && isAttended(step.payment)) {
+    await noteAttempt(tx, now, failedCards, order.customerId);
+  }
   if (step.kind !== 'refund') return;
   if (result.refund?.status === 'failed') await raiseFlag(tx, order.id, 'refund_failed', now);
   if (result.refund?.status === 'succeeded') {

@@ -36,7 +36,7 @@ async function writePlan(tx: Tx, deps: Deps, caller: Caller, input: CreatePlan):
     expectedTotalCents: totalCents,
   } = input;
   const now = deps.clock.now();
-  const { madeId, facts } = await beginBooking(tx, caller, input);
+  const { madeId, facts } = await beginBooking(tx, deps, caller, input);
   if (!facts) return { planId: madeId };
   const resumed = await resumePending(tx, deps, facts, input);
   if (resumed?.planId) {
