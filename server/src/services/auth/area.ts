@@ -80,9 +80,9 @@ function signedInRoutes(api: Api, deps: Deps) {
         response: { 200: userSchema, 202: acceptedSchema },
       },
     },
-    async ({ body, tokenHash }, reply) => {
-      if (body.code) return confirmEmail(deps, tokenHash, body.code);
-      await requestOwnCode(deps, tokenHash);
+    async (request, reply) => {
+      if (request.body.code) return confirmEmail(deps, request, request.body.code);
+      await requestOwnCode(deps, request);
       return reply.code(202).send({});
     },
   );
@@ -96,7 +96,7 @@ function signedInRoutes(api: Api, deps: Deps) {
         response: { 200: userSchema },
       },
     },
-    ({ body, tokenHash }) => setPassword(deps, tokenHash, body),
+    (request) => setPassword(deps, request, request.body),
   );
   api.post(
     '/auth/email',
@@ -104,7 +104,7 @@ function signedInRoutes(api: Api, deps: Deps) {
       config,
       schema: { summary: 'Change your email', body: changeEmailSchema, response: { 200: userSchema } },
     },
-    ({ body, tokenHash }) => changeEmail(deps, tokenHash, body),
+    (request) => changeEmail(deps, request, request.body),
   );
 }
 

@@ -1,10 +1,12 @@
 import type { changeEmailSchema, setPasswordSchema } from '@lawn/domain/types/user';
 import { eq, ne } from 'drizzle-orm';
 import type { z } from 'zod';
+import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { sessions, users, type UserRow } from '../../types/tables/auth.ts';
 import { countAttempt, forgiveAttempt } from '../http/attemptLimits.ts';
+import { isRepeat, wasDone } from '../http/intents.ts';
 import { changeUser } from './changeUser.ts';
 import { checkCode, spendCode, type RightCode } from './checkCode.ts';
 import { currentPasswordRequired, wrongCode, wrongPassword } from './failures.ts';
@@ -27,48 +29,61 @@ async function checkOwnCode(deps: Deps, user: UserRow, typed: string) {
   return code;
 }
 
-type Proof = { userId: string; tokenHash: string; code?: RightCode };
+type Asker = { caller: Caller; tokenHash: string };
+type Proven = { code?: RightCode; change?: (tx: Tx) => Promise<unknown> };
 
-/** Checks are slow, so they come before the lock; the session may have been ended in between. */
-const changeCredentials = (deps: Deps, proof: Proof, change?: (tx: Tx) => Promise<unknown>) =>
-  deps.db.transaction(async (tx) => {
-    await lockUser(tx, proof.userId);
-    await readSession(tx, proof.tokenHash);
-    if (proof.code && !(await spendCode(tx, proof.code, deps.clock.now()))) throw wrongCode(400);
-    await change?.(tx);
-    return readMe(tx, proof.tokenHash);
+/** `prove` is slow, so it comes before the lock. A repeat skips it, since the first try used its proof up. */
+async function changeCredentials(
+  deps: Deps,
+  { caller, tokenHash }: Asker,
+  prove: (session: Awaited<ReturnType<typeof readSession>>) => Promise<Proven>,
+) {
+  const session = await readSession(deps.db, tokenHash);
+  if (await wasDone(deps.db, caller)) return readMe(deps.db, tokenHash);
+  const { code, change } = await prove(session);
+
+  return deps.db.transaction(async (tx) => {
+    await lockUser(tx, caller.userId);
+    // The session may have been ended meanwhile.
+    await readSession(tx, tokenHash);
+    if (!(await isRepeat(tx, caller))) {
+      if (code && !(await spendCode(tx, code, deps.clock.now()))) throw wrongCode(400);
+      await change?.(tx);
+    }
+    return readMe(tx, tokenHash);
   });
-
-export async function requestOwnCode(deps: Deps, tokenHash: string) {
-  const { user } = await readSession(deps.db, tokenHash);
-  if (user.email) await requestCode(deps, user.email);
 }
 
-export async function confirmEmail(deps: Deps, tokenHash: string, typed: string) {
+export async function requestOwnCode(deps: Deps, { caller, tokenHash }: Asker) {
   const { user } = await readSession(deps.db, tokenHash);
-  return changeCredentials(deps, { userId: user.id, tokenHash, code: await checkOwnCode(deps, user, typed) });
+  if (user.email && !(await wasDone(deps.db, caller))) await requestCode(deps, user.email, caller);
 }
+
+export const confirmEmail = (deps: Deps, asker: Asker, typed: string) =>
+  changeCredentials(deps, asker, async ({ user }) => ({ code: await checkOwnCode(deps, user, typed) }));
 
 /** Signs every other device out. */
-export async function setPassword(deps: Deps, tokenHash: string, typed: z.infer<typeof setPasswordSchema>) {
-  const { user, resetAllowedUntil } = await readSession(deps.db, tokenHash);
-  const mayReset = !user.passwordHash || (resetAllowedUntil !== null && resetAllowedUntil > deps.clock.now());
-  const code = typed.code ? await checkOwnCode(deps, user, typed.code) : undefined;
-  if (typed.currentPassword) await checkPassword(deps, user, typed.currentPassword);
-  else if (!code && !mayReset) throw currentPasswordRequired();
+export const setPassword = (deps: Deps, asker: Asker, typed: z.infer<typeof setPasswordSchema>) =>
+  changeCredentials(deps, asker, async ({ user, resetAllowedUntil }) => {
+    const mayReset =
+      !user.passwordHash || (resetAllowedUntil !== null && resetAllowedUntil > deps.clock.now());
+    const code = typed.code ? await checkOwnCode(deps, user, typed.code) : undefined;
+    if (typed.currentPassword) await checkPassword(deps, user, typed.currentPassword);
+    else if (!code && !mayReset) throw currentPasswordRequired();
 
-  const passwordHash = await hashPassword(typed.password);
-  return changeCredentials(deps, { userId: user.id, tokenHash, code }, async (tx) => {
-    await tx.update(users).set({ passwordHash }).where(eq(users.id, user.id));
-    await endSessions(tx, deps, user.id, ne(sessions.tokenHash, tokenHash));
+    const passwordHash = await hashPassword(typed.password);
+    return {
+      code,
+      async change(tx) {
+        await tx.update(users).set({ passwordHash }).where(eq(users.id, user.id));
+        await endSessions(tx, deps, user.id, ne(sessions.tokenHash, asker.tokenHash));
+      },
+    };
   });
-}
 
-export async function changeEmail(deps: Deps, tokenHash: string, typed: z.infer<typeof changeEmailSchema>) {
-  const { user } = await readSession(deps.db, tokenHash);
-  await checkPassword(deps, user, typed.currentPassword);
-  await countAttempt(deps, emailChanges, user.id);
-  return changeCredentials(deps, { userId: user.id, tokenHash }, (tx) =>
-    changeUser(tx, deps, user.id, { email: typed.email }),
-  );
-}
+export const changeEmail = (deps: Deps, asker: Asker, typed: z.infer<typeof changeEmailSchema>) =>
+  changeCredentials(deps, asker, async ({ user }) => {
+    await checkPassword(deps, user, typed.currentPassword);
+    await countAttempt(deps, emailChanges, user.id);
+    return { change: (tx) => changeUser(tx, deps, user.id, { email: typed.email }) };
+  });

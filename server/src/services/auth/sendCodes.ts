@@ -1,9 +1,11 @@
 import { and, eq, gt, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
 import { randomInt, randomUUID } from 'node:crypto';
 import { codeEmail } from '../../components/emails/codeEmail.ts';
+import type { Caller } from '../../types/caller.ts';
 import type { Deps } from '../../types/deps.ts';
 import { oneTimeCodes, users } from '../../types/tables/auth.ts';
 import { countAttempt } from '../http/attemptLimits.ts';
+import { isRepeat } from '../http/intents.ts';
 import { readCompany } from '../http/readCompany.ts';
 import { codeRequests } from './limits.ts';
 import { hashPassword } from './passwords.ts';
@@ -15,11 +17,12 @@ const resendAfterMs = 90_000;
 const later = (now: Date, ms: number) => new Date(now.getTime() + ms);
 
 /** Runs the same statements whether or not the account exists, so neither reply nor delay tells. */
-export async function requestCode(deps: Deps, email: string) {
+export async function requestCode(deps: Deps, email: string, caller?: Caller) {
   await countAttempt(deps, codeRequests, email);
   const now = deps.clock.now();
   const requestId = randomUUID();
   await deps.db.transaction(async (tx) => {
+    if (caller && (await isRepeat(tx, caller))) return;
     await tx.execute(sql`
       insert into ${oneTimeCodes} (user_id, request_id, tries, expires_at, send_due_at)
       select id, ${requestId}, 0, ${later(now, codeLifeMs).toISOString()}, ${later(now, resendAfterMs).toISOString()}

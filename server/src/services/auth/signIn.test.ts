@@ -157,6 +157,21 @@ describe('changing your details', () => {
     ]);
   });
 
+  it('answers a repeated change of password as it did the first, though the old one is gone', async () => {
+    const pat = await t.aHomeowner({ password });
+    const change = (next = 'a new password') =>
+      pat.post(
+        '/auth/password',
+        { password: next, currentPassword: password },
+        { 'idempotency-key': 'once' },
+      );
+
+    const replies = [...(await Promise.all([change(), change()])), await change()];
+    expect(replies.map(({ status }) => status)).toEqual([200, 200, 200]);
+    expect((await change('yet another one')).status).toBe(409);
+    await ok(signIn(pat.email, 'a new password'));
+  });
+
   it('takes the password to change the email, which then needs confirming', async () => {
     const pat = await t.aHomeowner({ password });
     const change = (email, currentPassword = password) => pat.post('/auth/email', { email, currentPassword });

@@ -132,6 +132,18 @@ describe('an unconfirmed email', () => {
     });
   });
 
+  it('is sent one code and confirmed once, however often each request is repeated', async () => {
+    const pat = await t.aHomeowner({ confirmed: false });
+    const send = (body, key) => ok(pat.post('/auth/confirm-email', body, { 'idempotency-key': key }));
+    await send({}, 'ask');
+    const code = await newestCode(t, pat.email);
+    await send({}, 'ask');
+    expect(await sentTo(t, pat.email)).toHaveLength(1);
+
+    await send({ code }, 'confirm');
+    expect(await send({ code }, 'confirm')).toMatchObject({ emailConfirmed: true });
+  });
+
   it('cannot be confirmed with a code that went to the address before it', async () => {
     const pat = await t.aHomeowner({ password, confirmed: false });
     const code = await codeFor(pat.email);

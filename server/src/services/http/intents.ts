@@ -33,9 +33,11 @@ export function intentOf(request: FastifyRequest): Intent {
   if (key === undefined) return freshIntent();
   if (key.length < 1 || key.length > 255) throw badKey();
   const { userId, customerId } = request.caller;
+  // The body may hold a password, which a bare hash would open to guessing. The token is stored nowhere.
+  const secret = request.routeOptions.url?.startsWith('/api/auth/') ? request.headers.authorization : null;
   return {
     id: uuidFrom(`${userId} ${key}`),
-    fingerprint: hash('sha256', JSON.stringify([request.url, customerId, request.body]), 'base64url'),
+    fingerprint: hash('sha256', JSON.stringify([request.url, customerId, request.body, secret]), 'base64url'),
   };
 }
 
