@@ -27,6 +27,7 @@ export const en = {
   },
   paymentFailed: {
     subject: 'Card declined, choose another card',
+    unansweredSubject: "Your payment didn't go through, try again",
     body: "We couldn't place a hold of {{total}} for order {{number}}, so it isn't booked yet. Nothing was charged.",
   },
   orderDateChanged: {

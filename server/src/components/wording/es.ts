@@ -29,6 +29,7 @@ export const es: typeof en = {
   },
   paymentFailed: {
     subject: 'Tarjeta rechazada, elige otra tarjeta',
+    unansweredSubject: 'Tu pago no se realizó, inténtalo de nuevo',
     body: 'No pudimos retener {{total}} para el pedido {{number}}, así que aún no está reservado. No se cobró nada.',
   },
   orderDateChanged: {

@@ -101,6 +101,15 @@ describe('what is said', () => {
     },
   );
 
+  it('does not blame the card for a hold that never reached the processor', async () => {
+    const pat = await t.aCustomer();
+    await t.standIn.setMode('unreachable');
+    await pat.post('/orders/confirm', pat.booking());
+    await t.standIn.setMode('approve');
+    await t.advanceHours(1);
+    expect(await subjects(pat, 'email')).toEqual(["Your payment didn't go through, try again"]);
+  });
+
   it('is silenced by the toggle, but for payment problems', async () => {
     const pat = await t.aCustomer();
     await ok(pat.patch('/me', { notify: false }));

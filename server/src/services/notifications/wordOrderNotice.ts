@@ -1,11 +1,12 @@
 import { firstNameOf, formatDay, formatMoney } from '@lawn/domain/services/formats';
 import type { ServiceCode } from '@lawn/domain/types/price';
-import { eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { receiptBlock } from '../../components/receipt/receiptBlock.ts';
 import { translator } from '../../components/wording/translator.ts';
 import type { Notice } from '../../types/notices.ts';
 import { users } from '../../types/tables/auth.ts';
 import { orders, type OrderRow } from '../../types/tables/orders.ts';
+import { payments } from '../../types/tables/payments.ts';
 import { prepared } from '../http/prepared.ts';
 import { loadReceipt } from './loadReceipt.ts';
 import type { Context, Message } from './message.ts';
@@ -33,6 +34,17 @@ async function wordReceipt({ db, recipient, company }: Context, order: OrderRow)
       action: { label: t('open.receipt'), path: `/orders/${order.id}/receipt` },
     }
   );
+}
+
+/** A hold also fails when the processor never heard of it, and then the card is not to blame. */
+async function wentUnanswered({ db }: Context, orderId: string) {
+  const [latest] = await db
+    .select({ problem: payments.problem })
+    .from(payments)
+    .where(and(eq(payments.orderId, orderId), eq(payments.status, 'failed')))
+    .orderBy(desc(payments.position))
+    .limit(1);
+  return latest?.problem === 'unanswered';
 }
 
 /** Nothing that a Mower or the homeowner typed is quoted, since it may hold a gate code. */
@@ -71,6 +83,9 @@ export async function wordOrderNotice(context: Context, notice: OrderNotice): Pr
     details: [summary.join('\n')],
     action: { label: t(needsCard ? 'open.pay' : 'open.order'), path: `/orders/${order.id}` },
   };
+  if (kind === 'paymentFailed' && (await wentUnanswered(context, order.id))) {
+    return { ...message, subject: t('paymentFailed.unansweredSubject') };
+  }
   if (kind !== 'orderCompleted' || order.undone.length === 0) return message;
   return order.undone.length < order.services.length
     ? { ...message, body: t('orderCompleted.partlyDone', facts) }
