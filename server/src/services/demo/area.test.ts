@@ -1,5 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { ok, useTestServer } from '../../../test/useTestServer.ts';
+import { runSweeps } from '../http/background.ts';
 
 const t = useTestServer();
 const demo = t.anonymous;
@@ -33,6 +35,24 @@ test('the outbox holds what was asked for a moment ago, newest first', async () 
     booked,
   ]);
   expect((await ok(demo.get('/demo/outbox?email=nobody@example.com'))).items).toEqual([]);
+});
+
+test("the outbox holds the news of a plan's higher price at once, and is paged", async () => {
+  const customer = await t.aCustomer();
+  await ok(customer.post('/plans', customer.booking({ everyWeeks: 1 })));
+  await ok(customer.patch(`/yards/${customer.yard.id}`, { sizeTier: 'medium' }));
+
+  expect(await ok(demo.get(`/demo/outbox?email=${customer.email}&limit=1`))).toMatchObject({
+    items: [{ subject: 'Your plan needs your yes to a new price' }],
+    nextCursor: expect.any(String),
+  });
+});
+
+test('moving the clock waits for what a sweep in the background has claimed', async () => {
+  let isDone = false;
+  void runSweeps(t.deps, [{ sweeps: [() => sleep(500).then(() => Number((isDone = true)))] }]);
+  await ok(demo.post('/demo/clock', { advanceHours: 0 }));
+  expect(isDone).toBe(true);
 });
 
 test('moving the clock answers once what fell due has run', async () => {

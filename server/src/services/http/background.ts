@@ -8,8 +8,7 @@ export const jobRunner = (deps: Deps, areas: Area[]) => async (job: Job) => {
   for (const area of areas) await (area.jobs?.[job.name] as Handler | undefined)?.(deps, job.payload);
 };
 
-/** One pass of every sweep, which returns how much was done. One that fails does not hold up the others. */
-export async function runSweeps(deps: Deps, areas: Area[]) {
+async function sweepEach(deps: Deps, areas: Area[]) {
   let done = 0;
   for (const sweep of areas.flatMap((area) => area.sweeps ?? [])) {
     try {
@@ -20,6 +19,20 @@ export async function runSweeps(deps: Deps, areas: Area[]) {
   }
   return done;
 }
+
+const passesByServer = new WeakMap<Deps, Set<Promise<number>>>();
+
+/** One pass of every sweep, which returns how much was done. One that fails does not hold up the others. */
+export function runSweeps(deps: Deps, areas: Area[]) {
+  const passes = passesByServer.get(deps) ?? new Set();
+  const pass: Promise<number> = sweepEach(deps, areas).finally(() => passes.delete(pass));
+  passesByServer.set(deps, passes.add(pass));
+  return pass;
+}
+
+/** Waits for the passes that this server is in the middle of, and says whether any did something. */
+export const finishRunningSweeps = async (deps: Deps) =>
+  (await Promise.all([...(passesByServer.get(deps) ?? [])])).some((done) => done > 0);
 
 const mostPasses = 500;
 

@@ -16,6 +16,5 @@ export function readOutbox(db: Queryable, email: string) {
     .from(outbox)
     .innerJoin(users, eq(users.id, outbox.userId))
     .where(eq(users.email, email))
-    .orderBy(desc(outbox.id))
-    .$dynamic();
+    .orderBy(desc(outbox.id));
 }
