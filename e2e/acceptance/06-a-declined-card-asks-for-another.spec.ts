@@ -11,6 +11,7 @@ test('a declined card fails the order and asks for another, which then pays the 
   await api.setProcessor('decline');
   await button(page, 'Confirm').click();
   await expect(shown(page, 'Card declined, choose another card')).toBeVisible();
+  await expect(button(page, 'Use a new card')).toBeInViewport({ ratio: 1 });
   const [declined] = await ordersOf(api, owner);
   expect(declined.status).toBe('payment_failed');
 

@@ -8,7 +8,7 @@ test('someone who mistyped their email corrects it and confirms it', async ({ pa
   const pat = await api.signUp();
   const email = `right.${pat.user.email}`;
   await signIn(pat, '/account');
-  await button(page, 'Confirm email').click();
+  await button(page, /^Confirm your email/).click();
   await button(page, "That isn't my address").click();
   await page.getByLabel('New email').fill(email);
   await page.getByLabel('Current password').fill(demoPassword);
@@ -19,7 +19,7 @@ test('someone who mistyped their email corrects it and confirms it', async ({ pa
   await page.getByLabel('Code').fill(await newestCode(api, email));
   await page.keyboard.press('Enter');
   await expect(page.getByRole('button', { name: email })).toBeVisible();
-  await expect(button(page, 'Confirm email')).toBeHidden();
+  await expect(button(page, /^Confirm your email/)).toBeHidden();
 });
 
 test('details, notifications, a forgotten password and the language are changed in Account', async ({

@@ -1,5 +1,5 @@
 import { formatDay } from '@lawn/domain/services/formats';
-import { button, calendarDay, ledgerOf, ordersOf, shown } from '../support/booking.ts';
+import { button, calendarDay, ledgerOf, ordersOf, reviewPath, shown } from '../support/booking.ts';
 import { expect, test } from '../support/test.ts';
 
 test("a booked order shows its Mower's day, and its date can be changed", async ({ page, api, signIn }) => {
@@ -72,4 +72,32 @@ test('a service left undone and a waiting refund are told in plain words', async
   ])
     await expect(shown(page, words)).toBeVisible();
   await expect(shown(page, '$40.00')).toHaveCount(0);
+});
+
+test('an order shows how far the job has come', async ({ page, api, signIn }) => {
+  const owner = await api.aHomeowner();
+  const { id } = await api.anOrder(owner);
+  await signIn(owner, `/orders/${id}`);
+  await expect(page.getByRole('img', { name: 'Step 1 of 4: Booked' })).toBeVisible();
+  await api.post(await api.signIn('mower'), `/orders/${id}/on-my-way`);
+  await expect(page.getByRole('img', { name: 'Step 2 of 4: On the way' })).toBeVisible();
+});
+
+test('the review names the card, and a visit that the yard already has that week', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const owner = await api.aHomeowner();
+  const { serviceByDate } = await api.anOrder(owner);
+  await signIn(owner, await reviewPath(api, owner));
+  await expect(shown(page, 'on Visa 1111')).toBeInViewport();
+  const notice = shown(page, /already has a visit/);
+  await expect(notice).toContainText(formatDay(serviceByDate, 'en'));
+
+  await button(page, /^Done by/).click();
+  await calendarDay(page, await api.dayAhead(owner.yard, 11)).click();
+  await button(page, 'Review').click();
+  await expect(button(page, 'Confirm')).toBeEnabled();
+  await expect(notice).toBeHidden();
 });

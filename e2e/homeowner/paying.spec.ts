@@ -134,3 +134,13 @@ test("at 11:30 pm the window starts from the yard's today, on a phone with any z
     await expect(shown(page, `Done by ${formatDay(first, 'en')}`)).toBeVisible();
   }
 });
+
+test("yesterday's On my way is not shown today", async ({ page, api, signIn }) => {
+  const owner = await api.aHomeowner();
+  const { id } = await api.anOrder(owner);
+  await api.post(await api.signIn('mower'), `/orders/${id}/on-my-way`);
+  await api.advanceClock(25);
+  await signIn(owner, `/orders/${id}`);
+  await expect(page.getByRole('img', { name: 'Step 1 of 4: Booked' })).toBeVisible();
+  await expect(shown(page, /is on the way/)).toBeHidden();
+});

@@ -22,7 +22,8 @@ test("a Mower works today's route from its first stop, and the pay shows in Earn
   await signIn(mower, '/route');
   const nextStop = page.getByRole('group', { name: 'Next stop' });
   await expect(shown(page, new RegExp(`^6 stops · ${driveMinutes} min driving`))).toBeVisible();
-  await expect(nextStop).toContainText(/1 · 12 Bluestem Court.*Dog in the yard.*Side gate/);
+  await expect(nextStop).toContainText(/12 Bluestem Court.*Dog in the yard.*Side gate/);
+  await expect(nextStop.getByTestId('stop-number')).toHaveText('1');
 
   await button(page, 'Directions').click();
   expect(await page.evaluate('opened')).toContain(`destination=${stops[0].yard.lat},${stops[0].yard.lng}`);
@@ -33,8 +34,11 @@ test("a Mower works today's route from its first stop, and the pay shows in Earn
   await button(page, 'Start').click();
   await page.getByRole('checkbox', { name: 'Gate closed' }).click();
   await completeJob(page, "Hannah's card is charged $43.30.");
+  await expect(page.getByRole('group', { name: 'Your pay' })).toContainText('$28.00');
   await button(page, 'Back to route').click();
-  await expect(nextStop).toContainText(`2 · ${stops[1].yard.line1}`);
+  await expect(nextStop).toContainText(stops[1].yard.line1);
+  await expect(nextStop.getByTestId('stop-number')).toHaveText('2');
+  await expect(button(page, 'Start')).toBeInViewport();
   await expect(shown(page, /^1 of 6 done/)).toBeVisible();
 
   await page.getByRole('tab', { name: 'Earnings' }).click();

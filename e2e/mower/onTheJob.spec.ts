@@ -156,3 +156,17 @@ test('offline, a job never opened is readable, its buttons wait, and its photo g
   await agree(page, 'Yes, remove it for good');
   await expect(page.getByTestId('photo-before')).toHaveCount(0);
 });
+
+test('signing out asks first while a photo is unsent', async ({ page, api, signIn }) => {
+  const order = await api.anOrder(await api.aHomeowner());
+  await page.route('**/photos?*', (route) => route.fulfill({ status: 503, json: {} }));
+  await signIn(await api.signIn('mower'), `/jobs/${order.id}`);
+  await choosePhoto(page, 'Before', await asFile(lawn()));
+  await expect(shown(page, 'Not sent yet')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText("1 photo hasn't been sent");
+  await agree(page, 'Sign out');
+  await expect(button(page, 'Sign up')).toBeVisible();
+});

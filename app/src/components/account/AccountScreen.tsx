@@ -8,7 +8,6 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useAccountText } from '../../providers/language/translations/useAccountText';
 import { useNav } from '../../providers/navigation/useNav';
-import { useSession } from '../../providers/session/useSession';
 import { useUser } from '../../providers/session/useUser';
 import { Avatar } from '../ui/Avatar';
 import { ListGroup } from '../ui/ListGroup';
@@ -16,11 +15,12 @@ import { ListItem } from '../ui/ListItem';
 import { Screen } from '../ui/Screen';
 import { ConfirmEmailBanner } from './ConfirmEmailBanner';
 import { Preferences } from './Preferences';
+import { useAskAndSignOut } from './useAskAndSignOut';
 
 export function AccountScreen() {
   const t = useAccountText();
   const nav = useNav();
-  const { signOut } = useSession();
+  const signOut = useAskAndSignOut();
   const { name, email, phone, role, hasPassword } = useUser();
   return (
     <Screen title={t('title')}>

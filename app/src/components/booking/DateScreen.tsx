@@ -7,6 +7,7 @@ import type { BookingParams } from '../../types/routes';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { Segmented } from '../ui/Segmented';
+import { Text } from '../ui/Text';
 import { rhythmIn, type Rhythm } from './bookingParams';
 import { ServiceDatePicker } from './ServiceDatePicker';
 import { TotalBar } from './TotalBar';
@@ -35,20 +36,24 @@ function DateStep({ yard, priced, params }: Booking & { params: BookingParams })
         </TotalBar>
       }
     >
+      <Segmented
+        hideLabel
+        label={t('howOften')}
+        options={rhythms.map((value) => ({ value, label: t(`every.${value}`) }))}
+        value={rhythm}
+        onChange={(weeks) => nav.setParams({ every: String(weeks) })}
+      />
       <ServiceDatePicker
         {...terms}
         yardId={yard.id}
         value={date}
         onChange={(day) => nav.setParams({ date: day })}
       />
-      <Segmented
-        hideLabel
-        label={t('howOften')}
-        hint={rhythm ? t('planPromise') : undefined}
-        options={rhythms.map((value) => ({ value, label: t(`every.${value}`) }))}
-        value={rhythm}
-        onChange={(weeks) => nav.setParams({ every: String(weeks) })}
-      />
+      {rhythm > 0 && (
+        <Text variant="caption" tone="muted">
+          {t('planPromise')}
+        </Text>
+      )}
     </Screen>
   );
 }

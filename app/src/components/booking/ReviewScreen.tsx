@@ -3,6 +3,8 @@ import { daySchema } from '@lawn/domain/types/fields';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useEffect, useRef } from 'react';
+import type { ScrollViewInstance } from 'react-native';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
 import { useCardsText } from '../../providers/language/translations/useCardsText';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
@@ -10,6 +12,7 @@ import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { useParams } from '../../providers/navigation/useParams';
 import type { BookingParams } from '../../types/routes';
+import { cardName } from '../cards/cardName';
 import { CardPicker } from '../cards/CardPicker';
 import { useCardChoice } from '../cards/useCardChoice';
 import { PriceLines } from '../orders/PriceLines';
@@ -22,6 +25,8 @@ import { Screen } from '../ui/Screen';
 import { useYardSummary } from '../yards/useYardSummary';
 import { streetOf } from '../yards/yardFacts';
 import { rhythmIn, servicesIn } from './bookingParams';
+import { NearbyVisitNotice } from './NearbyVisitNotice';
+import { codeOf } from './saleFailures';
 import { SaleProblem } from './SaleProblem';
 import { TotalBar } from './TotalBar';
 import { useAgreedTotal } from './useAgreedTotal';
@@ -61,16 +66,26 @@ function Review({ yard, services, priced, params }: Booking & { params: BookingP
       expectedTotalCents: totalCents,
     });
 
+  // The cards are last on the page, and a decline asks for another.
+  const page = useRef<ScrollViewInstance>(null);
+  const isDeclined = codeOf(failure) === 'card_declined';
+  useEffect(() => {
+    if (isDeclined) page.current?.scrollToEnd();
+  }, [isDeclined]);
+
   const day = formats.day(date);
+  const needsCard = !card && cardChoice.query.data !== undefined;
+  const terms = [rhythm > 0 && t('perVisit'), card && t('onCard', { card: cardName(card) })];
   return (
     <Screen
       title={t('reviewTitle')}
+      scrollRef={page}
       footer={
         <>
           <SaleProblem failure={failure} isChecking={isChecking} verdict={isSending ? undefined : verdict} />
           <TotalBar
             totalCents={totalCents}
-            note={!card && cardChoice.query.data ? cardText('needed') : rhythm ? t('perVisit') : undefined}
+            note={needsCard ? cardText('needed') : terms.filter(Boolean).join(', ')}
           >
             <Button
               writes
@@ -84,6 +99,7 @@ function Review({ yard, services, priced, params }: Booking & { params: BookingP
       }
     >
       {dropped.length > 0 && <Banner tone="warning" message={t('dropped', { services: namesOf(dropped) })} />}
+      <NearbyVisitNotice yardId={yard.id} date={date} />
       <ListGroup>
         <ListItem icon={House} title={streetOf(yard)} subtitle={summaryOf(yard)} />
         <ListItem
@@ -94,9 +110,11 @@ function Review({ yard, services, priced, params }: Booking & { params: BookingP
           onPress={isChecking ? undefined : () => nav.backTo('BookDate', { ...params, date })}
         />
       </ListGroup>
+      {/* With no card, adding one is the next step, so it comes where a small phone shows it. */}
+      {needsCard && <CardPicker choice={cardChoice} />}
       <PriceLines order={priced} />
       <Banner tone="primary" icon={ShieldCheck} message={t(rhythm ? 'holdForPlan' : 'hold')} />
-      <CardPicker choice={cardChoice} />
+      {!needsCard && <CardPicker choice={cardChoice} />}
     </Screen>
   );
 }

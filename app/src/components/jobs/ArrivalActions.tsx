@@ -1,4 +1,3 @@
-import { dayAt } from '@lawn/domain/services/days';
 import { formatPhone } from '@lawn/domain/services/formats';
 import { canDo } from '@lawn/domain/services/orderTransitions';
 import type { Job } from '@lawn/domain/types/order';
@@ -7,20 +6,19 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import Truck from 'lucide-react-native/icons/truck';
 import { Linking } from 'react-native';
-import { useToday } from '../../providers/clock/useToday';
 import { useToast } from '../../providers/feedback/useToast';
 import { useJobsText } from '../../providers/language/translations/useJobsText';
 import { useOrderAction } from '../../providers/queries/useOrders';
 import { openDirections } from '../../services/directions';
+import { useIsOnTheWay } from '../orders/useIsOnTheWay';
 import { ActionTile, ActionTiles } from './ActionTile';
 
 function OnMyWay({ job }: { job: Job }) {
   const t = useJobsText();
   const toast = useToast();
-  const today = useToday(job.timeZone);
   const announce = useOrderAction(job.id, 'on-my-way');
   const name = job.customer.firstName;
-  const isTold = job.onMyWayAt !== null && dayAt(new Date(job.onMyWayAt), job.timeZone) === today;
+  const isTold = useIsOnTheWay(job);
   return (
     <ActionTile
       writes

@@ -5,6 +5,7 @@ import { Stack } from '../ui/Stack';
 import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
 import { DueChip } from './DueChip';
+import { StopNumber } from './StopNumber';
 import { useWorkSummary } from './useWorkSummary';
 
 type Props = { job: Job; stopNumber?: number; /** A last line. */ children?: ReactNode };
@@ -16,7 +17,10 @@ export function JobHeading({ job, stopNumber, children }: Props) {
   return (
     <Stack gap={2}>
       <Row stacks gap="sm" align="start" justify="between">
-        <Text variant="large">{stopNumber ? `${stopNumber} · ${job.yard.line1}` : job.yard.line1}</Text>
+        <Row stacks gap="sm" align="start" style={{ flexShrink: 1 }}>
+          {stopNumber ? <StopNumber value={stopNumber} /> : null}
+          <Text variant="large">{job.yard.line1}</Text>
+        </Row>
         <DueChip job={job} />
       </Row>
       {children ? summary : null}

@@ -13,6 +13,7 @@ import { Stack } from '../ui/Stack';
 import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
 import { ValueRow } from '../ui/ValueRow';
+import { JobEarnings } from './JobEarnings';
 import { JobPhotos } from './photos/JobPhotos';
 
 function WorkDone({ order }: { order: OrderDetail }) {
@@ -77,6 +78,7 @@ export function JobOver({ order }: { order: OrderDetail }) {
           message={order.rating.comment ?? undefined}
         />
       )}
+      <JobEarnings orderId={order.id} completedAt={order.completedAt} timeZone={order.timeZone} />
       <WorkDone order={order} />
       <JobPhotos order={order} saved={order.photos} />
     </Screen>

@@ -23,6 +23,7 @@ import { OrderNotices } from './OrderNotices';
 import { OrderPayments } from './OrderPayments';
 import { PriceLines } from './PriceLines';
 import { RatingCard } from './RatingCard';
+import { VisitProgress } from './VisitProgress';
 import { VisitSummary } from './VisitSummary';
 import { WithOrder } from './WithOrder';
 
@@ -43,6 +44,7 @@ function Detail({ order, onRefresh }: { order: OrderDetail; onRefresh: () => unk
       footer={<OrderFooter order={order} />}
       onRefresh={onRefresh}
     >
+      <VisitProgress order={order} />
       <OrderNotices order={order} />
       <PhotoGallery order={order} />
       <VisitSummary order={order} />

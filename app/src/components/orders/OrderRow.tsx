@@ -2,6 +2,7 @@ import { dayAt } from '@lawn/domain/services/days';
 import { unstartedStatuses } from '@lawn/domain/services/orderTransitions';
 import type { Order } from '@lawn/domain/types/order';
 import { memo } from 'react';
+import { useToday } from '../../providers/clock/useToday';
 import { useOrdersText } from '../../providers/language/translations/useOrdersText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
@@ -12,17 +13,19 @@ import { Row } from '../ui/Row';
 import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
 
-export const OrderRow = memo(function OrderRow({ order, thisYear }: { order: Order; thisYear: string }) {
+export const OrderRow = memo(function OrderRow({ order }: { order: Order }) {
   const t = useOrdersText();
   const formats = useFormats();
   const nav = useNav();
   const namesOf = useServiceNames();
+  const today = useToday(order.timeZone);
   const { status, completedAt, plannedDate, serviceByDate } = order;
-  const dayOf = (day: string) => formats.day(day, day < thisYear ? 'withYear' : 'short');
+  const dayOf = (day: string) => formats.day(day, day < today.slice(0, 4) ? 'withYear' : 'short');
 
   function when() {
     if (completedAt) return dayOf(dayAt(new Date(completedAt), order.timeZone));
-    if (plannedDate && unstartedStatuses.includes(status)) return t('expected', { day: dayOf(plannedDate) });
+    if (plannedDate && unstartedStatuses.includes(status))
+      return plannedDate === today ? t('expectedToday') : t('expected', { day: dayOf(plannedDate) });
     return t('by', { day: dayOf(serviceByDate) });
   }
 

@@ -1,4 +1,3 @@
-import { useToday } from '../../providers/clock/useToday';
 import { useOrdersText } from '../../providers/language/translations/useOrdersText';
 import { useNav } from '../../providers/navigation/useNav';
 import { useOrders } from '../../providers/queries/useOrders';
@@ -12,7 +11,6 @@ export function OrdersScreen() {
   const t = useOrdersText();
   const nav = useNav();
   const query = useOrders();
-  const thisYear = useToday('UTC').slice(0, 4);
   return (
     <ListScreen
       title={t('title')}
@@ -23,7 +21,7 @@ export function OrdersScreen() {
           <LivePlans />
         </>
       }
-      renderItem={(order) => <OrderRow order={order} thisYear={thisYear} />}
+      renderItem={(order) => <OrderRow order={order} />}
       empty={
         <EmptyState
           art="orders"

@@ -10,6 +10,7 @@ import { useOrdersText } from '../../providers/language/translations/useOrdersTe
 import { useNav } from '../../providers/navigation/useNav';
 import { useOrderAction } from '../../providers/queries/useOrders';
 import { touchTarget } from '../../providers/theme/tokens';
+import { useColors } from '../../providers/theme/useColors';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -17,13 +18,13 @@ import { Dialog } from '../ui/Dialog';
 import { Form } from '../ui/form/Form';
 import { FormText } from '../ui/form/FormText';
 import { SubmitButton } from '../ui/form/SubmitButton';
-import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 function Stars({ value, onChange }: { value: number; onChange: (stars: number) => void }) {
   const t = useOrdersText();
+  const colors = useColors();
   const isOnline = useIsOnline();
   return (
     <Row gap={0} role="radiogroup" aria-label={t('howWasIt')}>
@@ -37,12 +38,11 @@ function Stars({ value, onChange }: { value: number; onChange: (stars: number) =
           onPress={() => onChange(count)}
           style={styles.star}
         >
-          <Icon
-            icon={Star}
-            size={32}
-            strokeWidth={1.5}
-            tone={isOnline ? 'warning' : 'muted'}
-            filled={count <= value}
+          <Star
+            size={34}
+            strokeWidth={1.25}
+            color={isOnline ? colors.warning : colors.muted}
+            fill={count <= value ? colors.sun : 'none'}
           />
         </Touchable>
       ))}

@@ -1,4 +1,4 @@
-import { addDays } from '@lawn/domain/services/days';
+import { addDays, dayAt } from '@lawn/domain/services/days';
 import { jobStatuses } from '@lawn/domain/services/orderTransitions';
 import type { OrderDetail } from '@lawn/domain/types/order';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -9,6 +9,7 @@ import { useFormats } from '../../providers/language/useFormats';
 import { useServiceNames } from '../booking/useServiceNames';
 import { ListGroup } from '../ui/ListGroup';
 import { ListItem } from '../ui/ListItem';
+import { useIsOnTheWay } from './useIsOnTheWay';
 
 /** Who is coming and when, or who came, above the date that was promised. */
 export function VisitSummary({ order }: { order: OrderDetail }) {
@@ -16,19 +17,21 @@ export function VisitSummary({ order }: { order: OrderDetail }) {
   const formats = useFormats();
   const namesOf = useServiceNames();
   const today = useToday(order.timeZone);
-  const { status, plannedDate, mowerFirstName } = order;
+  const isOnTheWay = useIsOnTheWay(order);
+  const { status, plannedDate, completedAt, mowerFirstName } = order;
   const mower = mowerFirstName ?? t('mower');
 
   function progress(): { title: string; subtitle?: string } {
-    if (status === 'completed') {
+    if (completedAt) {
+      const day = formats.day(dayAt(new Date(completedAt), order.timeZone));
       const notes = [
         order.completionNote && `“${order.completionNote}”`,
         order.gateClosed && t('gateClosed'),
       ];
-      return { title: t('mowerDone', { mower }), subtitle: notes.filter(Boolean).join('\n') };
+      return { title: t('mowerDone', { mower, day }), subtitle: notes.filter(Boolean).join('\n') };
     }
     if (status === 'in_progress') return { title: t('mowerWorking', { mower }) };
-    if (order.onMyWayAt) return { title: t('mowerOnTheWay', { mower }) };
+    if (isOnTheWay) return { title: t('mowerOnTheWay', { mower }) };
     if (!plannedDate || plannedDate < today) return { title: t('unplanned') };
     if (plannedDate === today) return { title: t('mowerToday', { mower }) };
     return {

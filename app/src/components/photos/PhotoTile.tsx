@@ -5,6 +5,7 @@ import { Image, StyleSheet, View, useWindowDimensions, type ImageURISource } fro
 import { usePhotosText } from '../../providers/language/translations/usePhotosText';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space } from '../../providers/theme/tokens';
+import { useLayout } from '../../providers/theme/useLayout';
 import { Chip } from '../ui/Chip';
 import { Dialog } from '../ui/Dialog';
 import { Icon } from '../ui/Icon';
@@ -25,13 +26,18 @@ export function PhotoTile({ kind, source, badge, children }: Props) {
   const t = usePhotosText();
   const styles = useStyles();
   const { height } = useWindowDimensions();
+  const { isLargeText } = useLayout();
   const [isOpen, setIsOpen] = useState(false);
   const [brokenSource, setBrokenSource] = useState<ImageURISource>();
   const isMissing = source === null || (source !== undefined && source === brokenSource);
   const name = t(`photo.${kind}`);
   return (
     <>
-      <Touchable onPress={() => setIsOpen(true)} style={styles.tile} testID={`photo-${kind}`}>
+      <Touchable
+        onPress={() => setIsOpen(true)}
+        style={[styles.tile, isLargeText && styles.alone]}
+        testID={`photo-${kind}`}
+      >
         <View style={styles.shape} />
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.centred]}>
           {source && (
@@ -72,6 +78,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.sunken,
   },
+  alone: { flexBasis: '100%' },
   shape: { minHeight: 148 },
   centred: { alignItems: 'center', justifyContent: 'center' },
   whole: { position: 'absolute', width: '100%', height: '100%' },

@@ -16,6 +16,7 @@ import { ListItem } from '../ui/ListItem';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { StatusChip } from '../ui/StatusChip';
+import { Text } from '../ui/Text';
 import { streetOf } from '../yards/yardFacts';
 import { PlanActionButton } from './PlanActionButton';
 import { PlanChip } from './PlanChip';
@@ -35,12 +36,14 @@ function ComingVisits({ plan }: { plan: Plan }) {
           <ListItem
             key={orderId ?? serviceByDate}
             title={orderText('by', { day: formats.day(serviceByDate) })}
-            subtitle={orderId ? undefined : t('notBooked')}
             trailing={status && <StatusChip status={status} />}
             onPress={orderId ? () => nav.to('OrderDetail', { id: orderId }) : undefined}
           />
         ))}
       </ListGroup>
+      <Text variant="caption" tone="muted">
+        {t('whenBooked')}
+      </Text>
     </Section>
   );
 }

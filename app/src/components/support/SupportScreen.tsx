@@ -3,6 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import { Linking } from 'react-native';
 import { useSupportText } from '../../providers/language/translations/useSupportText';
+import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { useCompany } from '../../providers/queries/useCompany';
 import { useTickets } from '../../providers/queries/useTickets';
@@ -14,7 +15,6 @@ import { ListScreen } from '../ui/ListScreen';
 import { Section } from '../ui/Section';
 import { TicketCard } from './TicketCard';
 import { TicketStatusChip } from './TicketStatusChip';
-import { useTopicOf } from './useTopicOf';
 
 function ContactOptions() {
   const t = useSupportText();
@@ -43,8 +43,8 @@ function ContactOptions() {
 export function SupportScreen() {
   const t = useSupportText();
   const nav = useNav();
+  const formats = useFormats();
   const tickets = useTickets();
-  const topicOf = useTopicOf();
   return (
     <ListScreen
       title={t('title')}
@@ -60,9 +60,7 @@ export function SupportScreen() {
           ticket={ticket}
           title={ticket.subject}
           summary={ticket.preview}
-          note={
-            topicOf(ticket) + (ticket.orderNumber ? ` · ${t('order', { number: ticket.orderNumber })}` : '')
-          }
+          note={formats.instant(ticket.lastMessageAt)}
           chip={<TicketStatusChip status={ticket.status} />}
           onPress={() => nav.to('Ticket', { ticketId: ticket.id })}
         />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDomainText } from '../../providers/language/translations/useDomainText';
 import { useYardsText } from '../../providers/language/translations/useYardsText';
 import { useFormats } from '../../providers/language/useFormats';
+import { useActingFor } from '../../providers/session/useActingFor';
 import { useLayout } from '../../providers/theme/useLayout';
 import { Checkbox } from '../ui/Checkbox';
 import { FormField } from '../ui/form/FormField';
@@ -20,6 +21,8 @@ export function YardFields({ map }: { map?: ReactNode }) {
   const names = useDomainText();
   const formats = useFormats();
   const half = useLayout().isLargeText ? undefined : styles.half;
+  // The address that an agent's device would fill in is the agent's own.
+  const filling = useActingFor() ? ({ autoComplete: 'off', textContentType: 'none' } as const) : undefined;
   const limits = {
     small: formats.number(mostSquareFeet.small),
     medium: formats.number(mostSquareFeet.medium),
@@ -31,9 +34,21 @@ export function YardFields({ map }: { map?: ReactNode }) {
   }));
   return (
     <>
-      <FormText name="line1" label={t('line1')} autoComplete="address-line1" autoCapitalize="words" />
-      <FormText name="line2" label={t('line2')} autoComplete="address-line2" />
-      <FormText name="city" label={t('city')} textContentType="addressCity" autoCapitalize="words" />
+      <FormText
+        name="line1"
+        label={t('line1')}
+        autoComplete="address-line1"
+        autoCapitalize="words"
+        {...filling}
+      />
+      <FormText name="line2" label={t('line2')} autoComplete="address-line2" {...filling} />
+      <FormText
+        name="city"
+        label={t('city')}
+        textContentType="addressCity"
+        autoCapitalize="words"
+        {...filling}
+      />
       <Row stacks align="start">
         <View style={half}>
           <FormText
@@ -42,10 +57,11 @@ export function YardFields({ map }: { map?: ReactNode }) {
             textContentType="addressState"
             autoCapitalize="characters"
             autoCorrect={false}
+            {...filling}
           />
         </View>
         <View style={half}>
-          <FormText name="postalCode" label={t('postalCode')} kind="zip" />
+          <FormText name="postalCode" label={t('postalCode')} kind="zip" {...filling} />
         </View>
       </Row>
       {map}

@@ -76,6 +76,7 @@ export function RouteDay({ route }: { route: MowerRoute }) {
     lng: yard.lng,
     label: yard.line1,
   }));
+  const next = isToday ? stops[0] : undefined;
   const open = (id: string) => nav.to('Job', { id });
 
   return (
@@ -83,6 +84,7 @@ export function RouteDay({ route }: { route: MowerRoute }) {
       {isWet(route.rainChance) && stops.length > 0 && (
         <Banner icon={CloudRain} message={t('rain', { chance: route.rainChance })} />
       )}
+      {next && <NextStop key={next.job.id} job={next.job} stopNumber={next.number} />}
       {stops.length === 0 ? (
         <NoStops route={route} />
       ) : (
@@ -90,19 +92,15 @@ export function RouteDay({ route }: { route: MowerRoute }) {
           label={t('map')}
           height={200}
           routes={[{ id: route.day, base: route.base ?? undefined, stops: pins }]}
-          selectedStopId={isToday ? pins[0]?.id : undefined}
+          selectedStopId={next?.job.id}
           onStopPress={open}
         />
       )}
-      {stops.map(({ job, number }, index) =>
-        isToday && index === 0 ? (
-          <NextStop key={job.id} job={job} stopNumber={number} />
-        ) : (
-          <Card key={job.id} onPress={() => open(job.id)}>
-            <JobHeading job={job} stopNumber={number} />
-          </Card>
-        ),
-      )}
+      {stops.slice(next ? 1 : 0).map(({ job, number }) => (
+        <Card key={job.id} onPress={() => open(job.id)}>
+          <JobHeading job={job} stopNumber={number} />
+        </Card>
+      ))}
       {!isToday && stops.length > 0 && (
         <Text tone="muted" align="center">
           {t('mayChange')}

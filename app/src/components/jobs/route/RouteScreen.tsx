@@ -19,7 +19,8 @@ export function RouteScreen() {
   const t = useRouteText();
   const nav = useNav();
   const formats = useFormats();
-  const today = useMowerRoute().data?.today;
+  const todaysRoute = useMowerRoute().data;
+  const today = todaysRoute?.today;
   const asked = daySchema.safeParse(useParams<'Route'>()?.day).data;
   const laterDay = asked && (!today || asked > today) ? asked : undefined;
   const route = useMowerRoute(laterDay);
@@ -42,6 +43,8 @@ export function RouteScreen() {
 
   return (
     <Screen
+      // After each job the page starts again at its top, where the next stop is.
+      key={`${todaysRoute?.finished.length}:${todaysRoute?.stops[0]?.id}`}
       title={laterDay ? formats.day(laterDay) : t('today')}
       subtitle={route.data && summaryOf(route.data)}
       onRefresh={route.refetch}

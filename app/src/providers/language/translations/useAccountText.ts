@@ -16,6 +16,12 @@ export const useAccountText = defineText('account', {
   'language.en': { en: 'English', es: 'English' },
   'language.es': { en: 'Español', es: 'Español' },
   signOut: { en: 'Sign out', es: 'Cerrar sesión' },
+  unsentPhotos_one: { en: "{{count}} photo hasn't been sent", es: 'Falta enviar {{count}} foto' },
+  unsentPhotos_other: { en: "{{count}} photos haven't been sent", es: 'Faltan enviar {{count}} fotos' },
+  unsentPhotosWhy: {
+    en: 'Signing out deletes unsent photos from this device.',
+    es: 'Al cerrar sesión, las fotos sin enviar se borran de este dispositivo.',
+  },
 
   profileTitle: { en: 'Your details', es: 'Tus datos' },
   name: { en: 'Name', es: 'Nombre' },

@@ -75,6 +75,11 @@ export const useBookingText = defineText('booking', {
     en: 'A hold now for the first visit, and five days ahead for each later one. A charge only when the work is done. Skip, pause or end at any time.',
     es: 'Ahora retenemos el importe de la primera visita, y el de las demás cinco días antes. Solo cobramos al terminar cada visita. Omite, pausa o termina cuando quieras.',
   },
+  onCard: { en: 'on {{card}}', es: 'con {{card}}' },
+  alreadyBooked: {
+    en: 'This yard already has a visit due by {{day}}. This would be another.',
+    es: 'Este jardín ya tiene una visita para el {{day}}. Esta sería otra más.',
+  },
   confirm: { en: 'Confirm', es: 'Confirmar' },
   booked: { en: 'Booked', es: 'Reservado' },
   dropped: {

@@ -19,7 +19,10 @@ export const usePlansText = defineText('plans', {
   perVisit: { en: '{{amount}} a visit', es: '{{amount}} por visita' },
   noCard: { en: 'No card yet', es: 'Aún sin tarjeta' },
   visits: { en: 'Coming visits', es: 'Próximas visitas' },
-  notBooked: { en: 'We book it five days before', es: 'Se reserva cinco días antes' },
+  whenBooked: {
+    en: 'Each visit is booked five days before its date.',
+    es: 'Cada visita se reserva cinco días antes de su fecha.',
+  },
 
   riseTitle: { en: 'A visit now costs {{amount}}', es: 'Una visita ahora cuesta {{amount}}' },
   riseMessage: {

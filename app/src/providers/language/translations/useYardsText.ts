@@ -3,6 +3,7 @@ import { defineText } from '../defineText';
 export const useYardsText = defineText('yards', {
   title: { en: 'Yards', es: 'Jardines' },
   firstTitle: { en: 'Add your first yard', es: 'Agrega tu primer jardín' },
+  customerHasNone: { en: 'This customer has no yard yet', es: 'Este cliente aún no tiene jardín' },
   firstMessage: {
     en: 'Tell us where the lawn is, and you will see its prices right away.',
     es: 'Dinos dónde está el césped y verás sus precios al instante.',
