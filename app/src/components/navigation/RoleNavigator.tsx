@@ -10,6 +10,7 @@ import { Chrome } from './Chrome';
 import { linkingFor } from './linkingFor';
 import { screenComponentFor } from './screenComponentFor';
 import { tabsOf } from './tabsOf';
+import { withDetailHistory } from './withDetailHistory';
 
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -22,7 +23,12 @@ function navigatorFor(screens: ScreenEntry[]) {
     <Tab.Screen key={screen.name} name={screen.name} component={screenComponentFor(screen)} />
   ));
   const Tabs = () => (
-    <Tab.Navigator tabBar={noTabBar} backBehavior="history" screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={noTabBar}
+      backBehavior="history"
+      UNSTABLE_router={withDetailHistory}
+      screenOptions={{ headerShown: false }}
+    >
       {tabs}
     </Tab.Navigator>
   );

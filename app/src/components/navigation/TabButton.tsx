@@ -27,7 +27,7 @@ export function TabButton({ icon, label, count, selected, onPress }: Props) {
       </Text>
       <View style={[styles.pill, selected && styles.chosen]}>
         <Icon icon={icon} tone={tone} size={22} strokeWidth={selected ? 2.4 : 2} />
-        <TabCount count={count} style={styles.count} />
+        <TabCount count={count} scale={size / labelSize} style={styles.count} />
       </View>
     </Touchable>
   );

@@ -6,12 +6,18 @@ import { Text } from '../ui/Text';
 
 export const useNoCount = () => undefined;
 
-export function TabCount({ count, style }: { count: number | undefined; style?: StyleProp<ViewStyle> }) {
+type Props = {
+  count: number | undefined;
+  /** Below 1, it grows less than other text. */ scale?: number;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function TabCount({ count, scale = 1, style }: Props) {
   const styles = useStyles();
   if (!count) return null;
   return (
     <View style={[styles.badge, style]}>
-      <Text style={styles.number}>{count > 99 ? '99+' : count}</Text>
+      <Text style={[styles.number, font(12 * scale, 20 * scale, '700')]}>{count > 99 ? '99+' : count}</Text>
     </View>
   );
 }
@@ -24,5 +30,5 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.sun,
   },
-  number: { ...font(12, 20, '700'), color: colors.forest, maxWidth: undefined },
+  number: { color: colors.forest, maxWidth: undefined },
 }));

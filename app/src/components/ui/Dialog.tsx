@@ -1,27 +1,34 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { space } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
 import { InButtonRowContext } from './Button';
-import { focusableScroll } from './focusableScroll';
+import { ChangeChecksContext, useDiscardQuestion } from './form/unsavedChanges';
 import { IconButton } from './IconButton';
 import { AboveKeyboard } from './AboveKeyboard';
 import { InListGroupContext } from './ListGroup';
+import { QuestionBody } from './QuestionBody';
+import { Scroll } from './Scroll';
+import { Stack } from './Stack';
 import { Text } from './Text';
+import { ToastLayer } from './ToastLayer';
+import { useTurnToPresent } from './useTurnToPresent';
 
 type Props = {
   title: string;
   onClose: () => void;
-  /** A tap outside closes it. Leave this off where that would lose typed text. */
+  /** A tap outside closes it. Leave this off where there is typing to do. */
   dismissable?: boolean;
   children: ReactNode;
 };
 
 const sheetBelowWidth = 600;
+// Without them, a dialog turns an iPhone upright.
+const orientations: ('portrait' | 'landscape')[] = ['portrait', 'landscape'];
 
 /** Render it only while it is open. It is a sheet on a phone and a box in a wide window. */
 export function Dialog({ title, onClose, dismissable, children }: Props) {
@@ -29,13 +36,27 @@ export function Dialog({ title, onClose, dismissable, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isSheet = useLayout().width < sheetBelowWidth;
+  const isTurn = useTurnToPresent();
+  const [changeChecks] = useState(() => new Set<() => boolean>());
+  // Asked in place: iOS leaves a dialog on screen if it closes together with another above it.
+  const [isAsking, setIsAsking] = useState(false);
+  const question = useDiscardQuestion();
+
+  const requestClose = () => {
+    if (![...changeChecks].some((hasChanges) => hasChanges())) return onClose();
+    Keyboard.dismiss();
+    setIsAsking(!isAsking);
+  };
+
   return (
     <Modal
+      visible={isTurn}
+      supportedOrientations={orientations}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
       aria-label={title}
     >
       <AboveKeyboard>
@@ -47,27 +68,34 @@ export function Dialog({ title, onClose, dismissable, children }: Props) {
           ]}
         >
           {dismissable && (
-            <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+            <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
           )}
           <View style={[styles.panel, isSheet ? { paddingBottom: insets.bottom } : styles.box]}>
-            <ScrollView
-              contentContainerStyle={[styles.content, !isSheet && styles.roomy]}
-              keyboardShouldPersistTaps="handled"
-              {...focusableScroll}
-            >
+            <Scroll contentContainerStyle={[styles.content, !isSheet && styles.roomy]}>
               <View style={styles.header}>
-                <Text variant="heading" style={styles.title}>
-                  {title}
+                <Text live variant="heading" style={styles.title}>
+                  {isAsking ? question.title : title}
                 </Text>
-                <IconButton icon={X} label={t('close')} tone="muted" onPress={onClose} />
+                <IconButton icon={X} label={t('close')} tone="muted" onPress={requestClose} />
               </View>
               <InListGroupContext value={false}>
-                <InButtonRowContext value={false}>{children}</InButtonRowContext>
+                <InButtonRowContext value={false}>
+                  <ChangeChecksContext value={changeChecks}>
+                    <Stack style={isAsking && styles.hidden}>{children}</Stack>
+                  </ChangeChecksContext>
+                  {isAsking && (
+                    <QuestionBody
+                      question={question}
+                      onAnswer={(isYes) => (isYes ? onClose() : setIsAsking(false))}
+                    />
+                  )}
+                </InButtonRowContext>
               </InListGroupContext>
-            </ScrollView>
+            </Scroll>
           </View>
         </View>
       </AboveKeyboard>
+      <ToastLayer />
     </Modal>
   );
 }
@@ -76,6 +104,7 @@ const corner = 22;
 
 const useStyles = makeStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim, alignItems: 'center' },
+  hidden: { display: 'none' },
   bottom: { justifyContent: 'flex-end' },
   centre: { justifyContent: 'center', padding: space.xl },
   panel: {

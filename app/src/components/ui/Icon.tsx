@@ -6,18 +6,18 @@ import type { TextTone } from './Text';
 
 export type IconSource = LucideIcon;
 
-type Props = { icon: IconSource; tone?: TextTone; size?: number; filled?: boolean; strokeWidth?: number };
+type Props = { icon: IconSource; tone?: TextTone; size?: number; strokeWidth?: number };
 
 // Icons grow with the text, though less, since the words need the room.
 const maxScale = 1.3;
 
 /** Always beside words or inside a labelled control, so screen readers skip it. */
-export function Icon({ icon: Glyph, tone = 'text', size = 20, filled, strokeWidth = 2 }: Props) {
+export function Icon({ icon: Glyph, tone = 'text', size = 20, strokeWidth = 2 }: Props) {
   const color = useColors()[tone];
   const scaled = Math.round(size * Math.min(useLayout().fontScale, maxScale));
   return (
     <View aria-hidden>
-      <Glyph color={color} fill={filled ? color : 'none'} size={scaled} strokeWidth={strokeWidth} />
+      <Glyph color={color} size={scaled} strokeWidth={strokeWidth} />
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
+import { StyleSheet, View, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
 import { space } from '../../providers/theme/tokens';
 import { ScreenFrame, useScreenFrame, type FrameProps } from './ScreenFrame';
 import { ScreenHeader } from './ScreenHeader';
-import { focusableScroll } from './focusableScroll';
+import { Scroll } from './Scroll';
 
 type Props = FrameProps & {
   /** False where the content scrolls by itself or fills the screen. */
@@ -29,16 +29,15 @@ export function Screen({ scroll = true, scrollRef, onContentSizeChange, hero, ch
   return (
     <ScreenFrame frame={frame}>
       {scroll ? (
-        <ScrollView
+        <Scroll
           ref={scrollRef}
           onContentSizeChange={onContentSizeChange}
           contentContainerStyle={styles.page}
-          keyboardShouldPersistTaps="handled"
+
           refreshControl={frame.refreshControl}
-          {...focusableScroll}
         >
           {content}
-        </ScrollView>
+        </Scroll>
       ) : (
         content
       )}

@@ -8,6 +8,7 @@ import { useLayout } from '../../providers/theme/useLayout';
 import { page } from '../../services/page';
 import { ScreenContext } from './ScreenContext';
 import { BackLink, type HeaderProps } from './ScreenHeader';
+import { useBackButton } from './useBackButton';
 
 export type FrameProps = HeaderProps & {
   /** The main action. It stays in view, except at large text, where it scrolls with the page. */
@@ -36,6 +37,7 @@ export function useScreenFrame({ title, footer, width = 'column', onRefresh, onB
   };
 
   const back = onBack ?? surroundings.onBack;
+  useBackButton(isInView ? back : undefined);
   const column: ViewStyle = {
     width: '100%',
     maxWidth: contentWidths[width],

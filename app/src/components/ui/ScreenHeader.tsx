@@ -3,6 +3,7 @@ import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { space, touchTarget } from '../../providers/theme/tokens';
+import { useLayout } from '../../providers/theme/useLayout';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { ScreenContext } from './ScreenContext';
@@ -30,27 +31,31 @@ export function BackLink({ onPress }: { onPress: () => void }) {
 
 export function ScreenHeader({ title, subtitle, accessory }: HeaderProps) {
   const { notice, pane } = use(ScreenContext);
+  const { isWide } = useLayout();
   return (
-    <View style={styles.header}>
+    <>
       {notice}
-      <Row wrap justify="between" gap="sm">
-        <Text
-          variant="title"
-
-          {...(pane === 'detail' && { 'aria-level': 2 })}
-        >
-          {title}
-        </Text>
-        {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
-      </Row>
-      {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
-    </View>
+      <View style={styles.header}>
+        <Row wrap justify="between" gap="sm" style={isWide && styles.spacedLines}>
+          <Text variant="title" {...(pane === 'detail' && { 'aria-level': 2 })}>
+            {title}
+          </Text>
+          {accessory ? (
+            <View style={[styles.accessory, isWide && styles.overhanging]}>{accessory}</View>
+          ) : null}
+        </Row>
+        {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: space.xs, paddingBottom: space.xs },
   accessory: { maxWidth: '100%' },
+  // Titles side by side stay level, whether or not a button stands beside them.
+  overhanging: { marginVertical: -space.sm },
+  spacedLines: { rowGap: space.lg },
   back: {
     flexDirection: 'row',
     alignItems: 'center',

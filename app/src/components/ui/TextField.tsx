@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Search from 'lucide-react-native/icons/search';
-import { useId, useState, type Ref } from 'react';
+import { use, useId, useState, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { makeStyles } from '../../providers/theme/makeStyles';
@@ -12,6 +12,7 @@ import { useLayout } from '../../providers/theme/useLayout';
 import { Field, useBoxStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { FieldFocusContext } from './Scroll';
 import { Text } from './Text';
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
@@ -61,6 +62,7 @@ export function TextField({
   const styles = useStyles();
   const colors = useColors();
   const { fontScale } = useLayout();
+  const noteFocus = use(FieldFocusContext);
   const noteId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -92,6 +94,7 @@ export function TextField({
           placeholderTextColor={colors.muted}
           onFocus={(event) => {
             setIsFocused(true);
+            noteFocus();
             onFocus?.(event);
           }}
           onBlur={(event) => {
