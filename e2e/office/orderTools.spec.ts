@@ -44,7 +44,7 @@ test('a refund is read as people type it, shown back before it is sent, and wait
 
   await button(page, 'Refund').click();
   await page.getByRole('radio', { name: 'The tip' }).click();
-  await button(page, 'Refund all $5.00').click();
+  await button(page, 'Use the full $5.00').click();
   await page.getByLabel('Reason').fill('Tipped by mistake');
   await button(page, 'Review').click();
   await button(page, 'Refund $5.00').click();

@@ -5,7 +5,7 @@ import { useToast } from '../../../providers/feedback/useToast';
 import { useBoardText } from '../../../providers/language/translations/useBoardText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { useMoveOptions } from '../../../providers/queries/useBoard';
-import { useOrderAction } from '../../../providers/queries/useOrders';
+import { useOrder, useOrderAction } from '../../../providers/queries/useOrders';
 import { Banner } from '../../ui/Banner';
 import { Dialog } from '../../ui/Dialog';
 import { EmptyState } from '../../ui/EmptyState';
@@ -20,6 +20,7 @@ import { Row } from '../../ui/Row';
 import { Segment } from '../../ui/Segment';
 import { Select } from '../../ui/Select';
 import { Text } from '../../ui/Text';
+import { dotted } from '../phrases';
 import { DayTile } from './DayTile';
 
 /** A longer list is searched in a dialog of its own. */
@@ -40,9 +41,7 @@ function MoveFields({ options }: { options: MoveOptions }) {
   const mowers = options.mowers.map(({ id, name, freeMinutes }) => ({
     value: id,
     label: name,
-    description:
-      [id === options.mowerId && t('hasItNow'), roomOf(freeMinutes[dayIndex])].filter(Boolean).join(' · ') ||
-      undefined,
+    description: dotted(id === options.mowerId && t('hasItNow'), roomOf(freeMinutes[dayIndex])) || undefined,
   }));
   const Choice = mowers.length > mostMowersListed ? Select : RadioCards;
 
@@ -86,6 +85,7 @@ export function MoveJobDialog({ orderId, onClose }: { orderId: string; onClose: 
   const formats = useFormats();
   const toast = useToast();
   const query = useMoveOptions(orderId);
+  const order = useOrder(orderId).data;
   const assign = useOrderAction(orderId, 'assign');
 
   const move = async (input: AssignOrder) => {
@@ -100,6 +100,11 @@ export function MoveJobDialog({ orderId, onClose }: { orderId: string; onClose: 
 
   return (
     <Dialog dismissable title={t('move')} onClose={onClose}>
+      {order && (
+        <Text tone="muted">
+          {dotted(order.address?.line1, `${t('serviceBy')} ${formats.day(order.serviceByDate)}`)}
+        </Text>
+      )}
       <QueryView query={query}>
         {(options) =>
           options.mowers.length === 0 ? (

@@ -1,5 +1,5 @@
 import { formatPhone } from '@lawn/domain/services/formats';
-import type { Customer, CustomerListItem } from '@lawn/domain/types/office';
+import type { CustomerListItem } from '@lawn/domain/types/office';
 import UploadIcon from 'lucide-react-native/icons/upload';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
@@ -54,7 +54,7 @@ export function CustomersScreen() {
   const [isAdding, setIsAdding] = useState(false);
   const customers = useCustomerSearch(q);
 
-  const onAdded = (customer: Customer) => {
+  const open = (customer: { id: string }) => {
     setIsAdding(false);
     nav.setParams({ id: customer.id });
   };
@@ -109,7 +109,7 @@ export function CustomersScreen() {
         placeholder={customers.items?.length ? <EmptyState art="people" title={t('pick')} /> : null}
         onClose={() => nav.setParams({ id: undefined })}
       />
-      {isAdding && <NewCustomerDialog onAdded={onAdded} onClose={() => setIsAdding(false)} />}
+      {isAdding && <NewCustomerDialog onOpen={open} onClose={() => setIsAdding(false)} />}
     </>
   );
 }

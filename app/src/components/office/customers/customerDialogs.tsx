@@ -1,5 +1,6 @@
 import { formatPhone } from '@lawn/domain/services/formats';
 import { customerChangeSchema, newCustomerSchema, type Customer } from '@lawn/domain/types/office';
+import type { ReactNode } from 'react';
 import { useCommonText } from '../../../providers/language/translations/useCommonText';
 import { useCustomersText } from '../../../providers/language/translations/useCustomersText';
 import { useAddCustomer, useChangeCustomer } from '../../../providers/queries/useCustomers';
@@ -11,6 +12,7 @@ import { FormText } from '../../ui/form/FormText';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { useFormField } from '../../ui/form/useFormField';
 import { LanguageField } from '../LanguageField';
+import { SamePhoneNotice } from './SamePhoneNotice';
 
 /** An emptied field must reach the server as "none", not as "unchanged". */
 const withBlanks = (values: FormValues) => ({
@@ -20,13 +22,14 @@ const withBlanks = (values: FormValues) => ({
   email: values.email ?? null,
 });
 
-function CustomerFields({ usesApp }: { usesApp?: boolean }) {
+function CustomerFields({ usesApp, underPhone }: { usesApp?: boolean; underPhone?: ReactNode }) {
   const t = useCustomersText();
   // Autofill would offer the agent's own details.
   return (
     <>
-      <FormText name="name" kind="name" autoComplete="off" label={t('name')} />
+      <FormText startsFocused name="name" kind="name" autoComplete="off" label={t('name')} />
       <FormText name="phone" kind="phone" autoComplete="off" label={t('phone')} />
+      {underPhone}
       <FormText
         name="email"
         kind="email"
@@ -50,10 +53,10 @@ function InviteField() {
 }
 
 export function NewCustomerDialog({
-  onAdded,
+  onOpen,
   onClose,
 }: {
-  onAdded: (customer: Customer) => void;
+  onOpen: (customer: { id: string }) => void;
   onClose: () => void;
 }) {
   const t = useCustomersText();
@@ -63,9 +66,9 @@ export function NewCustomerDialog({
       <Form
         schema={newCustomerSchema}
         initialValues={{ language: 'en' }}
-        onSubmit={(input) => add.mutateAsync(input).then(onAdded)}
+        onSubmit={(input) => add.mutateAsync(input).then(onOpen)}
       >
-        <CustomerFields />
+        <CustomerFields underPhone={<SamePhoneNotice onOpen={onOpen} />} />
         <InviteField />
         <SubmitButton label={t('addCustomer')} />
       </Form>

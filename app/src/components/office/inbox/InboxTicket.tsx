@@ -1,7 +1,7 @@
 import type { Ticket } from '@lawn/domain/types/ticket';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useLiveTicket } from '../../../providers/chat/useLiveTicket';
 import { useToast } from '../../../providers/feedback/useToast';
 import { useInboxText } from '../../../providers/language/translations/useInboxText';
@@ -13,9 +13,9 @@ import { Composer } from '../../support/Composer';
 import { Conversation } from '../../support/Conversation';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
-import { focusableScroll } from '../../ui/focusableScroll';
 import { ListItem } from '../../ui/ListItem';
 import { Screen } from '../../ui/Screen';
+import { Scroll } from '../../ui/Scroll';
 import { CustomerSummary } from '../customers/CustomerSummary';
 import { OrderTools } from '../orders/OrderTools';
 
@@ -24,7 +24,7 @@ const minWidthForBoth = 680;
 function CustomerAndOrder({ ticket }: { ticket: Ticket }) {
   return (
     <>
-      <CustomerSummary customerId={ticket.userId} />
+      <CustomerSummary isNarrow customerId={ticket.userId} />
       {ticket.orderId && <OrderTools orderId={ticket.orderId} />}
     </>
   );
@@ -88,9 +88,9 @@ export function InboxTicket({ ticketId, onClosed }: { ticketId: string; onClosed
       </View>
       {ticket && hasRoom && (
         <View style={styles.side}>
-          <ScrollView contentContainerStyle={styles.sideContent} {...focusableScroll}>
+          <Scroll contentContainerStyle={styles.sideContent}>
             <CustomerAndOrder ticket={ticket} />
-          </ScrollView>
+          </Scroll>
         </View>
       )}
     </View>

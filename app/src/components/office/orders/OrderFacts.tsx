@@ -30,6 +30,7 @@ export function OrderFacts({ order }: { order: OrderDetail }) {
   const formats = useFormats();
   const { address, yard, rating, completedAt } = order;
   const isJob = jobStatuses.includes(order.status);
+  const hasNotes = [yard?.gateNotes, order.completionNote, rating].some(Boolean);
   return (
     <Card>
       <Stack gap={2}>
@@ -48,6 +49,7 @@ export function OrderFacts({ order }: { order: OrderDetail }) {
       )}
       {completedAt && <ValueRow label={t('finished')} value={formats.instant(completedAt, order.timeZone)} />}
       {(isJob || completedAt) && <ValueRow label={t('mower')} value={order.mowerFirstName ?? t('notYet')} />}
+      {hasNotes && <Divider />}
       {yard?.gateNotes ? <Note label={t('gateNotes')} text={yard.gateNotes} /> : null}
       {order.completionNote ? <Note label={t('mowerNote')} text={order.completionNote} /> : null}
       {rating && <Note label={t('rating', { count: rating.stars })} text={rating.comment} />}

@@ -7,7 +7,7 @@ import { OrderPayments } from '../../orders/OrderPayments';
 import { PriceLines } from '../../orders/PriceLines';
 import { PhotoGallery } from '../../photos/PhotoGallery';
 import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
+import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { MoneyNotes } from './MoneyNotes';
 import { OrderFacts } from './OrderFacts';
@@ -33,7 +33,7 @@ export function OrderWorkbench({ order, customer }: Props) {
       {customer}
       <OrderFacts order={order} />
       {tools.length > 0 && (
-        <ButtonRow>
+        <Row wrap stacks gap="sm" align="start">
           {tools.map((tool) => (
             <Button
               key={tool}
@@ -44,7 +44,7 @@ export function OrderWorkbench({ order, customer }: Props) {
               onPress={() => onTool(tool)}
             />
           ))}
-        </ButtonRow>
+        </Row>
       )}
       <PhotoGallery order={order} />
       <Section

@@ -57,6 +57,7 @@ function RefundFields({ payments }: { payments: Refundable[] }) {
         <Segmented label={t('refundOf')} options={options} value={chosen.value} onChange={chosen.onChange} />
       )}
       <FormMoney
+        startsFocused
         name="amountCents"
         label={t('amount')}
         hint={t('upTo', { amount: formats.money(leftCents) })}

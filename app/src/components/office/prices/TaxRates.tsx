@@ -26,7 +26,9 @@ export function TaxRates() {
   const confirm = useConfirm();
   const rates = useTaxRates();
   const removeRate = useRemoveTaxRate();
-  const { shown, showMore } = useShowMore(rates, 6);
+  // The server's order is by state code, which puts Alaska before Alabama.
+  const items = [...(rates.items ?? [])].sort((a, b) => taxPlaceName(a).localeCompare(taxPlaceName(b)));
+  const { shown, showMore } = useShowMore({ ...rates, items }, 6);
   const [editing, setEditing] = useState<{ rate?: TaxRate }>();
 
   async function remove(rate: TaxRate) {

@@ -33,6 +33,8 @@ export const useCustomersText = defineText('customers', {
     es: 'Con él inicia sesión. Comprueba quién lo pide antes de cambiarlo.',
   },
   language: { en: 'Language', es: 'Idioma' },
+  samePhone: { en: '{{name}} already has this number.', es: '{{name}} ya tiene este número.' },
+  openHolder: { en: 'Open their page', es: 'Abrir su página' },
   inviteNow: { en: 'Email them an invitation to the app', es: 'Enviarle una invitación a la aplicación' },
   addCustomer: { en: 'Add customer', es: 'Agregar cliente' },
 

@@ -94,7 +94,7 @@ export const useOrderToolsText = defineText('orderTools', {
   'kind.tip': { en: 'The tip', es: 'La propina' },
   amount: { en: 'Amount', es: 'Importe' },
   upTo: { en: 'Up to {{amount}}', es: 'Hasta {{amount}}' },
-  refundAll: { en: 'Refund all {{amount}}', es: 'Reembolsar todo: {{amount}}' },
+  refundAll: { en: 'Use the full {{amount}}', es: 'Usar el total: {{amount}}' },
   review: { en: 'Review', es: 'Revisar' },
   refundTo: { en: 'Back to {{card}}', es: 'De vuelta a {{card}}' },
   refundFinal: { en: "A refund can't be undone.", es: 'Un reembolso no se puede deshacer.' },
