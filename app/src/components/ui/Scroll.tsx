@@ -41,7 +41,6 @@ export function Scroll({ ref, ...props }: Props) {
   };
   return (
     <FieldFocusContext value={noteField}>
-      {' '}
       <ScrollView
         ref={scroll}
         keyboardShouldPersistTaps="handled"
