@@ -142,6 +142,7 @@ describe('a cell as people write it', () => {
     [{ size: 'Med.' }, { sizeTier: 'medium' }],
     [{ size: 'L' }, { sizeTier: 'large' }],
     [{ size: '4,500 sq. ft.' }, { sizeTier: 'small' }],
+    [{ size: '7.500E+03' }, { sizeTier: 'medium' }],
     [{ size: '7500' }, { sizeTier: 'medium' }],
     [{ size: '½ acre' }, { sizeTier: 'large' }],
     [{ services: 'Mowing, Weed-eating & blowing' }, { services: ['mow', 'weed_eat', 'blow'] }],
@@ -213,6 +214,8 @@ test("a date that reads both ways follows the file's others, and is an error if 
   expect(dayFirst.rows).toMatchObject([{ nextDate: '2027-05-07' }, { nextDate: '2027-05-25' }]);
   expect(said(dayFirst)[0]).toMatch(/^2 note .*Read as May 7, 2027/);
   expect((await readDates('05.07.2027', '05.25.2027')).rows[0].nextDate).toBe('2027-05-07');
+
+  expect(said(await readDates('07/05/2027'))).toEqual([expect.stringMatching(/^2 note .*Read as Jul\w* 5/)]);
 
   const mixed = await readDates('07/05/2027', '25/05/2027', '05/26/2027');
   expect(mixed.rows).toMatchObject([{ nextDate: '2027-05-25' }, { nextDate: '2027-05-26' }]);

@@ -100,7 +100,7 @@ export function readDate(
   if (monthFirst.fix) return readAs(dayFirst.value);
   if (monthFirst.value === dayFirst.value || dateOrder === 'monthFirst') return monthFirst;
   if (dateOrder === 'dayFirst') return readAs(dayFirst.value);
-  if (dateOrder === 'unknown' && separator !== '.') return monthFirst;
+  if (dateOrder === 'unknown' && separator !== '.') return readAs(monthFirst.value);
   return {
     fix: {
       en: `The month or the day could be first. Write ${monthFirst.value} or ${dayFirst.value}`,

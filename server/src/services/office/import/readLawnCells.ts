@@ -3,6 +3,7 @@ import type { EveryWeeks } from '@lawn/domain/types/plan';
 import { serviceCodeSchema, type ServiceCode, type SizeTier } from '@lawn/domain/types/price';
 import type { Reading } from '../../../types/customerImport.ts';
 import { lookUpBySpelling, plainText } from './plainText.ts';
+import { withoutExponent } from './readTypedCells.ts';
 
 const tierOf = lookUpBySpelling<SizeTier>([
   ['small', 'small, s, sm, sml, pequeno, chico'],
@@ -35,7 +36,7 @@ export function readSize(cell: string, unit: 'sq ft' | 'acres' = 'sq ft'): Readi
   if (named) return { value: named };
 
   const [, above, below, figure, typedUnit = unit] =
-    area.exec(cell.replace(/^[¼½¾]/, (sign) => fractions[sign] ?? sign)) ?? [];
+    area.exec(withoutExponent(cell).replace(/^[¼½¾]/, (sign) => fractions[sign] ?? sign)) ?? [];
   const count = figure ? Number(figure.replace(/[, ]/g, '')) : Number(above) / Number(below);
   const squareFeet = count * (squareFeetIn(typedUnit) ?? NaN);
   if (!(squareFeet >= fewestSquareFeet)) return notASize;

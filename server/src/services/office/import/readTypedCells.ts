@@ -15,7 +15,7 @@ export function readBy<T>(schema: z.ZodType<T>, cell: string): Reading<T> {
 const scientific = /^\d[.,](\d+)E\+?(\d\d?)$/i;
 
 /** 4.250E+01 as 42.5, unless the spreadsheet rounded away some of its digits, counting that many decimals. */
-function withoutExponent(cell: string, decimals = 0) {
+export function withoutExponent(cell: string, decimals = 0) {
   const [, fraction, exponent] = scientific.exec(cell) ?? [];
   const isExact = fraction !== undefined && fraction.length >= Number(exponent) + decimals;
   return isExact ? String(Number(cell.replace(',', '.'))) : cell;
