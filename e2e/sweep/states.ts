@@ -113,6 +113,7 @@ export const states: Record<Audience, State[]> = {
       path: '/office/board',
       reach: (page) => openBoardStop(page).then(() => press(/Move job|Mover trabajo/)(page)),
     },
+    { name: 'invite', path: '/office/team', reach: press(/Invite a Mower|Invitar a un jardinero/) },
     { name: 'edit', path: '/office/team/:id?', reach: press(/Edit Mower|Editar jardinero/) },
     { name: 'time off', path: '/office/team/:id?', reach: press(/Add time off|Agregar tiempo libre/) },
     {

@@ -31,7 +31,6 @@ export const usePriceSettingsText = defineText('priceSettings', {
     en: 'Booked orders keep their price. A repeat plan asks its customer before it charges more.',
     es: 'Los pedidos reservados conservan su precio. Un plan le pregunta a su cliente antes de cobrar más.',
   },
-  price: { en: 'Price', es: 'Precio' },
   minutes: { en: 'Minutes', es: 'Minutos' },
   priceOf: { en: '{{service}}, {{size}}: price', es: '{{service}}, {{size}}: precio' },
   minutesOf: { en: '{{service}}, {{size}}: minutes', es: '{{service}}, {{size}}: minutos' },
