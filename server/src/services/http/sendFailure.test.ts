@@ -41,3 +41,14 @@ it('refuses a body past the limit, broken JSON and an overlong key, each by name
     await messageOf(homeowner.post('/yards', austinYard, { 'idempotency-key': 'k'.repeat(256) })),
   ).toMatch(/^400 .*255/);
 });
+
+it('takes a query value left blank for one left out', async () => {
+  const homeowner = await t.aHomeowner();
+  expect(await ok(homeowner.get('/tickets?cursor=&limit=&status='))).toEqual({ items: [], nextCursor: null });
+});
+
+it('keeps the connection open after a body past the limit, so that its sender can read the refusal', async () => {
+  const { status, headers } = await t.anonymous.post('/auth/signup', { name: 'x'.repeat(200_000) });
+  expect(status).toBe(413);
+  expect(headers.connection).not.toBe('close');
+});

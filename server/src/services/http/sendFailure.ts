@@ -42,6 +42,11 @@ export function sendFailure(error: FastifyError, request: FastifyRequest, reply:
   const failure = asFailure(error, request);
   if (failure === ourFault) request.log.error({ err: error }, 'Request failed');
   const { fields, beside, retryAfterSeconds } = failure.extras;
+  if (failure.status === 413) {
+    // Fastify would hang up, and a client that is still sending would get a broken pipe in place of the limit.
+    reply.removeHeader('connection');
+    request.raw.resume();
+  }
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   return reply.code(failure.status).send({
     error: {
