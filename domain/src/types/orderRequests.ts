@@ -35,7 +35,8 @@ export const weatherDelaySchema = z.object({ note: optionalText(300) });
 export const noAccessSchema = z.object({ cause: accessProblemSchema, note: optionalText(300) });
 
 export const refundOrderSchema = z.object({
-  amountCents: centsSchema.min(1, aboveZero),
+  /** Its cap is what is left to refund, which the refusal names. */
+  amountCents: z.int().min(1, aboveZero),
   reason: text(300),
   /** Names a tip. Left out, the refund is of the charge for the work. */
   paymentId: idSchema.optional(),

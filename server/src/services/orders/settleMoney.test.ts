@@ -200,6 +200,7 @@ describe('refunds', () => {
     const { id, refund, read } = await aFinishedOrder();
     const replies = await Promise.all([refund(2000), refund(2000), refund(2000)]);
     expect(replies.map((reply) => reply.status).sort()).toEqual([200, 200, 409]);
+    expect((await refund(99_999_999)).body.error.code).toBe('refund_too_large');
     expect((await refund(331)).body.error.message).toBe('At most $3.30 is left to refund');
     expect(await t.ledger(id)).toHaveLength(1);
 
