@@ -1,3 +1,4 @@
+import { moveToMondayMorning } from '../../server/test/demoJourney.ts';
 import { lawnSource, startProcess } from '../../server/test/startProcess.ts';
 import { temporaryFolder } from '../../server/test/temporaryFolder.ts';
 
@@ -8,6 +9,8 @@ export async function startDemo({ seeded = false } = {}) {
     DATA_DIR: folder.path,
     WEB_DIR: process.env.WEB_DIR,
   });
+  // The made-up town is built around the day on which it is seeded.
+  if (!seeded) await moveToMondayMorning(server.url);
   return {
     url: server.url,
     log: () => server.output.stderr,

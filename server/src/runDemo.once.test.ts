@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { bookAndMow, prepareBooking, signInToDemo } from '../test/demoJourney.ts';
+import { bookAndMow, moveToMondayMorning, prepareBooking, signInToDemo } from '../test/demoJourney.ts';
 import { httpClient } from '../test/httpClient.ts';
 import { lawnSource, runProcess, startProcess } from '../test/startProcess.ts';
 import { temporaryFolder } from '../test/temporaryFolder.ts';
@@ -12,7 +12,10 @@ const lawn = (...args: string[]) => runProcess([lawnSource, ...args], settings);
 const startDemo = () => startProcess(['--max-old-space-size=192', lawnSource, 'demo', '--empty'], settings);
 
 let demo: Awaited<ReturnType<typeof startDemo>>;
-beforeAll(async () => void (demo = await startDemo()));
+beforeAll(async () => {
+  demo = await startDemo();
+  await moveToMondayMorning(demo.url);
+});
 afterAll(async () => {
   await demo.stop('SIGKILL');
   folder[Symbol.dispose]();

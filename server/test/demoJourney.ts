@@ -44,3 +44,10 @@ export async function bookAndMow(url: string) {
   const { items: ledger } = await homeowner.ok('GET', `/demo/ledger?orderId=${id}`);
   return { order: await homeowner.ok('GET', `/orders/${id}`), ledger, homeowner };
 }
+
+/** Moves a demo's clock to the next Monday at 15:00 UTC, so that no test depends on the day or the hour of its run. */
+export async function moveToMondayMorning(url: string) {
+  const weekHours = 7 * 24;
+  const hoursSinceOne = (Date.now() - Date.parse('2024-01-01T15:00:00Z')) / 3_600_000;
+  await httpClient(url).ok('POST', '/demo/clock', { advanceHours: weekHours - (hoursSinceOne % weekHours) });
+}

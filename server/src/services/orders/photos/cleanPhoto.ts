@@ -13,13 +13,16 @@ async function loadSharp() {
   return sharp;
 }
 
+/** Loaded once, because setting the decoders again would refuse any photo that is being read at that moment. */
+let loading: ReturnType<typeof loadSharp> | undefined;
+
 const isHeic = (file: Buffer) => /^ftyp(hei[cmsx]|hev[cx]|m[is]f1)$/.test(file.toString('latin1', 4, 12));
 
 /** The photo as it is kept: upright, shrunk, in JPEG, and with no metadata, since that may say where someone lives. */
 export async function cleanPhoto(file: Buffer) {
   if (file.length === 0) throw notAPhoto();
   if (isHeic(file)) throw heicPhoto();
-  const sharp = await loadSharp();
+  const sharp = await (loading ??= loadSharp());
   // Many phones write JPEGs that draw a harmless warning. The pixel limit is checked below, to name it.
   const image = sharp(file, { autoOrient: true, failOn: 'truncated', limitInputPixels: false });
   const { width, height } = await image.metadata().catch(() => Promise.reject(notAPhoto()));
