@@ -7,6 +7,7 @@ import { listen } from '../../server/src/services/http/listen.ts';
 import { addStaff } from '../../server/src/services/office/addStaff.ts';
 import { startBackground } from '../../server/src/startBackground.ts';
 import { wireDemo } from '../../server/src/wireDemo.ts';
+import { moveToMondayMorning } from '../../server/test/demoJourney.ts';
 
 const environment = readEnvironment(demoEnvironment);
 const log = createLog('warn');
@@ -16,4 +17,5 @@ await addStaff(wiring.deps, { role: 'agent', name: 'Olive Owner', email: process
 const server = await createServer(wiring, environment, { onlyOrigins: [] });
 await startBackground(wiring);
 wiring.deps.settings.publicUrl = await listen(server, '127.0.0.1', 0);
+await moveToMondayMorning(wiring.deps.settings.publicUrl);
 console.log(`An empty office is running at ${wiring.deps.settings.publicUrl}`);
