@@ -18,8 +18,13 @@ export const weekdayOf = (day: Day) => new Date(day).getUTCDay();
 
 export const laterDay = (a: Day, b: Day) => (a > b ? a : b);
 
-export const dayAt = (instant: Date, timeZone: string): Day =>
-  moment.tz(instant, timeZone).format('YYYY-MM-DD');
+export function dayAt(instant: Date, timeZone: string): Day {
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) throw new Error(`There is no time zone named ${timeZone}`);
+  // A list asks this for every row, and formatting a moment costs many times as much.
+  const minutesBehindUtc = zone.utcOffset(instant.getTime());
+  return new Date(instant.getTime() - minutesBehindUtc * 60_000).toISOString().slice(0, 10);
+}
 
 /** The moment when clocks in that zone show `hour` o'clock on that day. */
 export const instantOf = (day: Day, timeZone: string, hour = 0) =>

@@ -26,9 +26,10 @@ export function Root() {
     <AboveKeyboard>
       <View style={{ flex: 1, backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right }}>
         <StatusBar style="auto" />
-        <DemoSlot />
-        <OfflineBanner />
-        {screens ? <RoleNavigator screens={screens} /> : hasFailed && <FailedScreen onRetry={retry} />}
+        <DemoSlot>
+          <OfflineBanner />
+          {screens ? <RoleNavigator screens={screens} /> : hasFailed && <FailedScreen onRetry={retry} />}
+        </DemoSlot>
       </View>
     </AboveKeyboard>
   );
