@@ -1,6 +1,6 @@
 import { quote, type MenuItem } from '@lawn/domain/services/pricing';
 import type { ServiceCode } from '@lawn/domain/types/price';
-import { useState, type ReactNode } from 'react';
+import { createContext, use, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { useFormats } from '../../providers/language/useFormats';
@@ -13,22 +13,19 @@ import { toBookingParams } from './bookingParams';
 import { ServicePicker } from './ServicePicker';
 import { TotalBar } from './TotalBar';
 
-type Props = {
-  yard: BookableYard;
-  menu: MenuItem[];
-  newestOrderId?: string;
-  /** Above the services. It is made by the parent, so a tap here does not draw it again. */
-  children: ReactNode;
+type Props = { yard: BookableYard; menu: MenuItem[]; newestOrderId?: string; children: ReactNode };
+
+type Choice = {
+  services: ServiceCode[];
+  setServices: Dispatch<SetStateAction<ServiceCode[]>>;
+  noteContinued: () => void;
 };
 
-/** The price is worked out here from the cached price list, so a tap needs no request. */
-export function ServicesStep({ yard, menu, newestOrderId, children }: Props) {
-  const t = useBookingText();
-  const common = useCommonText();
-  const formats = useFormats();
-  const nav = useNav();
+const ChoiceContext = createContext<Choice>({ services: [], setServices() {}, noteContinued() {} });
+
+/** Holds the choice above the screen, so that a tap draws the list and the total again and nothing around them. */
+function ChoiceHolder({ newestOrderId, children }: Pick<Props, 'newestOrderId' | 'children'>) {
   const [services, setServices] = useState<ServiceCode[]>([]);
-  const { lines, taxCents, totalCents } = quote(menu, services, yard.rateBasisPoints);
 
   // Once these choices have become an order, the next booking starts clean.
   const [continuedAfter, setContinuedAfter] = useState<{ orderId?: string }>();
@@ -36,26 +33,47 @@ export function ServicesStep({ yard, menu, newestOrderId, children }: Props) {
     setContinuedAfter(undefined);
     setServices([]);
   }
+  const noteContinued = () => setContinuedAfter({ orderId: newestOrderId });
+  return <ChoiceContext value={{ services, setServices, noteContinued }}>{children}</ChoiceContext>;
+}
+
+function ChosenServices({ menu }: Pick<Props, 'menu'>) {
+  const { services, setServices } = use(ChoiceContext);
+  return <ServicePicker menu={menu} value={services} onChange={setServices} />;
+}
+
+/** The price is worked out here from the cached price list, so a tap needs no request. */
+function ChosenTotal({ yard, menu }: Pick<Props, 'yard' | 'menu'>) {
+  const t = useBookingText();
+  const common = useCommonText();
+  const formats = useFormats();
+  const nav = useNav();
+  const { services, noteContinued } = use(ChoiceContext);
+  const { lines, taxCents, totalCents } = quote(menu, services, yard.rateBasisPoints);
   const proceed = () => {
-    setContinuedAfter({ orderId: newestOrderId });
+    noteContinued();
     nav.to('BookDate', toBookingParams({ yardId: yard.id, services: lines.map((line) => line.serviceCode) }));
   };
 
   const taxNote = taxCents > 0 ? t('includesTax', { amount: formats.money(taxCents) }) : undefined;
   return (
-    <Screen
-      title={t('title')}
-      footer={
-        <TotalBar totalCents={totalCents} note={lines.length === 0 ? t('pickOne') : taxNote}>
-          <Button label={common('continue')} disabled={lines.length === 0} onPress={proceed} />
-        </TotalBar>
-      }
-    >
-      {children}
-      <ServicePicker menu={menu} value={services} onChange={setServices} />
-      <Text variant="caption" tone="muted">
-        {t('onlyWhatYouPick')}
-      </Text>
-    </Screen>
+    <TotalBar totalCents={totalCents} note={lines.length === 0 ? t('pickOne') : taxNote}>
+      <Button label={common('continue')} disabled={lines.length === 0} onPress={proceed} />
+    </TotalBar>
+  );
+}
+
+export function ServicesStep({ yard, menu, newestOrderId, children }: Props) {
+  const t = useBookingText();
+  return (
+    <ChoiceHolder newestOrderId={newestOrderId}>
+      <Screen title={t('title')} footer={<ChosenTotal yard={yard} menu={menu} />}>
+        {children}
+        <ChosenServices menu={menu} />
+        <Text variant="caption" tone="muted">
+          {t('onlyWhatYouPick')}
+        </Text>
+      </Screen>
+    </ChoiceHolder>
   );
 }
