@@ -12,7 +12,7 @@ import { jobJson, orderJson } from './orderViews.ts';
 const numberSchema = z.int32();
 const pastEveryNumber = 2 ** 31 - 1;
 
-const limit = sql`${sql.placeholder('limit')}::int`;
+const limit = sql`(${sql.placeholder('limit')}::int)`;
 
 /** A whole page in one row. One order more than the page holds is read, to learn whether another follows. */
 const newestFirst = (name: string, whose?: SQL) =>
@@ -27,7 +27,7 @@ const newestFirst = (name: string, whose?: SQL) =>
     const inOrder = (column: SQLWrapper) => sql`(array_agg(${column} order by ${read.number} desc))`;
     return db
       .select({
-        items: sql<string | null>`array_to_string(${inOrder(read.json)}[1:${limit}], ',')`,
+        items: sql<string | null>`array_to_string(${inOrder(read.json)}[1 : ${limit}], ',')`,
         endsAt: sql<number | null>`case when count(*) > ${limit} then ${inOrder(read.number)}[${limit}] end`,
       })
       .from(read);
