@@ -86,11 +86,11 @@ test('the demo bar declines a card, shows the mail about it, moves the clock and
 
 test('the demo bar never moves the page when it arrives', async ({ page }) => {
   await page.route('**/api/demo', (route) => setTimeout(() => void route.continue().catch(() => {}), 400));
-  for (const _launch of ['first', 'second']) {
+  for (const launch of ['first', 'second']) {
     await page.goto('/');
     const heading = page.getByRole('heading').first();
     const before = await heading.boundingBox();
     await expect(page.getByTestId('demo-bar')).toBeVisible();
-    expect(await heading.boundingBox()).toEqual(before);
+    expect(await heading.boundingBox(), `${launch} launch`).toEqual(before);
   }
 });

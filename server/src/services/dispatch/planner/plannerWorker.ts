@@ -1,12 +1,12 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { workerData } from 'node:worker_threads';
 import { replanBudget } from './budgets.ts';
 import type { WorkerInput } from './planInWorker.ts';
 import { planRoutes } from './planRoutes.ts';
 
-const { problem, seed, percentDone } = workerData as WorkerInput;
+const { problem, seed, percentDone, answerPort } = workerData as WorkerInput;
 const spent = replanBudget(problem.jobs.length);
 
-parentPort?.postMessage(
+answerPort.postMessage(
   planRoutes(problem, {
     seed,
     budget(stepCount) {
