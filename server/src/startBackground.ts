@@ -1,6 +1,7 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { jobRunner, runSweeps } from './services/http/background.ts';
-import type { Area } from './types/area.ts';
+import { jobRunner, runSweep, sweepsOf } from './services/http/background.ts';
+import type { Sweep } from './types/area.ts';
 import type { Wiring } from './types/wiring.ts';
 
 const IDLE_PAUSE_MS = 2000;
@@ -16,15 +17,16 @@ export async function startBackground({ deps, areas, beforeWork }: Wiring): Prom
 
   const stopping = new AbortController();
   const { signal } = stopping;
-  async function keepSweeping(area: Area) {
+  setMaxListeners(Infinity, signal);
+  async function keepSweeping(sweep: Sweep) {
     while (!signal.aborted) {
       await beforeWork?.().catch((err: unknown) => deps.log.warn({ err }, 'Could not read the clock'));
-      const done = await runSweeps(deps, [area]);
+      const done = await runSweep(deps, sweep);
       await sleep(done > 0 ? BUSY_PAUSE_MS : IDLE_PAUSE_MS, undefined, { signal }).catch(() => {});
     }
   }
-  // A loop for each area, so that a slow vendor holds up only the area that waits for it.
-  const loops = areas.filter((area) => area.sweeps?.length).map(keepSweeping);
+  // A loop for each, so that a slow vendor holds up only the sweep that waits for it.
+  const loops = sweepsOf(areas).map(keepSweeping);
 
   return async () => {
     stopping.abort();

@@ -32,7 +32,7 @@ export type Api = FastifyInstance<
 >;
 
 /** Does what has fallen due, or a batch of it, and returns how many things it did. */
-type Sweep = (deps: Deps) => Promise<number>;
+export type Sweep = (deps: Deps) => Promise<number>;
 
 /** What one folder of services offers to the wiring. */
 export type Area = {

@@ -1,4 +1,4 @@
-import type { Area } from '../../types/area.ts';
+import type { Area, Sweep } from '../../types/area.ts';
 import type { Deps } from '../../types/deps.ts';
 import type { Job } from '../../types/jobs.ts';
 
@@ -8,31 +8,33 @@ export const jobRunner = (deps: Deps, areas: Area[]) => async (job: Job) => {
   for (const area of areas) await (area.jobs?.[job.name] as Handler | undefined)?.(deps, job.payload);
 };
 
-async function sweepEach(deps: Deps, areas: Area[]) {
-  let done = 0;
-  for (const sweep of areas.flatMap((area) => area.sweeps ?? [])) {
-    try {
-      done += await sweep(deps);
-    } catch (err) {
+const runningByServer = new WeakMap<Deps, Set<Promise<number>>>();
+
+export const sweepsOf = (areas: Area[]) => areas.flatMap((area) => area.sweeps ?? []);
+
+/** One pass of a sweep, which returns how much was done. A fault is logged, and counts as nothing done. */
+export function runSweep(deps: Deps, sweep: Sweep) {
+  const running = runningByServer.get(deps) ?? new Set();
+  const pass: Promise<number> = sweep(deps)
+    .catch((err: unknown) => {
       deps.log.error({ err, sweep: sweep.name }, 'Sweep failed');
-    }
-  }
-  return done;
+      return 0;
+    })
+    .finally(() => running.delete(pass));
+  runningByServer.set(deps, running.add(pass));
+  return pass;
 }
 
-const passesByServer = new WeakMap<Deps, Set<Promise<number>>>();
-
-/** One pass of every sweep, which returns how much was done. One that fails does not hold up the others. */
-export function runSweeps(deps: Deps, areas: Area[]) {
-  const passes = passesByServer.get(deps) ?? new Set();
-  const pass: Promise<number> = sweepEach(deps, areas).finally(() => passes.delete(pass));
-  passesByServer.set(deps, passes.add(pass));
-  return pass;
+/** One pass of every sweep, in a fixed order, for a caller that waits for them all and wants a repeatable result. */
+export async function runSweeps(deps: Deps, areas: Area[]) {
+  let done = 0;
+  for (const sweep of sweepsOf(areas)) done += await runSweep(deps, sweep);
+  return done;
 }
 
 /** Waits for the passes that this server is in the middle of, and says whether any did something. */
 export const finishRunningSweeps = async (deps: Deps) =>
-  (await Promise.all([...(passesByServer.get(deps) ?? [])])).some((done) => done > 0);
+  (await Promise.all([...(runningByServer.get(deps) ?? [])])).some((done) => done > 0);
 
 const mostPasses = 500;
 

@@ -1,5 +1,5 @@
 import { firstNameOf } from '@lawn/domain/services/formats';
-import { eq, inArray, lte } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { renderEmail } from '../../components/emails/renderEmail.ts';
 import { translator } from '../../components/wording/translator.ts';
 import type { Deps } from '../../types/deps.ts';
@@ -7,6 +7,7 @@ import type { Device } from '../../types/messaging.ts';
 import type { Notice } from '../../types/notices.ts';
 import { deliveries, type DeliveryRow } from '../../types/tables/notifications.ts';
 import { nextTryAt } from '../http/backoff.ts';
+import { claimDue } from '../http/dueRows.ts';
 import { readCompany } from '../http/readCompany.ts';
 import { dropDevice } from './devices.ts';
 import { findRecipient } from './findRecipient.ts';
@@ -19,7 +20,7 @@ const neverSilenced: Notice['kind'][] = ['paymentFailed', 'paymentDue', 'planCar
 const retryHours: Partial<Record<Notice['kind'], number>> = { onMyWay: 1, orderStarted: 1, dayAnnounced: 12 };
 const usualRetryHours = 72;
 const leaseMs = 10 * 60_000;
-const batchSize = 20;
+const dueDeliveries = { table: deliveries, key: deliveries.id, deadline: 'dueAt', batchSize: 20 } as const;
 
 /** Reads everything afresh, so that a retry follows a new email, a sign-out or a deletion. */
 async function prepare({ db, pusher }: Deps, userId: string, notice: Notice) {
@@ -95,18 +96,7 @@ async function isOver(deps: Deps, { userId, notice, device, createdAt }: Deliver
 
 export async function retryDeliveries(deps: Deps) {
   const { db, clock } = deps;
-  const due = db
-    .select({ id: deliveries.id })
-    .from(deliveries)
-    .where(lte(deliveries.dueAt, clock.now()))
-    .orderBy(deliveries.dueAt)
-    .limit(batchSize)
-    .for('update', { skipLocked: true });
-  const claimed = await db
-    .update(deliveries)
-    .set({ dueAt: new Date(clock.now().getTime() + leaseMs) })
-    .where(inArray(deliveries.id, due))
-    .returning();
+  const claimed = await claimDue(deps, dueDeliveries, leaseMs);
 
   await Promise.all(
     claimed.map(async (delivery) => {

@@ -1,4 +1,4 @@
-import { and, eq, lte, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { Queryable } from '../../types/database.ts';
@@ -6,8 +6,17 @@ import type { Deps } from '../../types/deps.ts';
 import type { ChatMirror } from '../../types/messaging.ts';
 import { sessions, users } from '../../types/tables/auth.ts';
 import { chatAccessChanges } from '../../types/tables/support.ts';
+import { claimDue } from '../http/dueRows.ts';
+
+type AccessChange = typeof chatAccessChanges.$inferSelect;
 
 const retryAfterMs = 60_000;
+const dueChanges = {
+  table: chatAccessChanges,
+  key: chatAccessChanges.userId,
+  deadline: 'dueAt',
+  batchSize: 20,
+} as const;
 
 /** What a Firebase token calls the session that it was made for. */
 export const chatSessionOf = (tokenHash: string) => tokenHash.slice(0, 22);
@@ -34,40 +43,38 @@ export async function writeAccess(db: Queryable, chat: ChatMirror, userId: strin
 }
 
 /** Records that Firebase must hear of this person, however long it stays out of reach. */
-export async function oweAccessChange(db: Queryable, userId: string, now: Date) {
-  const change = { changeId: randomUUID(), dueAt: now };
+export async function oweAccessChange(db: Queryable, userId: string, dueAt: Date) {
+  const change = { userId, changeId: randomUUID(), dueAt };
   await db
     .insert(chatAccessChanges)
-    .values({ userId, ...change })
+    .values(change)
     .onConflictDoUpdate({ target: chatAccessChanges.userId, set: change });
+  return change;
 }
 
-async function applyChanges({ db, clock, chat, log }: Deps, which: SQL) {
-  if (!chat) return 0;
-  const dueAt = new Date(clock.now().getTime() + retryAfterMs);
-  const claimed = await db.update(chatAccessChanges).set({ dueAt }).where(which).returning();
-  await Promise.all(
-    claimed.map(async ({ userId, changeId }) => {
-      try {
-        await writeAccess(db, chat, userId);
-        await db
-          .delete(chatAccessChanges)
-          .where(and(eq(chatAccessChanges.userId, userId), eq(chatAccessChanges.changeId, changeId)));
-      } catch (err) {
-        log.warn(
-          { err, userId },
-          "Firebase was not told of a change to someone's access, and will be tried again",
-        );
-      }
-    }),
-  );
-  return claimed.length;
+async function applyChange({ db, chat, log }: Deps, { userId, changeId }: AccessChange) {
+  if (!chat) return;
+  try {
+    await writeAccess(db, chat, userId);
+    await db
+      .delete(chatAccessChanges)
+      .where(and(eq(chatAccessChanges.userId, userId), eq(chatAccessChanges.changeId, changeId)));
+  } catch (err) {
+    log.warn(
+      { err, userId },
+      "Firebase was not told of a change to someone's access, and will be tried again",
+    );
+  }
 }
 
 export async function syncChatAccess(deps: Deps, { userId }: { userId: string }) {
-  await oweAccessChange(deps.db, userId, deps.clock.now());
-  await applyChanges(deps, eq(chatAccessChanges.userId, userId));
+  const retryAt = new Date(deps.clock.now().getTime() + retryAfterMs);
+  await applyChange(deps, await oweAccessChange(deps.db, userId, retryAt));
 }
 
-export const sweepChatAccess = (deps: Deps) =>
-  applyChanges(deps, lte(chatAccessChanges.dueAt, deps.clock.now()));
+export async function sweepChatAccess(deps: Deps) {
+  if (!deps.chat) return 0;
+  const claimed = await claimDue(deps, dueChanges, retryAfterMs);
+  await Promise.all(claimed.map((change) => applyChange(deps, change)));
+  return claimed.length;
+}

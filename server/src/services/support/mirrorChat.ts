@@ -1,15 +1,16 @@
 import type { ChatPass } from '@lawn/domain/types/ticket';
-import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { setTimeout } from 'node:timers/promises';
 import type { Caller } from '../../types/caller.ts';
 import type { Deps } from '../../types/deps.ts';
 import { ticketMessages, tickets } from '../../types/tables/support.ts';
+import { claimDue } from '../http/dueRows.ts';
 import { found } from '../http/failures.ts';
 import { chatSessionOf, oweAccessChange, writeAccess } from './chatAccess.ts';
 import { visibleTo } from './ticketViews.ts';
 
 const retryAfterMs = 60_000;
-const batchSize = 20;
+const dueMirrors = { table: tickets, key: tickets.id, deadline: 'mirrorDueAt', batchSize: 20 } as const;
 /** Well inside the app's own time-out. */
 const passWaitMs = 4000;
 
@@ -42,20 +43,9 @@ export const mirrorChat = (deps: Deps, { ticketId }: { ticketId: string }) =>
   );
 
 export async function sweepMirrors(deps: Deps) {
-  const { db, chat, clock } = deps;
-  if (!chat) return 0;
-  const due = db
-    .select({ id: tickets.id })
-    .from(tickets)
-    .where(lte(tickets.mirrorDueAt, clock.now()))
-    .limit(batchSize)
-    .for('update', { skipLocked: true });
-  const claimed = await db
-    .update(tickets)
-    .set({ mirrorDueAt: new Date(clock.now().getTime() + retryAfterMs) })
-    .where(inArray(tickets.id, due))
-    .returning({ ticketId: tickets.id });
-  await Promise.all(claimed.map((ticket) => mirrorChat(deps, ticket)));
+  if (!deps.chat) return 0;
+  const claimed = await claimDue(deps, dueMirrors, retryAfterMs);
+  await Promise.all(claimed.map(({ id }) => mirrorChat(deps, { ticketId: id })));
   return claimed.length;
 }
 
