@@ -31,8 +31,8 @@ export class Faults {
     if (!name) return null;
     count(this.#tally, `processor: ${name}`);
     if (name !== 'late') return name;
-    // A refund is resent after five minutes, and the search for a late sale ends after a day.
-    const mostMinutes = operation === 'refund' ? 2 : this.#dice.pick([1, 60, 20 * 60]);
+    // The search for a late request ends after a day.
+    const mostMinutes = this.#dice.pick([1, 60, 20 * 60]);
     const atMs = this.#time.ms + this.#dice.between(1, mostMinutes * minuteMs);
     return { late: (arrive) => this.#late.push({ atMs, arrive }) };
   }

@@ -106,8 +106,8 @@ export const processorUnavailable = (beside: Record<string, unknown>) =>
 
 export const paymentInProgress = () =>
   new Failure(409, 'payment_in_progress', {
-    en: 'Another payment on this order is still being checked. Try again in a few minutes',
-    es: 'Aún estamos verificando otro pago de este pedido. Inténtalo de nuevo en unos minutos',
+    en: 'Another payment on this order is still being checked. Try again later',
+    es: 'Aún estamos verificando otro pago de este pedido. Inténtalo más tarde',
   });
 
 export const nothingDue = () =>

@@ -226,6 +226,24 @@ describe('refunds', () => {
     expect(await t.ledger(id)).toEqual(['sale settled 4330', 'credit submitted_for_settlement 1250']);
   });
 
+  it('are made once when the request arrives hours late, and are sent again when it has not in a day', async () => {
+    const [late, lost] = [await aFinishedOrder(), await aFinishedOrder()];
+    await t.advanceHours(25);
+    let arrive;
+    failOnce('refund', { late: (deliver) => (arrive = deliver) });
+    await ok(late.refund(1250));
+    failOnce('refund', 'unreachable');
+    await ok(lost.refund(1250));
+
+    await t.advanceHours(23);
+    await arrive();
+    await t.advanceHours(2);
+    for (const { id, read } of [late, lost]) {
+      expect(await read()).toMatchObject({ refunds: [{ status: 'succeeded' }], flags: [] });
+      expect(await t.ledger(id)).toHaveLength(2);
+    }
+  });
+
   it('that are declined flag the order, and free the amount', async () => {
     const { refund } = await aFinishedOrder();
     await t.advanceHours(25);

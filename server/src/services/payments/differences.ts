@@ -1,3 +1,4 @@
+import { formatMoney } from '@lawn/domain/services/formats';
 import { wasCaptured } from '@lawn/domain/services/paymentRules';
 import type { Transaction } from '../../types/processor.ts';
 import type { PaymentRow, RefundRow } from '../../types/tables/payments.ts';
@@ -7,7 +8,7 @@ import { isTaken } from './transactions.ts';
 // Each side is put into the same few words, so that comparing them and reporting them are one thing.
 
 const nothing = 'no money moved';
-const dollars = (cents: number) => `$${(cents / 100).toFixed(2)}`;
+const dollars = (cents: number) => formatMoney(cents, 'en');
 const held = (cents: number) => `${dollars(cents)} held`;
 const charged = (cents: number) => `${dollars(cents)} charged`;
 const refunded = (cents: number) => `${dollars(cents)} refunded`;

@@ -4,7 +4,7 @@ import type { PaymentRow, RefundRow } from '../../types/tables/payments.ts';
 import { fetchSale, saleAfter } from './hold.ts';
 import { referenceOf } from './money.ts';
 import type { StepResult } from './steps.ts';
-import { isTaken, watchFrom } from './transactions.ts';
+import { isTaken, watchFrom, watchMs } from './transactions.ts';
 
 export type RefundTry = {
   payment: PaymentRow;
@@ -12,9 +12,6 @@ export type RefundTry = {
   /** When an earlier send went unanswered. */
   sentAt: Date | null;
 };
-
-/** A credit that has settled cannot be taken back, so a slow request gets time to land before another is sent. */
-const resendAfterMs = 5 * 60_000;
 
 const unsent = ({ sentAt }: RefundTry, progress: StepResult['progress']): StepResult => ({
   progress,
@@ -45,8 +42,8 @@ async function findEarlier({ processor, clock }: Deps, attempt: RefundTry) {
 
 async function sendRefund(deps: Deps, attempt: RefundTry, sale: Transaction): Promise<StepResult> {
   const { refund, sentAt } = attempt;
-  if (sentAt && deps.clock.now().getTime() - sentAt.getTime() < resendAfterMs)
-    return unsent(attempt, 'undecided');
+  // A surplus credit cannot be taken back once it has settled, so an earlier send gets all the time that it may need.
+  if (sentAt && deps.clock.now().getTime() - sentAt.getTime() < watchMs) return unsent(attempt, 'undecided');
   const result = await deps.processor.refund({
     reference: referenceOf(refund),
     transactionId: sale.id,
