@@ -19,12 +19,17 @@ const dayMs = 86_400_000;
 const cardOfIntent = async (db: Queryable, { intent }: Caller) =>
   found((await db.select().from(paymentMethods).where(eq(paymentMethods.id, intent.id)))[0]);
 
-async function vault(deps: Deps, { customerId, intent }: Caller, nonce: string) {
+async function vault(deps: Deps, caller: Caller, nonce: string) {
+  const { customerId, intent } = caller;
   await countAttempt(deps, failedCards, customerId);
   const token = hash('sha256', `${intent.id} ${customerId} ${nonce}`).slice(0, 32);
   // Owed until the card is ours, so that a crash or a lost reply leaves no stray card in the vault.
   const dueAt = new Date(deps.clock.now().getTime() + dayMs);
-  await oweVaultDeletion(deps.db, { kind: 'card', key: token, dueAt });
+  await deps.db.transaction(async (tx) => {
+    // A simultaneous repeat may have saved this very card by now.
+    await lockCustomer(tx, customerId);
+    if (!(await wasDone(tx, caller))) await oweVaultDeletion(tx, { kind: 'card', key: token, dueAt });
+  });
 
   const result = await deps.processor.vaultCard({ customerId, nonce, token });
   if (result.outcome === 'declined') throw cardNotVerified();

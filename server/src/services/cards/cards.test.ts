@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { ok, useTestServer } from '../../../test/useTestServer.ts';
 import { standInCards, standInCustomers } from '../../types/tables/standIn.ts';
+import { addCard } from './addCard.ts';
 
 const t = useTestServer();
 
@@ -51,6 +52,23 @@ describe('adding a card', () => {
     expect(await cardsOf(pat)).toEqual([cards[0]]);
     await t.advanceHours(25);
     expect(await vaulted(pat)).toBe(1);
+  });
+
+  test('stays in the vault when a repeat, overtaken by the first try, meets an outage', async () => {
+    const pat = await t.aHomeowner();
+    const intent = { id: randomUUID(), fingerprint: 'same' };
+    const caller = { userId: pat.id, customerId: pat.id, role: 'homeowner', intent } as const;
+    const send = (deps) => addCard(deps, caller, { nonce: 'fake-valid-nonce' });
+    const overtaken = Object.create(t.deps.db);
+    overtaken.transaction = async (work) => {
+      await send(t.deps);
+      await t.standIn.setMode('unreachable');
+      return t.deps.db.transaction(work);
+    };
+    await expect(send({ ...t.deps, db: overtaken })).rejects.toMatchObject({ status: 503 });
+    await t.standIn.setMode('approve');
+    await t.advanceHours(25);
+    expect([(await cardsOf(pat)).length, await vaulted(pat)]).toEqual([1, 1]);
   });
 
   test('after a lost reply, a repeat finds the card, and with no repeat it leaves the vault', async () => {
