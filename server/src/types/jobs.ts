@@ -8,6 +8,8 @@ export type JobPayloads = {
   slotOrder: { orderId: string };
   replan: Record<string, never>;
   reviewPlan: { planId: string };
+  /** Its first visit was confirmed again as a single order. */
+  endPlan: { planId: string };
   /** A price, a tax rate or the served area changed, for one yard or for all. */
   pricesChanged: { yardId?: string };
   mirrorChat: { ticketId: string };

@@ -3,6 +3,7 @@ import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import type { SaleSource } from '../../types/processor.ts';
+import type { OrderRow } from '../../types/tables/orders.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
 import { failedCards } from '../cards/failedCards.ts';
 import { isAtLimit, tooManyAttempts } from '../http/attemptLimits.ts';
@@ -11,6 +12,7 @@ import { found } from '../http/failures.ts';
 import { isRepeat, pointIntentAt, recordIdOf } from '../http/intents.ts';
 import { together } from '../http/together.ts';
 import { beginSale } from '../payments/calls.ts';
+import { readMoney } from '../payments/money.ts';
 import {
   checkTotal,
   datesFor,
@@ -138,12 +140,21 @@ export async function beginBooking(
   return { facts: found(facts) };
 }
 
+/** Whoever asked for a plan, got no answer and then books its first visit alone no longer wants the plan. */
+async function leaveNewPlan(tx: Tx, deps: Deps, order: OrderRow) {
+  const { planId } = order;
+  if (!planId || (await readMoney(tx, order.id)).payments[0]?.source === 'recurring') return;
+  await saveOrder(tx, order, { planId: null, planDate: null });
+  await deps.jobs.enqueue(tx, { name: 'endPlan', payload: { planId } });
+}
+
 export async function confirmOrder(deps: Deps, caller: Caller, input: ConfirmOrder) {
   const { orderId, lease } = await deps.db.transaction(async (tx): Promise<Placed> => {
     const { madeId, facts } = await beginBooking(tx, deps, caller, input);
     if (!facts) return { orderId: madeId };
     const resumed = await resumePending(tx, deps, facts, input);
     if (resumed) {
+      await leaveNewPlan(tx, deps, resumed);
       await pointIntentAt(tx, caller, resumed.id);
       return { orderId: resumed.id };
     }

@@ -2,7 +2,8 @@ import { and, eq, lte } from 'drizzle-orm';
 import type { Area } from '../../types/area.ts';
 import type { Deps } from '../../types/deps.ts';
 import { plans } from '../../types/tables/plans.ts';
-import { isLivePlan } from './endPlans.ts';
+import { endPlans, isLivePlan } from './endPlans.ts';
+import { lockPlan } from './lockPlan.ts';
 import { planRoutes } from './planRoutes.ts';
 import { reviewPlan } from './reviewPlan.ts';
 
@@ -35,6 +36,10 @@ export const plansArea: Area = {
   routes: planRoutes,
   jobs: {
     reviewPlan: (deps, { planId }) => reviewPlan(deps, planId),
+    endPlan: (deps, { planId }) =>
+      deps.db.transaction(async (tx) => {
+        if (await lockPlan(tx, planId)) await endPlans(tx, deps, eq(plans.id, planId), 'system');
+      }),
     // Falling due is quick however many plans there are, and a run of price changes ends in one review each.
     async pricesChanged({ db, clock }, { yardId }) {
       const atYard = yardId === undefined ? undefined : eq(plans.yardId, yardId);

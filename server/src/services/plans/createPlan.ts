@@ -27,20 +27,16 @@ const neverHadAVisit = sql`not exists (
 type Written = { planId: string; lease?: Lease };
 
 async function writePlan(tx: Tx, deps: Deps, caller: Caller, input: CreatePlan): Promise<Written> {
-  const {
-    yardId,
-    services,
-    everyWeeks,
-    paymentMethodId,
-    serviceByDate,
-    expectedTotalCents: totalCents,
-  } = input;
+  const { yardId, services, everyWeeks, paymentMethodId, serviceByDate } = input;
+  const totalCents = input.expectedTotalCents;
   const now = deps.clock.now();
   const { madeId, facts } = await beginBooking(tx, deps, caller, input);
   if (!facts) return { planId: madeId };
   const resumed = await resumePending(tx, deps, facts, input);
+  const nextDate = dateAfter(serviceByDate, input);
+  const choices = { paymentMethodId, everyWeeks, nextDate, dueAt: bookingTime(nextDate, timeZoneOf(facts)) };
   if (resumed?.planId) {
-    await tx.update(plans).set({ paymentMethodId }).where(eq(plans.id, resumed.planId));
+    await tx.update(plans).set(choices).where(eq(plans.id, resumed.planId));
     await pointIntentAt(tx, caller, resumed.planId);
     return { planId: resumed.planId };
   }
@@ -53,13 +49,14 @@ async function writePlan(tx: Tx, deps: Deps, caller: Caller, input: CreatePlan):
     'system',
   );
   const planId = caller.intent.id;
-  const nextDate = dateAfter(serviceByDate, input);
   await tx.insert(plans).values({
     id: planId,
     customerId: caller.customerId,
     status: 'active',
-    ...{ yardId, services, everyWeeks, paymentMethodId, totalCents, nextDate },
-    dueAt: bookingTime(nextDate, timeZoneOf(facts)),
+    yardId,
+    services,
+    totalCents,
+    ...choices,
     createdAt: now,
   });
   await audit(tx, caller, now, { action: 'plan_created', details: { totalCents, everyWeeks } });

@@ -12,8 +12,9 @@ import { readCursor, toPage } from '../http/paging.ts';
 import { recentVisits } from './lockPlan.ts';
 import { dateAfter, nextVisitDate } from './rhythm.ts';
 
-const visitsShown = 4;
+const leastVisitsShown = 4;
 
+/** They reach as far as a booking can, so that the app can warn of booking the yard twice. */
 async function comingVisits({ db, clock }: Deps, plan: PlanRow, timeZone: string | null) {
   const recent = await recentVisits(db, plan.id);
   const visits: Plan['visits'] = recent
@@ -21,11 +22,11 @@ async function comingVisits({ db, clock }: Deps, plan: PlanRow, timeZone: string
     .map(({ id, serviceByDate, status }) => ({ serviceByDate, orderId: id, status }));
   if (!timeZone || (plan.status !== 'active' && plan.pauseReason !== 'imported')) return visits;
 
-  let { first } = serviceWindow(clock.now(), timeZone);
-  while (visits.length < visitsShown) {
-    const serviceByDate = nextVisitDate(plan, recent, first);
+  const { first, last } = serviceWindow(clock.now(), timeZone);
+  let serviceByDate = nextVisitDate(plan, recent, first);
+  while (visits.length < leastVisitsShown || serviceByDate <= last) {
     visits.push({ serviceByDate, orderId: null, status: null });
-    first = dateAfter(serviceByDate, plan);
+    serviceByDate = nextVisitDate(plan, recent, dateAfter(serviceByDate, plan));
   }
   return visits.sort((a, b) => a.serviceByDate.localeCompare(b.serviceByDate));
 }

@@ -29,6 +29,7 @@ describe('a repeat plan', () => {
 
     await t.advanceHours(4 * 24);
     expect(await orders()).toHaveLength(1);
+    expect(datesOf(await made.read())).toEqual(days(-1, 6, 13, 20, 27));
     await t.controls.clock.advanceHours(24);
     await Promise.all([t.settle(), t.settle()]);
     expect(await orders()).toMatchObject([{}, { serviceByDate: t.day(5), status: 'scheduled' }]);
@@ -140,6 +141,24 @@ describe('a repeat plan', () => {
       plan,
     ]);
     await ended({ customer, path: `/plans/${plan.id}` });
+  });
+
+  it('follows the last choice of rhythm while the first hold is in doubt', async () => {
+    const [fortnightly, once] = [await t.aCustomer(), await t.aCustomer()];
+    await t.standIn.setMode('lose-reply');
+    for (const customer of [fortnightly, once])
+      expect((await customer.post('/plans', customer.booking({ everyWeeks: 1 }))).status).toBe(503);
+    await t.standIn.setMode('approve');
+
+    const plan = await ok(fortnightly.post('/plans', fortnightly.booking({ everyWeeks: 2 })));
+    expect(plan.everyWeeks).toBe(2);
+    expect(datesOf(plan)).toEqual(days(3, 17, 31, 45));
+    await ended({ customer: fortnightly, path: `/plans/${plan.id}` });
+
+    await once.book();
+    await t.settle();
+    expect((await ok(once.get('/plans'))).items).toMatchObject([{ status: 'ended' }]);
+    expect((await ok(once.get('/orders'))).items).toMatchObject([{ status: 'scheduled', planId: null }]);
   });
 
   it('waits for a card and a yes when imported', async () => {
