@@ -4,8 +4,8 @@ import { defineConfig } from 'vitest/config';
 const [all, once, postgresOnly] = ['', '.once', '.postgres'].map((mark) => `server/**/*${mark}.test.ts`);
 
 const projects = [
-  { name: 'domain', include: ['domain/**/*.test.ts'] },
-  { name: 'app', include: ['app/checks/*.test.ts'] },
+  { name: 'domain', include: ['domain/**/*.test.ts'], isolate: true },
+  { name: 'app', include: ['app/checks/*.test.ts'], isolate: true },
   { name: 'server', include: [once, '{bench,scripts}/**/*.test.ts'] },
   {
     name: 'server-pglite',
@@ -18,6 +18,8 @@ const projects = [
 
 export default defineConfig({
   test: {
+    // Loading the server afresh for each file would take longer than most files' tests.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 120_000,
     env: { METADATA_SERVER_DETECTION: 'none' },

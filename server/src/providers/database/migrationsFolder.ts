@@ -1,6 +1,8 @@
-import { fileURLToPath } from 'node:url';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
 
 /** Resolved through package.json, so that it holds from the source and from the bundle alike. */
-export const migrationsFolder = fileURLToPath(
-  new URL('..', import.meta.resolve('#migrations/meta/_journal.json')),
+export const migrationsFolder = join(
+  createRequire(import.meta.url).resolve('#migrations/meta/_journal.json'),
+  '../..',
 );
