@@ -46,6 +46,8 @@ export const orderListItemSchema = orderSchema
     address: true,
     services: true,
     serviceByDate: true,
+    completedAt: true,
+    timeZone: true,
     paymentDueCents: true,
   })
   .extend({ totalCents: centsSchema, customer: personSchema });

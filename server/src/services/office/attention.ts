@@ -6,7 +6,6 @@ import { z } from 'zod';
 import type { Caller } from '../../types/caller.ts';
 import type { Queryable } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
-import { users } from '../../types/tables/auth.ts';
 import { orderFlags, orders } from '../../types/tables/orders.ts';
 import { audit } from '../http/audit.ts';
 import { isRepeat } from '../http/intents.ts';
@@ -38,7 +37,6 @@ export async function listFlaggedOrders(db: Queryable, query: PageQuery & { flag
     .select({ ...orderListColumns, first: flagged.first, flags: flagged.flags, flaggedAt: flagged.flaggedAt })
     .from(flagged)
     .innerJoin(orders, eq(orders.id, flagged.orderId))
-    .innerJoin(users, eq(users.id, orders.customerId))
     .orderBy(flagged.first);
   const items = rows.map((row) => ({ ...row, flaggedAt: row.flaggedAt!.toISOString() }));
   return toPage(items, query, (order) => order.first);

@@ -1,16 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { users } from '../../types/tables/auth.ts';
 import { orders } from '../../types/tables/orders.ts';
+import { columnsOf, isoInstant } from '../http/sqlJson.ts';
 
-/** An order as the office's lists show it, from `orders` joined to its customer. */
+/** An order as the office's lists show it. The name is a subquery, since a join may read every customer. */
 export const orderListColumns = {
-  id: orders.id,
-  number: orders.number,
-  status: orders.status,
-  address: orders.address,
-  services: orders.services,
-  serviceByDate: orders.serviceByDate,
-  paymentDueCents: orders.paymentDueCents,
+  ...columnsOf(orders, 'id', 'number', 'status', 'address', 'services', 'serviceByDate', 'paymentDueCents'),
+  timeZone: orders.timeZone,
+  completedAt: isoInstant(orders.completedAt),
   totalCents: sql<number>`coalesce(${orders.billedTotalCents}, ${orders.totalCents})`,
-  customer: { id: users.id, name: users.name },
+  customer: {
+    id: orders.customerId,
+    name: sql<string>`(select name from users where users.id = orders.customer_id)`,
+  },
 };

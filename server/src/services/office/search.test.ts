@@ -121,21 +121,37 @@ test('a deleted yard finds its orders, but no longer its customer', async () => 
   expect(await ordersFor({ q: 'jose cedar' })).toEqual([rental.id]);
 });
 
+test('a changed phone or address is found by its new words alone', async () => {
+  await ok(agent.patch(`/office/customers/${dana.id}`, { phone: '737 555 0199' }));
+  await ok(dana.patch(`/yards/${dana.yard.id}`, { line2: 'Garage' }));
+  expect([await namesFor('0199 garage'), await namesFor('0102')]).toEqual([['dana Whitfield'], []]);
+});
+
+test('an order is found behind any number of newer ones', async () => {
+  const columns =
+    sql.raw(`status, customer_id, yard_id, created_at, region, time_zone, size_tier, services, lines,
+    rate_basis_points, subtotal_cents, tax_cents, total_cents, work_minutes, earliest_date, service_by_date, payment_method_id`);
+  await t.deps.db.execute(sql`
+    insert into orders (${columns}) select ${columns} from orders, generate_series(1, 120) where id = ${second.id}`);
+  expect(await ordersFor({ q: 'dana' })).toEqual([danas.id]);
+  expect(await ordersFor({ q: 'cedar' })).toEqual([rental.id]);
+  expect(await ordersFor({ q: 'dana', show: 'cancelled' })).toEqual([]);
+});
+
 test('words that a great many share find the same, a page at a time', async () => {
   await t.deps.db.execute(sql`
-    with added as (
-      insert into users (role, name, created_at)
-      select 'homeowner', 'Whitney ' || n, now() from generate_series(2001, 3100) as n returning id)
-    insert into yards (owner_id, line1, city, region, postal_code, size_tier, created_at)
-    select id, '1 Cedar Way', 'Dallas', 'TX', '75201', 'small', now() from added limit 1050`);
-  const one = await search('customers', { q: 'whit', limit: 2 });
-  const two = await search('customers', { q: 'whit', limit: 1, cursor: one.nextCursor });
-  expect([...one.items, ...two.items].map(({ name }) => name)).toEqual([
-    'dana Whitfield',
-    'Whitney 2001',
-    'Whitney 2002',
-  ]);
-  expect((await namesFor('cedar'))[0]).toMatch(/^Whitney/);
+    insert into users (role, name, created_at)
+    select 'homeowner', 'Whitney Cedar ' || n, now() from generate_series(2001, 3001) as n`);
+  for (const q of ['whit', 'whit c']) {
+    const one = await search('customers', { q, limit: 2 });
+    const two = await search('customers', { q, limit: 1, cursor: one.nextCursor });
+    expect([...one.items, ...two.items].map(({ name }) => name)).toEqual([
+      'dana Whitfield',
+      'Whitney Cedar 2001',
+      'Whitney Cedar 2002',
+    ]);
+  }
+  expect((await namesFor('cedar'))[0]).toBe('Whitney Cedar 2001');
   expect(await ordersFor({ q: 'whit' })).toEqual([danas.id]);
   expect(await ordersFor({ q: 'cedar' })).toEqual([rental.id]);
 });

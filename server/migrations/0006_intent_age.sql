@@ -1,0 +1,2 @@
+ALTER TABLE "intents" ADD COLUMN "claimed_at" timestamp (3) with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
+CREATE INDEX "intents_claimed_at_index" ON "intents" USING btree ("claimed_at");

@@ -1,0 +1,52 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../../types/database.ts';
+import { prepared } from '../http/prepared.ts';
+
+const phoneLike = /^[\d\s().+\-–]+$/;
+const mostPieces = 8;
+
+/** Up to this many matches are fetched. More are so common that walking the list in its order soon fills a page. */
+const mostFetched = 1000;
+
+/** The number in "1042", "#1042" or "order 1042". */
+export function orderNumberIn(typed: string) {
+  const digits = /^(?:order|pedido)?\s*#?\s*(\d{1,9})$/i.exec(typed)?.[1];
+  return digits ? Number(digits) : undefined;
+}
+
+/** Phones and ZIPs are kept as bare digits, so the digits alone find one however it is typed. */
+function piecesOf(typed: string) {
+  const digits = typed.replace(/\D/g, '');
+  if (phoneLike.test(typed) && digits.length >= 7 && !/^(\d+ \d{5}|\d{5}-\d{4})$/.test(typed))
+    return [digits];
+  return typed
+    .replace(/\b(\d{5})-\d{4}\b/, '$1')
+    .split(/[\s,<>]+/)
+    .map((piece) => (/^\(?\d{3}[).-][\d.-]*$/.test(piece) ? piece.replace(/\D/g, '') : piece))
+    .filter(Boolean)
+    .slice(0, mostPieces);
+}
+
+const selectWords = prepared('select_typed_words', (db) =>
+  db.select({ word: sql<string>`word` }).from(sql`
+    unnest(${sql.placeholder('pieces')}::text[]) as piece,
+    unnest(case when piece like '_%@%' then array[search_fold(piece)] else search_words(piece) end) as word`),
+);
+
+/** The database splits and folds them, just as it did the words that it stored. An email stays one word. */
+export const wordsIn = async (db: Queryable, typed: string) =>
+  (await selectWords(db, { pieces: piecesOf(typed) })).map(({ word }) => word);
+
+const quoted = (term: string) => `'${term.replace(/['\\]/g, '$&$&')}'`;
+
+/** Picks the `search_entries` in which each of the words begins a word of the contact details or the address. */
+export function matching(words: string[], { exceptNamesThatBeginSo = false } = {}): SQL {
+  const unwanted = exceptNamesThatBeginSo ? words.map((word) => `!${quoted(` ${word}`)}`) : [];
+  return sql`terms @@ ${[...words.map(quoted), ...unwanted].join(' & ')}::tsquery`;
+}
+
+/** Opens a query with `fetched`, which holds all the matches unless `fetchedAll` is false. */
+export const withFetched = (matches: SQL) => sql`with fetched as (
+  select customer_id, yard_id, is_listed, sort_name from search_entries where ${matches} limit ${mostFetched + 1})`;
+
+export const fetchedAll = sql`(select count(*) <= ${mostFetched} from fetched)`;
