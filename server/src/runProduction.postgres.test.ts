@@ -48,6 +48,7 @@ describe('lawn serve', () => {
       .trim()
       .split('\n')
       .map((line) => JSON.parse(line));
+  const readMetrics = async () => (await fetch(`http://127.0.0.1:${settings.METRICS_PORT}/metrics`)).text();
   const signUp = (email, from) =>
     api.call(
       'POST',
@@ -107,12 +108,21 @@ describe('lawn serve', () => {
   });
 
   test('serves metrics on their own port only', async () => {
-    const metrics = await (await fetch(`http://127.0.0.1:${settings.METRICS_PORT}/metrics`)).text();
+    const metrics = await readMetrics();
     expect(metrics).toContain(
       'lawn_request_duration_seconds_count{method="GET",route="/api/me",status="200"} 1',
     );
     expect(metrics).toContain('lawn_database_up 1');
     expect(await (await fetch(`${serving.url}/metrics`)).text()).not.toContain('lawn_database_up');
+  });
+
+  test('its metrics show that mail is failing', async () => {
+    const staff = ['staff', 'add', '--role', 'agent', '--name', 'Sam Ortiz', '--email', 'sam@example.com'];
+    expect(await runProcess([lawnSource, ...staff], settings)).toMatchObject({ exitCode: 0 });
+    await vi.waitFor(
+      async () => expect(await readMetrics()).toContain('lawn_jobs_waiting{kind="delivery"} 1'),
+      10_000,
+    );
   });
 
   test('recovers when every database connection is cut', async () => {

@@ -1,6 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Db } from './database.ts';
-import type { DispatchProviders } from './dispatch.ts';
+import type { Weather } from './dispatch.ts';
 import type { JobQueue } from './jobs.ts';
 import type { Messaging } from './messaging.ts';
 import type { Geocoder, TimeZones } from './places.ts';
@@ -10,14 +10,14 @@ import type { Settings } from './settings.ts';
 export type Clock = { now(): Date };
 
 /** The outside world, as services receive it. */
-export type Deps = Messaging &
-  DispatchProviders & {
-    settings: Settings;
-    log: FastifyBaseLogger;
-    clock: Clock;
-    db: Db;
-    jobs: JobQueue;
-    processor: Processor;
-    geocoder: Geocoder;
-    timeZones: TimeZones;
-  };
+export type Deps = Messaging & {
+  settings: Settings;
+  log: FastifyBaseLogger;
+  clock: Clock;
+  db: Db;
+  jobs: JobQueue;
+  processor: Processor;
+  geocoder: Geocoder;
+  timeZones: TimeZones;
+  weather: Weather;
+};

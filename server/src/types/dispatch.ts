@@ -3,6 +3,3 @@ import type { Point } from '@lawn/domain/types/address';
 
 /** Throws when no fresh forecast can be had. */
 export type Weather = { rainChances(point: Point): Promise<RainChances> };
-
-/** What dispatch needs from outside, gathered so that the wiring passes it as one. */
-export type DispatchProviders = { weather: Weather };

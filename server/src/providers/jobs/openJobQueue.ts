@@ -43,31 +43,28 @@ export async function openJobQueue({ embedded, executeSql }: Database, log: Log)
   // Fills pg-boss's cache of queues, which must not be read from inside a caller's transaction.
   await boss.insert(QUEUE, []);
 
-  const runningIds = async () => {
-    const { rows } = await executeSql("select id from pgboss.job where name = $1 and state = 'active'", [
-      QUEUE,
-    ]);
-    return (rows as { id: string }[]).map(({ id }) => id);
-  };
+  const query = async <Row>(text: string) => (await executeSql(text, [QUEUE])).rows as Row[];
+
   // No other process can have the embedded database, so whatever seems to be running was cut short.
-  const cutShort = embedded ? await runningIds() : [];
-  if (cutShort.length > 0) await boss.fail(QUEUE, cutShort);
+  const cutShort = embedded
+    ? await query<{ id: string }>("select id from pgboss.job where name = $1 and state = 'active'")
+    : [];
+  if (cutShort.length > 0)
+    await boss.fail(
+      QUEUE,
+      cutShort.map(({ id }) => id),
+    );
 
   let lastTurn = 0;
   const nextTurn = () => (lastTurn = Math.max(lastTurn + 1, Date.now() * 1000));
 
-  /** Runs one batch of the most urgent lane that has any, and gives its results. */
-  async function runNextBatch(run: Run): Promise<JobResult[]> {
-    for (const lane of lanes) {
-      const batch = await boss.fetch<Stored>(QUEUE, fetchOptions(lane));
-      if (batch.length === 0) continue;
-      const results = await runBatch(lane, batch, run, log);
-      const [completed, failed] = [idsWith('completed', results), idsWith('failed', results)];
-      if (completed.length > 0) await boss.complete(QUEUE, completed);
-      if (failed.length > 0) await boss.fail(QUEUE, failed);
-      return results;
-    }
-    return [];
+  /** Runs a batch outside the workers, and gives its results. */
+  async function fetchAndRun(lane: Lane, run: Run): Promise<JobResult[]> {
+    const results = await runBatch(lane, await boss.fetch<Stored>(QUEUE, fetchOptions(lane)), run, log);
+    const [completed, failed] = [idsWith('completed', results), idsWith('failed', results)];
+    if (completed.length > 0) await boss.complete(QUEUE, completed);
+    if (failed.length > 0) await boss.fail(QUEUE, failed);
+    return results;
   }
 
   return {
@@ -99,16 +96,19 @@ export async function openJobQueue({ embedded, executeSql }: Database, log: Log)
 
     async drain(run) {
       // Backoff follows the database's clock, which neither the demo nor a test can move.
-      await executeSql("update pgboss.job set start_after = now() where name = $1 and state = 'retry'", [
-        QUEUE,
-      ]);
+      await query("update pgboss.job set start_after = now() where name = $1 and state = 'retry'");
       for (let done = 0; ;) {
-        const othersRunning = (await runningIds()).length > 0;
-        const results = await runNextBatch(run);
+        const unfinished = await query<{ priority: number; state: string }>(`
+          select distinct priority, state from pgboss.job
+          where name = $1 and (state = 'active' or (state < 'active' and start_after <= now()))`);
+        if (unfinished.length === 0) return done;
+        const lane = lanes.find((it) =>
+          unfinished.some(({ priority, state }) => priority === it.priority && state !== 'active'),
+        );
+        const results = lane ? await fetchAndRun(lane, run) : [];
         done += idsWith('completed', results).length;
-        if (results.length > 0) continue;
-        if (!othersRunning && (await runningIds()).length === 0) return done;
-        await sleep(25);
+        // What is left is in a worker's hands.
+        if (results.length === 0) await sleep(25);
       }
     },
 
