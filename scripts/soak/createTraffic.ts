@@ -92,7 +92,7 @@ export async function createTraffic(urls: string[], pauseMs: number) {
         cursor = page.nextCursor as string | null;
       }
       for (const id of new Set([...orders.keys(), ...stored.keys()])) {
-        const [expected, found] = [orders.get(id), stored.get(id)?.replace('refunded', 'completed')];
+        const [expected, found] = [orders.get(id), stored.get(id)];
         if (expected !== found) losses.push(`Order ${id} was acknowledged as ${expected} and is ${found}`);
       }
       const thread = (await api.ok('GET', `/tickets/${ticketId}`)).messages.map(

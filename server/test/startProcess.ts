@@ -16,6 +16,7 @@ function spawnNode(args: string[], settings: Settings) {
     HOME,
     TMPDIR,
     METADATA_SERVER_DETECTION: 'none',
+    NODE_COMPILE_CACHE: join(import.meta.dirname, '../../.cache/node'),
     PORT: '0',
     ...settings,
   } as NodeJS.ProcessEnv;
