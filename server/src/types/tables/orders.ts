@@ -114,6 +114,9 @@ export const orders = pgTable(
     index('orders_cancelled')
       .on(t.number)
       .where(sql`${t.status} = 'cancelled'`),
+    index('orders_upcoming')
+      .on(t.number)
+      .where(sql`${t.status} in ('scheduled', 'rescheduled', 'in_progress')`),
     index('orders_unfinished_jobs')
       .on(t.mowerId, t.serviceByDate)
       .where(sql`${t.status} in ('scheduled', 'rescheduled', 'in_progress')`),

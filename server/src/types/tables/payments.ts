@@ -59,6 +59,12 @@ export const payments = pgTable(
     index()
       .on(t.capturedAt)
       .where(sql`${t.capturedAt} is not null`),
+    index('tips_by_time')
+      .on(t.capturedAt)
+      .where(sql`${t.kind} = 'tip'`),
+    index()
+      .on(t.processorTxnId)
+      .where(sql`${t.processorTxnId} is not null`),
     check('refunded_within_amount', sql`${t.refundedCents} between 0 and ${t.amountCents}`),
   ],
 );

@@ -28,6 +28,7 @@ export const tickets = pgTable(
   (t) => [
     index().on(t.userId, t.lastMessageAt),
     index().on(t.status, t.lastMessageAt, t.id),
+    index().on(t.kind, t.status, t.lastMessageAt, t.id),
     index('tickets_waiting')
       .on(t.waitingSince, t.id)
       .where(sql`${t.status} = 'open'`),
