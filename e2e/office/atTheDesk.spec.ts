@@ -41,14 +41,21 @@ test.describe('on a desktop', () => {
     await agree(page, 'Discard');
     await expect(button(page, 'New customer')).toBeFocused();
 
+    await page.getByLabel('Name, phone, email or address').fill('Wanda Unknown');
+    await expect(shown(page, 'Nobody matches')).toBeVisible();
     await button(page, 'New customer').click();
+    await expect(name).toHaveValue('Wanda Unknown');
     await page.getByLabel('Phone', { exact: true }).fill('971.555.0177');
     await expect(shown(page, 'Wanda Known already has this number.')).toBeVisible();
     await agree(page, 'Open their page');
     await expect(page).toHaveURL(`/office/customers/${known.id}`);
   });
 
-  test('tax rates are listed by the names of their states', async ({ page, api, signIn }) => {
+  test('tax rates are listed and found by state, and not replaced unawares', async ({
+    page,
+    api,
+    signIn,
+  }) => {
     await signIn(await api.signIn('agent'), '/office/prices');
     await expect(page.getByText(/^A(labama|laska|rizona|rkansas)$/)).toHaveText([
       'Alabama',
@@ -56,5 +63,15 @@ test.describe('on a desktop', () => {
       'Arizona',
       'Arkansas',
     ]);
+    await page.getByLabel('State or ZIP').fill('tx');
+    await expect(button(page, 'Tax in Texas')).toBeVisible();
+
+    await button(page, 'Add a tax rate').click();
+    await button(page, /^State:/).click();
+    await page.getByRole('radio', { name: 'Texas' }).click();
+    const warning = shown(page, 'This replaces the 8.25% set for Texas.');
+    await expect(warning).toBeVisible();
+    await page.getByLabel('ZIP code (optional)').fill('78704');
+    await expect(warning).toBeHidden();
   });
 });

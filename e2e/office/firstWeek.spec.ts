@@ -91,14 +91,15 @@ test("an owner's first week, from an empty database", async ({ page, api, demo, 
     await sees('3 of 4 steps done');
 
     await press(/^Invite your first Mower/);
-    await button(page, 'Invite a Mower').first().click();
+
     await fill('Name', 'Marco Reyes');
     await fill('Email', 'marco@example.com');
     await press('Send invitation');
     await sees('Invitation sent to marco@example.com');
     for (const name of ['Nell', 'Otis', 'Pia', 'Quin'])
       await office.ok('POST', '/mowers', { name: `${name} Green`, email: `${name}@example.com` });
-    await page.goto('/office/setup');
+    await openSection('Prices and area');
+    await press('Set-up checklist');
     await sees('You can take bookings');
   });
 
@@ -157,7 +158,7 @@ test("an owner's first week, from an empty database", async ({ page, api, demo, 
 
   await test.step('Tuesday: books for a caller who has no email', async () => {
     await wakeOn(tuesday);
-    await page.goto('/office/customers');
+    await openSection('Customers');
     await press('New customer');
     await fill('Name', 'Walter Brandt');
     await fill('Phone', '(737) 555-0142');
@@ -226,7 +227,7 @@ test("an owner's first week, from an empty database", async ({ page, api, demo, 
       (await api.outbox(neighbourEmail)).filter(({ channel }) => channel === 'email').length;
     const mailBefore = await mailCount();
 
-    await page.goto('/office/board');
+    await openSection('Board');
     await sees(formatDay(day, 'en', 'long'));
     await press('Rain out this day');
     await press('Rain out and tell customers');
@@ -247,7 +248,7 @@ test("an owner's first week, from an empty database", async ({ page, api, demo, 
   await test.step('Friday: the work is done and paid for, and the books and the audit trail agree', async () => {
     const thisWeek = await upcoming();
     await wakeOn(friday);
-    await page.goto('/office/orders');
+    await openSection('Orders');
     await fill('Name, phone, address or number', 'dogwood');
     await press(/Walter Brandt/);
     await press('Start for Mower');

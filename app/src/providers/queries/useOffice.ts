@@ -15,7 +15,7 @@ import { useWrite } from '../api/useWrite';
 
 export const useSetup = () => useApiQuery<Setup>('/office/setup', { pollMs: 60_000 });
 
-export const useOfficeCounts = () => useApiQuery<OfficeCounts>('/office/counts', { pollMs: 10_000 });
+export const useOfficeCounts = (pollMs = 10_000) => useApiQuery<OfficeCounts>('/office/counts', { pollMs });
 
 export const useFlaggedOrderCount = () => useOfficeCounts().data?.flaggedOrders;
 
@@ -28,12 +28,8 @@ export const useClearFlags = () =>
   });
 
 /** What was searched for is not kept on the device. */
-export const useOrderSearch = (query: {
-  q?: string;
-  show?: OrderFilter;
-  customerId?: string;
-  limit?: number;
-}) => usePagedQuery<OrderListItem>('/office/orders', { query, keepPrevious: true, persist: !query.q });
+export const useOrderSearch = (query: { q?: string; show?: OrderFilter; customerId?: string }) =>
+  usePagedQuery<OrderListItem>('/office/orders', { query, keepPrevious: true, persist: !query.q });
 
 export const useAuditEntries = (query: { topic?: AuditTopic; subjectId?: string }) =>
   usePagedQuery<AuditEntry>('/office/audit', { query: { ...query, limit: 100 }, keepPrevious: true });

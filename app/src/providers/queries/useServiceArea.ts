@@ -1,5 +1,6 @@
 import type { CompanyInput } from '@lawn/domain/types/company';
 import type { ServedZips, TaxPlace, TaxRate } from '@lawn/domain/types/price';
+import { useEffect } from 'react';
 import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useWrite } from '../api/useWrite';
@@ -7,7 +8,15 @@ import { useWrite } from '../api/useWrite';
 export const useSetCompany = () =>
   useWrite<CompanyInput>((body) => ({ method: 'PUT', path: '/company', body }), { store: '/company' });
 
-export const useTaxRates = () => usePagedQuery<TaxRate>('/tax-rates', { query: { limit: 100 } });
+/** Loads every page, since the rates are sorted and searched by names that the server does not go by. */
+export function useTaxRates() {
+  const rates = usePagedQuery<TaxRate>('/tax-rates', { query: { limit: 100 } });
+  const { hasNextPage, fetchNextPage, data } = rates;
+  useEffect(() => {
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+  }, [hasNextPage, fetchNextPage, data]);
+  return rates;
+}
 
 export const useSetTaxRate = () =>
   useWrite<TaxRate>((body) => ({ method: 'PUT', path: '/tax-rates', body }), { refresh: ['/tax-rates'] });

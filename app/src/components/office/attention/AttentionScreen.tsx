@@ -14,11 +14,11 @@ import { ListScreen } from '../../ui/ListScreen';
 import { Select } from '../../ui/Select';
 import { SplitView } from '../../ui/SplitView';
 import { PinsNotice } from '../customers/PinsNotice';
+import { ClearFlagsButton } from '../orders/ClearFlagsButton';
 import { flagTone } from '../orders/flagTone';
 import { OrderPane } from '../orders/OrderPane';
 import { OrderRow } from '../orders/OrderRow';
 import { dotted } from '../phrases';
-import { ClearSelected } from './ClearSelected';
 
 function ReasonFilter({ flag }: { flag?: Flag }) {
   const t = useFlagsText();
@@ -50,6 +50,9 @@ export function AttentionScreen() {
   /** Null while not selecting. Each is kept as it was seen, so that a flag raised since is not cleared with it. */
   const [selected, setSelected] = useState<FlaggedOrder[] | null>(null);
   const isSelected = (order: FlaggedOrder) => selected?.some(({ id }) => id === order.id) ?? false;
+
+  // Under a filter, the other flags on these orders stay.
+  const toClear = selected?.map(({ id, flags }) => ({ id, flags: flag ? [flag] : flags })) ?? [];
 
   const renderItem = (order: FlaggedOrder) =>
     selected ? (
@@ -101,7 +104,13 @@ export function AttentionScreen() {
         )
       }
       footer={
-        selected && <ClearSelected orders={selected} onlyFlag={flag} onCleared={() => setSelected(null)} />
+        selected && (
+          <ClearFlagsButton
+            label={t('clearMany', { count: toClear.flatMap(({ flags }) => flags).length })}
+            orders={toClear}
+            onCleared={() => setSelected(null)}
+          />
+        )
       }
       query={query}
       renderItem={renderItem}

@@ -28,13 +28,14 @@ function AuditRow({ entry }: { entry: AuditEntry }) {
     subject?.name,
     order && t('order', { number: order.number }),
   );
-  const openCustomer =
-    subject?.role === 'homeowner' ? () => nav.to('Customers', { id: subject.id }) : undefined;
+  const openSubject = subject
+    ? () => nav.to(subject.role === 'mower' ? 'Team' : 'Customers', { id: subject.id })
+    : undefined;
   return (
     <ListItem
       title={t(`action.${entry.action}`)}
       leading={<Avatar name={entry.agentName} />}
-      onPress={order ? () => nav.to('OrderDetail', { id: order.id }) : openCustomer}
+      onPress={order ? () => nav.to('OrderDetail', { id: order.id }) : openSubject}
     >
       {about ? <Text>{about}</Text> : null}
       <Text variant="caption" tone="muted">
@@ -48,9 +49,9 @@ export function AuditScreen() {
   const t = useAuditText();
   const nav = useNav();
   const params = useParams<'Audit'>();
-  const topic = auditTopicSchema.safeParse(params?.topic).data;
-  const subject = useCustomer(params?.subjectId).data;
-  const entries = useAuditEntries({ topic, subjectId: params?.subjectId });
+  const topic = auditTopicSchema.safeParse(params.topic).data;
+  const subject = useCustomer(params.subjectId).data;
+  const entries = useAuditEntries({ topic, subjectId: params.subjectId });
   const topics = [undefined, ...auditTopicSchema.options].map((value) => ({
     value,
     label: t(`topic.${value ?? 'all'}`),
@@ -60,7 +61,7 @@ export function AuditScreen() {
       title={t('title')}
       subtitle={subject ? t('about', { name: subject.name }) : t('subtitle')}
       accessory={
-        params?.subjectId ? (
+        params.subjectId ? (
           <Button
             variant="secondary"
             size="small"

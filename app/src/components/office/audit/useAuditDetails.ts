@@ -5,9 +5,10 @@ import { serviceCodeSchema, type ServicePrice, type TaxRate } from '@lawn/domain
 import { useAuditText } from '../../../providers/language/translations/useAuditText';
 import { useDomainText } from '../../../providers/language/translations/useDomainText';
 import { useFlagsText } from '../../../providers/language/translations/useFlagsText';
-import { useFormats } from '../../../providers/language/useFormats';
+import { useTeamText } from '../../../providers/language/translations/useTeamText';
 import { dotted } from '../phrases';
-import { percentOf, taxPlaceName } from '../prices/taxWording';
+import { taxPlaceName } from '../prices/taxPlaceName';
+import { useOfficeFormats } from '../useOfficeFormats';
 
 const customerFields = ['name', 'phone', 'email', 'language'] as const;
 
@@ -16,7 +17,8 @@ export function useAuditDetails() {
   const t = useAuditText();
   const names = useDomainText();
   const flagNames = useFlagsText();
-  const formats = useFormats();
+  const formats = useOfficeFormats();
+  const team = useTeamText();
 
   return ({ action, details }: AuditEntry): string => {
     const money = (key: string) =>
@@ -39,7 +41,7 @@ export function useAuditDetails() {
       case 'tax_rate_changed':
       case 'tax_rate_removed': {
         const rate = details as TaxRate;
-        return dotted(taxPlaceName(rate), `${formats.number(percentOf(rate.rateBasisPoints), 4)}%`);
+        return dotted(taxPlaceName(rate), formats.percent(rate.rateBasisPoints));
       }
       case 'own_prices_changed':
         return (
@@ -48,6 +50,12 @@ export function useAuditDetails() {
               (code) => money(code) && `${names(`service.${code}`)} ${money(code)}`,
             ),
           ) || t('listPrices')
+        );
+      case 'mower_changed':
+        return dotted(
+          formats.weekdays(String(details.weekdays).split(',').map(Number)),
+          formats.minutes(Number(details.minutesPerDay)),
+          team('payOf', { percent: formats.percent(Number(details.payShareBasisPoints)) }),
         );
       case 'served_zips_changed':
         return t('zips', { count: Number(details.count) });

@@ -1,6 +1,7 @@
 import { addDays } from '@lawn/domain/services/days';
 import { isWet } from '@lawn/domain/services/serviceWindow';
 import type { Board } from '@lawn/domain/types/dispatch';
+import { daySchema } from '@lawn/domain/types/fields';
 import CloudRainIcon from 'lucide-react-native/icons/cloud-rain';
 import RouteIcon from 'lucide-react-native/icons/route';
 import { useState } from 'react';
@@ -57,12 +58,17 @@ export function BoardScreen() {
   const formats = useFormats();
   const nav = useNav();
   const { day, mower } = useParams<'Board'>();
-  const query = useBoard(day);
+  const query = useBoard(daySchema.safeParse(day).data);
   const timeZone = useCompany().data?.timeZone;
   const replan = useWatchedReplan(query.refetch);
   const [rainOutDay, setRainOutDay] = useState<string>();
   const known = query.data;
   const title = known ? formats.day(known.day, 'long') : t('title');
+
+  const showDay = (picked: string) => {
+    if (!replan.isBusy) replan.dismiss();
+    nav.setParams({ day: picked === known?.today ? undefined : picked });
+  };
 
   const actions = known && (
     <Row wrap gap="sm">
@@ -100,11 +106,8 @@ export function BoardScreen() {
       <QueryView query={query}>
         {(board) => (
           <>
+            <WeekStrip board={board} onChange={showDay} />
             <ReplanNews replan={replan} />
-            <WeekStrip
-              board={board}
-              onChange={(picked) => nav.setParams({ day: picked === board.today ? undefined : picked })}
-            />
             {board.rainedOut && board.day >= board.today && <RainedOutBanner day={board.day} />}
             <DayRoutes board={board} mowerId={mower} onMowerChange={(id) => nav.setParams({ mower: id })} />
             <Text variant="caption" tone="muted">

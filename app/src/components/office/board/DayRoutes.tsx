@@ -6,15 +6,13 @@ import { useFormats } from '../../../providers/language/useFormats';
 import { useNav } from '../../../providers/navigation/useNav';
 import { useColors } from '../../../providers/theme/useColors';
 import { useLayout } from '../../../providers/theme/useLayout';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { ListGroup } from '../../ui/ListGroup';
 import { Map } from '../../ui/Map';
 import type { MapRoute } from '../../ui/map/mapScene';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
-import { useShowMore } from '../useShowMore';
+import { ShortList } from '../ShortList';
 import { RouteCard } from './RouteCard';
 import { StopDialog } from './StopDialog';
 import { StopRow } from './StopRow';
@@ -50,7 +48,6 @@ export function DayRoutes({ board, mowerId, onMowerChange }: Props) {
   const [stopId, setStopId] = useState<string>();
   const stop = allStopsOf(board).find(({ orderId }) => orderId === stopId);
   const inTrouble = stopsInTrouble(board);
-  const trouble = useShowMore({ items: inTrouble }, 2);
 
   const routes = useMemo(
     () =>
@@ -66,17 +63,15 @@ export function DayRoutes({ board, mowerId, onMowerChange }: Props) {
 
   const troubleList = inTrouble.length > 0 && (
     <Section title={t('needsALook')}>
-      <ListGroup>
-        {trouble.shown.map((each) => (
-          <StopRow key={each.orderId} stop={each} onPress={() => setStopId(each.orderId)} />
-        ))}
-      </ListGroup>
-      {trouble.showMore && (
-        <Button variant="quiet" size="small" label={t('showMore')} onPress={trouble.showMore} />
-      )}
+      <ShortList items={inTrouble} firstCount={2}>
+        {(each) => <StopRow key={each.orderId} stop={each} onPress={() => setStopId(each.orderId)} />}
+      </ShortList>
     </Section>
   );
-  const dialog = stop && <StopDialog stop={stop} onClose={() => setStopId(undefined)} />;
+  const holder = board.routes.find(({ stops }) => stop && stops.includes(stop));
+  const dialog = stop && (
+    <StopDialog stop={stop} mowerName={holder?.name} onClose={() => setStopId(undefined)} />
+  );
 
   if (routes.length === 0) {
     return (

@@ -4,40 +4,38 @@ import { useToast } from '../../../providers/feedback/useToast';
 import { useBoardText } from '../../../providers/language/translations/useBoardText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { useRainOut, useRainOutPreview } from '../../../providers/queries/useBoard';
-import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { Form } from '../../ui/form/Form';
 import { FormText } from '../../ui/form/FormText';
 import { SubmitButton } from '../../ui/form/SubmitButton';
-import { ListGroup } from '../../ui/ListGroup';
 import { ListItem } from '../../ui/ListItem';
 import { QueryView } from '../../ui/QueryView';
 import { Text } from '../../ui/Text';
-import { useShowMore } from '../useShowMore';
+import { dotted } from '../phrases';
+import { ShortList } from '../ShortList';
 
 function Preview({ jobs, customerCount }: RainOutSummary) {
   const t = useBoardText();
   const formats = useFormats();
-  const { shown, showMore } = useShowMore({ items: jobs }, 4);
+
   if (jobs.length === 0) return <Text>{t('rainOutNothing')}</Text>;
   return (
     <>
       <Text>
         {t('rainOutJobs', { count: jobs.length })} {t('rainOutCustomers', { count: customerCount })}
       </Text>
-      <ListGroup>
-        {shown.map((job) => (
+      <ShortList items={jobs} firstCount={3}>
+        {(job) => (
           <ListItem
             key={job.orderId}
-            title={`${job.customerName} · ${t('order', { number: job.number })}`}
+            title={dotted(job.customerName, t('order', { number: job.number }))}
             subtitle={t('newDate', {
               from: formats.day(job.serviceByDate),
               to: formats.day(job.newServiceByDate),
             })}
           />
-        ))}
-      </ListGroup>
-      {showMore && <Button variant="quiet" size="small" label={t('showMore')} onPress={showMore} />}
+        )}
+      </ShortList>
       <FormText name="note" kind="multiline" label={t('note')} />
     </>
   );

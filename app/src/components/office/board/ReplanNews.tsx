@@ -10,7 +10,8 @@ import type { useWatchedReplan } from './useWatchedReplan';
 export function ReplanNews({ replan }: { replan: ReturnType<typeof useWatchedReplan> }) {
   const t = useBoardText();
   const formats = useFormats();
-  const { isBusy, progressPercent, result } = replan;
+  const { wasAsked, isBusy, progressPercent, last: result } = replan;
+  if (!wasAsked) return null;
   if (isBusy) {
     return (
       <Banner icon={RouteIcon} title={t('replanning')}>

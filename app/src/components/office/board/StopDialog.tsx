@@ -19,7 +19,9 @@ import { ValueRow } from '../../ui/ValueRow';
 import { flagTone } from '../orders/flagTone';
 import { MoveJobDialog } from './MoveJobDialog';
 
-export function StopDialog({ stop, onClose }: { stop: BoardStop; onClose: () => void }) {
+type Props = { stop: BoardStop; mowerName: string | undefined; onClose: () => void };
+
+export function StopDialog({ stop, mowerName, onClose }: Props) {
   const t = useBoardText();
   const flags = useFlagsText();
   const formats = useFormats();
@@ -50,6 +52,7 @@ export function StopDialog({ stop, onClose }: { stop: BoardStop; onClose: () => 
       ))}
       <Card>
         {stop.customerName ? <ValueRow label={t('customer')} value={stop.customerName} /> : null}
+        {mowerName ? <ValueRow label={t('mower')} value={mowerName} /> : null}
         <ValueRow label={t('work')} value={serviceNames(stop.services)} />
         <ValueRow label={t('time')} value={formats.minutes(stop.workMinutes)} />
         <ValueRow label={t('serviceBy')} value={formats.day(stop.serviceByDate)} />

@@ -6,17 +6,12 @@ import { Chip } from '../../ui/Chip';
 import { ListItem } from '../../ui/ListItem';
 import { StatusChip } from '../../ui/StatusChip';
 import { flagTone } from '../orders/flagTone';
+import { dotted } from '../phrases';
 import { troubleOf } from './stopsInTrouble';
 
-export function StopRow({
-  stop,
-  number,
-  onPress,
-}: {
-  stop: BoardStop;
-  number?: number;
-  onPress: () => void;
-}) {
+type Props = { stop: BoardStop; number?: number; onPress: () => void };
+
+export function StopRow({ stop, number, onPress }: Props) {
   const t = useBoardText();
   const flags = useFlagsText();
   const formats = useFormats();
@@ -26,8 +21,8 @@ export function StopRow({
   const status = stop.status === 'scheduled' ? undefined : <StatusChip status={stop.status} />;
   return (
     <ListItem
-      title={number ? `${number} · ${address}` : address}
-      subtitle={[stop.customerName, by].filter(Boolean).join(' · ')}
+      title={dotted(number?.toString(), address)}
+      subtitle={dotted(stop.customerName, by)}
       trailing={trouble ? <Chip tone={flagTone(trouble)} label={flags(`name.${trouble}`)} /> : status}
       onPress={onPress}
     />

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useReplan, useStartReplan } from '../../../providers/queries/useBoard';
 
-/** Any replan's progress, and the result of one that was started from this screen. */
+/** The server also replans by itself. Only a replan that was asked for here has news to show. */
 export function useWatchedReplan(onFinished: () => unknown) {
   const start = useStartReplan();
   const [isWatched, setIsWatched] = useState(false);
@@ -18,7 +18,8 @@ export function useWatchedReplan(onFinished: () => unknown) {
     isBusy: isRunning || start.isPending,
     progressPercent,
     last,
-    result: start.isSuccess && !isRunning ? last : null,
+    wasAsked: start.isPending || start.isSuccess,
     start: () => start.mutate(),
+    dismiss: start.reset,
   };
 }

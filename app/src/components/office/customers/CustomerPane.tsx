@@ -2,7 +2,6 @@ import { dayAt } from '@lawn/domain/services/days';
 import type { Customer } from '@lawn/domain/types/office';
 import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
 import ScrollTextIcon from 'lucide-react-native/icons/scroll-text';
-import { useState } from 'react';
 import { useToast } from '../../../providers/feedback/useToast';
 import { useCommonText } from '../../../providers/language/translations/useCommonText';
 import { useCustomersText } from '../../../providers/language/translations/useCustomersText';
@@ -11,7 +10,6 @@ import { useNav } from '../../../providers/navigation/useNav';
 import { useCompany } from '../../../providers/queries/useCompany';
 import { useCustomer, useInviteCustomer } from '../../../providers/queries/useCustomers';
 import { ActingForContext } from '../../../providers/session/useActingFor';
-import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
@@ -19,10 +17,15 @@ import { QueryView } from '../../ui/QueryView';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { DialogButton } from '../DialogButton';
 import { CallButton } from './CallButton';
-import { EditCustomerDialog } from './customerDialogs';
-import { CustomerCards, CustomerOrders, CustomerPlans, CustomerTickets } from './customerSections';
+import { CustomerCards } from './CustomerCards';
+import { CustomerOrders } from './CustomerOrders';
+import { CustomerPlans } from './CustomerPlans';
+import { CustomerTickets } from './CustomerTickets';
 import { CustomerYards } from './CustomerYards';
+import { EditCustomerDialog } from './EditCustomerDialog';
+import { PaymentDueNotice } from './PaymentDueNotice';
 
 function reachOf({ usesApp, email, invitedAt }: Customer) {
   if (usesApp) return 'usesApp';
@@ -35,7 +38,7 @@ function Contact({ customer }: { customer: Customer }) {
   const common = useCommonText();
   const toast = useToast();
   const invite = useInviteCustomer(customer.id);
-  const [isEditing, setIsEditing] = useState(false);
+
   const { email, phone, usesApp } = customer;
   return (
     <Card gap="md">
@@ -46,13 +49,9 @@ function Contact({ customer }: { customer: Customer }) {
       </Row>
       <Row wrap stacks gap="sm">
         {phone && <CallButton phone={phone} />}
-        <Button
-          variant="secondary"
-          size="small"
-          label={common('edit')}
-          aria-label={t('editTitle')}
-          onPress={() => setIsEditing(true)}
-        />
+        <DialogButton variant="secondary" label={common('edit')} aria-label={t('editTitle')}>
+          {(close) => <EditCustomerDialog customer={customer} onClose={close} />}
+        </DialogButton>
         {email && !usesApp && (
           <Button
             writes
@@ -64,7 +63,6 @@ function Contact({ customer }: { customer: Customer }) {
           />
         )}
       </Row>
-      {isEditing && <EditCustomerDialog customer={customer} onClose={() => setIsEditing(false)} />}
     </Card>
   );
 }
@@ -91,13 +89,7 @@ function CustomerPage({ id }: { id: string }) {
       <QueryView query={query}>
         {(customer) => (
           <>
-            {customer.paymentDueCents > 0 && (
-              <Banner
-                tone="danger"
-                title={t('owes', { amount: formats.money(customer.paymentDueCents) })}
-                message={t('owesMessage')}
-              />
-            )}
+            {customer.paymentDueCents > 0 && <PaymentDueNotice customer={customer} />}
             <Contact customer={customer} />
             <CustomerYards />
             <CustomerPlans />

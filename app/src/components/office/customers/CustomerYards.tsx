@@ -1,6 +1,5 @@
 import type { Yard } from '@lawn/domain/types/yard';
 import PlusIcon from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useCommonText } from '../../../providers/language/translations/useCommonText';
 import { useCustomersText } from '../../../providers/language/translations/useCustomersText';
 import { useDomainText } from '../../../providers/language/translations/useDomainText';
@@ -14,6 +13,7 @@ import { QueryView } from '../../ui/QueryView';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { DialogButton } from '../DialogButton';
 import { addressLine, dotted } from '../phrases';
 import { OwnPricesDialog } from './OwnPricesDialog';
 
@@ -23,7 +23,7 @@ function YardCard({ yard }: { yard: Yard }) {
   const names = useDomainText();
   const formats = useFormats();
   const nav = useNav();
-  const [isPricing, setIsPricing] = useState(false);
+
   const address = yard.line1;
   const ownPrices = yard.ownPrices.map(
     (line) => `${names(`service.${line.serviceCode}`)} ${formats.money(line.priceCents)}`,
@@ -47,15 +47,10 @@ function YardCard({ yard }: { yard: Yard }) {
           aria-label={t('editYard', { address })}
           onPress={() => nav.to('EditYard', { id: yard.id })}
         />
-        <Button
-          variant="secondary"
-          size="small"
-          label={t('ownPrices')}
-          aria-label={t('ownPricesOf', { address })}
-          onPress={() => setIsPricing(true)}
-        />
+        <DialogButton variant="secondary" label={t('ownPrices')} aria-label={t('ownPricesOf', { address })}>
+          {(close) => <OwnPricesDialog yard={yard} onClose={close} />}
+        </DialogButton>
       </Row>
-      {isPricing && <OwnPricesDialog yard={yard} onClose={() => setIsPricing(false)} />}
     </Card>
   );
 }

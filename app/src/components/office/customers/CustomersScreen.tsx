@@ -16,18 +16,13 @@ import { ListScreen } from '../../ui/ListScreen';
 import { SplitView } from '../../ui/SplitView';
 import { Text } from '../../ui/Text';
 import { SearchField } from '../SearchField';
-import { NewCustomerDialog } from './customerDialogs';
 import { CustomerPane } from './CustomerPane';
+import { NewCustomerDialog } from './NewCustomerDialog';
 import { PinsNotice } from './PinsNotice';
 
-function CustomerRow({
-  customer,
-  ...props
-}: {
-  customer: CustomerListItem;
-  selected: boolean;
-  onPress: () => void;
-}) {
+type RowProps = { customer: CustomerListItem; selected: boolean; onPress: () => void };
+
+function CustomerRow({ customer, ...props }: RowProps) {
   const t = useCustomersText();
   const { name, phone, email, address, yardCount } = customer;
   return (
@@ -109,7 +104,13 @@ export function CustomersScreen() {
         placeholder={customers.items?.length ? <EmptyState art="people" title={t('pick')} /> : null}
         onClose={() => nav.setParams({ id: undefined })}
       />
-      {isAdding && <NewCustomerDialog onOpen={open} onClose={() => setIsAdding(false)} />}
+      {isAdding && (
+        <NewCustomerDialog
+          failedSearch={customers.items?.length === 0 ? q : ''}
+          onOpen={open}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
     </>
   );
 }

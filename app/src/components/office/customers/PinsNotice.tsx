@@ -4,6 +4,13 @@ import { useNav } from '../../../providers/navigation/useNav';
 import { useOfficeCounts } from '../../../providers/queries/useOffice';
 import { Banner } from '../../ui/Banner';
 
+/** While the count goes down, it is worth asking for more often. */
+function FindingPins() {
+  const t = useCustomersText();
+  const count = useOfficeCounts(1500).data?.pinsBeingFound ?? 0;
+  return <Banner icon={MapPinIcon} message={t('pinsBeingFound', { count })} />;
+}
+
 export function PinsNotice() {
   const t = useCustomersText();
   const nav = useNav();
@@ -18,9 +25,7 @@ export function PinsNotice() {
           action={{ label: t('placePins'), onPress: () => nav.to('Pins') }}
         />
       )}
-      {pinsBeingFound > 0 && (
-        <Banner icon={MapPinIcon} message={t('pinsBeingFound', { count: pinsBeingFound })} />
-      )}
+      {pinsBeingFound > 0 && <FindingPins />}
     </>
   );
 }

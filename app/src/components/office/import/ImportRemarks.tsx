@@ -1,26 +1,21 @@
 import type { ImportRemark } from '@lawn/domain/types/customerImport';
 import { useImportText } from '../../../providers/language/translations/useImportText';
-import { Button } from '../../ui/Button';
-import { ListGroup } from '../../ui/ListGroup';
 import { ListItem } from '../../ui/ListItem';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { useShowMore } from '../useShowMore';
+import { ShortList } from '../ShortList';
 
 function RemarkList({ remarks, firstCount }: { remarks: ImportRemark[]; firstCount: number }) {
   const t = useImportText();
-  const { shown, showMore } = useShowMore({ items: remarks }, firstCount);
+
   return (
-    <>
-      <ListGroup>
-        {shown.map(({ row, kind, message }, index) => (
-          <ListItem key={index} title={t('row', { row })} tone={kind === 'error' ? 'danger' : undefined}>
-            <Text>{message}</Text>
-          </ListItem>
-        ))}
-      </ListGroup>
-      {showMore && <Button variant="quiet" label={t('more')} onPress={showMore} />}
-    </>
+    <ShortList items={remarks} firstCount={firstCount}>
+      {({ row, kind, message }, index) => (
+        <ListItem key={index} title={t('row', { row })} tone={kind === 'error' ? 'danger' : undefined}>
+          <Text>{message}</Text>
+        </ListItem>
+      )}
+    </ShortList>
   );
 }
 

@@ -4,13 +4,11 @@ import { useDomainText } from '../../../providers/language/translations/useDomai
 import { useImportText } from '../../../providers/language/translations/useImportText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { useServiceNames } from '../../booking/useServiceNames';
-import { Button } from '../../ui/Button';
-import { ListGroup } from '../../ui/ListGroup';
 import { ListItem } from '../../ui/ListItem';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { addressLine, dotted } from '../phrases';
-import { useShowMore } from '../useShowMore';
+import { ShortList } from '../ShortList';
 
 function RowAsRead({ row }: { row: ImportRow }) {
   const t = useImportText();
@@ -42,16 +40,13 @@ function RowAsRead({ row }: { row: ImportRow }) {
 
 export function ImportRows({ rows }: { rows: ImportRow[] }) {
   const t = useImportText();
-  const { shown, showMore } = useShowMore({ items: rows }, 10);
+
   if (rows.length === 0) return null;
   return (
     <Section title={t('rows')}>
-      <ListGroup>
-        {shown.map((row) => (
-          <RowAsRead key={row.row} row={row} />
-        ))}
-      </ListGroup>
-      {showMore && <Button variant="quiet" label={t('more')} onPress={showMore} />}
+      <ShortList items={rows} firstCount={10}>
+        {(row) => <RowAsRead key={row.row} row={row} />}
+      </ShortList>
     </Section>
   );
 }

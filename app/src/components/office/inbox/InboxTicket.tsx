@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { useLiveTicket } from '../../../providers/chat/useLiveTicket';
 import { useToast } from '../../../providers/feedback/useToast';
 import { useInboxText } from '../../../providers/language/translations/useInboxText';
+import { useOrderToolsText } from '../../../providers/language/translations/useOrderToolsText';
+import { useOrder } from '../../../providers/queries/useOrders';
 import { useCloseTicket, useReply } from '../../../providers/queries/useTickets';
 import { makeStyles } from '../../../providers/theme/makeStyles';
 import { space } from '../../../providers/theme/tokens';
@@ -14,18 +16,34 @@ import { Conversation } from '../../support/Conversation';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { ListItem } from '../../ui/ListItem';
+import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Scroll } from '../../ui/Scroll';
+import { Section } from '../../ui/Section';
+import { StatusChip } from '../../ui/StatusChip';
 import { CustomerSummary } from '../customers/CustomerSummary';
-import { OrderTools } from '../orders/OrderTools';
+import { OrderWorkbench } from '../orders/OrderWorkbench';
 
 const minWidthForBoth = 680;
+
+function TicketOrder({ orderId }: { orderId: string }) {
+  const t = useOrderToolsText();
+  return (
+    <QueryView query={useOrder(orderId)}>
+      {(order) => (
+        <Section title={t('order', { number: order.number })} action={<StatusChip status={order.status} />}>
+          <OrderWorkbench order={order} />
+        </Section>
+      )}
+    </QueryView>
+  );
+}
 
 function CustomerAndOrder({ ticket }: { ticket: Ticket }) {
   return (
     <>
       <CustomerSummary isNarrow customerId={ticket.userId} />
-      {ticket.orderId && <OrderTools orderId={ticket.orderId} />}
+      {ticket.orderId && <TicketOrder orderId={ticket.orderId} />}
     </>
   );
 }

@@ -16,13 +16,11 @@ import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 
-type Values = { note?: string; undone?: UndoneService[] };
-
 function CompleteFields({ order }: { order: OrderDetail }) {
   const t = useOrderToolsText();
   const names = useDomainText();
   const formats = useFormats();
-  const { value: undone = [], onChange, error } = useFormField<Values['undone']>('undone');
+  const { value: undone = [], onChange, error } = useFormField<UndoneService[] | undefined>('undone');
   const { totalCents } = billFor(
     order,
     undone.map(({ serviceCode }) => serviceCode),
@@ -55,7 +53,13 @@ function CompleteFields({ order }: { order: OrderDetail }) {
         );
       })}
       <FormText name="note" label={t('optionalNote')} hint={t('seenByCustomer')} />
-      <SubmitButton label={t('completeAndCharge', { amount: formats.money(totalCents) })} />
+      <SubmitButton
+        label={
+          totalCents > 0
+            ? t('completeAndCharge', { amount: formats.money(totalCents) })
+            : t('completeForNothing')
+        }
+      />
     </>
   );
 }

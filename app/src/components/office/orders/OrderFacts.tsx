@@ -36,7 +36,12 @@ export function OrderFacts({ order }: { order: OrderDetail }) {
       <Stack gap={2}>
         {address && <Text variant="strong">{addressLine(address)}</Text>}
         <Text variant="caption" tone="muted">
-          {dotted(serviceNames(order.services), names(`size.${order.sizeTier}`), yard?.hasDog && t('hasDog'))}
+          {dotted(
+            serviceNames(order.services),
+            names(`size.${order.sizeTier}`),
+            order.planId && t('planVisit'),
+            yard?.hasDog && t('hasDog'),
+          )}
         </Text>
       </Stack>
       <Divider />

@@ -3,11 +3,11 @@ import FlagIcon from 'lucide-react-native/icons/flag';
 import { useFlagsText } from '../../../providers/language/translations/useFlagsText';
 import { useOrderToolsText } from '../../../providers/language/translations/useOrderToolsText';
 import { useNav } from '../../../providers/navigation/useNav';
-import { useClearFlags } from '../../../providers/queries/useOffice';
 import { space } from '../../../providers/theme/tokens';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Row';
+import { ClearFlagsButton } from './ClearFlagsButton';
 import { flagTone } from './flagTone';
 import { toolsByFlag, toolsFor, type Tool } from './toolsFor';
 
@@ -17,7 +17,7 @@ function FlagBanner({ order, flag, onTool }: Props & { flag: Flag }) {
   const t = useFlagsText();
   const toolNames = useOrderToolsText();
   const nav = useNav();
-  const clear = useClearFlags();
+
   const allowed = toolsFor(order);
   const name = t(`name.${flag}`);
   return (
@@ -43,14 +43,12 @@ function FlagBanner({ order, flag, onTool }: Props & { flag: Flag }) {
             onPress={() => nav.to('Team')}
           />
         )}
-        <Button
-          writes
+        <ClearFlagsButton
           size="small"
-          variant="secondary"
+          variant="quiet"
           label={t('clear')}
           aria-label={t('clearNamed', { flag: name })}
-          busy={clear.isPending}
-          onPress={() => clear.mutate({ orders: [{ id: order.id, flags: [flag] }] })}
+          orders={[{ id: order.id, flags: [flag] }]}
         />
       </Row>
     </Banner>

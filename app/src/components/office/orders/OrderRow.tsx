@@ -1,8 +1,10 @@
+import { dayAt } from '@lawn/domain/services/days';
 import type { OrderListItem } from '@lawn/domain/types/office';
 import type { ReactNode } from 'react';
 import { useOrderToolsText } from '../../../providers/language/translations/useOrderToolsText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { space } from '../../../providers/theme/tokens';
+import { useServiceNames } from '../../booking/useServiceNames';
 import { Chip } from '../../ui/Chip';
 import { ListItem } from '../../ui/ListItem';
 import { Row } from '../../ui/Row';
@@ -12,7 +14,8 @@ import { dotted } from '../phrases';
 
 type Props = {
   order: OrderListItem;
-  /** On a customer's own page. */ isNameKnown?: boolean;
+  /** On a customer's own page, where the work takes the name's place. */
+  isNameKnown?: boolean;
   selected?: boolean;
   onPress: () => void;
   chips?: ReactNode;
@@ -21,21 +24,26 @@ type Props = {
 export function OrderRow({ order, isNameKnown, chips, ...props }: Props) {
   const t = useOrderToolsText();
   const formats = useFormats();
-  const street = order.address?.line1;
+  const serviceNames = useServiceNames();
+  const { address, completedAt } = order;
+  const name = address ? order.customer.name : t('deletedCustomer');
+  const when = completedAt
+    ? t('doneOn', { day: formats.day(dayAt(new Date(completedAt), order.timeZone)) })
+    : t('by', { day: formats.day(order.serviceByDate) });
   const due = order.paymentDueCents > 0 && (
     <Chip tone="danger" label={t('due', { amount: formats.money(order.paymentDueCents) })} />
   );
   return (
     <ListItem
-      title={(isNameKnown ? street : street && order.customer.name) ?? t('deletedCustomer')}
-      subtitle={dotted(`#${order.number}`, !isNameKnown && street)}
+      title={isNameKnown ? serviceNames(order.services) : name}
+      subtitle={dotted(`#${order.number}`, address?.line1)}
       trailing={formats.money(order.totalCents)}
       {...props}
     >
       <Row wrap gap="sm" style={{ marginTop: space.xs }}>
         {chips ?? (due || <StatusChip status={order.status} />)}
         <Text variant="caption" tone="muted">
-          {t('by', { day: formats.day(order.serviceByDate) })}
+          {when}
         </Text>
       </Row>
     </ListItem>

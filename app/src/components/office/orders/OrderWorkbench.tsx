@@ -7,6 +7,7 @@ import { OrderPayments } from '../../orders/OrderPayments';
 import { PriceLines } from '../../orders/PriceLines';
 import { PhotoGallery } from '../../photos/PhotoGallery';
 import { Button } from '../../ui/Button';
+import { Grid } from '../../ui/Grid';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { MoneyNotes } from './MoneyNotes';
@@ -25,7 +26,30 @@ export function OrderWorkbench({ order, customer }: Props) {
   const onTool = (tool: Tool) =>
     tool === 'pay' ? nav.to('PayOrder', { id: order.id, customerId: order.customerId }) : setDialog(tool);
   const besideFlags = order.flags?.flatMap((flag) => toolsByFlag[flag]) ?? [];
-  const tools = toolsFor(order).filter((tool) => !besideFlags.includes(tool));
+  const offered = toolsFor(order).filter((tool) => !besideFlags.includes(tool));
+  const tools = offered.filter((tool) => tool !== 'refund');
+
+  const paymentActions = (
+    <Row wrap gap="sm" align="start">
+      {offered.includes('refund') && (
+        <Button
+          writes
+          variant="quiet"
+          size="small"
+          label={t('tool.refund')}
+          onPress={() => onTool('refund')}
+        />
+      )}
+      {order.status === 'completed' && (
+        <Button
+          variant="quiet"
+          size="small"
+          label={t('tool.receipt')}
+          onPress={() => nav.to('Receipt', { id: order.id })}
+        />
+      )}
+    </Row>
+  );
 
   return (
     <>
@@ -33,7 +57,7 @@ export function OrderWorkbench({ order, customer }: Props) {
       {customer}
       <OrderFacts order={order} />
       {tools.length > 0 && (
-        <Row wrap stacks gap="sm" align="start">
+        <Grid gap="sm">
           {tools.map((tool) => (
             <Button
               key={tool}
@@ -44,26 +68,14 @@ export function OrderWorkbench({ order, customer }: Props) {
               onPress={() => onTool(tool)}
             />
           ))}
-        </Row>
+        </Grid>
       )}
-      <PhotoGallery order={order} />
-      <Section
-        title={t('payments')}
-        action={
-          order.status === 'completed' && (
-            <Button
-              variant="quiet"
-              size="small"
-              label={t('tool.receipt')}
-              onPress={() => nav.to('Receipt', { id: order.id })}
-            />
-          )
-        }
-      >
+      <Section title={t('payments')} action={paymentActions}>
         <MoneyNotes order={order} />
         <PriceLines order={order} />
         <OrderPayments order={order} />
       </Section>
+      <PhotoGallery order={order} />
       <Section title={t('history')}>
         <OrderHistory order={order} />
       </Section>

@@ -14,7 +14,8 @@ import { Select } from '../../ui/Select';
 import { WeekdayPicker } from '../../ui/WeekdayPicker';
 
 type Props = {
-  /** The defaults are not offered as if they were the owner's own. */ isFirstTime?: boolean;
+  /** The defaults are not offered as if they were the owner's own. */
+  isFirstTime?: boolean;
   onClose: () => void;
 };
 
@@ -38,7 +39,7 @@ export function CompanyDialog({ isFirstTime, onClose }: Props) {
             toInput={(values) => ({ ...values, phone: values.phone ?? null })}
             onSubmit={(input) => setCompany.mutateAsync(input).then(onClose)}
           >
-            <FormText name="name" label={t('companyName')} autoComplete="organization" />
+            <FormText startsFocused name="name" label={t('companyName')} autoComplete="organization" />
             <FormText name="phone" kind="phone" label={t('phone')} hint={t('phoneHint')} />
             <FormField name="timeZone">
               {(field) => <Select {...field} label={t('timeZone')} options={zones} />}

@@ -1,11 +1,8 @@
-import { addDays } from '@lawn/domain/services/days';
 import { formatPhone } from '@lawn/domain/services/formats';
 import { usTimeZones } from '@lawn/domain/types/company';
 import ListChecksIcon from 'lucide-react-native/icons/list-checks';
-import { useState } from 'react';
 import { useCommonText } from '../../../providers/language/translations/useCommonText';
 import { usePriceSettingsText } from '../../../providers/language/translations/usePriceSettingsText';
-import { useFormats } from '../../../providers/language/useFormats';
 import { useNav } from '../../../providers/navigation/useNav';
 import { useCompany } from '../../../providers/queries/useCompany';
 import { useSetup } from '../../../providers/queries/useOffice';
@@ -19,49 +16,42 @@ import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { ValueRow } from '../../ui/ValueRow';
+import { DialogButton } from '../DialogButton';
+import { useOfficeFormats } from '../useOfficeFormats';
 import { CompanyDialog } from './CompanyDialog';
 import { PriceList } from './PriceList';
 import { ServedZipsDialog } from './ServedZipsDialog';
 import { TaxRates } from './TaxRates';
 
-const aSunday = '2023-01-01';
-
 function CompanyDetails() {
   const t = usePriceSettingsText();
   const common = useCommonText();
-  const formats = useFormats();
+  const formats = useOfficeFormats();
   const isFirstTime = useSetup().data?.done.company === false;
-  const [isEditing, setIsEditing] = useState(false);
+
   return (
     <Section
       title={t('company')}
       action={
-        <Button
-          variant="quiet"
-          size="small"
-          label={common('edit')}
-          aria-label={t('editCompany')}
-          onPress={() => setIsEditing(true)}
-        />
+        <DialogButton label={common('edit')} aria-label={t('editCompany')}>
+          {(close) => <CompanyDialog isFirstTime={isFirstTime} onClose={close} />}
+        </DialogButton>
       }
     >
       <QueryView query={useCompany()}>
         {({ name, phone, timeZone, workingWeekdays }) => {
           const zone = usTimeZones.find((known) => known === timeZone);
-          const days = workingWeekdays.map((weekday) =>
-            formats.day(addDays(aSunday, weekday), 'weekdayShort'),
-          );
+
           return (
             <Card>
               <Text variant="strong">{name}</Text>
               <ValueRow label={t('phone')} value={phone ? formatPhone(phone) : t('notSet')} />
               <ValueRow label={t('timeZone')} value={zone ? t(`zone.${zone}`) : timeZone} />
-              <ValueRow label={t('workingDays')} value={days.join(', ')} />
+              <ValueRow label={t('workingDays')} value={formats.weekdays(workingWeekdays)} />
             </Card>
           );
         }}
       </QueryView>
-      {isEditing && <CompanyDialog isFirstTime={isFirstTime} onClose={() => setIsEditing(false)} />}
     </Section>
   );
 }
@@ -69,18 +59,14 @@ function CompanyDetails() {
 function ServedZipList() {
   const t = usePriceSettingsText();
   const common = useCommonText();
-  const [isEditing, setIsEditing] = useState(false);
+
   return (
     <Section
       title={t('servedZips')}
       action={
-        <Button
-          variant="quiet"
-          size="small"
-          label={common('edit')}
-          aria-label={t('editZips')}
-          onPress={() => setIsEditing(true)}
-        />
+        <DialogButton label={common('edit')} aria-label={t('editZips')}>
+          {(close) => <ServedZipsDialog onClose={close} />}
+        </DialogButton>
       }
     >
       <QueryView query={useServedZips()}>
@@ -93,7 +79,6 @@ function ServedZipList() {
           </Card>
         )}
       </QueryView>
-      {isEditing && <ServedZipsDialog onClose={() => setIsEditing(false)} />}
     </Section>
   );
 }

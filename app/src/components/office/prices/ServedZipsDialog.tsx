@@ -21,6 +21,7 @@ function ZipsField() {
   return (
     <FormInput
       {...field}
+      startsFocused
       name="postalCodes"
       kind="multiline"
       label={t('zips')}

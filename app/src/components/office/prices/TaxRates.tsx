@@ -5,30 +5,36 @@ import { useState } from 'react';
 import { useConfirm } from '../../../providers/feedback/useConfirm';
 import { useCommonText } from '../../../providers/language/translations/useCommonText';
 import { usePriceSettingsText } from '../../../providers/language/translations/usePriceSettingsText';
-import { useFormats } from '../../../providers/language/useFormats';
 import { useRemoveTaxRate, useTaxRates } from '../../../providers/queries/useServiceArea';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
-import { ListGroup } from '../../ui/ListGroup';
 import { ListItem } from '../../ui/ListItem';
 import { QueryView } from '../../ui/QueryView';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
-import { useShowMore } from '../useShowMore';
+import { Text } from '../../ui/Text';
+import { SearchField } from '../SearchField';
+import { ShortList } from '../ShortList';
+import { useOfficeFormats } from '../useOfficeFormats';
+import { taxPlaceName } from './taxPlaceName';
 import { TaxRateDialog } from './TaxRateDialog';
-import { percentOf, taxPlaceName } from './taxWording';
+
+const shownAtFirst = 5;
 
 export function TaxRates() {
   const t = usePriceSettingsText();
   const common = useCommonText();
-  const formats = useFormats();
+  const formats = useOfficeFormats();
   const confirm = useConfirm();
   const rates = useTaxRates();
   const removeRate = useRemoveTaxRate();
+  const [search, setSearch] = useState('');
+  const all = rates.items ?? [];
   // The server's order is by state code, which puts Alaska before Alabama.
-  const items = [...(rates.items ?? [])].sort((a, b) => taxPlaceName(a).localeCompare(taxPlaceName(b)));
-  const { shown, showMore } = useShowMore({ ...rates, items }, 6);
+  const found = all
+    .filter((rate) => `${taxPlaceName(rate)} ${rate.region}`.toLowerCase().includes(search.toLowerCase()))
+    .sort((a, b) => taxPlaceName(a).localeCompare(taxPlaceName(b)));
   const [editing, setEditing] = useState<{ rate?: TaxRate }>();
 
   async function remove(rate: TaxRate) {
@@ -43,7 +49,7 @@ export function TaxRates() {
       <ListItem
         key={place}
         title={place}
-        subtitle={`${formats.number(percentOf(rate.rateBasisPoints), 4)}%`}
+        subtitle={formats.percent(rate.rateBasisPoints)}
         trailing={
           <Row gap={0}>
             <IconButton
@@ -77,16 +83,20 @@ export function TaxRates() {
         />
       }
     >
+      {(all.length > shownAtFirst || search !== '') && (
+        <SearchField label={t('findRate')} onSearch={setSearch} />
+      )}
       <QueryView query={rates}>
-        {() =>
-          shown.length > 0 ? (
-            <ListGroup>{shown.map(rowOf)}</ListGroup>
-          ) : (
-            <Banner tone="warning" message={t('noTaxRates')} />
-          )
-        }
+        {() => {
+          if (all.length === 0) return <Banner tone="warning" message={t('noTaxRates')} />;
+          if (found.length === 0) return <Text tone="muted">{common('noMatches')}</Text>;
+          return (
+            <ShortList items={found} firstCount={shownAtFirst}>
+              {rowOf}
+            </ShortList>
+          );
+        }}
       </QueryView>
-      {showMore && <Button variant="quiet" label={t('showAll')} onPress={showMore} />}
       {editing && <TaxRateDialog rate={editing.rate} onClose={() => setEditing(undefined)} />}
     </Section>
   );

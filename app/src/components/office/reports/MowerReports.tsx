@@ -7,6 +7,7 @@ import { useColors } from '../../../providers/theme/useColors';
 import { Button } from '../../ui/Button';
 import { BarList } from '../../ui/chart/BarList';
 import type { Series } from '../../ui/chart/Legend';
+import { dotted } from '../phrases';
 import { ReportCard } from './ReportCard';
 
 type Bar = { figure: string; note: string; values: number[] };
@@ -52,10 +53,10 @@ export function PayByMower({ report }: { report: Report }) {
         ]}
         barOf={(work) => ({
           figure: owed(work),
-          note: [
+          note: dotted(
             t('jobs', { count: work.jobs }),
             t('payAndTips', { pay: formats.money(work.payCents), tips: formats.money(work.netTipCents) }),
-          ].join(' · '),
+          ),
           values: [work.payCents, work.netTipCents],
         })}
       />
@@ -76,7 +77,10 @@ export function DrivingPerJob({ report }: { report: Report }) {
         series={[{ label: t('name.driving'), color: colors.info }]}
         barOf={(work) => ({
           figure: perJob(work),
-          note: `${t('jobs', { count: work.jobs })} · ${t('inAll', { time: formats.minutes(work.driveSeconds / 60) })}`,
+          note: dotted(
+            t('jobs', { count: work.jobs }),
+            t('inAll', { time: formats.minutes(work.driveSeconds / 60) }),
+          ),
           values: [driveMinutesPerJob(work) ?? 0],
         })}
       />

@@ -19,10 +19,9 @@ import { Text } from '../../ui/Text';
 import { CompanyDialog } from '../prices/CompanyDialog';
 import { ServedZipsDialog } from '../prices/ServedZipsDialog';
 import { TaxRateDialog } from '../prices/TaxRateDialog';
+import { InviteMowerDialog } from '../team/InviteMowerDialog';
 
 const optionalSteps = setupStepSchema.options.filter((step) => !neededSetupSteps.includes(step));
-
-const stepScreens = { prices: 'EditPrices', mower: 'Team', customers: 'Import' } as const;
 
 function Checklist({ setup }: { setup: Setup }) {
   const t = useSetupText();
@@ -32,10 +31,11 @@ function Checklist({ setup }: { setup: Setup }) {
   const done = neededSetupSteps.filter((step) => setup.done[step]).length;
   const progress = t('progress', { done, count: neededSetupSteps.length });
 
-  const open = (step: SetupStep) =>
-    step === 'prices' || step === 'mower' || step === 'customers'
-      ? nav.to(stepScreens[step])
-      : setDialog(step);
+  const open = (step: SetupStep) => {
+    if (step === 'prices') nav.to('EditPrices');
+    else if (step === 'customers') nav.to('Import');
+    else setDialog(step);
+  };
 
   const rowOf = (step: SetupStep) => (
     <ListItem
@@ -72,6 +72,7 @@ function Checklist({ setup }: { setup: Setup }) {
       </Section>
       {dialog === 'company' && <CompanyDialog isFirstTime={!setup.done.company} onClose={close} />}
       {dialog === 'taxRates' && <TaxRateDialog onClose={close} />}
+      {dialog === 'mower' && <InviteMowerDialog onClose={close} />}
       {dialog === 'servedZips' && <ServedZipsDialog onClose={close} />}
     </>
   );

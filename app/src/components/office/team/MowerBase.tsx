@@ -26,7 +26,7 @@ function AddressSearch({ onFound }: { onFound: (pin: Point) => void }) {
   };
   return (
     <Form discardable schema={addressInputSchema} onSubmit={find}>
-      <FormText name="line1" autoComplete="off" label={t('street')} />
+      <FormText startsFocused name="line1" autoComplete="off" label={t('street')} />
       <Grid minWidth={110}>
         <FormText name="city" autoComplete="off" label={t('city')} />
         <FormText name="region" autoComplete="off" label={t('state')} />
@@ -64,7 +64,7 @@ function BaseDialog({ mower, onClose }: { mower: Mower; onClose: () => void }) {
         label={common('save')}
         disabled={!base}
         busy={change.isPending}
-        onPress={() => void change.mutateAsync({ base }).then(onClose, () => {})}
+        onPress={() => change.mutate({ base }, { onSuccess: onClose })}
       />
     </Dialog>
   );

@@ -1,10 +1,8 @@
 import type { Mower } from '@lawn/domain/types/team';
-import { useState } from 'react';
 import { useConfirm } from '../../../providers/feedback/useConfirm';
 import { useToast } from '../../../providers/feedback/useToast';
 import { useCommonText } from '../../../providers/language/translations/useCommonText';
 import { useTeamText } from '../../../providers/language/translations/useTeamText';
-import { useFormats } from '../../../providers/language/useFormats';
 import { useNav } from '../../../providers/navigation/useNav';
 import { useMower, useMowerAction } from '../../../providers/queries/useTeam';
 import { Banner } from '../../ui/Banner';
@@ -16,11 +14,12 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { ValueRow } from '../../ui/ValueRow';
 import { CallButton } from '../customers/CallButton';
+import { DialogButton } from '../DialogButton';
+import { useOfficeFormats } from '../useOfficeFormats';
+import { EditMowerDialog } from './EditMowerDialog';
 import { MowerBase } from './MowerBase';
 import { MowerChip } from './MowerChip';
-import { EditMowerDialog } from './mowerDialogs';
 import { MowerTimeOff } from './MowerTimeOff';
-import { useTeamFormats } from './useTeamFormats';
 
 function Shortcuts({ mower }: { mower: Mower }) {
   const t = useTeamText();
@@ -55,30 +54,22 @@ function Shortcuts({ mower }: { mower: Mower }) {
 function WorkAndPay({ mower }: { mower: Mower }) {
   const t = useTeamText();
   const common = useCommonText();
-  const formats = useFormats();
-  const { weekdays } = useTeamFormats();
-  const [isEditing, setIsEditing] = useState(false);
+  const formats = useOfficeFormats();
   const edit = (
-    <Button
-      writes
-      variant="quiet"
-      size="small"
-      label={common('edit')}
-      aria-label={t('editTitle')}
-      onPress={() => setIsEditing(true)}
-    />
+    <DialogButton writes label={common('edit')} aria-label={t('editTitle')}>
+      {(close) => <EditMowerDialog mower={mower} onClose={close} />}
+    </DialogButton>
   );
   return (
     <Section title={t('work')} action={edit}>
       <Card>
-        <ValueRow label={t('weekdays')} value={weekdays(mower.weekdays)} />
+        <ValueRow label={t('weekdays')} value={formats.weekdays(mower.weekdays)} />
         <ValueRow label={t('hours')} value={formats.minutes(mower.minutesPerDay)} />
         <ValueRow
           label={t('pay')}
-          value={t('payOf', { percent: formats.number(mower.payShareBasisPoints / 100, 2) })}
+          value={t('payOf', { percent: formats.percent(mower.payShareBasisPoints) })}
         />
       </Card>
-      {isEditing && <EditMowerDialog mower={mower} onClose={() => setIsEditing(false)} />}
     </Section>
   );
 }

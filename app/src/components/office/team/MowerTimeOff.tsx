@@ -20,8 +20,9 @@ import { ListItem } from '../../ui/ListItem';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { DialogButton } from '../DialogButton';
+import { useOfficeFormats } from '../useOfficeFormats';
 import { useOfficeToday } from './useOfficeToday';
-import { useTeamFormats } from './useTeamFormats';
 
 const daysShown = 28;
 
@@ -33,14 +34,14 @@ function extended(stretch: TimeOffInput | null, day: Day): TimeOffInput {
 
 function TimeOffDialog({ mower, onClose }: { mower: Mower; onClose: () => void }) {
   const t = useTeamText();
-  const formats = useTeamFormats();
+  const formats = useOfficeFormats();
   const toast = useToast();
   const add = useAddTimeOff(mower.id);
   const [page, setPage] = useState(0);
   const [stretch, setStretch] = useState<TimeOffInput | null>(null);
   const first = addDays(useOfficeToday(), page * daysShown);
 
-  const saved = () => {
+  const onSuccess = () => {
     toast(t('timeOffSaved'));
     onClose();
   };
@@ -65,16 +66,19 @@ function TimeOffDialog({ mower, onClose }: { mower: Mower; onClose: () => void }
         />
         <Button variant="quiet" size="small" label={t('laterDates')} onPress={() => setPage(page + 1)} />
       </Row>
-      {stretch && (
-        <Banner icon={CalendarOffIcon} title={formats.days(stretch)} message={t('timeOffEffect')} />
-      )}
+      {/* Always there, so that the calendar does not move between the two picks. */}
+      <Banner
+        icon={CalendarOffIcon}
+        title={stretch ? formats.days(stretch) : t('noDaysYet')}
+        message={t('timeOffEffect')}
+      />
       {add.error && <Banner tone="danger" message={add.error.message} />}
       <Button
         writes
         label={t('addTimeOff')}
         disabled={!stretch}
         busy={add.isPending}
-        onPress={() => stretch && void add.mutateAsync(stretch).then(saved, () => {})}
+        onPress={() => stretch && add.mutate(stretch, { onSuccess })}
       />
     </Dialog>
   );
@@ -83,18 +87,12 @@ function TimeOffDialog({ mower, onClose }: { mower: Mower; onClose: () => void }
 export function MowerTimeOff({ mower }: { mower: Mower }) {
   const t = useTeamText();
   const common = useCommonText();
-  const formats = useTeamFormats();
+  const formats = useOfficeFormats();
   const remove = useRemoveTimeOff(mower.id);
-  const [isAdding, setIsAdding] = useState(false);
   const add = (
-    <Button
-      writes
-      variant="quiet"
-      size="small"
-      label={common('add')}
-      aria-label={t('addTimeOff')}
-      onPress={() => setIsAdding(true)}
-    />
+    <DialogButton writes label={common('add')} aria-label={t('addTimeOff')}>
+      {(close) => <TimeOffDialog mower={mower} onClose={close} />}
+    </DialogButton>
   );
   return (
     <Section title={t('timeOff')} action={add}>
@@ -123,7 +121,6 @@ export function MowerTimeOff({ mower }: { mower: Mower }) {
           ))}
         </ListGroup>
       )}
-      {isAdding && <TimeOffDialog mower={mower} onClose={() => setIsAdding(false)} />}
     </Section>
   );
 }

@@ -11,25 +11,22 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ListItem } from '../../ui/ListItem';
 import { ListScreen } from '../../ui/ListScreen';
 import { SplitView } from '../../ui/SplitView';
+import { dotted } from '../phrases';
+import { useOfficeFormats } from '../useOfficeFormats';
+import { InviteMowerDialog } from './InviteMowerDialog';
 import { MowerChip } from './MowerChip';
-import { InviteMowerDialog } from './mowerDialogs';
 import { MowerPane } from './MowerPane';
-import { useTeamFormats } from './useTeamFormats';
 
 export function TeamScreen() {
   const t = useTeamText();
-  const formats = useTeamFormats();
+  const formats = useOfficeFormats();
   const nav = useNav();
   const { id } = useParams<'Team'>();
   const team = useTeam();
   const [isInviting, setIsInviting] = useState(false);
 
-  const onInvited = (mower: Mower) => {
-    setIsInviting(false);
-    nav.setParams({ id: mower.id });
-  };
   const summaryOf = ({ status, weekdays, unfinishedJobCount: count }: Mower) =>
-    status === 'deactivated' ? null : `${formats.weekdays(weekdays)} · ${t('jobs', { count })}`;
+    status === 'deactivated' ? null : dotted(formats.weekdays(weekdays), t('jobs', { count }));
 
   const list = (
     <ListScreen
@@ -58,7 +55,7 @@ export function TeamScreen() {
         placeholder={team.items?.length ? <EmptyState art="people" title={t('pick')} /> : null}
         onClose={() => nav.setParams({ id: undefined })}
       />
-      {isInviting && <InviteMowerDialog onInvited={onInvited} onClose={() => setIsInviting(false)} />}
+      {isInviting && <InviteMowerDialog onClose={() => setIsInviting(false)} />}
     </>
   );
 }

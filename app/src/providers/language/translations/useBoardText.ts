@@ -19,7 +19,6 @@ export const useBoardText = defineText('board', {
   },
   openTeam: { en: 'Go to Team', es: 'Ir a Equipo' },
   needsALook: { en: 'Needs a look', es: 'Por revisar' },
-  showMore: { en: 'Show more', es: 'Ver más' },
   estimate: {
     en: 'Driving is estimated from distance, not from roads.',
     es: 'El tiempo al volante se estima por distancia, no por calles.',
@@ -48,7 +47,7 @@ export const useBoardText = defineText('board', {
 
   move: { en: 'Move job', es: 'Mover trabajo' },
   mower: { en: 'Mower', es: 'Jardinero' },
-  anyDay: { en: 'Let planning choose', es: 'Que lo elija el plan' },
+  anyDay: { en: 'Let planning choose', es: 'Cualquier día' },
   free: { en: '{{time}} free', es: '{{time}} libres' },
   noRoom: { en: 'No room', es: 'Sin espacio' },
   hasItNow: { en: 'Has it now', es: 'Lo tiene ahora' },
@@ -106,7 +105,7 @@ export const useBoardText = defineText('board', {
     en: 'No job is waiting on this day. Raining it out keeps new ones off it.',
     es: 'No hay trabajos pendientes este día. Al suspenderlo, no se planearán nuevos.',
   },
-  newDate: { en: 'Was due {{from}}, now {{to}}', es: 'Era para el {{from}}; ahora, el {{to}}' },
+  newDate: { en: 'Moves from {{from}} to {{to}}', es: 'Pasa del {{from}} al {{to}}' },
   note: { en: 'Note for customers (optional)', es: 'Nota para los clientes (opcional)' },
   confirmRainOut: { en: 'Rain out and tell customers', es: 'Suspender y avisar' },
   rainedOutJobs_one: { en: '{{count}} job rescheduled', es: '{{count}} trabajo reprogramado' },

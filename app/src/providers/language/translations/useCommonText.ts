@@ -12,6 +12,7 @@ export const useCommonText = defineText('common', {
   retry: { en: 'Try again', es: 'Reintentar' },
   save: { en: 'Save', es: 'Guardar' },
   search: { en: 'Search', es: 'Buscar' },
+  showMore: { en: 'Show more', es: 'Ver más' },
   choose: { en: 'Choose', es: 'Elegir' },
   loading: { en: 'Loading', es: 'Cargando' },
   noMatches: { en: 'Nothing matches that', es: 'No hay coincidencias' },

@@ -12,8 +12,8 @@ export const useCustomersText = defineText('customers', {
   },
   noMatches: { en: 'Nobody matches', es: 'Nadie coincide' },
   noMatchesMessage: {
-    en: 'Try part of a name, a street or the last digits of a phone number.',
-    es: 'Prueba con parte de un nombre, una calle o los últimos dígitos de un teléfono.',
+    en: 'Try the start of a name or a street, or the last four digits of a phone number.',
+    es: 'Prueba con el inicio de un nombre o una calle, o los últimos cuatro dígitos de un teléfono.',
   },
   pick: { en: 'Pick a customer', es: 'Elige un cliente' },
   moreYards: { en: '{{address}} and {{count}} more', es: '{{address}} y {{count}} más' },
@@ -23,14 +23,15 @@ export const useCustomersText = defineText('customers', {
   editTitle: { en: 'Edit customer', es: 'Editar cliente' },
   name: { en: 'Name', es: 'Nombre' },
   phone: { en: 'Phone', es: 'Teléfono' },
-  email: { en: 'Email (optional)', es: 'Correo (opcional)' },
+  email: { en: 'Email', es: 'Correo' },
+  optionalEmail: { en: 'Email (optional)', es: 'Correo (opcional)' },
   emailHint: {
     en: 'With no email, their news goes on your To phone list.',
     es: 'Sin correo, sus avisos van a tu lista Por llamar.',
   },
   emailSignsIn: {
     en: 'They sign in with it. Check who is asking before you change it.',
-    es: 'Con él inicia sesión. Comprueba quién lo pide antes de cambiarlo.',
+    es: 'Inicia sesión con este correo. Comprueba quién lo pide antes de cambiarlo.',
   },
   language: { en: 'Language', es: 'Idioma' },
   samePhone: { en: '{{name}} already has this number.', es: '{{name}} ya tiene este número.' },
@@ -51,9 +52,10 @@ export const useCustomersText = defineText('customers', {
   book: { en: 'Book', es: 'Reservar' },
   owes: { en: '{{amount}} is due', es: 'Debe {{amount}}' },
   owesMessage: {
-    en: "They can't book until it is paid or written off. Open the order below.",
-    es: 'No puede reservar hasta que se pague o se condone. Abre el pedido abajo.',
+    en: "They can't book until it is paid or written off.",
+    es: 'No puede reservar hasta que se pague o se condone.',
   },
+  openOrder: { en: 'Open order {{number}}', es: 'Abrir el pedido {{number}}' },
   changes: { en: 'What agents changed for them', es: 'Qué cambiaron los agentes' },
 
   yards: { en: 'Yards', es: 'Jardines' },
@@ -84,8 +86,7 @@ export const useCustomersText = defineText('customers', {
   defaultCard: { en: 'Default', es: 'Predeterminada' },
   orders: { en: 'Orders', es: 'Pedidos' },
   noOrders: { en: 'No orders yet.', es: 'Aún no tiene pedidos.' },
-  more: { en: 'Show more', es: 'Ver más' },
-  tickets: { en: 'Tickets', es: 'Consultas' },
+  tickets: { en: 'Tickets', es: 'Solicitudes' },
 
   pinsTitle: { en: 'Pins to place', es: 'Jardines por ubicar' },
   pinsSubtitle: {

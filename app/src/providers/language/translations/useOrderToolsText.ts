@@ -23,6 +23,7 @@ export const useOrderToolsText = defineText('orderTools', {
   order: { en: 'Order {{number}}', es: 'Pedido {{number}}' },
   anOrder: { en: 'Order', es: 'Pedido' },
   by: { en: 'By {{day}}', es: 'Para el {{day}}' },
+  doneOn: { en: 'Done {{day}}', es: 'Hecho el {{day}}' },
   due: { en: '{{amount}} due', es: 'Debe {{amount}}' },
   deletedCustomer: { en: 'Deleted account', es: 'Cuenta eliminada' },
 
@@ -33,6 +34,7 @@ export const useOrderToolsText = defineText('orderTools', {
   notYet: { en: 'Not yet', es: 'Aún no' },
   gateNotes: { en: 'Gate notes', es: 'Notas de acceso' },
   hasDog: { en: 'There is a dog', es: 'Hay un perro' },
+  planVisit: { en: 'Repeat plan', es: 'De un plan' },
   mowerNote: { en: "Mower's note", es: 'Nota del jardinero' },
   rating_one: { en: 'Rated {{count}} star out of 5', es: 'Calificado con {{count}} estrella de 5' },
   rating_other: { en: 'Rated {{count}} stars out of 5', es: 'Calificado con {{count}} estrellas de 5' },
@@ -41,8 +43,8 @@ export const useOrderToolsText = defineText('orderTools', {
 
   'tool.reschedule': { en: 'Change date', es: 'Cambiar fecha' },
   'tool.assign': { en: 'Move job', es: 'Mover trabajo' },
-  'tool.start': { en: 'Start for Mower', es: 'Empezar por el jardinero' },
-  'tool.complete': { en: 'Complete for Mower', es: 'Completar por el jardinero' },
+  'tool.start': { en: 'Start for Mower', es: 'Empezar trabajo' },
+  'tool.complete': { en: 'Complete for Mower', es: 'Completar trabajo' },
   'tool.weather_delay': { en: 'Weather delay', es: 'Aplazar por clima' },
   'tool.pay': { en: 'Take payment', es: 'Cobrar' },
   'tool.refund': { en: 'Refund', es: 'Reembolsar' },
@@ -55,30 +57,30 @@ export const useOrderToolsText = defineText('orderTools', {
   optionalReason: { en: 'Reason (optional)', es: 'Motivo (opcional)' },
   optionalNote: { en: 'Note (optional)', es: 'Nota (opcional)' },
   seenByCustomer: { en: 'The customer sees this.', es: 'El cliente lo verá.' },
-  startTitle: { en: 'Start this job?', es: '¿Empezar este trabajo?' },
-  startMessage: {
+  'question.start': { en: 'Start this job?', es: '¿Empezar este trabajo?' },
+  'effect.start': {
     en: 'The customer is told that work has begun, and can no longer cancel.',
     es: 'Se le avisa al cliente que el trabajo empezó, y ya no podrá cancelar.',
   },
-  started: { en: 'Job started', es: 'Trabajo empezado' },
-  cancelTitle: { en: 'Cancel order {{number}}?', es: '¿Cancelar el pedido {{number}}?' },
-  cancelMessage: {
+  'done.start': { en: 'Job started', es: 'Trabajo empezado' },
+  'question.cancel': { en: 'Cancel order {{number}}?', es: '¿Cancelar el pedido {{number}}?' },
+  'effect.cancel': {
     en: "The customer is told, any hold on their card is released, and nothing is charged. This can't be undone.",
     es: 'Se le avisa al cliente, se libera la retención de su tarjeta y no se cobra nada. No se puede deshacer.',
   },
-  cancelled: { en: 'Order cancelled', es: 'Pedido cancelado' },
-  delayTitle: { en: 'Delay this job for weather?', es: '¿Aplazar este trabajo por el clima?' },
-  delayMessage: {
+  'done.cancel': { en: 'Order cancelled', es: 'Pedido cancelado' },
+  'question.weather_delay': { en: 'Delay this job for weather?', es: '¿Aplazar este trabajo por el clima?' },
+  'effect.weather_delay': {
     en: 'It moves to the next workable day, three days on at most, and the customer is told.',
     es: 'Pasa al siguiente día apto, tres días después como máximo, y se le avisa al cliente.',
   },
-  delayed: { en: 'Job delayed', es: 'Trabajo aplazado' },
-  writeOffTitle: { en: 'Write off {{amount}}?', es: '¿Condonar {{amount}}?' },
-  writeOffMessage: {
+  'done.weather_delay': { en: 'Job delayed', es: 'Trabajo aplazado' },
+  'question.write_off': { en: 'Write off {{amount}}?', es: '¿Condonar {{amount}}?' },
+  'effect.write_off': {
     en: "The customer will owe nothing for this order, and can book again. This can't be undone.",
     es: 'El cliente no deberá nada por este pedido y podrá volver a reservar. No se puede deshacer.',
   },
-  writtenOff: { en: 'Written off', es: 'Condonado' },
+  'done.write_off': { en: 'Written off', es: 'Condonado' },
   completeTitle: { en: 'Complete this job?', es: '¿Completar este trabajo?' },
   whatWasDone: {
     en: "Untick anything that wasn't done. It isn't charged.",
@@ -86,6 +88,7 @@ export const useOrderToolsText = defineText('orderTools', {
   },
   whyUndone: { en: 'Why not?', es: '¿Por qué no?' },
   completeAndCharge: { en: 'Complete and charge {{amount}}', es: 'Completar y cobrar {{amount}}' },
+  completeForNothing: { en: 'Complete with no charge', es: 'Completar sin cobrar' },
   completed: { en: 'Job completed', es: 'Trabajo completado' },
 
   refundTitle: { en: 'Refund order {{number}}', es: 'Reembolsar el pedido {{number}}' },

@@ -38,6 +38,15 @@ export const usePriceSettingsText = defineText('priceSettings', {
   savePrices: { en: 'Save prices', es: 'Guardar precios' },
 
   taxRates: { en: 'Tax rates', es: 'Impuestos' },
+  findRate: { en: 'State or ZIP', es: 'Estado o código postal' },
+  replacesRate: {
+    en: 'This replaces the {{percent}} set for {{place}}.',
+    es: 'Esto sustituye el {{percent}} de {{place}}.',
+  },
+  rateSaved: {
+    en: 'Tax in {{place}} is now {{percent}}',
+    es: 'El impuesto en {{place}} ahora es {{percent}}',
+  },
   addTaxRate: { en: 'Add a tax rate', es: 'Agregar un impuesto' },
   editTaxRate: { en: 'Tax in {{place}}', es: 'Impuesto en {{place}}' },
   removeTaxRate: { en: 'Remove the rate for {{place}}', es: 'Quitar el impuesto de {{place}}' },
@@ -66,7 +75,6 @@ export const usePriceSettingsText = defineText('priceSettings', {
     en: 'Like 8.25. Enter 0 where lawn care is not taxed.',
     es: 'Como 8.25. Escribe 0 donde el servicio no paga impuesto.',
   },
-  showAll: { en: 'Show more', es: 'Ver más' },
 
   servedZips: { en: 'Served ZIPs', es: 'Códigos postales atendidos' },
   editZips: { en: 'Edit the served ZIPs', es: 'Editar los códigos postales' },

@@ -45,7 +45,7 @@ export const useTeamText = defineText('team', {
     es: 'Del precio de cada trabajo antes de impuestos. Las propinas son suyas por completo.',
   },
   pay: { en: 'Pay', es: 'Pago' },
-  payOf: { en: '{{percent}}% of each job', es: '{{percent}}% de cada trabajo' },
+  payOf: { en: '{{percent}} of each job', es: '{{percent}} de cada trabajo' },
 
   base: { en: 'Base', es: 'Base' },
   baseOf: { en: "{{name}}'s base", es: 'Base de {{name}}' },
@@ -77,9 +77,10 @@ export const useTeamText = defineText('team', {
   removeTimeOff: { en: 'Remove time off: {{days}}', es: 'Quitar tiempo libre: {{days}}' },
   timeOffFor: { en: 'Time off for {{name}}', es: 'Tiempo libre de {{name}}' },
   pickDays: {
-    en: 'Pick the first day, and then the last if there is more than one.',
-    es: 'Elige el primer día y, si son varios, después el último.',
+    en: 'Pick a day, or a first and a last day.',
+    es: 'Elige un día, o el primero y el último.',
   },
+  noDaysYet: { en: 'No days picked yet', es: 'Aún no eliges días' },
   earlierDates: { en: 'Earlier dates', es: 'Fechas anteriores' },
   laterDates: { en: 'Later dates', es: 'Fechas posteriores' },
   timeOffEffect: {

@@ -1,9 +1,8 @@
 import { formatPhone } from '@lawn/domain/services/formats';
-import { inviteMowerSchema, mowerChangeSchema, type InviteMower, type Mower } from '@lawn/domain/types/team';
-import { useToast } from '../../../providers/feedback/useToast';
+import { mowerChangeSchema, type Mower } from '@lawn/domain/types/team';
 import { useCommonText } from '../../../providers/language/translations/useCommonText';
 import { useTeamText } from '../../../providers/language/translations/useTeamText';
-import { useChangeMower, useInviteMower } from '../../../providers/queries/useTeam';
+import { useChangeMower } from '../../../providers/queries/useTeam';
 import { Dialog } from '../../ui/Dialog';
 import { Form, type FormValues } from '../../ui/form/Form';
 import { FormField } from '../../ui/form/FormField';
@@ -11,35 +10,6 @@ import { FormNumber } from '../../ui/form/FormNumber';
 import { FormText } from '../../ui/form/FormText';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { WeekdayPicker } from '../../ui/WeekdayPicker';
-import { LanguageField } from '../LanguageField';
-
-export function InviteMowerDialog({
-  onInvited,
-  onClose,
-}: {
-  onInvited: (mower: Mower) => void;
-  onClose: () => void;
-}) {
-  const t = useTeamText();
-  const toast = useToast();
-  const invite = useInviteMower();
-  const send = async (input: InviteMower) => {
-    onInvited(await invite.mutateAsync(input));
-    toast(t('invited', { email: input.email }));
-  };
-  // Autofill would offer the agent's own details.
-  return (
-    <Dialog title={t('invite')} onClose={onClose}>
-      <Form schema={inviteMowerSchema} initialValues={{ language: 'en' }} onSubmit={send}>
-        <FormText name="name" kind="name" autoComplete="off" label={t('name')} />
-        <FormText name="email" kind="email" autoComplete="off" label={t('email')} hint={t('emailHint')} />
-        <FormText name="phone" kind="phone" autoComplete="off" label={t('phone')} />
-        <LanguageField label={t('language')} />
-        <SubmitButton label={t('sendInvitation')} />
-      </Form>
-    </Dialog>
-  );
-}
 
 /** The fields are named as the server names them, so that its errors land on them, but hold hours and percent. */
 const toChange = (values: FormValues) => ({

@@ -3,5 +3,3 @@ import type { TaxPlace } from '@lawn/domain/types/price';
 
 export const taxPlaceName = ({ region, postalCode }: TaxPlace) =>
   [stateNames[region] ?? region, postalCode].filter(Boolean).join(' ');
-
-export const percentOf = (basisPoints: number) => Math.round(basisPoints * 100) / 10_000;

@@ -1,13 +1,16 @@
 import type { TimeOffInput } from '@lawn/domain/types/team';
-import { useTeamText } from '../../../providers/language/translations/useTeamText';
-import { useFormats } from '../../../providers/language/useFormats';
+import { useTeamText } from '../../providers/language/translations/useTeamText';
+import { useFormats } from '../../providers/language/useFormats';
 
-export function useTeamFormats() {
+/** The formats of the whole app, and those that only the office needs. */
+export function useOfficeFormats() {
   const t = useTeamText();
   const formats = useFormats();
   // Any week that starts on a Sunday gives the names.
   const nameOf = (weekday: number) => formats.day(`2023-01-0${weekday + 1}`, 'weekdayShort');
   return {
+    ...formats,
+    percent: (basisPoints: number) => `${formats.number(basisPoints / 100, 4)}%`,
     /** "Mon – Fri", or "Mon, Wed and Sat" */
     weekdays(weekdays: number[]) {
       if (weekdays.length === 7) return t('everyDay');

@@ -1,0 +1,52 @@
+import type { Plan } from '@lawn/domain/types/plan';
+import { useCustomersText } from '../../../providers/language/translations/useCustomersText';
+import { useFormats } from '../../../providers/language/useFormats';
+import { useNav } from '../../../providers/navigation/useNav';
+import { usePlans } from '../../../providers/queries/usePlans';
+import { useYards } from '../../../providers/queries/useYards';
+import { space } from '../../../providers/theme/tokens';
+import { useServiceNames } from '../../booking/useServiceNames';
+import { Chip } from '../../ui/Chip';
+import { ListGroup } from '../../ui/ListGroup';
+import { ListItem } from '../../ui/ListItem';
+import { Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { dotted } from '../phrases';
+
+function PlanChip({ plan }: { plan: Plan }) {
+  const t = useCustomersText();
+  if (plan.pauseReason === 'imported') return <Chip tone="warning" label={t('planWaits')} />;
+  if (plan.proposedTotalCents !== null) return <Chip tone="warning" label={t('planNewPrice')} />;
+  return <Chip tone={plan.status === 'active' ? 'primary' : 'muted'} label={t(`plan.${plan.status}`)} />;
+}
+
+export function CustomerPlans() {
+  const t = useCustomersText();
+  const serviceNames = useServiceNames();
+  const formats = useFormats();
+  const nav = useNav();
+  const plans = usePlans().items ?? [];
+  const yards = useYards().data?.items;
+  if (plans.length === 0) return null;
+  return (
+    <Section title={t('plans')}>
+      <ListGroup>
+        {plans.map((plan) => (
+          <ListItem
+            key={plan.id}
+            title={dotted(
+              t('everyWeeks', { count: plan.everyWeeks }),
+              plan.totalCents > 0 && formats.money(plan.totalCents),
+            )}
+            subtitle={dotted(yards?.find(({ id }) => id === plan.yardId)?.line1, serviceNames(plan.services))}
+            onPress={() => nav.to('PlanDetail', { id: plan.id })}
+          >
+            <Row style={{ marginTop: space.xs }}>
+              <PlanChip plan={plan} />
+            </Row>
+          </ListItem>
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
