@@ -4,7 +4,6 @@ import { randomUUID } from 'node:crypto';
 import { createApi } from './createApi.ts';
 import type { ServerEnvironment } from './environment.ts';
 import { browserPolicy } from './services/http/browserPolicy.ts';
-import { livenessArea } from './services/http/livenessArea.ts';
 import { refuseOtherSites } from './services/http/refuseOtherSites.ts';
 import { serveWebApp } from './services/http/serveWebApp.ts';
 import type { Settings } from './types/settings.ts';
@@ -62,7 +61,7 @@ export async function createServer(
   }
   closeConnectionsAsTheyFinish(server);
 
-  await server.register(createApi(deps, [...areas, livenessArea]));
+  await server.register(createApi(deps, areas));
   await server.register(serveWebApp(environment.WEB_DIR));
   return server;
 }

@@ -2,13 +2,12 @@ import { eq } from 'drizzle-orm';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { oneTimeCodes, users, type UserRow } from '../../types/tables/auth.ts';
+import { uniqueViolation } from '../http/failures.ts';
 import { emailTaken } from './failures.ts';
 import { lockUser } from './lockUser.ts';
 import { endSessions } from './sessions.ts';
 
 type Changes = Partial<Pick<UserRow, 'name' | 'phone' | 'email' | 'language' | 'notify'>>;
-
-const uniqueViolation = '23505';
 
 /** A new email starts unconfirmed, and a code that went to the old one no longer works. */
 export async function changeUser(tx: Tx, _deps: Deps, userId: string, changes: Changes): Promise<UserRow> {

@@ -1,6 +1,9 @@
 import type { Wording } from '@lawn/domain/types/wording';
 import { Failure } from './Failure.ts';
 
+/** PostgreSQL's code for a second row with the same key. */
+export const uniqueViolation = '23505';
+
 export const notSignedIn = () =>
   new Failure(401, 'not_signed_in', { en: 'Sign in to continue', es: 'Inicia sesión para continuar' });
 

@@ -1,8 +1,9 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, lt, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { hash, randomUUID } from 'node:crypto';
 import type { Caller, Intent } from '../../types/caller.ts';
 import type { Queryable, Tx } from '../../types/database.ts';
+import type { Deps } from '../../types/deps.ts';
 import { intents } from '../../types/tables/http.ts';
 import { Failure } from './Failure.ts';
 import { badField } from './failures.ts';
@@ -14,7 +15,7 @@ const badKey = () =>
     es: 'Una Idempotency-Key tiene de 1 a 255 caracteres',
   });
 
-const keyReused = () =>
+export const keyReused = () =>
   new Failure(409, 'idempotency_key_reused', {
     en: 'That Idempotency-Key was already used for a different request',
     es: 'Esa Idempotency-Key ya se usó para otra solicitud',
@@ -76,4 +77,10 @@ export async function pointIntentAt(tx: Tx, { intent }: Caller, recordId: string
 export async function recordIdOf(tx: Tx, { intent }: Caller) {
   const [earlier] = await tx.select().from(intents).where(eq(intents.id, intent.id));
   return earlier?.recordId ?? intent.id;
+}
+
+/** A key is honoured for 90 days. The sweep counts nothing as done, since forgetting one sets nothing in motion. */
+export async function sweepOldIntents({ db }: Deps) {
+  await db.delete(intents).where(lt(intents.claimedAt, sql`now() - interval '90 days'`));
+  return 0;
 }

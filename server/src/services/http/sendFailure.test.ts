@@ -1,5 +1,7 @@
+import { sql } from 'drizzle-orm';
 import { afterEach, expect, it, vi } from 'vitest';
 import { austinYard, ok, useTestServer } from '../../../test/useTestServer.ts';
+import { intents } from '../../types/tables/http.ts';
 
 const t = useTestServer();
 afterEach(() => vi.restoreAllMocks());
@@ -17,6 +19,7 @@ it('keeps whole emoji, mends half of one, and names a character that cannot be s
 
 it.each([
   Object.assign(new Error('connect ECONNREFUSED 127.0.0.1:5432'), { code: 'ECONNREFUSED' }),
+  Object.assign(new Error('getaddrinfo EAI_AGAIN database'), { code: 'EAI_AGAIN' }),
   new Error('Failed query', { cause: new Error('Connection terminated unexpectedly') }),
 ])('answers 503 when the database is lost: %s', async (error) => {
   const homeowner = await t.aHomeowner();
@@ -40,6 +43,24 @@ it('refuses a body past the limit, broken JSON and an overlong key, each by name
   expect(
     await messageOf(homeowner.post('/yards', austinYard, { 'idempotency-key': 'k'.repeat(256) })),
   ).toMatch(/^400 .*255/);
+});
+
+it('honours a key for 90 days and then forgets it, but still makes no second order', async () => {
+  const customer = await t.aCustomer();
+  const confirm = () => customer.post('/orders/confirm', customer.booking(), { 'idempotency-key': 'old' });
+  async function ageKeys(days: number) {
+    await t.deps.db.execute(sql`update intents set claimed_at = now() - make_interval(days => ${days})`);
+    await t.settle();
+    return t.deps.db.$count(intents);
+  }
+  const { id } = await ok(confirm());
+
+  expect(await ageKeys(89)).toBe(1);
+  expect((await ok(confirm())).id).toBe(id);
+  expect(await ageKeys(91)).toBe(0);
+  expect(await confirm()).toMatchObject({ status: 409, body: { error: { code: 'idempotency_key_reused' } } });
+  expect((await ok(customer.get('/orders'))).items).toHaveLength(1);
+  expect(await t.ledger(id)).toEqual(['sale authorized 4330']);
 });
 
 it('takes a query value left blank for one left out', async () => {

@@ -1,7 +1,8 @@
 import { problemsIn } from '@lawn/domain/services/fieldErrors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Failure } from './Failure.ts';
-import { databaseDown } from './failures.ts';
+import { databaseDown, uniqueViolation } from './failures.ts';
+import { keyReused } from './intents.ts';
 
 const bodyTooLarge = (limitBytes: number) =>
   new Failure(413, 'too_large', {
@@ -24,7 +25,7 @@ const unstorableTextCodes = ['22021', '22P05'];
 
 /** The network's and PostgreSQL's codes for a lost connection, and the messages of pg's own errors, which have none. */
 const lostDatabase =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|57P0[123]) |^ (Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|57P0[123]) |^ (Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
 function asFailure(error: FastifyError, request: FastifyRequest): Failure {
   if (error instanceof Failure) return error;
@@ -33,7 +34,14 @@ function asFailure(error: FastifyError, request: FastifyRequest): Failure {
     const code = error.statusCode === 413 ? 'too_large' : 'bad_request';
     return new Failure(error.statusCode, code, { en: error.message, es: 'La solicitud no es válida' });
   }
-  const { code = '', message } = (error.cause ?? error) as NodeJS.ErrnoException;
+  const {
+    code = '',
+    message,
+    detail,
+  } = (error.cause ?? error) as NodeJS.ErrnoException & { detail?: string };
+  // The key is old enough to have been forgotten, but the record that it made is still there.
+  if (code === uniqueViolation && request.caller && detail?.includes(`(id)=(${request.caller.intent.id})`))
+    return keyReused();
   if (unstorableTextCodes.includes(code)) return unstorableText;
   return lostDatabase.test(`${code} ${message}`) ? databaseDown() : ourFault;
 }

@@ -3,12 +3,18 @@ import { userRef } from './auth.ts';
 import { instant } from './columns.ts';
 
 /** Idempotency keys whose work has committed. No reply is stored: a repeat reads the record afresh. */
-export const intents = pgTable('intents', {
-  id: uuid().primaryKey(),
-  fingerprint: text().notNull(),
-  /** Set where the request took up an existing record, and so made none with its own id. */
-  recordId: uuid(),
-});
+export const intents = pgTable(
+  'intents',
+  {
+    id: uuid().primaryKey(),
+    fingerprint: text().notNull(),
+    /** Set where the request took up an existing record, and so made none with its own id. */
+    recordId: uuid(),
+    /** By the database's clock: clients repeat requests in real time, however far the demo's clock jumps. */
+    claimedAt: instant().notNull().defaultNow(),
+  },
+  (t) => [index().on(t.claimedAt)],
+);
 
 export const attemptCounts = pgTable(
   'attempt_counts',
