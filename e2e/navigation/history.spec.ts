@@ -1,4 +1,4 @@
-import { agree, button } from '../support/booking.ts';
+import { agree, button, service } from '../support/booking.ts';
 import { expect, test } from '../support/test.ts';
 
 test("the browser's Back, Forward and reload follow the screens", async ({ page, api, signIn }) => {
@@ -38,4 +38,40 @@ test("another role's address, or none at all, opens the first tab", async ({ pag
   await signIn(await api.signUp(), '/office/board');
   await expect(page.getByText('Add your first yard')).toBeVisible();
   await expect(page).toHaveURL('/book');
+});
+
+test('the Tab key reaches nothing on a tab that was left', async ({ page, api, signIn }) => {
+  await signIn(await api.aHomeowner(), '/book');
+  await service(page, 'Mowing').waitFor();
+  await page.getByRole('tab', { name: 'Support' }).click();
+  const reached = [];
+  for (let presses = 0; presses < 10; presses++) {
+    await page.keyboard.press('Shift+Tab');
+    reached.push(await page.evaluate(() => document.activeElement.textContent));
+  }
+  expect(reached).toContain('New ticket');
+  expect(reached.filter((words) => /^(Mowing|Blowing)/.test(words))).toEqual([]);
+});
+
+test('a save that ends after its screen was left closes no other', async ({ page, api, signIn }) => {
+  await signIn(await api.signUp(), '/account/profile');
+  const slowLine = Promise.withResolvers();
+  await page.route('**/api/me', (route) => slowLine.promise.then(() => route.continue()));
+  await page.getByLabel('Name').fill('Pat Slow');
+  await button(page, 'Save').click();
+  await button(page, 'Back').click();
+  await page.getByRole('button', { name: /password/i }).click();
+
+  slowLine.resolve();
+  await expect(page.getByRole('status')).toContainText('Saved');
+  await expect(page).toHaveURL('/account/password');
+});
+
+test('a refused form scrolls to a choice that was skipped', async ({ page, api, signIn }) => {
+  await page.setViewportSize({ width: 390, height: 600 });
+  await signIn(await api.signUp(), '/yards/new');
+  const address = { 'Street address': '1 Alder Lane', City: 'Salem', State: 'OR', 'ZIP code': '97301' };
+  for (const [label, text] of Object.entries(address)) await page.getByLabel(label).fill(text);
+  await button(page, 'Continue').click();
+  await expect(page.getByRole('radiogroup').getByRole('alert')).toBeInViewport();
 });

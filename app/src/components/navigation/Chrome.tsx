@@ -6,9 +6,9 @@ import { ScreensContext } from '../../providers/navigation/useNav';
 import { useSession } from '../../providers/session/useSession';
 import { useLayout } from '../../providers/theme/useLayout';
 import { OfficeMenu } from './OfficeMenu';
-import { OfflineCopy } from './OfflineCopy';
+
 import { Sidebar } from './Sidebar';
-import { SignedInEffects } from './SignedInEffects';
+
 import { TabBar } from './TabBar';
 import { tabsOf } from './tabsOf';
 import { useIsKeyboardUp } from './useIsKeyboardUp';
@@ -39,8 +39,6 @@ export function Chrome({ state, children }: { state: NavigationState; children: 
           <Bar tabs={tabs} current={current} />
         </View>
       )}
-      {user && <SignedInEffects />}
-      {user?.role === 'homeowner' && <OfflineCopy />}
     </View>
   );
 }

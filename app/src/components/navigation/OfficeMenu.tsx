@@ -39,6 +39,7 @@ export function OfficeMenu({ tabs, current }: TabsProps) {
   const nav = useNav();
   const [isOpen, setIsOpen] = useState(false);
   const others = tabs.slice(tabsInBar);
+  const useCount = others.find((screen) => screen.useCount)?.useCount ?? useNoCount;
   const open = ({ tab }: ScreenEntry) => {
     setIsOpen(false);
     nav.to(tab);
@@ -49,6 +50,7 @@ export function OfficeMenu({ tabs, current }: TabsProps) {
         <TabButton
           icon={Menu}
           label={t('menu')}
+          count={useCount()}
           selected={others.some(({ name }) => name === current)}
           onPress={() => setIsOpen(true)}
         />

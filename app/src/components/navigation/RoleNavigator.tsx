@@ -9,6 +9,7 @@ import { isTab, type ScreenEntry } from '../../types/screens';
 import { Chrome } from './Chrome';
 import { linkingFor } from './linkingFor';
 import { screenComponentFor } from './screenComponentFor';
+import { SignedInEffects } from './SignedInEffects';
 import { tabsOf } from './tabsOf';
 import { withDetailHistory } from './withDetailHistory';
 
@@ -62,6 +63,7 @@ export function RoleNavigator({ screens }: { screens: ScreenEntry[] }) {
     <ScreensContext value={screens}>
       <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
         {navigator}
+        {isSignedIn && <SignedInEffects />}
       </NavigationContainer>
     </ScreensContext>
   );

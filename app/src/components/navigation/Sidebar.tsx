@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { useNavigationText } from '../../providers/language/translations/useNavigationText';
@@ -14,7 +15,7 @@ import type { TabsProps } from './TabBar';
 import { TabCount, useNoCount } from './TabCount';
 import { tabIcons } from './tabIcons';
 
-function SidebarItem({
+const SidebarItem = memo(function SidebarItem({
   screen: { tab, useCount = useNoCount },
   selected,
 }: {
@@ -40,7 +41,7 @@ function SidebarItem({
       <TabCount count={count} />
     </Touchable>
   );
-}
+});
 
 export function Sidebar({ tabs, current }: TabsProps) {
   const t = useNavigationText();

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNavigationText } from '../../providers/language/translations/useNavigationText';
@@ -12,7 +12,7 @@ import { tabIcons } from './tabIcons';
 
 export type TabsProps = { tabs: ScreenEntry[]; current: string | undefined };
 
-function Tab({
+const Tab = memo(function Tab({
   screen: { tab, useCount = useNoCount },
   selected,
 }: {
@@ -32,7 +32,7 @@ function Tab({
       onPress={() => nav.to(tab)}
     />
   );
-}
+});
 
 export function TabBar({ tabs, current, children }: TabsProps & { children?: ReactNode }) {
   const t = useNavigationText();

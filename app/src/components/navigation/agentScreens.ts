@@ -24,7 +24,6 @@ import { accountScreens } from './accountScreens';
 import { customerScreens } from './customerScreens';
 
 export const agentScreens: ScreenEntry[] = [
-  // Tabs show in the order that tabIcons lists them.
   { name: 'Reports', path: 'office/reports', tab: 'Reports', component: ReportsScreen },
   { name: 'Receipt', path: 'office/orders/:id/receipt', tab: 'Orders', component: ReceiptScreen },
   ...accountScreens,

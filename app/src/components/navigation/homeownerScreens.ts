@@ -13,7 +13,6 @@ import { TicketScreen } from '../support/TicketScreen';
 import { accountScreens } from './accountScreens';
 
 export const homeownerScreens: ScreenEntry[] = [
-  // Tabs show in the order that tabIcons lists them.
   { name: 'Book', path: 'book', tab: 'Book', component: BookScreen },
   { name: 'Orders', path: 'orders', tab: 'Orders', component: OrdersScreen },
   { name: 'OrderDetail', path: 'orders/:id', tab: 'Orders', component: OrderDetailScreen },

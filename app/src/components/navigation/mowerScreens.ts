@@ -6,7 +6,6 @@ import { RouteScreen } from '../jobs/route/RouteScreen';
 import { accountScreens } from './accountScreens';
 
 export const mowerScreens: ScreenEntry[] = [
-  // Tabs show in the order that tabIcons lists them.
   { name: 'Jobs', path: 'jobs', tab: 'Jobs', component: JobsScreen },
   { name: 'Job', path: 'jobs/:id', tab: 'Jobs', component: JobScreen },
   { name: 'Route', path: 'route', tab: 'Route', component: RouteScreen },

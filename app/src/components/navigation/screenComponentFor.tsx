@@ -1,5 +1,6 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
 import { memo, useDeferredValue, useMemo } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { InViewContext } from '../../providers/navigation/useIsInView';
 import { useNav } from '../../providers/navigation/useNav';
 import { ActingForContext } from '../../providers/session/useActingFor';
@@ -18,19 +19,29 @@ export function screenComponentFor(screen: ScreenEntry) {
       () => ({ onBack: isTab(screen) ? undefined : back, notice: Notice && <Notice /> }),
       [back],
     );
+    const isFocused = useIsFocused();
     // Deferred, so that starting and stopping a screen's polling comes after the frame that shows the change.
-    const isInView = useDeferredValue(useIsFocused());
+    const isInView = useDeferredValue(isFocused, false);
     const customerId = screen.path.includes(':customerId') ? params?.customerId : undefined;
     return (
       <InViewContext value={isInView}>
         <ActingForContext value={customerId}>
           <ScreenContext value={surroundings}>
-            <CrashBoundary>
-              <Content />
-            </CrashBoundary>
+            <View style={[styles.screen, !isFocused && styles.behind]}>
+              <CrashBoundary>
+                {' '}
+                <Content />{' '}
+              </CrashBoundary>
+            </View>
           </ScreenContext>
         </ActingForContext>
       </InViewContext>
     );
   };
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  // A browser would go on drawing a tab that lies behind another, and the Tab key would reach its controls.
+  behind: Platform.OS === 'web' ? ({ contentVisibility: 'hidden' } as ViewStyle) : {},
+});

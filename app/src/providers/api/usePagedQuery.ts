@@ -20,31 +20,8 @@ export function usePagedQuery<T>(path: string | null, options: QueryOptions = {}
     getNextPageParam: (page) => page.nextCursor,
     refetchInterval: ({ state }) => (state.data?.pages.length ?? 0) <= maxPagesPolled && pollMs,
   });
-  const {
-    data,
-    error,
-    isPending,
-    isPaused,
-    isError,
-    isPlaceholderData,
-    refetch,
-    hasNextPage,
-    isFetchingNextPage,
-    fetchNextPage,
-  } = result;
-  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+  const items = useMemo(() => result.data?.pages.flatMap((page) => page.items), [result.data]);
   // Named one by one: react-query renders again for each field that is read, and a spread reads them all.
-  return {
-    items,
-    data,
-    error,
-    isPending,
-    isPaused,
-    isError,
-    isPlaceholderData,
-    refetch,
-    hasNextPage,
-    isFetchingNextPage,
-    fetchNextPage,
-  };
+  const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = result;
+  return { items, data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage };
 }

@@ -35,26 +35,32 @@ export function useNav() {
   const customerId = useActingFor();
 
   return useMemo(() => {
-    const showTab = (screen: string, params?: object) =>
-      root?.dispatch(CommonActions.navigate(tabsRoute, { screen, params }, { pop: true }));
+    const isOnTabs = () => root?.getRootState()?.index === 0;
+
+    // A save may end after its screen was left, and must not then close another.
+    const isOnTop = () => root?.getRootState()?.routes.at(-1)?.key === routeKey;
+
+    function showTab(screen: string, params?: object) {
+      const target = root?.getRootState()?.routes[0]?.state?.key;
+      // An action that goes by way of the stack draws both navigators twice.
+      if (target && isOnTabs()) root?.dispatch({ ...CommonActions.navigate(screen, params), target });
+      else root?.dispatch(CommonActions.navigate(tabsRoute, { screen, params }, { pop: true }));
+    }
 
     const going =
-      (actionFor: (screen: ScreenEntry, params?: object) => NavigationAction): Go =>
+      (actionFor: (screen: ScreenEntry, params?: object) => NavigationAction | undefined): Go =>
       (name, ...[given]) => {
         const screen = screens.find((entry) => entry.name === name);
         if (!screen) throw new Error(`This role has no ${name} screen`);
         const params = screen.path.includes(':customerId') ? { customerId, ...given } : given;
-        if (isTab(screen)) showTab(name, params);
-        else root?.dispatch(actionFor(screen, params));
+        if (isTab(screen)) return showTab(name, params);
+        const action = actionFor(screen, params);
+        if (action) root?.dispatch(action);
       };
-
-    const isOnTabs = () => root?.getRootState()?.index === 0;
 
     return {
       to: going(({ name }, params) => CommonActions.navigate(name, params)),
-      replace: going(({ name }, params) =>
-        isOnTabs() ? StackActions.push(name, params) : StackActions.replace(name, params),
-      ),
+      replace: going(({ name }, params) => (isOnTop() ? StackActions.replace(name, params) : undefined)),
       backTo: going(({ name }, params) => StackActions.popTo(name, params, { merge: true })),
       /** Leaves the screens that led here, and opens this one over its own tab. */
       open: going(({ name, tab }, params) => {
@@ -62,7 +68,7 @@ export function useNav() {
         return StackActions.push(name, params);
       }),
       back() {
-        if (!isOnTabs()) root?.dispatch(StackActions.pop());
+        if (isOnTop()) root?.dispatch(StackActions.pop());
       },
       setParams: (params: Record<string, string | undefined>) =>
         root?.dispatch({ ...CommonActions.setParams(params), source: routeKey }),
