@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { useColors } from '../../providers/theme/useColors';
+import { makeStyles } from '../../providers/theme/makeStyles';
+import { radius } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
 import { Text } from './Text';
 
@@ -12,22 +13,22 @@ const initialsOf = (name: string) =>
 
 export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
   const side = size * useLayout().fontScale;
-  const backgroundColor = useColors().primaryTint;
   return (
-    <View
-      aria-hidden
-      style={{
-        width: side,
-        height: side,
-        borderRadius: side,
-        backgroundColor,
-        alignItems: 'center',
-        justifyContent: 'center',
-      }}
-    >
+    <View aria-hidden style={[useStyles().disc, { width: side, height: side }]}>
       <Text variant={size > 48 ? 'large' : 'label'} tone="primary">
         {initialsOf(name)}
       </Text>
     </View>
   );
 }
+
+const useStyles = makeStyles((colors) => ({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.surface,
+    backgroundColor: colors.primaryTint,
+  },
+}));

@@ -103,5 +103,5 @@ const useStyles = makeStyles((colors) => ({
   secondary: { backgroundColor: colors.surface, borderColor: colors.border },
   quiet: { paddingHorizontal: space.sm, minHeight: touchTarget },
   danger: { backgroundColor: colors.dangerTint },
-  off: { backgroundColor: colors.sunken, borderColor: 'transparent' },
+  off: { backgroundColor: colors.sunken, borderColor: colors.divider },
 }));

@@ -2,7 +2,7 @@ import { View, type ViewProps } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space, type Tone } from '../../providers/theme/tokens';
 import { useColors } from '../../providers/theme/useColors';
-import { gapOf, type Gap } from './Stack';
+import { gaps, type Gap } from './gaps';
 import { Touchable } from './Touchable';
 
 type Props = ViewProps & {
@@ -20,7 +20,7 @@ export function Card({ onPress, disabled, selected, tone, gap = 'sm', flush, sty
   const colors = useColors();
   const look = [
     styles.card,
-    flush ? styles.flush : [styles.padded, { gap: gapOf(gap) }],
+    flush ? styles.flush : [styles.padded, gaps[gap]],
     tone && { backgroundColor: colors[`${tone}Tint`], borderColor: 'transparent' },
     selected && styles.selected,
     style,

@@ -63,8 +63,8 @@ export function Dialog({ title, onClose, dismissable, children }: Props) {
         <View
           style={[
             styles.scrim,
-            isSheet ? styles.bottom : styles.centre,
-            { paddingTop: insets.top + space.xl },
+            isSheet ? styles.bottom : styles.high,
+            { paddingTop: insets.top + (isSheet ? space.xl : 2 * space.xxl) },
           ]}
         >
           {dismissable && (
@@ -95,7 +95,7 @@ export function Dialog({ title, onClose, dismissable, children }: Props) {
           </View>
         </View>
       </AboveKeyboard>
-      <ToastLayer />
+      <ToastLayer over="dialog" />
     </Modal>
   );
 }
@@ -106,7 +106,8 @@ const useStyles = makeStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim, alignItems: 'center' },
   hidden: { display: 'none' },
   bottom: { justifyContent: 'flex-end' },
-  centre: { justifyContent: 'center', padding: space.xl },
+  // Not centred, so that a box that grows does not move its controls from under the pointer.
+  high: { padding: space.xl },
   panel: {
     width: '100%',
     flexShrink: 1,

@@ -8,23 +8,22 @@ export type FieldProps = { label: string; hideLabel?: boolean; hint?: string; er
 
 type Props = FieldProps & { noteId?: string; role?: Role; children: ReactNode };
 
-/** A control with its label above, and its hint or error beneath. */
+/** A control with its label above, and its hint or error. */
 export function Field({ label, hideLabel, hint, error, noteId, role, children }: Props) {
-  const note = error ?? hint;
+  const words = error ?? hint;
+  const note = words ? (
+    <Text id={noteId} variant="caption" tone={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined}>
+      {words}
+    </Text>
+  ) : null;
+  // A group of choices may be taller than the window.
+  const isNoteAbove = role !== undefined && error !== undefined;
   return (
     <View role={role} aria-label={role && label} style={{ gap: 6 }}>
       {!hideLabel && <Text variant="label">{label}</Text>}
+      {isNoteAbove && note}
       {children}
-      {note ? (
-        <Text
-          id={noteId}
-          variant="caption"
-          tone={error ? 'danger' : 'muted'}
-          role={error ? 'alert' : undefined}
-        >
-          {note}
-        </Text>
-      ) : null}
+      {!isNoteAbove && note}
     </View>
   );
 }

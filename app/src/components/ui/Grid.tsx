@@ -2,7 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '../../providers/theme/useLayout';
 import { Row } from './Row';
-import type { Gap } from './Stack';
+import type { Gap } from './gaps';
 
 type Props = { minWidth?: number; gap?: Gap; children: ReactNode };
 

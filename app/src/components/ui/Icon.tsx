@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useColors } from '../../providers/theme/useColors';
 import { useLayout } from '../../providers/theme/useLayout';
@@ -12,7 +13,7 @@ type Props = { icon: IconSource; tone?: TextTone; size?: number; strokeWidth?: n
 const maxScale = 1.3;
 
 /** Always beside words or inside a labelled control, so screen readers skip it. */
-export function Icon({ icon: Glyph, tone = 'text', size = 20, strokeWidth = 2 }: Props) {
+export const Icon = memo(function Icon({ icon: Glyph, tone = 'text', size = 20, strokeWidth = 2 }: Props) {
   const color = useColors()[tone];
   const scaled = Math.round(size * Math.min(useLayout().fontScale, maxScale));
   return (
@@ -20,4 +21,4 @@ export function Icon({ icon: Glyph, tone = 'text', size = 20, strokeWidth = 2 }:
       <Glyph color={color} size={scaled} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});

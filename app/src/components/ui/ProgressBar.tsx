@@ -15,7 +15,7 @@ export function ProgressBar({ value, label, color }: Props) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[bar, { backgroundColor: colors.sunken }]}
+      style={[bar, { backgroundColor: colors.divider }]}
     >
       <View style={[bar, { width: `${percent}%`, backgroundColor: color ?? colors.primary }]} />
     </View>

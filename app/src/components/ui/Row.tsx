@@ -1,40 +1,33 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useLayout } from '../../providers/theme/useLayout';
-import { gapOf, type Gap } from './Stack';
-
-const edges = { start: 'flex-start', end: 'flex-end' } as const;
-const justifications = { ...edges, between: 'space-between' } as const;
+import { gaps, type Gap } from './gaps';
 
 type Props = ViewProps & {
   gap?: Gap;
-  justify?: ViewStyle['justifyContent'] | keyof typeof justifications;
-  align?: ViewStyle['alignItems'] | keyof typeof edges;
+  justify?: 'between';
+  align?: 'start' | 'center' | 'end' | 'stretch';
   wrap?: boolean;
   /** Becomes a column at large text. */
   stacks?: boolean;
 };
 
-const named = <T,>(names: Record<string, unknown>, value: string) => (names[value] ?? value) as T;
+const wideGaps: Gap[] = ['md', 'lg', 'xl'];
 
-export function Row({
-  gap = 'md',
-  justify = 'start',
-  align = 'center',
-  wrap,
-  stacks,
-  style,
-  ...props
-}: Props) {
+export function Row({ gap = 'md', justify, align = 'center', wrap, stacks, style, ...props }: Props) {
   const { isLargeText } = useLayout();
-  const layout: ViewStyle =
+  const layout =
     stacks && isLargeText
-      ? { gap: Math.min(gapOf(gap), 8) }
-      : {
-          flexDirection: 'row',
-          flexWrap: wrap ? 'wrap' : 'nowrap',
-          gap: gapOf(gap),
-          justifyContent: named(justifications, justify),
-          alignItems: named(edges, align),
-        };
+      ? gaps[wideGaps.includes(gap) ? 'sm' : gap]
+      : [styles.row, gaps[gap], styles[align], justify && styles[justify], wrap && styles.wrapping];
   return <View style={[layout, style]} {...props} />;
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap' },
+  between: { justifyContent: 'space-between' },
+  start: { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  end: { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+});

@@ -33,7 +33,6 @@ export function Screen({ scroll = true, scrollRef, onContentSizeChange, hero, ch
           ref={scrollRef}
           onContentSizeChange={onContentSizeChange}
           contentContainerStyle={styles.page}
-
           refreshControl={frame.refreshControl}
         >
           {content}

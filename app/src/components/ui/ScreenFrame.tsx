@@ -8,6 +8,7 @@ import { useLayout } from '../../providers/theme/useLayout';
 import { page } from '../../services/page';
 import { ScreenContext } from './ScreenContext';
 import { BackLink, type HeaderProps } from './ScreenHeader';
+import { ToastLayer } from './ToastLayer';
 import { useBackButton } from './useBackButton';
 
 export type FrameProps = HeaderProps & {
@@ -67,11 +68,13 @@ export function ScreenFrame({
 }) {
   const styles = useStyles();
   const { isWide } = useLayout();
+  const isInView = useIsInView();
   const { backLink, footer } = frame.pinned;
   return (
     <View style={styles.screen}>
       {backLink && <View style={[frame.column, isWide && styles.roomy]}>{backLink}</View>}
       {children}
+      <View>{isInView && <ToastLayer over="screen" />}</View>
       {footer ? (
         <View style={styles.footer}>
           <View style={[frame.column, styles.footerContent]}>{footer}</View>

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useImperativeHandle, useRef, type Ref } from 'react';
+import { createContext, useImperativeHandle, useMemo, useRef, type Ref } from 'react';
 import {
   Platform,
   ScrollView,
@@ -6,12 +6,19 @@ import {
   type LayoutChangeEvent,
   type ScrollViewInstance,
   type ScrollViewProps,
+  type ViewInstance,
 } from 'react-native';
 import { focusableScroll } from './focusableScroll';
 import { scrollToReveal } from './scrollToReveal';
 
-/** A field calls it on taking the focus. It reaches the nearest Scroll only, and so not one beneath a dialog. */
-export const FieldFocusContext = createContext(() => {});
+/** What a field asks of the nearest Scroll, which is never one beneath a dialog. */
+export const ScrollContext = createContext({
+  noteFocus() {},
+  scrollTo(_view: ViewInstance | null) {},
+});
+
+// Keeps the heading above a field in view too.
+const titleRoom = 56;
 
 // A browser keeps the field in view by itself.
 const focusedField = () => (Platform.OS === 'web' ? null : TextInput.State.currentlyFocusedInput());
@@ -23,7 +30,17 @@ export function Scroll({ ref, ...props }: Props) {
   const scroll = useRef<ScrollViewInstance>(null);
   const offset = useRef(0);
   const ownField = useRef<ReturnType<typeof focusedField>>(null);
-  const noteField = useCallback(() => void (ownField.current = focusedField()), []);
+  const forFields = useMemo(
+    () => ({
+      noteFocus: () => void (ownField.current = focusedField()),
+      scrollTo(view: ViewInstance | null) {
+        const content = scroll.current?.getInnerViewRef();
+        if (content)
+          view?.measureLayout(content, (_left, top) => scroll.current?.scrollTo({ y: top - titleRoom }));
+      },
+    }),
+    [],
+  );
   useImperativeHandle(ref, () => scroll.current as ScrollViewInstance, []);
 
   function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent) {
@@ -40,13 +57,13 @@ export function Scroll({ ref, ...props }: Props) {
     onScroll: ({ nativeEvent }) => void (offset.current = nativeEvent.contentOffset.y),
   };
   return (
-    <FieldFocusContext value={noteField}>
+    <ScrollContext value={forFields}>
       <ScrollView
         ref={scroll}
         keyboardShouldPersistTaps="handled"
         {...(Platform.OS === 'web' ? focusableScroll : onPhone)}
         {...props}
       />
-    </FieldFocusContext>
+    </ScrollContext>
   );
 }

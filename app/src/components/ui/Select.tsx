@@ -14,11 +14,18 @@ type Props<T> = OneOfProps<T> & { placeholder?: string; disabled?: boolean };
 
 const searchableFrom = 12;
 
+// People type Jose for José.
+const plain = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
 function Choices<T>({ options, ...props }: OneOfProps<T>) {
   const t = useCommonText();
   const [search, setSearch] = useState('');
   const matches = options.filter(({ label, description = '' }) =>
-    `${label} ${description}`.toLowerCase().includes(search.trim().toLowerCase()),
+    plain(`${label} ${description}`).includes(plain(search.trim())),
   );
   return (
     <>

@@ -1,19 +1,18 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
-import { space } from '../../providers/theme/tokens';
-
-export type Gap = keyof typeof space | number;
-
-export const gapOf = (gap: Gap) => (typeof gap === 'number' ? gap : space[gap]);
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { gaps, type Gap } from './gaps';
 
 type Props = ViewProps & {
   gap?: Gap;
-  align?: ViewStyle['alignItems'];
+  align?: 'start';
   /** Takes the rest of its Row. */
   grow?: boolean;
 };
 
-const growing = { flexGrow: 1, flexShrink: 1, minWidth: 0 };
-
 export function Stack({ gap = 'md', align, grow, style, ...props }: Props) {
-  return <View style={[{ gap: gapOf(gap), alignItems: align }, grow && growing, style]} {...props} />;
+  return <View style={[gaps[gap], align && styles[align], grow && styles.growing, style]} {...props} />;
 }
+
+const styles = StyleSheet.create({
+  start: { alignItems: 'flex-start' },
+  growing: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+});

@@ -12,7 +12,7 @@ import { useLayout } from '../../providers/theme/useLayout';
 import { Field, useBoxStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { FieldFocusContext } from './Scroll';
+import { ScrollContext } from './Scroll';
 import { Text } from './Text';
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
@@ -62,7 +62,7 @@ export function TextField({
   const styles = useStyles();
   const colors = useColors();
   const { fontScale } = useLayout();
-  const noteFocus = use(FieldFocusContext);
+  const { noteFocus } = use(ScrollContext);
   const noteId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);

@@ -2,19 +2,18 @@ import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { ToastContext } from '../../providers/feedback/useToast';
 import type { Tone } from '../../providers/theme/tokens';
-import { ToastLayer, ToastLayersContext, type Toast } from './ToastLayer';
+import { ToastLayersContext, type Layer, type Toast } from './ToastLayer';
 
-// It lies over the title, so good news leaves sooner.
-const readingMs = ({ message, tone }: Toast) => (tone === 'danger' ? 3000 : 2000) + 50 * message.length;
+const readingMs = ({ message, tone }: Toast) => (tone === 'danger' ? 4000 : 2500) + 50 * message.length;
 
-/** Toasts come from the top, away from the main action, and let taps through. */
+/** Holds the toast, and picks the layer that shows it: the newest dialog's, or else the newest screen's. */
 export function ToastHost({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast>();
-  const [layerIds, setLayerIds] = useState<string[]>([]);
+  const [layers, setLayers] = useState<Layer[]>([]);
   const show = useCallback((message: string, tone?: Tone) => setToast({ message, tone }), []);
-  const add = useCallback((id: string) => {
-    setLayerIds((ids) => [...ids, id]);
-    return () => setLayerIds((ids) => ids.filter((other) => other !== id));
+  const add = useCallback((layer: Layer) => {
+    setLayers((others) => [layer, ...others]);
+    return () => setLayers((all) => all.filter((other) => other !== layer));
   }, []);
 
   useEffect(() => {
@@ -24,12 +23,10 @@ export function ToastHost({ children }: { children: ReactNode }) {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  const top = layers.find(({ over }) => over === 'dialog') ?? layers[0];
   return (
     <ToastContext value={show}>
-      <ToastLayersContext value={{ toast, topId: layerIds.at(-1), add }}>
-        {children}
-        <ToastLayer />
-      </ToastLayersContext>
+      <ToastLayersContext value={{ toast, topId: top?.id, add }}>{children}</ToastLayersContext>
     </ToastContext>
   );
 }

@@ -10,23 +10,27 @@ import { Text } from './Text';
 
 export type Toast = { message: string; tone?: Tone };
 
-type Layers = { toast?: Toast; topId?: string; add: (id: string) => () => void };
+export type Layer = { id: string; over: 'screen' | 'dialog' };
+
+type Layers = { toast?: Toast; topId?: string; add: (layer: Layer) => () => void };
 
 export const ToastLayersContext = createContext<Layers>({ add: () => () => {} });
 
-/** A dialog covers the whole app, so each has a layer of its own. Only the topmost shows the toast. */
-export function ToastLayer() {
+/** Where a toast may show: just above a screen's footer, or at the top over a dialog. It lets taps through. */
+export function ToastLayer({ over }: Pick<Layer, 'over'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const id = useId();
   const { toast, topId, add } = use(ToastLayersContext);
-  useEffect(() => add(id), [add, id]);
+  useEffect(() => add({ id, over }), [add, id, over]);
 
+  if (topId !== id) return null;
   const isBad = toast?.tone === 'danger' || toast?.tone === 'warning';
   const tone = isBad ? 'danger' : 'onForest';
+  const place = over === 'dialog' ? { top: insets.top + space.sm } : { bottom: space.md };
   return (
-    <View role="status" style={[styles.layer, { top: insets.top + space.sm }]}>
-      {toast && topId === id && (
+    <View role="status" style={[styles.layer, place]}>
+      {toast && (
         <View style={[styles.toast, isBad && styles.bad]}>
           <Icon icon={isBad ? CircleAlert : CircleCheck} tone={tone} />
           <Text variant="strong" tone={tone}>

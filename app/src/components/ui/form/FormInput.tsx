@@ -20,7 +20,10 @@ export function FormInput({ name, startsFocused, ...props }: Props) {
   const ref = useRef<TextInputInstance>(null);
   const submit = useSubmit();
   const isOnline = useIsOnline();
-  useLayoutEffect(() => inputOrder.add(name, ref.current), [inputOrder, name]);
+  useLayoutEffect(
+    () => inputOrder.add(name, { isTyped: true, goTo: () => ref.current?.focus() }),
+    [inputOrder, name],
+  );
   const takesFocus = useLayout().isWide && startsFocused;
   useEffect(() => {
     // After its dialog has noted which control to give the focus back to.

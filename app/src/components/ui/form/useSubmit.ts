@@ -10,6 +10,6 @@ export function useSubmit() {
   return async () => {
     await form.submit();
     const { errors = {}, submitErrors = {} } = form.getState();
-    inputOrder.focusFirst((name) => Boolean(getIn(errors, name) ?? getIn(submitErrors, name)));
+    inputOrder.goToFirst((name) => Boolean(getIn(errors, name) ?? getIn(submitErrors, name)));
   };
 }
