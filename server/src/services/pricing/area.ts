@@ -12,10 +12,10 @@ import { z } from 'zod';
 import type { Api, Area } from '../../types/area.ts';
 import type { Deps } from '../../types/deps.ts';
 import { readCompany } from '../http/readCompany.ts';
+import { pageOfShortList, shortListQuery } from '../http/shortList.ts';
 import { setCompany } from './company.ts';
 import { listPrices, setPrice } from './prices.ts';
 import { readServedZips, setServedZips } from './servedZips.ts';
-import { pageOfShortList, shortListQuery } from './shortList.ts';
 import { listTaxRates, removeTaxRate, setTaxRate } from './taxRates.ts';
 
 function priceRoutes(api: Api, deps: Deps) {

@@ -7,8 +7,8 @@ import {
 } from '@lawn/domain/types/team';
 import type { Access, Api } from '../../../types/area.ts';
 import type { Deps } from '../../../types/deps.ts';
+import { pageOfShortList, shortListQuery } from '../../http/shortList.ts';
 import { idParams } from '../../http/validation.ts';
-import { pageOfShortList, shortListQuery } from '../../pricing/shortList.ts';
 import {
   addTimeOff,
   changeMower,
