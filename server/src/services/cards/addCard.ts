@@ -19,16 +19,16 @@ const dayMs = 86_400_000;
 const cardOfIntent = async (db: Queryable, { intent }: Caller) =>
   found((await db.select().from(paymentMethods).where(eq(paymentMethods.id, intent.id)))[0]);
 
-async function vault(deps: Deps, caller: Caller, nonce: string) {
-  const { customerId, intent } = caller;
+async function vault(deps: Deps, { customerId, intent }: Caller, nonce: string) {
   await countAttempt(deps, failedCards, customerId);
   const token = hash('sha256', `${intent.id} ${customerId} ${nonce}`).slice(0, 32);
   // Owed until the card is ours, so that a crash or a lost reply leaves no stray card in the vault.
   const dueAt = new Date(deps.clock.now().getTime() + dayMs);
   await deps.db.transaction(async (tx) => {
-    // A simultaneous repeat may have saved this very card by now.
+    // Another send of this request may have saved this very card by now.
     await lockCustomer(tx, customerId);
-    if (!(await wasDone(tx, caller))) await oweVaultDeletion(tx, { kind: 'card', key: token, dueAt });
+    const isSaved = (await tx.$count(paymentMethods, eq(paymentMethods.id, intent.id))) > 0;
+    if (!isSaved) await oweVaultDeletion(tx, { kind: 'card', key: token, dueAt });
   });
 
   const result = await deps.processor.vaultCard({ customerId, nonce, token });

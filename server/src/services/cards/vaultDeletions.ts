@@ -1,8 +1,9 @@
-import { and, eq, inArray, lte } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { paymentMethods, vaultDeletions } from '../../types/tables/cards.ts';
 import { payments } from '../../types/tables/payments.ts';
+import { claimDue } from '../http/dueRows.ts';
 
 const retryMs = 10 * 60_000;
 
@@ -25,22 +26,19 @@ async function isAwaited(db: Queryable, token: string) {
   return pending.length > 0;
 }
 
-export async function sweepVaultDeletions({ db, clock, processor }: Deps) {
-  const now = clock.now();
-  const due = db
-    .select({ key: vaultDeletions.key })
-    .from(vaultDeletions)
-    .where(lte(vaultDeletions.dueAt, now))
-    .orderBy(vaultDeletions.dueAt, vaultDeletions.key)
-    .limit(20)
-    .for('update', { skipLocked: true });
-  // Moving the deadline first claims the work, and is also the retry if the call fails.
-  const claimed = await db
-    .update(vaultDeletions)
-    .set({ dueAt: new Date(now.getTime() + retryMs) })
-    .where(inArray(vaultDeletions.key, due))
-    .returning();
-
+export async function sweepVaultDeletions(deps: Deps) {
+  const { db, processor } = deps;
+  const claimed = await claimDue(
+    deps,
+    {
+      table: vaultDeletions,
+      key: vaultDeletions.key,
+      deadline: 'dueAt',
+      thenBy: vaultDeletions.key,
+      batchSize: 20,
+    },
+    retryMs,
+  );
   for (const { kind, key } of claimed.sort((a, b) => a.key.localeCompare(b.key))) {
     if (kind === 'card' && (await isAwaited(db, key))) continue;
     const { outcome } = await (kind === 'card' ? processor.deleteCard(key) : processor.deleteCustomer(key));

@@ -18,6 +18,7 @@ import {
   cardExpired,
   notServed,
   outsideWindow,
+  paymentIsDue,
   priceMismatch,
   serviceUnavailable,
   yardNotPlaced,
@@ -161,6 +162,14 @@ export async function findUsableCard(db: Queryable, order: OrderRow, cardId: str
       ),
     );
   return usableCard(card, order.timeZone, now);
+}
+
+export const orderWithPaymentDue = ({ unpaid }: BookingFacts) =>
+  unpaid.find((order) => order.paymentDueCents > 0);
+
+export function checkNothingIsDue(facts: BookingFacts) {
+  const owing = orderWithPaymentDue(facts);
+  if (owing) throw paymentIsDue(owing.id);
 }
 
 export function checkTotal(expectedTotalCents: number, totalCents: number) {

@@ -1,7 +1,7 @@
 import { nextStatus } from '@lawn/domain/services/orderTransitions';
 import type { AuditAction } from '@lawn/domain/types/audit';
 import type { OrderAction, StatusEvent } from '@lawn/domain/types/order';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Caller } from '../../types/caller.ts';
 import type { Queryable, Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
@@ -11,18 +11,11 @@ import { orders, statusEvents, type OrderRow } from '../../types/tables/orders.t
 import { audit } from '../http/audit.ts';
 import { found } from '../http/failures.ts';
 import { placeholdersFor, prepared } from '../http/prepared.ts';
+import { preparedWrite } from '../http/preparedWrite.ts';
 import { together } from '../http/together.ts';
 import { notInThisStatus } from './failures.ts';
 
 const orderId = sql.placeholder('id');
-const { number: _number, ...insertedColumns } = getTableColumns(orders);
-const {
-  id: _id,
-  customerId: _customerId,
-  yardId: _yardId,
-  createdAt: _createdAt,
-  ...changingColumns
-} = insertedColumns;
 
 const withEvent = (db: Queryable) => {
   const { action, from, byUserId, reason, at } = statusEvents;
@@ -34,14 +27,14 @@ const withEvent = (db: Queryable) => {
 const selectForUpdate = prepared('lock_order', (db) =>
   db.select().from(orders).where(eq(orders.id, orderId)).for('no key update'),
 );
-const update = prepared('update_order', (db) =>
-  db.update(orders).set(placeholdersFor(changingColumns)).where(eq(orders.id, orderId)),
+const update = preparedWrite('update_order', orders, (db, set) =>
+  db.update(orders).set(set).where(eq(orders.id, orderId)),
 );
-const updateWithEvent = prepared('update_order_with_event', (db) =>
-  withEvent(db).update(orders).set(placeholdersFor(changingColumns)).where(eq(orders.id, orderId)),
+const updateWithEvent = preparedWrite('update_order_with_event', orders, (db, set) =>
+  withEvent(db).update(orders).set(set).where(eq(orders.id, orderId)),
 );
-const insertWithEvent = prepared('insert_order_with_event', (db) =>
-  withEvent(db).insert(orders).values(placeholdersFor(insertedColumns)),
+const insertWithEvent = preparedWrite('insert_order_with_event', orders, (db, values) =>
+  withEvent(db).insert(orders).values(values),
 );
 
 type EventValues = Pick<StatusEvent, 'action' | 'from' | 'byUserId' | 'reason'> & { at: Date };
@@ -55,20 +48,21 @@ export async function lockOrder(tx: Tx, id: string, caller?: Caller): Promise<Or
   return found(rows.find((order) => !caller || mayRead(caller, order)));
 }
 
-export async function insertOrder(tx: Tx, order: Omit<OrderRow, 'number'>, byUserId: string | null) {
+type NewOrder = Omit<typeof orders.$inferInsert, 'status'> & { id: string };
+
+export async function insertOrder(tx: Tx, order: NewOrder, byUserId: string | null) {
   const event: EventValues = { action: 'book', from: null, byUserId, reason: null, at: order.createdAt };
-  await insertWithEvent(tx, { ...order, ...event });
+  await insertWithEvent(tx, { ...order, status: 'pending_payment', version: 0 }, event);
 }
 
-/** Writes bookkeeping that is no action of anyone's. The whole row is written, so `order` must be locked and current. */
+/** Writes bookkeeping, which is no action of anyone's, to a locked order. */
 export async function saveOrder(
   tx: Tx,
   order: OrderRow,
   set: Partial<Omit<OrderRow, 'status'>>,
 ): Promise<OrderRow> {
-  const saved = { ...order, ...set };
-  await update(tx, saved);
-  return saved;
+  await update(tx, set, { id: order.id });
+  return { ...order, ...set };
 }
 
 export const noticeJob = (order: Pick<OrderRow, 'id' | 'customerId'>, kind: OrderNoticeKind): Job => ({
@@ -107,12 +101,9 @@ export async function changeOrder(
 ): Promise<OrderRow> {
   const { action, by } = change;
   const now = deps.clock.now();
-  const changed = {
-    ...order,
-    ...change.set,
-    status: assertAllowed(order, action, by),
-    version: order.version + 1,
-  };
+  const { id } = order;
+  const set = { ...change.set, status: assertAllowed(order, action, by), version: order.version + 1 };
+  const changed = { ...order, ...set };
   const isHistory = changed.status !== order.status || changed.serviceByDate !== order.serviceByDate;
   const byUserId = by === 'system' ? null : by.userId;
   const event: EventValues = { action, from: order.status, byUserId, reason: change.reason ?? null, at: now };
@@ -122,11 +113,11 @@ export async function changeOrder(
   if (isHistory && order.planId) jobs.push({ name: 'reviewPlan', payload: { planId: order.planId } });
 
   await together(
-    isHistory ? updateWithEvent(tx, { ...changed, ...event }) : update(tx, changed),
+    isHistory ? updateWithEvent(tx, set, { id, ...event }) : update(tx, set, { id }),
     deps.jobs.enqueue(tx, ...jobs),
   );
   if (change.audit && by !== 'system') {
-    await audit(tx, by, now, { ...change.audit, subjectId: order.customerId, orderId: order.id });
+    await audit(tx, by, now, { ...change.audit, subjectId: order.customerId, orderId: id });
   }
   return changed;
 }

@@ -14,6 +14,7 @@ import { together } from '../http/together.ts';
 import { beginSale } from '../payments/calls.ts';
 import { readMoney } from '../payments/money.ts';
 import {
+  checkNothingIsDue,
   checkTotal,
   datesFor,
   selectBookingFacts,
@@ -23,37 +24,9 @@ import {
   type BookingFacts,
 } from './booking.ts';
 import { insertOrder, lockOrder, saveOrder } from './changeOrder.ts';
-import { paymentIsDue } from './failures.ts';
 import { leaseFrom, type Lease } from './moneyTurn.ts';
 import { answerForSale } from './payOrder.ts';
 import { settleMoney } from './settleMoney.ts';
-
-const untouched = {
-  version: 0,
-  status: 'pending_payment',
-  mowerId: null,
-  plannedDate: null,
-  stopIndex: null,
-  mowerPinned: false,
-  dayPinned: false,
-  announcedAt: null,
-  onMyWayAt: null,
-  rescheduleCount: 0,
-  delayCause: null,
-  weatherNote: null,
-  completedAt: null,
-  completionNote: null,
-  gateClosed: null,
-  billedSubtotalCents: null,
-  billedTaxCents: null,
-  billedTotalCents: null,
-  mowerPayCents: null,
-  ratingStars: null,
-  ratingComment: null,
-  paymentDueCents: 0,
-  writtenOffCents: 0,
-  writeOffReason: null,
-} as const;
 
 type Booking = Pick<ConfirmOrder, 'services' | 'serviceByDate' | 'expectedTotalCents'> & {
   id: string;
@@ -72,13 +45,11 @@ export async function placeOrder(tx: Tx, deps: Deps, facts: BookingFacts, bookin
   const card = usableCard(facts.card, place.timeZone, now);
   const dates = datesFor(serviceByDate, place, now);
   const terms = termsFor(facts, booking.services);
-  const owing = facts.unpaid.find((order) => order.paymentDueCents > 0);
-  if (owing) throw paymentIsDue(owing.id);
+  checkNothingIsDue(facts);
   checkTotal(booking.expectedTotalCents, terms.totalCents);
 
   const lease = leaseFrom(now);
   const order = {
-    ...untouched,
     ...place,
     ...dates,
     ...terms,
@@ -87,7 +58,6 @@ export async function placeOrder(tx: Tx, deps: Deps, facts: BookingFacts, bookin
     customerId: facts.yard.ownerId,
     yardId: facts.yard.id,
     planDate: plan ? serviceByDate : null,
-    undone: [],
     paymentMethodId: card.id,
     moneyUnresolvedSince: now,
     createdAt: now,

@@ -145,6 +145,8 @@ describe('lists', () => {
 
     const items = await everyPage(customer, '/orders');
     expect(items.map((order) => orderSchema.strict().parse(order).id)).toEqual(ids);
+    expect((await ok(customer.get('/orders?limit=5'))).nextCursor).toBeNull();
+    expect((await everyPage(agent, '/orders')).slice(0, 5)).toEqual(items);
     expect((await customer.get('/orders?limit=101')).body.error.fields.limit).toBe('Must be at most 100');
     expect((await customer.get('/orders?cursor=nonsense')).status).toBe(400);
   });

@@ -7,30 +7,30 @@ import { orders } from '../../types/tables/orders.ts';
 import { readCursor, toPage, writeCursor } from '../http/paging.ts';
 import { prepared } from '../http/prepared.ts';
 import { isUnfinishedJob } from './openOrders.ts';
-import { jobJson, orderJson } from './orderViews.ts';
+import { jobJson, orderColumns } from './orderViews.ts';
 
 const numberSchema = z.int32();
 const pastEveryNumber = 2 ** 31 - 1;
 
-const limit = sql`(${sql.placeholder('limit')}::int)`;
-
-/** A whole page in one row. One order more than the page holds is read, to learn whether another follows. */
+/** A whole page in one row, with the number that it ends at if an older order follows. */
 const newestFirst = (name: string, whose?: SQL) =>
   prepared(name, (db) => {
-    const read = db
-      .select({ number: orders.number, json: sql<string>`${orderJson}::text`.as('json') })
+    const olderThan = (number: SQLWrapper) => and(whose, lt(orders.number, number));
+    const page = db
+      .select(orderColumns)
       .from(orders)
-      .where(and(whose, lt(orders.number, sql.placeholder('before'))))
+      .where(olderThan(sql.placeholder('before')))
       .orderBy(desc(orders.number))
-      .limit(sql.placeholder('limitAndOne'))
-      .as('read');
-    const inOrder = (column: SQLWrapper) => sql`(array_agg(${column} order by ${read.number} desc))`;
+      .limit(sql.placeholder('limit'))
+      .as('page');
+    const last = sql`min(page.number)`;
+    const ifFollowed = db.select({ last }).from(orders).where(olderThan(last)).orderBy(desc(orders.number));
     return db
       .select({
-        items: sql<string | null>`array_to_string(${inOrder(read.json)}[1 : ${limit}], ',')`,
-        endsAt: sql<number | null>`case when count(*) > ${limit} then ${inOrder(read.number)}[${limit}] end`,
+        items: sql<string | null>`json_agg(page)::text`,
+        endsAt: sql<number | null>`(${ifFollowed} limit 1)`,
       })
-      .from(read);
+      .from(page);
   });
 const selectAll = newestFirst('select_all_orders');
 const selectCustomers = newestFirst(
@@ -46,9 +46,9 @@ export async function listOrdersAsJson(
 ) {
   const select = role === 'agent' && customerId === userId ? selectAll : selectCustomers;
   const before = readCursor(query, numberSchema) ?? pastEveryNumber;
-  const [page] = await select(db, { customerId, before, limit: query.limit, limitAndOne: query.limit + 1 });
+  const [page] = await select(db, { customerId, before, limit: query.limit });
   const nextCursor = page?.endsAt ? writeCursor(page.endsAt) : null;
-  return `{"items":[${page?.items ?? ''}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+  return `{"items":${page?.items ?? '[]'},"nextCursor":${JSON.stringify(nextCursor)}}`;
 }
 
 const jobPositionSchema = z.tuple([daySchema, numberSchema]);

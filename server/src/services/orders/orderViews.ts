@@ -114,8 +114,12 @@ const detailJson = jsonOf<OrderDetail>({
   ),
 });
 
-/** Select either from `orders`. A job shows the address and gate notes: only for an unfinished job's own Mower. */
-export const orderJson = jsonOf<Order>(orderFields);
+/** An order's fields as named columns, to select from `orders`. */
+export const orderColumns = Object.fromEntries(
+  Object.entries(orderFields).map(([name, value]) => [name, sql`${value}`.as(name)]),
+);
+
+/** It shows the address and gate notes, so it is only for an unfinished job's own Mower. */
 export const jobJson = jsonOf<Job>(jobFields);
 
 const selectDetail = prepared('select_order_detail', (db) =>

@@ -6,13 +6,19 @@ import type { Deps } from '../../types/deps.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
 import { addSale, hasUnansweredAttempt, readMoney } from '../payments/money.ts';
 import { actWithCard } from './actOnOrder.ts';
-import { checkTotal, datesFor, findUsableCard, readBookingFacts, termsFor } from './booking.ts';
+import {
+  checkNothingIsDue,
+  checkTotal,
+  datesFor,
+  findUsableCard,
+  readBookingFacts,
+  termsFor,
+} from './booking.ts';
 import { assertAllowed, changeOrder } from './changeOrder.ts';
 import {
   cardDeclined,
   nothingDue,
   paymentInProgress,
-  paymentIsDue,
   paymentNotMade,
   processorUnavailable,
 } from './failures.ts';
@@ -44,19 +50,18 @@ async function rebook(tx: Tx, order: OrderRow, now: Date) {
     yardId: order.yardId,
     cardId: null,
   });
-  const owing = facts.unpaid.find((unpaid) => unpaid.paymentDueCents > 0);
-  if (owing) throw paymentIsDue(owing.id);
-  return { ...order, ...datesFor(order.serviceByDate, order, now), ...termsFor(facts, order.services) };
+  checkNothingIsDue(facts);
+  return { ...datesFor(order.serviceByDate, order, now), ...termsFor(facts, order.services) };
 }
 
 /** Records the intent to pay for a locked order with that card. A sale that is still unanswered is taken up again. */
-async function startPaying(tx: Tx, deps: Deps, locked: OrderRow, by: Caller, payment: PayOrder) {
+async function startPaying(tx: Tx, deps: Deps, order: OrderRow, by: Caller, payment: PayOrder) {
   const now = deps.clock.now();
-  assertAllowed(locked, 'pay', by);
-  if (locked.status === 'completed' && locked.paymentDueCents === 0) throw nothingDue();
-  const card = await findUsableCard(tx, locked, payment.paymentMethodId, now);
-  const order = locked.status === 'payment_failed' ? await rebook(tx, locked, now) : locked;
-  const amountCents = order.status === 'completed' ? order.paymentDueCents : order.totalCents;
+  assertAllowed(order, 'pay', by);
+  if (order.status === 'completed' && order.paymentDueCents === 0) throw nothingDue();
+  const card = await findUsableCard(tx, order, payment.paymentMethodId, now);
+  const newTerms = order.status === 'payment_failed' ? await rebook(tx, order, now) : undefined;
+  const amountCents = order.status === 'completed' ? order.paymentDueCents : (newTerms ?? order).totalCents;
   checkTotal(payment.expectedTotalCents, amountCents);
 
   const money = await readMoney(tx, order.id);
@@ -72,7 +77,7 @@ async function startPaying(tx: Tx, deps: Deps, locked: OrderRow, by: Caller, pay
   await changeOrder(tx, deps, order, {
     action: 'pay',
     by,
-    set: { paymentMethodId: card.id, ...moneyOwed(order, now) },
+    set: { ...newTerms, paymentMethodId: card.id, ...moneyOwed(order, now) },
     audit: { action: 'order_paid', details: { amountCents } },
   });
 }

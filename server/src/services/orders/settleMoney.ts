@@ -1,12 +1,11 @@
-import { and, eq, lte } from 'drizzle-orm';
 import type { Deps } from '../../types/deps.ts';
 import { orders } from '../../types/tables/orders.ts';
+import { tryEachDue } from '../http/dueRows.ts';
+import { waitAtMost } from '../http/waitAtMost.ts';
 import { firstTurn, nextTurn, type Lease, type Pass } from './moneyTurn.ts';
 
 /** The app gives up after ten seconds, and a reply that says how things stand is better than none. */
 const requestPatienceMs = 8500;
-const sweepBatch = 50;
-const afterFaultMs = 60_000;
 
 /** Commit the intent, call the processor outside any transaction, commit the result: for each step in turn. */
 async function runPass(deps: Deps, orderId: string, runBy: Pass['runBy'], firstLease?: Lease) {
@@ -37,32 +36,14 @@ export async function settleMoney(
     if (running.get(orderId) === pass) running.delete(orderId);
   });
   running.set(orderId, pass);
-
-  const patience = Promise.withResolvers<void>();
-  const timer = setTimeout(patience.resolve, requestPatienceMs);
-  await Promise.race([pass, patience.promise]).finally(() => clearTimeout(timer));
+  // A second tap can overtake the first on its way here, and then finds the order leased.
+  const leaseHolder = () => Promise.allSettled([running.get(orderId)]);
+  await waitAtMost(requestPatienceMs, pass.then(leaseHolder));
 }
 
-export async function sweepMoney(deps: Deps) {
-  const now = deps.clock.now();
-  const isDue = lte(orders.moneyDueAt, now);
-  const due = await deps.db
-    .select({ id: orders.id })
-    .from(orders)
-    .where(isDue)
-    .orderBy(orders.moneyDueAt, orders.number)
-    .limit(sweepBatch);
-  for (const { id } of due) {
-    try {
-      await runPass(deps, id, 'sweep');
-    } catch (err) {
-      deps.log.error({ err, orderId: id }, "An order's money could not be settled");
-      const moneyDueAt = new Date(now.getTime() + afterFaultMs);
-      await deps.db
-        .update(orders)
-        .set({ moneyDueAt })
-        .where(and(eq(orders.id, id), isDue));
-    }
-  }
-  return due.length;
-}
+export const sweepMoney = (deps: Deps) =>
+  tryEachDue(
+    deps,
+    { table: orders, key: orders.id, deadline: 'moneyDueAt', thenBy: orders.number, batchSize: 50 },
+    (id) => runPass(deps, id, 'sweep'),
+  );

@@ -1,13 +1,12 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Queryable, Tx } from '../../types/database.ts';
 import { payments, refunds, type PaymentRow, type RefundRow } from '../../types/tables/payments.ts';
-import { placeholdersFor, prepared } from '../http/prepared.ts';
+import { prepared } from '../http/prepared.ts';
+import { preparedWrite } from '../http/preparedWrite.ts';
 
 /** One order's payments and refunds, oldest first. They change only while that order is locked. */
 export type Money = { payments: PaymentRow[]; refunds: RefundRow[] };
-
-const { id: _id, orderId: _orderId, position: _position, ...changingColumns } = getTableColumns(payments);
 
 const selectPayments = prepared('select_payments', (db) =>
   db
@@ -16,13 +15,13 @@ const selectPayments = prepared('select_payments', (db) =>
     .where(eq(payments.orderId, sql.placeholder('orderId')))
     .orderBy(payments.position),
 );
-const insertPayment = prepared('insert_payment', (db) =>
-  db.insert(payments).values(placeholdersFor(getTableColumns(payments))),
+const insertPayment = preparedWrite('insert_payment', payments, (db, values) =>
+  db.insert(payments).values(values),
 );
-const updatePayment = prepared('update_payment', (db) =>
+const updatePayment = preparedWrite('update_payment', payments, (db, set) =>
   db
     .update(payments)
-    .set(placeholdersFor(changingColumns))
+    .set(set)
     .where(eq(payments.id, sql.placeholder('id'))),
 );
 
@@ -69,7 +68,8 @@ export async function addRefund(tx: Tx, money: Money, refund: NewRefund, now: Da
 }
 
 export async function changePayment(tx: Tx, payment: PaymentRow, change: Partial<PaymentRow>) {
-  await updatePayment(tx, Object.assign(payment, change));
+  await updatePayment(tx, change, { id: payment.id });
+  Object.assign(payment, change);
 }
 
 export async function changeRefund(tx: Tx, refund: RefundRow, change: Partial<RefundRow>) {

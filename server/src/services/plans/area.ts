@@ -1,36 +1,19 @@
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Area } from '../../types/area.ts';
 import type { Deps } from '../../types/deps.ts';
 import { plans } from '../../types/tables/plans.ts';
+import { tryEachDue } from '../http/dueRows.ts';
 import { endPlans, isLivePlan } from './endPlans.ts';
 import { lockPlan } from './lockPlan.ts';
 import { planRoutes } from './planRoutes.ts';
 import { reviewPlan } from './reviewPlan.ts';
 
-const afterFaultMs = 60_000;
-
-async function sweepPlans(deps: Deps) {
-  const now = deps.clock.now();
-  const isDue = lte(plans.dueAt, now);
-  const due = await deps.db
-    .select({ id: plans.id })
-    .from(plans)
-    .where(isDue)
-    .orderBy(plans.dueAt, plans.createdAt)
-    .limit(50);
-  for (const { id } of due) {
-    try {
-      await reviewPlan(deps, id);
-    } catch (err) {
-      deps.log.error({ err, planId: id }, 'A plan could not be reviewed');
-      await deps.db
-        .update(plans)
-        .set({ dueAt: new Date(now.getTime() + afterFaultMs) })
-        .where(and(eq(plans.id, id), isDue));
-    }
-  }
-  return due.length;
-}
+const sweepPlans = (deps: Deps) =>
+  tryEachDue(
+    deps,
+    { table: plans, key: plans.id, deadline: 'dueAt', thenBy: plans.createdAt, batchSize: 50 },
+    (id) => reviewPlan(deps, id),
+  );
 
 export const plansArea: Area = {
   routes: planRoutes,

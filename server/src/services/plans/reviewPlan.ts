@@ -5,7 +5,12 @@ import { randomUUID } from 'node:crypto';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import type { PlanRow } from '../../types/tables/plans.ts';
-import { readBookingFacts, totalIfOffered, type BookingFacts } from '../orders/booking.ts';
+import {
+  orderWithPaymentDue,
+  readBookingFacts,
+  totalIfOffered,
+  type BookingFacts,
+} from '../orders/booking.ts';
 import { placeOrder, type Placed } from '../orders/confirmOrder.ts';
 import { settleMoney } from '../orders/settleMoney.ts';
 import { lockPlan, recentVisits, savePlan } from './lockPlan.ts';
@@ -76,7 +81,7 @@ async function bookIfDue(tx: Tx, deps: Deps, plan: PlanRow, facts: BookingFacts,
 
   if (dueAt > now) {
     await savePlan(tx, plan, { nextDate, dueAt });
-  } else if (plan.proposedTotalCents !== null || facts.unpaid.some((order) => order.paymentDueCents > 0)) {
+  } else if (plan.proposedTotalCents !== null || orderWithPaymentDue(facts)) {
     await savePlan(tx, plan, { nextDate, dueAt: new Date(now.getTime() + whileBlockedMs) });
   } else if (!facts.card || isCardExpired(facts.card, window.today)) {
     await saveAndTell(tx, deps, plan, { nextDate, ...paused('card_declined') }, 'planCardDeclined');

@@ -1,25 +1,13 @@
-import { and, eq, inArray, lte } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Deps } from '../../types/deps.ts';
 import { yards, type YardRow } from '../../types/tables/yards.ts';
 import { nextTryAt } from '../http/backoff.ts';
+import { claimDue } from '../http/dueRows.ts';
 import { placeAt } from './placeAt.ts';
 
 const lookUpsAtOnce = 8;
 const mostRounds = 8;
 const leaseMs = 60_000;
-
-/** Moving the deadline is the claim, so that no lock is held while the geocoder thinks. */
-function claimYards({ db, clock }: Deps) {
-  const due = db
-    .select({ id: yards.id })
-    .from(yards)
-    .where(lte(yards.geocodeDueAt, clock.now()))
-    .orderBy(yards.geocodeDueAt)
-    .limit(lookUpsAtOnce)
-    .for('no key update', { skipLocked: true });
-  const geocodeDueAt = new Date(clock.now().getTime() + leaseMs);
-  return db.update(yards).set({ geocodeDueAt }).where(inArray(yards.id, due)).returning();
-}
 
 /** Says whether the geocoder answered. An address that it does not know stays unplaced, for the office to pin. */
 async function lookUp(deps: Deps, yard: YardRow) {
@@ -41,12 +29,14 @@ async function lookUp(deps: Deps, yard: YardRow) {
   }
 }
 
-/** Finds pins for imported yards. It stops at a failure, so that an outage does not hold up other sweeps. */
+const unplaced = { table: yards, key: yards.id, deadline: 'geocodeDueAt', batchSize: lookUpsAtOnce } as const;
+
+/** Finds pins for imported yards. It stops at a failure, since the rest would meet the same outage. */
 export async function sweepUnplacedYards(deps: Deps) {
   let answered = 0;
   for (let round = 0; round < mostRounds; round++) {
-    const outcomes = await Promise.all((await claimYards(deps)).map((yard) => lookUp(deps, yard)));
-    const answeredNow = outcomes.filter(Boolean).length;
+    const claimed = await claimDue(deps, unplaced, leaseMs);
+    const answeredNow = (await Promise.all(claimed.map((yard) => lookUp(deps, yard)))).filter(Boolean).length;
     answered += answeredNow;
     if (answeredNow < lookUpsAtOnce) break;
   }
