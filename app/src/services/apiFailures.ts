@@ -1,5 +1,5 @@
 import type { FailureBody } from '@lawn/domain/types/fields';
-import type { ApiFailure } from '../types/apiFailure';
+import { isApiFailure, type ApiFailure } from '../types/apiFailure';
 import { addTranslations, currentLanguage } from './i18n';
 
 const translators = addTranslations('failure', {
@@ -25,3 +25,7 @@ export function refusal(status: number, body: Partial<FailureBody>): ApiFailure 
   } = body.error ?? {};
   return Object.assign(new Error(message), { kind: 'refused' as const, status, code, fields, body });
 }
+
+/** The server's name for a refusal, and undefined for any other error. */
+export const codeOf = (error: unknown) =>
+  isApiFailure(error) && error.kind === 'refused' ? error.code : undefined;

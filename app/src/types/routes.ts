@@ -16,7 +16,7 @@ export type Routes = {
   BookReview: BookingParams;
   Yards: undefined;
   AddYard: undefined;
-  EditYard: { id: string };
+  EditYard: { id: string; focus?: 'gateNotes' };
   Cards: undefined;
   AddCard: undefined;
   OrderDetail: { id: string };

@@ -1,6 +1,8 @@
 import { setPasswordSchema } from '@lawn/domain/types/user';
 import { useState } from 'react';
+import { useToast } from '../../providers/feedback/useToast';
 import { useAccountText } from '../../providers/language/translations/useAccountText';
+import { useAuthText } from '../../providers/language/translations/useAuthText';
 import { useAskForOwnCode, useSetPassword } from '../../providers/queries/useAccount';
 import { useUser } from '../../providers/session/useUser';
 import { Button } from '../ui/Button';
@@ -19,34 +21,48 @@ const schemas = {
 
 export function ChangePasswordScreen() {
   const t = useAccountText();
+  const authText = useAuthText();
+  const toast = useToast();
   const { email, hasPassword } = useUser();
   const [proof, setProof] = useState<keyof typeof schemas>(hasPassword ? 'password' : 'none');
   const ask = useAskForOwnCode();
   const save = useSaveAndReturn(useSetPassword().mutateAsync, t('passwordSaved'));
+  const onCodeSent = () => (proof === 'code' ? toast(authText('sentAgain')) : setProof('code'));
   return (
     <Form<{ password: string }> key={proof} discardable schema={schemas[proof]} onSubmit={save}>
       <Screen
         title={t(proof === 'none' ? 'choosePassword' : 'changePassword')}
         subtitle={t('passwordIntro')}
-        footer={<SubmitButton label={t('savePassword')} />}
+        footer={<SubmitButton label={authText('savePassword')} />}
       >
         <Stack gap="sm">
           {proof === 'password' && (
             <FormText name="currentPassword" kind="password" label={t('currentPassword')} />
           )}
           {proof === 'code' && (
-            <FormText name="code" kind="code" label={t('code')} hint={t('codeSent', { email })} autoFocus />
+            <FormText
+              name="code"
+              kind="code"
+              label={authText('code')}
+              hint={t('codeSent', { email })}
+              autoFocus
+            />
           )}
           {proof !== 'none' && (
             <Button
               writes
               variant="quiet"
-              label={t(proof === 'code' ? 'sendAgain' : 'forgot')}
+              label={proof === 'code' ? authText('sendAgain') : t('forgot')}
               busy={ask.isPending}
-              onPress={() => ask.mutate(undefined, { onSuccess: () => setProof('code') })}
+              onPress={() => ask.mutate(undefined, { onSuccess: onCodeSent })}
             />
           )}
-          <FormText name="password" kind="newPassword" label={t('newPassword')} hint={t('passwordHint')} />
+          <FormText
+            name="password"
+            kind="newPassword"
+            label={authText('newPassword')}
+            hint={authText('passwordHint')}
+          />
         </Stack>
       </Screen>
     </Form>

@@ -2,6 +2,7 @@ import { confirmEmailSchema } from '@lawn/domain/types/user';
 import { useState } from 'react';
 import { useToast } from '../../providers/feedback/useToast';
 import { useAccountText } from '../../providers/language/translations/useAccountText';
+import { useAuthText } from '../../providers/language/translations/useAuthText';
 import { useNav } from '../../providers/navigation/useNav';
 import { useAskForOwnCode, useConfirmEmail } from '../../providers/queries/useAccount';
 import { useUser } from '../../providers/session/useUser';
@@ -16,6 +17,7 @@ const typedCodeSchema = confirmEmailSchema.required();
 
 export function ConfirmEmailScreen() {
   const t = useAccountText();
+  const authText = useAuthText();
   const nav = useNav();
   const toast = useToast();
   const { email } = useUser();
@@ -28,10 +30,10 @@ export function ConfirmEmailScreen() {
     <Button
       writes
       variant={isSent ? 'quiet' : 'primary'}
-      label={t(isSent ? 'sendAgain' : 'sendCode')}
+      label={authText(isSent ? 'sendAgain' : 'sendCode')}
       busy={ask.isPending}
       onPress={() =>
-        ask.mutate(undefined, { onSuccess: () => (isSent ? toast(t('sentAgain')) : setSentTo(email)) })
+        ask.mutate(undefined, { onSuccess: () => (isSent ? toast(authText('sentAgain')) : setSentTo(email)) })
       }
     />
   );
@@ -40,7 +42,7 @@ export function ConfirmEmailScreen() {
       <Screen title={t('confirmTitle')} subtitle={t(isSent ? 'codeSent' : 'confirmIntro', { email })}>
         {isSent && (
           <>
-            <FormText name="code" kind="code" label={t('code')} autoFocus />
+            <FormText name="code" kind="code" label={authText('code')} autoFocus />
             <SubmitButton label={t('confirm')} />
           </>
         )}

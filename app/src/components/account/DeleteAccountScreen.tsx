@@ -5,6 +5,7 @@ import { useNav } from '../../providers/navigation/useNav';
 import { useDeleteAccount } from '../../providers/queries/useAccount';
 import { useSession } from '../../providers/session/useSession';
 import { useUser } from '../../providers/session/useUser';
+import { codeOf } from '../../services/apiFailures';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -23,7 +24,7 @@ export function DeleteAccountScreen() {
     await signOut();
   });
   const who = role === 'homeowner' ? 'customer' : 'staff';
-  const hasOpenOrders = error?.kind === 'refused' && error.code === 'open_orders';
+  const hasOpenOrders = codeOf(error) === 'open_orders';
 
   async function askAndDelete() {
     const isSure = await confirm({

@@ -1,6 +1,7 @@
 import { formatPhone } from '@lawn/domain/services/formats';
 import { updateMeSchema } from '@lawn/domain/types/user';
 import { useAccountText } from '../../providers/language/translations/useAccountText';
+import { useAuthText } from '../../providers/language/translations/useAuthText';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { useUpdateMe } from '../../providers/queries/useAccount';
 import { useUser } from '../../providers/session/useUser';
@@ -15,6 +16,7 @@ const profileSchema = updateMeSchema.pick({ name: true, phone: true }).required(
 
 export function EditProfileScreen() {
   const t = useAccountText();
+  const authText = useAuthText();
   const common = useCommonText();
   const { name, phone, role } = useUser();
   const save = useSaveAndReturn(useUpdateMe().mutateAsync, t('saved'));
@@ -27,7 +29,7 @@ export function EditProfileScreen() {
     >
       <Screen title={t('profileTitle')} footer={<SubmitButton label={common('save')} />}>
         <Stack gap="lg">
-          <FormText name="name" kind="name" label={t('name')} />
+          <FormText name="name" kind="name" label={authText('name')} />
           <FormText
             name="phone"
             kind="phone"

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useToast } from '../../providers/feedback/useToast';
 import { useAuthText } from '../../providers/language/translations/useAuthText';
 import { useAskForCode, useRedeemCode } from '../../providers/queries/useAuth';
-import { isApiFailure } from '../../types/apiFailure';
+import { codeOf } from '../../services/apiFailures';
 import { Button } from '../ui/Button';
 import { Form } from '../ui/form/Form';
 import { FormText } from '../ui/form/FormText';
@@ -26,9 +26,7 @@ export function EnterCodeStep({ email, onRedeemed, onBack }: Props) {
     try {
       await onRedeemed(await redeemCode.mutateAsync(input));
     } catch (error) {
-      const asksForZip =
-        isApiFailure(error) && error.kind === 'refused' && error.code === 'postal_code_required';
-      if (!asksForZip || needsZip) throw error;
+      if (codeOf(error) !== 'postal_code_required' || needsZip) throw error;
       setNeedsZip(true);
     }
   };

@@ -29,7 +29,7 @@ export function WelcomeScreen() {
   const { isLargeText, isWide } = useLayout();
   const hero = (
     <Stack style={{ marginBottom: 8 }}>
-      <Row stacks justify="between">
+      <Row wrap gap={0} justify="between">
         <Row gap="sm" style={{ flexShrink: 1 }}>
           {!isLargeText && <Logo size={32} />}
           <Text variant="strong">{common('appName')}</Text>
@@ -41,7 +41,7 @@ export function WelcomeScreen() {
           onPress={() => choose(language === 'en' ? 'es' : 'en')}
         />
       </Row>
-      <LawnScene height={isLargeText ? 140 : isWide ? 296 : 240} />
+      {!isLargeText && <LawnScene height={isWide ? 296 : 240} />}
     </Stack>
   );
   return (

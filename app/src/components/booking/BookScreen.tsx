@@ -3,6 +3,7 @@ import { useBookingText } from '../../providers/language/translations/useBooking
 import { useParams } from '../../providers/navigation/useParams';
 import { useOrders } from '../../providers/queries/useOrders';
 import { usePaymentMethods } from '../../providers/queries/usePaymentMethods';
+import { usePlans } from '../../providers/queries/usePlans';
 import { usePrices } from '../../providers/queries/usePrices';
 import { useYards } from '../../providers/queries/useYards';
 import { QueryPlaceholder } from '../ui/QueryView';
@@ -23,6 +24,7 @@ export function BookScreen() {
   const orders = useOrders().items ?? [];
   // Fetched ahead, so that the review opens whole.
   usePaymentMethods();
+  usePlans();
   const yards = yardsQuery.data?.items ?? [];
   const { chosen, choose, expectNew } = useListChoice(yards);
   const yard =

@@ -1,5 +1,3 @@
-import { isInWindow } from '@lawn/domain/services/serviceWindow';
-import { daySchema } from '@lawn/domain/types/fields';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
 import { useNav } from '../../providers/navigation/useNav';
 import { useParams } from '../../providers/navigation/useParams';
@@ -8,7 +6,7 @@ import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { Segmented } from '../ui/Segmented';
 import { Text } from '../ui/Text';
-import { rhythmIn, type Rhythm } from './bookingParams';
+import { dateIn, rhythmIn, type Rhythm } from './bookingParams';
 import { ServiceDatePicker } from './ServiceDatePicker';
 import { TotalBar } from './TotalBar';
 import { useVisitDays } from './useVisitDays';
@@ -22,8 +20,7 @@ function DateStep({ yard, priced, params }: Booking & { params: BookingParams })
   const rhythm = rhythmIn(params);
   const terms = { timeZone: yard.timeZone, avoidWeekdays: yard.avoidWeekdays, isPlanVisit: rhythm > 0 };
   const { window } = useVisitDays(terms);
-  const given = daySchema.safeParse(params.date).data;
-  const date = given && isInWindow(given, window) ? given : undefined;
+  const date = dateIn(params, window);
   return (
     <Screen
       title={t('dateTitle')}

@@ -1,5 +1,3 @@
-import { isInWindow } from '@lawn/domain/services/serviceWindow';
-import { daySchema } from '@lawn/domain/types/fields';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -11,6 +9,7 @@ import { useCommonText } from '../../providers/language/translations/useCommonTe
 import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { useParams } from '../../providers/navigation/useParams';
+import { codeOf } from '../../services/apiFailures';
 import type { BookingParams } from '../../types/routes';
 import { cardName } from '../cards/cardName';
 import { CardPicker } from '../cards/CardPicker';
@@ -24,9 +23,8 @@ import { ListItem } from '../ui/ListItem';
 import { Screen } from '../ui/Screen';
 import { useYardSummary } from '../yards/useYardSummary';
 import { streetOf } from '../yards/yardFacts';
-import { rhythmIn, servicesIn } from './bookingParams';
+import { dateIn, rhythmIn, servicesIn } from './bookingParams';
 import { NearbyVisitNotice } from './NearbyVisitNotice';
-import { codeOf } from './saleFailures';
 import { SaleProblem } from './SaleProblem';
 import { TotalBar } from './TotalBar';
 import { useAgreedTotal } from './useAgreedTotal';
@@ -45,9 +43,7 @@ function Review({ yard, services, priced, params }: Booking & { params: BookingP
   const namesOf = useServiceNames();
   const rhythm = rhythmIn(params);
   const { window, soonest, spanStartFor } = useVisitDays({ ...yard, isPlanVisit: rhythm > 0 });
-  // Book again comes with no date, and a date chosen yesterday may have left the window.
-  const given = daySchema.safeParse(params.date).data;
-  const date = given && isInWindow(given, window) ? given : soonest;
+  const date = dateIn(params, window) ?? soonest;
   const dropped = servicesIn(params).filter((code) => !services.includes(code));
 
   const cardChoice = useCardChoice(yard.timeZone);

@@ -1,8 +1,9 @@
 import { useBookingText } from '../../providers/language/translations/useBookingText';
 import { useNav } from '../../providers/navigation/useNav';
+import { codeOf } from '../../services/apiFailures';
 import type { ApiFailure } from '../../types/apiFailure';
 import { Banner } from '../ui/Banner';
-import { besideError, codeOf } from './saleFailures';
+import { besideError } from './besideError';
 
 type Props = {
   failure: ApiFailure | null | undefined;

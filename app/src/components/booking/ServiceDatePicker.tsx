@@ -9,7 +9,7 @@ import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { useVisitDays, type VisitTerms } from './useVisitDays';
 
-type Props = VisitTerms & { yardId: string | null; value: Day | undefined; onChange: (day: Day) => void };
+type Props = VisitTerms & { yardId: string; value: Day | undefined; onChange: (day: Day) => void };
 
 /** The calendar, and beneath it what the chosen date promises. */
 export function ServiceDatePicker({ yardId, value, onChange, ...terms }: Props) {

@@ -1,6 +1,6 @@
 import type { MenuItem } from '@lawn/domain/services/pricing';
 import type { ServiceCode } from '@lawn/domain/types/price';
-import { memo, type Dispatch, type SetStateAction } from 'react';
+import { memo } from 'react';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
 import { useDomainText } from '../../providers/language/translations/useDomainText';
 import { useFormats } from '../../providers/language/useFormats';
@@ -8,7 +8,7 @@ import { Checkbox } from '../ui/Checkbox';
 import { Section } from '../ui/Section';
 import { Stack } from '../ui/Stack';
 
-type SetServices = Dispatch<SetStateAction<ServiceCode[]>>;
+export type SetServices = (change: (chosen: ServiceCode[]) => ServiceCode[]) => void;
 type RowProps = { code: ServiceCode; priceCents: number; isChosen: boolean; onChange: SetServices };
 
 // A tap draws its own row again and leaves the other three alone.
@@ -31,15 +31,9 @@ const ServiceRow = memo(function ServiceRow({ code, priceCents, isChosen, onChan
   );
 });
 
-export function ServicePicker({
-  menu,
-  value,
-  onChange,
-}: {
-  menu: MenuItem[];
-  value: ServiceCode[];
-  onChange: SetServices;
-}) {
+type Props = { menu: MenuItem[]; value: ServiceCode[]; onChange: SetServices };
+
+export function ServicePicker({ menu, value, onChange }: Props) {
   const t = useBookingText();
   return (
     <Section title={t('needs')}>

@@ -1,6 +1,6 @@
 import { quote, type MenuItem } from '@lawn/domain/services/pricing';
 import type { ServiceCode } from '@lawn/domain/types/price';
-import { createContext, use, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { useFormats } from '../../providers/language/useFormats';
@@ -10,16 +10,12 @@ import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import type { BookableYard } from '../yards/yardFacts';
 import { toBookingParams } from './bookingParams';
-import { ServicePicker } from './ServicePicker';
+import { ServicePicker, type SetServices } from './ServicePicker';
 import { TotalBar } from './TotalBar';
 
 type Props = { yard: BookableYard; menu: MenuItem[]; newestOrderId?: string; children: ReactNode };
 
-type Choice = {
-  services: ServiceCode[];
-  setServices: Dispatch<SetStateAction<ServiceCode[]>>;
-  noteContinued: () => void;
-};
+type Choice = { services: ServiceCode[]; setServices: SetServices; noteContinued: () => void };
 
 const ChoiceContext = createContext<Choice>({ services: [], setServices() {}, noteContinued() {} });
 

@@ -1,16 +1,14 @@
+import { isInWindow } from '@lawn/domain/services/serviceWindow';
+import { daySchema } from '@lawn/domain/types/fields';
 import { serviceCodeSchema, type ServiceCode } from '@lawn/domain/types/price';
 import type { BookingParams } from '../../types/routes';
 
 /** Zero weeks is a single visit. */
 export type Rhythm = 0 | 1 | 2;
 
-export const toBookingParams = ({
-  yardId,
-  services,
-}: {
-  yardId: string;
-  services: ServiceCode[];
-}): BookingParams => ({
+type Choices = { yardId: string; services: ServiceCode[] };
+
+export const toBookingParams = ({ yardId, services }: Choices): BookingParams => ({
   yardId,
   services: services.join('-'),
 });
@@ -20,3 +18,9 @@ export const servicesIn = (params: Partial<BookingParams>) =>
 
 export const rhythmIn = ({ every }: Partial<BookingParams>): Rhythm =>
   every === '1' ? 1 : every === '2' ? 2 : 0;
+
+/** Book again comes with no date, and one chosen yesterday may have left the window. */
+export function dateIn(params: BookingParams, window: Parameters<typeof isInWindow>[1]) {
+  const date = daySchema.safeParse(params.date).data;
+  return date && isInWindow(date, window) ? date : undefined;
+}

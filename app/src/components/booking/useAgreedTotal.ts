@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { ApiFailure } from '../../types/apiFailure';
-import { besideError } from './saleFailures';
+import { besideError } from './besideError';
 
 /** The total to show and to send. After a price mismatch it is the server's, until our own figure catches up. */
 export function useAgreedTotal(ownCents: number) {

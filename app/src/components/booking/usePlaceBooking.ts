@@ -8,7 +8,7 @@ import { useConfirmOrder, useOrder, useOrderAction } from '../../providers/queri
 import { useCreatePlan } from '../../providers/queries/usePlans';
 import { isApiFailure, type ApiFailure } from '../../types/apiFailure';
 import type { Rhythm } from './bookingParams';
-import { besideError } from './saleFailures';
+import { besideError } from './besideError';
 
 /**
  * Confirms a booking and follows it to its end. After a decline the next try pays the same order, and while the

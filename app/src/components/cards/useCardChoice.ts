@@ -13,7 +13,7 @@ export function useCardChoice(timeZone: string | null | undefined, preferredId?:
     usable.find(({ id }) => id === preferredId) ??
     usable.find(({ isDefault }) => isDefault) ??
     usable[0];
-  return { query, card, choose, expectNew, expiryOf };
+  return { query, card, isChosen: chosen !== undefined, choose, expectNew, expiryOf };
 }
 
 export type CardChoice = ReturnType<typeof useCardChoice>;

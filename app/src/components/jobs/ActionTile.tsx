@@ -68,5 +68,5 @@ const useStyles = makeStyles((colors) => ({
   },
   sharing: { flexGrow: 1, flexBasis: 92 },
   spinner: { height: 26 },
-  off: { backgroundColor: colors.sunken, borderColor: 'transparent' },
+  off: { backgroundColor: colors.sunken, borderColor: colors.divider },
 }));

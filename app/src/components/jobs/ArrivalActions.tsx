@@ -1,16 +1,15 @@
-import { formatPhone } from '@lawn/domain/services/formats';
 import { canDo } from '@lawn/domain/services/orderTransitions';
 import type { Job } from '@lawn/domain/types/order';
 import Check from 'lucide-react-native/icons/check';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import Truck from 'lucide-react-native/icons/truck';
-import { Linking } from 'react-native';
 import { useToast } from '../../providers/feedback/useToast';
 import { useJobsText } from '../../providers/language/translations/useJobsText';
 import { useOrderAction } from '../../providers/queries/useOrders';
 import { openDirections } from '../../services/directions';
 import { useIsOnTheWay } from '../orders/useIsOnTheWay';
+import { useCall } from '../support/useCall';
 import { ActionTile, ActionTiles } from './ActionTile';
 
 function OnMyWay({ job }: { job: Job }) {
@@ -23,7 +22,7 @@ function OnMyWay({ job }: { job: Job }) {
     <ActionTile
       writes
       icon={isTold ? Check : Truck}
-      label={isTold ? t('knows', { name }) : t('onMyWay')}
+      label={t(isTold ? 'notified' : 'onMyWay')}
       disabled={isTold}
       busy={announce.isPending}
       onPress={() => announce.mutate({}, { onSuccess: () => toast(t('toldOnMyWay', { name })) })}
@@ -37,10 +36,7 @@ export function ArrivalActions({ job }: { job: Job }) {
   const toast = useToast();
   const { phone } = job.customer;
   const drive = () => void openDirections(job.yard).catch(() => toast(t('cannotOpenMaps'), 'danger'));
-  const call = (number: string) =>
-    void Linking.openURL(`tel:${number}`).catch(() =>
-      toast(t('cannotCall', { phone: formatPhone(number) }), 'danger'),
-    );
+  const call = useCall();
   return (
     <ActionTiles>
       <ActionTile icon={Navigation} label={t('directions')} onPress={drive} />

@@ -1,13 +1,16 @@
 import type { Job, OrderDetail } from '@lawn/domain/types/order';
+import { useToday } from '../../providers/clock/useToday';
 import { useDomainText } from '../../providers/language/translations/useDomainText';
 import { useJobsText } from '../../providers/language/translations/useJobsText';
 import { useFormats } from '../../providers/language/useFormats';
 import { Banner } from '../ui/Banner';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Text } from '../ui/Text';
 import { ValueRow } from '../ui/ValueRow';
 import { ArrivalActions } from './ArrivalActions';
+import { BackToRouteButton } from './BackToRouteButton';
 import { DelayButtons } from './DelayButtons';
 import { GateNotes } from './GateNotes';
 import { JobFrame } from './JobFrame';
@@ -21,9 +24,18 @@ export function JobAhead({ job, detail }: Props) {
   const t = useJobsText();
   const domain = useDomainText();
   const formats = useFormats();
+  const today = useToday(job.timeZone);
   const delayCause = job.status === 'rescheduled' && detail?.delayCause;
+  // Whoever has just put a job off wants the next stop.
+  const isPutOff = job.status === 'rescheduled' && job.plannedDate !== today;
+  const footer = (
+    <ButtonRow>
+      <StartButton job={job} variant={isPutOff ? 'secondary' : 'primary'} />
+      {isPutOff && <BackToRouteButton />}
+    </ButtonRow>
+  );
   return (
-    <JobFrame job={job} footer={<StartButton job={job} />}>
+    <JobFrame job={job} footer={footer}>
       {delayCause && <Banner title={t(`delayed.${delayCause}`)} message={job.weatherNote ?? undefined} />}
       <JobMap yard={job.yard} />
       <GateNotes yard={job.yard} />

@@ -2,6 +2,7 @@ import { dayAt } from '@lawn/domain/services/days';
 import type { Day } from '@lawn/domain/types/fields';
 import { useJobsText } from '../../providers/language/translations/useJobsText';
 import { useFormats } from '../../providers/language/useFormats';
+import { useCompany } from '../../providers/queries/useCompany';
 import { useEarnings, useEarningsDetail } from '../../providers/queries/useEarnings';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -20,11 +21,10 @@ function PayInWeek({ orderId, weekStart }: { orderId: string; weekStart: Day }) 
   );
 }
 
-type Props = { orderId: string; completedAt: string; timeZone: string };
-
-/** What a finished job paid, as Earnings has it. */
-export function JobEarnings({ orderId, completedAt, timeZone }: Props) {
-  const day = dayAt(new Date(completedAt), timeZone);
-  const week = useEarnings().items?.find(({ weekStart }) => weekStart <= day);
+/** What a finished job paid, as Earnings has it. Its weeks turn by the company's clock, not the yard's. */
+export function JobEarnings({ orderId, completedAt }: { orderId: string; completedAt: string }) {
+  const timeZone = useCompany().data?.timeZone;
+  const day = timeZone && dayAt(new Date(completedAt), timeZone);
+  const week = useEarnings().items?.find(({ weekStart }) => day && weekStart <= day);
   return week ? <PayInWeek orderId={orderId} weekStart={week.weekStart} /> : null;
 }

@@ -15,7 +15,7 @@ export function JobHeading({ job, stopNumber, children }: Props) {
   const summaryOf = useWorkSummary();
   const summary = <Text tone="muted">{summaryOf(job)}</Text>;
   return (
-    <Stack gap={2}>
+    <Stack gap="xs">
       <Row stacks gap="sm" align="start" justify="between">
         <Row stacks gap="sm" align="start" style={{ flexShrink: 1 }}>
           {stopNumber ? <StopNumber value={stopNumber} /> : null}

@@ -2,9 +2,7 @@ import type { OrderDetail } from '@lawn/domain/types/order';
 import { useDomainText } from '../../providers/language/translations/useDomainText';
 import { useJobsText } from '../../providers/language/translations/useJobsText';
 import { useFormats } from '../../providers/language/useFormats';
-import { useNav } from '../../providers/navigation/useNav';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { EmptyState } from '../ui/EmptyState';
@@ -13,6 +11,7 @@ import { Stack } from '../ui/Stack';
 import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
 import { ValueRow } from '../ui/ValueRow';
+import { BackToRouteButton } from './BackToRouteButton';
 import { JobEarnings } from './JobEarnings';
 import { JobPhotos } from './photos/JobPhotos';
 
@@ -54,12 +53,11 @@ function WorkDone({ order }: { order: OrderDetail }) {
 /** A completed or cancelled job, which a Mower reads without its address. */
 export function JobOver({ order }: { order: OrderDetail }) {
   const t = useJobsText();
-  const nav = useNav();
   const formats = useFormats();
   const number = t('orderNumber', { number: order.number });
   const frame = {
     accessory: <StatusChip status={order.status} />,
-    footer: <Button size="big" label={t('backToRoute')} onPress={() => nav.to('Route')} />,
+    footer: <BackToRouteButton />,
   };
   if (!order.completedAt) {
     return (
@@ -78,7 +76,7 @@ export function JobOver({ order }: { order: OrderDetail }) {
           message={order.rating.comment ?? undefined}
         />
       )}
-      <JobEarnings orderId={order.id} completedAt={order.completedAt} timeZone={order.timeZone} />
+      <JobEarnings orderId={order.id} completedAt={order.completedAt} />
       <WorkDone order={order} />
       <JobPhotos order={order} saved={order.photos} />
     </Screen>

@@ -18,7 +18,7 @@ export function JobScreen() {
   const t = useJobsText();
   const { id } = useParams<'Job'>();
   const order = useOrder(id);
-  const listed = useListedJob(id);
+  const listed = useListedJob(id, order.dataUpdatedAt);
   const detail = order.data;
 
   if (order.error?.kind === 'refused' && order.error.status === 404) {
@@ -29,7 +29,7 @@ export function JobScreen() {
     );
   }
   if (detail && !isJob(detail)) return <JobOver order={detail} />;
-  const job = detail ?? listed;
+  const job = listed ?? detail;
   if (!job) {
     return (
       <Screen title={t('job')}>
@@ -38,5 +38,6 @@ export function JobScreen() {
     );
   }
   const Stage = job.status === 'in_progress' ? JobUnderWay : JobAhead;
-  return <Stage key={id} job={job} detail={detail} />;
+  // A delay starts the page again at its top, where the delay is shown.
+  return <Stage key={`${id}:${job.rescheduleCount}`} job={job} detail={detail} />;
 }

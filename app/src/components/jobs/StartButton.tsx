@@ -4,9 +4,11 @@ import { useConfirm } from '../../providers/feedback/useConfirm';
 import { useJobsText } from '../../providers/language/translations/useJobsText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useOrderAction } from '../../providers/queries/useOrders';
-import { Button } from '../ui/Button';
+import { Button, type ButtonProps } from '../ui/Button';
 
-export function StartButton({ job, onStarted }: { job: Job; onStarted?: () => void }) {
+type Props = Pick<ButtonProps, 'variant'> & { job: Job; onStarted?: () => void };
+
+export function StartButton({ job, onStarted, variant }: Props) {
   const t = useJobsText();
   const formats = useFormats();
   const confirm = useConfirm();
@@ -31,6 +33,13 @@ export function StartButton({ job, onStarted }: { job: Job; onStarted?: () => vo
   }
 
   return (
-    <Button writes size="big" label={t('start')} busy={start.isPending} onPress={() => void startIfMeant()} />
+    <Button
+      writes
+      size="big"
+      variant={variant}
+      label={t('start')}
+      busy={start.isPending}
+      onPress={() => void startIfMeant()}
+    />
   );
 }

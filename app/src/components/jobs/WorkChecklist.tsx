@@ -40,6 +40,7 @@ export function WorkChecklist({ services, reasons, errorOf, onChange }: Props) {
                 error={errorOf(code)}
                 value={reasons[code]}
                 onChange={setReason}
+                autoFocus={reasons[code] === ''}
               />
             )}
           </Stack>

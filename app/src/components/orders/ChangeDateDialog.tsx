@@ -1,4 +1,5 @@
 import { isInWindow, serviceWindow } from '@lawn/domain/services/serviceWindow';
+import type { Day } from '@lawn/domain/types/fields';
 import type { Order } from '@lawn/domain/types/order';
 import { useState } from 'react';
 import { useNow } from '../../providers/clock/useNow';
@@ -6,7 +7,7 @@ import { useToast } from '../../providers/feedback/useToast';
 import { useOrdersText } from '../../providers/language/translations/useOrdersText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useOrderAction } from '../../providers/queries/useOrders';
-import { useYards } from '../../providers/queries/useYards';
+import { useYard } from '../../providers/queries/useYards';
 import { ActingForContext } from '../../providers/session/useActingFor';
 import { useUser } from '../../providers/session/useUser';
 import { ServiceDatePicker } from '../booking/ServiceDatePicker';
@@ -15,16 +16,10 @@ import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 
 type Props = { order: Order; onClose: () => void };
+type PickerProps = { order: Order; value: Day | undefined; onChange: (day: Day) => void };
 
-function OrderDatePicker({
-  order,
-  ...props
-}: {
-  order: Order;
-  value: string | undefined;
-  onChange: (day: string) => void;
-}) {
-  const yard = useYards().data?.items.find(({ id }) => id === order.yardId);
+function OrderDatePicker({ order, ...props }: PickerProps) {
+  const yard = useYard(order.yardId);
   return (
     <ServiceDatePicker
       yardId={order.yardId}

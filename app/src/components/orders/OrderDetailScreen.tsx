@@ -23,6 +23,7 @@ import { OrderNotices } from './OrderNotices';
 import { OrderPayments } from './OrderPayments';
 import { PriceLines } from './PriceLines';
 import { RatingCard } from './RatingCard';
+import { useHeadline } from './useHeadline';
 import { VisitProgress } from './VisitProgress';
 import { VisitSummary } from './VisitSummary';
 import { WithOrder } from './WithOrder';
@@ -32,11 +33,12 @@ function Detail({ order, onRefresh }: { order: OrderDetail; onRefresh: () => unk
   const moneyText = useOrderMoneyText();
   const nav = useNav();
   const now = useNow();
+  const headline = useHeadline(order);
   const { role } = useUser();
   const { id, status, planId } = order;
   return (
     <Screen
-      title={t(`headline.${status}`)}
+      title={headline}
       accessory={<StatusChip status={status} />}
       subtitle={[order.address && streetOf(order.address), t('number', { number: order.number })]
         .filter(Boolean)

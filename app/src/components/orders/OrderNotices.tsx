@@ -8,22 +8,29 @@ import { useNav } from '../../providers/navigation/useNav';
 import { SaleProblem } from '../booking/SaleProblem';
 import { Banner } from '../ui/Banner';
 import { lastSaleOf } from './orderMoney';
+import { useIsOnTheWay } from './useIsOnTheWay';
 import { useSaleVerdict } from './useSaleVerdict';
 
-function DelayNotice({ order: { delayCause, weatherNote, yardId } }: { order: OrderDetail }) {
+function DelayNotice({ order }: { order: OrderDetail }) {
+  const { delayCause, weatherNote, yardId } = order;
   const t = useOrdersText();
   const nav = useNav();
+  const isOnTheWay = useIsOnTheWay(order);
   const cause = delayCause ?? 'weather';
   const words = {
     title: t(`delay.${cause}`),
     message: [weatherNote && `“${weatherNote}”`, t(`advice.${cause}`)].filter(Boolean).join('\n'),
   };
-  if (cause === 'weather') return <Banner tone="info" icon={CloudRain} {...words} />;
+  // With the Mower on the way the rain is old news, while a gate or a dog matters more than ever.
+  if (cause === 'weather') return isOnTheWay ? null : <Banner tone="info" icon={CloudRain} {...words} />;
   return (
     <Banner
       tone="warning"
       {...words}
-      action={{ label: t('editGateNotes'), onPress: () => nav.to('EditYard', { id: yardId }) }}
+      action={{
+        label: t('editGateNotes'),
+        onPress: () => nav.to('EditYard', { id: yardId, focus: 'gateNotes' }),
+      }}
     />
   );
 }

@@ -12,8 +12,9 @@ import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { useOrderAction } from '../../providers/queries/useOrders';
 import { usePrices } from '../../providers/queries/usePrices';
-import { useYards } from '../../providers/queries/useYards';
+import { useYard } from '../../providers/queries/useYards';
 import { useUser } from '../../providers/session/useUser';
+import { NearbyVisitNotice } from '../booking/NearbyVisitNotice';
 import { SaleProblem } from '../booking/SaleProblem';
 import { TotalBar } from '../booking/TotalBar';
 import { useAgreedTotal } from '../booking/useAgreedTotal';
@@ -33,7 +34,7 @@ import { WithOrder } from './WithOrder';
 
 /** After a decline nothing was promised, so the order is priced as a new booking would be. */
 function usePriceToday(order: OrderDetail) {
-  const yard = useYards().data?.items.find(({ id }) => id === order.yardId);
+  const yard = useYard(order.yardId);
   const prices = usePrices().data?.items;
   if (order.status !== 'payment_failed' || !yard || !prices || !isBookable(yard)) return order;
   return quote(menuFor(yard, prices), order.services, yard.rateBasisPoints);
@@ -117,6 +118,10 @@ function Pay({ order }: { order: OrderDetail }) {
           message={t('datePassed')}
           action={{ label: orderText('changeDate'), onPress: () => setIsChangingDate(true) }}
         />
+      )}
+      {/* The customer may have given up on this order and booked afresh. */}
+      {order.status === 'payment_failed' && !order.planId && (
+        <NearbyVisitNotice yardId={order.yardId} date={order.serviceByDate} />
       )}
       <PriceLines order={priced} />
       <CardPicker choice={cardChoice} />

@@ -1,6 +1,6 @@
 import { menuFor, quote, type MenuItem } from '@lawn/domain/services/pricing';
 import type { EveryWeeks, Plan } from '@lawn/domain/types/plan';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useToast } from '../../providers/feedback/useToast';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
 import { useCardsText } from '../../providers/language/translations/useCardsText';
@@ -20,6 +20,7 @@ import { CardPicker } from '../cards/CardPicker';
 import { useCardChoice } from '../cards/useCardChoice';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { useLeaveGuard } from '../ui/form/useLeaveGuard';
 import { QueryPlaceholder } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
@@ -49,14 +50,23 @@ function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: 
   // A pause that the customer asked for outlasts a change. Saving ends any other.
   const startsIt = plan.pauseReason !== null && plan.pauseReason !== 'requested';
 
+  const choices = {
+    services: priced.lines.map((line) => line.serviceCode),
+    everyWeeks,
+    paymentMethodId: card?.id,
+  };
+  const isOtherCard = cardChoice.isChosen && card?.id !== plan.paymentMethodId;
+  const isChanged =
+    isOtherCard ||
+    everyWeeks !== plan.everyWeeks ||
+    [...services].sort().join() !== [...plan.services].sort().join();
+  const isSent = useRef(false);
+  useLeaveGuard(() => isChanged && !isSent.current);
+
   const save = async () => {
     setFailure(undefined);
+    isSent.current = true;
     try {
-      const choices = {
-        services: priced.lines.map((line) => line.serviceCode),
-        everyWeeks,
-        paymentMethodId: card?.id,
-      };
       const changed = await change.mutateAsync({ ...choices, expectedTotalCents: totalCents });
       const saved =
         startsIt && changed.pauseReason && changed.pauseReason !== 'card_declined'
@@ -66,6 +76,7 @@ function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: 
       else toast(t('changed'));
       nav.back();
     } catch (error) {
+      isSent.current = false;
       if (!isApiFailure(error)) throw error;
       setFailure(error);
       correctFrom(error);

@@ -6,7 +6,7 @@ import { usePlansText } from '../../providers/language/translations/usePlansText
 import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { usePaymentMethods } from '../../providers/queries/usePaymentMethods';
-import { useYards } from '../../providers/queries/useYards';
+import { useYard } from '../../providers/queries/useYards';
 import { useServiceNames } from '../booking/useServiceNames';
 import { cardName } from '../cards/cardName';
 import { Banner } from '../ui/Banner';
@@ -52,7 +52,7 @@ function Detail({ plan }: { plan: Plan }) {
   const t = usePlansText();
   const { money } = useFormats();
   const namesOf = useServiceNames();
-  const yard = useYards().data?.items.find(({ id }) => id === plan.yardId);
+  const yard = useYard(plan.yardId);
   const card = usePaymentMethods().data?.items.find(({ id }) => id === plan.paymentMethodId);
   const { status, pauseReason, proposedTotalCents, totalCents } = plan;
   return (

@@ -3,7 +3,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { usePlansText } from '../../providers/language/translations/usePlansText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
-import { useYards } from '../../providers/queries/useYards';
+import { useYard } from '../../providers/queries/useYards';
 import { ListItem } from '../ui/ListItem';
 import { PlanChip } from './PlanChip';
 
@@ -11,7 +11,7 @@ export function PlanRow({ plan }: { plan: Plan }) {
   const t = usePlansText();
   const formats = useFormats();
   const nav = useNav();
-  const yard = useYards().data?.items.find(({ id }) => id === plan.yardId);
+  const yard = useYard(plan.yardId);
   const next = plan.status === 'active' ? plan.visits[0] : undefined;
   return (
     <ListItem

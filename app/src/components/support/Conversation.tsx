@@ -16,6 +16,8 @@ import { useTopicOf } from './useTopicOf';
 type Props = {
   live: LiveTicket;
   footer: ReactNode;
+  /** Where it is known before the thread has loaded. */
+  title?: string;
   /** Shown in place of a thread that has not begun. */
   opening?: ReactNode;
   /** Shown between the heading and the messages. */
@@ -23,13 +25,13 @@ type Props = {
 };
 
 /** A ticket or a chat, as either side sees it. */
-export function Conversation({ live, footer, opening, children }: Props) {
+export function Conversation({ live, footer, title: knownTitle, opening, children }: Props) {
   const t = useSupportText();
   const topicOf = useTopicOf();
   const isCustomer = useUser().role === 'homeowner';
   const scroll = useRef<ScrollViewInstance>(null);
   const { data: ticket, isHidden } = live;
-  const title = opening || ticket?.kind === 'chat' ? t('liveChat') : (ticket?.subject ?? t('ticket'));
+  const title = knownTitle ?? (ticket?.kind === 'chat' ? t('liveChat') : (ticket?.subject ?? t('ticket')));
 
   const showNewest = () => {
     if (ticket) scroll.current?.scrollToEnd({ animated: false });

@@ -9,7 +9,7 @@ import { Conversation } from './Conversation';
 /** Goes on with the chat that is under way. With none, the first message starts one. */
 export function LiveChatScreen() {
   const t = useSupportText();
-  const underWay = useTickets({ kind: 'chat' }).items?.find(({ status }) => status !== 'closed');
+  const underWay = useTickets().items?.find(({ kind, status }) => kind === 'chat' && status !== 'closed');
   // Held in state, so that the thread stays on screen when an agent closes it.
   const [chatId, setChatId] = useState<string>();
   if (!chatId && underWay) setChatId(underWay.id);
@@ -23,8 +23,9 @@ export function LiveChatScreen() {
   return (
     <Conversation
       live={live}
+      title={t('liveChat')}
       opening={
-        live.data ? undefined : (
+        chatId ? undefined : (
           <EmptyState art="chat" title={t('chatEmptyTitle')} message={t('chatEmptyMessage')} />
         )
       }

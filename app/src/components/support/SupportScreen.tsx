@@ -1,7 +1,6 @@
 import { formatPhone } from '@lawn/domain/services/formats';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
-import { Linking } from 'react-native';
 import { useSupportText } from '../../providers/language/translations/useSupportText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
@@ -15,10 +14,12 @@ import { ListScreen } from '../ui/ListScreen';
 import { Section } from '../ui/Section';
 import { TicketCard } from './TicketCard';
 import { TicketStatusChip } from './TicketStatusChip';
+import { useCall } from './useCall';
 
 function ContactOptions() {
   const t = useSupportText();
   const nav = useNav();
+  const call = useCall();
   const phone = useCompany().data?.phone;
   return (
     <ListGroup>
@@ -29,12 +30,7 @@ function ContactOptions() {
         onPress={() => nav.to('LiveChat')}
       />
       {phone ? (
-        <ListItem
-          icon={Phone}
-          title={t('call')}
-          subtitle={formatPhone(phone)}
-          onPress={() => void Linking.openURL(`tel:${phone}`)}
-        />
+        <ListItem icon={Phone} title={t('call')} subtitle={formatPhone(phone)} onPress={() => call(phone)} />
       ) : null}
     </ListGroup>
   );

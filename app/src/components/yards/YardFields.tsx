@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDomainText } from '../../providers/language/translations/useDomainText';
 import { useYardsText } from '../../providers/language/translations/useYardsText';
 import { useFormats } from '../../providers/language/useFormats';
+import { useParams } from '../../providers/navigation/useParams';
 import { useActingFor } from '../../providers/session/useActingFor';
 import { useLayout } from '../../providers/theme/useLayout';
 import { Checkbox } from '../ui/Checkbox';
@@ -20,6 +21,7 @@ export function YardFields({ map }: { map?: ReactNode }) {
   const t = useYardsText();
   const names = useDomainText();
   const formats = useFormats();
+  const { focus } = useParams<'EditYard'>();
   const half = useLayout().isLargeText ? undefined : styles.half;
   // The address that an agent's device would fill in is the agent's own.
   const filling = useActingFor() ? ({ autoComplete: 'off', textContentType: 'none' } as const) : undefined;
@@ -79,7 +81,13 @@ export function YardFields({ map }: { map?: ReactNode }) {
         </FormField>
       </Section>
       <Section title={t('forMower')}>
-        <FormText name="gateNotes" kind="multiline" label={t('gateNotes')} hint={t('gateNotesHint')} />
+        <FormText
+          name="gateNotes"
+          kind="multiline"
+          label={t('gateNotes')}
+          hint={t('gateNotesHint')}
+          autoFocus={focus === 'gateNotes'}
+        />
         <FormField name="hasDog">{(field) => <Checkbox {...field} label={t('hasDog')} />}</FormField>
         <FormField name="avoidWeekdays">
           {(field) => <WeekdayPicker {...field} label={t('avoidWeekdays')} />}

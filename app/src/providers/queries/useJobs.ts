@@ -12,14 +12,18 @@ export const useJobs = () => usePagedQuery<Job>('/jobs', { pollMs });
 /** Today's, unless a day is named. */
 export const useMowerRoute = (day?: Day) => useApiQuery<MowerRoute>('/route', { query: { day }, pollMs });
 
-/** A job as the lists last showed it, so that one never opened can still be read offline. */
-export function useListedJob(id: string): Job | undefined {
-  const client = useQueryClient();
-  const listed = client
-    .getQueriesData<InfiniteData<Page<Job>>>({ queryKey: ['/jobs'] })
-    .flatMap(([, jobs]) => jobs?.pages.flatMap((page) => page.items) ?? []);
-  const stops = client
-    .getQueriesData<MowerRoute>({ queryKey: ['/route'] })
-    .flatMap(([, route]) => route?.stops ?? []);
-  return [...stops, ...listed].find((job) => job.id === id);
+/**
+ * A job as a list has shown it since `sinceMs`, by the newest such list. Offline, that is all there is of a job never
+ * opened, and it has the gate code that changed after one was.
+ */
+export function useListedJob(id: string, sinceMs: number): Job | undefined {
+  const cache = useQueryClient().getQueryCache();
+  const jobsIn = (list: MowerRoute | InfiniteData<Page<Job>>) =>
+    'stops' in list ? list.stops : list.pages.flatMap((page) => page.items);
+  return ['/route', '/jobs']
+    .flatMap((path) => cache.findAll({ queryKey: [path] }).map(({ state }) => state))
+    .filter(({ dataUpdatedAt }) => dataUpdatedAt > sinceMs)
+    .sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt)
+    .flatMap(({ data }) => jobsIn(data as Parameters<typeof jobsIn>[0]))
+    .find((job) => job.id === id);
 }

@@ -5,7 +5,7 @@ import { useWrite } from '../api/useWrite';
 
 const pathOf = ({ id }: { id: string }) => `/tickets/${id}`;
 
-export const useTickets = (query: Pick<TicketQuery, 'status' | 'kind'> = {}) =>
+export const useTickets = (query: Pick<TicketQuery, 'status'> = {}) =>
   usePagedQuery<Ticket>('/tickets', { query, pollMs: 3000 });
 
 export const useTicket = (id: string | undefined, pollMs: number) =>

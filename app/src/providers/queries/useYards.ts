@@ -10,6 +10,8 @@ const refresh = ['/yards'];
 /** All of them: an account's yards fit on one page. */
 export const useYards = () => useApiQuery<Page<Yard>>('/yards');
 
+export const useYard = (id: string) => useYards().data?.items.find((yard) => yard.id === id);
+
 export const useAddYard = () => useWrite<YardInput, Yard>((body) => ({ path: '/yards', body }), { refresh });
 
 export const useChangeYard = (id: string) =>
@@ -21,8 +23,8 @@ export const useDeleteYard = (id: string) =>
 const firstForecastMs = 2500;
 
 /** A forecast is advice: with none, or with a failure, this is undefined or empty and nothing waits. */
-export function useRainChances(yardId: string | null) {
-  const { data, refetch } = useApiQuery<Forecast>(yardId && `/yards/${yardId}/forecast`, {
+export function useRainChances(yardId: string) {
+  const { data, refetch } = useApiQuery<Forecast>(`/yards/${yardId}/forecast`, {
     pollMs: false,
     staleMs: 600_000,
   });

@@ -13,7 +13,7 @@ import { WeekSummary } from './WeekSummary';
 export function EarningsScreen() {
   const t = useEarningsText();
   const nav = useNav();
-  const asked = useParams<'Earnings'>()?.week;
+  const asked = useParams<'Earnings'>().week;
   const earnings = useEarnings();
   const { items: weeks, hasNextPage, fetchNextPage } = earnings;
 

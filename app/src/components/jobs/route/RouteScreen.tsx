@@ -21,16 +21,22 @@ export function RouteScreen() {
   const formats = useFormats();
   const todaysRoute = useMowerRoute().data;
   const today = todaysRoute?.today;
-  const asked = daySchema.safeParse(useParams<'Route'>()?.day).data;
+  const asked = daySchema.safeParse(useParams<'Route'>().day).data;
   const laterDay = asked && (!today || asked > today) ? asked : undefined;
   const route = useMowerRoute(laterDay);
   const shownDay = laterDay ?? today;
 
   function summaryOf({ stops, finished, driveMinutes, workMinutes }: MowerRoute) {
-    const total = stops.length + finished.length;
-    if (total === 0) return undefined;
+    if (finished.length > 0) {
+      const progress = t('progress', { done: finished.length, total: stops.length + finished.length });
+      const minutesLeft = stops.reduce((sum, job) => sum + job.workMinutes, 0);
+      return stops.length > 0
+        ? `${progress} · ${t('workLeft', { time: formats.minutes(minutesLeft) })}`
+        : progress;
+    }
+    if (stops.length === 0) return undefined;
     return [
-      finished.length > 0 ? t('progress', { done: finished.length, total }) : t('stops', { count: total }),
+      t('stops', { count: stops.length }),
       t('driving', { time: formats.minutes(driveMinutes) }),
       t('working', { time: formats.minutes(workMinutes) }),
     ].join(' · ');

@@ -24,7 +24,6 @@ export const useAccountText = defineText('account', {
   },
 
   profileTitle: { en: 'Your details', es: 'Tus datos' },
-  name: { en: 'Name', es: 'Nombre' },
   phone: { en: 'Phone (optional)', es: 'Teléfono (opcional)' },
   phoneHint: {
     en: 'Your Mower sees it only until the job is done.',
@@ -42,10 +41,6 @@ export const useAccountText = defineText('account', {
     en: 'We sent a code to {{email}}. It works for ten minutes.',
     es: 'Enviamos un código a {{email}}. Sirve por diez minutos.',
   },
-  sendCode: { en: 'Send code', es: 'Enviar código' },
-  sendAgain: { en: 'Send a new code', es: 'Enviar otro código' },
-  sentAgain: { en: 'A new code is on its way', es: 'Va en camino un código nuevo' },
-  code: { en: 'Code', es: 'Código' },
   confirm: { en: 'Confirm email', es: 'Confirmar correo' },
   confirmed: { en: 'Your email is confirmed', es: 'Tu correo está confirmado' },
   wrongAddress: { en: "That isn't my address", es: 'Ese no es mi correo' },
@@ -65,10 +60,7 @@ export const useAccountText = defineText('account', {
     es: 'Se cerrará la sesión en tus otros dispositivos.',
   },
   currentPassword: { en: 'Current password', es: 'Contraseña actual' },
-  newPassword: { en: 'New password', es: 'Nueva contraseña' },
-  passwordHint: { en: 'At least 8 characters', es: 'Al menos 8 caracteres' },
   forgot: { en: 'Forgot it? Email me a code', es: '¿La olvidaste? Recibe un código' },
-  savePassword: { en: 'Save password', es: 'Guardar contraseña' },
   passwordSaved: { en: 'Your password is saved', es: 'Tu contraseña quedó guardada' },
 
   deleteTitle: { en: 'Delete account', es: 'Eliminar cuenta' },

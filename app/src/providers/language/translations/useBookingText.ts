@@ -80,6 +80,10 @@ export const useBookingText = defineText('booking', {
     en: 'This yard already has a visit due by {{day}}. This would be another.',
     es: 'Este jardín ya tiene una visita para el {{day}}. Esta sería otra más.',
   },
+  alreadyPlanned: {
+    en: 'This yard is already on a repeat plan, with a visit due by {{day}}. This would be extra.',
+    es: 'Este jardín ya tiene un plan, con una visita para el {{day}}. Esto sería adicional.',
+  },
   confirm: { en: 'Confirm', es: 'Confirmar' },
   booked: { en: 'Booked', es: 'Reservado' },
   dropped: {

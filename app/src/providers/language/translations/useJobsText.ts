@@ -29,12 +29,9 @@ export const useJobsText = defineText('jobs', {
 
   directions: { en: 'Directions', es: 'Cómo llegar' },
   call: { en: 'Call', es: 'Llamar' },
-  knows: { en: '{{name}} knows', es: '{{name}} ya sabe' },
+  notified: { en: 'Notified', es: 'Avisado' },
   yardOf: { en: "{{name}}'s yard", es: 'El jardín de {{name}}' },
-  cannotCall: {
-    en: "This device can't call. The number is {{phone}}",
-    es: 'Este dispositivo no puede llamar. El número es {{phone}}',
-  },
+
   cannotOpenMaps: { en: 'No maps app opened', es: 'No se abrió ninguna app de mapas' },
   onMyWay: { en: 'On my way', es: 'Voy en camino' },
   toldOnMyWay: { en: '{{name}} knows you are on your way', es: '{{name}} sabe que vas en camino' },

@@ -8,6 +8,7 @@ export const useRouteText = defineText('route', {
   stops_other: { en: '{{count}} stops', es: '{{count}} paradas' },
   driving: { en: '{{time}} driving', es: '{{time}} al volante' },
   working: { en: '{{time}} of work', es: '{{time}} de trabajo' },
+  workLeft: { en: '{{time}} of work left', es: 'quedan {{time}} de trabajo' },
   rain: { en: '{{chance}}% chance of rain', es: '{{chance}}% de probabilidad de lluvia' },
   progress: { en: '{{done}} of {{total}} done', es: '{{done}} de {{total}} hechas' },
   map: { en: 'Map of the route', es: 'Mapa de la ruta' },

@@ -5,6 +5,10 @@ export const useSupportText = defineText('support', {
   liveChat: { en: 'Live chat', es: 'Chat en vivo' },
   liveChatHint: { en: 'Talk with our team', es: 'Habla con nuestro equipo' },
   call: { en: 'Call us', es: 'Llámanos' },
+  cannotCall: {
+    en: "This device can't call. The number is {{phone}}",
+    es: 'Este dispositivo no puede llamar. El número es {{phone}}',
+  },
   yourTickets: { en: 'Your tickets', es: 'Tus solicitudes' },
   emptyTitle: { en: 'No tickets yet', es: 'Aún no hay solicitudes' },
   emptyMessage: {

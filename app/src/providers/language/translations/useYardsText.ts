@@ -65,8 +65,8 @@ export const useYardsText = defineText('yards', {
   },
   'pin.none': { en: 'Tap the map to place the pin.', es: 'Toca el mapa para colocar el marcador.' },
   'pin.notFound': {
-    en: "We couldn't find that address on the map. Tap the map to place the pin, or use your location.",
-    es: 'No encontramos esa dirección en el mapa. Toca el mapa para colocar el marcador o usa tu ubicación.',
+    en: "We couldn't find that address on the map. Tap the map to place the pin.",
+    es: 'No encontramos esa dirección en el mapa. Toca el mapa para colocar el marcador.',
   },
   'pin.noLocation': {
     en: "Your location isn't available. Tap the map or drag the pin instead.",

@@ -1,9 +1,6 @@
 import type { OrderDetail } from '@lawn/domain/types/order';
 import type { ApiFailure } from '../../types/apiFailure';
 
-export const codeOf = (failure: ApiFailure | null | undefined) =>
-  failure?.kind === 'refused' ? failure.code : undefined;
-
 /** What a refused booking or payment sends beside its error. */
 export const besideError = (failure: ApiFailure | null | undefined) =>
   (failure?.kind === 'refused' ? failure.body : {}) as {
