@@ -1,13 +1,11 @@
-import { button, ordersOf, reviewPath, saveCard, shown } from '../support/booking.ts';
+import { button, openReview, ordersOf, saveCard, shown } from '../support/booking.ts';
 import { expect, test } from '../support/test.ts';
 
 test('a declined card fails the order and asks for another, which then pays the same order', async ({
   page,
   api,
-  signIn,
 }) => {
-  const owner = await api.aHomeowner();
-  await signIn(owner, await reviewPath(api, owner));
+  const owner = await openReview(page, api);
   await api.setProcessor('decline');
   await button(page, 'Confirm').click();
   await expect(shown(page, 'Card declined, choose another card')).toBeVisible();

@@ -1,6 +1,7 @@
 import { daysBetween } from '@lawn/domain/services/days';
 import { formatDay } from '@lawn/domain/services/formats';
 import { agree, button, ledgerOf, shown } from '../support/booking.ts';
+import { openJob } from '../support/mowing.ts';
 import { expect, test } from '../support/test.ts';
 
 test('Weather delay makes the order Rescheduled, at most three days later, and tells the homeowner', async ({
@@ -8,9 +9,7 @@ test('Weather delay makes the order Rescheduled, at most three days later, and t
   api,
   signIn,
 }) => {
-  const owner = await api.aHomeowner();
-  const order = await api.anOrder(owner);
-  await signIn(await api.signIn('mower'), `/jobs/${order.id}`);
+  const { owner, order } = await openJob(page, api);
   await expect(shown(page, 'Scheduled')).toBeVisible();
 
   await button(page, 'Weather delay').click();

@@ -1,5 +1,5 @@
 import { ledgerOf, ordersOf, shown } from '../support/booking.ts';
-import { completeJob, startEarly } from '../support/mowing.ts';
+import { completeJob, openJob, startEarly } from '../support/mowing.ts';
 import { expect, test } from '../support/test.ts';
 
 test('after Start and then Complete, the payment is captured and the order shows Completed', async ({
@@ -7,9 +7,7 @@ test('after Start and then Complete, the payment is captured and the order shows
   api,
   signIn,
 }) => {
-  const owner = await api.aHomeowner({ region: 'TX' });
-  const order = await api.anOrder(owner, { services: ['mow', 'edge'] });
-  await signIn(await api.signIn('mower'), `/jobs/${order.id}`);
+  const { owner, order } = await openJob(page, api, { region: 'TX' }, { services: ['mow', 'edge'] });
 
   await startEarly(page);
   await expect(shown(page, 'In progress')).toBeVisible();

@@ -10,6 +10,7 @@ test('a ticket about an order reaches the inbox, and its reply comes back as Ans
   const order = await api.anOrder(pat);
   const subject = `Grass <b>left</b> on #${order.number} 🌱`;
 
+  await page.clock.install();
   await signIn(pat, `/orders/${order.id}`);
   await page.getByRole('button', { name: 'Get help' }).click();
   await expect(page.getByRole('button', { name: `Order (optional): Order ${order.number}` })).toBeVisible();
@@ -26,6 +27,8 @@ test('a ticket about an order reaches the inbox, and its reply comes back as Ans
   await expect(office.getByText(pat.yard.line1)).toBeVisible();
   await office.getByRole('textbox', { name: 'Message' }).fill("Sorry! We'll be back tomorrow.");
   await office.getByRole('button', { name: 'Send' }).click();
+  await expect(office.getByRole('log')).toContainText('Sorry!');
+  await page.clock.fastForward(3000);
 
   const ticket = page.getByRole('button', { name: subject });
   await expect(ticket).toContainText('Answered');

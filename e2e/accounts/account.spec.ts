@@ -1,7 +1,7 @@
 import { demoPassword } from '../support/DemoApi.ts';
+import { button } from '../support/booking.ts';
 import { expect, test } from '../support/test.ts';
 
-const button = (page, name: string) => page.getByRole('button', { name, exact: true });
 const newestCode = async (api, email) => /\d{6}/.exec((await api.outbox(email))[0].text)[0];
 
 test('someone who mistyped their email corrects it and confirms it', async ({ page, api, signIn }) => {

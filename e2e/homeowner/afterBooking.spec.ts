@@ -1,5 +1,5 @@
 import { formatDay } from '@lawn/domain/services/formats';
-import { button, calendarDay, ledgerOf, ordersOf, reviewPath, shown } from '../support/booking.ts';
+import { button, calendarDay, ledgerOf, openReview, ordersOf, shown } from '../support/booking.ts';
 import { expect, test } from '../support/test.ts';
 
 test("a booked order shows its Mower's day, and its date can be changed", async ({ page, api, signIn }) => {
@@ -38,22 +38,6 @@ test('a low rating offers a ticket, and a comment is kept as typed', async ({ pa
   expect((await ordersOf(api, owner))[0].rating).toEqual({ stars: 2, comment: '<b>Patchy</b> 🌱' });
 });
 
-test('a tip of any amount is shown back, and charged once and apart', async ({ page, api, signIn }) => {
-  const owner = await api.aHomeowner();
-  const { id } = await api.aCompletedOrder(owner);
-  await signIn(owner, `/orders/${id}`);
-  await button(page, /Leave a tip/).click();
-  await page.getByRole('radio', { name: 'Other' }).click();
-  await page.getByLabel('Amount').fill('7,5');
-  await button(page, 'Tip $7.50').click();
-  await expect(shown(page, 'Tip charged to Visa 1111')).toBeVisible();
-  await expect(button(page, /Leave a tip/)).toHaveCount(0);
-  expect((await ledgerOf(api, id)).sort()).toEqual([
-    'submitted_for_settlement 3000',
-    'submitted_for_settlement 750',
-  ]);
-});
-
 test('a service left undone and a waiting refund are told in plain words', async ({ page, api, signIn }) => {
   const owner = await api.aHomeowner();
   const { id } = await api.anOrder(owner, { services: ['mow', 'edge'] });
@@ -74,23 +58,15 @@ test('a service left undone and a waiting refund are told in plain words', async
   await expect(shown(page, '$40.00')).toHaveCount(0);
 });
 
-test('an order shows how far the job has come', async ({ page, api, signIn }) => {
-  const owner = await api.aHomeowner();
-  const { id } = await api.anOrder(owner);
-  await signIn(owner, `/orders/${id}`);
-  await expect(page.getByRole('img', { name: 'Step 1 of 4: Booked' })).toBeVisible();
-  await api.post(await api.signIn('mower'), `/orders/${id}/on-my-way`);
-  await expect(page.getByRole('img', { name: 'Step 2 of 4: On the way' })).toBeVisible();
-});
-
-test('the review names the card, and a visit that the yard already has that week', async ({
+test('a second booking is told of a visit that week, and of a plan whose visit has no order yet', async ({
   page,
   api,
-  signIn,
 }) => {
   const owner = await api.aHomeowner();
   const { serviceByDate } = await api.anOrder(owner);
-  await signIn(owner, await reviewPath(api, owner));
+  await api.setProcessor('decline');
+  await expect(api.anOrder(owner)).rejects.toThrow('402');
+  await openReview(page, api, owner);
   await expect(shown(page, 'on Visa 1111')).toBeInViewport();
   const notice = shown(page, /already has a visit/);
   await expect(notice).toContainText(formatDay(serviceByDate, 'en'));
@@ -100,4 +76,15 @@ test('the review names the card, and a visit that the yard already has that week
   await button(page, 'Review').click();
   await expect(button(page, 'Confirm')).toBeEnabled();
   await expect(notice).toBeHidden();
+
+  await page.getByRole('tab', { name: 'Orders' }).click();
+  await button(page, /Payment failed/).click();
+  await button(page, 'Choose another card').click();
+  await expect(notice).toBeVisible();
+
+  await api.setProcessor('approve');
+  await api.aPlan(owner);
+  const third = await api.dayAhead(owner.yard, 18);
+  await page.goto(`/book/${owner.yard.id}/mow/review?date=${await api.dayAhead(owner.yard, 20)}`);
+  await expect(shown(page, /already on a repeat plan/)).toContainText(formatDay(third, 'en'));
 });

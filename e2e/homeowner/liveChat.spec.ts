@@ -30,5 +30,7 @@ test('a live chat goes both ways, is closed by the agent, and reopens when the c
   await expect(page.getByText('This is closed. Write again to reopen it.')).toBeVisible();
   await expect(waiting).toBeHidden();
   await say(page, 'One more thing');
-  await expect(waiting).toContainText('One more thing');
+  expect((await api.get(pat, '/tickets')).items).toMatchObject([
+    { status: 'open', preview: 'One more thing' },
+  ]);
 });

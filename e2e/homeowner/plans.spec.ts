@@ -1,18 +1,16 @@
 import { formatDay } from '@lawn/domain/services/formats';
-import { agree, button, calendarDay, ordersOf, saveCard, service, shown, total } from '../support/booking.ts';
+import {
+  agree,
+  button,
+  calendarDay,
+  ordersOf,
+  saveCard,
+  service,
+  setOwnMow,
+  shown,
+  total,
+} from '../support/booking.ts';
 import { expect, test } from '../support/test.ts';
-
-test.use({ ownServer: 'homeowner' });
-
-const aPlan = async (api, owner) =>
-  api.post(owner, '/plans', {
-    yardId: owner.yard.id,
-    paymentMethodId: owner.card.id,
-    services: ['mow'],
-    serviceByDate: await api.dayAhead(owner.yard, 4),
-    expectedTotalCents: 3000,
-    everyWeeks: 1,
-  });
 
 const planOf = async (api, owner) => (await api.get(owner, '/plans')).items[0];
 
@@ -41,6 +39,8 @@ test('a weekly plan is booked, skipped, changed, paused, resumed and ended', asy
   await button(page, 'Change plan').click();
   await service(page, 'Edging').click();
   await page.getByRole('radio', { name: 'Every two weeks' }).click();
+  await button(page, 'Back').click();
+  await agree(page, 'Keep editing');
   await button(page, 'Save').click();
   await expect(shown(page, '$40.00 a visit')).toBeVisible();
   expect(await planOf(api, owner)).toMatchObject({ services: ['mow', 'edge'], everyWeeks: 2 });
@@ -57,10 +57,8 @@ test('a weekly plan is booked, skipped, changed, paused, resumed and ended', asy
 
 test('a higher price waits for a yes', async ({ page, api, signIn }) => {
   const owner = await api.aHomeowner();
-  await aPlan(api, owner);
-  await api.call(await api.signIn('agent'), 'PUT', `/yards/${owner.yard.id}/prices`, {
-    ownPrices: [{ serviceCode: 'mow', priceCents: 3400 }],
-  });
+  await api.aPlan(owner);
+  await setOwnMow(api, owner, 3400);
   await api.advanceClock(0);
   await signIn(owner, '/orders');
   await button(page, /Weekly plan.*Needs an answer/s).click();
@@ -68,26 +66,6 @@ test('a higher price waits for a yes', async ({ page, api, signIn }) => {
   await button(page, 'Agree to $34.00').click();
   await expect(shown(page, '$34.00 a visit')).toBeVisible();
   expect(await planOf(api, owner)).toMatchObject({ totalCents: 3400, proposedTotalCents: null });
-});
-
-test('a declined visit pauses the plan until another card is picked', async ({ page, api, signIn }) => {
-  const owner = await api.aHomeowner();
-  const { id } = await aPlan(api, owner);
-  await api.setProcessor('decline');
-  await api.advanceClock(7 * 24);
-  await api.setProcessor('approve');
-  await signIn(owner, `/plans/${id}`);
-  await button(page, 'Pick another card').click();
-  await button(page, 'Use a new card').click();
-  await saveCard(page, 'Mastercard');
-  await expect(total(page)).toHaveText('$30.00');
-  await button(page, 'Start plan').click();
-  await expect(shown(page, 'Active')).toBeVisible();
-  expect((await ordersOf(api, owner))[0]).toMatchObject({
-    planId: id,
-    status: 'scheduled',
-    payments: [{ card: { last4: '4444' } }],
-  });
 });
 
 test('an agent starts an imported plan for a customer on the phone, once there is a card', async ({

@@ -46,16 +46,18 @@ test("the device's position moves the pin, and a yard with an open order stays p
   const owner = await api.aHomeowner();
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: 45.5, longitude: -122.6 });
-  await signIn(owner, `/yards/${owner.yard.id}`);
+  const listed = button(page, new RegExp(owner.yard.line1));
+  await signIn(owner, '/yards');
+  await listed.click();
   await button(page, 'Move the pin').click();
   await button(page, 'Use my location').click();
   await expect(button(page, 'Use my location')).toBeEnabled();
   await agree(page, 'Save yard');
-  await expect(shown(page, 'Yard saved')).toBeVisible();
+  await expect(listed).toBeVisible();
   expect(await api.get(owner, `/yards/${owner.yard.id}`)).toMatchObject({ lat: 45.5, lng: -122.6 });
 
   const order = await api.anOrder(owner);
-  await page.goto(`/yards/${owner.yard.id}`);
+  await listed.click();
   await button(page, 'Move the pin').click();
   await page
     .getByRole('dialog')
@@ -65,13 +67,13 @@ test("the device's position moves the pin, and a yard with an open order stays p
   await expect(page.getByRole('alert')).toContainText('open order');
   await page.getByLabel('Gate notes').fill('Code 4821');
   await button(page, 'Save yard').click();
-  await expect(shown(page, 'Yard saved')).toBeVisible();
+  await expect(listed).toBeVisible();
   expect(await api.get(owner, `/yards/${owner.yard.id}`)).toMatchObject({
     lat: 45.5,
     gateNotes: 'Code 4821',
   });
 
-  await page.goto(`/yards/${owner.yard.id}`);
+  await listed.click();
   await button(page, 'Delete yard').click();
   await agree(page, 'Delete yard');
   await expect(page.getByRole('alert')).toContainText('open order');

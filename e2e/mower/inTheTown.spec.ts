@@ -6,7 +6,8 @@ import { agree, button, shown } from '../support/booking.ts';
 import { completeJob } from '../support/mowing.ts';
 import { desktop, expect, test } from '../support/test.ts';
 
-test.use({ seeded: true, ownServer: 'town' });
+// The sweep goes on to use this server, and comes later by name.
+test.use({ seeded: true });
 
 const money = (cents) => formatMoney(cents, 'en');
 
@@ -28,7 +29,7 @@ test("a Mower works today's route from its first stop, and the pay shows in Earn
   await button(page, 'Directions').click();
   expect(await page.evaluate('opened')).toContain(`destination=${stops[0].yard.lat},${stops[0].yard.lng}`);
   await button(page, 'On my way').click();
-  await expect(button(page, 'Hannah knows')).toBeDisabled();
+  await expect(button(page, 'Notified')).toBeDisabled();
   expect((await api.outbox('homeowner@example.com'))[0].subject).toMatch(/on (the|his|their) way/);
 
   await button(page, 'Start').click();
@@ -39,7 +40,7 @@ test("a Mower works today's route from its first stop, and the pay shows in Earn
   await expect(nextStop).toContainText(stops[1].yard.line1);
   await expect(nextStop.getByTestId('stop-number')).toHaveText('2');
   await expect(button(page, 'Start')).toBeInViewport();
-  await expect(shown(page, /^1 of 6 done/)).toBeVisible();
+  await expect(shown(page, /^1 of 6 done · .* of work left/)).toBeVisible();
 
   await page.getByRole('tab', { name: 'Earnings' }).click();
   await expect(page.getByTestId('week-total')).toHaveText(

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { openJob } from '../support/mowing.ts';
 import { expect, test } from '../support/test.ts';
 
 const offlineBanner = (page: Page) => page.getByText('Offline', { exact: true });
@@ -16,35 +17,37 @@ test.describe('reloaded with no connection', () => {
   }) => {
     const pat = await api.aHomeowner();
     const order = await api.anOrder(pat);
-    await api.post(pat, '/tickets', { subject: 'About the gate', category: 'other', message: 'It sticks.' });
+    await api.post(pat, '/chat', { body: 'The gate sticks' });
     await signIn(pat);
     await page.evaluate(() => navigator.serviceWorker.ready);
-    for (const text of ['About the gate', 'earliestDate', 'last4', 'priceCents'])
+    for (const text of ['authorFirstName', 'earliestDate', 'last4', 'priceCents'])
       await expect.poll(() => stored(page)).toContain(text);
 
     await context.setOffline(true);
-    for (const [path, text] of [
-      ['/orders', 'Scheduled'],
-      [`/orders/${order.id}`, pat.yard.line1],
-      ['/yards', pat.yard.line1],
-      ['/cards', pat.card.last4],
-      ['/support', 'About the gate'],
+    await page.goto(`/orders/${order.id}`);
+    await expect(shown(page, 'Held on Visa 1111')).toBeVisible();
+    for (const [tab, row, text] of [
+      ['Orders', null, 'Scheduled'],
+      ['Account', 'Yards', pat.yard.line1],
+      ['Account', 'Payment methods', pat.card.last4],
+      ['Support', /^Live chat/, 'We have your message'],
     ]) {
-      await page.goto(path);
+      await page.getByRole('tab', { name: tab }).click();
+      if (row) await page.getByRole('button', { name: row }).click();
       await expect(shown(page, text)).toBeVisible();
       await expect(offlineBanner(page)).toBeVisible();
     }
   });
 });
 
-test("a Mower's jobs outlast a restart with the server out of reach, for 24 hours", async ({
+test("a Mower's jobs outlast a restart with the server out of reach, with the newest gate code, for 24 hours", async ({
   page,
   api,
-  signIn,
 }) => {
-  const pat = await api.aHomeowner({ gateNotes: 'Gate code 4821' });
-  const order = await api.anOrder(pat);
-  await signIn(await api.signIn('mower'), '/jobs');
+  const { owner, order } = await openJob(page, api, { gateNotes: 'Gate code 1357' });
+  await expect.poll(() => stored(page)).toContain('Gate code 1357');
+  await api.call(owner, 'PATCH', `/yards/${owner.yard.id}`, { gateNotes: 'Gate code 4821' });
+  await page.goto(`/route?day=${order.plannedDate}`);
   await expect.poll(() => stored(page)).toContain('Gate code 4821');
 
   await page.route('**/api/**', (route) => route.abort());
@@ -77,6 +80,7 @@ test('ten seconds with no answer counts as offline, and the app recovers by itse
   await expect(offlineBanner(page)).toBeVisible();
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.clock.fastForward(3000);
   await expect(page.getByText('Add your first yard')).toBeVisible();
   await expect(offlineBanner(page)).toBeHidden();
 });

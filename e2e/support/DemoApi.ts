@@ -4,6 +4,7 @@ import type { Page } from '@lawn/domain/types/fields';
 import type { OrderDetail } from '@lawn/domain/types/order';
 import type { ConfirmOrder } from '@lawn/domain/types/orderRequests';
 import type { PaymentMethod } from '@lawn/domain/types/payment';
+import type { Plan } from '@lawn/domain/types/plan';
 import type { Role, Session } from '@lawn/domain/types/user';
 import type { Yard, YardInput } from '@lawn/domain/types/yard';
 import { randomInt, randomUUID } from 'node:crypto';
@@ -122,6 +123,18 @@ export class DemoApi {
     await this.post(mower, `/orders/${id}/start`);
     await this.post(mower, `/orders/${id}/complete`);
     return this.get<OrderDetail>(owner, `/orders/${id}`);
+  }
+
+  /** A weekly mow at a Small yard with no tax, first due in four days. */
+  async aPlan(owner: Homeowner) {
+    return this.post<Plan>(owner, '/plans', {
+      yardId: owner.yard.id,
+      paymentMethodId: owner.card.id,
+      services: ['mow'],
+      serviceByDate: await this.dayAhead(owner.yard, 4),
+      expectedTotalCents: 3000,
+      everyWeeks: 1,
+    });
   }
 
   setProcessor(mode: ProcessorMode) {

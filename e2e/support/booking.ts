@@ -2,6 +2,7 @@ import type { Page as ListPage } from '@lawn/domain/types/fields';
 import type { Order, OrderDetail } from '@lawn/domain/types/order';
 import type { Session } from '@lawn/domain/types/user';
 import { expect, type Page } from '@playwright/test';
+import { signIn } from './browsing.ts';
 import type { DemoApi, Homeowner } from './DemoApi.ts';
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
@@ -27,9 +28,22 @@ export async function confirmBooking(page: Page, label = 'Confirm') {
   await expect(page.getByRole('heading', { name: "You're booked" })).toBeVisible();
 }
 
-/** The review of a mow and an edge, $40.00 at a Small yard with no tax. */
-export const reviewPath = async (api: DemoApi, { yard }: Homeowner) =>
-  `/book/${yard.id}/mow-edge/review?date=${await api.dayAhead(yard, 4)}`;
+/** Shows a homeowner, by default a new one, the review of a mow and an edge: $40.00 at a Small yard with no tax. */
+export async function openReview(page: Page, api: DemoApi, homeowner?: Homeowner) {
+  const owner = homeowner ?? (await api.aHomeowner());
+  await signIn(
+    page,
+    owner,
+    `/book/${owner.yard.id}/mow-edge/review?date=${await api.dayAhead(owner.yard, 4)}`,
+  );
+  return owner;
+}
+
+/** Gives one yard a price of its own, which no other test sees. */
+export const setOwnMow = async (api: DemoApi, { yard }: Homeowner, priceCents: number) =>
+  api.call(await api.signIn('agent'), 'PUT', `/yards/${yard.id}/prices`, {
+    ownPrices: [{ serviceCode: 'mow', priceCents }],
+  });
 
 export async function fillAddress(page: Page, line1: string) {
   await page.getByLabel('Street address').fill(line1);

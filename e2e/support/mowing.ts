@@ -1,5 +1,22 @@
+import type { ConfirmOrder } from '@lawn/domain/types/orderRequests';
+import type { YardInput } from '@lawn/domain/types/yard';
 import { expect, type Page } from '@playwright/test';
 import { agree, button } from './booking.ts';
+import { signIn } from './browsing.ts';
+import type { DemoApi } from './DemoApi.ts';
+
+/** Books a job for a new homeowner, and shows it to the Mower. */
+export async function openJob(
+  page: Page,
+  api: DemoApi,
+  yard?: Partial<YardInput>,
+  booking?: Partial<ConfirmOrder>,
+) {
+  const owner = await api.aHomeowner(yard);
+  const order = await api.anOrder(owner, booking);
+  await signIn(page, await api.signIn('mower'), `/jobs/${order.id}`);
+  return { owner, order };
+}
 
 /** Starts the job on screen. A new order is never planned for today, so the Mower is warned first. */
 export async function startEarly(page: Page) {
