@@ -1,4 +1,5 @@
 import type { ApnsClient } from 'apns2';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { PushSender } from '../../types/messaging.ts';
 
 export type ApnsSettings = {
@@ -10,7 +11,13 @@ export type ApnsSettings = {
   sandbox: boolean;
 };
 
-export function apnsSender(settings: ApnsSettings): PushSender {
+/** The SDK would wait five minutes for an answer, and everyone's mail would wait behind it. */
+async function giveUpAfter(ms: number): Promise<never> {
+  await sleep(ms, undefined, { ref: false });
+  throw new Error('APNs did not answer');
+}
+
+export function apnsSender(settings: ApnsSettings, timeoutMs = 15_000): PushSender {
   let client: ApnsClient | undefined;
   return async ({ token }, { title, body, path }) => {
     const { ApnsClient, ApnsError, Host, Notification } = await import('apns2');
@@ -23,8 +30,9 @@ export function apnsSender(settings: ApnsSettings): PushSender {
     });
     // On iOS, expo-notifications hands the app only what lies under `body`.
     const data = { body: { path } };
+    const notification = new Notification(token, { alert: { title, body }, sound: 'default', data });
     try {
-      await client.send(new Notification(token, { alert: { title, body }, sound: 'default', data }));
+      await Promise.race([client.send(notification), giveUpAfter(timeoutMs)]);
       return 'sent';
     } catch (error) {
       if (!(error instanceof ApnsError)) throw error;

@@ -71,13 +71,14 @@ describe('FCM', () => {
 describe('APNs', () => {
   const device = { token: 'a1b2c3', platform: 'ios' };
   const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  const send = apnsSender({
+  const settings = {
     teamId: 'TEAM',
     keyId: 'KEY',
     privateKey: privateKey.export({ type: 'pkcs8', format: 'pem' }),
     bundleId: 'com.example.lawn',
     sandbox: false,
-  });
+  };
+  const send = apnsSender(settings);
   let host;
 
   // The SDK fixes its port at 443, so its connection pool is swapped for one to the loopback server.
@@ -121,6 +122,11 @@ describe('APNs', () => {
     expect(await send(device, message)).toBe('dead_token');
     answer = { status: 400, body: { reason: 'BadDeviceToken' } };
     await expect(send(device, message)).rejects.toThrow('APNs answered 400 BadDeviceToken');
+  });
+
+  it('gives up when no answer comes', async () => {
+    vi.mocked(ApnsClient.prototype.send).mockReturnValueOnce(new Promise(() => {}));
+    await expect(apnsSender(settings, 10)(device, message)).rejects.toThrow('APNs did not answer');
   });
 });
 
