@@ -13,7 +13,8 @@ RUN --mount=from=build,source=/tmp,target=/packed \
   && npm cache clean --force \
   && ln -s /opt/lawn/bin/lawn.js /usr/local/bin/lawn
 
-ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000
+# Only the demo writes to DATA_DIR.
+ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000 DATA_DIR=/home/node/data
 USER node
 EXPOSE 3000
 HEALTHCHECK CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT}/api/health`).then((reply) => process.exit(reply.ok ? 0 : 1))"]

@@ -5,6 +5,8 @@ services:
     init: true
     restart: unless-stopped
     stop_grace_period: 30s
+    # Each request is logged, and Docker's usual driver never rotates its files.
+    logging: { driver: local }
     env_file: .env
     environment:
       DATABASE_URL: postgres://lawn:${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}@database/lawn
@@ -31,7 +33,7 @@ services:
     image: caddy:2
     restart: unless-stopped
     command: [caddy, reverse-proxy, --from, '${PUBLIC_URL:?Set PUBLIC_URL in .env}', --to, 'server:3000']
-    ports: ['80:80', '443:443']
+    ports: ['80:80', '443:443', '443:443/udp']
     volumes:
       - certificates:/data
 
