@@ -1,4 +1,4 @@
-import { agree, button, service } from '../support/booking.ts';
+import { agree, button, ordersOf, service } from '../support/booking.ts';
 import { expect, test } from '../support/test.ts';
 
 test("the browser's Back, Forward and reload follow the screens", async ({ page, api, signIn }) => {
@@ -74,4 +74,23 @@ test('a refused form scrolls to a choice that was skipped', async ({ page, api, 
   for (const [label, text] of Object.entries(address)) await page.getByLabel(label).fill(text);
   await button(page, 'Continue').click();
   await expect(page.getByRole('radiogroup').getByRole('alert')).toBeInViewport();
+});
+
+test('a list keeps its place while one of its rows is open', async ({ page, api, signIn }) => {
+  const pat = await api.aHomeowner();
+  for (let count = 0; count < 16; count++) await api.anOrder(pat);
+  await signIn(pat, '/orders');
+  await page
+    .getByRole('button', { name: /Scheduled/ })
+    .first()
+    .hover();
+  await page.mouse.wheel(0, 900);
+  const row = page.getByRole('button', { name: `Order ${(await ordersOf(api, pat))[9].number}` });
+  await expect(row).toBeInViewport({ ratio: 1 });
+  const place = await row.boundingBox();
+
+  await row.click();
+  await button(page, 'Back').click();
+  await expect(row).toBeVisible();
+  expect(await row.boundingBox()).toEqual(place);
 });

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { ScreensContext, tabsRoute } from '../../providers/navigation/useNav';
 import { useSession } from '../../providers/session/useSession';
 import { useColors } from '../../providers/theme/useColors';
@@ -35,6 +36,8 @@ function navigatorFor(screens: ScreenEntry[]) {
   );
   return (
     <Stack.Navigator
+      // On the web, detaching is `display: none`, which costs a covered list its place.
+      detachInactiveScreens={Platform.OS !== 'web'}
       layout={({ state, children }) => <Chrome state={state}>{children}</Chrome>}
       screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
     >

@@ -1,10 +1,11 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
 import { memo, useDeferredValue, useMemo } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { InViewContext } from '../../providers/navigation/useIsInView';
 import { useNav } from '../../providers/navigation/useNav';
 import { ActingForContext } from '../../providers/session/useActingFor';
 import { isTab, type ScreenEntry } from '../../types/screens';
+import { lyingBehind } from '../ui/lyingBehind';
 import { ScreenContext } from '../ui/ScreenContext';
 import { CrashBoundary } from './CrashBoundary';
 
@@ -27,7 +28,7 @@ export function screenComponentFor(screen: ScreenEntry) {
       <InViewContext value={isInView}>
         <ActingForContext value={customerId}>
           <ScreenContext value={surroundings}>
-            <View style={[styles.screen, !isFocused && styles.behind]}>
+            <View style={[styles.screen, !isFocused && lyingBehind]}>
               <CrashBoundary>
                 {' '}
                 <Content />{' '}
@@ -40,8 +41,4 @@ export function screenComponentFor(screen: ScreenEntry) {
   };
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  // A browser would go on drawing a tab that lies behind another, and the Tab key would reach its controls.
-  behind: Platform.OS === 'web' ? ({ contentVisibility: 'hidden' } as ViewStyle) : {},
-});
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -15,7 +15,12 @@ export function QueryPlaceholder({ query: { error, refetch } }: { query: QuerySt
   const isOnline = useIsOnline();
   if (isMissing(error))
     return (
-      <EmptyState testID="failed-to-show" art="search" title={t('missingTitle')} message={error?.message} />
+      <EmptyState
+        testID="failed-to-show"
+        art="search"
+        title={t('missingTitle')}
+        message={t('missingMessage')}
+      />
     );
   if (!isOnline)
     return (

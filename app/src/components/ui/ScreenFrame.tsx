@@ -48,7 +48,7 @@ export function useScreenFrame({ title, footer, width = 'column', onRefresh, onB
   const backLink = back && <BackLink onPress={back} />;
   return {
     column,
-    paddingTop: back ? 0 : isWide ? space.xl : space.lg + space.xs,
+    paddingTop: isWide ? (back ? space.sm : space.xl) : back ? 0 : space.lg + space.xs,
     /** Pinned around the scrolling part. At large text they would leave it no room, so they join it. */
     pinned: isLargeText ? {} : { backLink, footer },
     inline: isLargeText ? { backLink, footer } : {},

@@ -35,7 +35,7 @@ export function ScreenHeader({ title, subtitle, accessory }: HeaderProps) {
   return (
     <>
       {notice}
-      <View style={styles.header}>
+      <View style={[styles.header, isWide && Boolean(accessory) && styles.roomy]}>
         <Row wrap justify="between" gap="sm" style={isWide && styles.spacedLines}>
           <Text variant="title" {...(pane === 'detail' && { 'aria-level': 2 })}>
             {title}
@@ -52,6 +52,7 @@ export function ScreenHeader({ title, subtitle, accessory }: HeaderProps) {
 
 const styles = StyleSheet.create({
   header: { gap: space.xs, paddingBottom: space.xs },
+  roomy: { gap: space.sm },
   accessory: { maxWidth: '100%' },
   // Titles side by side stay level, whether or not a button stands beside them.
   overhanging: { marginVertical: -space.sm },

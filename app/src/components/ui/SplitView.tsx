@@ -1,8 +1,9 @@
 import { use, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { InViewContext } from '../../providers/navigation/useIsInView';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { useLayout } from '../../providers/theme/useLayout';
+import { lyingBehind } from './lyingBehind';
 import { ScreenContext } from './ScreenContext';
 
 type Props = {
@@ -29,12 +30,11 @@ export function SplitView({ list, detail, placeholder, onClose, listWidth = 380 
   return (
     <View style={styles.frame}>
       <View
+        aria-hidden={isCovered}
         style={
           isSplit
             ? [styles.list, { width: listWidth * fontScale }]
-            : isCovered
-              ? styles.hidden
-              : styles.filling
+            : [styles.filling, isCovered && lyingBehind]
         }
       >
         <InViewContext value={isInView && !isCovered}>
@@ -44,7 +44,7 @@ export function SplitView({ list, detail, placeholder, onClose, listWidth = 380 
         </InViewContext>
       </View>
       {detail ? (
-        <View style={styles.filling}>
+        <View style={isSplit ? styles.filling : StyleSheet.absoluteFill}>
           <ScreenContext value={isSplit ? { pane: 'detail' } : { onBack: onClose }}>{detail}</ScreenContext>
         </View>
       ) : (
@@ -58,6 +58,6 @@ const useStyles = makeStyles((colors) => ({
   frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   list: { borderRightWidth: 1, borderRightColor: colors.divider },
   filling: { flex: 1 },
-  hidden: { display: 'none' },
+
   centred: { justifyContent: 'center' },
 }));

@@ -1,19 +1,19 @@
-import Svg, { G, Line, Rect } from 'react-native-svg';
-import { useColors } from '../../../providers/theme/useColors';
+import { Pressable, View } from 'react-native';
+import { makeStyles } from '../../../providers/theme/makeStyles';
 import type { Series } from './Legend';
 
 export type Column = { key: string; label: string; /** One for each series. */ values: number[] };
 
-type Props = {
+export type ColumnsProps = {
   columns: Column[];
   series: Series[];
-  ticks: number[];
   selectedKey?: string;
-  width: number;
-  height: number;
+  onPress?: (key: string) => void;
+  onHover?: (key: string | undefined) => void;
 };
 
-const widestBar = 44;
+export const plotHeight = 168;
+
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
 /** Each value's lower and upper end. Gains stack up from zero, and losses down from it. */
@@ -23,45 +23,53 @@ export const stacked = (values: number[]) =>
     return { low: Math.min(start, start + value), high: Math.max(start, start + value) };
   });
 
-export function Columns({ columns, series, ticks, selectedKey, width, height }: Props) {
-  const colors = useColors();
+export function Columns({
+  columns,
+  series,
+  ticks,
+  selectedKey,
+  onPress,
+  onHover,
+}: ColumnsProps & { ticks: number[] }) {
+  const styles = useStyles();
   const [lowest = 0, highest = 1] = [ticks[0], ticks.at(-1)];
-  const yOf = (value: number) => 0.5 + ((highest - value) / (highest - lowest)) * (height - 1);
-  const slot = width / columns.length;
-  const barWidth = Math.min(slot * 0.7, widestBar);
+  const topOf = (value: number) => ((highest - value) / (highest - lowest)) * (plotHeight - 1);
   return (
-    <Svg width={width} height={height} pointerEvents="none">
+    <View aria-hidden style={styles.plot}>
       {ticks.map((tick) => (
-        <Line
-          key={tick}
-          x1={0}
-          x2={width}
-          y1={yOf(tick)}
-          y2={yOf(tick)}
-          stroke={tick ? colors.divider : colors.border}
-        />
+        <View key={tick} style={[styles.rule, tick === 0 && styles.zero, { top: topOf(tick) }]} />
       ))}
-      {columns.map(({ key, values }, index) => (
-        <G key={key} opacity={selectedKey === undefined || key === selectedKey ? 1 : 0.55}>
-          {key === selectedKey && (
-            <Rect x={index * slot} width={slot} height={height} rx={4} fill={colors.primary} opacity={0.1} />
-          )}
-          {stacked(values).map(({ low, high }, part) =>
-            high === low ? null : (
-              <Rect
-                key={part}
-                x={index * slot + (slot - barWidth) / 2}
-                y={yOf(high)}
-                width={barWidth}
-                // A hairline is left between parts, so that they differ by more than colour.
-                height={Math.max(1.5, yOf(low) - yOf(high) - 1)}
-                rx={Math.min(3, barWidth / 3)}
-                fill={series[part]?.color}
-              />
-            ),
-          )}
-        </G>
+      {columns.map(({ key, values }) => (
+        <Pressable
+          key={key}
+          tabIndex={-1}
+          testID={`column-${key}`}
+          style={[
+            styles.column,
+            selectedKey !== undefined && (key === selectedKey ? styles.chosen : styles.faded),
+          ]}
+          onPress={() => onPress?.(key)}
+          onHoverIn={() => onHover?.(key)}
+          onHoverOut={() => onHover?.(undefined)}
+        >
+          {stacked(values).map(({ low, high }, part) => {
+            // A hairline is left between parts, so that they differ by more than colour.
+            const height = Math.max(1.5, topOf(low) - topOf(high) - 1);
+            const look = { top: topOf(high), height, backgroundColor: series[part]?.color };
+            return high !== low && <View key={part} style={[styles.bar, look]} />;
+          })}
+        </Pressable>
       ))}
-    </Svg>
+    </View>
   );
 }
+
+const useStyles = makeStyles((colors) => ({
+  plot: { flexDirection: 'row', height: plotHeight },
+  rule: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.divider },
+  zero: { backgroundColor: colors.border },
+  column: { flex: 1, alignItems: 'center' },
+  chosen: { borderRadius: 4, backgroundColor: colors.primaryTint },
+  faded: { opacity: 0.55 },
+  bar: { position: 'absolute', width: '70%', maxWidth: 44, borderRadius: 3 },
+}));

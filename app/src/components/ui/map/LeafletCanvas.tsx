@@ -33,7 +33,7 @@ function show(map: L.Map, { lat, lng, latSpan, lngSpan }: MapView) {
   // The wider margin is for the zoom buttons.
   map
     .invalidateSize()
-    .fitBounds(bounds, { paddingTopLeft: [40, 24], paddingBottomRight: [72, 24], animate: false });
+    .fitBounds(bounds, { paddingTopLeft: [40, 24], paddingBottomRight: [84, 24], animate: false });
 }
 
 const added = (map: L.Map | null, layer: L.Layer) => {

@@ -24,6 +24,10 @@ export const useCommonText = defineText('common', {
     es: 'Se cargará solo cuando vuelva la conexión.',
   },
   failedTitle: { en: "This didn't load", es: 'No se pudo cargar' },
+  missingMessage: {
+    en: 'It may have been removed, or belong to another account.',
+    es: 'Puede que se haya eliminado o que sea de otra cuenta.',
+  },
   missingTitle: { en: "We can't find that", es: 'No lo encontramos' },
   crashedMessage: {
     en: 'Check your connection and try again. What you had saved is safe.',
