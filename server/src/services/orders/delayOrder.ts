@@ -44,6 +44,8 @@ type Delay = {
   note?: string | null;
   /** For a caller that tells the customer itself. */
   isQuiet?: boolean;
+  /** For a caller that has already asked `dayAfterDelay`. */
+  newServiceByDate?: Day;
 };
 
 /** Puts off a locked order for the weather, or because the Mower could not get in. */
@@ -51,12 +53,14 @@ export async function delayOrder(tx: Tx, deps: Deps, order: OrderRow, delay: Del
   const now = deps.clock.now();
   const today = dayAt(now, order.timeZone);
   const isWeather = delay.cause === 'weather';
-  const serviceByDate = dayAfterDelay({
-    serviceByDate: order.serviceByDate,
-    today,
-    workingWeekdays: (await readCompany(tx)).workingWeekdays,
-    rainChances: await rainChancesAt(tx, order.yardId),
-  });
+  const serviceByDate =
+    delay.newServiceByDate ??
+    dayAfterDelay({
+      serviceByDate: order.serviceByDate,
+      today,
+      workingWeekdays: (await readCompany(tx)).workingWeekdays,
+      rainChances: await rainChancesAt(tx, order.yardId),
+    });
   const notice = isWeather ? 'weatherDelay' : 'noAccess';
   const delayed = await changeOrder(tx, deps, order, {
     action: isWeather ? 'weather_delay' : 'no_access',

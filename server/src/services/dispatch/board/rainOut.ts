@@ -6,7 +6,7 @@ import type { RainOut, RainOutSummary } from '@lawn/domain/types/dispatch';
 import type { Day } from '@lawn/domain/types/fields';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Caller } from '../../../types/caller.ts';
-import type { Queryable } from '../../../types/database.ts';
+import type { Queryable, Tx } from '../../../types/database.ts';
 import type { Deps } from '../../../types/deps.ts';
 import { users } from '../../../types/tables/auth.ts';
 import { rainedOutDays } from '../../../types/tables/dispatch.ts';
@@ -15,6 +15,7 @@ import { yards } from '../../../types/tables/yards.ts';
 import { audit } from '../../http/audit.ts';
 import { isRepeat } from '../../http/intents.ts';
 import { columnsOf } from '../../http/sqlJson.ts';
+import { together } from '../../http/together.ts';
 import { lockOrder } from '../../orders/changeOrder.ts';
 import { delayOrder } from '../../orders/delayOrder.ts';
 import { companyDay } from '../companyDay.ts';
@@ -53,7 +54,9 @@ async function readAffected(db: Queryable, day: Day, now: Date) {
   }));
 }
 
-const summaryOf = (day: Day, jobs: Awaited<ReturnType<typeof readAffected>>): RainOutSummary => ({
+type Affected = Awaited<ReturnType<typeof readAffected>>[number];
+
+const summaryOf = (day: Day, jobs: Affected[]): RainOutSummary => ({
   day,
   customerCount: new Set(jobs.map((job) => job.customerId)).size,
   jobs,
@@ -62,20 +65,24 @@ const summaryOf = (day: Day, jobs: Awaited<ReturnType<typeof readAffected>>): Ra
 export const previewRainOut = async ({ db, clock }: Deps, day: Day) =>
   summaryOf(day, await readAffected(db, day, clock.now()));
 
+/** Passes over a job that was started, cancelled or put off since it was read. */
+async function delayJob(tx: Tx, deps: Deps, job: Affected, given: RainOut & { by: Caller }) {
+  const order = await lockOrder(tx, job.orderId);
+  if (!unstartedStatuses.includes(order.status) || order.plannedDate === null) return [];
+  const { newServiceByDate } = job;
+  await delayOrder(tx, deps, order, { ...given, cause: 'weather', isQuiet: true, newServiceByDate });
+  return [job];
+}
+
 /** Delays a day's unstarted jobs for the weather, tells each customer once, and plans nothing more on that day. */
 export const rainOut = (deps: Deps, caller: Caller, day: Day, { note }: RainOut) =>
   deps.db.transaction(async (tx) => {
     if (await isRepeat(tx, caller)) return summaryOf(day, []);
     const now = deps.clock.now();
     await lockDispatch(tx);
-    const delayed = [];
-    for (const job of await readAffected(tx, day, now)) {
-      const order = await lockOrder(tx, job.orderId);
-      // Started, cancelled or put off since it was read.
-      if (!unstartedStatuses.includes(order.status) || order.plannedDate === null) continue;
-      await delayOrder(tx, deps, order, { by: caller, cause: 'weather', note, isQuiet: true });
-      delayed.push(job);
-    }
+    const affected = await readAffected(tx, day, now);
+    const outcomes = await together(...affected.map((job) => delayJob(tx, deps, job, { by: caller, note })));
+    const delayed = outcomes.flat();
 
     const notices = [...Map.groupBy(delayed, (job) => job.customerId)].map(([userId, jobs]) => ({
       name: 'notify' as const,

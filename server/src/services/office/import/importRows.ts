@@ -8,6 +8,7 @@ import type { Deps } from '../../../types/deps.ts';
 import { createUser } from '../../auth/createUser.ts';
 import { lockCustomer } from '../../auth/lockCustomer.ts';
 import { audit } from '../../http/audit.ts';
+import { together } from '../../http/together.ts';
 import { importPlan } from '../../plans/importPlan.ts';
 import { listPrices } from '../../pricing/prices.ts';
 import { insertYard } from '../../yards/insertYard.ts';
@@ -62,10 +63,15 @@ export const importRows = (deps: Deps, caller: Caller | null, { rows, invite }: 
     // Two imports at once would each find a customer missing, and both add them.
     await tx.execute(sql`select pg_advisory_xact_lock(hashtext('import'))`);
     const { steps, remarks, prices } = await decide(tx, rows);
-    for (const step of steps) {
-      await takeStep(tx, deps, step, prices);
-      if (invite && step.canInvite) await sendInvitation(tx, deps, step.customerId);
-    }
+    // One customer's rows go in order, and different customers' share their trips to the database.
+    await together(
+      ...[...Map.groupBy(steps, (step) => step.customerId).values()].map(async (ownSteps) => {
+        for (const step of ownSteps) {
+          await takeStep(tx, deps, step, prices);
+          if (invite && step.canInvite) await sendInvitation(tx, deps, step.customerId);
+        }
+      }),
+    );
 
     const counts = countSteps(steps.map((step) => ({ ...step, canInvite: invite && step.canInvite })));
     if (caller && counts.yards + counts.plans + counts.invitations > 0) {
