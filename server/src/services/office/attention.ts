@@ -2,6 +2,7 @@ import type { PageQuery } from '@lawn/domain/types/fields';
 import type { ClearFlags, OfficeCounts } from '@lawn/domain/types/office';
 import type { Flag } from '@lawn/domain/types/order';
 import { and, count, countDistinct, eq, gt, isNull, min, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Caller } from '../../types/caller.ts';
 import type { Queryable } from '../../types/database.ts';
@@ -14,30 +15,29 @@ import { dismissFlags } from '../orders/flags.ts';
 import { orderListColumns } from './orderListColumns.ts';
 
 const isUp = isNull(orderFlags.dismissedAt);
+const queue = alias(orderFlags, 'queue');
 
 /** Each flagged order once, the longest waiting first. */
 export async function listFlaggedOrders(db: Queryable, query: PageQuery & { flag?: Flag }) {
   const after = readCursor(query, z.int());
-  const first = sql<number>`min(${orderFlags.sequence})`.mapWith(Number);
-  const flagged = db
+  const own = db
     .select({
-      orderId: orderFlags.orderId,
-      first: first.as('first'),
+      first: min(orderFlags.sequence).as('first'),
       flags: sql<Flag[]>`json_agg(${orderFlags.flag} order by ${orderFlags.sequence})`.as('flags'),
       flaggedAt: min(orderFlags.raisedAt).as('flagged_at'),
     })
     .from(orderFlags)
-    .where(isUp)
-    .groupBy(orderFlags.orderId)
-    .having(and(gt(first, after ?? 0), query.flag && sql`bool_or(${eq(orderFlags.flag, query.flag)})`))
-    .orderBy(first)
-    .limit(query.limit + 1)
-    .as('flagged');
+    .where(and(eq(orderFlags.orderId, queue.orderId), isUp))
+    .having(query.flag && sql`bool_or(${eq(orderFlags.flag, query.flag)})`)
+    .as('own');
   const rows = await db
-    .select({ ...orderListColumns, first: flagged.first, flags: flagged.flags, flaggedAt: flagged.flaggedAt })
-    .from(flagged)
-    .innerJoin(orders, eq(orders.id, flagged.orderId))
-    .orderBy(flagged.first);
+    .select({ ...orderListColumns, first: queue.sequence, flags: own.flags, flaggedAt: own.flaggedAt })
+    .from(queue)
+    .innerJoinLateral(own, eq(own.first, queue.sequence))
+    .innerJoin(orders, eq(orders.id, queue.orderId))
+    .where(and(isNull(queue.dismissedAt), gt(queue.sequence, after ?? 0)))
+    .orderBy(queue.sequence)
+    .limit(query.limit + 1);
   const items = rows.map((row) => ({ ...row, flaggedAt: row.flaggedAt!.toISOString() }));
   return toPage(items, query, (order) => order.first);
 }

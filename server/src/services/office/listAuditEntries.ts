@@ -1,6 +1,6 @@
 import { auditActionSchema, type AuditAction } from '@lawn/domain/types/audit';
 import { auditTopics, type AuditEntry, type AuditQuery } from '@lawn/domain/types/office';
-import { and, desc, eq, inArray, isNull, lt } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Queryable } from '../../types/database.ts';
@@ -11,9 +11,22 @@ import { readCursor, toPage } from '../http/paging.ts';
 
 const subjects = alias(users, 'subjects');
 
+/** Takes a page of each action from its own stretch of the index, since a topic may be rare among the entries. */
+const isAmongNewestOf = (
+  actions: AuditAction[],
+  before: number,
+  limit: number,
+) => sql`${auditEntries.id} = any(array(
+  select id from unnest(${sql.param(actions)}::text[]) as wanted, lateral (
+    select id from audit_entries where action >= wanted and (action, id) < (wanted, ${before})
+    order by action desc, id desc limit ${limit}
+  ) as newest
+  order by id desc limit ${limit}))`;
+
 /** Newest first. */
 export async function listAuditEntries(db: Queryable, query: AuditQuery) {
-  const before = readCursor(query, z.int());
+  const before = readCursor(query, z.int()) ?? Number.MAX_SAFE_INTEGER;
+  const limit = query.limit + 1;
   const actions = auditActionSchema.options.filter((action) => auditTopics[action] === query.topic);
   const { id, action, details, at } = auditEntries;
   const rows = await db
@@ -32,13 +45,13 @@ export async function listAuditEntries(db: Queryable, query: AuditQuery) {
     .leftJoin(orders, eq(orders.id, auditEntries.orderId))
     .where(
       and(
-        query.topic && inArray(action, actions),
+        query.topic && (query.subjectId ? inArray(action, actions) : isAmongNewestOf(actions, before, limit)),
         query.subjectId ? eq(auditEntries.subjectId, query.subjectId) : undefined,
-        before === undefined ? undefined : lt(id, before),
+        lt(id, before),
       ),
     )
     .orderBy(desc(id))
-    .limit(query.limit + 1);
+    .limit(limit);
   const entries = rows.map((row): AuditEntry => ({
     ...row,
     action: row.action as AuditAction,

@@ -161,6 +161,13 @@ test('the audit trail can be narrowed to a topic', async () => {
       details: { priceCents: 1100, previousPriceCents: 900 },
     },
   ]);
+  await ok(agent.put('/tax-rates', { region: 'OR', rateBasisPoints: 0 }));
+  const { items, nextCursor } = await ok(agent.get('/office/audit?topic=prices&limit=2'));
+  expect([...items, ...(await trail(`topic=prices&limit=1&cursor=${nextCursor}`))]).toMatchObject([
+    { action: 'tax_rate_changed' },
+    { details: { priceCents: 1100 } },
+    { details: { priceCents: 900 } },
+  ]);
 });
 
 test('every office route is for agents alone', async () => {

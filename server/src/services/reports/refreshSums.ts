@@ -1,4 +1,4 @@
-import { addDays, dayAt, daysBetween, daysFrom, instantOf } from '@lawn/domain/services/days';
+import { addDays, dayAt, daysBetween, daysFrom, instantOf, laterDay } from '@lawn/domain/services/days';
 import type { Day } from '@lawn/domain/types/fields';
 import { and, between, eq, inArray, lt, min, ne, or, sql } from 'drizzle-orm';
 import type { Db, Tx } from '../../types/database.ts';
@@ -29,10 +29,7 @@ const lastTurns = new WeakMap<Db, Promise<unknown>>();
 function inTurn<T>(db: Db, work: (tx: Tx) => Promise<T>) {
   const take = () =>
     db.transaction(async (tx) => {
-      // Compiling these queries would take longer than running them.
-      await tx.execute(
-        sql`select pg_advisory_xact_lock(hashtext('report sums')), set_config('jit', 'off', true)`,
-      );
+      await tx.execute(sql`select pg_advisory_xact_lock(hashtext('report sums'))`);
       return work(tx);
     });
   const turn = (lastTurns.get(db) ?? Promise.resolve()).then(take, take);
@@ -83,7 +80,7 @@ export async function sweepReportSums({ db, clock }: Deps) {
   const today = dayAt(clock.now(), timeZone);
   const [first] = await db.select({ at: min(orders.completedAt) }).from(orders);
   if (!first?.at) return 0;
-  const from = [dayAt(first.at, timeZone), addDays(today, -daysKeptReady)].sort().at(-1)!;
+  const from = laterDay(dayAt(first.at, timeZone), addDays(today, -daysKeptReady));
   const span = { from, to: addDays(today, -1), timeZone };
   if (span.from > span.to) return 0;
 

@@ -35,6 +35,10 @@ test("a Mower's route is in driving order, and a finished stop loses its address
 
   const board = await ok(d.agent.get('/board'));
   expect(board.week[0]).toMatchObject({ day: t.day(), jobCount: 3 });
+  const early = await d.assign(await d.aJob(), stranger, t.day(2));
+  await ok(stranger.post(`/orders/${early.id}/start`, {}));
+  const { week } = await ok(d.agent.get(`/board?day=${t.day(1)}`));
+  expect(week.slice(0, 3).map(({ jobCount }) => jobCount)).toEqual([4, 0, 0]);
   expect(board.routes.find(({ mowerId }) => mowerId === mower.id)).toMatchObject({
     availableMinutes: 480,
     driveMinutes: 40,

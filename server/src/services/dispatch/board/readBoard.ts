@@ -2,27 +2,25 @@ import { addDays, daysBetween, daysFrom } from '@lawn/domain/services/days';
 import type { Board } from '@lawn/domain/types/dispatch';
 import type { Day } from '@lawn/domain/types/fields';
 import type { Flag } from '@lawn/domain/types/order';
-import { and, between, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../../types/database.ts';
 import type { Deps } from '../../../types/deps.ts';
-import { users } from '../../../types/tables/auth.ts';
 import { rainedOutDays } from '../../../types/tables/dispatch.ts';
 import { orderFlags, orders } from '../../../types/tables/orders.ts';
-import { yards } from '../../../types/tables/yards.ts';
 import { columnsOf, jsonListOf } from '../../http/sqlJson.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { companyDay } from '../companyDay.ts';
 import { rainChancesAt } from '../forecast/readRainChances.ts';
 import { readCrew, worksOn } from '../schedule/readCrew.ts';
-import { drivingOrder, minutesOf, pointOf, stopsOn } from './stopsOn.ts';
+import { countStops, drivingOrder, minutesOf, stopPoint, stopsOn } from './stopsOn.ts';
 
 const selectStops = (db: Queryable, which: SQL | undefined) =>
   db
     .select({
       orderId: orders.id,
       ...columnsOf(orders, 'number', 'status', 'services', 'workMinutes', 'serviceByDate', 'mowerId'),
-      ...columnsOf(yards, 'lat', 'lng'),
-      customerName: users.name,
+      customerName: sql<string>`(select name from users where users.id = orders.customer_id)`,
+      point: stopPoint,
       line1: sql<string | null>`${orders.address}->>'line1'`,
       pinned: orders.mowerPinned,
       flags: jsonListOf(sql<Flag>`${orderFlags.flag}`, {
@@ -32,11 +30,7 @@ const selectStops = (db: Queryable, which: SQL | undefined) =>
       }),
     })
     .from(orders)
-    .innerJoin(yards, eq(yards.id, orders.yardId))
-    .innerJoin(users, eq(users.id, orders.customerId))
     .where(which);
-
-const withPoint = <T extends Parameters<typeof pointOf>[0]>(row: T) => ({ ...row, point: pointOf(row) });
 
 export async function readBoard({ db, clock }: Deps, askedDay?: Day): Promise<Board> {
   const office = await companyDay(db, clock.now());
@@ -51,15 +45,11 @@ export async function readBoard({ db, clock }: Deps, askedDay?: Day): Promise<Bo
     selectStops(db, and(isNull(orders.mowerId), isUnfinishedJob))
       .orderBy(orders.serviceByDate)
       .limit(100),
-    db
-      .select({ day: orders.plannedDate, jobCount: count() })
-      .from(orders)
-      .where(between(orders.plannedDate, weekStart, weekEnd))
-      .groupBy(orders.plannedDate),
+    countStops(db, weekStart, weekEnd, office),
     db.select().from(rainedOutDays).where(eq(rainedOutDays.day, day)),
   ]);
 
-  const stopsByMower = Map.groupBy(stops.map(withPoint), (stop) => stop.mowerId);
+  const stopsByMower = Map.groupBy(stops, (stop) => stop.mowerId);
   const routes = crew
     .filter((mower) => !mower.deactivatedAt || stopsByMower.has(mower.id))
     .map((mower) => {
@@ -73,7 +63,9 @@ export async function readBoard({ db, clock }: Deps, askedDay?: Day): Promise<Bo
         stops: own,
       };
     });
-  const places = [...routes.map(({ base }) => base), ...stops.map(pointOf)].filter((place) => place !== null);
+  const places = [...routes.map(({ base }) => base), ...stops.map(({ point }) => point)].filter(
+    (place) => place !== null,
+  );
   const chances = await rainChancesAt(db, ...places);
 
   return {
@@ -81,11 +73,11 @@ export async function readBoard({ db, clock }: Deps, askedDay?: Day): Promise<Bo
     today,
     week: daysFrom(weekStart, weekEnd).map((each) => ({
       day: each,
-      jobCount: each === day ? stops.length : (counts.find((row) => row.day === each)?.jobCount ?? 0),
+      jobCount: each === day ? stops.length : (counts.get(each) ?? 0),
       rainChance: chances[each] ?? null,
     })),
     rainedOut: rainOuts.length > 0,
     routes,
-    unassigned: unassigned.map(withPoint),
+    unassigned,
   };
 }

@@ -5,13 +5,12 @@ import type { Caller } from '../../../types/caller.ts';
 import type { Deps } from '../../../types/deps.ts';
 import { users } from '../../../types/tables/auth.ts';
 import { orders } from '../../../types/tables/orders.ts';
-import { yards } from '../../../types/tables/yards.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { jobJson } from '../../orders/orderViews.ts';
 import { companyDay } from '../companyDay.ts';
 import { rainChancesAt } from '../forecast/readRainChances.ts';
 import { readCrew } from '../schedule/readCrew.ts';
-import { drivingOrder, minutesOf, pointOf, stopsOn } from './stopsOn.ts';
+import { drivingOrder, minutesOf, stopPoint, stopsOn } from './stopsOn.ts';
 
 export async function readRoute({ db, clock }: Deps, caller: Caller, askedDay?: Day): Promise<MowerRoute> {
   const office = await companyDay(db, clock.now());
@@ -20,9 +19,8 @@ export async function readRoute({ db, clock }: Deps, caller: Caller, askedDay?: 
   const [mower] = await readCrew(db, day, eq(users.id, caller.userId));
   const base = mower?.base ?? null;
   const rows = await db
-    .select({ job: jobJson, lat: yards.lat, lng: yards.lng })
+    .select({ job: jobJson, point: stopPoint })
     .from(orders)
-    .innerJoin(yards, eq(yards.id, orders.yardId))
     .where(and(isTheirs, stopsOn(day, office)))
     .orderBy(...drivingOrder);
   const [next] = await db
@@ -30,7 +28,7 @@ export async function readRoute({ db, clock }: Deps, caller: Caller, askedDay?: 
     .from(orders)
     .where(and(isTheirs, isUnfinishedJob, ne(orders.status, 'in_progress'), gt(orders.plannedDate, day)));
 
-  const stops = rows.map((row) => ({ point: pointOf(row), workMinutes: row.job.workMinutes }));
+  const stops = rows.map(({ point, job }) => ({ point, workMinutes: job.workMinutes }));
   const places = [base, ...stops.map(({ point }) => point)].filter((place) => place !== null);
   const jobs = rows.map(({ job }) => job);
   return {

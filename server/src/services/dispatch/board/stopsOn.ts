@@ -2,6 +2,7 @@ import { addDays, instantOf } from '@lawn/domain/services/days';
 import type { Point } from '@lawn/domain/types/address';
 import type { Day } from '@lawn/domain/types/fields';
 import { and, eq, gte, lt, lte, ne, or, sql } from 'drizzle-orm';
+import type { Queryable } from '../../../types/database.ts';
 import { orders } from '../../../types/tables/orders.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { routeDriveMinutes } from '../planner/driving.ts';
@@ -19,14 +20,26 @@ export const unfinishedOn = (day: Day, today: Day) =>
       : and(ne(orders.status, 'in_progress'), eq(orders.plannedDate, day)),
   );
 
-export const stopsOn = (day: Day, { today, timeZone }: Office) =>
-  or(
-    unfinishedOn(day, today),
-    and(
-      gte(orders.completedAt, instantOf(day, timeZone)),
-      lt(orders.completedAt, instantOf(addDays(day, 1), timeZone)),
-    ),
+const doneBetween = (first: Day, last: Day, timeZone: string) =>
+  and(
+    gte(orders.completedAt, instantOf(first, timeZone)),
+    lt(orders.completedAt, instantOf(addDays(last, 1), timeZone)),
   );
+
+export const stopsOn = (day: Day, { today, timeZone }: Office) =>
+  or(unfinishedOn(day, today), doneBetween(day, day, timeZone));
+
+/** How many stops each of those days has. */
+export async function countStops(db: Queryable, first: Day, last: Day, { today, timeZone }: Office) {
+  const { rows } = await db.execute<{ day: Day; stops: number }>(sql`
+    select day::text, count(*)::int as stops from (
+      select case when ${isUnderWay} or planned_date < ${today} then ${today} else planned_date end as day
+      from orders where ${isUnfinishedJob}
+      union all
+      select (completed_at at time zone ${timeZone})::date from orders where ${doneBetween(first, last, timeZone)}
+    ) as stops group by day`);
+  return new Map(rows.map(({ day, stops }) => [day, stops]));
+}
 
 /** What was done, as it was done, then what is under way, then the plan. */
 export const drivingOrder = [
@@ -37,8 +50,9 @@ export const drivingOrder = [
   orders.number,
 ];
 
-export const pointOf = ({ lat, lng }: { lat: number | null; lng: number | null }): Point | null =>
-  lat === null || lng === null ? null : { lat, lng };
+/** Where an order's yard is. It is a subquery, since a join may read every yard. */
+export const stopPoint = sql<Point | null>`(
+  select json_build_object('lat', lat, 'lng', lng) from yards where yards.id = orders.yard_id and lat is not null)`;
 
 export function minutesOf(base: Point | null, stops: { point: Point | null; workMinutes: number }[]) {
   const points = stops.flatMap(({ point }) => point ?? []);

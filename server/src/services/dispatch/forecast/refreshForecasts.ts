@@ -1,17 +1,17 @@
 import { addDays, dayAt } from '@lawn/domain/services/days';
 import { forecastCell } from '@lawn/domain/services/forecastCell';
 import { isWet, type RainChances } from '@lawn/domain/services/serviceWindow';
-import { and, eq, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
 import type { Deps } from '../../../types/deps.ts';
 import { forecastCells, forecasts } from '../../../types/tables/dispatch.ts';
 import { orders } from '../../../types/tables/orders.ts';
+import { claimDue } from '../../http/dueRows.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { requestReplan } from '../replan/requestReplan.ts';
 import { readJobs } from '../schedule/readJobs.ts';
 
 const refreshEveryMs = 2 * 3_600_000;
 const retryAfterMs = 10 * 60_000;
-const batchSize = 10;
 
 type Cell = typeof forecastCells.$inferSelect;
 
@@ -19,17 +19,8 @@ type Cell = typeof forecastCells.$inferSelect;
 export async function refreshForecasts(deps: Deps) {
   const { db } = deps;
   const now = deps.clock.now();
-  const due = db
-    .select({ cell: forecastCells.cell })
-    .from(forecastCells)
-    .where(lte(forecastCells.dueAt, now))
-    .limit(batchSize)
-    .for('update', { skipLocked: true });
-  const claimed = await db
-    .update(forecastCells)
-    .set({ dueAt: new Date(now.getTime() + retryAfterMs) })
-    .where(inArray(forecastCells.cell, due))
-    .returning();
+  const due = { table: forecastCells, key: forecastCells.cell, deadline: 'dueAt', batchSize: 10 } as const;
+  const claimed = await claimDue(deps, due, retryAfterMs);
   if (claimed.length === 0) return 0;
 
   await db.delete(forecasts).where(lt(forecasts.day, addDays(dayAt(now, 'UTC'), -1)));

@@ -1,4 +1,4 @@
-import { addDays, daysFrom } from '@lawn/domain/services/days';
+import { addDays, daysFrom, laterDay } from '@lawn/domain/services/days';
 import { and, gte, isNotNull, ne } from 'drizzle-orm';
 import type { Queryable } from '../../../types/database.ts';
 import { orders } from '../../../types/tables/orders.ts';
@@ -33,7 +33,7 @@ const earlierOf = (a: string, b: string) => (a < b ? a : b);
 export async function readProblem(db: Queryable, now: Date) {
   const { which, outlook, firstDay, jobs: all } = await readReplannedJobs(db, now);
   const jobs = all.filter((job) => !(job.fitsNowhere && outlook.isSettled(job)));
-  const lastDay = jobs.reduce((last, job) => (job.serviceByDate > last ? job.serviceByDate : last), firstDay);
+  const lastDay = jobs.map((job) => job.serviceByDate).reduce(laterDay, firstDay);
   const days = daysFrom(firstDay, lastDay);
   const crew = await readCrew(db, firstDay, isActiveMower);
   const usualMowers = await readUsualMowers(db, which);

@@ -1,4 +1,4 @@
-import { addDays, dayAt, weekdayOf } from '@lawn/domain/services/days';
+import { addDays, dayAt, laterDay, weekdayOf } from '@lawn/domain/services/days';
 import { forecastCell } from '@lawn/domain/services/forecastCell';
 import { isWet } from '@lawn/domain/services/serviceWindow';
 import type { Point } from '@lawn/domain/types/address';
@@ -67,10 +67,7 @@ export class Outlook {
   spanOf(job: JobRow) {
     const { today, tomorrow } = this.daysAt(job);
     if (job.serviceByDate <= today) return { earliest: today, serviceBy: today };
-    return {
-      earliest: job.earliestDate > tomorrow ? job.earliestDate : tomorrow,
-      serviceBy: job.serviceByDate,
-    };
+    return { earliest: laterDay(job.earliestDate, tomorrow), serviceBy: job.serviceByDate };
   }
 
   toPlanJob(job: JobRow, days: Day[]): PlanJob {

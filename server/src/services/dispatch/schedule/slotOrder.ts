@@ -1,4 +1,4 @@
-import { daysFrom } from '@lawn/domain/services/days';
+import { dayAt, daysFrom } from '@lawn/domain/services/days';
 import { unstartedStatuses } from '@lawn/domain/services/orderTransitions';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Deps } from '../../../types/deps.ts';
@@ -72,8 +72,16 @@ export async function sweepMowerless(deps: Deps) {
     .orderBy(orders.serviceByDate)
     .limit(50);
   if (waiting.length === 0) return 0;
-  const crew = await readCrew(deps.db, deps.clock.now().toISOString().slice(0, 10), isActiveMower);
+  const crew = await readCrew(deps.db, dayAt(deps.clock.now(), 'UTC'), isActiveMower);
   if (crew.length === 0) return 0;
-  for (const job of waiting) await slotOrder(deps, job);
-  return waiting.length;
+  let slotted = 0;
+  for (const job of waiting) {
+    try {
+      await slotOrder(deps, job);
+      slotted++;
+    } catch (err) {
+      deps.log.error({ err, ...job }, 'A job could not be given a Mower, and will be tried again');
+    }
+  }
+  return slotted;
 }
