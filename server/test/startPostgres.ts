@@ -1,6 +1,6 @@
-import { execFile, execFileSync } from 'node:child_process';
+import { execFile, execFileSync, spawnSync } from 'node:child_process';
 import { chownSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { constants, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { findPostgres } from './findPostgres.ts';
@@ -31,24 +31,40 @@ export async function startPostgres(settings: Record<string, string | number> = 
   })
     .map(([name, value]) => `-c ${name}=${value}`)
     .join(' ');
+  const [data, pgCtl] = [join(folder, 'data'), join(programs, 'pg_ctl')];
+  const spawning = { ...user, cwd: folder };
   const run = (program: string, ...args: string[]) =>
-    promisify(execFile)(join(programs, program), ['-D', join(folder, 'data'), ...args], {
-      ...user,
-      cwd: folder,
-    });
+    promisify(execFile)(program, ['-D', data, ...args], spawning);
   const control = async (...args: string[]) =>
-    void (await run('pg_ctl', '-w', '-l', 'log', '-o', options, ...args));
+    void (await run(pgCtl, '-w', '-l', 'log', '-o', options, ...args));
 
-  await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C.UTF-8', '--no-sync');
+  await run(
+    join(programs, 'initdb'),
+    '-U',
+    'postgres',
+    '-A',
+    'trust',
+    '-E',
+    'UTF8',
+    '--locale=C.UTF-8',
+    '--no-sync',
+  );
   await control('start');
+
+  // pg_ctl detaches the server, which would outlive a run that is interrupted.
+  const exitOnSignal = (signal: NodeJS.Signals) => process.exit(128 + constants.signals[signal]);
+  function remove() {
+    process.off('exit', remove).off('SIGINT', exitOnSignal).off('SIGTERM', exitOnSignal);
+    spawnSync(pgCtl, ['-D', data, '-w', '-m', 'immediate', 'stop'], spawning);
+    rmSync(folder, { recursive: true, force: true });
+  }
+  process.on('exit', remove).on('SIGINT', exitOnSignal).on('SIGTERM', exitOnSignal);
+
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     programs,
     /** `immediate` is a crash: nothing is saved, and the next start replays the log. */
     restart: (mode: 'fast' | 'immediate') => control('restart', '-m', mode),
-    async stop() {
-      await control('stop', '-m', 'immediate');
-      rmSync(folder, { recursive: true });
-    },
+    stop: async () => remove(),
   };
 }

@@ -49,13 +49,16 @@ export async function ok(reply) {
 
 /**
  * One server for a test file, with prices and tax rates (TX 8.25%, OR 0%) and nobody in it.
- * Nothing runs in the background: `settle` and `advanceHours` do what is due.
+ * Nothing runs in the background: `settle` and `advanceHours` do what is due. Without `replans`, jobs still get a
+ * Mower and a day, but routes are never searched, which is most of what moving the clock costs.
  */
-export function useTestServer({ now = monday, prices = true } = {}) {
+export function useTestServer({ now = monday, prices = true, replans = true } = {}) {
   let started: Awaited<ReturnType<typeof startTestServer>>;
 
   beforeAll(async () => {
     started = await startTestServer({ now });
+    if (!replans)
+      started.areas = started.areas.map((area) => ({ ...area, jobs: { ...area.jobs, replan: undefined } }));
     if (prices) await seedPrices(started.deps.db);
   });
   beforeEach(async () => {

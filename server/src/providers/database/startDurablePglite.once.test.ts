@@ -1,11 +1,11 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { expect, test, vi } from 'vitest';
-import { temporaryFolder } from '../../../test/temporaryFolder.ts';
+import { temporaryDataFolder } from '../../../test/pgliteTemplate.ts';
 import { startDurablePglite } from './startDurablePglite.ts';
 
 test("each commit syncs the write-ahead log's file before it is acknowledged", async () => {
-  using folder = temporaryFolder();
+  using folder = await temporaryDataFolder();
   const path = join(folder.path, 'database');
   await using pglite = await startDurablePglite(path);
   await pglite.exec('create table notes (text text)');
