@@ -16,7 +16,8 @@ import type { Deps } from '../../types/deps.ts';
 import { idParams } from '../http/validation.ts';
 import { closeTicket, markRead, replyToTicket } from './changeTicket.ts';
 import { sweepChatAccess, syncChatAccess } from './chatAccess.ts';
-import { issueChatPass, mirrorChat, sweepMirrors } from './mirrorChat.ts';
+import { issueChatPass } from './issueChatPass.ts';
+import { mirrorChat, sweepMirrors } from './mirrorChat.ts';
 import { openTicket, writeInChat } from './openTicket.ts';
 import { countTickets, listTickets, readTicket } from './ticketViews.ts';
 

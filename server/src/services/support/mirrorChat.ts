@@ -1,20 +1,13 @@
-import type { ChatPass } from '@lawn/domain/types/ticket';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { setTimeout } from 'node:timers/promises';
-import type { Caller } from '../../types/caller.ts';
 import type { Deps } from '../../types/deps.ts';
 import { ticketMessages, tickets } from '../../types/tables/support.ts';
 import { claimDue } from '../http/dueRows.ts';
-import { found } from '../http/failures.ts';
-import { chatSessionOf, oweAccessChange, writeAccess } from './chatAccess.ts';
-import { visibleTo } from './ticketViews.ts';
+import { oweAccessChange } from './chatAccess.ts';
 
 const retryAfterMs = 60_000;
 const dueMirrors = { table: tickets, key: tickets.id, deadline: 'mirrorDueAt', batchSize: 20 } as const;
-/** Well inside the app's own time-out. */
-const passWaitMs = 4000;
 
-async function copyMessages({ db, chat, clock }: Deps, ticketId: string) {
+export async function copyMessages({ db, chat, clock }: Deps, ticketId: string) {
   const [ticket] = await db.select().from(tickets).where(eq(tickets.id, ticketId));
   if (!chat || !ticket) return;
   const { id, authorId, body, at, position } = ticketMessages;
@@ -47,39 +40,4 @@ export async function sweepMirrors(deps: Deps) {
   const claimed = await claimDue(deps, dueMirrors, retryAfterMs);
   await Promise.all(claimed.map(({ id }) => mirrorChat(deps, { ticketId: id })));
   return claimed.length;
-}
-
-/**
- * Writes what the rules will look up before handing out a token, so that a refusal by Firestore is a real one.
- * While Firebase is out of reach the answer is no pass, and the app polls our API instead.
- */
-export async function issueChatPass(
-  deps: Deps,
-  caller: Caller,
-  tokenHash: string,
-  ticketId: string,
-): Promise<ChatPass> {
-  const { db, chat, log } = deps;
-  found(
-    (
-      await db
-        .select({ id: tickets.id })
-        .from(tickets)
-        .where(and(eq(tickets.id, ticketId), visibleTo(caller)))
-    )[0],
-  );
-  if (!chat) return { firebase: null };
-
-  const issuing = Promise.all([
-    chat.createToken(caller.userId, { role: caller.role, session: chatSessionOf(tokenHash) }),
-    writeAccess(db, chat, caller.userId),
-    copyMessages(deps, ticketId),
-  ]).then(
-    ([token]) => ({ config: chat.webConfig, token }),
-    (err) => {
-      log.warn({ err, ticketId }, 'Firestore is out of reach, so this chat runs on the API');
-      return null;
-    },
-  );
-  return { firebase: await Promise.race([issuing, setTimeout(passWaitMs, null, { ref: false })]) };
 }
