@@ -1,16 +1,14 @@
 import { useEffect, useState, type ComponentType } from 'react';
+import { View } from 'react-native';
 import type { CanvasProps } from './mapScene';
 import { PlainCanvas } from './PlainCanvas';
-import { View } from 'react-native';
 
-let loaded: ComponentType<CanvasProps> | undefined;
-
-/** Leaflet is fetched when a map is first shown. If that fails, as it does offline, the plain map stands in. */
+/** Leaflet follows its screen's first frame. If it cannot be fetched, as offline, the plain map stands in. */
 export function MapCanvas(props: CanvasProps) {
-  const [Canvas, setCanvas] = useState(() => loaded);
+  const [Canvas, setCanvas] = useState<ComponentType<CanvasProps>>();
   useEffect(() => {
     import('./LeafletCanvas').then(
-      ({ LeafletCanvas }) => setCanvas(() => (loaded = LeafletCanvas)),
+      ({ LeafletCanvas }) => setCanvas(() => LeafletCanvas),
       () => setCanvas(() => PlainCanvas),
     );
   }, []);
