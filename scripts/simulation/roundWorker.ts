@@ -1,6 +1,9 @@
+import { openAsBlob } from 'node:fs';
 import { createLog } from '../../server/src/providers/log/createLog.ts';
+import { headStartMs } from '../../server/src/services/orders/settleMoney.ts';
 import type { Database } from '../../server/src/types/database.ts';
 import { createTestDatabase } from '../../server/test/createTestDatabase.ts';
+import { pgliteTemplate } from '../../server/test/pgliteTemplate.ts';
 import { openWorld, type World } from './openWorld.ts';
 import { runRound, type RoundPlan } from './runRound.ts';
 
@@ -14,13 +17,13 @@ async function openDatabase(postgresUrl?: string): Promise<Database> {
   }
   const { PGlite } = await import('@electric-sql/pglite');
   const { wrapPglite } = await import('../../server/src/providers/database/wrapPglite.ts');
-  return wrapPglite(await PGlite.create());
+  return wrapPglite(await PGlite.create({ loadDataDir: await openAsBlob((await pgliteTemplate()).archive) }));
 }
 
-// A request stops waiting after some real seconds, which on a busy machine could change the run.
+// Requests and sweeps stop waiting for slow work after some real time, which on a busy machine could change the run.
 const realSetTimeout = setTimeout;
 const patientSetTimeout = (callback: (...args: unknown[]) => void, ms = 0, ...args: unknown[]) =>
-  realSetTimeout(callback, ms > 5000 ? 86_400_000 : ms, ...args);
+  realSetTimeout(callback, ms >= headStartMs ? 86_400_000 : ms, ...args);
 Object.assign(globalThis, { setTimeout: patientSetTimeout });
 
 const idleWorlds: World[] = [];

@@ -40,6 +40,12 @@ test('a slow batch ends early', async () => {
   expect(await keysTried(() => (nowMs += 8000))).toEqual(['a', 'b']);
 });
 
+test('with a head start, a row that hangs lets those behind it begin', async () => {
+  const lastBegun = Promise.withResolvers<void>();
+  const work = async (key) => (key === 'c' ? lastBegun.resolve() : lastBegun.promise);
+  expect(await tryEachDue(deps, { ...rows, headStartMs: 5 }, work)).toBe(3);
+});
+
 test('a row is claimed once, and again when its claim lapses', async () => {
   const claim = async () => (await claimDue(deps, rows, 1000)).map(({ key }) => key);
   expect((await Promise.all([claim(), claim()])).flat().sort()).toEqual(['a', 'b', 'c', 'd']);

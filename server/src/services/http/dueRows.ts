@@ -1,6 +1,8 @@
 import { and, eq, getTableColumns, getTableName, inArray, lte, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Deps } from '../../types/deps.ts';
+import { together } from './together.ts';
+import { waitAtMost } from './waitAtMost.ts';
 
 /** The rows of a table whose deadline has come. */
 type DueRows<Table extends PgTable> = {
@@ -35,29 +37,35 @@ function queriesFor<Table extends PgTable>({ db, clock }: Deps, rows: DueRows<Ta
 
 /**
  * A sweep for work that locks its own row and moves its own deadline. It tries the due rows one at a time, oldest
- * first, and puts off one that throws, so that it cannot block those behind it.
+ * first, and puts off one that throws, so that it cannot block those behind it. With `headStartMs`, a row that takes
+ * longer than that goes on while the next begins.
  */
 export async function tryEachDue<Table extends PgTable>(
   deps: Deps,
-  rows: DueRows<Table>,
+  { headStartMs, ...rows }: DueRows<Table> & { headStartMs?: number },
   work: (key: string) => Promise<unknown>,
 ) {
   const { isDue, batch, postpone } = queriesFor(deps, rows);
-  const endMs = deps.clock.now().getTime() + longestBatchMs;
-  let tried = 0;
-  for (const { key } of await batch) {
+  async function attempt(key: string) {
     try {
-      await work(key as string);
+      await work(key);
     } catch (err) {
       const about = { table: getTableName(rows.table), deadline: rows.deadline, key };
       deps.log.error({ err, ...about }, 'Work that was due failed, and will be tried again');
       await postpone(afterFaultMs).where(and(eq(rows.key, key), isDue));
     }
-    tried++;
+  }
+
+  const endMs = deps.clock.now().getTime() + longestBatchMs;
+  const attempts: Promise<void>[] = [];
+  for (const { key } of await batch) {
+    const latest = attempt(key as string);
+    attempts.push(latest);
+    await (headStartMs ? waitAtMost(headStartMs, latest) : latest);
     // A server that is stopping waits for its sweeps, and a hanging vendor makes every row slow.
     if (deps.clock.now().getTime() > endMs) break;
   }
-  return tried;
+  return (await together(...attempts)).length;
 }
 
 /**

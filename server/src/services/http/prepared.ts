@@ -20,10 +20,10 @@ export function prepared<Result>(
 }
 
 /** A placeholder for each column, under the column's own name. Unlike drizzle's own, these take a null. */
-export function placeholdersFor<Key extends string>(columns: Record<Key, Column>, prefix = '') {
+export function placeholdersFor<Key extends string>(columns: Record<Key, Column>) {
   const placeholders = Object.entries<Column>(columns).map(([key, column]) => {
     const mapToDriverValue = (value: unknown) => (value === null ? null : column.mapToDriverValue(value));
-    return [key, sql`${sql.param(sql.placeholder(prefix + key), { mapToDriverValue })}`];
+    return [key, sql`${sql.param(sql.placeholder(key), { mapToDriverValue })}`];
   });
   return Object.fromEntries(placeholders) as Record<Key, SQL>;
 }

@@ -1,13 +1,22 @@
 import type { Flag } from '@lawn/domain/types/order';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 import { orderFlags } from '../../types/tables/orders.ts';
+import { prepared } from '../http/prepared.ts';
 
 /** These mark something that happened, so each new one is news. The rest mark a state, which an agent may accept. */
 const happenings: Flag[] = ['rescheduled_often', 'refund_failed', 'dispute', 'low_rating'];
 
-const flagsOf = (orderId: string, flags: Flag[]) =>
-  and(eq(orderFlags.orderId, orderId), inArray(orderFlags.flag, flags));
+const deleteFlags = prepared('delete_flags', (db) =>
+  db
+    .delete(orderFlags)
+    .where(
+      and(
+        eq(orderFlags.orderId, sql.placeholder('orderId')),
+        sql`${orderFlags.flag} = any(${sql.placeholder('flags')})`,
+      ),
+    ),
+);
 
 /** Puts an order before the agents. */
 export async function raiseFlag(db: Queryable, orderId: string, flag: Flag, now: Date) {
@@ -17,7 +26,7 @@ export async function raiseFlag(db: Queryable, orderId: string, flag: Flag, now:
 
 /** For flags whose cause has gone. */
 export async function clearFlags(db: Queryable, orderId: string, flags: Flag[]) {
-  await db.delete(orderFlags).where(flagsOf(orderId, flags));
+  await deleteFlags(db, { orderId, flags });
 }
 
 /** For an agent who has seen to flags whose cause may remain. Returns how many were showing. */
@@ -25,7 +34,9 @@ export async function dismissFlags(db: Queryable, orderId: string, flags: Flag[]
   const dismissed = await db
     .update(orderFlags)
     .set({ dismissedAt: now })
-    .where(and(flagsOf(orderId, flags), isNull(orderFlags.dismissedAt)))
+    .where(
+      and(eq(orderFlags.orderId, orderId), inArray(orderFlags.flag, flags), isNull(orderFlags.dismissedAt)),
+    )
     .returning({ flag: orderFlags.flag });
   return dismissed.length;
 }

@@ -6,6 +6,8 @@ import { firstTurn, nextTurn, type Lease, type Pass } from './moneyTurn.ts';
 
 /** The app gives up after ten seconds, and a reply that says how things stand is better than none. */
 const requestPatienceMs = 8500;
+/** How long a sweep waits for the processor's answer about one order before it starts on the next as well. */
+export const headStartMs = 500;
 
 /** Commit the intent, call the processor outside any transaction, commit the result: for each step in turn. */
 async function runPass(deps: Deps, orderId: string, runBy: Pass['runBy'], firstLease?: Lease) {
@@ -44,6 +46,13 @@ export async function settleMoney(
 export const sweepMoney = (deps: Deps) =>
   tryEachDue(
     deps,
-    { table: orders, key: orders.id, deadline: 'moneyDueAt', thenBy: orders.number, batchSize: 50 },
+    {
+      table: orders,
+      key: orders.id,
+      deadline: 'moneyDueAt',
+      thenBy: orders.number,
+      batchSize: 50,
+      headStartMs,
+    },
     (id) => runPass(deps, id, 'sweep'),
   );

@@ -3,6 +3,7 @@ import type { Area } from '../../types/area.ts';
 import type { Deps } from '../../types/deps.ts';
 import { plans } from '../../types/tables/plans.ts';
 import { tryEachDue } from '../http/dueRows.ts';
+import { headStartMs } from '../orders/settleMoney.ts';
 import { endPlans, isLivePlan } from './endPlans.ts';
 import { lockPlan } from './lockPlan.ts';
 import { planRoutes } from './planRoutes.ts';
@@ -11,7 +12,7 @@ import { reviewPlan } from './reviewPlan.ts';
 const sweepPlans = (deps: Deps) =>
   tryEachDue(
     deps,
-    { table: plans, key: plans.id, deadline: 'dueAt', thenBy: plans.createdAt, batchSize: 50 },
+    { table: plans, key: plans.id, deadline: 'dueAt', thenBy: plans.createdAt, batchSize: 50, headStartMs },
     (id) => reviewPlan(deps, id),
   );
 
