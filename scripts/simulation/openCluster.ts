@@ -1,15 +1,12 @@
-import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { text } from 'node:stream/consumers';
 import { readEnvironment, storageEnvironment } from '../../server/src/environment.ts';
 import { openDatabase } from '../../server/src/openDatabase.ts';
 import { startBraintreeStandIn } from '../../server/src/providers/braintree/startBraintreeStandIn.ts';
 import { createLog } from '../../server/src/providers/log/createLog.ts';
 import { demoAccounts, demoPassword } from '../../server/src/services/demo/accounts.ts';
+import { temporaryDataFolder } from '../../server/test/pgliteTemplate.ts';
 import { startPostgres } from '../../server/test/startPostgres.ts';
-import { DemoProcess, spawnLawn, type Storage } from './DemoProcess.ts';
+import { lawnSource, runProcess } from '../../server/test/startProcess.ts';
+import { DemoProcess, type Storage } from './DemoProcess.ts';
 import type { Dice } from './Dice.ts';
 import { describeViolation, findViolations } from './findViolations.ts';
 import { headersFor } from './headersFor.ts';
@@ -25,9 +22,7 @@ const homeownerCount = 12;
 
 async function openStorage(opened: AsyncDisposableStack, isEmbedded: boolean): Promise<Storage> {
   if (!isEmbedded) return { DATABASE_URL: opened.adopt(await startPostgres(), ({ stop }) => stop()).url };
-  const folder = mkdtempSync(join(tmpdir(), 'lawn-simulation-'));
-  opened.defer(() => rmSync(folder, { recursive: true }));
-  return { DATA_DIR: folder };
+  return { DATA_DIR: opened.use(await temporaryDataFolder()).path };
 }
 
 async function gatherPeople(send: MustSend) {
@@ -56,13 +51,8 @@ async function booksIn(storage: Storage, now: Date) {
 }
 
 async function reconcileProblems(storage: Storage) {
-  const command = spawnLawn(storage, 'reconcile');
-  const [output, errors, [code]] = await Promise.all([
-    text(command.stdout),
-    text(command.stderr),
-    once(command, 'exit'),
-  ]);
-  return code === 0 ? [] : [`lawn reconcile failed: ${output}${errors}`];
+  const { exitCode, stdout, stderr } = await runProcess([lawnSource, 'reconcile'], storage);
+  return exitCode === 0 ? [] : [`lawn reconcile failed: ${stdout}${stderr}`];
 }
 
 /** Real server processes on a real database, with a town of people: two processes on PostgreSQL, else one. */

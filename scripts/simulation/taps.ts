@@ -1,6 +1,5 @@
 import { serviceCodeSchema, type ServiceCode } from '@lawn/domain/types/price';
 import { totalWithTax } from './totalWithTax.ts';
-
 import type { ApiRequest, Home, HomeTapKind, OrderTapKind, SeenOrder, TownView as Town } from './types.ts';
 
 // What each kind of tap sends. People act on what they last saw, so many of these are refused.

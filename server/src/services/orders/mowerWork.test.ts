@@ -4,7 +4,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { austinYard, ok, useTestServer } from '../../../test/useTestServer.ts';
 import { forecasts } from '../../types/tables/dispatch.ts';
 
-const t = useTestServer();
+const t = useTestServer({ replans: false });
 let mower, agent;
 beforeAll(async () => {
   [mower, agent] = [await t.aMower(), await t.anAgent()];

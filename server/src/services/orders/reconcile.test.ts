@@ -6,7 +6,7 @@ import { payments } from '../../types/tables/payments.ts';
 import { standInTransactions } from '../../types/tables/standIn.ts';
 import { reconcile } from './reconcile.ts';
 
-const t = useTestServer();
+const t = useTestServer({ replans: false });
 let agent;
 
 beforeAll(async () => {

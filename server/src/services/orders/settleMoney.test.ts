@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { ok, useTestServer } from '../../../test/useTestServer.ts';
 
-const t = useTestServer();
+const t = useTestServer({ replans: false });
 let mower, agent;
 beforeAll(async () => {
   [mower, agent] = [await t.aMower(), await t.anAgent()];

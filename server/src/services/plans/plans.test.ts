@@ -2,7 +2,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { ok, useTestServer } from '../../../test/useTestServer.ts';
 import { importPlan } from './importPlan.ts';
 
-const t = useTestServer();
+const t = useTestServer({ replans: false });
 let agent;
 beforeAll(async () => {
   agent = await t.anAgent();

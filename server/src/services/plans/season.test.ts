@@ -2,7 +2,7 @@ import { weekdayOf } from '@lawn/domain/services/days';
 import { expect, it } from 'vitest';
 import { ok, useTestServer } from '../../../test/useTestServer.ts';
 
-const t = useTestServer({ now: '2027-04-05T15:00:00Z' });
+const t = useTestServer({ now: '2027-04-05T15:00:00Z', replans: false });
 
 it('charges a weekly plan exactly right through a season of rain, a skip, a price rise and an expired card', async () => {
   const [mower, agent] = [await t.aMower(), await t.anAgent()];
