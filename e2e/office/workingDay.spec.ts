@@ -115,6 +115,7 @@ test('a flag offers what resolves it, and several can be cleared at once', async
   await button(page, 'Write off').click();
   await page.getByLabel('Reason', { exact: true }).fill('Moved away');
   await agree(page, 'Write off');
+  await expect(shown(page, 'Written off').first()).toBeVisible();
   await expect(shown(page, '$30.00 was written off: Moved away')).toBeVisible();
   await expect(shown(page, 'Payment due')).toBeHidden();
 

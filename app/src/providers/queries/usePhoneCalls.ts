@@ -3,7 +3,8 @@ import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useWrite } from '../api/useWrite';
 
-export const usePhoneCalls = () => usePagedQuery<PhoneCall>('/phone-calls', { pollMs: 10_000 });
+export const usePhoneCalls = () =>
+  usePagedQuery<PhoneCall>('/phone-calls', { query: { limit: 100 }, pollMs: 10_000 });
 
 export const usePhoneCallCount = () =>
   useApiQuery<{ count: number }>('/phone-calls/count', { pollMs: 10_000 }).data?.count;

@@ -8,17 +8,16 @@ import { useParams } from '../../../providers/navigation/useParams';
 import { useFlaggedOrders, useOfficeCounts } from '../../../providers/queries/useOffice';
 import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/Checkbox';
-import { Chip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListScreen } from '../../ui/ListScreen';
 import { Select } from '../../ui/Select';
 import { SplitView } from '../../ui/SplitView';
 import { PinsNotice } from '../customers/PinsNotice';
 import { ClearFlagsButton } from '../orders/ClearFlagsButton';
-import { flagTone } from '../orders/flagTone';
 import { OrderPane } from '../orders/OrderPane';
 import { OrderRow } from '../orders/OrderRow';
 import { dotted } from '../phrases';
+import { useChoose } from '../useChoose';
 
 function ReasonFilter({ flag }: { flag?: Flag }) {
   const t = useFlagsText();
@@ -42,7 +41,7 @@ function ReasonFilter({ flag }: { flag?: Flag }) {
 export function AttentionScreen() {
   const t = useFlagsText();
   const common = useCommonText();
-  const nav = useNav();
+  const choose = useChoose();
   const params = useParams<'Attention'>();
   const flag = flagSchema.safeParse(params.flag).data;
   const query = useFlaggedOrders(flag);
@@ -68,11 +67,9 @@ export function AttentionScreen() {
     ) : (
       <OrderRow
         order={order}
-        chips={order.flags.map((each) => (
-          <Chip key={each} tone={flagTone(each)} label={t(`name.${each}`)} />
-        ))}
+
         selected={order.id === params.id}
-        onPress={() => nav.setParams({ id: order.id })}
+        onOpen={choose}
       />
     );
 
@@ -122,7 +119,7 @@ export function AttentionScreen() {
       list={list}
       detail={params.id ? <OrderPane key={params.id} id={params.id} /> : null}
       placeholder={orders.length > 0 ? <EmptyState art="orders" title={t('pick')} /> : null}
-      onClose={() => nav.setParams({ id: undefined })}
+      onClose={() => choose()}
     />
   );
 }

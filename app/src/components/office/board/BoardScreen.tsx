@@ -4,7 +4,7 @@ import type { Board } from '@lawn/domain/types/dispatch';
 import { daySchema } from '@lawn/domain/types/fields';
 import CloudRainIcon from 'lucide-react-native/icons/cloud-rain';
 import RouteIcon from 'lucide-react-native/icons/route';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useBoardText } from '../../../providers/language/translations/useBoardText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { useNav } from '../../../providers/navigation/useNav';
@@ -65,10 +65,16 @@ export function BoardScreen() {
   const known = query.data;
   const title = known ? formats.day(known.day, 'long') : t('title');
 
-  const showDay = (picked: string) => {
-    if (!replan.isBusy) replan.dismiss();
-    nav.setParams({ day: picked === known?.today ? undefined : picked });
-  };
+  const { isBusy, dismiss } = replan;
+  const today = known?.today;
+  const showDay = useCallback(
+    (picked: string) => {
+      if (!isBusy) dismiss();
+      nav.setParams({ day: picked === today ? undefined : picked });
+    },
+    [isBusy, dismiss, nav, today],
+  );
+  const showMower = useCallback((id?: string) => nav.setParams({ mower: id }), [nav]);
 
   const actions = known && (
     <Row wrap gap="sm">
@@ -88,8 +94,8 @@ export function BoardScreen() {
           writes
           size="small"
           icon={RouteIcon}
-          label={t('replan')}
-          busy={replan.isBusy}
+          label={t(isBusy ? 'replanBusy' : 'replan')}
+          busy={isBusy}
           onPress={replan.start}
         />
       </Row>
@@ -109,7 +115,7 @@ export function BoardScreen() {
             <WeekStrip board={board} onChange={showDay} />
             <ReplanNews replan={replan} />
             {board.rainedOut && board.day >= board.today && <RainedOutBanner day={board.day} />}
-            <DayRoutes board={board} mowerId={mower} onMowerChange={(id) => nav.setParams({ mower: id })} />
+            <DayRoutes board={board} mowerId={mower} onMowerChange={showMower} />
             <Text variant="caption" tone="muted">
               {replan.last &&
                 `${t('lastReplan', { when: formats.instant(replan.last.finishedAt, timeZone) })} `}

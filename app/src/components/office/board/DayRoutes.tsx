@@ -1,5 +1,5 @@
 import type { Board, BoardRoute } from '@lawn/domain/types/dispatch';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useBoardText } from '../../../providers/language/translations/useBoardText';
 import { useFormats } from '../../../providers/language/useFormats';
@@ -37,7 +37,7 @@ const toMapRoute = ({ mowerId, name, base, stops, color }: BoardRoute & { color?
 });
 
 /** The map and each Mower's card. Opening a card narrows the map to that route. */
-export function DayRoutes({ board, mowerId, onMowerChange }: Props) {
+export const DayRoutes = memo(function DayRoutes({ board, mowerId, onMowerChange }: Props) {
   const t = useBoardText();
   const formats = useFormats();
   const nav = useNav();
@@ -132,4 +132,4 @@ export function DayRoutes({ board, mowerId, onMowerChange }: Props) {
       {dialog}
     </>
   );
-}
+});

@@ -20,7 +20,7 @@ type Props = {
 export function DayTile({ day, jobCount, rainChance, isChosen, isRoomy, onPress }: Props) {
   const t = useBoardText();
   const formats = useFormats();
-  const { fontScale } = useLayout();
+  const { fontScale, isLargeText } = useLayout();
   const jobs = jobCount === undefined ? null : t('jobs', { count: jobCount });
   const rain = isRainNotable(rainChance) ? t('rain', { chance: rainChance }) : null;
   const [weekday, date] = [formats.day(day, 'weekdayShort'), Number(day.slice(8))];
@@ -37,7 +37,7 @@ export function DayTile({ day, jobCount, rainChance, isChosen, isRoomy, onPress 
       style={{
         flexGrow: 1,
         flexBasis: 44 * fontScale,
-        maxWidth: isRoomy ? undefined : 52 * fontScale,
+        maxWidth: isRoomy ? undefined : (isLargeText ? 52 : 80) * fontScale,
         alignItems: 'center',
         paddingHorizontal: 0,
         paddingVertical: space.sm,

@@ -15,6 +15,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { dotted } from '../phrases';
 import { StopRow } from './StopRow';
 
 type Props = {
@@ -67,8 +68,10 @@ export function RouteCard({ route, color, hasBegun, isOpen, onToggle, onStopPres
       <Touchable aria-expanded={isOpen} onPress={onToggle} style={styles.summary}>
         {heading}
         <Text variant="caption" tone="muted">
-          {hasBegun ? t('progress', { done, count }) : t('stops', { count })} ·{' '}
-          {t('driving', { time: formats.minutes(driveMinutes) })}
+          {dotted(
+            hasBegun ? t('progress', { done, count }) : t('stops', { count }),
+            t('driving', { time: formats.minutes(driveMinutes) }),
+          )}
         </Text>
         {!isOff && (
           <Text variant="caption" tone="muted">

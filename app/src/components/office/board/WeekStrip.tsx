@@ -3,7 +3,9 @@ import type { Board } from '@lawn/domain/types/dispatch';
 import type { Day } from '@lawn/domain/types/fields';
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
 import { useBoardText } from '../../../providers/language/translations/useBoardText';
+import { useLayout } from '../../../providers/theme/useLayout';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
@@ -11,9 +13,14 @@ import { Stack } from '../../ui/Stack';
 import { DayTile } from './DayTile';
 import { useIsBoardWide } from './useIsBoardWide';
 
-export function WeekStrip({ board, onChange }: { board: Board; onChange: (day: Day) => void }) {
+const minWidthForWords = 900;
+
+type Props = { board: Board; onChange: (day: Day) => void };
+
+export const WeekStrip = memo(function WeekStrip({ board, onChange }: Props) {
   const t = useBoardText();
   const isWide = useIsBoardWide();
+  const { width, fontScale } = useLayout();
   const start = board.week[0]?.day ?? board.day;
   const earlier = (
     <IconButton icon={ChevronLeftIcon} label={t('earlier')} onPress={() => onChange(addDays(start, -1))} />
@@ -43,7 +50,7 @@ export function WeekStrip({ board, onChange }: { board: Board; onChange: (day: D
         <DayTile
           key={each.day}
           {...each}
-          isRoomy={isWide}
+          isRoomy={width / fontScale >= minWidthForWords}
           isChosen={each.day === board.day}
           onPress={() => onChange(each.day)}
         />
@@ -67,4 +74,4 @@ export function WeekStrip({ board, onChange }: { board: Board; onChange: (day: D
       </Row>
     </Stack>
   );
-}
+});

@@ -11,8 +11,8 @@ export function useWatchedReplan(onFinished: () => unknown) {
 
   const finished = useEffectEvent(onFinished);
   useEffect(() => {
-    if (last?.finishedAt) void finished();
-  }, [last?.finishedAt]);
+    if (isRunning) return () => void finished();
+  }, [isRunning]);
 
   return {
     isBusy: isRunning || start.isPending,

@@ -25,7 +25,7 @@ export function CustomerOrders({ customerId }: { customerId: string }) {
                   key={order.id}
                   isNameKnown
                   order={order}
-                  onPress={() => nav.to('OrderDetail', { id: order.id })}
+                  onOpen={(id) => nav.to('OrderDetail', { id })}
                 />
               )}
             </ShortList>

@@ -2,7 +2,7 @@ import { formatPhone } from '@lawn/domain/services/formats';
 import type { CustomerListItem } from '@lawn/domain/types/office';
 import UploadIcon from 'lucide-react-native/icons/upload';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useCustomersText } from '../../../providers/language/translations/useCustomersText';
 import { useNav } from '../../../providers/navigation/useNav';
 import { useParams } from '../../../providers/navigation/useParams';
@@ -16,13 +16,14 @@ import { ListScreen } from '../../ui/ListScreen';
 import { SplitView } from '../../ui/SplitView';
 import { Text } from '../../ui/Text';
 import { SearchField } from '../SearchField';
+import { useChoose } from '../useChoose';
 import { CustomerPane } from './CustomerPane';
 import { NewCustomerDialog } from './NewCustomerDialog';
 import { PinsNotice } from './PinsNotice';
 
-type RowProps = { customer: CustomerListItem; selected: boolean; onPress: () => void };
+type RowProps = { customer: CustomerListItem; selected: boolean; onOpen: (id: string) => void };
 
-function CustomerRow({ customer, ...props }: RowProps) {
+const CustomerRow = memo(function CustomerRow({ customer, selected, onOpen }: RowProps) {
   const t = useCustomersText();
   const { name, phone, email, address, yardCount } = customer;
   return (
@@ -30,7 +31,8 @@ function CustomerRow({ customer, ...props }: RowProps) {
       leading={<Avatar name={name} />}
       title={name}
       subtitle={phone ? formatPhone(phone) : email}
-      {...props}
+      selected={selected}
+      onPress={() => onOpen(customer.id)}
     >
       {address && (
         <Text variant="caption" tone="muted">
@@ -39,11 +41,12 @@ function CustomerRow({ customer, ...props }: RowProps) {
       )}
     </ListItem>
   );
-}
+});
 
 export function CustomersScreen() {
   const t = useCustomersText();
   const nav = useNav();
+  const choose = useChoose();
   const { id } = useParams<'Customers'>();
   const [q, setQ] = useState('');
   const [isAdding, setIsAdding] = useState(false);
@@ -51,7 +54,7 @@ export function CustomersScreen() {
 
   const open = (customer: { id: string }) => {
     setIsAdding(false);
-    nav.setParams({ id: customer.id });
+    choose(customer.id);
   };
 
   const list = (
@@ -81,11 +84,7 @@ export function CustomersScreen() {
       }
       query={customers}
       renderItem={(customer) => (
-        <CustomerRow
-          customer={customer}
-          selected={customer.id === id}
-          onPress={() => nav.setParams({ id: customer.id })}
-        />
+        <CustomerRow customer={customer} selected={customer.id === id} onOpen={choose} />
       )}
       empty={
         q ? (
@@ -102,7 +101,7 @@ export function CustomersScreen() {
         list={list}
         detail={id ? <CustomerPane key={id} id={id} /> : null}
         placeholder={customers.items?.length ? <EmptyState art="people" title={t('pick')} /> : null}
-        onClose={() => nav.setParams({ id: undefined })}
+        onClose={() => choose()}
       />
       {isAdding && (
         <NewCustomerDialog

@@ -9,12 +9,14 @@ import { ListScreen } from '../../ui/ListScreen';
 import { Select } from '../../ui/Select';
 import { SplitView } from '../../ui/SplitView';
 import { SearchField } from '../SearchField';
+import { useChoose } from '../useChoose';
 import { OrderPane } from './OrderPane';
 import { OrderRow } from './OrderRow';
 
 export function OfficeOrdersScreen() {
   const t = useOrderToolsText();
   const nav = useNav();
+  const choose = useChoose();
   const params = useParams<'Orders'>();
   const show = orderFilterSchema.safeParse(params.show).data ?? 'all';
   const [q, setQ] = useState('');
@@ -37,13 +39,7 @@ export function OfficeOrdersScreen() {
         </>
       }
       query={orders}
-      renderItem={(order) => (
-        <OrderRow
-          order={order}
-          selected={order.id === params.id}
-          onPress={() => nav.setParams({ id: order.id })}
-        />
-      )}
+      renderItem={(order) => <OrderRow order={order} selected={order.id === params.id} onOpen={choose} />}
       empty={
         q || show !== 'all' ? (
           <EmptyState art="search" title={t('noMatches')} message={t('noMatchesMessage')} />
@@ -58,7 +54,7 @@ export function OfficeOrdersScreen() {
       list={list}
       detail={params.id ? <OrderPane key={params.id} id={params.id} /> : null}
       placeholder={orders.items?.length ? <EmptyState art="orders" title={t('pick')} /> : null}
-      onClose={() => nav.setParams({ id: undefined })}
+      onClose={() => choose()}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { dayAt } from '@lawn/domain/services/days';
-import type { OrderListItem } from '@lawn/domain/types/office';
-import type { ReactNode } from 'react';
+import type { FlaggedOrder, OrderListItem } from '@lawn/domain/types/office';
+import { memo } from 'react';
+import { useFlagsText } from '../../../providers/language/translations/useFlagsText';
 import { useOrderToolsText } from '../../../providers/language/translations/useOrderToolsText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { space } from '../../../providers/theme/tokens';
@@ -11,17 +12,18 @@ import { Row } from '../../ui/Row';
 import { StatusChip } from '../../ui/StatusChip';
 import { Text } from '../../ui/Text';
 import { dotted } from '../phrases';
+import { flagTone } from './flagTone';
 
 type Props = {
-  order: OrderListItem;
+  order: OrderListItem | FlaggedOrder;
   /** On a customer's own page, where the work takes the name's place. */
   isNameKnown?: boolean;
   selected?: boolean;
-  onPress: () => void;
-  chips?: ReactNode;
+  onOpen: (id: string) => void;
 };
 
-export function OrderRow({ order, isNameKnown, chips, ...props }: Props) {
+export const OrderRow = memo(function OrderRow({ order, isNameKnown, selected, onOpen }: Props) {
+  const flagNames = useFlagsText();
   const t = useOrderToolsText();
   const formats = useFormats();
   const serviceNames = useServiceNames();
@@ -38,14 +40,19 @@ export function OrderRow({ order, isNameKnown, chips, ...props }: Props) {
       title={isNameKnown ? serviceNames(order.services) : name}
       subtitle={dotted(`#${order.number}`, address?.line1)}
       trailing={formats.money(order.totalCents)}
-      {...props}
+      selected={selected}
+      onPress={() => onOpen(order.id)}
     >
       <Row wrap gap="sm" style={{ marginTop: space.xs }}>
-        {chips ?? (due || <StatusChip status={order.status} />)}
+        {'flags' in order
+          ? order.flags.map((flag) => (
+              <Chip key={flag} tone={flagTone(flag)} label={flagNames(`name.${flag}`)} />
+            ))
+          : due || <StatusChip status={order.status} />}
         <Text variant="caption" tone="muted">
           {when}
         </Text>
       </Row>
     </ListItem>
   );
-}
+});

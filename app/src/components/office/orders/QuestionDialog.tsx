@@ -61,7 +61,6 @@ export function QuestionDialog({ tool, order, onClose }: Props) {
         <Text tone="muted">{t(`effect.${tool}`)}</Text>
         {field && (
           <FormText
-            startsFocused
             name={field.name}
             label={t(field.label)}
             hint={field.isSeenByCustomer ? t('seenByCustomer') : undefined}

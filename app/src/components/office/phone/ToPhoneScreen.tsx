@@ -13,46 +13,59 @@ import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { CallButton } from '../customers/CallButton';
+import { dotted } from '../phrases';
 
-function CallCard({ call }: { call: PhoneCall }) {
+type Callee = PhoneCall['customer'] & { news: PhoneCall[] };
+
+/** One call tells it all. The latest news comes first, since it may overrule the rest. */
+function byCustomer(oldestFirst: PhoneCall[]) {
+  const callees = new Map<string, Callee>();
+  for (const call of oldestFirst) {
+    const earlier = callees.get(call.customer.id)?.news ?? [];
+    callees.set(call.customer.id, { ...call.customer, news: [call, ...earlier] });
+  }
+  return [...callees.values()];
+}
+
+function CallCard({ callee: { id, name, phone, news } }: { callee: Callee }) {
   const t = usePhoneCallsText();
   const formats = useFormats();
   const nav = useNav();
   const finish = useFinishPhoneCall();
   const timeZone = useCompany().data?.timeZone;
-  const { customer, orderId } = call;
+  const orderId = news[0]?.orderId;
   return (
     <Card gap="md">
       <Row wrap justify="between" gap="sm">
-        <Stack gap={2} style={{ flexShrink: 1 }}>
-          <Text variant="heading">{customer.name}</Text>
-          <Text variant="caption" tone="muted">
-            {formats.instant(call.createdAt, timeZone)}
-          </Text>
-        </Stack>
-        {customer.phone && <CallButton phone={customer.phone} />}
+        <Text variant="heading">{name}</Text>
+        {phone && <CallButton phone={phone} />}
       </Row>
-      <Stack gap="xs">
-        <Text variant="strong">{call.subject}</Text>
-        <Text tone="muted">{call.text}</Text>
-      </Stack>
+      {news.map((call, index) => (
+        <Stack key={call.id} gap="xs">
+          <Text variant="caption" tone="muted">
+            {dotted(index > 0 && t('earlier'), formats.instant(call.createdAt, timeZone))}
+          </Text>
+          <Text variant="strong" tone={index > 0 ? 'muted' : 'text'}>
+            {call.subject}
+          </Text>
+          <Text tone="muted">{call.text}</Text>
+        </Stack>
+      ))}
       <Row wrap stacks gap="sm">
         <Button
           writes
           size="small"
           icon={CheckIcon}
           label={t('told')}
-          aria-label={t('toldName', { name: customer.name })}
-          busy={finish.isPending && finish.variables === call.id}
-          onPress={() => finish.mutate(call.id)}
+          aria-label={t('toldName', { name })}
+          busy={finish.isPending && news.some((call) => call.id === finish.variables)}
+          onPress={() => news.forEach((call) => finish.mutate(call.id))}
         />
         <Button
           variant="quiet"
           size="small"
           label={t(orderId ? 'openOrder' : 'openCustomer')}
-          onPress={() =>
-            orderId ? nav.to('OrderDetail', { id: orderId }) : nav.to('Customers', { id: customer.id })
-          }
+          onPress={() => (orderId ? nav.to('OrderDetail', { id: orderId }) : nav.to('Customers', { id }))}
         />
       </Row>
     </Card>
@@ -61,12 +74,13 @@ function CallCard({ call }: { call: PhoneCall }) {
 
 export function ToPhoneScreen() {
   const t = usePhoneCallsText();
+  const calls = usePhoneCalls();
   return (
     <ListScreen
       title={t('title')}
       subtitle={t('subtitle')}
-      query={usePhoneCalls()}
-      renderItem={(call) => <CallCard call={call} />}
+      query={{ ...calls, items: calls.items && byCustomer(calls.items) }}
+      renderItem={(callee) => <CallCard callee={callee} />}
       empty={<EmptyState art="done" title={t('emptyTitle')} message={t('emptyMessage')} />}
     />
   );

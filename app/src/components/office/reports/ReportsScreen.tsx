@@ -6,6 +6,7 @@ import { useFormats } from '../../../providers/language/useFormats';
 import { useNav } from '../../../providers/navigation/useNav';
 import { useParams } from '../../../providers/navigation/useParams';
 import { useReport } from '../../../providers/queries/useReport';
+import { AfterFirstFrame } from '../../ui/AfterFirstFrame';
 import { EmptyState } from '../../ui/EmptyState';
 import { Grid } from '../../ui/Grid';
 import { QueryView } from '../../ui/QueryView';
@@ -42,14 +43,16 @@ function Reports({ report }: { report: Report }) {
         />
       </Grid>
       <MoneyOverTime name="revenue" report={report} />
-      <Grid minWidth={400}>
-        <PayByMower report={report} />
-        <DrivingPerJob report={report} />
-        <OnTimeRate report={report} />
-        <Ratings report={report} />
-        <MoneyOverTime name="refunds" report={report} />
-        <TaxByState report={report} />
-      </Grid>
+      <AfterFirstFrame>
+        <Grid minWidth={400}>
+          <PayByMower report={report} />
+          <DrivingPerJob report={report} />
+          <OnTimeRate report={report} />
+          <Ratings report={report} />
+          <MoneyOverTime name="refunds" report={report} />
+          <TaxByState report={report} />
+        </Grid>
+      </AfterFirstFrame>
     </>
   );
 }

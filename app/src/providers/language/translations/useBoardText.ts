@@ -67,6 +67,7 @@ export const useBoardText = defineText('board', {
   moved: { en: 'Moved to {{name}} on {{day}}', es: 'Ahora lo hace {{name}} el {{day}}' },
 
   replan: { en: 'Replan', es: 'Replanear' },
+  replanBusy: { en: 'Replanning…', es: 'Replaneando…' },
   replanning: { en: 'Looking for shorter routes…', es: 'Buscando rutas más cortas…' },
   saved: { en: 'Replanned: {{time}} less driving', es: 'Replaneado: {{time}} menos al volante' },
   savedNothing: {
@@ -105,7 +106,7 @@ export const useBoardText = defineText('board', {
     en: 'No job is waiting on this day. Raining it out keeps new ones off it.',
     es: 'No hay trabajos pendientes este día. Al suspenderlo, no se planearán nuevos.',
   },
-  newDate: { en: 'Moves from {{from}} to {{to}}', es: 'Pasa del {{from}} al {{to}}' },
+  newDate: { en: 'Service by {{to}}, was {{from}}', es: 'Para el {{to}}; era para el {{from}}' },
   note: { en: 'Note for customers (optional)', es: 'Nota para los clientes (opcional)' },
   confirmRainOut: { en: 'Rain out and tell customers', es: 'Suspender y avisar' },
   rainedOutJobs_one: { en: '{{count}} job rescheduled', es: '{{count}} trabajo reprogramado' },

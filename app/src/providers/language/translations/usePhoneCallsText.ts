@@ -8,6 +8,7 @@ export const usePhoneCallsText = defineText('phoneCalls', {
     en: 'When something changes for a customer with no email, it waits here until you have told them.',
     es: 'Cuando algo cambia para un cliente sin correo, espera aquí hasta que se lo digas.',
   },
+  earlier: { en: 'Earlier', es: 'Antes' },
   told: { en: 'I told them', es: 'Ya le avisé' },
   toldName: { en: 'I told them: {{name}}', es: 'Ya le avisé: {{name}}' },
   openOrder: { en: 'Open the order', es: 'Abrir el pedido' },
