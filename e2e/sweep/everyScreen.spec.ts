@@ -29,7 +29,7 @@ function settler(page: Page) {
   return async () => {
     await page.getByRole('heading').first().waitFor();
     await page.getByTestId('demo-bar').waitFor();
-    await expect(page.getByTestId('skeleton').filter({ visible: true })).toHaveCount(0);
+    await expect(page.getByTestId('not-loaded').filter({ visible: true })).toHaveCount(0);
     do await page.waitForTimeout(80);
     while (pending.size > 0);
   };

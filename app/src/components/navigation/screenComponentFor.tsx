@@ -30,8 +30,7 @@ export function screenComponentFor(screen: ScreenEntry) {
           <ScreenContext value={surroundings}>
             <View style={[styles.screen, !isFocused && lyingBehind]}>
               <CrashBoundary>
-                {' '}
-                <Content />{' '}
+                <Content />
               </CrashBoundary>
             </View>
           </ScreenContext>

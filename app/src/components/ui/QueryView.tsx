@@ -31,7 +31,7 @@ export function QueryPlaceholder({ query: { error, refetch } }: { query: QuerySt
         message={t('notSavedMessage')}
       />
     );
-  if (!error) return <Skeleton />;
+  if (!error) return <Skeleton testID="not-loaded" />;
   return (
     <EmptyState
       testID="failed-to-show"

@@ -5,11 +5,11 @@ import { space } from '../../providers/theme/tokens';
 import { Card } from './Card';
 
 /** The shape of what is loading. */
-export function Skeleton({ rows = 3 }: { rows?: number }) {
+export function Skeleton({ rows = 3, testID }: { rows?: number; testID?: string }) {
   const t = useCommonText();
   const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} testID="skeleton" style={styles.list}>
+    <View accessible role="progressbar" aria-label={t('loading')} testID={testID} style={styles.list}>
       {Array.from({ length: rows }, (_, index) => (
         <Card key={index} gap="md" style={{ opacity: 1 - index / (rows + 1) }}>
           <View style={[styles.line, { width: '55%' }]} />
