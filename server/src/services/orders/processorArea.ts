@@ -3,7 +3,7 @@ import type { Area } from '../../types/area.ts';
 import { receiveWebhook } from './receiveWebhook.ts';
 import { sweepReconciliation } from './sweepReconciliation.ts';
 
-/** An area of its own, so that a long night's comparison never holds up the sweep that settles orders. */
+/** What the processor knows and we may not. It is an area of its own, so that only the webhook takes a form as its body. */
 export const processorArea: Area = {
   routes(api, deps) {
     api.addContentTypeParser<string>(
