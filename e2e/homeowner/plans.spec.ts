@@ -55,7 +55,7 @@ test('a weekly plan is booked, skipped, changed, paused, resumed and ended', asy
   expect((await planOf(api, owner)).status).toBe('ended');
 });
 
-test('a higher price waits for a yes', async ({ page, api, signIn }) => {
+test('a higher price waits for a yes, which resuming also gives', async ({ page, api, signIn }) => {
   const owner = await api.aHomeowner();
   await api.aPlan(owner);
   await setOwnMow(api, owner, 3400);
@@ -66,6 +66,14 @@ test('a higher price waits for a yes', async ({ page, api, signIn }) => {
   await button(page, 'Agree to $34.00').click();
   await expect(shown(page, '$34.00 a visit')).toBeVisible();
   expect(await planOf(api, owner)).toMatchObject({ totalCents: 3400, proposedTotalCents: null });
+
+  await setOwnMow(api, owner, 3600);
+  await api.advanceClock(0);
+  await button(page, 'Pause plan').click();
+  await agree(page, 'Pause plan');
+  await button(page, 'Resume at $36.00').click();
+  await expect(shown(page, 'Active')).toBeVisible();
+  await expect(shown(page, '$36.00 a visit')).toBeVisible();
 });
 
 test('an agent starts an imported plan for a customer on the phone, once there is a card', async ({

@@ -29,6 +29,7 @@ test("a Mower who can't get in says why, and the homeowner is asked to act", asy
   await agree(page, 'Delay job');
   await expect(shown(page, 'This is required')).toBeVisible();
   await page.getByRole('radio', { name: 'Loose dog' }).click();
+  await page.getByLabel('Note for the customer').fill('By the shed');
   await agree(page, 'Delay job');
 
   await expect(shown(page, 'Delayed: a dog was loose')).toBeInViewport();
@@ -43,6 +44,7 @@ test("a Mower who can't get in says why, and the homeowner is asked to act", asy
   expect(await ledgerOf(api, order.id)).toEqual(['authorized 3000']);
 
   await signIn(owner, `/orders/${order.id}`);
+  await expect(shown(page, /“By the shed”/)).toBeVisible();
   await button(page, 'Edit gate notes').click();
   await expect(page.getByLabel('Gate notes')).toBeFocused();
   await expect(page.getByLabel('Gate notes')).toBeInViewport();

@@ -1,6 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Tag from 'lucide-react-native/icons/tag';
+import { useWindowDimensions } from 'react-native';
 import { useAuthText } from '../../providers/language/translations/useAuthText';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { useLanguage } from '../../providers/language/useLanguage';
@@ -27,6 +28,8 @@ export function WelcomeScreen() {
   const nav = useNav();
   const { language, choose } = useLanguage();
   const { isLargeText, isWide } = useLayout();
+  // On a small phone the picture gives way, so that both buttons show.
+  const isShort = useWindowDimensions().height < 720;
   const hero = (
     <Stack style={{ marginBottom: 8 }}>
       <Row wrap gap={0} justify="between">
@@ -41,7 +44,7 @@ export function WelcomeScreen() {
           onPress={() => choose(language === 'en' ? 'es' : 'en')}
         />
       </Row>
-      {!isLargeText && <LawnScene height={isWide ? 296 : 240} />}
+      {!isLargeText && <LawnScene height={isShort ? 164 : isWide ? 296 : 240} />}
     </Stack>
   );
   return (

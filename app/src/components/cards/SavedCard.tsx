@@ -1,6 +1,7 @@
 import type { PaymentMethod } from '@lawn/domain/types/payment';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../providers/connectivity/useIsOnline';
 import { useConfirm } from '../../providers/feedback/useConfirm';
 import { useCardsText } from '../../providers/language/translations/useCardsText';
@@ -8,6 +9,7 @@ import {
   useRemovePaymentMethod,
   useSetDefaultPaymentMethod,
 } from '../../providers/queries/usePaymentMethods';
+import { space } from '../../providers/theme/tokens';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -44,18 +46,8 @@ export function SavedCard({ card }: { card: PaymentMethod }) {
         title={named.card}
         subtitle={words}
         trailing={
-          <Row wrap gap="xs">
+          <Row gap="xs">
             {card.isDefault && <Chip tone="primary" label={t('default')} />}
-            {!card.isDefault && !isExpired && (
-              <Button
-                size="small"
-                variant="quiet"
-                label={t('makeDefault')}
-                aria-label={t('makeDefaultNamed', named)}
-                disabled={!isOnline || makeDefault.isPending}
-                onPress={() => makeDefault.mutate(card.id)}
-              />
-            )}
             <IconButton
               writes
               icon={Trash}
@@ -66,8 +58,26 @@ export function SavedCard({ card }: { card: PaymentMethod }) {
             />
           </Row>
         }
-      />
+      >
+        {!card.isDefault && !isExpired && (
+          <View style={styles.underWords}>
+            <Button
+              size="small"
+              variant="quiet"
+              label={t('makeDefault')}
+              aria-label={t('makeDefaultNamed', named)}
+              disabled={!isOnline || makeDefault.isPending}
+              onPress={() => makeDefault.mutate(card.id)}
+            />
+          </View>
+        )}
+      </ListItem>
       {removal.error && <Banner tone="danger" message={removal.error.message} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button's own padding is taken back, so that its label lines up with the card's name.
+  underWords: { alignSelf: 'flex-start', margin: -space.sm, marginBottom: -space.md },
+});

@@ -3,6 +3,7 @@ import { useToday } from '../../providers/clock/useToday';
 import { useDomainText } from '../../providers/language/translations/useDomainText';
 import { useJobsText } from '../../providers/language/translations/useJobsText';
 import { useFormats } from '../../providers/language/useFormats';
+import { delayNoteOf } from '../orders/delayNoteOf';
 import { Banner } from '../ui/Banner';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
@@ -36,7 +37,7 @@ export function JobAhead({ job, detail }: Props) {
   );
   return (
     <JobFrame job={job} footer={footer}>
-      {delayCause && <Banner title={t(`delayed.${delayCause}`)} message={job.weatherNote ?? undefined} />}
+      {delayCause && <Banner title={t(`delayed.${delayCause}`)} message={delayNoteOf(detail)} />}
       <JobMap yard={job.yard} />
       <GateNotes yard={job.yard} />
       <ArrivalActions job={job} />

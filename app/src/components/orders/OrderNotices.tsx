@@ -7,19 +7,20 @@ import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { SaleProblem } from '../booking/SaleProblem';
 import { Banner } from '../ui/Banner';
+import { delayNoteOf } from './delayNoteOf';
 import { lastSaleOf } from './orderMoney';
 import { useIsOnTheWay } from './useIsOnTheWay';
 import { useSaleVerdict } from './useSaleVerdict';
 
 function DelayNotice({ order }: { order: OrderDetail }) {
-  const { delayCause, weatherNote, yardId } = order;
   const t = useOrdersText();
   const nav = useNav();
   const isOnTheWay = useIsOnTheWay(order);
-  const cause = delayCause ?? 'weather';
+  const cause = order.delayCause ?? 'weather';
+  const note = delayNoteOf(order);
   const words = {
     title: t(`delay.${cause}`),
-    message: [weatherNote && `“${weatherNote}”`, t(`advice.${cause}`)].filter(Boolean).join('\n'),
+    message: [note && `“${note}”`, t(`advice.${cause}`)].filter(Boolean).join('\n'),
   };
   // With the Mower on the way the rain is old news, while a gate or a dog matters more than ever.
   if (cause === 'weather') return isOnTheWay ? null : <Banner tone="info" icon={CloudRain} {...words} />;
@@ -29,7 +30,7 @@ function DelayNotice({ order }: { order: OrderDetail }) {
       {...words}
       action={{
         label: t('editGateNotes'),
-        onPress: () => nav.to('EditYard', { id: yardId, focus: 'gateNotes' }),
+        onPress: () => nav.to('EditYard', { id: order.yardId, focus: 'gateNotes' }),
       }}
     />
   );

@@ -18,6 +18,7 @@ import { NearbyVisitNotice } from '../booking/NearbyVisitNotice';
 import { SaleProblem } from '../booking/SaleProblem';
 import { TotalBar } from '../booking/TotalBar';
 import { useAgreedTotal } from '../booking/useAgreedTotal';
+import { cardName } from '../cards/cardName';
 import { CardPicker } from '../cards/CardPicker';
 import { useCardChoice } from '../cards/useCardChoice';
 import { Banner } from '../ui/Banner';
@@ -99,7 +100,11 @@ function Pay({ order }: { order: OrderDetail }) {
           )}
           <TotalBar
             totalCents={totalCents}
-            note={!card && cardChoice.query.data ? cardText('needed') : undefined}
+            note={
+              card
+                ? bookingText('onCard', { card: cardName(card) })
+                : cardChoice.query.data && cardText('needed')
+            }
           >
             <Button
               writes
@@ -123,8 +128,8 @@ function Pay({ order }: { order: OrderDetail }) {
       {order.status === 'payment_failed' && !order.planId && (
         <NearbyVisitNotice yardId={order.yardId} date={order.serviceByDate} />
       )}
-      <PriceLines order={priced} />
       <CardPicker choice={cardChoice} />
+      <PriceLines order={priced} />
       {!isDue && (
         <Text variant="caption" tone="muted">
           {bookingText('hold')}

@@ -26,9 +26,18 @@ export function PlanFooter({ plan: { id, pauseReason, proposedTotalCents } }: { 
       {pauseReason && (
         <Button
           writes
-          label={t('mend.requested')}
+          label={
+            proposedTotalCents === null
+              ? t('mend.requested')
+              : t('resumeAt', { amount: formats.money(proposedTotalCents) })
+          }
           busy={resume.isPending}
-          onPress={() => resume.mutate({}, { onSuccess: () => toast(t('resumed')) })}
+          onPress={() =>
+            resume.mutate(
+              { expectedTotalCents: proposedTotalCents ?? undefined },
+              { onSuccess: () => toast(t('resumed')) },
+            )
+          }
         />
       )}
       {!pauseReason && proposedTotalCents !== null && (

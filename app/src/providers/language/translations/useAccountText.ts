@@ -17,7 +17,7 @@ export const useAccountText = defineText('account', {
   'language.es': { en: 'Español', es: 'Español' },
   signOut: { en: 'Sign out', es: 'Cerrar sesión' },
   unsentPhotos_one: { en: "{{count}} photo hasn't been sent", es: 'Falta enviar {{count}} foto' },
-  unsentPhotos_other: { en: "{{count}} photos haven't been sent", es: 'Faltan enviar {{count}} fotos' },
+  unsentPhotos_other: { en: "{{count}} photos haven't been sent", es: 'Falta enviar {{count}} fotos' },
   unsentPhotosWhy: {
     en: 'Signing out deletes unsent photos from this device.',
     es: 'Al cerrar sesión, las fotos sin enviar se borran de este dispositivo.',

@@ -8,7 +8,7 @@ export const useCardsText = defineText('cards', {
     es: 'Agrega una tarjeta de débito o crédito. Solo se cobra al terminar un trabajo.',
   },
   add: { en: 'Add a card', es: 'Agregar una tarjeta' },
-  addAnother: { en: 'Use a new card', es: 'Usar otra tarjeta' },
+  addAnother: { en: 'Use a new card', es: 'Usar una tarjeta nueva' },
   added: { en: '{{card}} saved', es: '{{card}} guardada' },
   formLabel: { en: 'Secure card form', es: 'Formulario seguro de tarjeta' },
   formFailed: {

@@ -114,7 +114,7 @@ export const useOrdersText = defineText('orders', {
     en: "We're sorry. Tell us what went wrong, and we'll look into it.",
     es: 'Lo sentimos. Cuéntanos qué pasó y lo revisaremos.',
   },
-  openTicket: { en: 'Open a ticket', es: 'Abrir un caso' },
+  openTicket: { en: 'Open a ticket', es: 'Abrir una solicitud' },
   tip: { en: 'Leave a tip', es: 'Dejar propina' },
   tipNote: { en: 'All of it goes to {{mower}}.', es: 'Toda es para {{mower}}.' },
   tipAmount: { en: 'Tip', es: 'Propina' },

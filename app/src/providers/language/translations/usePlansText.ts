@@ -51,6 +51,7 @@ export const usePlansText = defineText('plans', {
   'mend.card_declined': { en: 'Pick another card', es: 'Elegir otra tarjeta' },
   'mend.imported': { en: 'Check and start', es: 'Revisar y empezar' },
   'mend.unavailable': { en: 'Choose services', es: 'Elegir servicios' },
+  resumeAt: { en: 'Resume at {{amount}}', es: 'Reanudar por {{amount}}' },
   resumed: { en: 'Plan resumed', es: 'Plan reanudado' },
 
   change: { en: 'Change plan', es: 'Cambiar plan' },
