@@ -16,6 +16,11 @@ const bareText = {
   allowTypeImports: true,
 };
 
+const straySpace = {
+  selector: "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal[value=' ']",
+  message: 'A phone refuses text outside a Text, though the web shows it.',
+};
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -69,7 +74,10 @@ export default defineConfig(
   {
     files: ['app/src/**'],
     ignores: tests,
-    rules: { 'no-restricted-imports': ['error', { paths: [allIcons, bareText] }] },
+    rules: {
+      'no-restricted-imports': ['error', { paths: [allIcons, bareText] }],
+      'no-restricted-syntax': ['error', straySpace],
+    },
   },
   {
     files: ['app/src/components/ui/**'],

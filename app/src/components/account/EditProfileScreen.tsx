@@ -21,12 +21,7 @@ export function EditProfileScreen() {
   const { name, phone, role } = useUser();
   const save = useSaveAndReturn(useUpdateMe().mutateAsync, t('saved'));
   return (
-    <Form
-      schema={profileSchema}
-      initialValues={{ name, phone: phone ? formatPhone(phone) : undefined }}
-      toInput={(values) => ({ phone: null, ...values })}
-      onSubmit={save}
-    >
+    <Form schema={profileSchema} initialValues={{ name, phone: phone && formatPhone(phone) }} onSubmit={save}>
       <Screen title={t('profileTitle')} footer={<SubmitButton label={common('save')} />}>
         <Stack gap="lg">
           <FormText name="name" kind="name" label={authText('name')} />
