@@ -17,6 +17,9 @@ import { orderListColumns } from './orderListColumns.ts';
 const isUp = isNull(orderFlags.dismissedAt);
 const queue = alias(orderFlags, 'queue');
 
+const hasFlag = (flag: Flag) =>
+  sql`${queue.orderId} = any(array(select order_id from order_flags where flag = ${flag} and dismissed_at is null))`;
+
 /** Each flagged order once, the longest waiting first. */
 export async function listFlaggedOrders(db: Queryable, query: PageQuery & { flag?: Flag }) {
   const after = readCursor(query, z.int());
@@ -28,14 +31,13 @@ export async function listFlaggedOrders(db: Queryable, query: PageQuery & { flag
     })
     .from(orderFlags)
     .where(and(eq(orderFlags.orderId, queue.orderId), isUp))
-    .having(query.flag && sql`bool_or(${eq(orderFlags.flag, query.flag)})`)
     .as('own');
   const rows = await db
     .select({ ...orderListColumns, first: queue.sequence, flags: own.flags, flaggedAt: own.flaggedAt })
     .from(queue)
     .innerJoinLateral(own, eq(own.first, queue.sequence))
     .innerJoin(orders, eq(orders.id, queue.orderId))
-    .where(and(isNull(queue.dismissedAt), gt(queue.sequence, after ?? 0)))
+    .where(and(isNull(queue.dismissedAt), gt(queue.sequence, after ?? 0), query.flag && hasFlag(query.flag)))
     .orderBy(queue.sequence)
     .limit(query.limit + 1);
   const items = rows.map((row) => ({ ...row, flaggedAt: row.flaggedAt!.toISOString() }));
