@@ -3,9 +3,9 @@ import { useNav } from '../../providers/navigation/useNav';
 import { useParams } from '../../providers/navigation/useParams';
 import type { BookingParams } from '../../types/routes';
 import { Button } from '../ui/Button';
+import { Note } from '../ui/Note';
 import { Screen } from '../ui/Screen';
 import { Segmented } from '../ui/Segmented';
-import { Text } from '../ui/Text';
 import { dateIn, rhythmIn, type Rhythm } from './bookingParams';
 import { ServiceDatePicker } from './ServiceDatePicker';
 import { TotalBar } from './TotalBar';
@@ -46,11 +46,7 @@ function DateStep({ yard, priced, params }: Booking & { params: BookingParams })
         value={date}
         onChange={(day) => nav.setParams({ date: day })}
       />
-      {rhythm > 0 && (
-        <Text variant="caption" tone="muted">
-          {t('planPromise')}
-        </Text>
-      )}
+      {rhythm > 0 && <Note>{t('planPromise')}</Note>}
     </Screen>
   );
 }

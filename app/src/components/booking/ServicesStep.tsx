@@ -6,8 +6,8 @@ import { useCommonText } from '../../providers/language/translations/useCommonTe
 import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { Button } from '../ui/Button';
+import { Note } from '../ui/Note';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
 import type { BookableYard } from '../yards/yardFacts';
 import { toBookingParams } from './bookingParams';
 import { ServicePicker, type SetServices } from './ServicePicker';
@@ -66,9 +66,7 @@ export function ServicesStep({ yard, menu, newestOrderId, children }: Props) {
       <Screen title={t('title')} footer={<ChosenTotal yard={yard} menu={menu} />}>
         {children}
         <ChosenServices menu={menu} />
-        <Text variant="caption" tone="muted">
-          {t('onlyWhatYouPick')}
-        </Text>
+        <Note>{t('onlyWhatYouPick')}</Note>
       </Screen>
     </ChoiceHolder>
   );

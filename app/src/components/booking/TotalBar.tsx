@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormats } from '../../providers/language/useFormats';
 import { useLayout } from '../../providers/theme/useLayout';
+import { Note } from '../ui/Note';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -17,11 +18,7 @@ export function TotalBar({ totalCents, note, children }: Props) {
         <Text live variant="figure" testID="total">
           {amount}
         </Text>
-        {note ? (
-          <Text variant="caption" tone="muted">
-            {note}
-          </Text>
-        ) : null}
+        <Note>{note}</Note>
       </Stack>
       {children}
     </Row>

@@ -8,6 +8,7 @@ import { useColors } from '../../providers/theme/useColors';
 import { useLayout } from '../../providers/theme/useLayout';
 import type { ButtonProps } from '../ui/Button';
 import { Icon, type IconSource } from '../ui/Icon';
+import { Note } from '../ui/Note';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -38,11 +39,7 @@ export function ActionTile({ icon, label, onPress, busy, disabled, writes }: Pro
       <Text variant="strong" tone={tone} align="center">
         {label}
       </Text>
-      {needsConnection && (
-        <Text variant="caption" tone="muted" align="center">
-          {common('needsConnection')}
-        </Text>
-      )}
+      {needsConnection && <Note align="center">{common('needsConnection')}</Note>}
     </Touchable>
   );
 }

@@ -6,6 +6,7 @@ import { makeStyles } from '../../providers/theme/makeStyles';
 import { space } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
 import { Card } from '../ui/Card';
+import { Note } from '../ui/Note';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -34,9 +35,7 @@ export function OrderHistory({ order }: { order: OrderDetail }) {
             </View>
             <Stack grow gap={0} style={!isLast && styles.spaced}>
               <Text variant="strong">{t(`event.${action}`)}</Text>
-              <Text variant="caption" tone="muted">
-                {formats.instant(at, order.timeZone)}
-              </Text>
+              <Note>{formats.instant(at, order.timeZone)}</Note>
               {reason ? <Text variant="caption">{reason}</Text> : null}
             </Stack>
           </Row>

@@ -9,6 +9,7 @@ import { useNav } from '../../providers/navigation/useNav';
 import { useServiceNames } from '../booking/useServiceNames';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
+import { Note } from '../ui/Note';
 import { Row } from '../ui/Row';
 import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
@@ -41,9 +42,9 @@ export const OrderRow = memo(function OrderRow({ order }: { order: Order }) {
       </Row>
       <Text>{namesOf(order.services)}</Text>
       <Row stacks justify="between" align="start">
-        <Text variant="caption" tone="muted">
+        <Note>
           {[order.address?.line1, t('number', { number: order.number })].filter(Boolean).join(' · ')}
-        </Text>
+        </Note>
         {status !== 'cancelled' && (
           <Text variant="label" style={{ flexShrink: 0 }}>
             {formats.money(order.billedTotalCents ?? order.totalCents)}

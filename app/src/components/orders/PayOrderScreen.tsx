@@ -24,8 +24,8 @@ import { useCardChoice } from '../cards/useCardChoice';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { Note } from '../ui/Note';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
 import { isBookable } from '../yards/yardFacts';
 import { ChangeDateDialog } from './ChangeDateDialog';
 import { awaitsPayment, lastSaleOf } from './orderMoney';
@@ -130,11 +130,7 @@ function Pay({ order }: { order: OrderDetail }) {
       )}
       <CardPicker choice={cardChoice} />
       <PriceLines order={priced} />
-      {!isDue && (
-        <Text variant="caption" tone="muted">
-          {bookingText('hold')}
-        </Text>
-      )}
+      {!isDue && <Note>{bookingText('hold')}</Note>}
       {isChangingDate && <ChangeDateDialog order={order} onClose={() => setIsChangingDate(false)} />}
     </Screen>
   );

@@ -18,6 +18,7 @@ import { Dialog } from '../ui/Dialog';
 import { Form } from '../ui/form/Form';
 import { FormText } from '../ui/form/FormText';
 import { SubmitButton } from '../ui/form/SubmitButton';
+import { Note } from '../ui/Note';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -78,11 +79,7 @@ export function RatingCard({ order: { id, rating } }: { order: OrderDetail }) {
             onPress={() => setIsCommenting(true)}
           />
         )}
-        {!isOnline && (
-          <Text variant="caption" tone="muted">
-            {common('needsConnection')}
-          </Text>
-        )}
+        {!isOnline && <Note>{common('needsConnection')}</Note>}
       </Card>
       {rating && rating.stars <= lowRatingStars && (
         <Banner

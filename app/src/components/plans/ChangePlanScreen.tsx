@@ -21,11 +21,11 @@ import { useCardChoice } from '../cards/useCardChoice';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { useLeaveGuard } from '../ui/form/useLeaveGuard';
+import { Note } from '../ui/Note';
 import { QueryPlaceholder } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { Segmented } from '../ui/Segmented';
-import { Text } from '../ui/Text';
 import { isBookable, type BookableYard } from '../yards/yardFacts';
 import { WithPlan } from './WithPlan';
 
@@ -114,9 +114,7 @@ function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: 
         />
       </Section>
       <CardPicker choice={cardChoice} />
-      <Text variant="caption" tone="muted">
-        {t('holdNote')}
-      </Text>
+      <Note>{t('holdNote')}</Note>
     </Screen>
   );
 }

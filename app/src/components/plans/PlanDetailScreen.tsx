@@ -13,10 +13,10 @@ import { Banner } from '../ui/Banner';
 import { ButtonRow } from '../ui/ButtonRow';
 import { ListGroup } from '../ui/ListGroup';
 import { ListItem } from '../ui/ListItem';
+import { Note } from '../ui/Note';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { StatusChip } from '../ui/StatusChip';
-import { Text } from '../ui/Text';
 import { streetOf } from '../yards/yardFacts';
 import { PlanActionButton } from './PlanActionButton';
 import { PlanChip } from './PlanChip';
@@ -41,9 +41,7 @@ function ComingVisits({ plan }: { plan: Plan }) {
           />
         ))}
       </ListGroup>
-      <Text variant="caption" tone="muted">
-        {t('whenBooked')}
-      </Text>
+      <Note>{t('whenBooked')}</Note>
     </Section>
   );
 }

@@ -4,6 +4,7 @@ import type { LiveTicket } from '../../providers/chat/useLiveTicket';
 import { useSupportText } from '../../providers/language/translations/useSupportText';
 import { useUser } from '../../providers/session/useUser';
 import { EmptyState } from '../ui/EmptyState';
+import { Note } from '../ui/Note';
 import { QueryView } from '../ui/QueryView';
 import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
@@ -72,9 +73,7 @@ export function Conversation({ live, footer, title: knownTitle, opening, childre
               {children}
               <Thread ticket={shown} />
               {isCustomer && shown.status !== 'answered' && (
-                <Text variant="caption" tone="muted" align="center">
-                  {t(shown.status === 'open' ? 'waitingNote' : 'closedNote')}
-                </Text>
+                <Note align="center">{t(shown.status === 'open' ? 'waitingNote' : 'closedNote')}</Note>
               )}
             </>
           )}

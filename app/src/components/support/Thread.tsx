@@ -7,6 +7,7 @@ import { useUser } from '../../providers/session/useUser';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
+import { Note } from '../ui/Note';
 import { Text } from '../ui/Text';
 
 /** Messages that one person sends in a burst share one caption. */
@@ -35,11 +36,7 @@ export function Thread({ ticket: { messages, userId: customerId, customerName } 
             key={id}
             style={[styles.message, isMySide && styles.mySide, startsBurst && index > 0 && styles.apart]}
           >
-            {startsBurst && (
-              <Text variant="caption" tone="muted">
-                {`${author} · ${formats.instant(at, timeZone)}`}
-              </Text>
-            )}
+            {startsBurst && <Note>{`${author} · ${formats.instant(at, timeZone)}`}</Note>}
             <View style={[styles.bubble, isMySide ? styles.mine : styles.theirs, isLargeText && styles.full]}>
               <Text selectable tone={isMySide ? 'onPrimary' : 'text'}>
                 {body}

@@ -5,6 +5,7 @@ import { useSupportText } from '../../providers/language/translations/useSupport
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius } from '../../providers/theme/tokens';
 import { Card } from '../ui/Card';
+import { Note } from '../ui/Note';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
@@ -40,9 +41,7 @@ export function TicketCard({ ticket, title, summary, note, chip, selected, onPre
         {shortened(summary)}
       </Text>
       <Row wrap gap="sm" justify="between" style={styles.foot}>
-        <Text variant="caption" tone="muted">
-          {note}
-        </Text>
+        <Note>{note}</Note>
         {chip}
       </Row>
     </Card>

@@ -7,6 +7,7 @@ import { radius, space, touchTarget } from '../../providers/theme/tokens';
 import { useColors } from '../../providers/theme/useColors';
 import { useLayout } from '../../providers/theme/useLayout';
 import { Icon, type IconSource } from './Icon';
+import { Note } from './Note';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -73,11 +74,7 @@ export function Button({
           {label}
         </Text>
       </Touchable>
-      {note ? (
-        <Text variant="caption" tone="muted" align="center">
-          {note}
-        </Text>
-      ) : null}
+      <Note align="center">{note}</Note>
     </View>
   );
 }

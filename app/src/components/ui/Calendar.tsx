@@ -8,6 +8,7 @@ import { space } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
 import { DayCell } from './calendar/DayCell';
 import { Card } from './Card';
+import { Note } from './Note';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -80,9 +81,9 @@ export function Calendar({ label, first, last, value, onChange, spanStart, rainC
           </Text>
           <Row gap={0} aria-hidden>
             {weeks[0]?.map((day) => (
-              <Text key={day} variant="caption" tone="muted" align="center" style={styles.weekday}>
+              <Note key={day} align="center" style={styles.weekday}>
                 {formats.day(day, 'weekdayLetter')}
-              </Text>
+              </Note>
             ))}
           </Row>
           {weeks.map((week) => (
@@ -92,11 +93,7 @@ export function Calendar({ label, first, last, value, onChange, spanStart, rainC
           ))}
         </Card>
       )}
-      {offered.some((day) => rainOn(day) !== undefined) && (
-        <Text variant="caption" tone="muted">
-          {t('legend')}
-        </Text>
-      )}
+      {offered.some((day) => rainOn(day) !== undefined) && <Note>{t('legend')}</Note>}
     </Stack>
   );
 }

@@ -6,6 +6,7 @@ import { radius, space, touchTarget } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
 import { Icon } from './Icon';
 import { InListGroupContext } from './ListGroup';
+import { Note } from './Note';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -71,11 +72,7 @@ export function ChoiceRow({ role, checked, label, description, trailing, card, .
       {role !== 'switch' && mark}
       <View style={styles.words}>
         <Text variant={card || isGrouped ? 'strong' : 'body'}>{label}</Text>
-        {description ? (
-          <Text variant="caption" tone="muted">
-            {description}
-          </Text>
-        ) : null}
+        <Note>{description}</Note>
         {isLargeText && end}
       </View>
       {!isLargeText && end}

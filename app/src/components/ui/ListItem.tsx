@@ -6,6 +6,7 @@ import { radius, space, type Tone } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
 import { Icon, type IconSource } from './Icon';
 import { InListGroupContext } from './ListGroup';
+import { Note } from './Note';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -47,11 +48,7 @@ export function ListItem({
         <Text variant="strong" tone={tone}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="muted">
-            {subtitle}
-          </Text>
-        ) : null}
+        <Note>{subtitle}</Note>
         {children}
         {isLargeText && end ? <View style={styles.beneath}>{end}</View> : null}
       </View>

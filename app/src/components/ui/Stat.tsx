@@ -1,5 +1,6 @@
 import type { Tone } from '../../providers/theme/tokens';
 import { Card } from './Card';
+import { Note } from './Note';
 import { Text } from './Text';
 
 type Props = { label: string; value: string; note?: string; tone?: Tone };
@@ -13,11 +14,7 @@ export function Stat({ label, value, note, tone }: Props) {
       <Text variant="figure" tone={tone}>
         {value}
       </Text>
-      {note ? (
-        <Text variant="caption" tone="muted">
-          {note}
-        </Text>
-      ) : null}
+      <Note>{note}</Note>
     </Card>
   );
 }

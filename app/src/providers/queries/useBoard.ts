@@ -11,7 +11,7 @@ export const useMoveOptions = (orderId: string) =>
 
 /** Asked often while somebody is watching one run. */
 export const useReplan = (isWatched: boolean) =>
-  useApiQuery<Replan>('/replan', { pollMs: isWatched ? 500 : 5000, persist: false });
+  useApiQuery<Replan>('/replan', { pollMs: isWatched ? 500 : 5000 });
 
 export const useStartReplan = () => useWrite<void, Replan>(() => ({ path: '/replan' }), { store: '/replan' });
 

@@ -4,9 +4,9 @@ import { useNav } from '../../../providers/navigation/useNav';
 import { useParams } from '../../../providers/navigation/useParams';
 import { useEarnings } from '../../../providers/queries/useEarnings';
 import { EmptyState } from '../../ui/EmptyState';
+import { Note } from '../../ui/Note';
 import { QueryPlaceholder } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { WeekEntries } from './WeekEntries';
 import { WeekSummary } from './WeekSummary';
 
@@ -38,9 +38,7 @@ export function EarningsScreen() {
             onChoose={(weekStart) => nav.setParams({ week: weekStart })}
           />
           <WeekEntries weekStart={week.weekStart} />
-          <Text variant="caption" tone="muted" align="center">
-            {t('payouts')}
-          </Text>
+          <Note align="center">{t('payouts')}</Note>
         </>
       ) : (
         <EmptyState

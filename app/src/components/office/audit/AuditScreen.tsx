@@ -11,6 +11,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListItem } from '../../ui/ListItem';
 import { ListScreen } from '../../ui/ListScreen';
+import { Note } from '../../ui/Note';
 import { Segmented } from '../../ui/Segmented';
 import { Text } from '../../ui/Text';
 import { dotted } from '../phrases';
@@ -38,9 +39,7 @@ function AuditRow({ entry }: { entry: AuditEntry }) {
       onPress={order ? () => nav.to('OrderDetail', { id: order.id }) : openSubject}
     >
       {about ? <Text>{about}</Text> : null}
-      <Text variant="caption" tone="muted">
-        {dotted(entry.agentName, formats.instant(entry.at, timeZone))}
-      </Text>
+      <Note>{dotted(entry.agentName, formats.instant(entry.at, timeZone))}</Note>
     </ListItem>
   );
 }

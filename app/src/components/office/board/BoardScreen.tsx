@@ -14,10 +14,10 @@ import { useCompany } from '../../../providers/queries/useCompany';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
+import { Note } from '../../ui/Note';
 import { QueryView } from '../../ui/QueryView';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { DayRoutes } from './DayRoutes';
 import { RainOutDialog } from './RainOutDialog';
 import { ReplanNews } from './ReplanNews';
@@ -116,11 +116,11 @@ export function BoardScreen() {
             <ReplanNews replan={replan} />
             {board.rainedOut && board.day >= board.today && <RainedOutBanner day={board.day} />}
             <DayRoutes board={board} mowerId={mower} onMowerChange={showMower} />
-            <Text variant="caption" tone="muted">
+            <Note>
               {replan.last &&
                 `${t('lastReplan', { when: formats.instant(replan.last.finishedAt, timeZone) })} `}
               {t('estimate')}
-            </Text>
+            </Note>
           </>
         )}
       </QueryView>

@@ -5,6 +5,7 @@ import { useFormats } from '../../../providers/language/useFormats';
 import { space } from '../../../providers/theme/tokens';
 import { useLayout } from '../../../providers/theme/useLayout';
 import { Card } from '../../ui/Card';
+import { Note } from '../../ui/Note';
 import { Text } from '../../ui/Text';
 
 type Props = {
@@ -46,15 +47,11 @@ export function DayTile({ day, jobCount, rainChance, isChosen, isRoomy, onPress 
       {isRoomy ? (
         <>
           <Text variant="strong" tone={tone}>{`${weekday} ${date}`}</Text>
-          <Text variant="caption" tone="muted">
-            {jobs}
-          </Text>
+          <Note>{jobs}</Note>
         </>
       ) : (
         <>
-          <Text variant="caption" tone="muted">
-            {weekday}
-          </Text>
+          <Note>{weekday}</Note>
           <Text variant="strong" tone={tone}>
             {date}
           </Text>

@@ -14,6 +14,7 @@ import { Form } from '../../ui/form/Form';
 import { FormField } from '../../ui/form/FormField';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { useFormField } from '../../ui/form/useFormField';
+import { Note } from '../../ui/Note';
 import { QueryView } from '../../ui/QueryView';
 import { RadioCards } from '../../ui/RadioCards';
 import { Row } from '../../ui/Row';
@@ -72,9 +73,7 @@ function MoveFields({ options }: { options: MoveOptions }) {
       <FormField<string> name="mowerId">
         {(field) => <Choice {...field} label={t('mower')} options={mowers} />}
       </FormField>
-      <Text variant="caption" tone="muted">
-        {t(day ? 'staysPut' : 'staysWithMower')}
-      </Text>
+      <Note>{t(day ? 'staysPut' : 'staysWithMower')}</Note>
     </>
   );
 }

@@ -11,6 +11,7 @@ import { Chip } from '../../ui/Chip';
 import { Divider } from '../../ui/Divider';
 import { Icon } from '../../ui/Icon';
 import { InListGroupContext } from '../../ui/ListGroup';
+import { Note } from '../../ui/Note';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
@@ -54,11 +55,7 @@ export function RouteCard({ route, color, hasBegun, isOpen, onToggle, onStopPres
     return (
       <Card gap={2}>
         {heading}
-        {!isOff && (
-          <Text variant="caption" tone="muted">
-            {t('nothingPlanned')}
-          </Text>
-        )}
+        {!isOff && <Note>{t('nothingPlanned')}</Note>}
       </Card>
     );
   }
@@ -67,16 +64,16 @@ export function RouteCard({ route, color, hasBegun, isOpen, onToggle, onStopPres
     <Card flush>
       <Touchable aria-expanded={isOpen} onPress={onToggle} style={styles.summary}>
         {heading}
-        <Text variant="caption" tone="muted">
+        <Note>
           {dotted(
             hasBegun ? t('progress', { done, count }) : t('stops', { count }),
             t('driving', { time: formats.minutes(driveMinutes) }),
           )}
-        </Text>
+        </Note>
         {!isOff && (
-          <Text variant="caption" tone="muted">
+          <Note>
             {t('load', { time: formats.minutes(minutes), available: formats.minutes(availableMinutes) })}
-          </Text>
+          </Note>
         )}
         <View style={styles.bar}>
           <ProgressBar

@@ -10,6 +10,7 @@ import { useNav } from '../../../providers/navigation/useNav';
 import { useCompany } from '../../../providers/queries/useCompany';
 import { useCustomer, useInviteCustomer } from '../../../providers/queries/useCustomers';
 import { ActingForContext } from '../../../providers/session/useActingFor';
+import { AfterFirstFrame } from '../../ui/AfterFirstFrame';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
@@ -94,14 +95,16 @@ function CustomerPage({ id }: { id: string }) {
             <CustomerYards />
             <CustomerPlans />
             <CustomerOrders customerId={id} />
-            <CustomerCards />
-            <CustomerTickets />
-            <Button
-              variant="quiet"
-              icon={ScrollTextIcon}
-              label={t('changes')}
-              onPress={() => nav.to('Audit', { subjectId: id })}
-            />
+            <AfterFirstFrame>
+              <CustomerCards />
+              <CustomerTickets />
+              <Button
+                variant="quiet"
+                icon={ScrollTextIcon}
+                label={t('changes')}
+                onPress={() => nav.to('Audit', { subjectId: id })}
+              />
+            </AfterFirstFrame>
           </>
         )}
       </QueryView>

@@ -13,8 +13,8 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListItem } from '../../ui/ListItem';
 import { ListScreen } from '../../ui/ListScreen';
+import { Note } from '../../ui/Note';
 import { SplitView } from '../../ui/SplitView';
-import { Text } from '../../ui/Text';
 import { SearchField } from '../SearchField';
 import { useChoose } from '../useChoose';
 import { CustomerPane } from './CustomerPane';
@@ -35,9 +35,9 @@ const CustomerRow = memo(function CustomerRow({ customer, selected, onOpen }: Ro
       onPress={() => onOpen(customer.id)}
     >
       {address && (
-        <Text variant="caption" tone="muted">
+        <Note>
           {yardCount > 1 ? t('moreYards', { address: address.line1, count: yardCount - 1 }) : address.line1}
-        </Text>
+        </Note>
       )}
     </ListItem>
   );

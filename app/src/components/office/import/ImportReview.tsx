@@ -10,6 +10,7 @@ import { Button, type ButtonProps } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Checkbox } from '../../ui/Checkbox';
 import { Grid } from '../../ui/Grid';
+import { Note } from '../../ui/Note';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
@@ -90,9 +91,7 @@ export function ImportReview({ fileName, preview, onChooseAnother, readAsWindows
   const footer = run.isPending ? (
     <Stack gap="sm">
       <ProgressBar value={progress.savedRows / rows.length} label={t('title')} />
-      <Text variant="caption" tone="muted">
-        {t('progress', soFar)}
-      </Text>
+      <Note>{t('progress', soFar)}</Note>
     </Stack>
   ) : (
     <>

@@ -5,6 +5,7 @@ import { useImportText } from '../../../providers/language/translations/useImpor
 import { useFormats } from '../../../providers/language/useFormats';
 import { useServiceNames } from '../../booking/useServiceNames';
 import { ListItem } from '../../ui/ListItem';
+import { Note } from '../../ui/Note';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { addressLine, dotted } from '../phrases';
@@ -29,11 +30,7 @@ function RowAsRead({ row }: { row: ImportRow }) {
     >
       <Text variant="caption">{addressLine(row.address)}</Text>
       <Text variant="caption">{work}</Text>
-      {row.gateNotes ? (
-        <Text variant="caption" tone="muted">
-          {row.gateNotes}
-        </Text>
-      ) : null}
+      <Note>{row.gateNotes}</Note>
     </ListItem>
   );
 }

@@ -7,8 +7,8 @@ import { Banner } from '../../ui/Banner';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListItem } from '../../ui/ListItem';
+import { Note } from '../../ui/Note';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { ImportReview } from './ImportReview';
 
 export function ImportScreen() {
@@ -72,9 +72,7 @@ export function ImportScreen() {
         <ListItem title={t('columnsNeeded')} subtitle={t('columnsNeededList')} />
         <ListItem title={t('columnsOptional')} subtitle={t('columnsOptionalList')} />
       </ListGroup>
-      <Text variant="caption" tone="muted" align="center">
-        {t('safeTwice')}
-      </Text>
+      <Note align="center">{t('safeTwice')}</Note>
     </Screen>
   );
 }

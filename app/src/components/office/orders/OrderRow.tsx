@@ -8,9 +8,9 @@ import { space } from '../../../providers/theme/tokens';
 import { useServiceNames } from '../../booking/useServiceNames';
 import { Chip } from '../../ui/Chip';
 import { ListItem } from '../../ui/ListItem';
+import { Note } from '../../ui/Note';
 import { Row } from '../../ui/Row';
 import { StatusChip } from '../../ui/StatusChip';
-import { Text } from '../../ui/Text';
 import { dotted } from '../phrases';
 import { flagTone } from './flagTone';
 
@@ -49,9 +49,7 @@ export const OrderRow = memo(function OrderRow({ order, isNameKnown, selected, o
               <Chip key={flag} tone={flagTone(flag)} label={flagNames(`name.${flag}`)} />
             ))
           : due || <StatusChip status={order.status} />}
-        <Text variant="caption" tone="muted">
-          {when}
-        </Text>
+        <Note>{when}</Note>
       </Row>
     </ListItem>
   );

@@ -6,6 +6,7 @@ import { OrderHistory } from '../../orders/OrderHistory';
 import { OrderPayments } from '../../orders/OrderPayments';
 import { PriceLines } from '../../orders/PriceLines';
 import { PhotoGallery } from '../../photos/PhotoGallery';
+import { AfterFirstFrame } from '../../ui/AfterFirstFrame';
 import { Button } from '../../ui/Button';
 import { Grid } from '../../ui/Grid';
 import { Row } from '../../ui/Row';
@@ -75,10 +76,12 @@ export function OrderWorkbench({ order, customer }: Props) {
         <PriceLines order={order} />
         <OrderPayments order={order} />
       </Section>
-      <PhotoGallery order={order} />
-      <Section title={t('history')}>
-        <OrderHistory order={order} />
-      </Section>
+      <AfterFirstFrame>
+        <PhotoGallery order={order} />
+        <Section title={t('history')}>
+          <OrderHistory order={order} />
+        </Section>
+      </AfterFirstFrame>
       {dialog && <ToolDialog tool={dialog} order={order} onClose={() => setDialog(undefined)} />}
     </>
   );

@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListScreen } from '../../ui/ListScreen';
+import { Note } from '../../ui/Note';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -42,9 +43,7 @@ function CallCard({ callee: { id, name, phone, news } }: { callee: Callee }) {
       </Row>
       {news.map((call, index) => (
         <Stack key={call.id} gap="xs">
-          <Text variant="caption" tone="muted">
-            {dotted(index > 0 && t('earlier'), formats.instant(call.createdAt, timeZone))}
-          </Text>
+          <Note>{dotted(index > 0 && t('earlier'), formats.instant(call.createdAt, timeZone))}</Note>
           <Text variant="strong" tone={index > 0 ? 'muted' : 'text'}>
             {call.subject}
           </Text>

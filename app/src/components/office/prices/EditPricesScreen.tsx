@@ -16,6 +16,7 @@ import { FormMoney } from '../../ui/form/FormMoney';
 import { FormNumber } from '../../ui/form/FormNumber';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { Grid } from '../../ui/Grid';
+import { Note } from '../../ui/Note';
 import { QueryPlaceholder } from '../../ui/QueryView';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
@@ -79,9 +80,7 @@ function PricesForm({ prices }: { prices: ServicePrice[] }) {
         {serviceCodeSchema.options.map((serviceCode) => (
           <ServiceFields key={serviceCode} serviceCode={serviceCode} />
         ))}
-        <Text variant="caption" tone="muted">
-          {t('pricesEffect')}
-        </Text>
+        <Note>{t('pricesEffect')}</Note>
       </Screen>
     </Form>
   );

@@ -5,6 +5,7 @@ import { useReportsText } from '../../../providers/language/translations/useRepo
 import { useReportDownload } from '../../../providers/queries/useReport';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Note } from '../../ui/Note';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -26,9 +27,7 @@ export function ReportCard({ name, report, figure, children }: Props) {
       <Row stacks align="start">
         <Stack grow gap={2}>
           <Text variant="heading">{title}</Text>
-          <Text variant="caption" tone="muted">
-            {t(`meaning.${name}`)}
-          </Text>
+          <Note>{t(`meaning.${name}`)}</Note>
           {figure !== null && <Text variant="figure">{figure}</Text>}
         </Stack>
         <Button

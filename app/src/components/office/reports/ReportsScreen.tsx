@@ -43,10 +43,12 @@ function Reports({ report }: { report: Report }) {
         />
       </Grid>
       <MoneyOverTime name="revenue" report={report} />
+      <Grid minWidth={400}>
+        <PayByMower report={report} />
+        <DrivingPerJob report={report} />
+      </Grid>
       <AfterFirstFrame>
         <Grid minWidth={400}>
-          <PayByMower report={report} />
-          <DrivingPerJob report={report} />
           <OnTimeRate report={report} />
           <Ratings report={report} />
           <MoneyOverTime name="refunds" report={report} />

@@ -10,12 +10,12 @@ import { Chip } from '../../ui/Chip';
 import { Icon } from '../../ui/Icon';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListItem } from '../../ui/ListItem';
+import { Note } from '../../ui/Note';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import { CompanyDialog } from '../prices/CompanyDialog';
 import { ServedZipsDialog } from '../prices/ServedZipsDialog';
 import { TaxRateDialog } from '../prices/TaxRateDialog';
@@ -61,9 +61,7 @@ function Checklist({ setup }: { setup: Setup }) {
       ) : (
         <Stack gap="sm">
           <ProgressBar value={done / neededSetupSteps.length} label={progress} />
-          <Text variant="caption" tone="muted">
-            {progress}
-          </Text>
+          <Note>{progress}</Note>
         </Stack>
       )}
       <ListGroup>{neededSetupSteps.map(rowOf)}</ListGroup>

@@ -13,8 +13,8 @@ import { FormText } from '../../ui/form/FormText';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { Grid } from '../../ui/Grid';
 import { Map } from '../../ui/Map';
+import { Note } from '../../ui/Note';
 import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
 
 function AddressSearch({ onFound }: { onFound: (pin: Point) => void }) {
   const t = useTeamText();
@@ -54,9 +54,7 @@ function BaseDialog({ mower, onClose }: { mower: Mower; onClose: () => void }) {
     <Dialog title={title} onClose={onClose}>
       {isSearching && <AddressSearch onFound={found} />}
       <Map label={title} pin={base} near={anotherBase} onPinChange={setBase} />
-      <Text variant="caption" tone="muted">
-        {t('baseHint')}
-      </Text>
+      <Note>{t('baseHint')}</Note>
       {!isSearching && <Button variant="quiet" label={t('byAddress')} onPress={() => setIsSearching(true)} />}
       {change.error && <Banner tone="danger" message={change.error.message} />}
       <Button

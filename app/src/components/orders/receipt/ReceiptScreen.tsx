@@ -12,6 +12,7 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
+import { Note } from '../../ui/Note';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
@@ -29,9 +30,7 @@ function ReceiptCard({ receipt }: { receipt: Receipt }) {
       {receipt.billedTo.length > 0 && (
         <Stack gap="xs">
           <Text variant="label">{t('billedTo')}</Text>
-          <Text variant="caption" tone="muted">
-            {receipt.billedTo.join('\n')}
-          </Text>
+          <Note>{receipt.billedTo.join('\n')}</Note>
         </Stack>
       )}
       {receipt.sections.map((rows, section) => (

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { makeStyles } from '../../../providers/theme/makeStyles';
+import { Note } from '../Note';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
@@ -39,11 +40,7 @@ export function BarList({ bars, series }: { bars: Bar[]; series: Series[] }) {
                 />
               ))}
             </View>
-            {note ? (
-              <Text variant="caption" tone="muted">
-                {note}
-              </Text>
-            ) : null}
+            <Note>{note}</Note>
           </Stack>
         ))}
       </Stack>

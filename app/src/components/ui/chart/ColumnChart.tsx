@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../../providers/theme/useLayout';
+import { Note } from '../Note';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
-import { Text } from '../Text';
 import { axisTicks } from './axisTicks';
 import { ColumnLabels } from './ColumnLabels';
 import { Columns, plotHeight, stacked, type ColumnsProps } from './Columns';
@@ -29,9 +29,9 @@ export function ColumnChart({ label, formatTick, ...plot }: Props) {
       <Row accessible role="img" aria-label={label} gap="sm" align="start">
         <View style={[styles.scale, { height: plotHeight + 2 * overhang }]}>
           {namedTicks.map((tick) => (
-            <Text key={tick} variant="caption" tone="muted" style={styles.tick}>
+            <Note key={tick} style={styles.tick}>
               {formatTick(tick)}
-            </Text>
+            </Note>
           ))}
         </View>
         <View style={[styles.plot, { paddingTop: overhang }]}>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
+import { Note } from '../Note';
 import { Row } from '../Row';
-import { Text } from '../Text';
 
 export type Series = { label: string; color: string };
 
@@ -11,9 +11,7 @@ export function Legend({ series }: { series: Series[] }) {
       {series.map(({ label, color }) => (
         <Row key={label} gap="sm" style={{ maxWidth: '100%' }}>
           <View style={{ width: 12, height: 12, borderRadius: 3, backgroundColor: color }} />
-          <Text variant="caption" tone="muted">
-            {label}
-          </Text>
+          <Note>{label}</Note>
         </Row>
       ))}
     </Row>

@@ -6,7 +6,7 @@ import { useIsInView } from '../../../providers/navigation/useIsInView';
 import { useMapTiles } from '../../../providers/queries/useMapTiles';
 import { space } from '../../../providers/theme/tokens';
 import { useColors } from '../../../providers/theme/useColors';
-import { Text } from '../Text';
+import { Note } from '../Note';
 import { gridLayer, pinLayer, sceneLayer } from './leafletLayers';
 import type { CanvasProps } from './mapScene';
 import type { MapView } from './mapView';
@@ -99,14 +99,9 @@ export function LeafletCanvas(props: CanvasProps) {
       />
       <ZoomButtons onZoom={(steps) => map?.setView(pin ?? map.getCenter(), map.getZoom() + steps)} />
       {tiles && (
-        <Text
-          variant="caption"
-          tone="muted"
-          align="right"
-          style={{ paddingHorizontal: space.md, paddingVertical: space.xs }}
-        >
+        <Note align="right" style={{ paddingHorizontal: space.md, paddingVertical: space.xs }}>
           {tiles.attribution}
-        </Text>
+        </Note>
       )}
     </View>
   );
