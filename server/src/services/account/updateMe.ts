@@ -13,7 +13,7 @@ export function updateMe(
   { pushToken, platform = 'android', ...profile }: UpdateMe,
 ) {
   return deps.db.transaction(async (tx) => {
-    await changeUser(tx, deps, userId, profile);
+    await changeUser(tx, userId, profile);
     if (pushToken !== undefined) {
       await readSession(tx, tokenHash);
       await setDevice(

@@ -10,7 +10,7 @@ import { endSessions } from './sessions.ts';
 type Changes = Partial<Pick<UserRow, 'name' | 'phone' | 'email' | 'language' | 'notify'>>;
 
 /** A new email starts unconfirmed, and a code that went to the old one no longer works. */
-export async function changeUser(tx: Tx, _deps: Deps, userId: string, changes: Changes): Promise<UserRow> {
+export async function changeUser(tx: Tx, userId: string, changes: Changes): Promise<UserRow> {
   const user = await lockUser(tx, userId);
   const emailChanged = changes.email !== undefined && changes.email !== user.email;
   if (emailChanged) await tx.delete(oneTimeCodes).where(eq(oneTimeCodes.userId, userId));

@@ -85,5 +85,5 @@ export const changeEmail = (deps: Deps, asker: Asker, typed: z.infer<typeof chan
   changeCredentials(deps, asker, async ({ user }) => {
     await checkPassword(deps, user, typed.currentPassword);
     await countAttempt(deps, emailChanges, user.id);
-    return { change: (tx) => changeUser(tx, deps, user.id, { email: typed.email }) };
+    return { change: (tx) => changeUser(tx, user.id, { email: typed.email }) };
   });

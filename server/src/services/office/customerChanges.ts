@@ -38,12 +38,7 @@ export const changeCustomer = (deps: Deps, caller: Caller, customerId: string, c
     if (changed.length === 0) return before;
     if (change.email === null && before.usesApp) throw emailNeededToSignIn();
 
-    await changeUser(
-      tx,
-      deps,
-      customerId,
-      Object.fromEntries(changed.map((field) => [field, change[field]])),
-    );
+    await changeUser(tx, customerId, Object.fromEntries(changed.map((field) => [field, change[field]])));
     // The invitation went to the old address.
     if (changed.includes('email')) await tx.delete(invitations).where(eq(invitations.customerId, customerId));
     const details = { fields: changed.join() };

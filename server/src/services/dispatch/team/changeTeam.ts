@@ -72,7 +72,7 @@ export const changeMower = (
   { name, phone, ...profile }: MowerChange,
 ) =>
   actOnMower(deps, caller, id, async (tx, before) => {
-    await changeUser(tx, deps, id, { name, phone });
+    await changeUser(tx, id, { name, phone });
     await tx
       .update(mowers)
       .set({ userId: id, ...profileColumns(profile) })
