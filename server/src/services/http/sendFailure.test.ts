@@ -68,6 +68,15 @@ it('takes a query value left blank for one left out', async () => {
   expect(await ok(homeowner.get('/tickets?cursor=&limit=&status='))).toEqual({ items: [], nextCursor: null });
 });
 
+it('takes a null for a field left out, except in a PATCH', async () => {
+  const homeowner = await t.aHomeowner();
+  const yard = await ok(homeowner.post('/yards', { ...austinYard, hasDog: null, avoidWeekdays: null }));
+  expect(yard).toMatchObject({ hasDog: false, avoidWeekdays: [] });
+  const { body } = await homeowner.post('/yards', { ...austinYard, hasDog: null, city: null });
+  expect(body.error.fields).toEqual({ city: 'This is required' });
+  expect((await homeowner.patch(`/yards/${yard.id}`, { hasDog: null })).status).toBe(400);
+});
+
 it('keeps the connection open after a body past the limit, so that its sender can read the refusal', async () => {
   const { status, headers } = await t.anonymous.post('/auth/signup', { name: 'x'.repeat(200_000) });
   expect(status).toBe(413);
