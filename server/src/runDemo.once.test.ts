@@ -90,6 +90,7 @@ test('it stops cleanly, and staff can then be added, once each', async () => {
   expect(await add(' Sam@Example.com')).toMatchObject({
     exitCode: 0,
     stdout: expect.stringContaining('sam@example.com'),
+    stderr: expect.stringContaining("uses the demo's database"),
   });
   expect(await add('sam@example.com')).toMatchObject({
     exitCode: 1,

@@ -31,5 +31,7 @@ export async function withDeps<T>(work: (deps: Deps) => Promise<T>): Promise<T> 
   const log = createLog('warn');
   await using database = await openDatabase(environment, log);
   const { deps, close } = await wire(database, log);
+  if (database.embedded)
+    console.error(`DATABASE_URL is not set, so this uses the demo's database in ${environment.DATA_DIR}.`);
   return await work(deps).finally(close);
 }
