@@ -38,7 +38,10 @@ test('a refund is read as people type it, shown back, and sent once though its r
     await expect(button(page, 'Refund $12.50')).toBeVisible();
     await button(page, 'Change').click();
   }
-  await review('12,50');
+  await page.getByLabel('Amount').fill('12,50');
+  // Its second click lands on the button that sends the refund.
+  await button(page, 'Review').dblclick({ delay: 50 });
+  await expect(button(page, 'Refund $12.50')).toBeEnabled();
   expect(await refundsOf()).toEqual([]);
   await page.route('**/refunds', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await button(page, 'Refund $12.50').click();

@@ -6,6 +6,7 @@ import { renderApp, renderPart } from '../../../test/renderApp';
 import { addTranslations } from '../../services/i18n';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { isStrayTap } from '../ui/isStrayTap';
 import { scrollToReveal } from '../ui/scrollToReveal';
 
 const button = (name) => screen.findByRole('button', { name });
@@ -26,6 +27,18 @@ test('a field that the keyboard covers is scrolled just into view, and one in vi
   expect(scrollToReveal({ top: 600, height: 50 }, view)).toBe(390);
   expect(scrollToReveal({ top: 600, height: 400 }, view)).toBe(560);
   expect(scrollToReveal({ top: 200, height: 50 }, view)).toBeUndefined();
+});
+
+test('a double tap does not go on to the control that its first half brought up', () => {
+  const tap = (control, timestamp, pageY = 700, options = {}) =>
+    isStrayTap({ currentTarget: control, nativeEvent: { pageX: 200, pageY, timestamp } }, options);
+  expect([tap('Continue', 0), tap('Confirm', 150), tap('Confirm', 1500)]).toEqual([false, true, false]);
+  expect([tap('Remove', 2000), tap('Remove', 2150, 700, { isOnce: true })]).toEqual([false, true]);
+  expect([tap('Zoom in', 3000), tap('Zoom in', 3150), tap('Zoom out', 3300, 744)]).toEqual([
+    false,
+    false,
+    false,
+  ]);
 });
 
 if (Platform.OS === 'android')

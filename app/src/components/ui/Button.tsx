@@ -56,6 +56,7 @@ export function Button({
   return (
     <View style={[styles.frame, use(InButtonRowContext) && styles.sharing]}>
       <Touchable
+        isOnce
         disabled={isOff || busy}
         aria-busy={busy}
         accessibilityHint={note}

@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
@@ -9,6 +10,7 @@ import { useLayout } from '../../providers/theme/useLayout';
 import { InButtonRowContext } from './Button';
 import { ChangeChecksContext, useDiscardQuestion } from './form/unsavedChanges';
 import { IconButton } from './IconButton';
+import { isStrayTap } from './isStrayTap';
 import { AboveKeyboard } from './AboveKeyboard';
 import { InListGroupContext } from './ListGroup';
 import { QuestionBody } from './QuestionBody';
@@ -48,6 +50,11 @@ export function Dialog({ title, onClose, dismissable, children }: Props) {
     setIsAsking(!isAsking);
   };
 
+  // A browser's Back or a tapped notification may show another screen, which this dialog must not stay over.
+  const navigation = use(NavigationContext);
+  const onScreenLeft = useEffectEvent(() => isAsking || requestClose());
+  useEffect(() => navigation?.addListener('blur', () => onScreenLeft()), [navigation]);
+
   return (
     <Modal
       visible={isTurn}
@@ -68,7 +75,12 @@ export function Dialog({ title, onClose, dismissable, children }: Props) {
           ]}
         >
           {dismissable && (
-            <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={(event) => isStrayTap(event) || requestClose()}
+              style={StyleSheet.absoluteFill}
+            />
           )}
           <View style={[styles.panel, isSheet ? { paddingBottom: insets.bottom } : styles.box]}>
             <Scroll contentContainerStyle={[styles.content, !isSheet && styles.roomy]}>

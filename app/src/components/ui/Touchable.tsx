@@ -7,16 +7,19 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { isStrayTap } from './isStrayTap';
 
 type Props = Omit<PressableProps, 'style' | 'onPress'> & {
   style?: StyleProp<ViewStyle>;
   onPress?: () => void;
+  /** A double tap presses it once. */
+  isOnce?: boolean;
 };
 
 const spaceBarRoles = ['checkbox', 'radio', 'switch', 'tab'];
 
 /** The base of everything pressable: a role, and a change under the finger or the pointer. */
-export function Touchable({ style, role = 'button', onPress, ...props }: Props) {
+export function Touchable({ style, role = 'button', onPress, isOnce, ...props }: Props) {
   // react-native-web gives the space bar to buttons only.
   const onKeyDown = (event: KeyboardEvent) => {
     if (event.key !== ' ' || props.disabled) return;
@@ -26,7 +29,7 @@ export function Touchable({ style, role = 'button', onPress, ...props }: Props) 
   return (
     <Pressable
       role={role}
-      onPress={onPress && (() => onPress())}
+      onPress={onPress && ((event) => isStrayTap(event, { isOnce }) || onPress())}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         style,
         hovered && styles.hovered,

@@ -1,0 +1,30 @@
+import { Platform, type GestureResponderEvent } from 'react-native';
+
+const doubleTapMs = 350;
+const doubleTapPoints = 24;
+
+let last: { control: unknown; x: number; y: number; atMs: number } | undefined;
+
+/**
+ * True for the second half of a double tap that lands on another control than the first half did. The first half
+ * brought that control up, so nobody has read it yet: Continue would go on to Confirm, and Review to Refund.
+ * With `isOnce`, it is true on the same control too.
+ */
+export function isStrayTap(event: GestureResponderEvent | undefined, { isOnce = false } = {}) {
+  // A key or a screen reader presses at no place.
+  if (!event?.nativeEvent?.pageX) return false;
+  const {
+    pageX: x,
+    pageY: y,
+    timestamp: atMs,
+    detail,
+  } = event.nativeEvent as typeof event.nativeEvent & {
+    detail?: number;
+  };
+  const before = last;
+  last = { control: event.currentTarget, x, y, atMs };
+  if (!before || (before.control === last.control && !isOnce)) return false;
+  // A browser counts clicks by the user's own setting.
+  if (Platform.OS === 'web') return Number(detail) > 1;
+  return atMs - before.atMs < doubleTapMs && Math.hypot(x - before.x, y - before.y) < doubleTapPoints;
+}
