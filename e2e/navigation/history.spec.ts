@@ -21,7 +21,7 @@ test("the browser's Back, Forward and reload follow the screens", async ({ page,
   await expect(page).toHaveURL(`/orders/${order.id}`);
 });
 
-test('leaving a changed form asks first, by Back or by a tab', async ({ page, api, signIn }) => {
+test('leaving a changed form asks first, by a tab, a reload or Back', async ({ page, api, signIn }) => {
   await signIn(await api.signUp(), '/support/new');
   await page.getByLabel('Subject').fill('Half a thought');
 
@@ -29,9 +29,34 @@ test('leaving a changed form asks first, by Back or by a tab', async ({ page, ap
   await agree(page, 'Keep editing');
   await expect(page.getByLabel('Subject')).toHaveValue('Half a thought');
 
+  const browserQuestion = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await browserQuestion).dismiss();
+  await expect(page.getByLabel('Subject')).toHaveValue('Half a thought');
+
   await button(page, 'Back').click();
   await agree(page, 'Discard');
   await expect(page).toHaveURL('/support');
+});
+
+test("no question or dialog stays over the screen that the browser's Back shows", async ({
+  page,
+  api,
+  signIn,
+}) => {
+  await signIn(await api.signIn('agent'), '/office/orders');
+  await page.getByRole('tab', { name: 'Board' }).click();
+  await button(page, 'Rain out this day').click();
+  await page.getByRole('dialog').waitFor();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await signIn(await api.signUp(), '/account');
+  await button(page, /^Delete account/).click();
+  await button(page, 'Delete my account').click();
+  await page.getByRole('dialog').waitFor();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test("another role's address, or none at all, opens the first tab", async ({ page, api, signIn }) => {
@@ -60,7 +85,7 @@ test('a save that ends after its screen was left closes no other', async ({ page
   await page.getByLabel('Name').fill('Pat Slow');
   await button(page, 'Save').click();
   await button(page, 'Back').click();
-  await page.getByRole('button', { name: /password/i }).click();
+  await button(page, 'Change password').click();
 
   slowLine.resolve();
   await expect(page.getByRole('status')).toContainText('Saved');
@@ -76,7 +101,7 @@ test('a refused form scrolls to a choice that was skipped', async ({ page, api, 
   await expect(page.getByRole('radiogroup').getByRole('alert')).toBeInViewport();
 });
 
-test('a list keeps its place while one of its rows is open', async ({ page, api, signIn }) => {
+test('a list keeps its place and its focus while one of its rows is open', async ({ page, api, signIn }) => {
   const pat = await api.aHomeowner();
   for (let count = 0; count < 16; count++) await api.anOrder(pat);
   await signIn(pat, '/orders');
@@ -89,8 +114,9 @@ test('a list keeps its place while one of its rows is open', async ({ page, api,
   await expect(row).toBeInViewport({ ratio: 1 });
   const place = await row.boundingBox();
 
-  await row.click();
-  await button(page, 'Back').click();
-  await expect(row).toBeVisible();
+  await row.press('Enter');
+  await button(page, 'Get help').waitFor();
+  await button(page, 'Back').press('Enter');
+  await expect(row).toBeFocused();
   expect(await row.boundingBox()).toEqual(place);
 });

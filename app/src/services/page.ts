@@ -3,5 +3,7 @@ export const page = {
   setTitle(_title: string) {},
   setLanguage(_language: string) {},
   keepForOffline() {},
+  askBeforeUnload: (_hasChanges: () => boolean) => () => {},
+  noteKeyboardFocus: () => () => {},
   fontScale: undefined as number | undefined,
 };

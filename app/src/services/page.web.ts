@@ -9,6 +9,22 @@ export const page = {
     // A browser offers service workers to https and loopback only, and may refuse them there.
     if (!__DEV__) navigator.serviceWorker?.register('/sw.js').catch(() => undefined);
   },
+  /** Has the browser ask before a reload or a closed tab loses changes. Returns what stops it. */
+  askBeforeUnload(hasChanges: () => boolean) {
+    const ask = (event: Event) => hasChanges() && event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  },
+  /** Returns what gives the focus back to the control that has it now, unless another has taken it by then. */
+  noteKeyboardFocus() {
+    const control = document.querySelector<HTMLElement>(':focus-visible:not(input, textarea)');
+    return () => {
+      if (control)
+        requestAnimationFrame(() => {
+          if (document.activeElement === document.body) control.focus({ preventScroll: true });
+        });
+    };
+  },
   /** react-native-web always reports 1, whatever the browser's font size. */
   fontScale: parseFloat(getComputedStyle(document.documentElement).fontSize) / 16,
 };

@@ -7,6 +7,7 @@ import { ActingForContext } from '../../providers/session/useActingFor';
 import { isTab, type ScreenEntry } from '../../types/screens';
 import { lyingBehind } from '../ui/lyingBehind';
 import { ScreenContext } from '../ui/ScreenContext';
+import { useFocusReturn } from '../ui/useFocusReturn';
 import { CrashBoundary } from './CrashBoundary';
 
 /** Wraps a screen in what it needs to know: whether it is in view, whom it acts for, and the way back. */
@@ -21,6 +22,7 @@ export function screenComponentFor(screen: ScreenEntry) {
       [back],
     );
     const isFocused = useIsFocused();
+    useFocusReturn(!isFocused);
     // Deferred, so that starting and stopping a screen's polling comes after the frame that shows the change.
     const isInView = useDeferredValue(isFocused, false);
     const customerId = screen.path.includes(':customerId') ? params?.customerId : undefined;

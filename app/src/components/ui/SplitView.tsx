@@ -5,6 +5,7 @@ import { makeStyles } from '../../providers/theme/makeStyles';
 import { useLayout } from '../../providers/theme/useLayout';
 import { lyingBehind } from './lyingBehind';
 import { ScreenContext } from './ScreenContext';
+import { useFocusReturn } from './useFocusReturn';
 
 type Props = {
   list: ReactNode;
@@ -27,6 +28,7 @@ export function SplitView({ list, detail, placeholder, onClose, listWidth = 380 
   const isInView = use(InViewContext);
   const isSplit = width / fontScale >= minWidth;
   const isCovered = !isSplit && Boolean(detail);
+  useFocusReturn(isCovered);
   return (
     <View style={styles.frame}>
       <View

@@ -1,4 +1,5 @@
-import { createContext, use } from 'react';
+import { createContext, use, useCallback, useEffect, useRef } from 'react';
+import { useIsInView } from '../navigation/useIsInView';
 
 export type Question = {
   title: string;
@@ -8,9 +9,19 @@ export type Question = {
   danger?: boolean;
 };
 
-export const ConfirmContext = createContext<(question: Question) => Promise<boolean>>(() =>
-  Promise.resolve(false),
-);
+/** Shows a question, and returns what takes it down again. */
+export type Ask = (question: Question, onAnswer: (isYes: boolean) => void) => () => void;
 
-/** Asks before something that cannot be undone, and resolves to the answer. */
-export const useConfirm = () => use(ConfirmContext);
+export const ConfirmContext = createContext<Ask>(() => () => {});
+
+/** Asks before something that cannot be undone, and resolves to the answer: no, if the asker leaves the view first. */
+export function useConfirm() {
+  const ask = use(ConfirmContext);
+  const isInView = useIsInView();
+  const withdraw = useRef<() => void>(undefined);
+  useEffect(() => (isInView ? () => withdraw.current?.() : undefined), [isInView]);
+  return useCallback(
+    (question: Question) => new Promise<boolean>((resolve) => (withdraw.current = ask(question, resolve))),
+    [ask],
+  );
+}

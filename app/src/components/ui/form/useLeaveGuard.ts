@@ -1,9 +1,10 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent } from 'react';
 import { useConfirm } from '../../../providers/feedback/useConfirm';
+import { page } from '../../../services/page';
 import { ChangeChecksContext, useDiscardQuestion } from './unsavedChanges';
 
-/** Asks before the dialog or screen around it closes on changes that are not saved. */
+/** Asks before the dialog, screen or browser tab around it closes on changes that are not saved. */
 export function useLeaveGuard(hasChanges: () => boolean) {
   const navigation = use(NavigationContext);
   const dialogChecks = use(ChangeChecksContext);
@@ -14,6 +15,7 @@ export function useLeaveGuard(hasChanges: () => boolean) {
   useEffect(() => {
     const check = () => hasChangesNow();
     dialogChecks?.add(check);
+    const stopAsking = page.askBeforeUnload(check);
     const stopListening = navigation?.addListener('beforeRemove', (event) => {
       if (!check()) return;
       event.preventDefault();
@@ -21,6 +23,7 @@ export function useLeaveGuard(hasChanges: () => boolean) {
     });
     return () => {
       dialogChecks?.delete(check);
+      stopAsking();
       stopListening?.();
     };
   }, [navigation, dialogChecks, confirm, question]);
