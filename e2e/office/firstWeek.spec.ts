@@ -74,7 +74,11 @@ test("an owner's first week, from an empty database", async ({ page, api, demo, 
     await press(/^Set your prices/);
     for (const [size, price] of Object.entries({ Small: '30', Medium: '$45', Large: '65.00' }))
       await fill(`Mowing, ${size}: price`, price);
+    await fill('Mowing, Large: minutes', '1,000');
+    await press('Save prices');
+    await sees(/600/);
     await fill('Mowing, Small: minutes', '25');
+    await fill('Mowing, Large: minutes', '55');
     await press('Save prices');
 
     await press(/^Add a tax rate/);
