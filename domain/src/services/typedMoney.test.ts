@@ -19,7 +19,7 @@ it.each([
 
 it.each([
   ['12.505', /two decimals/],
-  ['1,200', /two decimals/],
+  ['1,200', /two decimals.*leave out the comma/],
   ['', /like 12.50/],
   ['-5', /like 12.50/],
   ['1e3', /like 12.50/],

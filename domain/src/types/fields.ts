@@ -43,11 +43,14 @@ export const emailSchema = z
     ),
   );
 
-/** Any way of writing a US number, kept as `+15125550123`. */
+/** Any way of writing a US number, kept as `+15125550123`. One copied from contacts brings invisible direction marks. */
 export const phoneSchema = z
   .string()
   .max(30)
-  .overwrite((typed) => `+1${typed.replace(/[\s().+\-–]/g, '').replace(/^1/, '')}`)
+  .overwrite(
+    (typed) =>
+      `+1${typed.replace(/[\s().+\-\u200e-\u2015\u202a-\u202e\u2066-\u2069]/g, '').replace(/^1/, '')}`,
+  )
   .regex(
     /^\+1[2-9]\d{9}$/,
     problem({ en: 'Enter a 10-digit US phone number', es: 'Escribe un teléfono de EE. UU. de 10 dígitos' }),
