@@ -10,6 +10,7 @@ import { useOrdersText } from '../../providers/language/translations/useOrdersTe
 import { useNav } from '../../providers/navigation/useNav';
 import { useUser } from '../../providers/session/useUser';
 import { PhotoGallery } from '../photos/PhotoGallery';
+import { AfterFirstFrame } from '../ui/AfterFirstFrame';
 import { ListItem } from '../ui/ListItem';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
@@ -65,14 +66,18 @@ function Detail({ order, onRefresh }: { order: OrderDetail; onRefresh: () => unk
       )}
       <Section title={moneyText('price')}>
         <PriceLines order={order} />
-        <OrderPayments order={order} />
-        {order.payments.some(wasCaptured) && (
-          <ListItem icon={ReceiptText} title={t('receipt')} onPress={() => nav.to('Receipt', { id })} />
-        )}
+        <AfterFirstFrame>
+          <OrderPayments order={order} />
+          {order.payments.some(wasCaptured) && (
+            <ListItem icon={ReceiptText} title={t('receipt')} onPress={() => nav.to('Receipt', { id })} />
+          )}
+        </AfterFirstFrame>
       </Section>
-      <Section title={t('history')}>
-        <OrderHistory order={order} />
-      </Section>
+      <AfterFirstFrame>
+        <Section title={t('history')}>
+          <OrderHistory order={order} />
+        </Section>
+      </AfterFirstFrame>
     </Screen>
   );
 }

@@ -41,8 +41,9 @@ export function useNav() {
     const isOnTop = () => root?.getRootState()?.routes.at(-1)?.key === routeKey;
 
     function showTab(screen: string, params?: object) {
+      if (!isOnTabs()) root?.dispatch(StackActions.popToTop());
       const target = root?.getRootState()?.routes[0]?.state?.key;
-      // An action that goes by way of the stack draws both navigators twice.
+      // The single action draws both navigators twice. It is for a form that asks before it closes, and then resends it.
       if (target && isOnTabs()) root?.dispatch({ ...CommonActions.navigate(screen, params), target });
       else root?.dispatch(CommonActions.navigate(tabsRoute, { screen, params }, { pop: true }));
     }
