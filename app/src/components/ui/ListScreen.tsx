@@ -27,6 +27,9 @@ type Props<T> = FrameProps & {
   empty: ReactNode;
 };
 
+// By default a list opens two rows at a time, and is laid out again after each pair.
+const windowfulAtOnce = { initialDrawBatchSize: 10 };
+
 const idOf = (item: unknown) => (item as { id: string }).id;
 
 export function ListScreen<T>({
@@ -66,6 +69,7 @@ export function ListScreen<T>({
         }
         onEndReached={() => hasMore && !query.isFetchingNextPage && query.fetchNextPage?.()}
         onEndReachedThreshold={2}
+        overrideProps={windowfulAtOnce}
         // New rows come at the top, where they should be seen rather than scrolled past.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import type { Tone } from '../../providers/theme/tokens';
@@ -17,7 +17,14 @@ type Props = TextProps & {
 
 const headingLevels: Partial<Record<TextVariant, number>> = { title: 1, heading: 2 };
 
-export function Text({ variant = 'body', tone = 'text', align, live, style, ...props }: Props) {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'text',
+  align,
+  live,
+  style,
+  ...props
+}: Props) {
   const tones = useTones();
   const variants = useLayout().isLargeText ? restrained : regular;
   const level = headingLevels[variant];
@@ -32,7 +39,7 @@ export function Text({ variant = 'body', tone = 'text', align, live, style, ...p
       {live && Platform.OS === 'ios' && <Announcement>{props.children}</Announcement>}
     </>
   );
-}
+});
 
 /** iOS has no live regions. */
 function Announcement({ children }: { children: ReactNode }) {
