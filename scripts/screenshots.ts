@@ -23,6 +23,8 @@ const cornerPx = 36;
 
 const demo = await startDemo({ seeded: true });
 const api = new DemoApi(demo.url);
+// A new demo has yet to fetch its forecasts.
+await api.advanceClock(0);
 await using browser = await chromium.launch({ executablePath: findChromium(), args: loopbackOnlyArgs });
 
 async function openAs(role: Role, path: string, device: BrowserContextOptions) {
