@@ -1,8 +1,5 @@
 import type { Address } from '@lawn/domain/types/address';
 
-/** Joins the parts that there are, with a dot between. */
-export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
-
 export const addressLine = ({
   line1,
   line2,

@@ -11,6 +11,7 @@ import { useNav } from '../../providers/navigation/useNav';
 import { useUser } from '../../providers/session/useUser';
 import { PhotoGallery } from '../photos/PhotoGallery';
 import { AfterFirstFrame } from '../ui/AfterFirstFrame';
+import { dotted } from '../ui/dotted';
 import { ListItem } from '../ui/ListItem';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
@@ -41,9 +42,7 @@ function Detail({ order, onRefresh }: { order: OrderDetail; onRefresh: () => unk
     <Screen
       title={headline}
       accessory={<StatusChip status={status} />}
-      subtitle={[order.address && streetOf(order.address), t('number', { number: order.number })]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={dotted(order.address && streetOf(order.address), t('number', { number: order.number }))}
       footer={<OrderFooter order={order} />}
       onRefresh={onRefresh}
     >

@@ -8,6 +8,7 @@ import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { useServiceNames } from '../booking/useServiceNames';
 import { Card } from '../ui/Card';
+import { dotted } from '../ui/dotted';
 import { Chip } from '../ui/Chip';
 import { Note } from '../ui/Note';
 import { Row } from '../ui/Row';
@@ -42,9 +43,7 @@ export const OrderRow = memo(function OrderRow({ order }: { order: Order }) {
       </Row>
       <Text>{namesOf(order.services)}</Text>
       <Row stacks justify="between" align="start">
-        <Note>
-          {[order.address?.line1, t('number', { number: order.number })].filter(Boolean).join(' · ')}
-        </Note>
+        <Note>{dotted(order.address?.line1, t('number', { number: order.number }))}</Note>
         {status !== 'cancelled' && (
           <Text variant="label" style={{ flexShrink: 0 }}>
             {formats.money(order.billedTotalCents ?? order.totalCents)}

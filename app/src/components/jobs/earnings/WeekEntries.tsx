@@ -6,6 +6,7 @@ import { useFormats } from '../../../providers/language/useFormats';
 import { useNav } from '../../../providers/navigation/useNav';
 import { useEarningsDetail } from '../../../providers/queries/useEarnings';
 import { ListGroup } from '../../ui/ListGroup';
+import { dotted } from '../../ui/dotted';
 import { ListItem } from '../../ui/ListItem';
 import { QueryView } from '../../ui/QueryView';
 import { Section } from '../../ui/Section';
@@ -36,7 +37,7 @@ function DayEntries({ day, entries }: { day: Day; entries: EarningsEntry[] }) {
               key={entry.id}
               title={{ job: summaryOf(entry), tip: t('tip'), tip_refund: t('tipRefund') }[entry.kind]}
               tone={entry.kind === 'job' ? undefined : entry.kind === 'tip' ? 'info' : 'danger'}
-              subtitle={about.filter(Boolean).join(' · ')}
+              subtitle={dotted(...about)}
               trailing={formats.money(entry.amountCents)}
               onPress={() => nav.to('Job', { id: entry.orderId })}
             />

@@ -16,7 +16,7 @@ import { PinsNotice } from '../customers/PinsNotice';
 import { ClearFlagsButton } from '../orders/ClearFlagsButton';
 import { OrderPane } from '../orders/OrderPane';
 import { OrderRow } from '../orders/OrderRow';
-import { dotted } from '../phrases';
+import { dotted } from '../../ui/dotted';
 import { useChoose } from '../useChoose';
 
 function ReasonFilter({ flag }: { flag?: Flag }) {

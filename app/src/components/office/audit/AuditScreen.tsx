@@ -14,7 +14,7 @@ import { ListScreen } from '../../ui/ListScreen';
 import { Note } from '../../ui/Note';
 import { Segmented } from '../../ui/Segmented';
 import { Text } from '../../ui/Text';
-import { dotted } from '../phrases';
+import { dotted } from '../../ui/dotted';
 import { joinImports } from './joinImports';
 import { useAuditDetails } from './useAuditDetails';
 

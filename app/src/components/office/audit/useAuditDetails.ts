@@ -6,7 +6,7 @@ import { useAuditText } from '../../../providers/language/translations/useAuditT
 import { useDomainText } from '../../../providers/language/translations/useDomainText';
 import { useFlagsText } from '../../../providers/language/translations/useFlagsText';
 import { useTeamText } from '../../../providers/language/translations/useTeamText';
-import { dotted } from '../phrases';
+import { dotted } from '../../ui/dotted';
 import { taxPlaceName } from '../prices/taxPlaceName';
 import { useOfficeFormats } from '../useOfficeFormats';
 

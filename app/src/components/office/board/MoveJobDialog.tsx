@@ -21,7 +21,7 @@ import { Row } from '../../ui/Row';
 import { Segment } from '../../ui/Segment';
 import { Select } from '../../ui/Select';
 import { Text } from '../../ui/Text';
-import { dotted } from '../phrases';
+import { dotted } from '../../ui/dotted';
 import { DayTile } from './DayTile';
 
 /** A longer list is searched in a dialog of its own. */

@@ -11,7 +11,7 @@ import { SubmitButton } from '../../ui/form/SubmitButton';
 import { ListItem } from '../../ui/ListItem';
 import { QueryView } from '../../ui/QueryView';
 import { Text } from '../../ui/Text';
-import { dotted } from '../phrases';
+import { dotted } from '../../ui/dotted';
 import { ShortList } from '../ShortList';
 
 function Preview({ jobs, customerCount }: RainOutSummary) {

@@ -16,7 +16,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { dotted } from '../phrases';
+import { dotted } from '../../ui/dotted';
 import { StopRow } from './StopRow';
 
 type Props = {

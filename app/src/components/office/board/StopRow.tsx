@@ -6,7 +6,7 @@ import { Chip } from '../../ui/Chip';
 import { ListItem } from '../../ui/ListItem';
 import { StatusChip } from '../../ui/StatusChip';
 import { flagTone } from '../orders/flagTone';
-import { dotted } from '../phrases';
+import { dotted } from '../../ui/dotted';
 import { troubleOf } from './stopsInTrouble';
 
 type Props = { stop: BoardStop; number?: number; onPress: () => void };

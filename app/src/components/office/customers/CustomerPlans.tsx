@@ -11,7 +11,7 @@ import { ListGroup } from '../../ui/ListGroup';
 import { ListItem } from '../../ui/ListItem';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
-import { dotted } from '../phrases';
+import { dotted } from '../../ui/dotted';
 
 function PlanChip({ plan }: { plan: Plan }) {
   const t = useCustomersText();

@@ -14,7 +14,8 @@ import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { DialogButton } from '../DialogButton';
-import { addressLine, dotted } from '../phrases';
+import { dotted } from '../../ui/dotted';
+import { addressLine } from '../phrases';
 import { OwnPricesDialog } from './OwnPricesDialog';
 
 function YardCard({ yard }: { yard: Yard }) {

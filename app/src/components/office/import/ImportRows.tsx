@@ -8,7 +8,8 @@ import { ListItem } from '../../ui/ListItem';
 import { Note } from '../../ui/Note';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { addressLine, dotted } from '../phrases';
+import { dotted } from '../../ui/dotted';
+import { addressLine } from '../phrases';
 import { ShortList } from '../ShortList';
 
 function RowAsRead({ row }: { row: ImportRow }) {

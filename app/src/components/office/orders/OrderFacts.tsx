@@ -6,12 +6,14 @@ import { useFormats } from '../../../providers/language/useFormats';
 import { useServiceNames } from '../../booking/useServiceNames';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
+import { Note } from '../../ui/Note';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { ValueRow } from '../../ui/ValueRow';
-import { addressLine, dotted } from '../phrases';
+import { dotted } from '../../ui/dotted';
+import { addressLine } from '../phrases';
 
-function Note({ label, text }: { label: string; text?: string | null }) {
+function Remark({ label, text }: { label: string; text?: string | null }) {
   return (
     <Stack gap={2}>
       <Text variant="label" tone="muted">
@@ -35,14 +37,14 @@ export function OrderFacts({ order }: { order: OrderDetail }) {
     <Card>
       <Stack gap={2}>
         {address && <Text variant="strong">{addressLine(address)}</Text>}
-        <Text variant="caption" tone="muted">
+        <Note>
           {dotted(
             serviceNames(order.services),
             names(`size.${order.sizeTier}`),
             order.planId && t('planVisit'),
             yard?.hasDog && t('hasDog'),
           )}
-        </Text>
+        </Note>
       </Stack>
       <Divider />
       <ValueRow label={t('serviceBy')} value={formats.day(order.serviceByDate)} />
@@ -55,9 +57,9 @@ export function OrderFacts({ order }: { order: OrderDetail }) {
       {completedAt && <ValueRow label={t('finished')} value={formats.instant(completedAt, order.timeZone)} />}
       {(isJob || completedAt) && <ValueRow label={t('mower')} value={order.mowerFirstName ?? t('notYet')} />}
       {hasNotes && <Divider />}
-      {yard?.gateNotes ? <Note label={t('gateNotes')} text={yard.gateNotes} /> : null}
-      {order.completionNote ? <Note label={t('mowerNote')} text={order.completionNote} /> : null}
-      {rating && <Note label={t('rating', { count: rating.stars })} text={rating.comment} />}
+      {yard?.gateNotes ? <Remark label={t('gateNotes')} text={yard.gateNotes} /> : null}
+      {order.completionNote ? <Remark label={t('mowerNote')} text={order.completionNote} /> : null}
+      {rating && <Remark label={t('rating', { count: rating.stars })} text={rating.comment} />}
     </Card>
   );
 }

@@ -11,7 +11,7 @@ import { ListItem } from '../../ui/ListItem';
 import { Note } from '../../ui/Note';
 import { Row } from '../../ui/Row';
 import { StatusChip } from '../../ui/StatusChip';
-import { dotted } from '../phrases';
+import { dotted } from '../../ui/dotted';
 import { flagTone } from './flagTone';
 
 type Props = {

@@ -11,7 +11,7 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { dotted } from '../phrases';
+import { dotted } from '../../ui/dotted';
 
 type Props = {
   order: OrderDetail;

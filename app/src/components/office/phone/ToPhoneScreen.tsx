@@ -14,7 +14,7 @@ import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { CallButton } from '../customers/CallButton';
-import { dotted } from '../phrases';
+import { dotted } from '../../ui/dotted';
 
 type Callee = PhoneCall['customer'] & { news: PhoneCall[] };
 

@@ -7,7 +7,7 @@ import { useColors } from '../../../providers/theme/useColors';
 import { Button } from '../../ui/Button';
 import { BarList } from '../../ui/chart/BarList';
 import type { Series } from '../../ui/chart/Legend';
-import { dotted } from '../phrases';
+import { dotted } from '../../ui/dotted';
 import { ReportCard } from './ReportCard';
 
 type Bar = { figure: string; note: string; values: number[] };

@@ -11,7 +11,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ListItem } from '../../ui/ListItem';
 import { ListScreen } from '../../ui/ListScreen';
 import { SplitView } from '../../ui/SplitView';
-import { dotted } from '../phrases';
+import { dotted } from '../../ui/dotted';
 import { useOfficeFormats } from '../useOfficeFormats';
 import { InviteMowerDialog } from './InviteMowerDialog';
 import { MowerChip } from './MowerChip';

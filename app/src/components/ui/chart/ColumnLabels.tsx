@@ -2,7 +2,7 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
 import { space } from '../../../providers/theme/tokens';
 import { useLayout } from '../../../providers/theme/useLayout';
-import { Text } from '../Text';
+import { Note } from '../Note';
 import type { Column } from './Columns';
 
 const labelWidth = 64;
@@ -29,15 +29,9 @@ export function ColumnLabels({ columns }: { columns: Column[] }) {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {labelled.map(({ key, label }) => (
-        <Text
-          key={key}
-          variant="caption"
-          tone="muted"
-          align={perLabel === 1 ? 'center' : 'left'}
-          style={place}
-        >
+        <Note key={key} align={perLabel === 1 ? 'center' : 'left'} style={place}>
           {label}
-        </Text>
+        </Note>
       ))}
     </View>
   );
