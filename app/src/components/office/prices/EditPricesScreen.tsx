@@ -46,6 +46,7 @@ function ServiceFields({ serviceCode }: { serviceCode: ServiceCode }) {
               </Stack>
               <Stack grow style={{ flexGrow: 2 }}>
                 <FormNumber
+                  mostDecimals={0}
                   name={`${cell}.minutes`}
                   label={t('minutes')}
                   aria-label={t('minutesOf', { service, size })}

@@ -30,10 +30,6 @@ const percentSchema = z
       en: 'Enter a percentage up to 30, like 8.25',
       es: 'Escribe un porcentaje de hasta 30, como 8.25',
     }),
-  )
-  .refine(
-    (percent) => Number(percent.toFixed(4)) === percent,
-    problem({ en: 'Use at most four decimals', es: 'Usa como máximo cuatro decimales' }),
   );
 
 const formSchema = taxPlaceSchema
@@ -90,6 +86,7 @@ export function TaxRateDialog({ rate, onClose }: { rate?: TaxRate; onClose: () =
         <FormNumber
           startsFocused={Boolean(rate)}
           name="percent"
+          mostDecimals={4}
           label={t('rate')}
           hint={t('rateHint')}
           suffix="%"

@@ -11,13 +11,17 @@ import { FormText } from '../../ui/form/FormText';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { WeekdayPicker } from '../../ui/WeekdayPicker';
 
+// Text that its field refused must not become a number by being multiplied.
+const scaled = (value: unknown, factor: number) =>
+  typeof value === 'number' ? Math.round(value * factor) : NaN;
+
 /** The fields are named as the server names them, so that its errors land on them, but hold hours and percent. */
 const toChange = (values: FormValues) => ({
   name: values.name ?? '',
   phone: values.phone ?? null,
   weekdays: values.weekdays ?? [],
-  minutesPerDay: Math.round((values.minutesPerDay ?? NaN) * 60),
-  payShareBasisPoints: Math.round((values.payShareBasisPoints ?? NaN) * 100),
+  minutesPerDay: scaled(values.minutesPerDay, 60),
+  payShareBasisPoints: scaled(values.payShareBasisPoints, 100),
 });
 
 export function EditMowerDialog({ mower, onClose }: { mower: Mower; onClose: () => void }) {
@@ -42,8 +46,8 @@ export function EditMowerDialog({ mower, onClose }: { mower: Mower; onClose: () 
         <FormText name="name" kind="name" autoComplete="off" label={t('name')} />
         <FormText name="phone" kind="phone" autoComplete="off" label={t('phone')} />
         <FormField name="weekdays">{(field) => <WeekdayPicker {...field} label={t('weekdays')} />}</FormField>
-        <FormNumber name="minutesPerDay" label={t('hours')} hint={t('hoursHint')} />
-        <FormNumber name="payShareBasisPoints" label={t('share')} hint={t('shareHint')} />
+        <FormNumber name="minutesPerDay" mostDecimals={2} label={t('hours')} hint={t('hoursHint')} />
+        <FormNumber name="payShareBasisPoints" mostDecimals={2} label={t('share')} hint={t('shareHint')} />
         <SubmitButton label={common('save')} />
       </Form>
     </Dialog>

@@ -1,22 +1,10 @@
-import { z } from 'zod';
+import { typedNumberSchemas } from '@lawn/domain/services/typedNumber';
 import type { FormInputProps } from './FormInput';
 import { ParsedInput } from './ParsedInput';
 
-// Spanish keypads offer a comma for the decimal point, and people add the percent sign. But 1,000 is never 1.
-const typedNumberSchema = z
-  .string()
-  .transform((typed) =>
-    Number(
-      typed
-        .replace(/,(?=000)/, '')
-        .replace(',', '.')
-        .replace(/%\s*$/, '')
-        .trim() || NaN,
-    ),
-  )
-  .pipe(z.number());
+type Props = FormInputProps & { mostDecimals: keyof typeof typedNumberSchemas };
 
 /** Held as a number. Blank is null. */
-export function FormNumber(props: FormInputProps) {
-  return <ParsedInput kind="number" schema={typedNumberSchema} show={String} {...props} />;
+export function FormNumber({ mostDecimals, ...props }: Props) {
+  return <ParsedInput kind="number" schema={typedNumberSchemas[mostDecimals]} show={String} {...props} />;
 }

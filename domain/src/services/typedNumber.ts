@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { problem } from '../types/wording.ts';
+
+const notANumber = problem({ en: 'Enter a number, in digits', es: 'Escribe un número, en cifras' });
+const notWhole = problem({ en: 'Enter a whole number', es: 'Escribe un número entero' });
+const tooPrecise = {
+  2: problem({
+    en: 'Use at most two decimals, and no comma or point for thousands',
+    es: 'Usa como máximo dos decimales, sin coma ni punto para los miles',
+  }),
+  4: problem({ en: 'Use at most four decimals', es: 'Usa como máximo cuatro decimales' }),
+};
+
+const thousands = /^[1-9]\d{0,2}([., ]\d{3})+$/;
+
+const schemaWith = (mostDecimals: 0 | 2 | 4) =>
+  z.string().transform((typed, context) => {
+    const bare = typed.replace(/%\s*$/, '').trim();
+    if (mostDecimals === 0 && thousands.test(bare)) return Number(bare.replace(/\D/g, ''));
+    const [, whole = '', decimals = ''] = /^(\d*)(?:[.,](\d*))?$/.exec(bare) ?? [];
+    if (!whole && !decimals) context.addIssue(notANumber);
+    else if (mostDecimals === 0 && Number(decimals) > 0) context.addIssue(notWhole);
+    else if (mostDecimals !== 0 && decimals.length > mostDecimals) context.addIssue(tooPrecise[mostDecimals]);
+    return Number(`${whole}.${decimals}`);
+  });
+
+/**
+ * Numbers as people type them, by the decimals that a field takes. A comma or a point may mark decimals or
+ * thousands, so that is what tells `1,200` minutes from `8,875` percent. Where it cannot tell, it refuses.
+ */
+export const typedNumberSchemas = { 0: schemaWith(0), 2: schemaWith(2), 4: schemaWith(4) };
