@@ -16,7 +16,7 @@ ${theme ? '' : `@media (prefers-color-scheme: dark) { :root { ${dark} } }`}
 html { background: var(--background); -webkit-text-size-adjust: 100%; }
 body {
   color: var(--text); padding: 4px 0; overflow-wrap: anywhere; -webkit-tap-highlight-color: transparent;
-  font: 1rem/1.35 -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+  font: 1rem/1.35 -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Inter, Helvetica, Arial, sans-serif;
 }
 form, #fields, #unavailable { display: grid; grid-template-columns: minmax(0, 1fr); gap: 16px; }
 .pair { display: grid; gap: 16px 12px; grid-template-columns: repeat(auto-fit, minmax(min(8.5rem, 100%), 1fr)); }
