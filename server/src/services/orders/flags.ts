@@ -1,5 +1,5 @@
 import type { Flag } from '@lawn/domain/types/order';
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, inArray, isNull, not, sql } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 import { orderFlags } from '../../types/tables/orders.ts';
 import { prepared } from '../http/prepared.ts';
@@ -22,6 +22,23 @@ const deleteFlags = prepared('delete_flags', (db) =>
 export async function raiseFlag(db: Queryable, orderId: string, flag: Flag, now: Date) {
   if (happenings.includes(flag)) await clearFlags(db, orderId, [flag]);
   await db.insert(orderFlags).values({ orderId, flag, raisedAt: now }).onConflictDoNothing();
+}
+
+/** Flags a difference from the processor's records. One that an agent has dismissed stays so, but any other is news. */
+export async function raiseMismatch(db: Queryable, orderId: string, cause: string, now: Date) {
+  await db
+    .insert(orderFlags)
+    .values({ orderId, flag: 'processor_mismatch', raisedAt: now, causes: [cause] })
+    .onConflictDoUpdate({
+      target: [orderFlags.orderId, orderFlags.flag],
+      set: {
+        sequence: sql`excluded.sequence`,
+        raisedAt: now,
+        dismissedAt: null,
+        causes: sql`${orderFlags.causes} || excluded.causes`,
+      },
+      setWhere: not(arrayContains(orderFlags.causes, [cause])),
+    });
 }
 
 /** For flags whose cause has gone. */

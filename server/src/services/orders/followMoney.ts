@@ -7,14 +7,17 @@ import type { Money } from '../payments/money.ts';
 import { isAttended } from '../payments/sale.ts';
 import type { Step, StepResult } from '../payments/steps.ts';
 import { changeOrder, noticeJob, saveOrder, type OrderChange } from './changeOrder.ts';
-import { clearFlags, raiseFlag } from './flags.ts';
+import { clearFlags, raiseFlag, raiseMismatch } from './flags.ts';
 
 const dayMs = 86_400_000;
 
 /** Tells the customer and the agents what one call to the processor came to. */
 export async function followResult(tx: Tx, deps: Deps, order: OrderRow, step: Step, result: StepResult) {
   const now = deps.clock.now();
-  if (result.isMismatch) await raiseFlag(tx, order.id, 'processor_mismatch', now);
+  if (result.isMismatch) {
+    const attempt = ('refund' in step && step.refund) || step.payment;
+    await raiseMismatch(tx, order.id, `${step.kind} ${attempt.id}`, now);
+  }
   if (result.payment?.capturedAt) await deps.jobs.enqueue(tx, noticeJob(order, 'receipt'));
   if (result.payment?.problem === 'declined' && isAttended(step.payment)) {
     await noteAttempt(tx, now, failedCards, order.customerId);

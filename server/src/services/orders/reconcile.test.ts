@@ -4,6 +4,7 @@ import { ok, useTestServer } from '../../../test/useTestServer.ts';
 import { connectGateway } from '../../providers/braintree/connectGateway.ts';
 import { payments } from '../../types/tables/payments.ts';
 import { standInTransactions } from '../../types/tables/standIn.ts';
+import { dismissFlags } from './flags.ts';
 import { reconcile } from './reconcile.ts';
 
 const t = useTestServer({ replans: false });
@@ -89,6 +90,23 @@ describe('reconciling', () => {
       { ...difference, orderNumber: order.number, transactionId: expect.any(String) },
     ]);
     expect((await read(order)).flags).toContain('processor_mismatch');
+  });
+
+  test('flags a new difference after one was dismissed, and not that one again', async () => {
+    const compare = compareFromNow();
+    const order = await anOrder();
+    const refundThere = (amountCents) =>
+      t.deps.processor.refund({ reference: order.id, transactionId: order.transactionId, amountCents });
+    const flagsNow = () => compare().then(async () => (await read(order)).flags);
+    await t.advanceHours(24);
+    await refundThere(500);
+    expect(await flagsNow()).toEqual(['processor_mismatch']);
+    await dismissFlags(t.deps.db, order.id, ['processor_mismatch'], t.deps.clock.now());
+    await t.advanceHours(24);
+    expect(await flagsNow()).toEqual([]);
+    await refundThere(700);
+    expect(await flagsNow()).toEqual(['processor_mismatch']);
+    await t.advanceHours(0.01);
   });
 
   test('reports a sale that belongs to no order', async () => {

@@ -8,7 +8,7 @@ import { orders } from '../../types/tables/orders.ts';
 import { payments, refunds } from '../../types/tables/payments.ts';
 import { differenceOver } from '../payments/differences.ts';
 import { readMoney, type Money } from '../payments/money.ts';
-import { raiseFlag } from './flags.ts';
+import { raiseMismatch } from './flags.ts';
 
 type Difference = { transactionId: string; orderNumber: number | null; ours: string; theirs: string };
 
@@ -68,8 +68,10 @@ async function lookAgain({ db, processor, clock }: Deps, { transactionId, orderI
   if (!isDeepStrictEqual(order, await readOurSide(db, orderId))) return 'inProgress';
 
   const difference = differenceOver(transactionId, order?.money ?? noMoney, lookup.transactions[0]);
-  if (difference && order) await raiseFlag(db, order.id, 'processor_mismatch', clock.now());
-  return difference && { transactionId, orderNumber: order?.number ?? null, ...difference };
+  if (!difference) return null;
+  const { gist, ...sides } = difference;
+  if (order) await raiseMismatch(db, order.id, gist, clock.now());
+  return { transactionId, orderNumber: order?.number ?? null, ...sides };
 }
 
 /**

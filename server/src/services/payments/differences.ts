@@ -43,5 +43,7 @@ export function differenceOver(id: string, money: Money, transaction: Transactio
   return {
     ours: ours ?? 'no record',
     theirs: transaction ? `${theirs} (${transaction.status})` : 'no record',
+    /** The same while the transaction only settles. */
+    gist: [id, ours, theirs].join(),
   };
 }

@@ -167,6 +167,8 @@ export const orderFlags = pgTable(
     raisedAt: instant().notNull(),
     /** Set when an agent clears a flag whose cause may still hold, so that it is not raised again. */
     dismissedAt: instant(),
+    /** What it has been raised for, where a flag can have several causes. A new one undoes a dismissal. */
+    causes: text().array().notNull().default([]),
   },
   (t) => [
     primaryKey({ columns: [t.orderId, t.flag] }),

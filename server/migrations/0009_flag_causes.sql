@@ -1,0 +1,1 @@
+ALTER TABLE "order_flags" ADD COLUMN "causes" text[] DEFAULT '{}' NOT NULL;
