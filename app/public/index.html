@@ -27,6 +27,10 @@
         outline: 2px solid #1d4f91;
         outline-offset: 1px;
       }
+      /* A title takes the focus only so that reading goes on from there. */
+      :is(h1, h2):focus {
+        outline: none;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0f1511;

@@ -4,6 +4,5 @@ export const page = {
   setLanguage(_language: string) {},
   keepForOffline() {},
   askBeforeUnload: (_hasChanges: () => boolean) => () => {},
-  noteKeyboardFocus: () => () => {},
   fontScale: undefined as number | undefined,
 };

@@ -15,16 +15,6 @@ export const page = {
     window.addEventListener('beforeunload', ask);
     return () => window.removeEventListener('beforeunload', ask);
   },
-  /** Returns what gives the focus back to the control that has it now, unless another has taken it by then. */
-  noteKeyboardFocus() {
-    const control = document.querySelector<HTMLElement>(':focus-visible:not(input, textarea)');
-    return () => {
-      if (control)
-        requestAnimationFrame(() => {
-          if (document.activeElement === document.body) control.focus({ preventScroll: true });
-        });
-    };
-  },
   /** react-native-web always reports 1, whatever the browser's font size. */
   fontScale: parseFloat(getComputedStyle(document.documentElement).fontSize) / 16,
 };

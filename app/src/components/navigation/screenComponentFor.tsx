@@ -2,6 +2,7 @@ import { useIsFocused, useRoute } from '@react-navigation/native';
 import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InViewContext } from '../../providers/navigation/useIsInView';
+import { RouteHolder } from '../../providers/navigation/RouteHolder';
 import { useNav } from '../../providers/navigation/useNav';
 import { ActingForContext } from '../../providers/session/useActingFor';
 import { isTab, type ScreenEntry } from '../../types/screens';
@@ -32,7 +33,9 @@ export function screenComponentFor(screen: ScreenEntry) {
           <ScreenContext value={surroundings}>
             <View style={[styles.screen, !isFocused && lyingBehind]}>
               <CrashBoundary>
-                <Content />
+                <RouteHolder>
+                  <Content />
+                </RouteHolder>
               </CrashBoundary>
             </View>
           </ScreenContext>

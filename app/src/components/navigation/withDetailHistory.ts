@@ -24,7 +24,7 @@ export function withDetailHistory<Action extends NavigationAction>(
       if (next?.stale !== false || next.index !== state.index) return next;
       if (action.type === 'GO_BACK')
         return tabs.getStateForAction(next, CommonActions.setParams(noDetail) as Action, options);
-      if (action.type !== 'SET_PARAMS' || showsDetail(next) === showsDetail(state)) return next;
+      if (showsDetail(next) === showsDetail(state)) return next;
 
       // The tab stands twice in the history: once for its list, and once for the detail.
       const { history } = next;

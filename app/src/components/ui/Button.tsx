@@ -10,6 +10,7 @@ import { Icon, type IconSource } from './Icon';
 import { Note } from './Note';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useFocusReturn } from './useFocusReturn';
 
 export type ButtonProps = {
   label: string;
@@ -52,6 +53,7 @@ export function Button({
   const needsConnection = !useIsOnline() && writes === true;
   const isOff = disabled === true || needsConnection;
   const tone = isOff ? 'muted' : tones[variant];
+  useFocusReturn(busy === true);
   const note = needsConnection ? t('needsConnection') : hint;
   return (
     <View style={[styles.frame, use(InButtonRowContext) && styles.sharing]}>

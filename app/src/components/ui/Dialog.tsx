@@ -1,9 +1,9 @@
-import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
+import { useHeldRoute } from '../../providers/navigation/RouteHolder';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { space } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
@@ -18,6 +18,8 @@ import { Scroll } from './Scroll';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { ToastLayer } from './ToastLayer';
+import { useFocusReturn } from './useFocusReturn';
+import { useTitleFocus } from './useTitleFocus';
 import { useTurnToPresent } from './useTurnToPresent';
 
 type Props = {
@@ -32,6 +34,14 @@ const sheetBelowWidth = 600;
 // Without them, a dialog turns an iPhone upright.
 const orientations: ('portrait' | 'landscape')[] = ['portrait', 'landscape'];
 
+function DialogTitle({ title }: { title: string }) {
+  return (
+    <Text live variant="heading" style={useStyles().title} {...useTitleFocus({ isEager: true })}>
+      {title}
+    </Text>
+  );
+}
+
 /** Render it only while it is open. It is a sheet on a phone and a box in a wide window. */
 export function Dialog({ title, onClose, dismissable, children }: Props) {
   const t = useCommonText();
@@ -44,16 +54,23 @@ export function Dialog({ title, onClose, dismissable, children }: Props) {
   const [isAsking, setIsAsking] = useState(false);
   const question = useDiscardQuestion();
 
-  const requestClose = () => {
+  const askOrClose = () => {
     if (![...changeChecks].some((hasChanges) => hasChanges())) return onClose();
-    Keyboard.dismiss();
-    setIsAsking(!isAsking);
+    setIsAsking(true);
   };
+  // A browser's Back or a tapped notification may show something else, which this dialog must not stay over.
+  const comeBack = useHeldRoute(askOrClose);
+  const keepEditing = () => {
+    setIsAsking(false);
+    comeBack();
+  };
+  const requestClose = isAsking ? keepEditing : askOrClose;
 
-  // A browser's Back or a tapped notification may show another screen, which this dialog must not stay over.
-  const navigation = use(NavigationContext);
-  const onScreenLeft = useEffectEvent(() => isAsking || requestClose());
-  useEffect(() => navigation?.addListener('blur', () => onScreenLeft()), [navigation]);
+  useFocusReturn(true);
+  useFocusReturn(isAsking);
+  useEffect(() => {
+    if (isAsking) Keyboard.dismiss();
+  }, [isAsking]);
 
   return (
     <Modal
@@ -85,9 +102,7 @@ export function Dialog({ title, onClose, dismissable, children }: Props) {
           <View style={[styles.panel, isSheet ? { paddingBottom: insets.bottom } : styles.box]}>
             <Scroll contentContainerStyle={[styles.content, !isSheet && styles.roomy]}>
               <View style={styles.header}>
-                <Text live variant="heading" style={styles.title}>
-                  {isAsking ? question.title : title}
-                </Text>
+                <DialogTitle key={String(isAsking)} title={isAsking ? question.title : title} />
                 <IconButton icon={X} label={t('close')} tone="muted" onPress={requestClose} />
               </View>
               <InListGroupContext value={false}>
@@ -98,7 +113,7 @@ export function Dialog({ title, onClose, dismissable, children }: Props) {
                   {isAsking && (
                     <QuestionBody
                       question={question}
-                      onAnswer={(isYes) => (isYes ? onClose() : setIsAsking(false))}
+                      onAnswer={(isYes) => (isYes ? onClose() : keepEditing())}
                     />
                   )}
                 </InButtonRowContext>

@@ -9,6 +9,7 @@ import { Row } from './Row';
 import { ScreenContext } from './ScreenContext';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useTitleFocus } from './useTitleFocus';
 
 export type HeaderProps = {
   title: string;
@@ -32,12 +33,13 @@ export function BackLink({ onPress }: { onPress: () => void }) {
 export function ScreenHeader({ title, subtitle, accessory }: HeaderProps) {
   const { notice, pane } = use(ScreenContext);
   const { isWide } = useLayout();
+  const titleFocus = useTitleFocus({ isEager: pane === 'detail' });
   return (
     <>
       {notice}
       <View style={[styles.header, isWide && Boolean(accessory) && styles.roomy]}>
         <Row wrap justify="between" gap="sm" style={isWide && styles.spacedLines}>
-          <Text variant="title" {...(pane === 'detail' && { 'aria-level': 2 })}>
+          <Text variant="title" {...titleFocus} {...(pane === 'detail' && { 'aria-level': 2 })}>
             {title}
           </Text>
           {accessory ? (

@@ -1,7 +1,7 @@
 import { useLayoutEffect } from 'react';
-import { page } from '../../services/page';
+import { focus } from '../../services/focus';
 
-/** A browser drops the focus of a control that is covered. This gives it back to a keyboard user after. */
-export function useFocusReturn(isCovered: boolean) {
-  useLayoutEffect(() => (isCovered ? page.noteKeyboardFocus() : undefined), [isCovered]);
+/** A browser drops the focus of a control that is covered or disabled. This gives it back after. */
+export function useFocusReturn(isAway: boolean) {
+  useLayoutEffect(() => (isAway ? focus.note() : undefined), [isAway]);
 }

@@ -1,0 +1,35 @@
+const titles = ':is(h1, h2)[tabindex]';
+
+// Focusing forces a layout, and a browser takes the focus off a hidden control only as it draws.
+const afterFrame = (task: () => void) => requestAnimationFrame(() => setTimeout(task));
+
+const isOn = (selector: string) => document.activeElement?.matches(selector) ?? true;
+
+/** A control that is gone, hidden or disabled does not take it. */
+function focusFirstOf(...candidates: (HTMLElement | null)[]) {
+  for (const candidate of candidates) {
+    candidate?.focus({ preventScroll: true });
+    if (document.activeElement === candidate) return;
+  }
+}
+
+export const focus = {
+  /** Returns what gives the focus back to the control that has it now, or else to the topmost title. */
+  note() {
+    const control = document.querySelector<HTMLElement>(':focus');
+    return () =>
+      void afterFrame(() => {
+        if (isOn(`body, ${titles}`))
+          focusFirstOf(control, ...[...document.querySelectorAll<HTMLElement>(titles)].reverse());
+      });
+  },
+  /** Takes a focus that has fallen to the page, or if eager, any but a text field's. Returns what calls it off. */
+  toTitle(title: HTMLElement, isEager: boolean) {
+    const frame = afterFrame(() => {
+      // A page that has just loaded is read from its top.
+      if (navigator.userActivation?.hasBeenActive === false) return;
+      if (isEager ? !isOn('input, textarea') : isOn('body')) focusFirstOf(title);
+    });
+    return () => cancelAnimationFrame(frame);
+  },
+};
