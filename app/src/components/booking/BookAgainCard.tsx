@@ -5,7 +5,7 @@ import { useBookingText } from '../../providers/language/translations/useBooking
 import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { ListItem } from '../ui/ListItem';
-import { toBookingParams } from './bookingParams';
+import { startBooking } from './placedBookings';
 import { useServiceNames } from './useServiceNames';
 
 type Props = { order: Order; menu: MenuItem[]; rateBasisPoints: number };
@@ -23,7 +23,7 @@ export function BookAgainCard({ order, menu, rateBasisPoints }: Props) {
       icon={RotateCcw}
       title={t('again')}
       subtitle={`${namesOf(order.services)} · ${formats.money(totalCents)}`}
-      onPress={() => nav.to('BookReview', toBookingParams(order))}
+      onPress={() => nav.to('BookReview', startBooking(order))}
     />
   );
 }

@@ -49,7 +49,7 @@ function Review({ yard, services, priced, params }: Booking & { params: BookingP
   const cardChoice = useCardChoice(yard.timeZone);
   const { card } = cardChoice;
   const { totalCents, correctFrom } = useAgreedTotal(priced.totalCents);
-  const { place, isSending, order, failure } = usePlaceBooking(rhythm, correctFrom);
+  const { place, isSending, order, failure } = usePlaceBooking(params, correctFrom);
   const verdict = useSaleVerdict(order);
   const isChecking = order?.status === 'pending_payment';
   const confirm = () =>

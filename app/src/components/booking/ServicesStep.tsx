@@ -9,7 +9,7 @@ import { Button } from '../ui/Button';
 import { Note } from '../ui/Note';
 import { Screen } from '../ui/Screen';
 import type { BookableYard } from '../yards/yardFacts';
-import { toBookingParams } from './bookingParams';
+import { startBooking } from './placedBookings';
 import { ServicePicker, type SetServices } from './ServicePicker';
 import { TotalBar } from './TotalBar';
 
@@ -48,7 +48,7 @@ function ChosenTotal({ yard, menu }: Pick<Props, 'yard' | 'menu'>) {
   const { lines, taxCents, totalCents } = quote(menu, services, yard.rateBasisPoints);
   const proceed = () => {
     noteContinued();
-    nav.to('BookDate', toBookingParams({ yardId: yard.id, services: lines.map((line) => line.serviceCode) }));
+    nav.to('BookDate', startBooking({ yardId: yard.id, services: lines.map((line) => line.serviceCode) }));
   };
 
   const taxNote = taxCents > 0 ? t('includesTax', { amount: formats.money(taxCents) }) : undefined;

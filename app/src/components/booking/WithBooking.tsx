@@ -1,7 +1,8 @@
 import { menuFor, quote, type Quote } from '@lawn/domain/services/pricing';
 import type { ServiceCode } from '@lawn/domain/types/price';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
+import { useIsInView } from '../../providers/navigation/useIsInView';
 import { useNav } from '../../providers/navigation/useNav';
 import { usePrices } from '../../providers/queries/usePrices';
 import { useYards } from '../../providers/queries/useYards';
@@ -11,6 +12,7 @@ import { QueryPlaceholder } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { isBookable, type BookableYard } from '../yards/yardFacts';
 import { servicesIn } from './bookingParams';
+import { isPlaced } from './placedBookings';
 
 export type Booking = { yard: BookableYard; services: ServiceCode[]; priced: Quote };
 
@@ -22,6 +24,16 @@ export function WithBooking({ title, params, children }: Props) {
   const nav = useNav();
   const yards = useYards();
   const prices = usePrices();
+  const startAgain = () => (nav.has('Book') ? nav.to('Book') : nav.backTo('BookYard'));
+
+  const [isSpent] = useState(() => isPlaced(params));
+  const isInView = useIsInView();
+  const leave = useEffectEvent(startAgain);
+  useEffect(() => {
+    if (isSpent && isInView) leave();
+  }, [isSpent, isInView]);
+
+  if (isSpent) return null;
   if (!yards.data || !prices.data)
     return (
       <Screen title={title}>
@@ -41,10 +53,7 @@ export function WithBooking({ title, params, children }: Props) {
         art="yard"
         title={t(yard?.rateBasisPoints === null ? 'notServed' : 'staleTitle')}
         message={t('staleMessage')}
-        action={{
-          label: t('startAgain'),
-          onPress: () => (nav.has('Book') ? nav.to('Book') : nav.backTo('BookYard')),
-        }}
+        action={{ label: t('startAgain'), onPress: startAgain }}
       />
     </Screen>
   );

@@ -1,17 +1,10 @@
 import { isInWindow } from '@lawn/domain/services/serviceWindow';
 import { daySchema } from '@lawn/domain/types/fields';
-import { serviceCodeSchema, type ServiceCode } from '@lawn/domain/types/price';
+import { serviceCodeSchema } from '@lawn/domain/types/price';
 import type { BookingParams } from '../../types/routes';
 
 /** Zero weeks is a single visit. */
 export type Rhythm = 0 | 1 | 2;
-
-type Choices = { yardId: string; services: ServiceCode[] };
-
-export const toBookingParams = ({ yardId, services }: Choices): BookingParams => ({
-  yardId,
-  services: services.join('-'),
-});
 
 export const servicesIn = (params: Partial<BookingParams>) =>
   serviceCodeSchema.options.filter((code) => params.services?.split('-').includes(code));

@@ -7,15 +7,18 @@ import { useNav } from '../../providers/navigation/useNav';
 import { useConfirmOrder, useOrder, useOrderAction } from '../../providers/queries/useOrders';
 import { useCreatePlan } from '../../providers/queries/usePlans';
 import { isApiFailure, type ApiFailure } from '../../types/apiFailure';
-import type { Rhythm } from './bookingParams';
+import type { BookingParams } from '../../types/routes';
 import { besideError } from './besideError';
+import { rhythmIn } from './bookingParams';
+import { notePlaced } from './placedBookings';
 
 /**
  * Confirms a booking and follows it to its end. After a decline the next try pays the same order, and while the
  * processor's answer is unknown the order is watched until it has one.
  */
-export function usePlaceBooking(rhythm: Rhythm, onFailure: (failure: ApiFailure) => void) {
+export function usePlaceBooking(params: BookingParams, onFailure: (failure: ApiFailure) => void) {
   const t = useBookingText();
+  const rhythm = rhythmIn(params);
   const nav = useNav();
   const toast = useToast();
   const isInView = useIsInView();
@@ -30,6 +33,7 @@ export function usePlaceBooking(rhythm: Rhythm, onFailure: (failure: ApiFailure)
 
   const finish = (orderId: string | null | undefined) => {
     isTaken.current = true;
+    notePlaced(params);
     toast(t('booked'));
     if (orderId) nav.open('OrderDetail', { id: orderId });
     else nav.open('Plans');

@@ -33,13 +33,17 @@ function MenuItem({
   );
 }
 
+// A role's screens never change, so their hooks are always called in the same order.
+const useTotalCount = (screens: ScreenEntry[]) =>
+  screens.reduce((total, screen) => total + (screen.useCount?.() ?? 0), 0);
+
 /** The sidebar on a phone: the busiest sections as tabs, and the rest behind Menu. */
 export function OfficeMenu({ tabs, current }: TabsProps) {
   const t = useNavigationText();
   const nav = useNav();
   const [isOpen, setIsOpen] = useState(false);
   const others = tabs.slice(tabsInBar);
-  const useCount = others.find((screen) => screen.useCount)?.useCount ?? useNoCount;
+  const count = useTotalCount(others);
   const open = ({ tab }: ScreenEntry) => {
     setIsOpen(false);
     nav.to(tab);
@@ -50,7 +54,7 @@ export function OfficeMenu({ tabs, current }: TabsProps) {
         <TabButton
           icon={Menu}
           label={t('menu')}
-          count={useCount()}
+          count={count}
           selected={others.some(({ name }) => name === current)}
           onPress={() => setIsOpen(true)}
         />

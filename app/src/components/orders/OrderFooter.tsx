@@ -7,7 +7,7 @@ import { useOrdersText } from '../../providers/language/translations/useOrdersTe
 import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { useUser } from '../../providers/session/useUser';
-import { toBookingParams } from '../booking/bookingParams';
+import { startBooking } from '../booking/placedBookings';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { awaitsPayment } from './orderMoney';
@@ -32,9 +32,7 @@ export function OrderFooter({ order }: { order: OrderDetail }) {
       return <Button label={label} onPress={() => nav.to('PayOrder', { id: order.id })} />;
     }
     if (openStatuses.includes(order.status)) return null;
-    return (
-      <Button label={bookingText('again')} onPress={() => nav.to('BookReview', toBookingParams(order))} />
-    );
+    return <Button label={bookingText('again')} onPress={() => nav.to('BookReview', startBooking(order))} />;
   }
 
   return (

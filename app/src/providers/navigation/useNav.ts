@@ -9,6 +9,7 @@ import { createContext, use, useMemo } from 'react';
 import type { RouteName, Routes } from '../../types/routes';
 import { isTab, type ScreenEntry } from '../../types/screens';
 import { useActingFor } from '../session/useActingFor';
+import { toTab } from './toTab';
 
 /** The screens of the signed-in role. */
 export const ScreensContext = createContext<ScreenEntry[]>([]);
@@ -35,18 +36,8 @@ export function useNav() {
   const customerId = useActingFor();
 
   return useMemo(() => {
-    const isOnTabs = () => root?.getRootState()?.index === 0;
-
     // A save may end after its screen was left, and must not then close another.
     const isOnTop = () => root?.getRootState()?.routes.at(-1)?.key === routeKey;
-
-    function showTab(screen: string, params?: object) {
-      if (!isOnTabs()) root?.dispatch(StackActions.popToTop());
-      const target = root?.getRootState()?.routes[0]?.state?.key;
-      // The single action draws both navigators twice. It is for a form that asks before it closes, and then resends it.
-      if (target && isOnTabs()) root?.dispatch({ ...CommonActions.navigate(screen, params), target });
-      else root?.dispatch(CommonActions.navigate(tabsRoute, { screen, params }, { pop: true }));
-    }
 
     const going =
       (actionFor: (screen: ScreenEntry, params?: object) => NavigationAction | undefined): Go =>
@@ -54,8 +45,7 @@ export function useNav() {
         const screen = screens.find((entry) => entry.name === name);
         if (!screen) throw new Error(`This role has no ${name} screen`);
         const params = screen.path.includes(':customerId') ? { customerId, ...given } : given;
-        if (isTab(screen)) return showTab(name, params);
-        const action = actionFor(screen, params);
+        const action = isTab(screen) ? toTab(root?.getRootState(), name, params) : actionFor(screen, params);
         if (action) root?.dispatch(action);
       };
 
@@ -64,10 +54,7 @@ export function useNav() {
       replace: going(({ name }, params) => (isOnTop() ? StackActions.replace(name, params) : undefined)),
       backTo: going(({ name }, params) => StackActions.popTo(name, params, { merge: true })),
       /** Leaves the screens that led here, and opens this one over its own tab. */
-      open: going(({ name, tab }, params) => {
-        showTab(tab);
-        return StackActions.push(name, params);
-      }),
+      open: going(({ name, tab }, params) => toTab(root?.getRootState(), tab, undefined, { name, params })),
       back() {
         if (isOnTop()) root?.dispatch(StackActions.pop());
       },
