@@ -24,11 +24,7 @@ function WeatherDialog({ job, onClose, onDelayed }: DialogProps) {
   const delay = useOrderAction(job.id, 'weather-delay');
   return (
     <Dialog title={t('weatherDelay')} onClose={onClose}>
-      <Form
-        discardable
-        schema={weatherDelaySchema}
-        onSubmit={(input) => delay.mutateAsync(input).then(onDelayed)}
-      >
+      <Form schema={weatherDelaySchema} onSubmit={(input) => delay.mutateAsync(input).then(onDelayed)}>
         <Text>{t('weatherDelayWhy', { name: job.customer.firstName })}</Text>
         <FormText name="note" label={t('note')} />
         <SubmitButton size="big" label={t('delayJob')} />
@@ -43,11 +39,7 @@ function NoAccessDialog({ job, onClose, onDelayed }: DialogProps) {
   const causes = accessProblemSchema.options.map((value) => ({ value, label: t(`cause.${value}`) }));
   return (
     <Dialog title={t('cannotGetIn')} onClose={onClose}>
-      <Form
-        discardable
-        schema={noAccessSchema}
-        onSubmit={(input) => delay.mutateAsync(input).then(onDelayed)}
-      >
+      <Form schema={noAccessSchema} onSubmit={(input) => delay.mutateAsync(input).then(onDelayed)}>
         <Text>{t('cannotGetInWhy', { name: job.customer.firstName })}</Text>
         <FormField name="cause">
           {(field) => <RadioCards {...field} label={t('whatStopsYou')} options={causes} />}

@@ -25,7 +25,7 @@ function AddressSearch({ onFound }: { onFound: (pin: Point) => void }) {
     if (pin) onFound(pin);
   };
   return (
-    <Form discardable schema={addressInputSchema} onSubmit={find}>
+    <Form schema={addressInputSchema} onSubmit={find}>
       <FormText startsFocused name="line1" autoComplete="off" label={t('street')} />
       <Grid minWidth={110}>
         <FormText name="city" autoComplete="off" label={t('city')} />
