@@ -16,7 +16,7 @@ function focusFirstOf(...candidates: (HTMLElement | null)[]) {
 export const focus = {
   /** Returns what gives the focus back to the control that has it now, or else to the topmost title. */
   note() {
-    const control = document.querySelector<HTMLElement>(':focus');
+    const control = document.querySelector<HTMLElement>(':is(main, [role=dialog]) :focus');
     return () =>
       void afterFrame(() => {
         if (isOn(`body, ${titles}`))

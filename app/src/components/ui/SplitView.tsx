@@ -28,7 +28,7 @@ export function SplitView({ list, detail, placeholder, onClose, listWidth = 380 
   const isInView = use(InViewContext);
   const isSplit = width / fontScale >= minWidth;
   const isCovered = !isSplit && Boolean(detail);
-  useFocusReturn(isCovered);
+  useFocusReturn(Boolean(detail));
   return (
     <View style={styles.frame}>
       <View
