@@ -6,6 +6,7 @@ import { useFormats } from '../../providers/language/useFormats';
 import { delayNoteOf } from '../orders/delayNoteOf';
 import { Banner } from '../ui/Banner';
 import { ButtonRow } from '../ui/ButtonRow';
+import { capitalized } from '../ui/capitalized';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Text } from '../ui/Text';
@@ -48,9 +49,9 @@ export function JobAhead({ job, detail }: Props) {
         <ValueRow label={t('usualTime')} value={formats.minutes(job.workMinutes)} />
         <ValueRow
           label={t('plannedDay')}
-          value={job.plannedDate ? formats.day(job.plannedDate) : t('notPlanned')}
+          value={job.plannedDate ? capitalized(formats.day(job.plannedDate)) : t('notPlanned')}
         />
-        <ValueRow label={t('serviceBy')} value={formats.day(job.serviceByDate)} />
+        <ValueRow label={t('serviceBy')} value={capitalized(formats.day(job.serviceByDate))} />
         <ValueRow label={t('customer')} value={job.customer.firstName} />
       </Card>
       <JobPhotos order={job} saved={detail?.photos} />

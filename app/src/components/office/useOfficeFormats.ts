@@ -1,6 +1,7 @@
 import type { TimeOffInput } from '@lawn/domain/types/team';
 import { useTeamText } from '../../providers/language/translations/useTeamText';
 import { useFormats } from '../../providers/language/useFormats';
+import { capitalized } from '../ui/capitalized';
 
 /** The formats of the whole app, and those that only the office needs. */
 export function useOfficeFormats() {
@@ -17,7 +18,7 @@ export function useOfficeFormats() {
       const names = weekdays.map(nameOf);
       const isRun =
         weekdays.length > 2 && Math.max(...weekdays) - Math.min(...weekdays) === weekdays.length - 1;
-      return isRun ? `${names[0]} – ${names.at(-1)}` : formats.list(names);
+      return capitalized(isRun ? `${names[0]} – ${names.at(-1)}` : formats.list(names));
     },
     days: ({ firstDay, lastDay }: TimeOffInput) =>
       [...new Set([firstDay, lastDay])].map((day) => formats.day(day)).join(' – '),

@@ -5,6 +5,7 @@ import { useFormats } from '../../providers/language/useFormats';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { space } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
+import { capitalized } from '../ui/capitalized';
 import { Card } from '../ui/Card';
 import { Note } from '../ui/Note';
 import { Row } from '../ui/Row';
@@ -35,7 +36,7 @@ export function OrderHistory({ order }: { order: OrderDetail }) {
             </View>
             <Stack grow gap={0} style={!isLast && styles.spaced}>
               <Text variant="strong">{t(`event.${action}`)}</Text>
-              <Note>{formats.instant(at, order.timeZone)}</Note>
+              <Note>{capitalized(formats.instant(at, order.timeZone))}</Note>
               {reason ? <Text variant="caption">{reason}</Text> : null}
             </Stack>
           </Row>

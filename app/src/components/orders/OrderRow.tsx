@@ -7,6 +7,7 @@ import { useOrdersText } from '../../providers/language/translations/useOrdersTe
 import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { useServiceNames } from '../booking/useServiceNames';
+import { capitalized } from '../ui/capitalized';
 import { Card } from '../ui/Card';
 import { dotted } from '../ui/dotted';
 import { Chip } from '../ui/Chip';
@@ -25,7 +26,7 @@ export const OrderRow = memo(function OrderRow({ order }: { order: Order }) {
   const dayOf = (day: string) => formats.day(day, day < today.slice(0, 4) ? 'withYear' : 'short');
 
   function when() {
-    if (completedAt) return dayOf(dayAt(new Date(completedAt), order.timeZone));
+    if (completedAt) return capitalized(dayOf(dayAt(new Date(completedAt), order.timeZone)));
     if (plannedDate && unstartedStatuses.includes(status))
       return plannedDate === today ? t('expectedToday') : t('expected', { day: dayOf(plannedDate) });
     return t('by', { day: dayOf(serviceByDate) });

@@ -7,6 +7,7 @@ import { useNav } from '../../providers/navigation/useNav';
 import { useCompany } from '../../providers/queries/useCompany';
 import { useTickets } from '../../providers/queries/useTickets';
 import { Button } from '../ui/Button';
+import { capitalized } from '../ui/capitalized';
 import { EmptyState } from '../ui/EmptyState';
 import { ListGroup } from '../ui/ListGroup';
 import { ListItem } from '../ui/ListItem';
@@ -56,7 +57,7 @@ export function SupportScreen() {
           ticket={ticket}
           title={ticket.subject}
           summary={ticket.preview}
-          note={formats.instant(ticket.lastMessageAt)}
+          note={capitalized(formats.instant(ticket.lastMessageAt))}
           chip={<TicketStatusChip status={ticket.status} />}
           onPress={() => nav.to('Ticket', { ticketId: ticket.id })}
         />

@@ -7,6 +7,7 @@ import { useFormats } from '../../providers/language/useFormats';
 import { space } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
 import { DayCell } from './calendar/DayCell';
+import { capitalized } from './capitalized';
 import { Card } from './Card';
 import { Note } from './Note';
 import { Row } from './Row';
@@ -31,8 +32,6 @@ function weeksAround(first: Day, last: Day) {
   const days = daysFrom(addDays(before, -weekdayOf(before)), addDays(after, 6 - weekdayOf(after)));
   return days.filter((day) => weekdayOf(day) === 0).map((sunday) => daysFrom(sunday, addDays(sunday, 6)));
 }
-
-const capitalized = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
 
 /** All the days on offer at once, with no months to page through. At large text, seven do not fit across: tiles do. */
 export function Calendar({ label, first, last, value, onChange, spanStart, rainChances = {} }: Props) {

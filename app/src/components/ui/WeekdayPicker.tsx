@@ -1,6 +1,7 @@
 import { useFormats } from '../../providers/language/useFormats';
 import { touchTarget } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
+import { capitalized } from './capitalized';
 import { Field, type FieldProps } from './Field';
 import { Row } from './Row';
 import { Segment } from './Segment';
@@ -27,7 +28,7 @@ export function WeekdayPicker({ value = [], onChange, ...field }: Props) {
           <Segment
             key={day}
             role="checkbox"
-            label={formats.day(day, 'weekdayShort')}
+            label={capitalized(formats.day(day, 'weekdayShort'))}
             aria-label={formats.day(day, 'weekday')}
             checked={value.includes(weekday)}
             onPress={() => toggle(weekday)}

@@ -5,6 +5,7 @@ import { useJobsText } from '../../../providers/language/translations/useJobsTex
 import { useFormats } from '../../../providers/language/useFormats';
 import { useNav } from '../../../providers/navigation/useNav';
 import { useEarningsDetail } from '../../../providers/queries/useEarnings';
+import { capitalized } from '../../ui/capitalized';
 import { ListGroup } from '../../ui/ListGroup';
 import { dotted } from '../../ui/dotted';
 import { ListItem } from '../../ui/ListItem';
@@ -22,7 +23,7 @@ function DayEntries({ day, entries }: { day: Day; entries: EarningsEntry[] }) {
   const totalCents = entries.reduce((sum, entry) => sum + entry.amountCents, 0);
   return (
     <Section
-      title={formats.day(day, 'long')}
+      title={capitalized(formats.day(day, 'long'))}
       action={<Text variant="large">{formats.money(totalCents)}</Text>}
     >
       <ListGroup>

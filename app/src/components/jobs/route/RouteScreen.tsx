@@ -8,6 +8,7 @@ import { useFormats } from '../../../providers/language/useFormats';
 import { useNav } from '../../../providers/navigation/useNav';
 import { useParams } from '../../../providers/navigation/useParams';
 import { useMowerRoute } from '../../../providers/queries/useJobs';
+import { capitalized } from '../../ui/capitalized';
 import { IconButton } from '../../ui/IconButton';
 import { QueryView } from '../../ui/QueryView';
 import { Row } from '../../ui/Row';
@@ -51,7 +52,7 @@ export function RouteScreen() {
     <Screen
       // After each job the page starts again at its top, where the next stop is.
       key={`${todaysRoute?.finished.length}:${todaysRoute?.stops[0]?.id}`}
-      title={laterDay ? formats.day(laterDay) : t('today')}
+      title={laterDay ? capitalized(formats.day(laterDay)) : t('today')}
       subtitle={route.data && summaryOf(route.data)}
       onRefresh={route.refetch}
       accessory={

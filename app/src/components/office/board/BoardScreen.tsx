@@ -13,6 +13,7 @@ import { useBoard, useReopenDay } from '../../../providers/queries/useBoard';
 import { useCompany } from '../../../providers/queries/useCompany';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { capitalized } from '../../ui/capitalized';
 import { Chip } from '../../ui/Chip';
 import { Note } from '../../ui/Note';
 import { QueryView } from '../../ui/QueryView';
@@ -103,12 +104,7 @@ export function BoardScreen() {
   );
 
   return (
-    <Screen
-      width="full"
-      title={title.charAt(0).toUpperCase() + title.slice(1)}
-      accessory={actions}
-      onRefresh={query.refetch}
-    >
+    <Screen width="full" title={capitalized(title)} accessory={actions} onRefresh={query.refetch}>
       <QueryView query={query}>
         {(board) => (
           <>

@@ -4,6 +4,7 @@ import { useBoardText } from '../../../providers/language/translations/useBoardT
 import { useFormats } from '../../../providers/language/useFormats';
 import { space } from '../../../providers/theme/tokens';
 import { useLayout } from '../../../providers/theme/useLayout';
+import { capitalized } from '../../ui/capitalized';
 import { Card } from '../../ui/Card';
 import { Note } from '../../ui/Note';
 import { Text } from '../../ui/Text';
@@ -24,7 +25,7 @@ export function DayTile({ day, jobCount, rainChance, isChosen, isRoomy, onPress 
   const { fontScale, isLargeText } = useLayout();
   const jobs = jobCount === undefined ? null : t('jobs', { count: jobCount });
   const rain = isRainNotable(rainChance) ? t('rain', { chance: rainChance }) : null;
-  const [weekday, date] = [formats.day(day, 'weekdayShort'), Number(day.slice(8))];
+  const [weekday, date] = [capitalized(formats.day(day, 'weekdayShort')), Number(day.slice(8))];
   const tone = isChosen ? 'primary' : 'text';
   return (
     <Card

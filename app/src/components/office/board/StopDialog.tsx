@@ -10,6 +10,7 @@ import { useServiceNames } from '../../booking/useServiceNames';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
+import { capitalized } from '../../ui/capitalized';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { Dialog } from '../../ui/Dialog';
@@ -55,7 +56,7 @@ export function StopDialog({ stop, mowerName, onClose }: Props) {
         {mowerName ? <ValueRow label={t('mower')} value={mowerName} /> : null}
         <ValueRow label={t('work')} value={serviceNames(stop.services)} />
         <ValueRow label={t('time')} value={formats.minutes(stop.workMinutes)} />
-        <ValueRow label={t('serviceBy')} value={formats.day(stop.serviceByDate)} />
+        <ValueRow label={t('serviceBy')} value={capitalized(formats.day(stop.serviceByDate))} />
       </Card>
       <ButtonRow>
         <Button variant="secondary" label={t('openOrder')} onPress={openOrder} />

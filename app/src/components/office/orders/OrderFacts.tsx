@@ -4,6 +4,7 @@ import { useDomainText } from '../../../providers/language/translations/useDomai
 import { useOrderToolsText } from '../../../providers/language/translations/useOrderToolsText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { useServiceNames } from '../../booking/useServiceNames';
+import { capitalized } from '../../ui/capitalized';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
 import { Note } from '../../ui/Note';
@@ -47,14 +48,16 @@ export function OrderFacts({ order }: { order: OrderDetail }) {
         </Note>
       </Stack>
       <Divider />
-      <ValueRow label={t('serviceBy')} value={formats.day(order.serviceByDate)} />
+      <ValueRow label={t('serviceBy')} value={capitalized(formats.day(order.serviceByDate))} />
       {isJob && (
         <ValueRow
           label={t('plannedFor')}
-          value={order.plannedDate ? formats.day(order.plannedDate) : t('notYet')}
+          value={order.plannedDate ? capitalized(formats.day(order.plannedDate)) : t('notYet')}
         />
       )}
-      {completedAt && <ValueRow label={t('finished')} value={formats.instant(completedAt, order.timeZone)} />}
+      {completedAt && (
+        <ValueRow label={t('finished')} value={capitalized(formats.instant(completedAt, order.timeZone))} />
+      )}
       {(isJob || completedAt) && <ValueRow label={t('mower')} value={order.mowerFirstName ?? t('notYet')} />}
       {hasNotes && <Divider />}
       {yard?.gateNotes ? <Remark label={t('gateNotes')} text={yard.gateNotes} /> : null}

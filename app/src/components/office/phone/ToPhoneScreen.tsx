@@ -6,6 +6,7 @@ import { useNav } from '../../../providers/navigation/useNav';
 import { useCompany } from '../../../providers/queries/useCompany';
 import { useFinishPhoneCall, usePhoneCalls } from '../../../providers/queries/usePhoneCalls';
 import { Button } from '../../ui/Button';
+import { capitalized } from '../../ui/capitalized';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListScreen } from '../../ui/ListScreen';
@@ -43,7 +44,9 @@ function CallCard({ callee: { id, name, phone, news } }: { callee: Callee }) {
       </Row>
       {news.map((call, index) => (
         <Stack key={call.id} gap="xs">
-          <Note>{dotted(index > 0 && t('earlier'), formats.instant(call.createdAt, timeZone))}</Note>
+          <Note>
+            {capitalized(dotted(index > 0 && t('earlier'), formats.instant(call.createdAt, timeZone)))}
+          </Note>
           <Text variant="strong" tone={index > 0 ? 'muted' : 'text'}>
             {call.subject}
           </Text>

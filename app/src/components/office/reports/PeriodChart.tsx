@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useReportsText } from '../../../providers/language/translations/useReportsText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { Button } from '../../ui/Button';
+import { capitalized } from '../../ui/capitalized';
 import { ColumnChart } from '../../ui/chart/ColumnChart';
 import type { Series } from '../../ui/chart/Legend';
 import { Row } from '../../ui/Row';
@@ -38,7 +39,9 @@ export function PeriodChart({
   const title = t(`chart.${grain}`, { report: t(`name.${name}`) });
 
   const nameOf = ({ from, to }: Period) =>
-    from === to ? formats.day(from) : `${formats.day(from, 'monthDay')} – ${formats.day(to, 'monthDay')}`;
+    from === to
+      ? capitalized(formats.day(from))
+      : `${formats.day(from, 'monthDay')} – ${formats.day(to, 'monthDay')}`;
 
   return (
     <Stack gap="xs">

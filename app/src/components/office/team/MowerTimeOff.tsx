@@ -12,6 +12,7 @@ import { useAddTimeOff, useRemoveTimeOff } from '../../../providers/queries/useT
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Calendar } from '../../ui/Calendar';
+import { capitalized } from '../../ui/capitalized';
 import { Card } from '../../ui/Card';
 import { Dialog } from '../../ui/Dialog';
 import { IconButton } from '../../ui/IconButton';
@@ -69,7 +70,7 @@ function TimeOffDialog({ mower, onClose }: { mower: Mower; onClose: () => void }
       {/* Always there, so that the calendar does not move between the two picks. */}
       <Banner
         icon={CalendarOffIcon}
-        title={stretch ? formats.days(stretch) : t('noDaysYet')}
+        title={stretch ? capitalized(formats.days(stretch)) : t('noDaysYet')}
         message={t('timeOffEffect')}
       />
       {add.error && <Banner tone="danger" message={add.error.message} />}
@@ -106,7 +107,7 @@ export function MowerTimeOff({ mower }: { mower: Mower }) {
             <ListItem
               key={stretch.id}
               icon={CalendarOffIcon}
-              title={formats.days(stretch)}
+              title={capitalized(formats.days(stretch))}
               trailing={
                 <IconButton
                   writes

@@ -4,6 +4,7 @@ import { useCalendarText } from '../../../providers/language/translations/useCal
 import { useFormats } from '../../../providers/language/useFormats';
 import { makeStyles } from '../../../providers/theme/makeStyles';
 import { radius, space } from '../../../providers/theme/tokens';
+import { capitalized } from '../capitalized';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -45,7 +46,7 @@ export function DayCell({ day, isOffered, isChosen, span, rainChance, isTile, on
           tone={isChosen ? 'onPrimary' : isOffered ? 'text' : 'muted'}
           align="center"
         >
-          {isTile ? `${formats.day(day, 'weekdayShort')} ${number}` : number}
+          {isTile ? `${capitalized(formats.day(day, 'weekdayShort'))} ${number}` : number}
         </Text>
         {note ? (
           <Text
