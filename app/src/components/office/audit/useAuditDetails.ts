@@ -6,6 +6,7 @@ import { useAuditText } from '../../../providers/language/translations/useAuditT
 import { useDomainText } from '../../../providers/language/translations/useDomainText';
 import { useFlagsText } from '../../../providers/language/translations/useFlagsText';
 import { useTeamText } from '../../../providers/language/translations/useTeamText';
+import { capitalized } from '../../ui/capitalized';
 import { dotted } from '../../ui/dotted';
 import { taxPlaceName } from '../prices/taxPlaceName';
 import { useOfficeFormats } from '../useOfficeFormats';
@@ -66,10 +67,12 @@ export function useAuditDetails() {
       case 'flags_cleared':
         return dotted(...named('flags', flagSchema.options).map((flag) => flagNames(`name.${flag}`)));
       default:
-        return dotted(
-          money('amountCents') ?? money('totalCents'),
-          day('serviceByDate') ?? day('plannedDate') ?? day('day'),
-          [...new Set([day('firstDay'), day('lastDay')])].filter(Boolean).join(' – '),
+        return capitalized(
+          dotted(
+            money('amountCents') ?? money('totalCents'),
+            day('serviceByDate') ?? day('plannedDate') ?? day('day'),
+            [...new Set([day('firstDay'), day('lastDay')])].filter(Boolean).join(' – '),
+          ),
         );
     }
   };
