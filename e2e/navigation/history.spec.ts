@@ -1,5 +1,5 @@
-import { agree, button, ordersOf, service } from '../support/booking.ts';
-import { expect, test } from '../support/test.ts';
+import { agree, button, calendarDay, confirmBooking, ordersOf, service } from '../support/booking.ts';
+import { desktop, expect, test } from '../support/test.ts';
 
 test("the browser's Back, Forward and reload follow the screens", async ({ page, api, signIn }) => {
   const pat = await api.aHomeowner();
@@ -57,6 +57,55 @@ test("no question or dialog stays over the screen that the browser's Back shows"
   await page.getByRole('dialog').waitFor();
   await page.goBack();
   await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test("the browser's Back asks before it closes a detail's changed dialog", async ({ api, openAs }) => {
+  const pat = await api.aHomeowner();
+  const page = await openAs(await api.signIn('agent'), '/office/customers', desktop);
+  await page.getByRole('searchbox').fill(pat.yard.line1);
+  await page.getByRole('button', { name: pat.yard.line1 }).click();
+  await expect(page.getByRole('heading', { name: pat.user.name })).toBeFocused();
+  await button(page, 'Edit customer').click();
+  const name = page.getByLabel('Name', { exact: true });
+  await name.fill('Half a name');
+
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Discard your changes?' })).toBeFocused();
+  await agree(page, 'Keep editing');
+  await expect(page).toHaveURL(`/office/customers/${pat.user.id}`);
+  await expect(name).toHaveValue('Half a name');
+  await expect(name).toBeFocused();
+
+  await page.goBack();
+  await agree(page, 'Discard');
+  await expect(page).toHaveURL('/office/customers');
+  await expect(button(page, 'Edit customer')).toHaveCount(0);
+});
+
+test('the steps of a booking keep the focus, and are gone once it is placed', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const pat = await api.aHomeowner();
+  await signIn(pat, `/book/${pat.yard.id}/mow/date`);
+  await calendarDay(page, await api.dayAhead(pat.yard, 4)).click();
+  await button(page, 'Review').press('Enter');
+  await expect(page.getByRole('heading', { name: 'Review and confirm' })).toBeFocused();
+  await page.reload();
+
+  await api.setProcessor('decline');
+  await button(page, 'Confirm').click();
+  await page.getByRole('alert').first().waitFor();
+  await expect(button(page, 'Confirm')).toBeFocused();
+
+  await api.setProcessor('approve');
+  await confirmBooking(page);
+  await page.goBack();
+  await expect(page).toHaveURL('/book');
+  await service(page, 'Mowing').click();
+  await button(page, 'Continue').click();
+  await expect(page.getByRole('heading', { name: 'Done by when?' })).toBeFocused();
 });
 
 test("another role's address, or none at all, opens the first tab", async ({ page, api, signIn }) => {

@@ -4,6 +4,7 @@ import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { useHeldRoute } from '../../providers/navigation/RouteHolder';
+import { InViewContext } from '../../providers/navigation/useIsInView';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { space } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
@@ -102,7 +103,10 @@ export function Dialog({ title, onClose, dismissable, children }: Props) {
           <View style={[styles.panel, isSheet ? { paddingBottom: insets.bottom } : styles.box]}>
             <Scroll contentContainerStyle={[styles.content, !isSheet && styles.roomy]}>
               <View style={styles.header}>
-                <DialogTitle key={String(isAsking)} title={isAsking ? question.title : title} />
+                {/* It is in view even when its screen has been left. */}
+                <InViewContext value>
+                  <DialogTitle key={String(isAsking)} title={isAsking ? question.title : title} />
+                </InViewContext>
                 <IconButton icon={X} label={t('close')} tone="muted" onPress={requestClose} />
               </View>
               <InListGroupContext value={false}>

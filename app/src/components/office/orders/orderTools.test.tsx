@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { api } from '../../../../test/api';
 import { renderApp, setConnected } from '../../../../test/renderApp';
 import { changedPrices, gridOf } from '../prices/priceGrid';
@@ -26,6 +27,20 @@ test('on a phone, an agent completes a job for its Mower, and only what was done
   });
   await setConnected(false);
   await waitFor(async () => expect(await button('Refund')).toBeDisabled());
+});
+
+test('in Spanish, a date alone starts with a capital, and a device that cannot call says so', async () => {
+  const owner = await api.aHomeowner();
+  await api.call(owner, 'PATCH', '/me', { phone: '512 555 0142' });
+  const order = await api.anOrder(owner);
+  jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No app for tel:'));
+  const user = await renderApp({ role: 'agent', language: 'es', path: `/orders/${order.id}` });
+  expect(await screen.findAllByText(/^[A-Z]\S\S, \d+ de \w+$/)).not.toEqual([]);
+  expect(screen.queryAllByText(/^[a-z]\S\S, \d+ de /)).toEqual([]);
+
+  await user.press(await button(new RegExp(owner.user.name)));
+  await user.press(await button(/^Llamar/));
+  expect(await screen.findByText(/no puede llamar.*\(512\) 555-0142/)).toBeOnTheScreen();
 });
 
 test('the price form sends only what was edited, and an emptied price is no longer offered', () => {
