@@ -3,6 +3,10 @@ const titles = ':is(h1, h2)[tabindex]';
 // Focusing forces a layout, and a browser takes the focus off a hidden control only as it draws.
 const afterFrame = (task: () => void) => requestAnimationFrame(() => setTimeout(task));
 
+// A button loses the focus as it is disabled, before any effect can ask who had it.
+let lastFocused: HTMLElement | undefined;
+document.addEventListener('focusin', ({ target }) => (lastFocused = target as HTMLElement));
+
 const isOn = (selector: string) => document.activeElement?.matches(selector) ?? true;
 
 /** A control that is gone, hidden or disabled does not take it. */
@@ -14,9 +18,9 @@ function focusFirstOf(...candidates: (HTMLElement | null)[]) {
 }
 
 export const focus = {
-  /** Returns what gives the focus back to the control that has it now, or else to the topmost title. */
+  /** Returns what gives the focus back to the control that had it last, or else to the topmost title. */
   note() {
-    const control = document.querySelector<HTMLElement>(':is(main, [role=dialog]) :focus');
+    const control = lastFocused?.closest('main, [role=dialog]') ? lastFocused : null;
     return () =>
       void afterFrame(() => {
         if (isOn(`body, ${titles}`))
