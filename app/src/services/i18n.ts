@@ -40,7 +40,9 @@ export function addTranslations<Entries extends Record<string, Wording>>(
       Object.entries(entries).map(([key, wording]) => [key, wording[language]]),
     );
     i18n.addResourceBundle(language, namespace, bundle);
-    return (key, values) => i18n.t(key as string, { ...values, lng: language, ns: namespace });
+    // Most wording has nothing to fill in, and a screen asks for it dozens of times.
+    return (key, values) =>
+      values ? i18n.t(key as string, { ...values, lng: language, ns: namespace }) : bundle[key as string]!;
   };
   return { en: translatorFor('en'), es: translatorFor('es') };
 }

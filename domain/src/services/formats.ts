@@ -17,6 +17,12 @@ const dates = (options: Intl.DateTimeFormatOptions) =>
 
 const dollars = cached((locale) => new Intl.NumberFormat(locale, { style: 'currency', currency: 'USD' }));
 
+const decimals = (maximumFractionDigits: number) =>
+  cached((locale) => new Intl.NumberFormat(locale, { maximumFractionDigits }));
+
+const numberStyles = { 1: decimals(1), 2: decimals(2), 4: decimals(4) };
+export type Places = keyof typeof numberStyles;
+
 const dayStyles = {
   /** Fri, May 7 */
   short: dates({ weekday: 'short', month: 'short', day: 'numeric' }),
@@ -41,6 +47,9 @@ const instants = dates({
 });
 
 export const formatMoney = (cents: number, language: Language) => dollars(language).format(cents / 100);
+
+export const formatNumber = (value: number, language: Language, mostPlaces: Places = 1) =>
+  numberStyles[mostPlaces](language).format(value);
 
 export const formatDay = (day: Day, language: Language, style: DayStyle = 'short') =>
   dayStyles[style](language, 'UTC').format(new Date(day));

@@ -10,6 +10,11 @@ test('periods reach back over a new year and a leap day', () => {
     lastQuarter: { from: '2027-10-01', to: '2027-12-31' },
   });
   expect(reportPeriods('2028-03-31').lastMonth).toEqual({ from: '2028-02-01', to: '2028-02-29' });
+  const quarterStarts = ['03-31', '04-01', '09-30', '12-31'].map(
+    (day) => reportPeriods(`2027-${day}`).thisQuarter.from,
+  );
+  expect(quarterStarts).toEqual(['2027-01-01', '2027-04-01', '2027-07-01', '2027-10-01']);
+  expect(reportPeriods('2029-06-01').lastYear).toEqual({ from: '2028-01-01', to: '2028-12-31' });
   expect(reportRangeSchema.safeParse(reportPeriods('2029-06-01').lastYear).success).toBe(true);
 });
 

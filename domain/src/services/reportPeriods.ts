@@ -4,20 +4,29 @@ import { daySchema, type Day } from '../types/fields.ts';
 import { maxReportDays } from '../types/reports.ts';
 import { problem } from '../types/wording.ts';
 import { addDays, daysBetween } from './days.ts';
+import { monthStartOf, weekStartOf } from './reportFigures.ts';
 
 export type DayRange = { from: Day; to: Day };
 
-const dayOf = (date: moment.Moment): Day => date.format('YYYY-MM-DD');
+const startOf = {
+  week: weekStartOf,
+  month: monthStartOf,
+  quarter(day: Day) {
+    const month = Number(day.slice(5, 7));
+    return `${day.slice(0, 4)}-${String(month - ((month - 1) % 3)).padStart(2, '0')}-01`;
+  },
+  year: (day: Day) => `${day.slice(0, 4)}-01-01`,
+};
 
 /** The ranges that an office asks for most. A week runs from Monday. */
 export function reportPeriods(today: Day) {
-  type Unit = 'isoWeek' | 'month' | 'quarter' | 'year';
-  const upTo = (to: Day, unit: Unit): DayRange => ({ from: dayOf(moment.utc(to).startOf(unit)), to });
+  type Unit = keyof typeof startOf;
+  const upTo = (to: Day, unit: Unit): DayRange => ({ from: startOf[unit](to), to });
   const last = (unit: Unit) => upTo(addDays(upTo(today, unit).from, -1), unit);
   return {
     last30Days: { from: addDays(today, -29), to: today },
-    thisWeek: upTo(today, 'isoWeek'),
-    lastWeek: last('isoWeek'),
+    thisWeek: upTo(today, 'week'),
+    lastWeek: last('week'),
     thisMonth: upTo(today, 'month'),
     lastMonth: last('month'),
     thisQuarter: upTo(today, 'quarter'),
@@ -47,7 +56,9 @@ const typedFormats = ['M-D', 'MM-D', 'M-DD', 'MM-DD'].flatMap((monthDay) => [
 /** A date as Americans type it, or year first. */
 const typedDaySchema = z
   .string()
-  .transform((typed) => dayOf(moment.utc(typed.trim().replace(/[/.]/g, '-'), typedFormats, true)))
+  .transform((typed) =>
+    moment.utc(typed.trim().replace(/[/.]/g, '-'), typedFormats, true).format('YYYY-MM-DD'),
+  )
   .refine((day) => daySchema.safeParse(day).success, { message: notADate, abort: true });
 
 export const reportRangeSchema = z

@@ -1,6 +1,6 @@
 import type { MenuItem } from '@lawn/domain/services/pricing';
 import type { ServiceCode } from '@lawn/domain/types/price';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
 import { useDomainText } from '../../providers/language/translations/useDomainText';
 import { useFormats } from '../../providers/language/useFormats';
@@ -34,19 +34,24 @@ const ServiceRow = memo(function ServiceRow({ code, priceCents, isChosen, onChan
 type Props = { menu: MenuItem[]; value: ServiceCode[]; onChange: SetServices };
 
 export function ServicePicker({ menu, value, onChange }: Props) {
+  return menu.map(({ serviceCode, priceCents }) => (
+    <ServiceRow
+      key={serviceCode}
+      code={serviceCode}
+      priceCents={priceCents}
+      isChosen={value.includes(serviceCode)}
+      onChange={onChange}
+    />
+  ));
+}
+
+/** The heading around a ServicePicker, apart from it so that a tap need not draw it again. */
+export function ServiceSection({ children }: { children: ReactNode }) {
   const t = useBookingText();
   return (
     <Section title={t('needs')}>
       <Stack gap="sm" role="group" aria-label={t('needs')}>
-        {menu.map(({ serviceCode, priceCents }) => (
-          <ServiceRow
-            key={serviceCode}
-            code={serviceCode}
-            priceCents={priceCents}
-            isChosen={value.includes(serviceCode)}
-            onChange={onChange}
-          />
-        ))}
+        {children}
       </Stack>
     </Section>
   );

@@ -10,7 +10,7 @@ import { Note } from '../ui/Note';
 import { Screen } from '../ui/Screen';
 import type { BookableYard } from '../yards/yardFacts';
 import { startBooking } from './placedBookings';
-import { ServicePicker, type SetServices } from './ServicePicker';
+import { ServicePicker, ServiceSection, type SetServices } from './ServicePicker';
 import { TotalBar } from './TotalBar';
 
 type Props = { yard: BookableYard; menu: MenuItem[]; newestOrderId?: string; children: ReactNode };
@@ -65,7 +65,9 @@ export function ServicesStep({ yard, menu, newestOrderId, children }: Props) {
     <ChoiceHolder newestOrderId={newestOrderId}>
       <Screen title={t('title')} footer={<ChosenTotal yard={yard} menu={menu} />}>
         {children}
-        <ChosenServices menu={menu} />
+        <ServiceSection>
+          <ChosenServices menu={menu} />
+        </ServiceSection>
         <Note>{t('onlyWhatYouPick')}</Note>
       </Screen>
     </ChoiceHolder>

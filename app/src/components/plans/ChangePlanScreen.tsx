@@ -13,7 +13,7 @@ import { useYards } from '../../providers/queries/useYards';
 import { isApiFailure, type ApiFailure } from '../../types/apiFailure';
 import { BookingObstacle } from '../booking/BookingObstacle';
 import { SaleProblem } from '../booking/SaleProblem';
-import { ServicePicker } from '../booking/ServicePicker';
+import { ServicePicker, ServiceSection } from '../booking/ServicePicker';
 import { TotalBar } from '../booking/TotalBar';
 import { useAgreedTotal } from '../booking/useAgreedTotal';
 import { CardPicker } from '../cards/CardPicker';
@@ -103,7 +103,9 @@ function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: 
         </>
       }
     >
-      <ServicePicker menu={menu} value={services} onChange={setServices} />
+      <ServiceSection>
+        <ServicePicker menu={menu} value={services} onChange={setServices} />
+      </ServiceSection>
       <Section title={bookingText('howOften')}>
         <Segmented
           hideLabel

@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** For what lies below a long screen's first windowful, so that the top shows without waiting for it. */
+/** For what cannot be seen as a screen opens, such as a long screen's end, so that the rest does not wait for it. */
 export function AfterFirstFrame({ children }: { children: ReactNode }) {
   return useDeferredValue(true, false) && children;
 }

@@ -5,11 +5,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, type Tone } from '../../providers/theme/tokens';
-import { useColors } from '../../providers/theme/useColors';
+
 import { useLayout } from '../../providers/theme/useLayout';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
+import { useTints } from './useTints';
 
 type Props = {
   tone?: Tone;
@@ -23,10 +24,10 @@ type Props = {
 const icons = { muted: Info, info: Info, primary: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
 
 export function Banner({ tone = 'info', title, message, icon = icons[tone], action, children }: Props) {
-  const backgroundColor = useColors()[`${tone}Tint`];
+  const tints = useTints();
   const { isLargeText } = useLayout();
   return (
-    <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.banner, { backgroundColor }]}>
+    <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.banner, tints[tone]]}>
       {!isLargeText && <Icon icon={icon} tone={tone} size={22} />}
       <View style={styles.words}>
         {title ? (

@@ -1,9 +1,10 @@
 import { View, type ViewProps } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space, type Tone } from '../../providers/theme/tokens';
-import { useColors } from '../../providers/theme/useColors';
+
 import { gaps, type Gap } from './gaps';
 import { Touchable } from './Touchable';
+import { useTints } from './useTints';
 
 type Props = ViewProps & {
   onPress?: () => void;
@@ -17,11 +18,12 @@ type Props = ViewProps & {
 
 export function Card({ onPress, disabled, selected, tone, gap = 'sm', flush, style, ...props }: Props) {
   const styles = useStyles();
-  const colors = useColors();
+  const tints = useTints();
+
   const look = [
     styles.card,
     flush ? styles.flush : [styles.padded, gaps[gap]],
-    tone && { backgroundColor: colors[`${tone}Tint`], borderColor: 'transparent' },
+    tone && [tints[tone], styles.edgeless],
     selected && styles.selected,
     style,
   ];
@@ -41,5 +43,6 @@ const useStyles = makeStyles((colors) => ({
   },
   padded: { padding: space.lg },
   flush: { overflow: 'hidden' },
+  edgeless: { borderColor: 'transparent' },
   selected: { backgroundColor: colors.primaryTint, borderColor: colors.primary },
 }));

@@ -3,15 +3,17 @@ import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space, type Tone } from '../../providers/theme/tokens';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
+import { useTints } from './useTints';
 
 type Props = { label: string; tone?: Tone; icon?: IconSource };
 
 export function Chip({ label, tone = 'muted', icon }: Props) {
   const styles = useStyles();
+  const tints = useTints();
   // The frame keeps the chip to its own width in a column, and centred in a row.
   return (
     <View style={styles.frame}>
-      <View style={[styles.chip, styles[tone]]}>
+      <View style={[styles.chip, tints[tone]]}>
         {icon && <Icon icon={icon} tone={tone} size={14} strokeWidth={2.5} />}
         <Text variant="label" tone={tone}>
           {label}
@@ -35,9 +37,4 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.surface,
   },
-  muted: { backgroundColor: colors.mutedTint },
-  primary: { backgroundColor: colors.primaryTint },
-  info: { backgroundColor: colors.infoTint },
-  warning: { backgroundColor: colors.warningTint },
-  danger: { backgroundColor: colors.dangerTint },
 }));

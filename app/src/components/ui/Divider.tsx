@@ -1,6 +1,8 @@
 import { View } from 'react-native';
-import { useColors } from '../../providers/theme/useColors';
+import { makeStyles } from '../../providers/theme/makeStyles';
 
 export function Divider() {
-  return <View style={{ height: 1, backgroundColor: useColors().divider }} />;
+  return <View style={useStyles().line} />;
 }
+
+const useStyles = makeStyles((colors) => ({ line: { height: 1, backgroundColor: colors.divider } }));

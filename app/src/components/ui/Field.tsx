@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type Role } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space } from '../../providers/theme/tokens';
+import { gaps } from './gaps';
 import { Text } from './Text';
 
 export type FieldProps = { label: string; hideLabel?: boolean; hint?: string; error?: string };
@@ -19,7 +20,7 @@ export function Field({ label, hideLabel, hint, error, noteId, role, children }:
   // A group of choices may be taller than the window.
   const isNoteAbove = role !== undefined && error !== undefined;
   return (
-    <View role={role} aria-label={role && label} style={{ gap: 6 }}>
+    <View role={role} aria-label={role && label} style={gaps[6]}>
       {!hideLabel && <Text variant="label">{label}</Text>}
       {isNoteAbove && note}
       {children}

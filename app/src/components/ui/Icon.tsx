@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '../../providers/theme/useColors';
 import { useLayout } from '../../providers/theme/useLayout';
 import type { TextTone } from './Text';
@@ -16,9 +16,8 @@ const maxScale = 1.3;
 export const Icon = memo(function Icon({ icon: Glyph, tone = 'text', size = 20, strokeWidth = 2 }: Props) {
   const color = useColors()[tone];
   const scaled = Math.round(size * Math.min(useLayout().fontScale, maxScale));
-  return (
-    <View aria-hidden>
-      <Glyph color={color} size={scaled} strokeWidth={strokeWidth} />
-    </View>
-  );
+  return <Glyph aria-hidden color={color} size={scaled} strokeWidth={strokeWidth} style={styles.icon} />;
 });
+
+// A View's own defaults, which a bare drawing lacks on the web.
+const styles = StyleSheet.create({ icon: { position: 'relative', flexShrink: 0 } });

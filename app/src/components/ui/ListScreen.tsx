@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../providers/connectivity/useIsOnline';
 import { space } from '../../providers/theme/tokens';
@@ -20,8 +20,10 @@ type Props<T> = FrameProps & {
   query: QueryState & Paging<T>;
   /** Where they are not the query's own `items`. */
   items?: T[];
-  /** Rows are recycled, so they should keep no state of their own. */
-  renderItem: (item: T, index: number) => ReactElement | null;
+  /** Rows are recycled, so they should keep no state of their own. All are drawn again when this changes. */
+  renderItem: (item: T, isChosen: boolean) => ReactElement | null;
+  /** The key of the row whose detail is open. */
+  chosenKey?: string;
   keyOf?: (item: T) => string;
   header?: ReactNode;
   empty: ReactNode;
@@ -32,10 +34,24 @@ const windowfulAtOnce = { initialDrawBatchSize: 10 };
 
 const idOf = (item: unknown) => (item as { id: string }).id;
 
+const ChosenKeyContext = createContext<string | undefined>(undefined);
+
+type CellProps<T> = Pick<Props<T>, 'renderItem'> & { item: T; itemKey: string };
+
+/** Choosing a row draws that row and the one chosen before it, and no other. */
+function Cell<T>({ item, itemKey, renderItem }: CellProps<T>) {
+  const isChosen = use(ChosenKeyContext) === itemKey;
+  return useMemo(
+    () => <View style={styles.item}>{renderItem(item, isChosen)}</View>,
+    [renderItem, item, isChosen],
+  );
+}
+
 export function ListScreen<T>({
   query,
   items = query.items,
   renderItem,
+  chosenKey,
   keyOf = idOf,
   header,
   empty,
@@ -44,44 +60,46 @@ export function ListScreen<T>({
   const isOnline = useIsOnline();
   const frame = useScreenFrame({ onRefresh: isOnline ? query.refetch : undefined, ...props });
   const hasMore = query.hasNextPage && isOnline;
+  const renderCell = useCallback(
+    ({ item }: { item: T }) => <Cell item={item} itemKey={keyOf(item)} renderItem={renderItem} />,
+    [keyOf, renderItem],
+  );
   return (
     <ScreenFrame frame={frame}>
-      <FlashList
-        data={items}
-        keyExtractor={keyOf}
-        renderItem={({ item, index }) => (
-          <View style={[frame.column, styles.item]}>{renderItem(item, index)}</View>
-        )}
-        ListHeaderComponent={
-          <View style={[frame.column, styles.header, { paddingTop: frame.paddingTop }]}>
-            {frame.inline.backLink}
-            <ScreenHeader {...props} />
-            {header}
-            {/* A list has no end to put it at. */}
-            {frame.inline.footer}
-          </View>
-        }
-        ListEmptyComponent={
-          <View style={frame.column}>{items ? empty : <QueryPlaceholder query={query} />}</View>
-        }
-        ListFooterComponent={
-          <View style={[frame.column, styles.end]}>{hasMore && <Skeleton rows={1} />}</View>
-        }
-        onEndReached={() => hasMore && !query.isFetchingNextPage && query.fetchNextPage?.()}
-        onEndReachedThreshold={2}
-        overrideProps={windowfulAtOnce}
-        // New rows come at the top, where they should be seen rather than scrolled past.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={frame.refreshControl}
-        {...focusableScroll}
-      />
+      <ChosenKeyContext value={chosenKey}>
+        <FlashList
+          data={items}
+          keyExtractor={keyOf}
+          renderItem={renderCell}
+          contentContainerStyle={[frame.column, styles.content]}
+          ListHeaderComponentStyle={[styles.header, { paddingTop: frame.paddingTop }]}
+          ListHeaderComponent={
+            <>
+              {frame.inline.backLink}
+              <ScreenHeader {...props} />
+              {header}
+              {/* A list has no end to put it at. */}
+              {frame.inline.footer}
+            </>
+          }
+          ListEmptyComponent={<>{items ? empty : <QueryPlaceholder query={query} />}</>}
+          ListFooterComponent={hasMore ? <Skeleton rows={1} /> : null}
+          onEndReached={() => hasMore && !query.isFetchingNextPage && query.fetchNextPage?.()}
+          onEndReachedThreshold={2}
+          overrideProps={windowfulAtOnce}
+          // New rows come at the top, where they should be seen rather than scrolled past.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={frame.refreshControl}
+          {...focusableScroll}
+        />
+      </ChosenKeyContext>
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { paddingBottom: space.lg },
   header: { gap: space.md, paddingBottom: space.md },
   item: { paddingBottom: space.sm },
-  end: { paddingBottom: space.lg },
 });

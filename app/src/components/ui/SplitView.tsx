@@ -1,4 +1,4 @@
-import { use, type ReactNode } from 'react';
+import { use, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InViewContext } from '../../providers/navigation/useIsInView';
 import { makeStyles } from '../../providers/theme/makeStyles';
@@ -29,6 +29,7 @@ export function SplitView({ list, detail, placeholder, onClose, listWidth = 380 
   const isSplit = width / fontScale >= minWidth;
   const isCovered = !isSplit && Boolean(detail);
   useFocusReturn(Boolean(detail));
+  const besideDetail = useMemo(() => ({ ...surroundings, pane: 'list' as const }), [surroundings]);
   return (
     <View style={styles.frame}>
       <View
@@ -40,9 +41,7 @@ export function SplitView({ list, detail, placeholder, onClose, listWidth = 380 
         }
       >
         <InViewContext value={isInView && !isCovered}>
-          <ScreenContext value={isSplit ? { ...surroundings, pane: 'list' } : surroundings}>
-            {list}
-          </ScreenContext>
+          <ScreenContext value={isSplit ? besideDetail : surroundings}>{list}</ScreenContext>
         </InViewContext>
       </View>
       {detail ? (

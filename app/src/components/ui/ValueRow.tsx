@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Tone } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
 import { Row } from './Row';
@@ -11,7 +12,7 @@ export function ValueRow({ label, value, strong, tone }: Props) {
   const variant = strong ? 'strong' : 'body';
   const isShort = typeof value === 'string' && value.length < 14;
   return (
-    <Row justify="between" align="start" wrap={isLargeText} style={{ rowGap: 0 }}>
+    <Row justify="between" align="start" wrap={isLargeText} style={styles.row}>
       <Text variant={variant} tone={strong ? 'text' : 'muted'}>
         {label}
       </Text>
@@ -22,7 +23,7 @@ export function ValueRow({ label, value, strong, tone }: Props) {
           variant={variant}
           tone={tone}
           align={isLargeText ? 'left' : 'right'}
-          style={isShort && { flexShrink: 0 }}
+          style={isShort && styles.whole}
         >
           {value}
         </Text>
@@ -30,3 +31,5 @@ export function ValueRow({ label, value, strong, tone }: Props) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { rowGap: 0 }, whole: { flexShrink: 0 } });

@@ -6,6 +6,7 @@ export const gaps = StyleSheet.create({
   0: { gap: 0 },
   2: { gap: 2 },
   3: { gap: 3 },
+  6: { gap: 6 },
   xs: { gap: space.xs },
   sm: { gap: space.sm },
   md: { gap: space.md },

@@ -1,4 +1,11 @@
-import { formatDay, formatInstant, formatMoney, type DayStyle } from '@lawn/domain/services/formats';
+import {
+  formatDay,
+  formatInstant,
+  formatMoney,
+  formatNumber,
+  type DayStyle,
+  type Places,
+} from '@lawn/domain/services/formats';
 import type { Day } from '@lawn/domain/types/fields';
 import type { Language } from '@lawn/domain/types/wording';
 import { addTranslations } from '../../services/i18n';
@@ -17,8 +24,7 @@ function formatsIn(language: Language) {
     money: (cents: number) => formatMoney(cents, language),
     day: (day: Day, style?: DayStyle) => formatDay(day, language, style),
     instant: (instant: string | Date, timeZone?: string) => formatInstant(instant, language, timeZone),
-    number: (value: number, maximumFractionDigits = 1) =>
-      value.toLocaleString(`${language}-US`, { maximumFractionDigits }),
+    number: (value: number, mostPlaces?: Places) => formatNumber(value, language, mostPlaces),
     minutes(total: number) {
       const hours = Math.floor(Math.round(total) / 60);
       const minutes = Math.round(total) % 60;

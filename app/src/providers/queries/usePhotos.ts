@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { imageSource } from '../../services/files';
 import { useWrite } from '../api/useWrite';
+import { useIsShown } from '../navigation/useIsInView';
 
 const pathOf = (orderId: string, photoId: string) => `/orders/${orderId}/photos/${photoId}`;
 
@@ -10,6 +11,7 @@ export const usePhotoSource = (orderId: string, photoId: string) =>
     queryKey: [pathOf(orderId, photoId)],
     queryFn: () => imageSource(pathOf(orderId, photoId)),
     staleTime: 'static',
+    subscribed: useIsShown(),
     meta: { persist: false },
   });
 

@@ -1,18 +1,18 @@
 import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
-import type { Colors } from './tokens';
+import { palettes, type Colors } from './tokens';
 import { useColors } from './useColors';
 
-/** A hook for a style sheet that follows light and dark. Each of the two is built once. */
+/**
+ * A hook for a style sheet that follows light and dark. Both are built as the module loads: a rule that is
+ * added later makes a browser index all its rules again, in the frame that opens a screen.
+ */
 export function makeStyles<const T extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   build: (colors: Colors) => T,
 ) {
-  const sheets = new Map<Colors, T>();
-  const sheetFor = (colors: Colors) => {
-    const sheet = sheets.get(colors) ?? (StyleSheet.create(build(colors) as never) as T);
-    sheets.set(colors, sheet);
-    return sheet;
-  };
+  const sheetFor = (colors: Colors) => StyleSheet.create(build(colors) as never) as T;
+  const light = sheetFor(palettes.light);
+  const dark = sheetFor(palettes.dark);
   return function useStyles() {
-    return sheetFor(useColors());
+    return useColors() === palettes.dark ? dark : light;
   };
 }

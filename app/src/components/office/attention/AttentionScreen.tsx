@@ -53,7 +53,7 @@ export function AttentionScreen() {
   // Under a filter, the other flags on these orders stay.
   const toClear = selected?.map(({ id, flags }) => ({ id, flags: flag ? [flag] : flags })) ?? [];
 
-  const renderItem = (order: FlaggedOrder) =>
+  const renderItem = (order: FlaggedOrder, isChosen: boolean) =>
     selected ? (
       <Checkbox
         card
@@ -65,12 +65,7 @@ export function AttentionScreen() {
         }
       />
     ) : (
-      <OrderRow
-        order={order}
-
-        selected={order.id === params.id}
-        onOpen={choose}
-      />
+      <OrderRow order={order} selected={isChosen} onOpen={choose} />
     );
 
   const list = (
@@ -110,6 +105,7 @@ export function AttentionScreen() {
         )
       }
       query={query}
+      chosenKey={params.id}
       renderItem={renderItem}
       empty={<EmptyState art="done" title={t('emptyTitle')} message={t('emptyMessage')} />}
     />

@@ -2,7 +2,7 @@ import { formatPhone } from '@lawn/domain/services/formats';
 import type { CustomerListItem } from '@lawn/domain/types/office';
 import UploadIcon from 'lucide-react-native/icons/upload';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
-import { memo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useCustomersText } from '../../../providers/language/translations/useCustomersText';
 import { useNav } from '../../../providers/navigation/useNav';
 import { useParams } from '../../../providers/navigation/useParams';
@@ -23,7 +23,7 @@ import { PinsNotice } from './PinsNotice';
 
 type RowProps = { customer: CustomerListItem; selected: boolean; onOpen: (id: string) => void };
 
-const CustomerRow = memo(function CustomerRow({ customer, selected, onOpen }: RowProps) {
+function CustomerRow({ customer, selected, onOpen }: RowProps) {
   const t = useCustomersText();
   const { name, phone, email, address, yardCount } = customer;
   return (
@@ -41,7 +41,7 @@ const CustomerRow = memo(function CustomerRow({ customer, selected, onOpen }: Ro
       )}
     </ListItem>
   );
-});
+}
 
 export function CustomersScreen() {
   const t = useCustomersText();
@@ -56,6 +56,13 @@ export function CustomersScreen() {
     setIsAdding(false);
     choose(customer.id);
   };
+
+  const renderCustomer = useCallback(
+    (customer: CustomerListItem, isChosen: boolean) => (
+      <CustomerRow customer={customer} selected={isChosen} onOpen={choose} />
+    ),
+    [choose],
+  );
 
   const list = (
     <ListScreen
@@ -83,9 +90,8 @@ export function CustomersScreen() {
         </>
       }
       query={customers}
-      renderItem={(customer) => (
-        <CustomerRow customer={customer} selected={customer.id === id} onOpen={choose} />
-      )}
+      chosenKey={id}
+      renderItem={renderCustomer}
       empty={
         q ? (
           <EmptyState art="search" title={t('noMatches')} message={t('noMatchesMessage')} />

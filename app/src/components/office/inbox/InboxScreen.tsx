@@ -57,14 +57,15 @@ export function InboxScreen() {
           header={
             <Segmented hideLabel label={t('show')} options={filters} value={status} onChange={setStatus} />
           }
-          renderItem={(ticket) => (
+          chosenKey={ticketId}
+          renderItem={(ticket, isChosen) => (
             <TicketCard
               ticket={ticket}
               title={ticket.customerName}
               summary={ticket.kind === 'chat' ? ticket.preview : ticket.subject}
               note={topicOf(ticket)}
               chip={<WaitChip ticket={ticket} />}
-              selected={ticket.id === ticketId}
+              selected={isChosen}
               onPress={() => nav.setParams({ ticketId: ticket.id })}
             />
           )}

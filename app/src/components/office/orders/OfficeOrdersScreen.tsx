@@ -1,5 +1,5 @@
-import { orderFilterSchema } from '@lawn/domain/types/office';
-import { useState } from 'react';
+import { orderFilterSchema, type OrderListItem } from '@lawn/domain/types/office';
+import { useCallback, useState } from 'react';
 import { useOrderToolsText } from '../../../providers/language/translations/useOrderToolsText';
 import { useNav } from '../../../providers/navigation/useNav';
 import { useParams } from '../../../providers/navigation/useParams';
@@ -23,6 +23,13 @@ export function OfficeOrdersScreen() {
   const orders = useOrderSearch({ q, show });
   const filters = orderFilterSchema.options.map((value) => ({ value, label: t(`filter.${value}`) }));
 
+  const renderOrder = useCallback(
+    (order: OrderListItem, isChosen: boolean) => (
+      <OrderRow order={order} selected={isChosen} onOpen={choose} />
+    ),
+    [choose],
+  );
+
   const list = (
     <ListScreen
       title={t('title')}
@@ -39,7 +46,8 @@ export function OfficeOrdersScreen() {
         </>
       }
       query={orders}
-      renderItem={(order) => <OrderRow order={order} selected={order.id === params.id} onOpen={choose} />}
+      chosenKey={params.id}
+      renderItem={renderOrder}
       empty={
         q || show !== 'all' ? (
           <EmptyState art="search" title={t('noMatches')} message={t('noMatchesMessage')} />

@@ -33,13 +33,14 @@ export function TeamScreen() {
       title={t('title')}
       query={team}
       footer={<Button writes icon={UserPlusIcon} label={t('invite')} onPress={() => setIsInviting(true)} />}
-      renderItem={(mower) => (
+      chosenKey={id}
+      renderItem={(mower, isChosen) => (
         <ListItem
           leading={<Avatar name={mower.name} />}
           title={mower.name}
           subtitle={summaryOf(mower)}
           trailing={<MowerChip mower={mower} />}
-          selected={mower.id === id}
+          selected={isChosen}
           onPress={() => nav.setParams({ id: mower.id })}
         />
       )}

@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 import { makeStyles } from '../../../providers/theme/makeStyles';
+import { AfterFirstFrame } from '../AfterFirstFrame';
 import type { Series } from './Legend';
 
 export type Column = { key: string; label: string; /** One for each series. */ values: number[] };
@@ -40,17 +41,12 @@ export function Columns({
         <View key={tick} style={[styles.rule, tick === 0 && styles.zero, { top: topOf(tick) }]} />
       ))}
       {columns.map(({ key, values }) => (
-        <Pressable
+        <View
           key={key}
-          tabIndex={-1}
-          testID={`column-${key}`}
           style={[
             styles.column,
             selectedKey !== undefined && (key === selectedKey ? styles.chosen : styles.faded),
           ]}
-          onPress={() => onPress?.(key)}
-          onHoverIn={() => onHover?.(key)}
-          onHoverOut={() => onHover?.(undefined)}
         >
           {stacked(values).map(({ low, high }, part) => {
             // A hairline is left between parts, so that they differ by more than colour.
@@ -58,8 +54,23 @@ export function Columns({
             const look = { top: topOf(high), height, backgroundColor: series[part]?.color };
             return high !== low && <View key={part} style={[styles.bar, look]} />;
           })}
-        </Pressable>
+        </View>
       ))}
+      <AfterFirstFrame>
+        <View style={styles.targets}>
+          {columns.map(({ key }) => (
+            <Pressable
+              key={key}
+              tabIndex={-1}
+              testID={`column-${key}`}
+              style={styles.column}
+              onPress={() => onPress?.(key)}
+              onHoverIn={() => onHover?.(key)}
+              onHoverOut={() => onHover?.(undefined)}
+            />
+          ))}
+        </View>
+      </AfterFirstFrame>
     </View>
   );
 }
@@ -68,6 +79,7 @@ const useStyles = makeStyles((colors) => ({
   plot: { flexDirection: 'row', height: plotHeight },
   rule: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.divider },
   zero: { backgroundColor: colors.border },
+  targets: { position: 'absolute', inset: 0, flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center' },
   chosen: { borderRadius: 4, backgroundColor: colors.primaryTint },
   faded: { opacity: 0.55 },
