@@ -1,15 +1,13 @@
 import { sql } from 'drizzle-orm';
 import { orders } from '../../types/tables/orders.ts';
 import { columnsOf, isoInstant } from '../http/sqlJson.ts';
+import { customerName } from '../orders/orderViews.ts';
 
-/** An order as the office's lists show it. The name is a subquery, since a join may read every customer. */
+/** An order as the office's lists show it. */
 export const orderListColumns = {
   ...columnsOf(orders, 'id', 'number', 'status', 'address', 'services', 'serviceByDate', 'paymentDueCents'),
   timeZone: orders.timeZone,
   completedAt: isoInstant(orders.completedAt),
   totalCents: sql<number>`coalesce(${orders.billedTotalCents}, ${orders.totalCents})`,
-  customer: {
-    id: orders.customerId,
-    name: sql<string>`(select name from users where users.id = orders.customer_id)`,
-  },
+  customer: { id: orders.customerId, name: customerName },
 };

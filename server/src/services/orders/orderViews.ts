@@ -28,6 +28,9 @@ const ofOrder = <T>(
 
 const unlessNull = (column: SQLWrapper, value: SQL) => sql`case when ${column} is not null then ${value} end`;
 
+/** A subquery, since a join may read every customer. */
+export const customerName = sql<string>`(select name from users where users.id = orders.customer_id)`;
+
 const orderFields: JsonFields<Order> = {
   ...columnsOf(orders, 'id', 'number', 'yardId', 'customerId', 'planId', 'address', 'sizeTier', 'timeZone'),
   ...columnsOf(orders, 'services', 'lines', 'subtotalCents', 'taxCents', 'totalCents'),

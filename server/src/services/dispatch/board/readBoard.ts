@@ -9,6 +9,7 @@ import { rainedOutDays } from '../../../types/tables/dispatch.ts';
 import { orderFlags, orders } from '../../../types/tables/orders.ts';
 import { columnsOf, jsonListOf } from '../../http/sqlJson.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
+import { customerName } from '../../orders/orderViews.ts';
 import { companyDay } from '../companyDay.ts';
 import { rainChancesAt } from '../forecast/readRainChances.ts';
 import { readCrew, worksOn } from '../schedule/readCrew.ts';
@@ -19,7 +20,7 @@ const selectStops = (db: Queryable, which: SQL | undefined) =>
     .select({
       orderId: orders.id,
       ...columnsOf(orders, 'number', 'status', 'services', 'workMinutes', 'serviceByDate', 'mowerId'),
-      customerName: sql<string>`(select name from users where users.id = orders.customer_id)`,
+      customerName,
       point: stopPoint,
       line1: sql<string | null>`${orders.address}->>'line1'`,
       pinned: orders.mowerPinned,
@@ -73,7 +74,7 @@ export async function readBoard({ db, clock }: Deps, askedDay?: Day): Promise<Bo
     today,
     week: daysFrom(weekStart, weekEnd).map((each) => ({
       day: each,
-      jobCount: each === day ? stops.length : (counts.get(each) ?? 0),
+      jobCount: counts.get(each) ?? 0,
       rainChance: chances[each] ?? null,
     })),
     rainedOut: rainOuts.length > 0,

@@ -1,4 +1,4 @@
-import { addDays, instantOf } from '@lawn/domain/services/days';
+import { addDays, daysFrom, instantOf } from '@lawn/domain/services/days';
 import type { Point } from '@lawn/domain/types/address';
 import type { Day } from '@lawn/domain/types/fields';
 import { and, eq, gte, lt, lte, ne, or, sql } from 'drizzle-orm';
@@ -31,10 +31,10 @@ export const stopsOn = (day: Day, { today, timeZone }: Office) =>
 
 /** How many stops each of those days has. */
 export async function countStops(db: Queryable, first: Day, last: Day, { today, timeZone }: Office) {
+  const cases = daysFrom(first, last).map((day) => sql`when ${unfinishedOn(day, today)} then ${day}::date`);
   const { rows } = await db.execute<{ day: Day; stops: number }>(sql`
     select day::text, count(*)::int as stops from (
-      select case when ${isUnderWay} or planned_date < ${today} then ${today} else planned_date end as day
-      from orders where ${isUnfinishedJob}
+      select case ${sql.join(cases, sql` `)} end as day from orders where ${isUnfinishedJob}
       union all
       select (completed_at at time zone ${timeZone})::date from orders where ${doneBetween(first, last, timeZone)}
     ) as stops group by day`);
