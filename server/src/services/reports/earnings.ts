@@ -2,7 +2,7 @@ import { addDays, dayAt, instantOf, laterDay } from '@lawn/domain/services/days'
 import { weekStartOf } from '@lawn/domain/services/reportFigures';
 import type { EarningsDetail, EarningsEntry, EarningsWeek } from '@lawn/domain/types/earnings';
 import { daySchema, type Day, type Page, type PageQuery } from '@lawn/domain/types/fields';
-import { and, between, eq, gte, isNotNull, lt, type Column } from 'drizzle-orm';
+import { and, between, eq, gte, isNotNull, lt, sql, type Column } from 'drizzle-orm';
 import type { Caller } from '../../types/caller.ts';
 import type { Deps } from '../../types/deps.ts';
 import { orders } from '../../types/tables/orders.ts';
@@ -12,6 +12,7 @@ import { readCursor, writeCursor } from '../http/paging.ts';
 import { readCompany } from '../http/readCompany.ts';
 import { withFreshSums } from './refreshSums.ts';
 import { isTaken, isTip } from './sumDays.ts';
+import { sumOf } from './sums.ts';
 
 const total = <Row>(rows: Row[], pick: (row: Row) => number) => rows.reduce((sum, row) => sum + pick(row), 0);
 
@@ -34,23 +35,22 @@ export async function listEarnings(
   const from = laterDay(firstWeek, addDays(newest, -7 * (query.limit - 1)));
   const to = addDays(newest, 6);
 
-  const days = await withFreshSums(deps.db, { from, to, timeZone }, (tx) =>
+  const weeks = await withFreshSums(deps.db, { from, to, timeZone }, (tx) =>
     tx
-      .select()
+      .select({
+        weekStart: sql<Day>`(${reportWork.day} - (${reportWork.day} - ${from}::date) % 7)::text`,
+        jobs: sumOf(reportWork.jobs),
+        payCents: sumOf(reportWork.payCents),
+        tipCents: sumOf(reportWork.netTipCents),
+      })
       .from(reportWork)
-      .where(and(eq(reportWork.mowerId, caller.userId), between(reportWork.day, from, to))),
+      .where(and(eq(reportWork.mowerId, caller.userId), between(reportWork.day, from, to)))
+      .groupBy(sql`1`),
   );
-  const byWeek = Map.groupBy(days, ({ day }) => weekStartOf(day));
+  const byStart = new Map(weeks.map((week) => [week.weekStart, week]));
   const items: EarningsWeek[] = [];
-  for (let weekStart = newest; weekStart >= from; weekStart = addDays(weekStart, -7)) {
-    const week = byWeek.get(weekStart) ?? [];
-    items.push({
-      weekStart,
-      jobs: total(week, (day) => day.jobs),
-      payCents: total(week, (day) => day.payCents),
-      tipCents: total(week, (day) => day.netTipCents),
-    });
-  }
+  for (let weekStart = newest; weekStart >= from; weekStart = addDays(weekStart, -7))
+    items.push(byStart.get(weekStart) ?? { weekStart, jobs: 0, payCents: 0, tipCents: 0 });
   return { items, nextCursor: from > firstWeek ? writeCursor(addDays(from, -7)) : null };
 }
 
