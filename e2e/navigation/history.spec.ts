@@ -82,6 +82,26 @@ test("the browser's Back asks before it closes a detail's changed dialog", async
   await expect(button(page, 'Edit customer')).toHaveCount(0);
 });
 
+test("narrowing the inbox keeps what is typed in its order's dialog", async ({ api, openAs }) => {
+  const pat = await api.aHomeowner();
+  const { id: orderId } = await api.aCompletedOrder(pat);
+  const ticket = await api.post(pat, '/tickets', {
+    category: 'quality',
+    subject: 'A strip',
+    message: 'Missed',
+    orderId,
+  });
+  const page = await openAs(await api.signIn('agent'), `/office/inbox/${ticket.id}`, desktop);
+  await button(page, 'Refund').click();
+  await page.getByLabel('Reason').fill('Half a reason');
+  await page.setViewportSize({ width: 600, height: 860 });
+  await page.getByRole('tab', { name: 'Menu', includeHidden: true }).waitFor();
+  await page.getByLabel('Reason').press('Escape');
+  await agree(page, 'Discard');
+  // The button that opened the dialog has gone with the room for it.
+  await expect(page.getByRole('heading', { name: 'A strip' })).toBeFocused();
+});
+
 test('the steps of a booking keep the focus, and are gone once it is placed', async ({
   page,
   api,

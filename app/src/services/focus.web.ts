@@ -3,10 +3,6 @@ const titles = ':is(h1, h2)[tabindex]';
 // Focusing forces a layout, and a browser takes the focus off a hidden control only as it draws.
 const afterFrame = (task: () => void) => requestAnimationFrame(() => setTimeout(task));
 
-// A button loses the focus as it is disabled, before any effect can ask who had it.
-let lastFocused: HTMLElement | undefined;
-document.addEventListener('focusin', ({ target }) => (lastFocused = target as HTMLElement));
-
 const isOn = (selector: string) => document.activeElement?.matches(selector) ?? true;
 
 /** A control that is gone, hidden or disabled does not take it. */
@@ -17,14 +13,29 @@ function focusFirstOf(...candidates: (HTMLElement | null)[]) {
   }
 }
 
+const titlesFromTop = () => [...document.querySelectorAll<HTMLElement>(titles)].reverse();
+
+// A button loses the focus as it is disabled, before any effect can ask who had it.
+let lastFocused: HTMLElement | undefined;
+document.addEventListener('focusin', ({ target }) => (lastFocused = target as HTMLElement));
+
+// A control may take itself away, as a row's Remove does. One that is only busy gets the focus back later.
+document.addEventListener('focusout', ({ target, relatedTarget }) => {
+  if (relatedTarget) return;
+  const control = target as HTMLElement;
+  afterFrame(() => {
+    const isGone = !control.isConnected || control.matches(':disabled:not([aria-busy=true])');
+    if (isGone && isOn('body')) focusFirstOf(...titlesFromTop());
+  });
+});
+
 export const focus = {
   /** Returns what gives the focus back to the control that had it last, or else to the topmost title. */
   note() {
     const control = lastFocused?.closest('main, [role=dialog]') ? lastFocused : null;
     return () =>
       void afterFrame(() => {
-        if (isOn(`body, ${titles}`))
-          focusFirstOf(control, ...[...document.querySelectorAll<HTMLElement>(titles)].reverse());
+        if (isOn(`body, ${titles}`)) focusFirstOf(control, ...titlesFromTop());
       });
   },
   /** Takes a focus that has fallen to the page, or if eager, any but a text field's. Returns what calls it off. */

@@ -12,6 +12,7 @@ import { Note } from '../ui/Note';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useFocusReturn } from '../ui/useFocusReturn';
 
 type Props = Pick<ButtonProps, 'label' | 'onPress' | 'busy' | 'disabled' | 'writes'> & { icon: IconSource };
 
@@ -23,6 +24,7 @@ export function ActionTile({ icon, label, onPress, busy, disabled, writes }: Pro
   const { isLargeText } = useLayout();
   const needsConnection = !useIsOnline() && writes === true && !disabled;
   const isOff = disabled === true || needsConnection;
+  useFocusReturn(busy === true);
   const tone = isOff ? 'muted' : 'primary';
   return (
     <Touchable

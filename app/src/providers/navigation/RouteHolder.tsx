@@ -12,6 +12,9 @@ import {
 type Hold = (route: Route<string>) => () => void;
 
 const HoldContext = createContext<Hold | undefined>(undefined);
+const UnderDialogContext = createContext(false);
+
+export const useIsUnderDialog = () => use(UnderDialogContext);
 
 /**
  * Keeps a screen's parameters as they were while a dialog is open on it. A browser's Back would otherwise take away
@@ -26,7 +29,9 @@ export function RouteHolder({ children }: { children: ReactNode }) {
   });
   return (
     <HoldContext value={hold}>
-      <NavigationRouteContext value={held[0] ?? route}>{children}</NavigationRouteContext>
+      <UnderDialogContext value={held.length > 0}>
+        <NavigationRouteContext value={held[0] ?? route}>{children}</NavigationRouteContext>
+      </UnderDialogContext>
     </HoldContext>
   );
 }

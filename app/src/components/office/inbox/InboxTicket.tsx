@@ -6,6 +6,7 @@ import { useLiveTicket } from '../../../providers/chat/useLiveTicket';
 import { useToast } from '../../../providers/feedback/useToast';
 import { useInboxText } from '../../../providers/language/translations/useInboxText';
 import { useOrderToolsText } from '../../../providers/language/translations/useOrderToolsText';
+import { useIsUnderDialog } from '../../../providers/navigation/RouteHolder';
 import { useOrder } from '../../../providers/queries/useOrders';
 import { useCloseTicket, useReply } from '../../../providers/queries/useTickets';
 import { makeStyles } from '../../../providers/theme/makeStyles';
@@ -59,7 +60,10 @@ export function InboxTicket({ ticketId, onClosed }: { ticketId: string; onClosed
   const close = useCloseTicket(ticketId);
   const [width, setWidth] = useState(0);
   const [showsCustomer, setShowsCustomer] = useState(false);
-  const hasRoom = width / fontScale >= minWidthForBoth;
+  // A turned tablet must not move the order while one of its dialogs is being filled in.
+  const [hasRoom, setHasRoom] = useState(false);
+  const fits = width / fontScale >= minWidthForBoth;
+  if (!useIsUnderDialog() && hasRoom !== fits) setHasRoom(fits);
   const ticket = live.data;
   const aboutTitle = t(ticket?.orderId ? 'customerAndOrder' : 'customer');
 
