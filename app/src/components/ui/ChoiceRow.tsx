@@ -32,12 +32,14 @@ function Mark({ role, checked }: Pick<Props, 'role' | 'checked'>) {
     );
   return (
     <View style={[styles.mark, role === 'radio' && styles.round, checked && styles.markOn]}>
-      {checked &&
-        (role === 'radio' ? (
-          <View style={styles.dot} />
-        ) : (
+      {role === 'radio' ? (
+        checked && <View style={styles.dot} />
+      ) : (
+        // Always there, so that a tap need not make it.
+        <View style={!checked && styles.unseen}>
           <Icon icon={Check} tone="onPrimary" size={16} strokeWidth={3} />
-        ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -106,6 +108,7 @@ const useStyles = makeStyles((colors) => ({
   },
   round: { borderRadius: radius.pill },
   markOn: { backgroundColor: colors.primary, borderColor: colors.primary },
+  unseen: { opacity: 0 },
   dot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.onPrimary },
   track: { width: 52, height: 32, padding: 3, borderRadius: radius.pill, backgroundColor: colors.border },
   trackOn: { backgroundColor: colors.primary },
