@@ -20,6 +20,7 @@ import { importRoutes } from './import/importRoutes.ts';
 import { listAuditEntries } from './listAuditEntries.ts';
 import { readSetup } from './readSetup.ts';
 import { searchOrders } from './searchOrders.ts';
+import { sweepSearchBacklog } from './sweepSearchBacklog.ts';
 import { countUnplacedYards } from './unplacedYards.ts';
 
 function overviewRoutes(api: Api, { db }: Deps) {
@@ -96,4 +97,5 @@ export const officeArea: Area = {
     customerRoutes(api, deps);
     importRoutes(api, deps);
   },
+  sweeps: [sweepSearchBacklog],
 };

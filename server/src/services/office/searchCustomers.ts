@@ -6,7 +6,9 @@ import type { Queryable } from '../../types/database.ts';
 import { users } from '../../types/tables/auth.ts';
 import { isLiveCustomer } from '../auth/lockCustomer.ts';
 import { readCursor, toPage } from '../http/paging.ts';
-import { fetchedAll, matching, orderNumberIn, withFetched, wordsIn } from './typedSearch.ts';
+import { matchWords, type Match } from './matchWords.ts';
+import { orderNumberIn, wordsIn } from './typedSearch.ts';
+import { walkList } from './walkList.ts';
 
 const sortName = sql<string>`search_fold(users.name) collate "C"`;
 const ownYards = sql`yards where yards.owner_id = users.id and yards.deleted_at is null`;
@@ -16,45 +18,33 @@ const firstAddress = sql<Address | null>`(
   from ${ownYards} order by yards.created_at, yards.id limit 1)`;
 
 /** `after` is the place in the list where the page before ended. */
-type Span = { after: SQL | undefined; limit: number };
+const listedAfter = (after: SQL | undefined) =>
+  isLiveCustomer(after ? sql`(${sortName}, users.id) > ${after}` : sql`true`);
 
-const firstOf = (entries: SQL, { after, limit }: Span) => sql`array(
-  select customer_id from (
-    select distinct sort_name, customer_id from (${entries}) as entries
-    where ${and(sql`is_listed`, after && sql`(sort_name, customer_id) > ${after}`)}
-    order by sort_name, customer_id limit ${limit}
-  ) as page)`;
-
-/** The first customers who match, or null where too many do to fetch and sort them. */
-async function fetchFew(db: Queryable, matches: SQL, span: Span) {
-  const { rows } = await db.execute<{ ids: string[] }>(
-    sql`${withFetched(matches)} select ${firstOf(sql`table fetched`, span)} as ids where ${fetchedAll}`,
-  );
-  return rows[0] ? sql`${sql.param(rows[0].ids)}::uuid[]` : null;
+/** An array of the ids of the first customers who match. */
+function findCustomers({ candidates, hasTheRest, ...match }: Match, after: SQL | undefined, limit: number) {
+  const lookedUp = sql`array(
+    select distinct on (sort_name, customer_id) customer_id from (
+      select sort_name, customer_id, yard_id from ${candidates}
+      where ${and(sql`is_listed`, after && sql`(sort_name, customer_id) > ${after}`)}
+      order by sort_name, customer_id offset 0
+    ) as entry
+    where ${hasTheRest} order by sort_name, customer_id limit ${limit})`;
+  if (!match.isCommon) return lookedUp;
+  const walked = walkList({
+    rows: sql`select id as key, ${sortName} as sort_name from users where ${listedAfter(after)}`,
+    order: sql`sort_name, key`,
+    isMatch: match.anyOf(sql`customer_id = list.key and is_listed`),
+    rowsAMatch: 10,
+    limit,
+  });
+  return sql`coalesce(${walked}, ${lookedUp})`;
 }
 
-/** Walks the list by name until a page is full. Wrapped in `coalesce`, the test cannot draw in the index of terms. */
-const walk = (matches: SQL, span: Span, stretch = sql`true`) =>
-  firstOf(sql`select * from search_entries where ${stretch} and coalesce(${matches}, false)`, span);
-
-/** An array of customers that holds at least the page's. */
-async function findCustomers(db: Queryable, words: string[], span: Span) {
-  if (words.length === 0) return sql`'{}'::uuid[]`;
-  const few = words.length > 1 && (await fetchFew(db, matching(words), span));
-  if (few) return few;
-
-  // The Zoes stand together at the end of the list, so a walk from the top suits only matches that are spread out.
-  const elsewhere = await fetchFew(db, matching(words, { exceptNamesThatBeginSo: true }), span);
-  if (!elsewhere) return walk(matching(words), span);
-  const byFirstName = words.map((word) =>
-    walk(matching(words), span, sql`sort_name between ${word} and ${`${word}\u{10ffff}`}`),
-  );
-  return sql.join([elsewhere, ...byFirstName], sql` || `);
-}
-
-async function isFound(db: Queryable, typed: string, span: Span) {
+async function isFound(db: Queryable, typed: string, after: SQL | undefined, limit: number) {
   const number = orderNumberIn(typed);
-  const ids = [await findCustomers(db, await wordsIn(db, typed), span)];
+  const match = matchWords(await wordsIn(db, typed));
+  const ids = [match ? findCustomers(match, after, limit) : sql`'{}'::uuid[]`];
   if (number !== undefined) ids.push(sql`array(select customer_id from orders where number = ${number})`);
   return sql`users.id = any(${sql.join(ids, sql` || `)})`;
 }
@@ -76,12 +66,7 @@ export async function searchCustomers(db: Queryable, query: SearchQuery) {
       yardCount: sql<number>`(select count(*)::int from ${ownYards})`,
     })
     .from(users)
-    .where(
-      and(
-        isLiveCustomer(query.q ? await isFound(db, query.q, { after, limit }) : sql`true`),
-        after && sql`(${sortName}, users.id) > ${after}`,
-      ),
-    )
+    .where(and(listedAfter(after), query.q ? await isFound(db, query.q, after, limit) : undefined))
     .orderBy(sortName, users.id)
     .limit(limit);
   return toPage(rows, query, (customer) => customer.id);

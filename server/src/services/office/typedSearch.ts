@@ -5,8 +5,10 @@ import { prepared } from '../http/prepared.ts';
 const phoneLike = /^[\d\s().+\-–]+$/;
 const mostPieces = 8;
 
-/** Up to this many matches are fetched. More are so common that walking the list in its order soon fills a page. */
-const mostFetched = 1000;
+/** Where this many terms begin with a word, walking a list is likely to be quicker than reading them all. */
+const commonFrom = sql.raw('2500');
+
+export type Word = { text: string; isCommon: boolean };
 
 /** The number in "1042", "#1042" or "order 1042". */
 export function orderNumberIn(typed: string) {
@@ -27,26 +29,24 @@ function piecesOf(typed: string) {
     .slice(0, mostPieces);
 }
 
+/** Picks the `search_terms` that begin so. */
+export const beginsWith = (typed: string | SQL) => sql`word between ${typed} and ${typed} || chr(1114111)`;
+
 const selectWords = prepared('select_typed_words', (db) =>
-  db.select({ word: sql<string>`word` }).from(sql`
-    unnest(${sql.placeholder('pieces')}::text[]) as piece,
-    unnest(case when piece like '_%@%' then array[search_fold(piece)] else search_words(piece) end) as word`),
+  db
+    .select({ text: sql<string>`typed`, isCommon: sql<boolean>`terms = ${commonFrom}` })
+    .from(
+      sql`
+        unnest(${sql.placeholder('pieces')}::text[]) as piece,
+        unnest(case when piece like '_%@%' then array[search_fold(piece)] else search_words(piece) end) as typed,
+        lateral (
+          select count(*) as terms
+          from (select from search_terms where ${beginsWith(sql`typed`)} order by word limit ${commonFrom}) as found
+        ) as counted`,
+    )
+    .orderBy(sql`terms`),
 );
 
-/** The database splits and folds them, just as it did the words that it stored. An email stays one word. */
-export const wordsIn = async (db: Queryable, typed: string) =>
-  (await selectWords(db, { pieces: piecesOf(typed) })).map(({ word }) => word);
-
-const quoted = (term: string) => `'${term.replace(/['\\]/g, '$&$&')}'`;
-
-/** Picks the `search_entries` in which each of the words begins a word of the contact details or the address. */
-export function matching(words: string[], { exceptNamesThatBeginSo = false } = {}): SQL {
-  const unwanted = exceptNamesThatBeginSo ? words.map((word) => `!${quoted(` ${word}`)}`) : [];
-  return sql`terms @@ ${[...words.map(quoted), ...unwanted].join(' & ')}::tsquery`;
-}
-
-/** Opens a query with `fetched`, which holds all the matches unless `fetchedAll` is false. */
-export const withFetched = (matches: SQL) => sql`with fetched as (
-  select customer_id, yard_id, is_listed, sort_name from search_entries where ${matches} limit ${mostFetched + 1})`;
-
-export const fetchedAll = sql`(select count(*) <= ${mostFetched} from fetched)`;
+/** The rarest first. The database splits and folds them, just as it did the words that it stored. An email stays one word. */
+export const wordsIn = (db: Queryable, typed: string): Promise<Word[]> =>
+  selectWords(db, { pieces: piecesOf(typed) });

@@ -117,6 +117,12 @@ export const orders = pgTable(
     index('orders_upcoming')
       .on(t.number)
       .where(sql`${t.status} in ('scheduled', 'rescheduled', 'in_progress')`),
+    index('orders_owing_by_yard')
+      .on(t.yardId, t.number)
+      .where(sql`${t.status} = 'payment_failed' or ${t.paymentDueCents} > 0`),
+    index('orders_upcoming_by_yard')
+      .on(t.yardId, t.number)
+      .where(sql`${t.status} in ('scheduled', 'rescheduled', 'in_progress')`),
     index('orders_unfinished_jobs')
       .on(t.mowerId, t.serviceByDate)
       .where(sql`${t.status} in ('scheduled', 'rescheduled', 'in_progress')`),
