@@ -23,22 +23,25 @@ const listedAfter = (after: SQL | undefined) =>
 
 /** An array of the ids of the first customers who match. */
 function findCustomers({ candidates, hasTheRest, ...match }: Match, after: SQL | undefined, limit: number) {
-  const lookedUp = sql`array(
+  const amongFirst = (candidateCount: number | null) => sql`array(
     select distinct on (sort_name, customer_id) customer_id from (
       select sort_name, customer_id, yard_id from ${candidates}
       where ${and(sql`is_listed`, after && sql`(sort_name, customer_id) > ${after}`)}
-      order by sort_name, customer_id offset 0
+      order by sort_name, customer_id limit ${candidateCount} offset 0
     ) as entry
     where ${hasTheRest} order by sort_name, customer_id limit ${limit})`;
-  if (!match.isCommon) return lookedUp;
+  if (!match.isCommon) return amongFirst(null);
+
   const walked = walkList({
     rows: sql`select id as key, ${sortName} as sort_name from users where ${listedAfter(after)}`,
     order: sql`sort_name, key`,
     isMatch: match.anyOf(sql`customer_id = list.key and is_listed`),
-    rowsAMatch: 10,
+    rowsAMatch: 4,
     limit,
   });
-  return sql`coalesce(${walked}, ${lookedUp})`;
+  // Picking out the first few of so many is far quicker than sorting them all, and nearly always fills the page.
+  const picked = sql`(select ids from (select ${amongFirst(4 * limit)} as ids offset 0) as few where cardinality(ids) = ${limit})`;
+  return sql`coalesce(${walked}, ${picked}, ${amongFirst(null)})`;
 }
 
 async function isFound(db: Queryable, typed: string, after: SQL | undefined, limit: number) {
