@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { useToday } from '../../providers/clock/useToday';
+
 import { useIsOnline } from '../../providers/connectivity/useIsOnline';
-import { useFormats } from '../../providers/language/useFormats';
+
 import { useOrder, useOrders } from '../../providers/queries/useOrders';
 import { usePaymentMethods } from '../../providers/queries/usePaymentMethods';
 import { usePrices } from '../../providers/queries/usePrices';
@@ -26,8 +26,7 @@ function Copies() {
   useYards();
   usePrices();
   usePaymentMethods();
-  // The first date to be worded loads the language's calendar data, which would otherwise delay Orders.
-  useFormats().day(useToday('UTC'));
+
   const orders = useOrders().items?.slice(0, newestCount);
   const tickets = useTickets().items?.slice(0, newestCount);
   return [

@@ -4,7 +4,7 @@ import { useCommonText } from '../../providers/language/translations/useCommonTe
 import { useNavigationText } from '../../providers/language/translations/useNavigationText';
 import { useNav } from '../../providers/navigation/useNav';
 import { makeStyles } from '../../providers/theme/makeStyles';
-import { space, touchTarget } from '../../providers/theme/tokens';
+import { sidebarWidth, space, touchTarget } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
 import type { ScreenEntry } from '../../types/screens';
 import { Icon } from '../ui/Icon';
@@ -51,7 +51,7 @@ export function Sidebar({ tabs, current }: TabsProps) {
     <View
       role="navigation"
       aria-label={t('sections')}
-      style={[styles.sidebar, { width: 244 * useLayout().fontScale }]}
+      style={[styles.sidebar, { width: sidebarWidth * useLayout().fontScale }]}
     >
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.brand}>

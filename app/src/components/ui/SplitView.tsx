@@ -6,6 +6,7 @@ import { useLayout } from '../../providers/theme/useLayout';
 import { lyingBehind } from './lyingBehind';
 import { ScreenContext } from './ScreenContext';
 import { useFocusReturn } from './useFocusReturn';
+import { useSplit } from './useSplit';
 
 type Props = {
   list: ReactNode;
@@ -17,16 +18,13 @@ type Props = {
   listWidth?: number;
 };
 
-// The sidebar, the list and a readable detail.
-const minWidth = 1040;
-
 /** Two Screens side by side in a wide window. In a narrow one the detail covers the list. */
 export function SplitView({ list, detail, placeholder, onClose, listWidth = 380 }: Props) {
   const styles = useStyles();
-  const { width, fontScale } = useLayout();
+  const { fontScale } = useLayout();
   const surroundings = use(ScreenContext);
   const isInView = use(InViewContext);
-  const isSplit = width / fontScale >= minWidth;
+  const { isSplit } = useSplit(listWidth);
   const isCovered = !isSplit && Boolean(detail);
   useFocusReturn(Boolean(detail));
   const besideDetail = useMemo(() => ({ ...surroundings, pane: 'list' as const }), [surroundings]);
@@ -59,6 +57,5 @@ const useStyles = makeStyles((colors) => ({
   frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   list: { borderRightWidth: 1, borderRightColor: colors.divider },
   filling: { flex: 1 },
-
   centred: { justifyContent: 'center' },
 }));

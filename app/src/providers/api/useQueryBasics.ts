@@ -1,6 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import type { Query } from '../../services/api';
-import { useIsShown } from '../navigation/useIsInView';
+import { useIsInView } from '../navigation/useIsInView';
 import { useActingFor } from '../session/useActingFor';
 
 export type QueryOptions = {
@@ -30,7 +30,7 @@ export function useQueryBasics(path: string | null, options: QueryOptions) {
     pollMs,
     shared: {
       enabled: path !== null,
-      subscribed: useIsShown(),
+      subscribed: useIsInView(),
       staleTime: staleMs,
       placeholderData: keepPrevious ? keepPreviousData : undefined,
       meta: { persist },

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { imageSource } from '../../services/files';
 import { useWrite } from '../api/useWrite';
-import { useIsShown } from '../navigation/useIsInView';
+import { useIsInView } from '../navigation/useIsInView';
 
 const pathOf = (orderId: string, photoId: string) => `/orders/${orderId}/photos/${photoId}`;
 
@@ -11,7 +11,7 @@ export const usePhotoSource = (orderId: string, photoId: string) =>
     queryKey: [pathOf(orderId, photoId)],
     queryFn: () => imageSource(pathOf(orderId, photoId)),
     staleTime: 'static',
-    subscribed: useIsShown(),
+    subscribed: useIsInView(),
     meta: { persist: false },
   });
 

@@ -67,4 +67,6 @@ export type Tone = 'muted' | 'primary' | 'info' | 'warning' | 'danger';
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { small: 8, card: 14, pill: 999 };
 export const touchTarget = 48;
+export const sidebarWidth = 244;
+
 export const contentWidths = { form: 480, column: 640, wide: 1200, full: undefined };

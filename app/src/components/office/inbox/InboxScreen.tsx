@@ -1,5 +1,5 @@
 import { ticketStatusSchema, type Ticket, type TicketStatus } from '@lawn/domain/types/ticket';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useNow } from '../../../providers/clock/useNow';
 import { useInboxText } from '../../../providers/language/translations/useInboxText';
 import { useFormats } from '../../../providers/language/useFormats';
@@ -14,8 +14,10 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ListScreen } from '../../ui/ListScreen';
 import { Segmented } from '../../ui/Segmented';
 import { SplitView } from '../../ui/SplitView';
+import { useSplit } from '../../ui/useSplit';
 import { InboxTicket } from './InboxTicket';
 
+const listWidth = 320;
 const dayMinutes = 24 * 60;
 const longWaitMinutes = 4 * 60;
 
@@ -37,19 +39,41 @@ function WaitChip({ ticket: { waitingSince, status } }: { ticket: Ticket }) {
   );
 }
 
+type RowProps = { ticket: Ticket; selected: boolean; onPress: () => void };
+
+function InboxRow({ ticket, ...props }: RowProps) {
+  const topicOf = useTopicOf();
+  return (
+    <TicketCard
+      ticket={ticket}
+      title={ticket.customerName}
+      summary={ticket.kind === 'chat' ? ticket.preview : ticket.subject}
+      note={topicOf(ticket)}
+      chip={<WaitChip ticket={ticket} />}
+      {...props}
+    />
+  );
+}
+
 export function InboxScreen() {
   const t = useInboxText();
   const nav = useNav();
   const { ticketId } = useParams<'Inbox'>();
   const [status, setStatus] = useState<TicketStatus>('open');
   const tickets = useTickets({ status });
-  const topicOf = useTopicOf();
+  const { detailWidth } = useSplit(listWidth);
   const filters = ticketStatusSchema.options.map((value) => ({ value, label: t(`filter.${value}`) }));
   const leave = () => nav.setParams({ ticketId: undefined });
+  const renderTicket = useCallback(
+    (ticket: Ticket, isChosen: boolean) => (
+      <InboxRow ticket={ticket} selected={isChosen} onPress={() => nav.setParams({ ticketId: ticket.id })} />
+    ),
+    [nav],
+  );
 
   return (
     <SplitView
-      listWidth={320}
+      listWidth={listWidth}
       list={
         <ListScreen
           title={t('title')}
@@ -58,17 +82,7 @@ export function InboxScreen() {
             <Segmented hideLabel label={t('show')} options={filters} value={status} onChange={setStatus} />
           }
           chosenKey={ticketId}
-          renderItem={(ticket, isChosen) => (
-            <TicketCard
-              ticket={ticket}
-              title={ticket.customerName}
-              summary={ticket.kind === 'chat' ? ticket.preview : ticket.subject}
-              note={topicOf(ticket)}
-              chip={<WaitChip ticket={ticket} />}
-              selected={isChosen}
-              onPress={() => nav.setParams({ ticketId: ticket.id })}
-            />
-          )}
+          renderItem={renderTicket}
           empty={
             <EmptyState
               art="done"
@@ -78,7 +92,11 @@ export function InboxScreen() {
           }
         />
       }
-      detail={ticketId ? <InboxTicket key={ticketId} ticketId={ticketId} onClosed={leave} /> : null}
+      detail={
+        ticketId ? (
+          <InboxTicket key={ticketId} ticketId={ticketId} width={detailWidth} onClosed={leave} />
+        ) : null
+      }
       placeholder={
         tickets.items?.length ? (
           <EmptyState art="chat" title={t('pickTitle')} message={t('pickMessage')} />

@@ -11,7 +11,7 @@ import { useOrder } from '../../../providers/queries/useOrders';
 import { useCloseTicket, useReply } from '../../../providers/queries/useTickets';
 import { makeStyles } from '../../../providers/theme/makeStyles';
 import { space } from '../../../providers/theme/tokens';
-import { useLayout } from '../../../providers/theme/useLayout';
+
 import { Composer } from '../../support/Composer';
 import { Conversation } from '../../support/Conversation';
 import { Avatar } from '../../ui/Avatar';
@@ -33,7 +33,7 @@ function TicketOrder({ orderId }: { orderId: string }) {
     <QueryView query={useOrder(orderId)}>
       {(order) => (
         <Section title={t('order', { number: order.number })} action={<StatusChip status={order.status} />}>
-          <OrderWorkbench order={order} />
+          <OrderWorkbench isNarrow order={order} />
         </Section>
       )}
     </QueryView>
@@ -49,20 +49,22 @@ function CustomerAndOrder({ ticket }: { ticket: Ticket }) {
   );
 }
 
+type Props = { ticketId: string; width: number; onClosed: () => void };
+
 /** The thread, with the customer and their order beside it, or a tap away where there is no room. */
-export function InboxTicket({ ticketId, onClosed }: { ticketId: string; onClosed: () => void }) {
+export function InboxTicket({ ticketId, width, onClosed }: Props) {
   const t = useInboxText();
   const styles = useStyles();
   const toast = useToast();
-  const { fontScale } = useLayout();
+
   const live = useLiveTicket(ticketId);
   const reply = useReply(ticketId);
   const close = useCloseTicket(ticketId);
-  const [width, setWidth] = useState(0);
+
   const [showsCustomer, setShowsCustomer] = useState(false);
   // A turned tablet must not move the order while one of its dialogs is being filled in.
-  const [hasRoom, setHasRoom] = useState(false);
-  const fits = width / fontScale >= minWidthForBoth;
+  const fits = width >= minWidthForBoth;
+  const [hasRoom, setHasRoom] = useState(fits);
   if (!useIsUnderDialog() && hasRoom !== fits) setHasRoom(fits);
   const ticket = live.data;
   const aboutTitle = t(ticket?.orderId ? 'customerAndOrder' : 'customer');
@@ -89,7 +91,7 @@ export function InboxTicket({ ticketId, onClosed }: { ticketId: string; onClosed
   );
 
   return (
-    <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View style={styles.frame}>
       <View style={styles.thread}>
         {ticket && showsCustomer && !hasRoom ? (
           <Screen title={aboutTitle} onBack={() => setShowsCustomer(false)}>

@@ -1,5 +1,5 @@
 import type { OrderDetail } from '@lawn/domain/types/order';
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { useOrderToolsText } from '../../../providers/language/translations/useOrderToolsText';
 import { useNav } from '../../../providers/navigation/useNav';
 import { OrderHistory } from '../../orders/OrderHistory';
@@ -17,10 +17,16 @@ import { OrderFlags } from './OrderFlags';
 import { ToolDialog } from './ToolDialog';
 import { toolsByFlag, toolsFor, type Tool } from './toolsFor';
 
-type Props = { order: OrderDetail; /** Drawn under the flags. */ customer?: ReactNode };
+type Props = {
+  order: OrderDetail;
+  /** Drawn under the flags. */
+  customer?: ReactNode;
+  /** In a side column, whose first windowful ends above the figures. */
+  isNarrow?: boolean;
+};
 
 /** An order with all that an agent can do about it. */
-export function OrderWorkbench({ order, customer }: Props) {
+export function OrderWorkbench({ order, customer, isNarrow }: Props) {
   const t = useOrderToolsText();
   const nav = useNav();
   const [dialog, setDialog] = useState<Exclude<Tool, 'pay'>>();
@@ -29,6 +35,8 @@ export function OrderWorkbench({ order, customer }: Props) {
   const besideFlags = order.flags?.flatMap((flag) => toolsByFlag[flag]) ?? [];
   const offered = toolsFor(order).filter((tool) => !besideFlags.includes(tool));
   const tools = offered.filter((tool) => tool !== 'refund');
+
+  const Figures = isNarrow ? AfterFirstFrame : Fragment;
 
   const paymentActions = (
     <Row wrap gap="sm" align="start">
@@ -73,8 +81,10 @@ export function OrderWorkbench({ order, customer }: Props) {
       )}
       <Section title={t('payments')} action={paymentActions}>
         <MoneyNotes order={order} />
-        <PriceLines order={order} />
-        <OrderPayments order={order} />
+        <Figures>
+          <PriceLines order={order} />
+          <OrderPayments order={order} />
+        </Figures>
       </Section>
       <AfterFirstFrame>
         <PhotoGallery order={order} />

@@ -1,8 +1,7 @@
 import type { Mower } from '@lawn/domain/types/team';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTeamText } from '../../../providers/language/translations/useTeamText';
-import { useNav } from '../../../providers/navigation/useNav';
 import { useParams } from '../../../providers/navigation/useParams';
 import { useTeam } from '../../../providers/queries/useTeam';
 import { Avatar } from '../../ui/Avatar';
@@ -12,21 +11,41 @@ import { ListItem } from '../../ui/ListItem';
 import { ListScreen } from '../../ui/ListScreen';
 import { SplitView } from '../../ui/SplitView';
 import { dotted } from '../../ui/dotted';
+import { useChoose } from '../useChoose';
 import { useOfficeFormats } from '../useOfficeFormats';
 import { InviteMowerDialog } from './InviteMowerDialog';
 import { MowerChip } from './MowerChip';
 import { MowerPane } from './MowerPane';
 
-export function TeamScreen() {
+type RowProps = { mower: Mower; selected: boolean; onOpen: (id: string) => void };
+
+function MowerRow({ mower, selected, onOpen }: RowProps) {
   const t = useTeamText();
   const formats = useOfficeFormats();
-  const nav = useNav();
+  const { id, name, status, weekdays, unfinishedJobCount: count } = mower;
+  return (
+    <ListItem
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={status === 'deactivated' ? null : dotted(formats.weekdays(weekdays), t('jobs', { count }))}
+      trailing={<MowerChip mower={mower} />}
+      selected={selected}
+      onPress={() => onOpen(id)}
+    />
+  );
+}
+
+export function TeamScreen() {
+  const t = useTeamText();
+  const choose = useChoose();
   const { id } = useParams<'Team'>();
   const team = useTeam();
   const [isInviting, setIsInviting] = useState(false);
 
-  const summaryOf = ({ status, weekdays, unfinishedJobCount: count }: Mower) =>
-    status === 'deactivated' ? null : dotted(formats.weekdays(weekdays), t('jobs', { count }));
+  const renderMower = useCallback(
+    (mower: Mower, isChosen: boolean) => <MowerRow mower={mower} selected={isChosen} onOpen={choose} />,
+    [choose],
+  );
 
   const list = (
     <ListScreen
@@ -34,16 +53,7 @@ export function TeamScreen() {
       query={team}
       footer={<Button writes icon={UserPlusIcon} label={t('invite')} onPress={() => setIsInviting(true)} />}
       chosenKey={id}
-      renderItem={(mower, isChosen) => (
-        <ListItem
-          leading={<Avatar name={mower.name} />}
-          title={mower.name}
-          subtitle={summaryOf(mower)}
-          trailing={<MowerChip mower={mower} />}
-          selected={isChosen}
-          onPress={() => nav.setParams({ id: mower.id })}
-        />
-      )}
+      renderItem={renderMower}
       empty={<EmptyState art="people" title={t('empty')} message={t('emptyMessage')} />}
     />
   );
@@ -54,7 +64,7 @@ export function TeamScreen() {
         listWidth={440}
         detail={id ? <MowerPane key={id} id={id} /> : null}
         placeholder={team.items?.length ? <EmptyState art="people" title={t('pick')} /> : null}
-        onClose={() => nav.setParams({ id: undefined })}
+        onClose={() => choose()}
       />
       {isInviting && <InviteMowerDialog onClose={() => setIsInviting(false)} />}
     </>

@@ -1,19 +1,19 @@
 import { useEffect, useState, type ComponentType } from 'react';
 import { View } from 'react-native';
-import { useIsShown } from '../../../providers/navigation/useIsInView';
+import { useIsInView } from '../../../providers/navigation/useIsInView';
 import type { CanvasProps } from './mapScene';
 import { PlainCanvas } from './PlainCanvas';
 
 /** Leaflet follows its screen's first frame. If it cannot be fetched, as offline, the plain map stands in. */
 export function MapCanvas(props: CanvasProps) {
   const [Canvas, setCanvas] = useState<ComponentType<CanvasProps>>();
-  const isShown = useIsShown();
+  const isInView = useIsInView();
   useEffect(() => {
-    if (!isShown) return;
+    if (!isInView) return;
     import('./LeafletCanvas').then(
       ({ LeafletCanvas }) => setCanvas(() => LeafletCanvas),
       () => setCanvas(() => PlainCanvas),
     );
-  }, [isShown]);
+  }, [isInView]);
   return Canvas ? <Canvas {...props} /> : <View style={{ height: props.height }} />;
 }
