@@ -133,3 +133,29 @@ test('a flag offers what resolves it, and several can be cleared at once', async
   await expect(shown(page, 'All clear')).toBeVisible();
   expect((await api.get(agent, '/office/counts')).ordersByFlag.low_rating).toBeUndefined();
 });
+
+test('Back from one detail after another shows the list, with the focus on the last row', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  await signIn(await api.signIn('agent'), '/office/team');
+  const mower = await api.signIn('mower');
+  const firstRow = page.getByRole('button', { name: mower.user.name });
+  await firstRow.click();
+  await press(page, 'Invite a Mower');
+  await page.getByLabel('Name', { exact: true }).fill('Nico Next');
+  await page.getByLabel('Email').fill('nico.next@example.com');
+  await press(page, 'Send invitation');
+  await expect(page.getByRole('heading', { name: 'Nico Next' })).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL('/office/team');
+
+  await firstRow.click();
+  await expect(page.getByRole('heading', { name: mower.user.name })).toBeFocused();
+  const lastRow = page.getByRole('button', { name: 'Nico Next' });
+  await lastRow.click();
+  await expect(page.getByRole('heading', { name: 'Nico Next' })).toBeFocused();
+  await page.goBack();
+  await expect(lastRow).toBeFocused();
+});

@@ -24,7 +24,8 @@ export function withDetailHistory<Action extends NavigationAction>(
       if (next?.stale !== false || next.index !== state.index) return next;
       if (action.type === 'GO_BACK')
         return tabs.getStateForAction(next, CommonActions.setParams(noDetail) as Action, options);
-      if (showsDetail(next) === showsDetail(state)) return next;
+      // Going from one detail to another by the tab's name would drop the list's step.
+      if (showsDetail(next) === showsDetail(state)) return { ...next, history: state.history };
 
       // The tab stands twice in the history: once for its list, and once for the detail.
       const { history } = next;

@@ -1,4 +1,4 @@
-import { use, useMemo, type ReactNode } from 'react';
+import { use, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InViewContext } from '../../providers/navigation/useIsInView';
 import { makeStyles } from '../../providers/theme/makeStyles';
@@ -10,8 +10,8 @@ import { useSplit } from './useSplit';
 
 type Props = {
   list: ReactNode;
-  /** Null while nothing is chosen. */
-  detail: ReactNode;
+  /** Keyed by the chosen row, to which the focus goes back. Null while nothing is chosen. */
+  detail: ReactElement | null;
   /** Fills the detail's side while nothing is chosen. */
   placeholder?: ReactNode;
   onClose: () => void;
@@ -26,7 +26,7 @@ export function SplitView({ list, detail, placeholder, onClose, listWidth = 380 
   const isInView = use(InViewContext);
   const { isSplit } = useSplit(listWidth);
   const isCovered = !isSplit && Boolean(detail);
-  useFocusReturn(Boolean(detail));
+  useFocusReturn(detail?.key ?? false);
   const besideDetail = useMemo(() => ({ ...surroundings, pane: 'list' as const }), [surroundings]);
   return (
     <View style={styles.frame}>
