@@ -6,9 +6,7 @@ import { ScreensContext } from '../../providers/navigation/useNav';
 import { useSession } from '../../providers/session/useSession';
 import { useLayout } from '../../providers/theme/useLayout';
 import { OfficeMenu } from './OfficeMenu';
-
 import { Sidebar } from './Sidebar';
-
 import { TabBar } from './TabBar';
 import { tabsOf } from './tabsOf';
 import { useIsKeyboardUp } from './useIsKeyboardUp';

@@ -1,7 +1,5 @@
 import { useEffect, useState } from 'react';
-
 import { useIsOnline } from '../../providers/connectivity/useIsOnline';
-
 import { useOrder, useOrders } from '../../providers/queries/useOrders';
 import { usePaymentMethods } from '../../providers/queries/usePaymentMethods';
 import { usePrices } from '../../providers/queries/usePrices';

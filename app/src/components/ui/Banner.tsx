@@ -5,7 +5,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, type Tone } from '../../providers/theme/tokens';
-
 import { useLayout } from '../../providers/theme/useLayout';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconSource } from './Icon';

@@ -1,7 +1,6 @@
 import { View, type ViewProps } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space, type Tone } from '../../providers/theme/tokens';
-
 import { gaps, type Gap } from './gaps';
 import { Touchable } from './Touchable';
 import { useTints } from './useTints';

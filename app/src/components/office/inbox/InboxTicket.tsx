@@ -11,7 +11,6 @@ import { useOrder } from '../../../providers/queries/useOrders';
 import { useCloseTicket, useReply } from '../../../providers/queries/useTickets';
 import { makeStyles } from '../../../providers/theme/makeStyles';
 import { space } from '../../../providers/theme/tokens';
-
 import { Composer } from '../../support/Composer';
 import { Conversation } from '../../support/Conversation';
 import { Avatar } from '../../ui/Avatar';
@@ -56,11 +55,9 @@ export function InboxTicket({ ticketId, width, onClosed }: Props) {
   const t = useInboxText();
   const styles = useStyles();
   const toast = useToast();
-
   const live = useLiveTicket(ticketId);
   const reply = useReply(ticketId);
   const close = useCloseTicket(ticketId);
-
   const [showsCustomer, setShowsCustomer] = useState(false);
   // A turned tablet must not move the order while one of its dialogs is being filled in.
   const fits = width >= minWidthForBoth;
