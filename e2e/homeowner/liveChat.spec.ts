@@ -10,6 +10,7 @@ test('a live chat goes both ways, is closed by the agent, and reopens when the c
   const say = async (side, words) => {
     await side.getByRole('textbox', { name: 'Message' }).fill(words);
     await side.getByRole('button', { name: 'Send' }).click();
+    await expect(side.getByRole('textbox', { name: 'Message' })).toBeFocused();
     await expect(side.getByRole('textbox', { name: 'Message' })).toBeEmpty();
   };
 

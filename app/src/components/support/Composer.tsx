@@ -1,7 +1,7 @@
 import { checkFields } from '@lawn/domain/services/fieldErrors';
 import { newMessageSchema } from '@lawn/domain/types/ticket';
-import { useState } from 'react';
-import { Platform, View, type TextStyle } from 'react-native';
+import { useRef, useState } from 'react';
+import { Platform, View, type TextInputInstance, type TextStyle } from 'react-native';
 import { useMessageDraft } from '../../providers/chat/useMessageDraft';
 import { useIsOnline } from '../../providers/connectivity/useIsOnline';
 import { useSupportText } from '../../providers/language/translations/useSupportText';
@@ -27,12 +27,14 @@ export function Composer({ draftKey, onSend }: Props) {
   const { isLargeText, isWide, fontScale } = useLayout();
   const isOnline = useIsOnline();
   const [draft, setDraft] = useMessageDraft(draftKey);
+  const field = useRef<TextInputInstance>(null);
   const [isSending, setIsSending] = useState(false);
   const [failure, setFailure] = useState<string>();
   const checked = checkFields(newMessageSchema, { body: draft });
 
   async function send() {
     if (checked.problems || isSending || !isOnline) return;
+    field.current?.focus();
     setIsSending(true);
     setFailure(undefined);
     try {
@@ -56,6 +58,7 @@ export function Composer({ draftKey, onSend }: Props) {
     <Row stacks gap="sm" align="end">
       <View style={!isLargeText && { flex: 1 }}>
         <TextField
+          ref={field}
           hideLabel
           multiline
           label={t('message')}
