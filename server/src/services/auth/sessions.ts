@@ -1,6 +1,7 @@
+import DataLoader from 'dataloader';
 import { and, eq, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { hash, randomBytes } from 'node:crypto';
-import type { Queryable, Tx } from '../../types/database.ts';
+import type { Db, Queryable, Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { sessions, users, type UserRow } from '../../types/tables/auth.ts';
 import { prepared } from '../http/prepared.ts';
@@ -24,27 +25,44 @@ export async function createSession(
   return token;
 }
 
-const selectSession = prepared('select_session', (db) =>
-  db
-    .select({
-      userId: users.id,
-      role: users.role,
-      lastUsedMs: sql<number>`date_part('epoch', ${sessions.lastUsedAt}) * 1000`,
-    })
+const selectSessions = prepared('select_sessions', (db) => {
+  const session = db
+    .select({ userId: users.id, role: users.role, lastUsedAt: sessions.lastUsedAt })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
-        isNull(users.deactivatedAt),
-        isNull(users.deletedAt),
-      ),
-    ),
-);
+    .where(and(eq(sessions.tokenHash, sql`asked`), isNull(users.deactivatedAt), isNull(users.deletedAt)))
+    // Makes each token an index lookup. A plain join may read every user.
+    .limit(1)
+    .as('session');
+  return (
+    db
+      .select({
+        tokenHash: sql<string>`asked`,
+        userId: session.userId,
+        role: session.role,
+        lastUsedMs: sql<number>`date_part('epoch', ${session.lastUsedAt}) * 1000`,
+      })
+      // The subquery hides the list's length, for which PostgreSQL would make a new plan each time.
+      .from(sql`unnest((select ${sql.placeholder('tokenHashes')}::text[])) as asked`)
+      .crossJoinLateral(session)
+  );
+});
+
+/** Requests that arrive together share one statement. Nothing is cached, so an ended session is refused at once. */
+const lookupOn = (db: Db) =>
+  new DataLoader(
+    async (tokenHashes: readonly string[]) => {
+      const rows = await selectSessions(db, { tokenHashes });
+      return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash === tokenHash));
+    },
+    { cache: false, maxBatchSize: 50, batchScheduleFn: setImmediate },
+  );
+const lookups = new WeakMap<Db, ReturnType<typeof lookupOn>>();
 
 /** The person behind a token, while the session and the account are both alive. */
 export async function findSession({ db, clock }: Deps, tokenHash: string) {
-  const [session] = await selectSession(db, { tokenHash });
+  if (!lookups.has(db)) lookups.set(db, lookupOn(db));
+  const session = await lookups.get(db)!.load(tokenHash);
   if (!session) return undefined;
   const now = clock.now();
   const idleMs = now.getTime() - session.lastUsedMs;

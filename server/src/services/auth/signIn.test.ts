@@ -92,6 +92,20 @@ describe('signing in', () => {
 });
 
 describe('a session', () => {
+  it('is told apart from those that arrive at the same moment', async () => {
+    const [ann, bob, gone] = (await Promise.all([signUp(), signUp(), signUp()])).map(({ body }) => body);
+    await t.client(gone.token).post('/auth/signout', {});
+    const tokens = [bob.token, gone.token, ann.token, 'homeowner.made-up', bob.token];
+    const replies = await Promise.all(tokens.map((token) => t.client(token).get('/me')));
+    expect(replies.map(({ status, body }) => body.id ?? status)).toEqual([
+      bob.user.id,
+      401,
+      ann.user.id,
+      401,
+      bob.user.id,
+    ]);
+  });
+
   it('ends at sign-out, and leaves the others', async () => {
     const first = await ok(signUp());
     const second = await ok(signIn(first.user.email));
