@@ -1,5 +1,11 @@
 /** A booking's choices so far. Services are joined by hyphens, and `every` counts weeks. */
-export type BookingParams = { yardId: string; services: string; date?: string; every?: string };
+export type BookingParams = {
+  yardId: string;
+  services: string;
+  booking?: string;
+  date?: string;
+  every?: string;
+};
 
 /** Every screen and its parameters. They are strings, because each screen has a URL. */
 export type Routes = {

@@ -33,7 +33,7 @@ import { useServiceNames } from './useServiceNames';
 import { useVisitDays } from './useVisitDays';
 import { WithBooking, type Booking } from './WithBooking';
 
-function Review({ yard, services, priced, params }: Booking & { params: BookingParams }) {
+function Review({ yard, services, priced, declinedOrderId, params }: Booking & { params: BookingParams }) {
   const t = useBookingText();
   const common = useCommonText();
   const cardText = useCardsText();
@@ -49,7 +49,7 @@ function Review({ yard, services, priced, params }: Booking & { params: BookingP
   const cardChoice = useCardChoice(yard.timeZone);
   const { card } = cardChoice;
   const { totalCents, correctFrom } = useAgreedTotal(priced.totalCents);
-  const { place, isSending, order, failure } = usePlaceBooking(params, correctFrom);
+  const { place, isSending, order, failure } = usePlaceBooking(params, declinedOrderId, correctFrom);
   const verdict = useSaleVerdict(order);
   const isChecking = order?.status === 'pending_payment';
   const confirm = () =>

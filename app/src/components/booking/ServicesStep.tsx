@@ -9,9 +9,9 @@ import { Button } from '../ui/Button';
 import { Note } from '../ui/Note';
 import { Screen } from '../ui/Screen';
 import type { BookableYard } from '../yards/yardFacts';
-import { startBooking } from './placedBookings';
 import { ServicePicker, ServiceSection, type SetServices } from './ServicePicker';
 import { TotalBar } from './TotalBar';
+import { useStartBooking } from './useStartBooking';
 
 type Props = { yard: BookableYard; menu: MenuItem[]; newestOrderId?: string; children: ReactNode };
 
@@ -44,6 +44,7 @@ function ChosenTotal({ yard, menu }: Pick<Props, 'yard' | 'menu'>) {
   const common = useCommonText();
   const formats = useFormats();
   const nav = useNav();
+  const startBooking = useStartBooking();
   const { services, noteContinued } = use(ChoiceContext);
   const { lines, taxCents, totalCents } = quote(menu, services, yard.rateBasisPoints);
   const proceed = () => {

@@ -1,20 +1,22 @@
 import { menuFor, quote, type Quote } from '@lawn/domain/services/pricing';
 import type { ServiceCode } from '@lawn/domain/types/price';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useToast } from '../../providers/feedback/useToast';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
 import { useIsInView } from '../../providers/navigation/useIsInView';
 import { useNav } from '../../providers/navigation/useNav';
 import { usePrices } from '../../providers/queries/usePrices';
 import { useYards } from '../../providers/queries/useYards';
+import type { OpenBooking } from '../../services/openBookings';
 import type { BookingParams } from '../../types/routes';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryPlaceholder } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { isBookable, type BookableYard } from '../yards/yardFacts';
 import { servicesIn } from './bookingParams';
-import { isPlaced } from './placedBookings';
+import { useOpenBooking } from './useOpenBooking';
 
-export type Booking = { yard: BookableYard; services: ServiceCode[]; priced: Quote };
+export type Booking = OpenBooking & { yard: BookableYard; services: ServiceCode[]; priced: Quote };
 
 type Props = { title: string; params: BookingParams; children: (booking: Booking) => ReactNode };
 
@@ -22,18 +24,22 @@ type Props = { title: string; params: BookingParams; children: (booking: Booking
 export function WithBooking({ title, params, children }: Props) {
   const t = useBookingText();
   const nav = useNav();
+  const toast = useToast();
   const yards = useYards();
   const prices = usePrices();
   const startAgain = () => (nav.has('Book') ? nav.to('Book') : nav.backTo('BookYard'));
 
-  const [isSpent] = useState(() => isPlaced(params));
+  const open = useOpenBooking(params.booking);
   const isInView = useIsInView();
-  const leave = useEffectEvent(startAgain);
+  const leave = useEffectEvent(() => {
+    toast(t('closed'));
+    startAgain();
+  });
   useEffect(() => {
-    if (isSpent && isInView) leave();
-  }, [isSpent, isInView]);
+    if (open === null && isInView) leave();
+  }, [open, isInView]);
 
-  if (isSpent) return null;
+  if (!open) return null;
   if (!yards.data || !prices.data)
     return (
       <Screen title={title}>
@@ -45,7 +51,7 @@ export function WithBooking({ title, params, children }: Props) {
   if (yard && isBookable(yard)) {
     const priced = quote(menuFor(yard, prices.data.items), servicesIn(params), yard.rateBasisPoints);
     if (priced.lines.length > 0)
-      return children({ yard, priced, services: priced.lines.map((line) => line.serviceCode) });
+      return children({ ...open, yard, priced, services: priced.lines.map((line) => line.serviceCode) });
   }
   return (
     <Screen title={title}>

@@ -2,7 +2,8 @@ import { useMutation, useQueryClient, type MutateOptions } from '@tanstack/react
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import { api, isUpload, type ApiRequest } from '../../services/api';
-import { isApiFailure, type ApiFailure } from '../../types/apiFailure';
+import { mayHaveWorked } from '../../services/apiFailures';
+import type { ApiFailure } from '../../types/apiFailure';
 import { useToast } from '../feedback/useToast';
 import { useActingFor } from '../session/useActingFor';
 import { queryKeyOf } from './useQueryBasics';
@@ -16,9 +17,6 @@ type WriteOptions<Input, Reply> = {
   quiet?: boolean;
   onSuccess?: (reply: Reply, input: Input) => unknown;
 };
-
-const mayHaveWorked = (error: unknown) =>
-  isApiFailure(error) && (error.kind === 'offline' || error.status >= 500);
 
 /** Sends with an Idempotency-Key that stays the same for the same request until its outcome is known. */
 function useSendOnce() {

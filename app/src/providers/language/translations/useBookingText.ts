@@ -92,6 +92,10 @@ export const useBookingText = defineText('booking', {
   },
   staleTitle: { en: "This can't be booked as it was", es: 'Ya no se puede reservar así' },
   staleMessage: { en: 'The yard or its services have changed.', es: 'El jardín o sus servicios cambiaron.' },
+  closed: {
+    en: 'That booking is closed. Whatever you confirmed is in Orders.',
+    es: 'Esa reserva ya se cerró. Lo que confirmaste está en Pedidos.',
+  },
   startAgain: { en: 'Start again', es: 'Empezar de nuevo' },
   checking: { en: 'Checking payment', es: 'Verificando pago' },
   checkingMessage: {

@@ -1,0 +1,93 @@
+import { button, calendarDay, confirmBooking, openReview, ordersOf, service } from '../support/booking.ts';
+import { expect, test } from '../support/test.ts';
+
+/** Goes from the Book tab to the review, and returns the addresses of both steps. */
+async function reachReview(page, day, rhythm?: string) {
+  await service(page, 'Mowing').click();
+  await button(page, 'Continue').click();
+  await calendarDay(page, day).click();
+  if (rhythm) await page.getByRole('radio', { name: rhythm }).click();
+  await expect(page).toHaveURL(rhythm ? /every=/ : /date=/);
+  const dateStep = page.url();
+  await button(page, 'Review').click();
+  await expect(page).toHaveURL(/review/);
+  return [dateStep, page.url()];
+}
+
+async function expectFreshStart(page) {
+  await expect(page).toHaveURL('/book');
+  await expect(page.getByRole('status')).toContainText('That booking is closed');
+  await expect(button(page, 'Confirm')).toHaveCount(0);
+}
+
+for (const rhythm of [undefined, 'Weekly'])
+  test(`history cannot place ${rhythm ? 'a plan' : 'an order'} again after a reload`, async ({
+    page,
+    api,
+    signIn,
+  }) => {
+    const pat = await api.aHomeowner();
+    await signIn(pat, '/book');
+    const steps = await reachReview(page, await api.dayAhead(pat.yard, 4), rhythm);
+    await page.reload();
+    await confirmBooking(page);
+    await page.reload();
+    await button(page, 'Get help').waitFor();
+    await page.goBack();
+    await expectFreshStart(page);
+
+    for (const step of steps) {
+      await page.goto(step);
+      await expectFreshStart(page);
+    }
+    expect(await ordersOf(api, pat)).toHaveLength(1);
+  });
+
+test('the same thing can be booked again from the start, which reopens no earlier booking', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const pat = await api.aHomeowner();
+  const day = await api.dayAhead(pat.yard, 4);
+  await signIn(pat, '/book');
+  const [, firstReview] = await reachReview(page, day);
+  await confirmBooking(page);
+
+  await page.goto('/book');
+  const [, secondReview] = await reachReview(page, day);
+  await page.goto(firstReview);
+  await expectFreshStart(page);
+  await page.goto(secondReview);
+  await confirmBooking(page);
+  expect(await ordersOf(api, pat)).toHaveLength(2);
+});
+
+test('a reload before the answer comes does not offer Confirm again', async ({ page, api }) => {
+  const pat = await openReview(page, api);
+  const placed = Promise.withResolvers();
+  await page.route('**/api/orders/confirm', (route) => route.fetch().then(placed.resolve));
+  await button(page, 'Confirm').click();
+  await placed.promise;
+  await page.reload();
+  await expectFreshStart(page);
+  expect(await ordersOf(api, pat)).toHaveLength(1);
+});
+
+test('a declined booking outlives a reload, until its order is paid from anywhere', async ({ page, api }) => {
+  const pat = await openReview(page, api);
+  await api.setProcessor('decline');
+  await button(page, 'Confirm').click();
+  await page.getByRole('alert').first().waitFor();
+  const review = page.url();
+  await page.reload();
+  await expect(button(page, 'Confirm')).toBeEnabled();
+
+  await page.goto('/orders');
+  await api.setProcessor('approve');
+  const [{ id, totalCents }] = await ordersOf(api, pat);
+  await api.post(pat, `/orders/${id}/pay`, { paymentMethodId: pat.card.id, expectedTotalCents: totalCents });
+  await page.goto(review);
+  await expect(page).toHaveURL(`/orders/${id}`);
+  expect(await ordersOf(api, pat)).toHaveLength(1);
+});
