@@ -1,12 +1,37 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
 import { userStorage } from './cache';
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 
+const key = 'queries';
 // Android cannot read back a stored value of over 2 MB.
 const maxQueries = 80;
 const maxPages = 2;
+const pauseMs = 500;
+
+/** A clock that was set back dates a reply in the future, which must not keep it for ever. */
+export const isOlderThan = (maxAgeMs: number, { dataUpdatedAt }: { dataUpdatedAt: number }) =>
+  Math.abs(Date.now() - dataUpdatedAt) > maxAgeMs;
+
+/** Writes at once, and after each pause writes the newest that came meanwhile. */
+function paced(write: (client: PersistedClient) => Promise<void>) {
+  let waiting: PersistedClient | undefined;
+  let isBusy = false;
+  return async (client: PersistedClient) => {
+    waiting = client;
+    if (isBusy) return;
+    isBusy = true;
+    while (waiting) {
+      const next = waiting;
+      waiting = undefined;
+      // A full disk costs only the offline copy.
+      await write(next).catch(() => undefined);
+      await new Promise((resolve) => setTimeout(resolve, pauseMs));
+    }
+    isBusy = false;
+  };
+}
 
 function trimmed(query: StoredQuery): StoredQuery {
   const { pages, pageParams } = (query.state.data ?? {}) as { pages?: unknown[]; pageParams?: unknown[] };
@@ -35,24 +60,26 @@ const byWorth = (a: StoredQuery, b: StoredQuery) =>
   b.state.dataUpdatedAt - a.state.dataUpdatedAt;
 
 /** Keeps one user's server data on the device, each reply for `maxAgeMs` from when it came. */
-export function queryPersister(userId: string, maxAgeMs: number) {
+export function queryPersister(userId: string, maxAgeMs: number): Persister {
   const storage = userStorage(userId);
   const kept = (client: PersistedClient): PersistedClient => ({
     ...client,
     clientState: {
       mutations: [],
       queries: client.clientState.queries
-        .filter((query) => Date.now() - query.state.dataUpdatedAt < maxAgeMs)
+        .filter((query) => !isOlderThan(maxAgeMs, query.state))
         .sort(byWorth)
         .slice(0, maxQueries)
         .map(trimmed),
     },
   });
-  return createAsyncStoragePersister({
-    key: 'queries',
-    throttleTime: 500,
-    storage: { getItem: storage.getText, setItem: storage.setText, removeItem: storage.remove },
-    serialize: (client) => JSON.stringify(kept(client)),
-    deserialize: (text) => kept(JSON.parse(text) as PersistedClient),
-  });
+  return {
+    ...createAsyncStoragePersister({
+      key,
+      storage: { getItem: storage.getText, setItem: storage.setText, removeItem: storage.remove },
+      deserialize: (text) => kept(JSON.parse(text) as PersistedClient),
+    }),
+    // The library's own waits for a time of day, so a clock that is set back stops its writes or makes it spin.
+    persistClient: paced(async (client) => storage.set(key, kept(client))),
+  };
 }

@@ -3,7 +3,7 @@ import { QueryClient, QueryClientProvider, useIsRestoring } from '@tanstack/reac
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { useEffect, useState, type ReactNode } from 'react';
-import { queryPersister } from '../../services/queryPersister';
+import { isOlderThan, queryPersister } from '../../services/queryPersister';
 import type { ApiFailure } from '../../types/apiFailure';
 import { useSession } from '../session/useSession';
 
@@ -42,7 +42,7 @@ function UserQueries({ user, children }: { user: User | null; children: ReactNod
     const timer = setInterval(
       () =>
         void client.resetQueries({
-          predicate: ({ state }) => state.data !== undefined && Date.now() - state.dataUpdatedAt > maxAge,
+          predicate: ({ state }) => state.data !== undefined && isOlderThan(maxAge, state),
         }),
       60_000,
     );

@@ -31,7 +31,9 @@ export function useQueryBasics(path: string | null, options: QueryOptions) {
     shared: {
       enabled: path !== null,
       subscribed: useIsInView(),
-      staleTime: staleMs,
+      // After the clock is set back, a reply would stay fresh until the clock caught up.
+      staleTime: ({ state }: { state: { dataUpdatedAt: number } }) =>
+        state.dataUpdatedAt > Date.now() ? -Infinity : staleMs,
       placeholderData: keepPrevious ? keepPreviousData : undefined,
       meta: { persist },
     },

@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 import { api } from '../../../test/api';
@@ -7,9 +8,12 @@ import { FormMoney } from '../../components/ui/form/FormMoney';
 import { FormText } from '../../components/ui/form/FormText';
 import { SubmitButton } from '../../components/ui/form/SubmitButton';
 import { Text } from '../../components/ui/Text';
+import { userStorage } from '../../services/cache';
 import { useToday } from '../clock/useToday';
 import { useApiQuery } from './useApiQuery';
 import { useWrite } from './useWrite';
+
+afterEach(() => jest.restoreAllMocks());
 
 const send = async (user) => user.press(await screen.findByRole('button', { name: 'Send', disabled: false }));
 
@@ -86,4 +90,22 @@ test('today follows the server when the phone is a year behind', async () => {
   jest.spyOn(Date, 'now').mockImplementation(() => realNow() - 365 * 86_400_000);
   await renderPart(<Today />, { role: 'homeowner' });
   expect(await screen.findByText(now.slice(0, 10))).toBeOnTheScreen();
+});
+
+test('a clock set back a year leaves no reply fresh, stops no storing and overflows no timer', async () => {
+  const owner = await api.aHomeowner();
+  function Yards() {
+    return <Text>{useApiQuery('/yards', { staleMs: 60_000 }).isStale ? 'Stale' : 'Fresh'}</Text>;
+  }
+  const stored = () => userStorage(owner.user.id).getText('queries');
+  await renderPart(<Yards />, { as: owner });
+  await screen.findByText('Fresh');
+  await waitFor(async () => expect(await stored()).toContain(owner.yard.line1));
+
+  const yearAgoMs = Date.now() - 365 * 86_400_000;
+  jest.spyOn(Date, 'now').mockReturnValue(yearAgoMs);
+  const timers = jest.spyOn(timeoutManager, 'setTimeout');
+  await screen.rerender(<Yards key="again" />);
+  await waitFor(async () => expect(await stored()).toContain(`"dataUpdatedAt":${yearAgoMs}`));
+  expect(timers.mock.calls.filter(([, delayMs]) => delayMs >= 2 ** 31)).toEqual([]);
 });
