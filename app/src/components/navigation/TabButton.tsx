@@ -14,20 +14,22 @@ const labelSize = 12;
 // About what a nine-letter label needs across a quarter of a phone.
 const labelWidthEms = 5.2;
 
-export function TabButton({ icon, label, count, selected, onPress }: Props) {
+export function TabButton({ icon, label, count = 0, selected, onPress }: Props) {
   const styles = useStyles();
   const { fontScale, width } = useLayout();
   const tone = selected ? 'primary' : 'muted';
   // Labels grow with the text until they fill their tab, and no further, so that none is cut or broken.
   const size = Math.min(labelSize, Math.min(width, 640) / 4 / labelWidthEms / fontScale);
+  // On the icon's corner, a larger count would cover it or run off the screen.
+  const isCountBeside = count > 99 || (count > 0 && fontScale > 1);
   return (
     <Touchable role="tab" aria-selected={selected} onPress={onPress} style={styles.tab}>
       <Text tone={tone} align="center" style={font(size, size * 1.34, selected ? '700' : '500')}>
         {label}
       </Text>
-      <View style={[styles.pill, selected && styles.chosen]}>
+      <View style={[styles.pill, isCountBeside && styles.shared, selected && styles.chosen]}>
         <Icon icon={icon} tone={tone} size={22} strokeWidth={selected ? 2.4 : 2} />
-        <TabCount count={count} scale={size / labelSize} style={styles.count} />
+        <TabCount count={count} scale={size / labelSize} style={!isCountBeside && styles.corner} />
       </View>
     </Touchable>
   );
@@ -38,5 +40,13 @@ const useStyles = makeStyles((colors) => ({
   tab: { flex: 1, flexDirection: 'column-reverse', alignItems: 'center', gap: 2, paddingVertical: 6 },
   pill: { paddingHorizontal: space.lg + 2, paddingVertical: space.xs, borderRadius: radius.pill },
   chosen: { backgroundColor: colors.primaryTint },
-  count: { position: 'absolute', top: -4, left: 34 },
+  shared: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minWidth: 76,
+    paddingHorizontal: 0,
+  },
+  corner: { position: 'absolute', top: -4, left: 36 },
 }));
