@@ -24,7 +24,6 @@ function Copies() {
   useYards();
   usePrices();
   usePaymentMethods();
-
   const orders = useOrders().items?.slice(0, newestCount);
   const tickets = useTickets().items?.slice(0, newestCount);
   return [

@@ -24,7 +24,7 @@ export function screenComponentFor(screen: ScreenEntry) {
     );
     const isFocused = useIsFocused();
     useFocusReturn(!isFocused);
-    // Deferred, so that starting and stopping a screen's polling comes after the frame that shows the change.
+    // Deferred here as well as in its readers, which would otherwise all be drawn again in the frame that shows the change.
     const isInView = useDeferredValue(isFocused, false);
     const customerId = screen.path.includes(':customerId') ? params?.customerId : undefined;
     return (

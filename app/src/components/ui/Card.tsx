@@ -18,7 +18,6 @@ type Props = ViewProps & {
 export function Card({ onPress, disabled, selected, tone, gap = 'sm', flush, style, ...props }: Props) {
   const styles = useStyles();
   const tints = useTints();
-
   const look = [
     styles.card,
     flush ? styles.flush : [styles.padded, gaps[gap]],

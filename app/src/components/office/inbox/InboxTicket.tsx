@@ -59,9 +59,9 @@ export function InboxTicket({ ticketId, width, onClosed }: Props) {
   const reply = useReply(ticketId);
   const close = useCloseTicket(ticketId);
   const [showsCustomer, setShowsCustomer] = useState(false);
-  // A turned tablet must not move the order while one of its dialogs is being filled in.
   const fits = width >= minWidthForBoth;
   const [hasRoom, setHasRoom] = useState(fits);
+  // A turned tablet must not move the order while one of its dialogs is being filled in.
   if (!useIsUnderDialog() && hasRoom !== fits) setHasRoom(fits);
   const ticket = live.data;
   const aboutTitle = t(ticket?.orderId ? 'customerAndOrder' : 'customer');
