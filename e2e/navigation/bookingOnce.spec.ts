@@ -14,8 +14,8 @@ async function reachReview(page, day, rhythm?: string) {
   return [dateStep, page.url()];
 }
 
-async function expectFreshStart(page) {
-  await expect(page).toHaveURL('/book');
+async function expectFreshStart(page, path = '/book') {
+  await expect(page).toHaveURL(path);
   await expect(page.getByRole('status')).toContainText('That booking is closed');
   await expect(button(page, 'Confirm')).toHaveCount(0);
 }
@@ -89,5 +89,17 @@ test('a declined booking outlives a reload, until its order is paid from anywher
   await api.post(pat, `/orders/${id}/pay`, { paymentMethodId: pat.card.id, expectedTotalCents: totalCents });
   await page.goto(review);
   await expect(page).toHaveURL(`/orders/${id}`);
+  expect(await ordersOf(api, pat)).toHaveLength(1);
+});
+
+test("an agent's booking for a customer is placed once too", async ({ page, api, signIn }) => {
+  const pat = await api.aHomeowner();
+  const start = `/customers/${pat.user.id}/book`;
+  await signIn(await api.signIn('agent'), start);
+  const [, review] = await reachReview(page, await api.dayAhead(pat.yard, 4));
+  await button(page, 'Confirm').click();
+  await expect(page).toHaveURL(/orders/);
+  await page.goto(review);
+  await expectFreshStart(page, start);
   expect(await ordersOf(api, pat)).toHaveLength(1);
 });
