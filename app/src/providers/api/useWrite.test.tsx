@@ -13,8 +13,6 @@ import { useToday } from '../clock/useToday';
 import { useApiQuery } from './useApiQuery';
 import { useWrite } from './useWrite';
 
-afterEach(() => jest.restoreAllMocks());
-
 const send = async (user) => user.press(await screen.findByRole('button', { name: 'Send', disabled: false }));
 
 afterEach(() => jest.restoreAllMocks());

@@ -1,16 +1,15 @@
 import type { OrderFilter } from '@lawn/domain/types/office';
 import { sql, type SQL } from 'drizzle-orm';
-import type { Match } from './matchWords.ts';
-import { walkList } from './walkList.ts';
+import { firstEntries, type Match } from './matchWords.ts';
+import { walkIfDense, walkList, type List } from './walkList.ts';
 
 export type OrderPage = {
   /** Undefined for one customer's orders. */
   list: OrderFilter | undefined;
   /** Picks the orders that may be on the page. */
   wanted: SQL;
-  /** The part of `wanted` that goes by an order's number alone. */
-  allowsNumber(number: SQL): SQL;
-  isFirst: boolean;
+  /** The number that the page before ended with. */
+  before: number | undefined;
   limit: number;
 };
 
@@ -22,59 +21,73 @@ const newestColumns: Partial<Record<OrderFilter, SQL>> = {
 };
 
 /** For open work, which has indexes by yard, and for one customer's orders. */
-const fromEveryYard = ({ candidates, hasTheRest }: Match, { wanted, limit }: OrderPage) => sql`array(
+const fromEveryYard = ({ entries }: Match, { wanted, limit }: OrderPage) => sql`array(
   select number from (
-    select number, customer_id, yard_id from orders
+    select number from orders
     where ${wanted} and yard_id = any(array(
-      select yard_id from ${candidates} where newest_order >= (select min(number) from orders where ${wanted})))
-    order by number desc offset 0
-  ) as entry
-  where ${hasTheRest} order by number desc limit ${limit})`;
+      select yard_id from ${entries} where newest_order >= (select min(number) from orders where ${wanted})))
+    offset 0
+  ) as found order by number desc limit ${limit})`;
+
+/** Selects from the orders of the row called `yard`, newest first. */
+const ordersAtYard = (wanted: SQL, oldest: SQL | number, count: SQL | number) => sql`(
+  select number from orders
+  where customer_id = yard.customer_id and yard_id = yard.yard_id and number between ${oldest} and yard.newest and ${wanted}
+  order by number desc limit ${count})`;
+
+/** An array of the newest order of each yard, for one page of yards. */
+function newestOfYards(match: Match, { wanted, before, limit }: OrderPage, newest: SQL) {
+  if (before === undefined) {
+    const keysOf = (entries: SQL) => sql`select ${newest} from ${entries}`;
+    return firstEntries(
+      match,
+      { where: sql`${newest} > 0`, order: sql`${newest} desc nulls last`, keysOf },
+      limit,
+    );
+  }
+  // A yard's newest order may have been shown already. The next one then takes its place.
+  return sql`array(
+    select case when newest < ${before} then newest else ${ordersAtYard(wanted, 0, 1)} end
+    from (select customer_id, yard_id, ${newest} as newest from ${match.entries}) as yard
+    where newest > 0 order by 1 desc nulls last limit ${limit})`;
+}
 
 /**
  * A page of orders lies within the page of yards whose newest orders are newest. It reaches no further back than the
  * last of those or, with fewer yards, than an even share of each one's orders does. No history is read beyond that.
  */
-function fromNewestYards({ candidates, hasTheRest }: Match, page: OrderPage, newest: SQL) {
-  const { wanted, allowsNumber, limit } = page;
-  const ordersAtYard = (oldest: SQL | number, count: SQL | number) => sql`(
-    select number from orders
-    where customer_id = yard.customer_id and yard_id = yard.yard_id and number between ${oldest} and yard.newest and ${wanted}
-    order by number desc limit ${count})`;
+function fromNewestYards(newestNumbers: SQL, { wanted, limit }: OrderPage) {
   const share = sql`(select ceil(${limit}::float / count(*)) from yards)`;
-  const sample = sql`select number from yards as yard, lateral ${ordersAtYard(0, share)} as sample`;
+  const sample = sql`select number from yards as yard, lateral ${ordersAtYard(wanted, 0, share)} as sample`;
   const lastOnPage = (numbers: SQL) => sql`(${numbers} order by 1 desc offset ${limit - 1} limit 1)`;
-  // On a later page, a yard's newest order may have been shown already. The next one then takes its place.
   return sql`array(
-    with yards as (
-      select distinct on (newest) * from (
-        select customer_id, yard_id, case when ${allowsNumber(sql`newest`)} then newest else ${ordersAtYard(0, 1)} end as newest
-        from (select customer_id, yard_id, ${newest} as newest from ${candidates}) as yard
-        where newest is not null order by 3 desc nulls last offset 0
-      ) as entry
-      where newest is not null and ${hasTheRest} order by newest desc nulls last limit ${limit}
-    ), reach as (select coalesce(${lastOnPage(sql`select newest from yards`)}, ${lastOnPage(sample)}, 0))
-    select number from yards as yard, lateral ${ordersAtYard(sql`(table reach)`, limit)} as reached
+    with yards as (select customer_id, yard_id, number as newest from orders where number = any(${newestNumbers})),
+      reach as (select coalesce(${lastOnPage(sql`select newest from yards`)}, ${lastOnPage(sample)}, 0))
+    select number from yards as yard, lateral ${ordersAtYard(wanted, sql`(table reach)`, limit)} as reached
     order by number desc limit ${limit})`;
 }
 
+const orderList = ({ wanted }: OrderPage, isMatch: SQL): List => ({
+  rows: sql`select number, yard_id from orders where ${wanted} order by number desc`,
+  firstMatches: (rows, count) =>
+    sql`select number from ${rows} where ${isMatch} order by number desc limit ${count}`,
+});
+
 /** An array of order numbers, among which is the page of those at yards that match. */
 export function findOrders(match: Match, page: OrderPage) {
-  const isMatch = match.anyOf(sql`customer_id = list.customer_id and yard_id = list.yard_id`);
-  const walk = (test: SQL, rowsAMatch: number) =>
-    walkList({
-      rows: sql`select number as key, customer_id, yard_id from orders where ${page.wanted}`,
-      order: sql`key desc`,
-      isMatch: test,
-      rowsAMatch,
-      limit: page.limit,
-    });
+  const yardMatches = sql`(select ${match.isMatch} from search_entries where yard_id = listed.yard_id)`;
+  const inBacklog = sql`array(select order_number from search_backlog as listed where ${yardMatches})`;
+  const walked = walkIfDense(orderList(page, yardMatches), page.limit, 5);
   const newest = page.list && newestColumns[page.list];
-  const byYard = newest ? fromNewestYards(match, page, newest) : fromEveryYard(match, page);
-  const atCandidate = sql`yard_id in (select yard_id from ${match.candidates}) is true and ${isMatch}`;
+  if (!newest) return sql`coalesce(${walked}, ${fromEveryYard(match, page)} || ${inBacklog})`;
 
-  // A later page is walked to as well, since going by yard opens again each one that earlier pages showed.
-  const walked = match.isCommon ? walk(isMatch, 10) : page.isFirst ? sql`null` : walk(atCandidate, 100);
-  const inBacklog = sql`array(select order_number from search_backlog as list where ${isMatch})`;
-  return sql`coalesce(${walked}, ${byYard}) || ${inBacklog}`;
+  const byYard = sql`${fromNewestYards(newestOfYards(match, page, newest), page)} || ${inBacklog}`;
+  if (page.before === undefined) return byYard;
+
+  // Going by yard opens again each one that earlier pages showed, so where they are many a long walk is quicker.
+  // With `is true`, PostgreSQL reads the matches once, into a hash table.
+  const areMany = sql`exists(select from ${match.entries} offset ${4 * page.limit})`;
+  const isAmongMatches = sql`yard_id in (select yard_id from ${match.entries}) is true`;
+  const walkedFar = walkList(orderList(page, isAmongMatches), page.limit, 100);
+  return sql`coalesce(${walked}, case when ${areMany} then ${walkedFar} end, ${byYard})`;
 }

@@ -1,46 +1,41 @@
-import { sql, type SQL } from 'drizzle-orm';
-import { beginsWith, type Word } from './typedSearch.ts';
+import { and, sql, type SQL } from 'drizzle-orm';
+import { walkIfDense } from './walkList.ts';
 
-/** Whether the row called `entry` has each of the words. */
-function entryHas(words: Word[]) {
-  if (words.length === 0) return sql`true`;
-  return sql`(
-    select bool_and(exists(
-      select from search_terms
-      where customer_id = entry.customer_id and yard_id is not distinct from entry.yard_id and ${beginsWith(sql`typed`)}))
-    from unnest(${sql.param(words.map(({ text }) => text))}::text[]) as typed)`;
-}
+/** An entry may have several words that begin so. Only its first is taken, which follows one that does not. */
+const withWord = (typed: string) =>
+  sql`search_terms where word between ${typed} and ${typed} || chr(1114111) and word_before < ${typed}`;
 
-const entryId = sql`coalesce(yard_id, customer_id)`;
-const termsOf = ({ text }: Word) => sql`search_terms where ${beginsWith(text)}`;
+const withWords = (typed: string[]) =>
+  sql`search_entries where search_beginnings(words) @> ${sql.param(typed)}::text[]`;
 
-export type Match = NonNullable<ReturnType<typeof matchWords>>;
+export type Match = ReturnType<typeof matchWords>;
 
-/**
- * The ways to find the entries, each a customer with one of their yards, in which each of the words begins a word.
- * The rarest must come first.
- */
-export function matchWords([rarest, ...others]: Word[]) {
-  if (!rarest) return undefined;
-  const { common = [], uncommon = [] } = Object.groupBy(others, ({ isCommon }) =>
-    isCommon ? 'common' : 'uncommon',
-  );
-  // With `is true`, PostgreSQL reads each word's terms once, into a hash table.
-  const alsoHas = uncommon.map(
-    (word) => sql` and (${entryId} in (select ${entryId} from ${termsOf(word)})) is true`,
-  );
-  return {
-    isCommon: rarest.isCommon,
-    /** The entries that have the rarest word and every uncommon one. An entry may stand twice. */
-    candidates: sql`(select * from ${termsOf(rarest)}${sql.join(alsoHas)}) as candidates`,
-    /**
-     * Whether a candidate, called `entry`, has the other words too. It is slow, so ask it in the page's order,
-     * of candidates sorted behind an `offset 0`, and only until the page is full.
-     */
-    hasTheRest: entryHas(common),
-    /** Whether any of a few entries matches. */
-    anyOf: (entries: SQL) => sql`(
-      select true from search_terms as entry
-      where ${entries} and ${beginsWith(rarest.text)} and ${entryHas(others)} limit 1) is true`,
+/** The two ways to the entries, each a customer with one of their yards, in which each typed word begins a word. */
+export const matchWords = (typed: string[]) => ({
+  /** All of them, once each. `offset 0` keeps PostgreSQL from going down a list instead, however long that takes. */
+  entries: sql`(select * from ${typed.length === 1 ? withWord(typed[0]!) : withWords(typed)} offset 0) as entry`,
+  /** Asked of a row of `search_entries`. */
+  isMatch: and(...typed.map((word) => sql`strpos(words, ${` ${word}`}) > 0`))!,
+});
+
+type EntryList = {
+  where: SQL;
+  /** An index of `search_entries` has this order. */
+  order: SQL;
+  /** Selects the keys of some entries, each once. */
+  keysOf(entries: SQL): SQL;
+};
+
+/** An array of the keys of the first entries that match: walked to where they are many, and else sorted out of all. */
+export function firstEntries(
+  { entries, isMatch }: Match,
+  { where, order, keysOf }: EntryList,
+  limit: number,
+) {
+  const first = (rows: SQL, count: number) => sql`${keysOf(rows)} order by ${order} limit ${count}`;
+  const list = {
+    rows: sql`select * from search_entries where ${where} order by ${order}`,
+    firstMatches: (rows: SQL, count: number) => first(sql`${rows} where ${isMatch}`, count),
   };
+  return sql`coalesce(${walkIfDense(list, limit, 20)}, array(${first(sql`${entries} where ${where}`, limit)}))`;
 }

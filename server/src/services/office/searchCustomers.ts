@@ -6,9 +6,8 @@ import type { Queryable } from '../../types/database.ts';
 import { users } from '../../types/tables/auth.ts';
 import { isLiveCustomer } from '../auth/lockCustomer.ts';
 import { readCursor, toPage } from '../http/paging.ts';
-import { matchWords, type Match } from './matchWords.ts';
+import { firstEntries, matchWords } from './matchWords.ts';
 import { orderNumberIn, wordsIn } from './typedSearch.ts';
-import { walkList } from './walkList.ts';
 
 const sortName = sql<string>`search_fold(users.name) collate "C"`;
 const ownYards = sql`yards where yards.owner_id = users.id and yards.deleted_at is null`;
@@ -22,32 +21,17 @@ const listedAfter = (after: SQL | undefined) =>
   isLiveCustomer(after ? sql`(${sortName}, users.id) > ${after}` : sql`true`);
 
 /** An array of the ids of the first customers who match. */
-function findCustomers({ candidates, hasTheRest, ...match }: Match, after: SQL | undefined, limit: number) {
-  const amongFirst = (candidateCount: number | null) => sql`array(
-    select distinct on (sort_name, customer_id) customer_id from (
-      select sort_name, customer_id, yard_id from ${candidates}
-      where ${and(sql`is_listed`, after && sql`(sort_name, customer_id) > ${after}`)}
-      order by sort_name, customer_id limit ${candidateCount} offset 0
-    ) as entry
-    where ${hasTheRest} order by sort_name, customer_id limit ${limit})`;
-  if (!match.isCommon) return amongFirst(null);
-
-  const walked = walkList({
-    rows: sql`select id as key, ${sortName} as sort_name from users where ${listedAfter(after)}`,
-    order: sql`sort_name, key`,
-    isMatch: match.anyOf(sql`customer_id = list.key and is_listed`),
-    rowsAMatch: 4,
-    limit,
-  });
-  // Picking out the first few of so many is far quicker than sorting them all, and nearly always fills the page.
-  const picked = sql`(select ids from (select ${amongFirst(4 * limit)} as ids offset 0) as few where cardinality(ids) = ${limit})`;
-  return sql`coalesce(${walked}, ${picked}, ${amongFirst(null)})`;
+function findCustomers(words: string[], after: SQL | undefined, limit: number) {
+  const order = sql`sort_name, customer_id`;
+  const where = after ? sql`is_listed and (${order}) > ${after}` : sql`is_listed`;
+  const keysOf = (entries: SQL) => sql`select customer_id from ${entries} group by ${order}`;
+  return firstEntries(matchWords(words), { where, order, keysOf }, limit);
 }
 
 async function isFound(db: Queryable, typed: string, after: SQL | undefined, limit: number) {
   const number = orderNumberIn(typed);
-  const match = matchWords(await wordsIn(db, typed));
-  const ids = [match ? findCustomers(match, after, limit) : sql`'{}'::uuid[]`];
+  const words = await wordsIn(db, typed);
+  const ids = [words.length > 0 ? findCustomers(words, after, limit) : sql`'{}'::uuid[]`];
   if (number !== undefined) ids.push(sql`array(select customer_id from orders where number = ${number})`);
   return sql`users.id = any(${sql.join(ids, sql` || `)})`;
 }

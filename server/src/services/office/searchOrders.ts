@@ -1,5 +1,5 @@
 import type { OrderFilter, OrderSearch } from '@lawn/domain/types/office';
-import { and, desc, eq, lt, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from '../../types/database.ts';
 import { orders } from '../../types/tables/orders.ts';
@@ -22,8 +22,8 @@ const selectOrders = (db: Queryable, where: SQL | undefined, limit: number) =>
   db.select(orderListColumns).from(orders).where(where).orderBy(desc(orders.number)).limit(limit);
 
 async function isFound(db: Queryable, typed: string, page: OrderPage) {
-  const match = matchWords(await wordsIn(db, typed));
-  return match ? sql`${orders.number} = any(${findOrders(match, page)})` : sql`false`;
+  const words = await wordsIn(db, typed);
+  return words.length > 0 ? sql`${orders.number} = any(${findOrders(matchWords(words), page)})` : sql`false`;
 }
 
 /** Newest first, but for the order whose number was typed, which leads the first page. */
@@ -42,23 +42,22 @@ export async function searchOrders(db: Queryable, query: OrderSearch) {
   // A bare number may also be a house number or a ZIP; "#1042" can only be an order.
   if (number !== undefined && /\D/.test(query.q) && numbered.length > 0)
     return { items: numbered, nextCursor: null };
-  const allowsNumber = (its: SQLWrapper) =>
-    and(
-      before === undefined ? undefined : lt(its, before),
-      number === undefined ? undefined : ne(its, number),
-    ) ?? sql`true`;
-  const wanted = and(inScope, allowsNumber(orders.number))!;
+  const wanted = and(inScope, before === undefined ? undefined : lt(orders.number, before)) ?? sql`true`;
   const limit = query.limit + 1;
+  // The order whose number was typed may be found by its words too, and is then left out.
   const page = {
     list: query.customerId ? undefined : query.show,
     wanted,
-    allowsNumber,
-    isFirst: before === undefined,
-    limit,
+    before,
+    limit: limit + (number === undefined ? 0 : 1),
   };
   const rows = await selectOrders(
     db,
-    and(wanted, query.q ? await isFound(db, query.q, page) : undefined),
+    and(
+      wanted,
+      number === undefined ? undefined : ne(orders.number, number),
+      query.q ? await isFound(db, query.q, page) : undefined,
+    ),
     limit,
   );
   const fromTheTop = 2 ** 31 - 1;

@@ -16,26 +16,27 @@ const addOrders = (from: number, to: number, where: string) =>
     select ('{completed,completed,cancelled,scheduled}'::text[])[1 + ${scattered(4, `'status' || n`)}], (n % 7 = 0)::int,
       owner_id, yard_id, ${copied}
     from (select ${copied} from orders where number = 1001) as first, generate_series(${from}, ${to}) as n,
-      lateral (select owner_id, id as yard_id from yards where ${where} order by md5(line1 || n) limit 1) as yard
+      lateral (select owner_id, yards.id as yard_id from yards join users on users.id = owner_id where ${where} order by md5(line1 || n) limit 1) as yard
     order by n`);
 
-// Each Zed has 60 words that begin with "zz" and 60 with "yy", which makes both common. They are last in both lists.
+// The 45 Zeds are last in both lists, and the 5 Abes first. Both are Quinces, so a walk sets out and has to give up.
 beforeAll(async () => {
   agent = await t.anAgent();
   await (await t.aCustomer()).book();
   await run(`
     insert into users (role, name, created_at)
-    select 'homeowner', case when n <= 45 then 'Zed ' || n || (select string_agg(' zz' || k || ' yy' || k, '') from generate_series(1, 60) as k)
-      else ('{Ann,Bo,Mara}'::text[])[1 + n % 3] || ' ' || ('{Marsh,Oakes}'::text[])[1 + n % 2] || ' ' || n end, now()
-    from generate_series(1, 110) as n`);
+    select 'homeowner', case when n <= 45 then 'Zed Zeller Quince' when n <= 50 then 'Abe Quince'
+      else ('{Ann,Bo,Mara}'::text[])[1 + n % 3] || ' ' || ('{Marsh,Oakes}'::text[])[1 + n % 2] end || ' ' || n, now()
+    from generate_series(1, 290) as n`);
   await run(`
     insert into yards (owner_id, line1, city, region, postal_code, size_tier, created_at, deleted_at)
     select id, substring(name from '\\d+') || ' ' || street, 'Elgin', 'TX', '78621', 'small', now(),
       case when street = 'Oak' and name like '%1' then now() end
     from users, unnest('{Maple,Oak}'::text[]) as street
     where name ~ '\\d' and (street = 'Maple') = (name like 'Zed%') or name like 'Bo %'`);
-  await addOrders(1, 30, "line1 ~ '^\\d Maple'");
-  await addOrders(31, 130, "line1 !~ '^([1-3]?\\d|4[0-5]) ' and city = 'Elgin'");
+  await addOrders(1, 60, "name like 'Zed%'");
+  await addOrders(61, 460, "name ~ '^(Ann|Bo|Mara) '");
+  await addOrders(461, 475, "name like 'Abe%'");
 });
 
 const lists = {
@@ -66,40 +67,62 @@ async function expectOrders(q: string, show: string, limit: number) {
   expect(await everyPage('orders', { q, show, limit: String(limit) })).toEqual(expected.map(({ id }) => id));
 }
 
-const searches = ['ma', 'bo oak', 'zz', 'zz yy', 'zed zz', 'zz oak'];
+const searches = [
+  ['ma', 60],
+  ['bo oak', 25],
+  ['ze', 5],
+  ['quince', 5],
+  ['quince elgin', 5],
+  ['zed oak', 5],
+] as const;
 
-test.each(searches)('"%s" pages through the customers that a plain reading finds', async (q) => {
+test.each(searches)('"%s" pages through the customers that a plain reading finds', async (q, limit) => {
   const all = await run(`
     select users.id, ${text} from users left join yards on owner_id = users.id and yards.deleted_at is null
     where role = 'homeowner' order by lower(name) collate "C", users.id`);
   const expected = new Set(all.filter(having(q)).map(({ id }) => id));
-  expect(await everyPage('customers', { q, limit: '12' })).toEqual([...expected]);
+  expect(await everyPage('customers', { q, limit: String(limit) })).toEqual([...expected]);
 });
 
-test('orders are found before any background work has run', () => expectOrders('ma', 'all', 30));
+test('orders are found before any background work has run', () => expectOrders('ma', 'all', 100));
 
 describe('once the backlog is swept', () => {
   beforeAll(() => t.settle());
 
-  test('it is empty, and the terms are as if made afresh', async () => {
+  test('it is empty, and the tables are as if made afresh', async () => {
     expect(await run('table search_backlog')).toEqual([]);
-    expect(await run('table search_terms except table current_search_terms')).toEqual([]);
+    for (const table of ['search_entries', 'search_terms'])
+      expect(await run(`table ${table} except all table current_${table}`)).toEqual([]);
   });
 
-  test.each(searches)('"%s" pages through the orders that a plain reading finds', async (q) => {
-    for (const show of Object.keys(lists)) await expectOrders(q, show, 12);
+  test.each(searches)('"%s" pages through the orders that a plain reading finds', async (q, limit) => {
+    for (const show of Object.keys(lists)) await expectOrders(q, show, limit);
   });
 
   test('orders that were just booked or ended take their places among the rest', async () => {
-    await addOrders(131, 134, "line1 ~ '^\\d Maple'");
+    await addOrders(476, 479, "name like 'Zed%'");
     await run(`update orders set status = case number % 2 when 0 then 'completed' else 'cancelled' end
       where status = 'scheduled' and number % 3 = 0`);
-    for (const show of Object.keys(lists)) await expectOrders('maple', show, 12);
+    for (const show of Object.keys(lists)) await expectOrders('quince', show, 12);
+  });
+
+  test('an order whose number is also its house number comes once, and cuts no page short', async () => {
+    const [{ number, yard }] = await run(
+      'select number, yard_id as yard from orders order by 1 desc limit 1',
+    );
+    await addOrders(1, 2, `yards.id = '${yard}'`);
+    await run(`update yards set line1 = '${number} Maple' where id = '${yard}'`);
+    await t.settle();
+    const all = await run(
+      `select id from orders where yard_id = '${yard}' order by number <> ${number}, number desc`,
+    );
+    for (const limit of ['1', '2', '3'])
+      expect(await everyPage('orders', { q: String(number), limit })).toEqual(all.map(({ id }) => id));
   });
 
   test("a later page is found behind any number of others' orders", async () => {
     await addOrders(1, 700, "city <> 'Elgin'");
-    await addOrders(1, 3, "line1 ~ '^\\d Maple'");
+    await addOrders(1, 3, "name like 'Zed%'");
     await t.settle();
     await expectOrders('zed', 'all', 3);
   });

@@ -1,14 +1,9 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 import { prepared } from '../http/prepared.ts';
 
 const phoneLike = /^[\d\s().+\-–]+$/;
 const mostPieces = 8;
-
-/** Where this many terms begin with a word, walking a list is likely to be quicker than reading them all. */
-const commonFrom = sql.raw('2500');
-
-export type Word = { text: string; isCommon: boolean };
 
 /** The number in "1042", "#1042" or "order 1042". */
 export function orderNumberIn(typed: string) {
@@ -29,24 +24,12 @@ function piecesOf(typed: string) {
     .slice(0, mostPieces);
 }
 
-/** Picks the `search_terms` that begin so. */
-export const beginsWith = (typed: string | SQL) => sql`word between ${typed} and ${typed} || chr(1114111)`;
-
 const selectWords = prepared('select_typed_words', (db) =>
-  db
-    .select({ text: sql<string>`typed`, isCommon: sql<boolean>`terms = ${commonFrom}` })
-    .from(
-      sql`
-        unnest(${sql.placeholder('pieces')}::text[]) as piece,
-        unnest(case when piece like '_%@%' then array[search_fold(piece)] else search_words(piece) end) as typed,
-        lateral (
-          select count(*) as terms
-          from (select from search_terms where ${beginsWith(sql`typed`)} order by word limit ${commonFrom}) as found
-        ) as counted`,
-    )
-    .orderBy(sql`terms`),
+  db.select({ word: sql<string>`word` }).from(sql`
+    unnest(${sql.placeholder('pieces')}::text[]) as piece,
+    unnest(case when piece like '_%@%' then array[search_fold(piece)] else search_words(piece) end) as word`),
 );
 
-/** The rarest first. The database splits and folds them, just as it did the words that it stored. An email stays one word. */
-export const wordsIn = (db: Queryable, typed: string): Promise<Word[]> =>
-  selectWords(db, { pieces: piecesOf(typed) });
+/** The database splits and folds them, just as it did the words that it stored. An email stays one word. */
+export const wordsIn = async (db: Queryable, typed: string) =>
+  (await selectWords(db, { pieces: piecesOf(typed) })).map(({ word }) => word);

@@ -1,32 +1,23 @@
 import { sql, type SQL } from 'drizzle-orm';
 
-/** A walk may fall this many matches behind its pace. */
-const slack = 4;
+const trialMatches = 4;
 
-type Walk = {
-  /** Selects all of the list's rows, each with a `key`. */
+export type List = {
+  /** Selects all of its rows, in order. */
   rows: SQL;
-  order: SQL;
-  /** Asked of each row, which is called `list`. */
-  isMatch: SQL;
-  /** The pace: it goes on while one row in this many matches. */
-  rowsAMatch: number;
-  limit: number;
+  /** Selects the keys of the first so many that match, among some of those rows. */
+  firstMatches(rows: SQL, count: number): SQL;
 };
 
-/**
- * An array of the keys of a list's first matching rows, or null if they are too thinly spread to walk to. Once it is
- * behind, rows that do not match fill the page too, which both ends the walk and shows that it gave up.
- */
-export const walkList = ({ rows, order, isMatch, rowsAMatch, limit }: Walk) => sql`(
-  select coalesce(array_agg(key), '{}') from (
-    select is_match, key from (
-      select *, row_number() over so_far as step, count(*) filter (where is_match) over so_far as matches
-      from (
-        select *, ${isMatch} as is_match from (${rows}) as list
-        order by ${order} limit ${(limit + slack) * rowsAMatch + limit}
-      ) as checked
-      window so_far as (order by ${order} rows unbounded preceding)
-    ) as counted
-    where is_match or step > (matches + ${slack}) * ${rowsAMatch} order by ${order} limit ${limit}
-  ) as page having bool_and(is_match) is not false)`;
+/** An array of the keys of a list's first matches, or null if they are spread thinner than one row in `rowsAMatch`. */
+export function walkList({ rows, firstMatches }: List, count: number, rowsAMatch: number) {
+  const mostRows = count * rowsAMatch;
+  const keys = firstMatches(sql`(${rows} limit ${mostRows}) as listed`, count);
+  return sql`(
+    select keys from (select array(${keys}) as keys offset 0) as walked
+    where cardinality(keys) = ${count} or not exists(${rows} offset ${mostRows}))`;
+}
+
+/** Sets out only if a short trial keeps that pace, and then allows for half of it. */
+export const walkIfDense = (list: List, count: number, rowsAMatch: number) =>
+  sql`case when ${walkList(list, trialMatches, rowsAMatch)} is not null then ${walkList(list, count, 2 * rowsAMatch)} end`;
