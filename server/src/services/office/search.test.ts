@@ -137,3 +137,20 @@ test('an order is found behind any number of newer ones', async () => {
   expect(await ordersFor({ q: 'cedar' })).toEqual([rental.id]);
   expect(await ordersFor({ q: 'dana', show: 'cancelled' })).toEqual([]);
 });
+
+test("adding many customers to a small company reads nobody else's words", async () => {
+  const rowsScanned = async (tx) =>
+    (
+      await tx.execute(
+        sql`select sum(seq_tup_read) from pg_stat_xact_user_tables where relname like 'search%'`,
+      )
+    ).rows;
+  await t.deps.db.execute(sql`analyze search_entries, search_terms`);
+  await t.deps.db.transaction(async (tx) => {
+    const before = await rowsScanned(tx);
+    await tx.execute(sql`
+      insert into users (role, name, created_at) select 'homeowner', 'Newcomer ' || n, now() from generate_series(1, 20) as n`);
+    expect(await rowsScanned(tx)).toEqual(before);
+  });
+  expect(await namesFor('newcomer')).toHaveLength(20);
+});
