@@ -1,6 +1,7 @@
 import type { OrderFilter } from '@lawn/domain/types/office';
 import { sql, type SQL } from 'drizzle-orm';
-import { firstEntries, type Match } from './matchWords.ts';
+import { firstEntries } from './firstEntries.ts';
+import type { Match } from './matchWords.ts';
 import { walkIfDense, walkList, type List } from './walkList.ts';
 
 export type OrderPage = {
@@ -12,6 +13,9 @@ export type OrderPage = {
   before: number | undefined;
   limit: number;
 };
+
+/** How thinly matches may be spread for a walk to pay. Looking up each order's words is far slower than a hash table. */
+const ordersAMatch = { lookedUp: 5, hashed: 100 };
 
 /** These lists grow with history. No order ever leaves them, so each yard's newest is kept with its words. */
 const newestColumns: Partial<Record<OrderFilter, SQL>> = {
@@ -77,7 +81,7 @@ const orderList = ({ wanted }: OrderPage, isMatch: SQL): List => ({
 export function findOrders(match: Match, page: OrderPage) {
   const yardMatches = sql`(select ${match.isMatch} from search_entries where yard_id = listed.yard_id)`;
   const inBacklog = sql`array(select order_number from search_backlog as listed where ${yardMatches})`;
-  const walked = walkIfDense(orderList(page, yardMatches), page.limit, 5);
+  const walked = walkIfDense(orderList(page, yardMatches), page.limit, ordersAMatch.lookedUp);
   const newest = page.list && newestColumns[page.list];
   if (!newest) return sql`coalesce(${walked}, ${fromEveryYard(match, page)} || ${inBacklog})`;
 
@@ -85,9 +89,9 @@ export function findOrders(match: Match, page: OrderPage) {
   if (page.before === undefined) return byYard;
 
   // Going by yard opens again each one that earlier pages showed, so where they are many a long walk is quicker.
-  // With `is true`, PostgreSQL reads the matches once, into a hash table.
   const areMany = sql`exists(select from ${match.entries} offset ${4 * page.limit})`;
+  // With `is true`, PostgreSQL reads the matches once, into a hash table.
   const isAmongMatches = sql`yard_id in (select yard_id from ${match.entries}) is true`;
-  const walkedFar = walkList(orderList(page, isAmongMatches), page.limit, 100);
+  const walkedFar = walkList(orderList(page, isAmongMatches), page.limit, ordersAMatch.hashed);
   return sql`coalesce(${walked}, case when ${areMany} then ${walkedFar} end, ${byYard})`;
 }

@@ -1,5 +1,4 @@
-import { and, sql, type SQL } from 'drizzle-orm';
-import { walkIfDense } from './walkList.ts';
+import { and, sql } from 'drizzle-orm';
 
 /** An entry may have several words that begin so. Only its first is taken, which follows one that does not. */
 const withWord = (typed: string) =>
@@ -17,25 +16,3 @@ export const matchWords = (typed: string[]) => ({
   /** Asked of a row of `search_entries`. */
   isMatch: and(...typed.map((word) => sql`strpos(words, ${` ${word}`}) > 0`))!,
 });
-
-type EntryList = {
-  where: SQL;
-  /** An index of `search_entries` has this order. */
-  order: SQL;
-  /** Selects the keys of some entries, each once. */
-  keysOf(entries: SQL): SQL;
-};
-
-/** An array of the keys of the first entries that match: walked to where they are many, and else sorted out of all. */
-export function firstEntries(
-  { entries, isMatch }: Match,
-  { where, order, keysOf }: EntryList,
-  limit: number,
-) {
-  const first = (rows: SQL, count: number) => sql`${keysOf(rows)} order by ${order} limit ${count}`;
-  const list = {
-    rows: sql`select * from search_entries where ${where} order by ${order}`,
-    firstMatches: (rows: SQL, count: number) => first(sql`${rows} where ${isMatch}`, count),
-  };
-  return sql`coalesce(${walkIfDense(list, limit, 20)}, array(${first(sql`${entries} where ${where}`, limit)}))`;
-}

@@ -6,7 +6,8 @@ import type { Queryable } from '../../types/database.ts';
 import { users } from '../../types/tables/auth.ts';
 import { isLiveCustomer } from '../auth/lockCustomer.ts';
 import { readCursor, toPage } from '../http/paging.ts';
-import { firstEntries, matchWords } from './matchWords.ts';
+import { firstEntries } from './firstEntries.ts';
+import { matchWords } from './matchWords.ts';
 import { orderNumberIn, wordsIn } from './typedSearch.ts';
 
 const sortName = sql<string>`search_fold(users.name) collate "C"`;

@@ -44,11 +44,11 @@ export async function searchOrders(db: Queryable, query: OrderSearch) {
     return { items: numbered, nextCursor: null };
   const wanted = and(inScope, before === undefined ? undefined : lt(orders.number, before)) ?? sql`true`;
   const limit = query.limit + 1;
-  // The order whose number was typed may be found by its words too, and is then left out.
   const page = {
     list: query.customerId ? undefined : query.show,
     wanted,
     before,
+    // The order whose number was typed may be found by its words too, and is then left out.
     limit: limit + (number === undefined ? 0 : 1),
   };
   const rows = await selectOrders(
