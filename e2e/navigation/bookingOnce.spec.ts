@@ -20,6 +20,15 @@ async function expectFreshStart(page, path = '/book') {
   await expect(button(page, 'Confirm')).toHaveCount(0);
 }
 
+function fillStorage() {
+  for (let length = 2 ** 22; length >= 1;)
+    try {
+      localStorage.setItem(`filler.${localStorage.length}`, 'x'.repeat(length));
+    } catch {
+      length /= 2;
+    }
+}
+
 for (const rhythm of [undefined, 'Weekly'])
   test(`history cannot place ${rhythm ? 'a plan' : 'an order'} again after a reload`, async ({
     page,
@@ -63,15 +72,64 @@ test('the same thing can be booked again from the start, which reopens no earlie
   expect(await ordersOf(api, pat)).toHaveLength(2);
 });
 
-test('a reload before the answer comes does not offer Confirm again', async ({ page, api }) => {
+test('a reload before the answer comes makes no second order', async ({ page, api }) => {
   const pat = await openReview(page, api);
   const placed = Promise.withResolvers();
-  await page.route('**/api/orders/confirm', (route) => route.fetch().then(placed.resolve));
+  await page.route('**/api/orders/confirm', (route) => route.fetch().then(placed.resolve), { times: 1 });
   await button(page, 'Confirm').click();
   await placed.promise;
   await page.reload();
-  await expectFreshStart(page);
+  await confirmBooking(page);
   expect(await ordersOf(api, pat)).toHaveLength(1);
+});
+
+test('a review left open in a second tab leads to the order that the first placed', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const pat = await api.aHomeowner();
+  await signIn(pat, '/book');
+  const [, review] = await reachReview(page, await api.dayAhead(pat.yard, 4), 'Weekly');
+  const second = await page.context().newPage();
+  await second.goto(review);
+  await button(second, 'Confirm').waitFor();
+  await confirmBooking(page);
+  await confirmBooking(second);
+  expect(await ordersOf(api, pat)).toHaveLength(1);
+});
+
+test('another card after a lost answer makes no second order', async ({ page, api }) => {
+  const pat = await api.aHomeowner();
+  await api.post(pat, '/payment-methods', { nonce: 'fake-valid-mastercard-nonce' });
+  await openReview(page, api, pat);
+  await page.route('**/api/orders/confirm', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Confirm').click();
+  await page.getByRole('radio', { name: /Mastercard/ }).click();
+  await button(page, 'Confirm').click();
+  await expectFreshStart(page, '/orders');
+  expect(await ordersOf(api, pat)).toHaveLength(1);
+});
+
+test('a booking whose payment is being checked outlives a reload', async ({ page, api }) => {
+  const pat = await openReview(page, api);
+  await api.setProcessor('unreachable');
+  await button(page, 'Confirm').click();
+  await button(page, 'Try again').waitFor();
+  await page.reload();
+  await api.setProcessor('approve');
+  await confirmBooking(page, 'Try again');
+  expect(await ordersOf(api, pat)).toMatchObject([{ status: 'scheduled' }]);
+});
+
+test('a booking outlives a reload with storage full', async ({ page, api, signIn }) => {
+  const pat = await api.aHomeowner();
+  await signIn(pat, '/book');
+  await service(page, 'Mowing').waitFor();
+  await page.evaluate(fillStorage);
+  await reachReview(page, await api.dayAhead(pat.yard, 4));
+  await page.reload();
+  await confirmBooking(page);
 });
 
 test('a declined booking outlives a reload, until its order is paid from anywhere', async ({ page, api }) => {

@@ -26,9 +26,6 @@ export function refusal(status: number, body: Partial<FailureBody>): ApiFailure 
   return Object.assign(new Error(message), { kind: 'refused' as const, status, code, fields, body });
 }
 
-export const mayHaveWorked = (error: unknown) =>
-  isApiFailure(error) && (error.kind === 'offline' || error.status >= 500);
-
 /** The server's name for a refusal, and undefined for any other error. */
 export const codeOf = (error: unknown) =>
   isApiFailure(error) && error.kind === 'refused' ? error.code : undefined;

@@ -33,7 +33,7 @@ import { useServiceNames } from './useServiceNames';
 import { useVisitDays } from './useVisitDays';
 import { WithBooking, type Booking } from './WithBooking';
 
-function Review({ yard, services, priced, declinedOrderId, params }: Booking & { params: BookingParams }) {
+function Review({ yard, services, priced, progress, params }: Booking & { params: BookingParams }) {
   const t = useBookingText();
   const common = useCommonText();
   const cardText = useCardsText();
@@ -49,7 +49,7 @@ function Review({ yard, services, priced, declinedOrderId, params }: Booking & {
   const cardChoice = useCardChoice(yard.timeZone);
   const { card } = cardChoice;
   const { totalCents, correctFrom } = useAgreedTotal(priced.totalCents);
-  const { place, isSending, order, failure } = usePlaceBooking(params, declinedOrderId, correctFrom);
+  const { place, isSending, order, failure } = usePlaceBooking(params, progress, correctFrom);
   const verdict = useSaleVerdict(order);
   const isChecking = order?.status === 'pending_payment';
   const confirm = () =>
@@ -110,7 +110,8 @@ function Review({ yard, services, priced, declinedOrderId, params }: Booking & {
       {needsCard && <CardPicker choice={cardChoice} />}
       <PriceLines order={priced} />
       <Banner tone="primary" icon={ShieldCheck} message={t(rhythm ? 'holdForPlan' : 'hold')} />
-      {!needsCard && <CardPicker choice={cardChoice} />}
+      {/* A plan that is still being checked can only be tried again as it was. */}
+      {!needsCard && !(isChecking && rhythm > 0) && <CardPicker choice={cardChoice} />}
     </Screen>
   );
 }

@@ -7,16 +7,21 @@ import { useIsInView } from '../../providers/navigation/useIsInView';
 import { useNav } from '../../providers/navigation/useNav';
 import { usePrices } from '../../providers/queries/usePrices';
 import { useYards } from '../../providers/queries/useYards';
-import type { OpenBooking } from '../../services/openBookings';
+import type { BookingProgress } from '../../services/recentBookings';
 import type { BookingParams } from '../../types/routes';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryPlaceholder } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { isBookable, type BookableYard } from '../yards/yardFacts';
 import { servicesIn } from './bookingParams';
-import { useOpenBooking } from './useOpenBooking';
+import { useBookingProgress } from './useBookingProgress';
 
-export type Booking = OpenBooking & { yard: BookableYard; services: ServiceCode[]; priced: Quote };
+export type Booking = {
+  yard: BookableYard;
+  services: ServiceCode[];
+  priced: Quote;
+  progress: BookingProgress;
+};
 
 type Props = { title: string; params: BookingParams; children: (booking: Booking) => ReactNode };
 
@@ -29,17 +34,18 @@ export function WithBooking({ title, params, children }: Props) {
   const prices = usePrices();
   const startAgain = () => (nav.has('Book') ? nav.to('Book') : nav.backTo('BookYard'));
 
-  const open = useOpenBooking(params.booking);
+  const progress = useBookingProgress(params.booking);
+  const isClosed = progress?.isClosed;
   const isInView = useIsInView();
   const leave = useEffectEvent(() => {
     toast(t('closed'));
     startAgain();
   });
   useEffect(() => {
-    if (open === null && isInView) leave();
-  }, [open, isInView]);
+    if (isClosed && isInView) leave();
+  }, [isClosed, isInView]);
 
-  if (!open) return null;
+  if (!progress || isClosed) return null;
   if (!yards.data || !prices.data)
     return (
       <Screen title={title}>
@@ -51,7 +57,7 @@ export function WithBooking({ title, params, children }: Props) {
   if (yard && isBookable(yard)) {
     const priced = quote(menuFor(yard, prices.data.items), servicesIn(params), yard.rateBasisPoints);
     if (priced.lines.length > 0)
-      return children({ ...open, yard, priced, services: priced.lines.map((line) => line.serviceCode) });
+      return children({ progress, yard, priced, services: priced.lines.map((line) => line.serviceCode) });
   }
   return (
     <Screen title={title}>

@@ -1,4 +1,5 @@
 import { jobStatuses } from '@lawn/domain/services/orderTransitions';
+import type { OrderDetail } from '@lawn/domain/types/order';
 import type { ConfirmOrder } from '@lawn/domain/types/orderRequests';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useToast } from '../../providers/feedback/useToast';
@@ -8,78 +9,98 @@ import { useNav } from '../../providers/navigation/useNav';
 import { useConfirmOrder, useOrder, useOrderAction } from '../../providers/queries/useOrders';
 import { useCreatePlan } from '../../providers/queries/usePlans';
 import { useUser } from '../../providers/session/useUser';
-import { mayHaveWorked } from '../../services/apiFailures';
-import { openBookings } from '../../services/openBookings';
+import { codeOf } from '../../services/apiFailures';
+import { recentBookings, type BookingProgress } from '../../services/recentBookings';
 import { isApiFailure, type ApiFailure } from '../../types/apiFailure';
 import type { BookingParams } from '../../types/routes';
 import { besideError } from './besideError';
 import { rhythmIn } from './bookingParams';
 
+const isPayableAs = ({ serviceByDate, services }: ConfirmOrder, order: OrderDetail) =>
+  (order.status === 'payment_failed' || order.status === 'pending_payment') &&
+  !order.planId &&
+  order.serviceByDate === serviceByDate &&
+  order.services.join() === services.join();
+
 /**
  * Confirms a booking and follows it to its end. After a decline the next try pays the same order, and while the
  * processor's answer is unknown the order is watched until it has one.
+ *
+ * The booking's id is its Idempotency-Key, so that no other tab, reload or change of card can make a second order.
+ * Only an order that is known to have failed earns a new key.
  */
 export function usePlaceBooking(
   params: BookingParams,
-  declinedOrderId: string | undefined,
+  progressAtOpening: BookingProgress,
   onFailure: (failure: ApiFailure) => void,
 ) {
   const t = useBookingText();
   const rhythm = rhythmIn(params);
   const { booking: id = '' } = params;
-  const bookings = openBookings(useUser().id);
+  const bookings = recentBookings(useUser().id);
   const nav = useNav();
   const toast = useToast();
   const isInView = useIsInView();
+  const [progress, setProgress] = useState(progressAtOpening);
   const [failure, setFailure] = useState<ApiFailure>();
-  const [refused, setRefused] = useState<ReturnType<typeof besideError>['order']>();
+  const [refused, setRefused] = useState<OrderDetail>();
   const [isSending, setIsSending] = useState(false);
   const isTaken = useRef(false);
-  const order = useOrder(refused?.id ?? declinedOrderId).data ?? refused;
+  const order = useOrder(progress.orderId).data ?? refused;
   const confirm = useConfirmOrder();
   const createPlan = useCreatePlan();
   const pay = useOrderAction(order?.id ?? '', 'pay');
 
-  const finish = (orderId: string | null | undefined) => {
+  const advance = (next: BookingProgress, made?: OrderDetail) => {
+    setProgress(next);
+    setRefused(made);
+    void bookings.note(id, next);
+  };
+
+  const close = (message: string) => {
     isTaken.current = true;
-    bookings.close(id);
-    toast(t('booked'));
+    void bookings.note(id, { isClosed: true });
+    toast(message);
+  };
+
+  const finish = (orderId: string | null | undefined) => {
+    close(t('booked'));
     if (orderId) nav.open('OrderDetail', { id: orderId });
     else nav.open('Plans');
   };
 
-  const send = async (booking: ConfirmOrder) => {
-    const { paymentMethodId, expectedTotalCents, serviceByDate, services } = booking;
-    if (rhythm !== 0)
-      return (await createPlan.mutateAsync({ ...booking, everyWeeks: rhythm })).visits[0]?.orderId;
-    const isSameOrder =
-      order?.status === 'payment_failed' &&
-      !order.planId &&
-      order.serviceByDate === serviceByDate &&
-      order.services.join() === services.join();
-    return (
-      await (isSameOrder
-        ? pay.mutateAsync({ paymentMethodId, expectedTotalCents })
-        : confirm.mutateAsync(booking))
-    ).id;
+  const send = async (booking: ConfirmOrder, idempotencyKey: string) => {
+    const request = { ...booking, idempotencyKey };
+    if (rhythm === 0) return (await confirm.mutateAsync(request)).id;
+    return (await createPlan.mutateAsync({ ...request, everyWeeks: rhythm })).visits[0]?.orderId;
   };
+
+  const payAgain = async ({ paymentMethodId, expectedTotalCents }: ConfirmOrder) =>
+    (await pay.mutateAsync({ paymentMethodId, expectedTotalCents })).id;
 
   const place = async (booking: ConfirmOrder) => {
     if (isTaken.current) return;
     isTaken.current = true;
     setIsSending(true);
-    // Closed first, since a reload may come before the answer.
-    bookings.close(id);
+    const isSameOrder = rhythm === 0 && order && isPayableAs(booking, order);
+    const startsAfresh =
+      !isSameOrder && (order?.status === 'payment_failed' || order?.status === 'cancelled');
+    const key = startsAfresh ? `${id}.${order.id}` : (progress.key ?? id);
+    if (startsAfresh) advance({ key });
     try {
-      finish(await send(booking));
+      finish(await (isSameOrder ? payAgain(booking) : send(booking, key)));
     } catch (error) {
+      // An earlier try, with other choices, reached the server after all.
+      if (codeOf(error) === 'idempotency_key_reused') {
+        close(t('closed'));
+        return nav.to('Orders');
+      }
       isTaken.current = false;
       setIsSending(false);
       if (!isApiFailure(error)) throw error;
-      const made = besideError(error).order ?? refused;
-      if (!mayHaveWorked(error)) bookings.open(id, { declinedOrderId: made?.id ?? declinedOrderId });
+      const made = besideError(error).order;
+      if (made) advance({ key, orderId: made.id }, made);
       setFailure(error);
-      setRefused(made);
       onFailure(error);
     }
   };

@@ -1,6 +1,6 @@
 import type { ServiceCode } from '@lawn/domain/types/price';
 import { useUser } from '../../providers/session/useUser';
-import { openBookings } from '../../services/openBookings';
+import { recentBookings } from '../../services/recentBookings';
 import type { BookingParams } from '../../types/routes';
 
 /** Gives the parameters for the first step of a new booking. */
@@ -9,6 +9,6 @@ export function useStartBooking() {
   return ({ yardId, services }: { yardId: string; services: ServiceCode[] }): BookingParams => ({
     yardId,
     services: services.join('-'),
-    booking: openBookings(user.id).start(),
+    booking: recentBookings(user.id).start(),
   });
 }

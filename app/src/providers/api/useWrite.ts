@@ -2,8 +2,7 @@ import { useMutation, useQueryClient, type MutateOptions } from '@tanstack/react
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import { api, isUpload, type ApiRequest } from '../../services/api';
-import { mayHaveWorked } from '../../services/apiFailures';
-import type { ApiFailure } from '../../types/apiFailure';
+import { isApiFailure, type ApiFailure } from '../../types/apiFailure';
 import { useToast } from '../feedback/useToast';
 import { useActingFor } from '../session/useActingFor';
 import { queryKeyOf } from './useQueryBasics';
@@ -18,7 +17,10 @@ type WriteOptions<Input, Reply> = {
   onSuccess?: (reply: Reply, input: Input) => unknown;
 };
 
-/** Sends with an Idempotency-Key that stays the same for the same request until its outcome is known. */
+const mayHaveWorked = (error: unknown) =>
+  isApiFailure(error) && (error.kind === 'offline' || error.status >= 500);
+
+/** Unless a request brings its own Idempotency-Key, it gets one that stays the same until its outcome is known. */
 function useSendOnce() {
   const unsettledKeys = useRef(new Map<string, string>());
   return async <Reply>(request: ApiRequest) => {

@@ -38,6 +38,9 @@ export const useOrderAction = <Action extends keyof Bodies>(
   });
 
 export const useConfirmOrder = () =>
-  useWrite<requests.ConfirmOrder, OrderDetail>((body) => ({ path: '/orders/confirm', body }), {
-    store: (order) => `/orders/${order.id}`,
-  });
+  useWrite<requests.ConfirmOrder & { idempotencyKey: string }, OrderDetail>(
+    ({ idempotencyKey, ...body }) => ({ path: '/orders/confirm', body, idempotencyKey }),
+    {
+      store: (order) => `/orders/${order.id}`,
+    },
+  );

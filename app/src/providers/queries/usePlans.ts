@@ -10,7 +10,10 @@ export const usePlans = () => usePagedQuery<Plan>('/plans');
 export const usePlan = (id: string) => useApiQuery<Plan>(`/plans/${id}`, { pollMs: 10_000 });
 
 export const useCreatePlan = () =>
-  useWrite<CreatePlan, Plan>((body) => ({ path: '/plans', body }), { store });
+  useWrite<CreatePlan & { idempotencyKey: string }, Plan>(
+    ({ idempotencyKey, ...body }) => ({ path: '/plans', body, idempotencyKey }),
+    { store },
+  );
 
 export const useChangePlan = (id: string) =>
   useWrite<ChangePlan, Plan>((body) => ({ method: 'PATCH', path: `/plans/${id}`, body }), { store });
