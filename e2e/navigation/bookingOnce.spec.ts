@@ -107,7 +107,8 @@ test('another card after a lost answer makes no second order', async ({ page, ap
   await button(page, 'Confirm').click();
   await page.getByRole('radio', { name: /Mastercard/ }).click();
   await button(page, 'Confirm').click();
-  await expectFreshStart(page, '/orders');
+  await expect(page).toHaveURL('/orders');
+  await expect(page.getByText('your changes were not applied')).toBeVisible();
   expect(await ordersOf(api, pat)).toHaveLength(1);
 });
 

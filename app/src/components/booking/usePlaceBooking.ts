@@ -57,14 +57,14 @@ export function usePlaceBooking(
     void bookings.note(id, next);
   };
 
-  const close = (message: string) => {
+  const close = () => {
     isTaken.current = true;
     void bookings.note(id, { isClosed: true });
-    toast(message);
   };
 
   const finish = (orderId: string | null | undefined) => {
-    close(t('booked'));
+    close();
+    toast(t('booked'));
     if (orderId) nav.open('OrderDetail', { id: orderId });
     else nav.open('Plans');
   };
@@ -92,7 +92,8 @@ export function usePlaceBooking(
     } catch (error) {
       // An earlier try, with other choices, reached the server after all.
       if (codeOf(error) === 'idempotency_key_reused') {
-        close(t('closed'));
+        close();
+        toast(t('placedEarlier'), 'danger');
         return nav.to('Orders');
       }
       isTaken.current = false;

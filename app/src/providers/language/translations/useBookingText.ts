@@ -96,6 +96,10 @@ export const useBookingText = defineText('booking', {
     en: 'That booking is closed. Whatever you confirmed is in Orders.',
     es: 'Esa reserva ya se cerró. Lo que confirmaste está en Pedidos.',
   },
+  placedEarlier: {
+    en: 'An earlier try already made this order, so your changes were not applied.',
+    es: 'Un intento anterior ya creó este pedido, así que tus cambios no se aplicaron.',
+  },
   startAgain: { en: 'Start again', es: 'Empezar de nuevo' },
   checking: { en: 'Checking payment', es: 'Verificando pago' },
   checkingMessage: {
