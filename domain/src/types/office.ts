@@ -70,7 +70,13 @@ export const clearFlagsSchema = z.object({
 });
 export type ClearFlags = z.infer<typeof clearFlagsSchema>;
 
-export const searchQuerySchema = pageQuerySchema.extend({ q: z.string().trim().max(100).default('') });
+/** Pasted text brings invisible marks, and dashes that only look like a hyphen. */
+const asItLooks = (typed: string) =>
+  typed.replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '').replace(/[\u2010-\u2015]/g, '-');
+
+export const searchQuerySchema = pageQuerySchema.extend({
+  q: z.string().overwrite(asItLooks).trim().max(100).default(''),
+});
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 
 export const orderFilterSchema = z.enum(['all', 'upcoming', 'unpaid', 'completed', 'cancelled']);

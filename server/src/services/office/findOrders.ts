@@ -15,7 +15,7 @@ export type OrderPage = {
 };
 
 /** How thinly matches may be spread for a walk to pay. Looking up each order's words is far slower than a hash table. */
-const ordersAMatch = { lookedUp: 5, hashed: 100 };
+const ordersPerMatch = { lookedUp: 5, hashed: 100 };
 
 /** These lists grow with history. No order ever leaves them, so each yard's newest is kept with its words. */
 const newestColumns: Partial<Record<OrderFilter, SQL>> = {
@@ -81,7 +81,7 @@ const orderList = ({ wanted }: OrderPage, isMatch: SQL): List => ({
 export function findOrders(match: Match, page: OrderPage) {
   const yardMatches = sql`(select ${match.isMatch} from search_entries where yard_id = listed.yard_id)`;
   const inBacklog = sql`array(select order_number from search_backlog as listed where ${yardMatches})`;
-  const walked = walkIfDense(orderList(page, yardMatches), page.limit, ordersAMatch.lookedUp);
+  const walked = walkIfDense(orderList(page, yardMatches), page.limit, ordersPerMatch.lookedUp);
   const newest = page.list && newestColumns[page.list];
   if (!newest) return sql`coalesce(${walked}, ${fromEveryYard(match, page)} || ${inBacklog})`;
 
@@ -92,6 +92,6 @@ export function findOrders(match: Match, page: OrderPage) {
   const areMany = sql`exists(select from ${match.entries} offset ${4 * page.limit})`;
   // With `is true`, PostgreSQL reads the matches once, into a hash table.
   const isAmongMatches = sql`yard_id in (select yard_id from ${match.entries}) is true`;
-  const walkedFar = walkList(orderList(page, isAmongMatches), page.limit, ordersAMatch.hashed);
+  const walkedFar = walkList(orderList(page, isAmongMatches), page.limit, ordersPerMatch.hashed);
   return sql`coalesce(${walked}, case when ${areMany} then ${walkedFar} end, ${byYard})`;
 }

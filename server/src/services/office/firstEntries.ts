@@ -3,7 +3,7 @@ import type { Match } from './matchWords.ts';
 import { walkIfDense } from './walkList.ts';
 
 /** Where fewer match, sorting them all is about as quick as a walk. */
-const entriesAMatch = 20;
+const entriesPerMatch = 20;
 
 type EntryList = {
   where: SQL;
@@ -24,5 +24,5 @@ export function firstEntries(
     rows: sql`select * from search_entries where ${where} order by ${order}`,
     firstMatches: (rows: SQL, count: number) => first(sql`${rows} where ${isMatch}`, count),
   };
-  return sql`coalesce(${walkIfDense(list, limit, entriesAMatch)}, array(${first(sql`${entries} where ${where}`, limit)}))`;
+  return sql`coalesce(${walkIfDense(list, limit, entriesPerMatch)}, array(${first(sql`${entries} where ${where}`, limit)}))`;
 }

@@ -38,6 +38,11 @@ test.each([
   'jo_se@example.com',
   '(512) 555-0101',
   '+1 512.555.0101',
+  '\u202a+1 (512) 555\u20110101\u202c',
+  'O´Neil',
+  'O‘Neil',
+  'o`neil',
+  'o neil',
   '555-0101',
   '0101',
   'ngu',
@@ -97,6 +102,7 @@ test("a name finds all of a customer's orders, and an address only that yard's",
 
 test('a bare number finds that order first, and then orders at that house number', async () => {
   expect(await ordersFor({ q: '1001' })).toEqual([first.id, danas.id]);
+  expect(await ordersFor({ q: '\u200e#1001\u200e ' })).toEqual([first.id]);
   expect(await ordersFor({ q: '#1001' })).toEqual([first.id]);
   const { nextCursor } = await search('orders', { q: '1001', limit: 1 });
   expect(await ordersFor({ q: '1001', limit: 1, cursor: nextCursor })).toEqual([danas.id]);
@@ -136,6 +142,20 @@ test('an order is found behind any number of newer ones', async () => {
   expect(await ordersFor({ q: 'dana' })).toEqual([danas.id]);
   expect(await ordersFor({ q: 'cedar' })).toEqual([rental.id]);
   expect(await ordersFor({ q: 'dana', show: 'cancelled' })).toEqual([]);
+});
+
+test.each([
+  ['Robert “Bobby” Tables', 'bobby'],
+  ['Ka‘iulani Keʻala', "kaiulani ke'ala"],
+  ['\u202aMarked\u202c Ana\u202fNarrow', 'marked narrow'],
+  ['🌻Sunny ❤️Heart', 'sunny heart'],
+  ['Łukasz Søren Đặng Işık', 'lukasz soren dang isik'],
+  ['Weiß Ærø', 'weiss aero'],
+  ['Иван Петров', 'петр'],
+  ['김민준', '김민'],
+])('%s is found by "%s", and by the name as it was saved', async (name, typed) => {
+  await t.aHomeowner({ name });
+  expect([await namesFor(typed), await namesFor(name)]).toEqual([[name], [name]]);
 });
 
 test("adding many customers to a small company reads nobody else's words", async () => {

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 import { prepared } from '../http/prepared.ts';
 
-const phoneLike = /^[\d\s().+\-–]+$/;
+const phoneLike = /^[\d\s().+-]+$/;
 const mostPieces = 8;
 
 /** The number in "1042", "#1042" or "order 1042". */

@@ -9,9 +9,9 @@ export type List = {
   firstMatches(rows: SQL, count: number): SQL;
 };
 
-/** An array of the keys of a list's first matches, or null if they are spread thinner than one row in `rowsAMatch`. */
-export function walkList({ rows, firstMatches }: List, count: number, rowsAMatch: number) {
-  const mostRows = count * rowsAMatch;
+/** An array of the keys of a list's first matches, or null if they are spread thinner than one row in `rowsPerMatch`. */
+export function walkList({ rows, firstMatches }: List, count: number, rowsPerMatch: number) {
+  const mostRows = count * rowsPerMatch;
   const keys = firstMatches(sql`(${rows} limit ${mostRows}) as listed`, count);
   return sql`(
     select keys from (select array(${keys}) as keys offset 0) as walked
@@ -19,5 +19,5 @@ export function walkList({ rows, firstMatches }: List, count: number, rowsAMatch
 }
 
 /** Sets out only if a short trial keeps that pace, and then allows for half of it. */
-export const walkIfDense = (list: List, count: number, rowsAMatch: number) =>
-  sql`case when ${walkList(list, trialMatches, rowsAMatch)} is not null then ${walkList(list, count, 2 * rowsAMatch)} end`;
+export const walkIfDense = (list: List, count: number, rowsPerMatch: number) =>
+  sql`case when ${walkList(list, trialMatches, rowsPerMatch)} is not null then ${walkList(list, count, 2 * rowsPerMatch)} end`;

@@ -66,7 +66,6 @@ export const searchTerms = pgTable(
       t.yardId,
       t.isListed,
       t.wordBefore,
-
       t.sortName,
     ),
   ],
