@@ -21,7 +21,7 @@ export function recentBookings(userId: string) {
   const readAll = async () => (await storage.get<Entry[]>(storageName).catch(() => null)) ?? [];
   return {
     start() {
-      const id = randomUUID().slice(0, 8);
+      const id = randomUUID();
       known.set(id, {});
       return id;
     },
