@@ -17,31 +17,27 @@ import { orderListColumns } from './orderListColumns.ts';
 const isUp = isNull(orderFlags.dismissedAt);
 const queue = alias(orderFlags, 'queue');
 
-const hasFlag = (flag: Flag) =>
-  sql`${queue.orderId} = any(array(select order_id from order_flags where flag = ${flag} and dismissed_at is null))`;
-
-/** Each flagged order once, the longest waiting first. */
+/** Each flagged order once, the longest waiting first: since its first flag, or since the one asked for. */
 export async function listFlaggedOrders(db: Queryable, query: PageQuery & { flag?: Flag }) {
   const after = readCursor(query, z.int());
   const own = db
     .select({
       first: min(orderFlags.sequence).as('first'),
       flags: sql<Flag[]>`json_agg(${orderFlags.flag} order by ${orderFlags.sequence})`.as('flags'),
-      flaggedAt: min(orderFlags.raisedAt).as('flagged_at'),
     })
     .from(orderFlags)
     .where(and(eq(orderFlags.orderId, queue.orderId), isUp))
     .as('own');
   const rows = await db
-    .select({ ...orderListColumns, first: queue.sequence, flags: own.flags, flaggedAt: own.flaggedAt })
+    .select({ ...orderListColumns, sequence: queue.sequence, flags: own.flags, flaggedAt: queue.raisedAt })
     .from(queue)
-    .innerJoinLateral(own, eq(own.first, queue.sequence))
+    .innerJoinLateral(own, query.flag ? eq(queue.flag, query.flag) : eq(own.first, queue.sequence))
     .innerJoin(orders, eq(orders.id, queue.orderId))
-    .where(and(isNull(queue.dismissedAt), gt(queue.sequence, after ?? 0), query.flag && hasFlag(query.flag)))
+    .where(and(isNull(queue.dismissedAt), gt(queue.sequence, after ?? 0)))
     .orderBy(queue.sequence)
     .limit(query.limit + 1);
-  const items = rows.map((row) => ({ ...row, flaggedAt: row.flaggedAt!.toISOString() }));
-  return toPage(items, query, (order) => order.first);
+  const items = rows.map((row) => ({ ...row, flaggedAt: row.flaggedAt.toISOString() }));
+  return toPage(items, query, (order) => order.sequence);
 }
 
 export async function countFlags(

@@ -143,6 +143,11 @@ test('flagged orders are listed once each, and clearing takes only the flags tha
     { id: b.id, flags: ['at_risk'] },
     { id: c.id, flags: ['overdue'] },
   ]);
+  await raiseFlag(t.deps.db, c.id, 'payment_due', t.deps.clock.now());
+  await raiseFlag(t.deps.db, b.id, 'payment_due', t.deps.clock.now());
+  const oneFlag = await ok(agent.get('/office/attention?flag=payment_due&limit=1'));
+  expect(oneFlag.items).toMatchObject([{ id: c.id }]);
+  expect(await flagged(`flag=payment_due&cursor=${oneFlag.nextCursor}`)).toMatchObject([{ id: b.id }]);
   expect(await trail(`subjectId=${customer.id}`)).toMatchObject([
     { action: 'flags_cleared' },
     { action: 'flags_cleared' },

@@ -181,5 +181,8 @@ export const orderFlags = pgTable(
     index()
       .on(t.sequence)
       .where(sql`${t.dismissedAt} is null`),
+    index()
+      .on(t.flag, t.sequence)
+      .where(sql`${t.dismissedAt} is null`),
   ],
 );

@@ -1,0 +1,1 @@
+CREATE INDEX "order_flags_flag_sequence_index" ON "order_flags" USING btree ("flag","sequence") WHERE "order_flags"."dismissed_at" is null;
