@@ -1,11 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View, type ViewInstance } from 'react-native';
 import { useLayout } from '../../../providers/theme/useLayout';
 import { Note } from '../Note';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { axisTicks } from './axisTicks';
 import { ColumnLabels } from './ColumnLabels';
-import { Columns, plotHeight, stacked, type ColumnsProps } from './Columns';
+import { Columns, type ColumnsProps } from './Columns';
+import { plotHeight, stacked } from './columnShapes';
 import { Legend } from './Legend';
 
 type Props = ColumnsProps & {
@@ -15,6 +17,23 @@ type Props = ColumnsProps & {
 };
 
 const captionHeight = 20;
+
+function Plot({ paddingTop, ...plot }: ColumnsProps & { ticks: number[]; paddingTop: number }) {
+  const frame = useRef<ViewInstance>(null);
+  const [width, setWidth] = useState(0);
+  // `onLayout` comes a frame late.
+  useLayoutEffect(() => setWidth(frame.current?.offsetWidth ?? 0), []);
+  return (
+    <View
+      ref={frame}
+      style={[styles.plot, { paddingTop }]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <Columns width={width} {...plot} />
+      <ColumnLabels width={width} columns={plot.columns} />
+    </View>
+  );
+}
 
 export function ColumnChart({ label, formatTick, ...plot }: Props) {
   const { fontScale, isLargeText } = useLayout();
@@ -34,10 +53,7 @@ export function ColumnChart({ label, formatTick, ...plot }: Props) {
             </Note>
           ))}
         </View>
-        <View style={[styles.plot, { paddingTop: overhang }]}>
-          <Columns ticks={ticks} {...plot} />
-          <ColumnLabels columns={plot.columns} />
-        </View>
+        <Plot ticks={ticks} paddingTop={overhang} {...plot} />
       </Row>
       <Legend series={plot.series} />
     </Stack>

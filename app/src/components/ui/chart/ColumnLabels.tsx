@@ -1,5 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
-import { StyleSheet, View, type ViewInstance } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../../providers/theme/tokens';
 import { useLayout } from '../../../providers/theme/useLayout';
 import { Note } from '../Note';
@@ -8,13 +7,8 @@ import type { Column } from './Columns';
 const labelWidth = 64;
 
 /** As many of the columns' labels as fit, evenly spaced. */
-export function ColumnLabels({ columns }: { columns: Column[] }) {
+export function ColumnLabels({ columns, width }: { columns: Column[]; width: number }) {
   const { fontScale } = useLayout();
-  const frame = useRef<ViewInstance>(null);
-  const [width, setWidth] = useState(0);
-  // `onLayout` comes a frame late.
-  useLayoutEffect(() => setWidth(frame.current?.offsetWidth ?? 0), []);
-
   const slot = width / columns.length;
   const perLabel = Math.max(1, Math.ceil((labelWidth * fontScale) / (slot || 1)));
   const labelled = columns.filter((_, index) => index % perLabel === 0 && index + perLabel <= columns.length);
@@ -23,11 +17,7 @@ export function ColumnLabels({ columns }: { columns: Column[] }) {
     paddingLeft: perLabel === 1 ? 0 : slot * 0.15,
   } as const;
   return (
-    <View
-      ref={frame}
-      style={styles.labels}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
+    <View style={styles.labels}>
       {labelled.map(({ key, label }) => (
         <Note key={key} align={perLabel === 1 ? 'center' : 'left'} style={place}>
           {label}

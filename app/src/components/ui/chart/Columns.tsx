@@ -1,6 +1,9 @@
 import { Pressable, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
 import { makeStyles } from '../../../providers/theme/makeStyles';
+import { useColors } from '../../../providers/theme/useColors';
 import { AfterFirstFrame } from '../AfterFirstFrame';
+import { barsOf, plotHeight, topOf } from './columnShapes';
 import type { Series } from './Legend';
 
 export type Column = { key: string; label: string; /** One for each series. */ values: number[] };
@@ -13,49 +16,44 @@ export type ColumnsProps = {
   onHover?: (key: string | undefined) => void;
 };
 
-export const plotHeight = 168;
+/** A small loss hangs below the scale's end. */
+const overhang = 12;
 
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+type Props = ColumnsProps & { ticks: number[]; width: number };
 
-/** Each value's lower and upper end. Gains stack up from zero, and losses down from it. */
-export const stacked = (values: number[]) =>
-  values.map((value, index) => {
-    const start = sum(values.slice(0, index).filter((earlier) => earlier < 0 === value < 0));
-    return { low: Math.min(start, start + value), high: Math.max(start, start + value) };
-  });
-
-export function Columns({
-  columns,
-  series,
-  ticks,
-  selectedKey,
-  onPress,
-  onHover,
-}: ColumnsProps & { ticks: number[] }) {
+/** A series is one path, since a view for each bar takes a month's chart far longer to show. */
+export function Columns({ columns, series, ticks, width, selectedKey, onPress, onHover }: Props) {
   const styles = useStyles();
-  const [lowest = 0, highest = 1] = [ticks[0], ticks.at(-1)];
-  const topOf = (value: number) => ((highest - value) / (highest - lowest)) * (plotHeight - 1);
+  const colors = useColors();
+  const slotWidth = width / columns.length;
+  const bars = columns.map(({ values }, index) => barsOf(values, { index, slotWidth }, ticks));
+  const chosen = columns.findIndex(({ key }) => key === selectedKey);
+  const draw = (some: string[][], opacity: number) =>
+    series.map(({ label, color }, part) => (
+      <Path key={label} d={some.map((paths) => paths[part]).join('')} fill={color} opacity={opacity} />
+    ));
   return (
     <View aria-hidden style={styles.plot}>
       {ticks.map((tick) => (
-        <View key={tick} style={[styles.rule, tick === 0 && styles.zero, { top: topOf(tick) }]} />
+        <View key={tick} style={[styles.rule, tick === 0 && styles.zero, { top: topOf(tick, ticks) }]} />
       ))}
-      {columns.map(({ key, values }) => (
-        <View
-          key={key}
-          style={[
-            styles.column,
-            selectedKey !== undefined && (key === selectedKey ? styles.chosen : styles.faded),
-          ]}
-        >
-          {stacked(values).map(({ low, high }, part) => {
-            // A hairline is left between parts, so that they differ by more than colour.
-            const height = Math.max(1.5, topOf(low) - topOf(high) - 1);
-            const look = { top: topOf(high), height, backgroundColor: series[part]?.color };
-            return high !== low && <View key={part} style={[styles.bar, look]} />;
-          })}
-        </View>
-      ))}
+      {width > 0 && (
+        <Svg width={width} height={plotHeight + overhang} style={styles.bars}>
+          {draw(bars, chosen < 0 ? 1 : 0.55)}
+          {chosen >= 0 && (
+            <>
+              <Rect
+                x={chosen * slotWidth}
+                width={slotWidth}
+                height={plotHeight}
+                rx={4}
+                fill={colors.primaryTint}
+              />
+              {draw(bars.slice(chosen, chosen + 1), 1)}
+            </>
+          )}
+        </Svg>
+      )}
       <AfterFirstFrame>
         <View style={styles.targets}>
           {columns.map(({ key }) => (
@@ -80,8 +78,6 @@ const useStyles = makeStyles((colors) => ({
   rule: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.divider },
   zero: { backgroundColor: colors.border },
   targets: { position: 'absolute', inset: 0, flexDirection: 'row' },
-  column: { flex: 1, alignItems: 'center' },
-  chosen: { borderRadius: 4, backgroundColor: colors.primaryTint },
-  faded: { opacity: 0.55 },
-  bar: { position: 'absolute', width: '70%', maxWidth: 44, borderRadius: 3 },
+  bars: { position: 'absolute' },
+  column: { flex: 1 },
 }));
