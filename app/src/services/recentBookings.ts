@@ -12,6 +12,12 @@ const keptCount = 50;
 // Storage answers later, and a step's first frame does not wait for it.
 const known = new Map<string, BookingProgress>();
 
+export function newBookingId() {
+  const id = randomUUID();
+  known.set(id, {});
+  return id;
+}
+
 /**
  * The bookings that were last confirmed here, since a browser's history keeps their steps and no page can take those out.
  * Storage may fail or be wiped: it is the key that has the server place a booking only once.
@@ -20,11 +26,6 @@ export function recentBookings(userId: string) {
   const storage = userStorage(userId);
   const readAll = async () => (await storage.get<Entry[]>(storageName).catch(() => null)) ?? [];
   return {
-    start() {
-      const id = randomUUID();
-      known.set(id, {});
-      return id;
-    },
     async note(id: string, progress: BookingProgress) {
       known.set(id, progress);
       const others = (await readAll()).filter(([otherId]) => otherId !== id);

@@ -5,8 +5,8 @@ import { useBookingText } from '../../providers/language/translations/useBooking
 import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { ListItem } from '../ui/ListItem';
+import { startBooking } from './startBooking';
 import { useServiceNames } from './useServiceNames';
-import { useStartBooking } from './useStartBooking';
 
 type Props = { order: Order; menu: MenuItem[]; rateBasisPoints: number };
 
@@ -16,7 +16,6 @@ export function BookAgainCard({ order, menu, rateBasisPoints }: Props) {
   const nav = useNav();
   const formats = useFormats();
   const namesOf = useServiceNames();
-  const startBooking = useStartBooking();
   const { lines, totalCents } = quote(menu, order.services, rateBasisPoints);
   if (lines.length < order.services.length) return null;
   return (

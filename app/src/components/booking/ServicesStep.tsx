@@ -10,8 +10,8 @@ import { Note } from '../ui/Note';
 import { Screen } from '../ui/Screen';
 import type { BookableYard } from '../yards/yardFacts';
 import { ServicePicker, ServiceSection, type SetServices } from './ServicePicker';
+import { startBooking } from './startBooking';
 import { TotalBar } from './TotalBar';
-import { useStartBooking } from './useStartBooking';
 
 type Props = { yard: BookableYard; menu: MenuItem[]; newestOrderId?: string; children: ReactNode };
 
@@ -44,7 +44,6 @@ function ChosenTotal({ yard, menu }: Pick<Props, 'yard' | 'menu'>) {
   const common = useCommonText();
   const formats = useFormats();
   const nav = useNav();
-  const startBooking = useStartBooking();
   const { services, noteContinued } = use(ChoiceContext);
   const { lines, taxCents, totalCents } = quote(menu, services, yard.rateBasisPoints);
   const proceed = () => {

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useIsInView } from '../../providers/navigation/useIsInView';
 import { useNav } from '../../providers/navigation/useNav';
 import { useUser } from '../../providers/session/useUser';
-import { recentBookings, type BookingProgress } from '../../services/recentBookings';
+import { newBookingId, recentBookings, type BookingProgress } from '../../services/recentBookings';
 
 /** The booking as it stood when this step opened, and undefined until that is known. */
 export function useBookingProgress(id: string | undefined) {
@@ -19,8 +19,8 @@ export function useBookingProgress(id: string | undefined) {
 
   // A link straight to a step starts a booking of its own.
   useEffect(() => {
-    if (!id && isInView) nav.setParams({ booking: recentBookings(userId).start() });
-  }, [id, isInView, nav, userId]);
+    if (!id && isInView) nav.setParams({ booking: newBookingId() });
+  }, [id, isInView, nav]);
 
   return progress;
 }

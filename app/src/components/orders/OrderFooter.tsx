@@ -7,7 +7,7 @@ import { useOrdersText } from '../../providers/language/translations/useOrdersTe
 import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { useUser } from '../../providers/session/useUser';
-import { useStartBooking } from '../booking/useStartBooking';
+import { startBooking } from '../booking/startBooking';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { awaitsPayment } from './orderMoney';
@@ -20,7 +20,6 @@ export function OrderFooter({ order }: { order: OrderDetail }) {
   const common = useCommonText();
   const formats = useFormats();
   const nav = useNav();
-  const startBooking = useStartBooking();
   const { role } = useUser();
 
   function mainAction() {
