@@ -21,12 +21,13 @@ const overhang = 12;
 
 type Props = ColumnsProps & { ticks: number[]; width: number };
 
-/** A series is one path, since a view for each bar takes a month's chart far longer to show. */
+/** A series is one path, since a view for each bar is slower to show. */
 export function Columns({ columns, series, ticks, width, selectedKey, onPress, onHover }: Props) {
   const styles = useStyles();
   const colors = useColors();
   const slotWidth = width / columns.length;
-  const bars = columns.map(({ values }, index) => barsOf(values, { index, slotWidth }, ticks));
+  const bars =
+    width > 0 ? columns.map(({ values }, index) => barsOf(values, { index, slotWidth }, ticks)) : [];
   const chosen = columns.findIndex(({ key }) => key === selectedKey);
   const draw = (some: string[][], opacity: number) =>
     series.map(({ label, color }, part) => (
