@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { typedSchema } from '../types/fields.ts';
 import { problem } from '../types/wording.ts';
 
 const notAnAmount = problem({ en: 'Enter an amount like 12.50', es: 'Escribe un importe como 12.50' });
@@ -15,8 +15,8 @@ const unclearComma = problem({
 const groupedByCommas = /^[1-9]\d{0,2}(,\d{3})+\.\d*$/;
 
 /** Dollars as people type them (`$12.5`, `12,50`, `1,200.00`), read as cents. `1,200` could be either, and is refused. */
-export const typedMoneySchema = z.string().transform((typed, context) => {
-  const bare = typed.trim().replace(/^\$\s*|\s*\$$/, '');
+export const typedMoneySchema = typedSchema.transform((typed, context) => {
+  const bare = typed.replace(/^\$\s*|\s*\$$/, '');
   const plain = groupedByCommas.test(bare) ? bare.replaceAll(',', '') : bare;
   const [, whole = '', decimals = ''] = /^(\d{0,7})(?:[.,](\d*))?$/.exec(plain) ?? [];
   if (!whole && !decimals) context.addIssue(notAnAmount);

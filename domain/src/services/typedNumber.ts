@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { typedSchema } from '../types/fields.ts';
 import { problem } from '../types/wording.ts';
 
 const notANumber = problem({ en: 'Enter a number, in digits', es: 'Escribe un número, en cifras' });
@@ -14,8 +14,8 @@ const tooPrecise = {
 const thousands = /^[1-9]\d{0,2}([., ]\d{3})+$/;
 
 const schemaWith = (mostDecimals: 0 | 2 | 4) =>
-  z.string().transform((typed, context) => {
-    const bare = typed.replace(/%\s*$/, '').trim();
+  typedSchema.transform((typed, context) => {
+    const bare = typed.replace(/%$/, '').trim();
     if (mostDecimals === 0 && thousands.test(bare)) return Number(bare.replace(/\D/g, ''));
     const [, whole = '', decimals = ''] = /^(\d*)(?:[.,](\d*))?$/.exec(bare) ?? [];
     if (!whole && !decimals) context.addIssue(notANumber);

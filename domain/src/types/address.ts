@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { optionalText, text } from './fields.ts';
+import { optionalText, text, typedSchema } from './fields.ts';
 import { problem } from './wording.ts';
 
 // prettier-ignore
@@ -19,8 +19,7 @@ const lettersOf = (typed: string) => typed.toUpperCase().replace(/[\s.]/g, '');
 const codeByName = new Map(Object.entries(stateNames).map(([code, name]) => [lettersOf(name), code]));
 
 /** A state's code or name, however it is cased or spaced, kept as its two-letter code. */
-export const regionSchema = z
-  .string()
+export const regionSchema = typedSchema
   .max(40)
   .overwrite((typed) => codeByName.get(lettersOf(typed)) ?? lettersOf(typed))
   .refine(
@@ -32,9 +31,7 @@ export const regionSchema = z
   );
 
 /** A ZIP or a ZIP+4, kept as its five digits. */
-export const postalCodeSchema = z
-  .string()
-  .trim()
+export const postalCodeSchema = typedSchema
   .regex(
     /^\d{5}([\s-]*\d{4})?$/,
     problem({ en: 'Enter a five-digit ZIP code', es: 'Escribe un código postal de cinco dígitos' }),

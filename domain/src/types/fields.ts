@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { asItLooks, withoutInvisibleMarks } from '../services/pastedText.ts';
 import { problem } from './wording.ts';
 
 export const idSchema = z.uuid();
@@ -24,17 +25,18 @@ export const weekdaysSchema = z
 const withWholeCharacters = (typed: string) => typed.replace(/[\uD800-\uDFFF]/gu, '\uFFFD');
 
 export const text = (maxLength: number) =>
-  z.string().overwrite(withWholeCharacters).trim().min(1).max(maxLength);
+  z.string().overwrite(withWholeCharacters).overwrite(withoutInvisibleMarks).trim().min(1).max(maxLength);
+
+/** What is typed to be matched or parsed, such as an email, a code or an amount. */
+export const typedSchema = z.string().overwrite(asItLooks);
 
 /** A field left blank and a null both mean "none". */
 export const blankable = <T extends z.ZodType>(schema: T) =>
-  z.preprocess((value) => (typeof value === 'string' && !value.trim() ? null : value), schema.nullable());
+  z.preprocess((value) => (typeof value === 'string' && !asItLooks(value) ? null : value), schema.nullable());
 
 export const optionalText = (maxLength: number) => blankable(text(maxLength)).optional();
 
-export const emailSchema = z
-  .string()
-  .trim()
+export const emailSchema = typedSchema
   .toLowerCase()
   .max(254)
   .pipe(
@@ -43,14 +45,10 @@ export const emailSchema = z
     ),
   );
 
-/** Any way of writing a US number, kept as `+15125550123`. One copied from contacts brings invisible direction marks. */
-export const phoneSchema = z
-  .string()
+/** Any way of writing a US number, kept as `+15125550123`. */
+export const phoneSchema = typedSchema
   .max(30)
-  .overwrite(
-    (typed) =>
-      `+1${typed.replace(/[\s().+\-\u200e-\u2015\u202a-\u202e\u2066-\u2069]/g, '').replace(/^1/, '')}`,
-  )
+  .overwrite((typed) => `+1${typed.replace(/[\s().+-]/g, '').replace(/^1/, '')}`)
   .regex(
     /^\+1[2-9]\d{9}$/,
     problem({ en: 'Enter a 10-digit US phone number', es: 'Escribe un teléfono de EE. UU. de 10 dígitos' }),

@@ -10,6 +10,7 @@ import {
   pageOf,
   pageQuerySchema,
   phoneSchema,
+  typedSchema,
 } from './fields.ts';
 import { flagSchema, orderSchema } from './order.ts';
 import { nameSchema, roleSchema, userSchema } from './user.ts';
@@ -70,12 +71,8 @@ export const clearFlagsSchema = z.object({
 });
 export type ClearFlags = z.infer<typeof clearFlagsSchema>;
 
-/** Pasted text brings invisible marks, and dashes that only look like a hyphen. */
-const asItLooks = (typed: string) =>
-  typed.replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '').replace(/[\u2010-\u2015]/g, '-');
-
 export const searchQuerySchema = pageQuerySchema.extend({
-  q: z.string().overwrite(asItLooks).trim().max(100).default(''),
+  q: typedSchema.max(100).default(''),
 });
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { postalCodeSchema } from './address.ts';
-import { blankable, emailSchema, idSchema, instantSchema, phoneSchema, text } from './fields.ts';
+import { blankable, emailSchema, idSchema, instantSchema, phoneSchema, text, typedSchema } from './fields.ts';
 import { languageSchema, problem } from './wording.ts';
 
 export const roleSchema = z.enum(['homeowner', 'mower', 'agent']);
@@ -32,8 +32,7 @@ export const nameSchema = text(100);
 const passwordSchema = z.string().min(8).max(128);
 const typedPasswordSchema = z.string().min(1).max(128);
 
-const codeSchema = z
-  .string()
+const codeSchema = typedSchema
   .max(20)
   .overwrite((typed) => typed.replace(/[\s-]/g, ''))
   .regex(

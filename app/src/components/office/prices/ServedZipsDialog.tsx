@@ -1,3 +1,4 @@
+import { asItLooks } from '@lawn/domain/services/pastedText';
 import { postalCodeSchema } from '@lawn/domain/types/address';
 import { servedZipsSchema } from '@lawn/domain/types/price';
 import { useCommonText } from '../../../providers/language/translations/useCommonText';
@@ -10,7 +11,11 @@ import { SubmitButton } from '../../ui/form/SubmitButton';
 import { useFormField } from '../../ui/form/useFormField';
 import { QueryView } from '../../ui/QueryView';
 
-const zipsIn = (typed = '') => ({ postalCodes: typed.split(/[\s,;]+/).filter(Boolean) });
+const zipsIn = (typed = '') => ({
+  postalCodes: asItLooks(typed)
+    .split(/[\s,;]+/)
+    .filter(Boolean),
+});
 
 /** In a long pasted list, the error has to say which one is wrong. */
 function ZipsField() {

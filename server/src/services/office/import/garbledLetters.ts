@@ -8,8 +8,8 @@ export const unreadLetterFix: Wording = {
   es: 'No se pudo leer una letra. Si el archivo viene de Excel en Windows, elige "Leer como texto de Windows", o agrega --encoding windows-1252 al comando. Si no, guárdalo como "CSV UTF-8"',
 };
 
-/** "JosÃ©": what is left of an accent once UTF-8 has been read as Windows text. */
-const misreadLetter = /[ÃÂ][¡-¿‰‘“š]|â€|á[º»]|ï¿½/;
+/** "JosÃ©": what is left of an accent once UTF-8 has been read as Windows text. Half of an í is then invisible: "DÃaz". */
+const misreadLetter = /[ÃÂ][¡-¿‰‘“š]|[a-z]Ã|Ã[a-z]|â€|á[º»]|ï¿½/;
 
 const misreadLetterFix: Wording = {
   en: 'A letter is garbled. Save the file as "CSV UTF-8" and import it as it is. Retype the letter if it is wrong in your spreadsheet too',

@@ -57,6 +57,7 @@ describe('a file as a spreadsheet saves it', () => {
       'with a byte-order mark and CRLF': `\ufeff${clean.replaceAll('\n', '\r\n')}`,
       'as Unicode text with tabs': Buffer.from(`\ufeff${clean.replaceAll(',', '\t')}`, 'utf16le'),
       'with semicolons and decimal commas': `sep=;\n${clean.replaceAll(',', ';').replace('42.50', '42,50')}`,
+      'pasted from a web page': clean.replace(/[,\d]/g, '\u200e$&\u00ad'),
       'under a title': `Customers, by name; May\n\n${clean}`,
       'with empty rows and totals': `${header}\n,,,,\n\n${line}\n \nTotal,,,,,,,,,,,,42.50\n`,
       'with its headings repeated': `${clean}${header}\n`,
@@ -99,6 +100,10 @@ describe('a file as a spreadsheet saves it', () => {
     test('chosen by mistake garbles no name', async () => {
       expect(said(await read(clean, 'windows-1252'))).toEqual([expect.stringMatching(/^2 error .*garbled/)]);
       expect((await read(`\ufeff${clean}`, 'windows-1252')).rows).toMatchObject([understood]);
+      for (const name of ['Ana Díaz', 'Ana Martí']) {
+        const file = `name,address,city,state,zip,size\n${name},1 Oak St,Austin,TX,78704,s`;
+        expect(said(await read(file, 'windows-1252'))).toEqual([expect.stringMatching(/^2 error .*garbled/)]);
+      }
     });
   });
 

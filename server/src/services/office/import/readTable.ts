@@ -1,3 +1,4 @@
+import { withoutInvisibleMarks } from '@lawn/domain/services/pastedText';
 import { mostImportRows } from '@lawn/domain/types/customerImport';
 import Papa from 'papaparse';
 import { missingColumns, readHeader, type Header } from './columns.ts';
@@ -24,7 +25,6 @@ const fewestKnownHeadings = 3;
 const cleanCell = (cell: string) =>
   cell
     .normalize('NFC')
-    .replace(/[\u200b\u202a-\u202e\ufeff]/g, '')
     .replace(/[^\S\n]+|[^\P{Cc}\n]/gu, ' ')
     .trim()
     .replace(/^="(.*)"$/s, '$1')
@@ -59,7 +59,7 @@ function findHeader(text: string) {
 
 /** The heading row and every row under it that has a letter or a digit. */
 export function readTable(fileText: string): Table {
-  const unixText = fileText.replace(/\r\n?/g, '\n');
+  const unixText = withoutInvisibleMarks(fileText).replace(/\r\n?/g, '\n');
   const header = findHeader(unixText);
   const { delimiter } = header;
   // People who type a file leave a space after each comma, which would hide a quoted cell from the parser.

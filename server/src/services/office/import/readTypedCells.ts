@@ -39,7 +39,7 @@ export const readEmail = (cell: string) =>
 
 export function readPhone(cell: string): Reading<string> {
   const typed = digitsOf(cell);
-  return scientific.test(typed) ? rounded : readBy(phoneSchema, typed.replace(/\p{Pd}|\//gu, '-'));
+  return scientific.test(typed) ? rounded : readBy(phoneSchema, typed.replaceAll('/', '-'));
 }
 
 const statesWithZeroZips = ['CT', 'MA', 'ME', 'NH', 'NJ', 'NY', 'RI', 'VT'];
