@@ -1,6 +1,6 @@
 import { lookUpBySpelling } from './plainText.ts';
 
-/** Where a file has two headings for one column, the earlier in its list is read. */
+/** Where a file has two headings for one column, the earlier in its list is read first. */
 const headings = {
   name: 'name, full name, customer name, client name, customer, client, contact name, display name, homeowner, owner, nombre, cliente',
   firstName: 'first name, first, given name',
@@ -8,7 +8,7 @@ const headings = {
   email:
     'email, email address, customer email, client email, primary email, main email, mail, correo, correo electronico',
   phone:
-    'phone, phone number, phone no, main phone, primary phone, customer phone, mobile, mobile phone, mobile number, cell, cell phone, telephone, tel, home phone, telefono, celular',
+    'phone, phone number, phone no, phone 1, main phone, primary phone, customer phone, mobile, mobile phone, mobile number, cell, cell phone, cell number, telephone, tel, home phone, work phone, phone 2, telefono, celular',
   address:
     'service address, property address, service street, address, street address, street, address 1, address line 1, street 1, line 1, addr, direccion',
   line2: 'address 2, address line 2, street 2, line 2, apt, apartment, unit, suite',
@@ -43,11 +43,20 @@ const findHeading = lookUpBySpelling(
 );
 
 /** "Price (USD)" and "Email (optional)" are the plain headings, but "Size (acres)" is one of its own. */
-const headingOf = (cell: string) =>
-  cell.length > 60 ? undefined : (findHeading(cell) ?? findHeading(cell.replace(/[([].*[)\]]/, '')));
+function headingOf(cell: string) {
+  if (cell.length > 60) return undefined;
+  const heading = findHeading(cell) ?? findHeading(cell.replace(/[([].*[)\]]/, ''));
+  // "Phone #" is the phone, but "Customer #" is not the name.
+  return heading?.column === 'name' && /#|\b(id|no|number)\b/i.test(cell) ? undefined : heading;
+}
+
+/** Any of a customer's phones or emails will do. A billing address would not do for a yard's. */
+const columnsWithSpares: Column[] = ['phone', 'email'];
 
 export type Header = {
   positions: Partial<Record<Column, number>>;
+  /** Read in turn where a row leaves its column empty, as "Home phone" is after "Cell". */
+  spares: { column: Column; position: number }[];
   /** Headings that name nothing that is kept, or a column that another heading names better. */
   unread: string[];
   /** Headings that stand twice, so that nobody can tell which is meant. */
@@ -61,14 +70,17 @@ export function readHeader(cells: string[]): Header {
   });
   const chosen = new Map<Column, (typeof known)[number]>();
   const doubled: string[] = [];
+  const spares: Header['spares'] = [];
   for (const heading of known.toSorted((a, b) => a.rank - b.rank)) {
     const better = chosen.get(heading.column);
     if (!better) chosen.set(heading.column, heading);
     else if (better.rank === heading.rank) doubled.push(heading.cell);
+    else if (columnsWithSpares.includes(heading.column)) spares.push(heading);
   }
   const positions = Object.fromEntries([...chosen].map(([column, { position }]) => [column, position]));
-  const read = new Set(Object.values(positions));
-  return { positions, unread: cells.filter((cell, position) => cell && !read.has(position)), doubled };
+  const read = new Set([...chosen.values(), ...spares].map(({ position }) => position));
+  const unread = cells.filter((cell, position) => cell && !read.has(position));
+  return { positions, spares, unread, doubled };
 }
 
 const requiredColumns: [Column, ...Column[]][] = [

@@ -64,6 +64,10 @@ describe('a file as a spreadsheet saves it', () => {
       'with spaces after commas': clean.replaceAll(',', ', ').replace('Side gate', '"Side gate"'),
       'with other headings': `CUSTOMER NAME,E-mail,Cell,Street Address,Town,ST,Zip Code,Lawn_Size,Comments,Service,How often?,Next Visit,Rate (USD)\n${line}`,
       'with the name in two columns': `${header.replace('name', 'First,Last')}\n${line.replace(' ', ',')}`,
+      'with a number for each customer': `Client #,${header.replace('name', 'First,Last')}\n17,${line.replace(' ', ',')}`,
+      'with a contact beside the name': `First,Last,${header}\nAna,Ruiz,${line}`,
+      'with a better phone and email left empty': `Cell,Email,${header.replace('phone', 'Home phone').replace('email', 'Mail')}\nn/a,,${line}`,
+      'with a second phone': `Home phone,${header}\n512-555-0000,${line}`,
       'with a billing address too': `Address,${header.replace('address', 'Service address')}\nPO Box 1,${line}`,
     }),
   )('%s', async (_name, file) => {

@@ -38,8 +38,10 @@ const wordings = {
 function cellReader({ row, cells }: TableRow, { header }: FileFacts) {
   const remarks: Remark[] = [];
   const remark = (kind: Remark['kind'], wording: Wording) => remarks.push({ row, kind, wording });
-  const cellIn = (column: Column, from = cells) => from[header.positions[column] ?? -1] ?? '';
+  const positions = { ...header.positions };
+  const cellIn = (column: Column, from = cells) => from[positions[column] ?? -1] ?? '';
   const has = (column: Column) => !nothing.test(cellIn(column));
+  for (const { column, position } of header.spares) if (!has(column)) positions[column] = position;
 
   function optional<T>(column: Column, read: (cell: string) => Reading<T>): T | null {
     if (!has(column)) return null;
@@ -71,13 +73,14 @@ function cellReader({ row, cells }: TableRow, { header }: FileFacts) {
 
 type CellReader = ReturnType<typeof cellReader>;
 
-function readName({ oneOf, optional }: CellReader) {
+function readName({ oneOf, optional, has }: CellReader) {
   const column = oneOf('name', 'firstName', 'lastName');
   if (!column) return null;
   const lastName = (column !== 'lastName' && optional('lastName', (cell) => ({ value: cell }))) || '';
   return optional(column, (cell) => {
     // "Nombre" beside "Apellido" is a first name, but "Name" beside "Last name" may be the whole of it.
-    const isWhole = column === 'name' && ` ${plainText(cell)} `.includes(` ${plainText(lastName)} `);
+    const holdsLastName = ` ${plainText(cell)} `.includes(` ${plainText(lastName)} `);
+    const isWhole = column === 'name' && (holdsLastName || has('firstName'));
     return readBy(nameSchema, isWhole ? cell : `${cell} ${lastName}`);
   });
 }
