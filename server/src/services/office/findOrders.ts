@@ -5,8 +5,7 @@ import type { Match } from './matchWords.ts';
 import { walkIfDense, walkList, type List } from './walkList.ts';
 
 export type OrderPage = {
-  /** Undefined for one customer's orders. */
-  list: OrderFilter | undefined;
+  list: OrderFilter;
   /** Picks the orders that may be on the page. */
   wanted: SQL;
   /** The number that the page before ended with. */
@@ -15,7 +14,10 @@ export type OrderPage = {
 };
 
 /** How thinly matches may be spread for a walk to pay. Looking up each order's words is far slower than a hash table. */
-const ordersPerMatch = { lookedUp: 5, hashed: 100 };
+const ordersPerMatch = ({ entriesPerMatch }: Match) => ({
+  lookedUp: Math.round(entriesPerMatch / 4),
+  hashed: 100,
+});
 
 /** These lists grow with history. No order ever leaves them, so each yard's newest is kept with its words. */
 const newestColumns: Partial<Record<OrderFilter, SQL>> = {
@@ -24,7 +26,7 @@ const newestColumns: Partial<Record<OrderFilter, SQL>> = {
   cancelled: sql`newest_cancelled`,
 };
 
-/** For open work, which has indexes by yard, and for one customer's orders. */
+/** For open work, which is little and has its own indexes by yard. */
 const fromEveryYard = ({ entries }: Match, { wanted, limit }: OrderPage) => sql`array(
   select number from (
     select number from orders
@@ -36,7 +38,7 @@ const fromEveryYard = ({ entries }: Match, { wanted, limit }: OrderPage) => sql`
 /** Selects from the orders of the row called `yard`, newest first. */
 const ordersAtYard = (wanted: SQL, oldest: SQL | number, count: SQL | number) => sql`(
   select number from orders
-  where customer_id = yard.customer_id and yard_id = yard.yard_id and number between ${oldest} and yard.newest and ${wanted}
+  where yard_id = yard.yard_id and number between ${oldest} and yard.newest and ${wanted}
   order by number desc limit ${count})`;
 
 /** An array of the newest order of each yard, for one page of yards. */
@@ -52,7 +54,7 @@ function newestOfYards(match: Match, { wanted, before, limit }: OrderPage, newes
   // A yard's newest order may have been shown already. The next one then takes its place.
   return sql`array(
     select case when newest < ${before} then newest else ${ordersAtYard(wanted, 0, 1)} end
-    from (select customer_id, yard_id, ${newest} as newest from ${match.entries}) as yard
+    from (select yard_id, ${newest} as newest from ${match.entries}) as yard
     where newest > 0 order by 1 desc nulls last limit ${limit})`;
 }
 
@@ -65,7 +67,7 @@ function fromNewestYards(newestNumbers: SQL, { wanted, limit }: OrderPage) {
   const sample = sql`select number from yards as yard, lateral ${ordersAtYard(wanted, 0, share)} as sample`;
   const lastOnPage = (numbers: SQL) => sql`(${numbers} order by 1 desc offset ${limit - 1} limit 1)`;
   return sql`array(
-    with yards as (select customer_id, yard_id, number as newest from orders where number = any(${newestNumbers})),
+    with yards as (select yard_id, number as newest from orders where number = any(${newestNumbers})),
       reach as (select coalesce(${lastOnPage(sql`select newest from yards`)}, ${lastOnPage(sample)}, 0))
     select number from yards as yard, lateral ${ordersAtYard(wanted, sql`(table reach)`, limit)} as reached
     order by number desc limit ${limit})`;
@@ -81,9 +83,10 @@ const orderList = ({ wanted }: OrderPage, isMatch: SQL): List => ({
 export function findOrders(match: Match, page: OrderPage) {
   const yardMatches = sql`(select ${match.isMatch} from search_entries where yard_id = listed.yard_id)`;
   const inBacklog = sql`array(select order_number from search_backlog as listed where ${yardMatches})`;
-  const walked = walkIfDense(orderList(page, yardMatches), page.limit, ordersPerMatch.lookedUp);
-  const newest = page.list && newestColumns[page.list];
-  if (!newest) return sql`coalesce(${walked}, ${fromEveryYard(match, page)} || ${inBacklog})`;
+  const { lookedUp, hashed } = ordersPerMatch(match);
+  const walked = () => walkIfDense(orderList(page, yardMatches), page.limit, lookedUp);
+  const newest = newestColumns[page.list];
+  if (!newest) return sql`coalesce(${walked()}, ${fromEveryYard(match, page)} || ${inBacklog})`;
 
   const byYard = sql`${fromNewestYards(newestOfYards(match, page, newest), page)} || ${inBacklog}`;
   if (page.before === undefined) return byYard;
@@ -92,6 +95,6 @@ export function findOrders(match: Match, page: OrderPage) {
   const areMany = sql`exists(select from ${match.entries} offset ${4 * page.limit})`;
   // With `is true`, PostgreSQL reads the matches once, into a hash table.
   const isAmongMatches = sql`yard_id in (select yard_id from ${match.entries}) is true`;
-  const walkedFar = walkList(orderList(page, isAmongMatches), page.limit, ordersPerMatch.hashed);
-  return sql`coalesce(${walked}, case when ${areMany} then ${walkedFar} end, ${byYard})`;
+  const walkedFar = walkList(orderList(page, isAmongMatches), page.limit, hashed);
+  return sql`coalesce(${walked()}, case when ${areMany} then ${walkedFar} end, ${byYard})`;
 }

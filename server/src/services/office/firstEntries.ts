@@ -2,9 +2,6 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { Match } from './matchWords.ts';
 import { walkIfDense } from './walkList.ts';
 
-/** Where fewer match, sorting them all is about as quick as a walk. */
-const entriesPerMatch = 20;
-
 type EntryList = {
   where: SQL;
   /** An index of `search_entries` has this order. */
@@ -15,7 +12,7 @@ type EntryList = {
 
 /** An array of the keys of the first entries that match: walked to where they are many, and else sorted out of all. */
 export function firstEntries(
-  { entries, isMatch }: Match,
+  { entries, isMatch, entriesPerMatch }: Match,
   { where, order, keysOf }: EntryList,
   limit: number,
 ) {

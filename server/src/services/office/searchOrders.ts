@@ -5,9 +5,9 @@ import type { Queryable } from '../../types/database.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { readCursor, toPage } from '../http/paging.ts';
 import { findOrders, type OrderPage } from './findOrders.ts';
-import { matchWords } from './matchWords.ts';
+import { matchWords, withinCustomer } from './matchWords.ts';
 import { orderListColumns } from './orderListColumns.ts';
-import { orderNumberIn, wordsIn } from './typedSearch.ts';
+import { orderNumberIn } from './typedSearch.ts';
 
 /** Spelled out as the partial indexes on `orders` are, so that the database can use those. */
 const filters: Record<OrderFilter, SQL | undefined> = {
@@ -21,9 +21,10 @@ const filters: Record<OrderFilter, SQL | undefined> = {
 const selectOrders = (db: Queryable, where: SQL | undefined, limit: number) =>
   db.select(orderListColumns).from(orders).where(where).orderBy(desc(orders.number)).limit(limit);
 
-async function isFound(db: Queryable, typed: string, page: OrderPage) {
-  const words = await wordsIn(db, typed);
-  return words.length > 0 ? sql`${orders.number} = any(${findOrders(matchWords(words), page)})` : sql`false`;
+async function isFound(db: Queryable, { q, customerId }: OrderSearch, page: OrderPage) {
+  const match = await matchWords(db, q);
+  if (!match) return sql`false`;
+  return sql`${orders.number} = any(${findOrders(customerId ? withinCustomer(match, customerId) : match, page)})`;
 }
 
 /** Newest first, but for the order whose number was typed, which leads the first page. */
@@ -45,7 +46,7 @@ export async function searchOrders(db: Queryable, query: OrderSearch) {
   const wanted = and(inScope, before === undefined ? undefined : lt(orders.number, before)) ?? sql`true`;
   const limit = query.limit + 1;
   const page = {
-    list: query.customerId ? undefined : query.show,
+    list: query.show,
     wanted,
     before,
     // The order whose number was typed may be found by its words too, and is then left out.
@@ -56,7 +57,7 @@ export async function searchOrders(db: Queryable, query: OrderSearch) {
     and(
       wanted,
       number === undefined ? undefined : ne(orders.number, number),
-      query.q ? await isFound(db, query.q, page) : undefined,
+      query.q ? await isFound(db, query, page) : undefined,
     ),
     limit,
   );

@@ -59,12 +59,18 @@ async function everyPage(list: string, query: Record<string, string>) {
   return ids;
 }
 
-async function expectOrders(q: string, show: string, limit: number) {
+async function expectOrders(q: string, show: string, limit: number, scope: { customerId?: string } = {}) {
   const all = await run(`
-    select orders.id, status, payment_due_cents as due, ${text}
+    select orders.id, customer_id, status, payment_due_cents as due, ${text}
     from orders join users on users.id = customer_id join yards on yards.id = yard_id order by number desc`);
-  const expected = all.filter(having(q)).filter(lists[show]);
-  expect(await everyPage('orders', { q, show, limit: String(limit) })).toEqual(expected.map(({ id }) => id));
+  const isInScope = (row) => row.customer_id === (scope.customerId ?? row.customer_id);
+  const expected = all
+    .filter(having(q))
+    .filter(lists[show])
+    .filter(isInScope)
+    .map(({ id }) => id);
+  expect(await everyPage('orders', { q, show, limit: String(limit), ...scope })).toEqual(expected);
+  return expected;
 }
 
 const searches = [
@@ -97,6 +103,19 @@ describe('once the backlog is swept', () => {
 
   test.each(searches)('"%s" pages through the orders that a plain reading finds', async (q, limit) => {
     for (const show of Object.keys(lists)) await expectOrders(q, show, limit);
+  });
+
+  test("a search of one customer's orders finds those at the yards that match, and nobody else's", async () => {
+    const [{ id: customerId }] = await run("select id from users where name = 'Bo Oakes 55'");
+    await addOrders(500, 530, `owner_id = '${customerId}'`);
+    await t.settle();
+    await addOrders(531, 536, "name like 'Bo %'");
+    for (const q of ['maple', 'elgin']) {
+      for (const show of Object.keys(lists))
+        expect(await expectOrders(q, show, 3, { customerId })).not.toEqual([]);
+    }
+    expect(await expectOrders('zed', 'all', 3, { customerId })).toEqual([]);
+    await t.settle();
   });
 
   test('orders that were just booked or ended take their places among the rest', async () => {

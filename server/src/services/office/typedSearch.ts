@@ -1,7 +1,3 @@
-import { sql } from 'drizzle-orm';
-import type { Queryable } from '../../types/database.ts';
-import { prepared } from '../http/prepared.ts';
-
 const phoneLike = /^[\d\s().+-]+$/;
 const mostPieces = 8;
 
@@ -12,7 +8,7 @@ export function orderNumberIn(typed: string) {
 }
 
 /** Phones and ZIPs are kept as bare digits, so the digits alone find one however it is typed. */
-function piecesOf(typed: string) {
+export function piecesOf(typed: string) {
   const digits = typed.replace(/\D/g, '');
   if (phoneLike.test(typed) && digits.length >= 7 && !/^(\d+ \d{5}|\d{5}-\d{4})$/.test(typed))
     return [digits];
@@ -23,13 +19,3 @@ function piecesOf(typed: string) {
     .filter(Boolean)
     .slice(0, mostPieces);
 }
-
-const selectWords = prepared('select_typed_words', (db) =>
-  db.select({ word: sql<string>`word` }).from(sql`
-    unnest(${sql.placeholder('pieces')}::text[]) as piece,
-    unnest(case when piece like '_%@%' then array[search_fold(piece)] else search_words(piece) end) as word`),
-);
-
-/** The database splits and folds them, just as it did the words that it stored. An email stays one word. */
-export const wordsIn = async (db: Queryable, typed: string) =>
-  (await selectWords(db, { pieces: piecesOf(typed) })).map(({ word }) => word);

@@ -102,6 +102,8 @@ export const orders = pgTable(
   },
   (t) => [
     index().on(t.customerId, t.number),
+    index().on(t.yardId, t.number),
+
     index()
       .on(t.planId, t.number)
       .where(sql`${t.planId} is not null`),
@@ -120,6 +122,12 @@ export const orders = pgTable(
     index('orders_owing_by_yard')
       .on(t.yardId, t.number)
       .where(sql`${t.status} = 'payment_failed' or ${t.paymentDueCents} > 0`),
+    index('orders_cancelled_by_customer')
+      .on(t.customerId, t.number)
+      .where(sql`${t.status} = 'cancelled'`),
+    index('orders_cancelled_by_yard')
+      .on(t.yardId, t.number)
+      .where(sql`${t.status} = 'cancelled'`),
     index('orders_upcoming_by_yard')
       .on(t.yardId, t.number)
       .where(sql`${t.status} in ('scheduled', 'rescheduled', 'in_progress')`),

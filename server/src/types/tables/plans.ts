@@ -33,6 +33,10 @@ export const plans = pgTable(
   (t) => [
     index().on(t.customerId, t.createdAt),
     index().on(t.yardId),
+    index('plans_waiting')
+      .on(t.customerId)
+      .where(sql`${t.pauseReason} = 'imported'`),
+
     index()
       .on(t.dueAt)
       .where(sql`${t.dueAt} is not null`),
