@@ -1,3 +1,4 @@
+import { firstNamePattern } from '@lawn/domain/services/formats';
 import { jobStatuses } from '@lawn/domain/services/orderTransitions';
 import type { Dispute } from '@lawn/domain/types/dispute';
 import type { Job, Order, OrderDetail, StatusEvent } from '@lawn/domain/types/order';
@@ -57,7 +58,7 @@ const yardJson = jsonOf<Job['yard']>({
   sizeTier: orders.sizeTier,
 });
 
-const firstName = sql`substring(${users.name} from '^\\S*')`;
+const firstName = sql`substring(${users.name} from ${firstNamePattern.source}::text)`;
 
 const jobFields: JsonFields<Job> = {
   ...orderFields,
