@@ -1,4 +1,5 @@
 import { button, calendarDay, confirmBooking, openReview, ordersOf, service } from '../support/booking.ts';
+import { fillStorage } from '../support/browsing.ts';
 import { expect, test } from '../support/test.ts';
 
 /** Goes from the Book tab to the review, and returns the addresses of both steps. */
@@ -18,15 +19,6 @@ async function expectFreshStart(page, path = '/book') {
   await expect(page).toHaveURL(path);
   await expect(page.getByRole('status')).toContainText('That booking is closed');
   await expect(button(page, 'Confirm')).toHaveCount(0);
-}
-
-function fillStorage() {
-  for (let length = 2 ** 22; length >= 1;)
-    try {
-      localStorage.setItem(`filler.${localStorage.length}`, 'x'.repeat(length));
-    } catch {
-      length /= 2;
-    }
 }
 
 for (const rhythm of [undefined, 'Weekly'])
@@ -70,6 +62,31 @@ test('the same thing can be booked again from the start, which reopens no earlie
   await page.goto(secondReview);
   await confirmBooking(page);
   expect(await ordersOf(api, pat)).toHaveLength(2);
+});
+
+test('the yard, services and card that were chosen outlive reloads, until they are booked', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const pat = await api.aHomeowner();
+  await api.aYard(pat, { line1: '9 Second Street', sizeTier: 'large' });
+  await api.post(pat, '/payment-methods', { nonce: 'fake-valid-mastercard-nonce' });
+  await signIn(pat, '/book');
+  await button(page, /Change/).click();
+  await page.getByRole('radio', { name: /9 Second Street/ }).click();
+  await service(page, 'Edging').click();
+  await page.reload();
+  await expect(service(page, 'Edging')).toBeChecked();
+
+  await reachReview(page, await api.dayAhead(pat.yard, 4));
+  await page.getByRole('radio', { name: /Mastercard/ }).click();
+  await page.reload();
+  await expect(page.getByRole('radio', { name: /Mastercard/ })).toBeChecked();
+  await confirmBooking(page);
+  expect(await ordersOf(api, pat)).toMatchObject([{ services: ['mow', 'edge'], totalCents: 8300 }]);
+  await page.goto('/book');
+  await expect(service(page, 'Edging')).not.toBeChecked();
 });
 
 test('a reload before the answer comes makes no second order', async ({ page, api }) => {

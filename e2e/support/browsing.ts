@@ -35,3 +35,13 @@ export function watchForProblems(context: BrowserContext, problems: string[]) {
     if (response.status() === 500) problems.push(`500 from ${response.url()}`);
   });
 }
+
+/** Run in the page: leaves its local storage with no room. */
+export function fillStorage() {
+  for (let length = 2 ** 22; length >= 1;)
+    try {
+      localStorage.setItem(`filler.${localStorage.length}`, 'x'.repeat(length));
+    } catch {
+      length /= 2;
+    }
+}

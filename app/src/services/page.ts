@@ -4,5 +4,7 @@ export const page = {
   setLanguage(_language: string) {},
   keepForOffline() {},
   askBeforeUnload: (_hasChanges: () => boolean) => () => {},
+  keptThroughReload: <T>(_key: string): T | null => null,
+  keepThroughReload: (_key: string, _valueNow: () => unknown) => () => {},
   fontScale: undefined as number | undefined,
 };

@@ -1,3 +1,12 @@
+/** This tab's own storage, which a browser may block or have no room in. */
+function inTab<T>(work: (storage: Storage) => T) {
+  try {
+    return work(sessionStorage);
+  } catch {
+    return null;
+  }
+}
+
 export const page = {
   setTitle(title: string) {
     document.title = title;
@@ -14,6 +23,18 @@ export const page = {
     const ask = (event: Event) => hasChanges() && event.preventDefault();
     window.addEventListener('beforeunload', ask);
     return () => window.removeEventListener('beforeunload', ask);
+  },
+  keptThroughReload: <T>(key: string) => inTab((tab) => JSON.parse(tab.getItem(key) ?? 'null') as T | null),
+  /** Stores the value whenever the page is hidden, since a phone may drop a hidden tab unannounced. Returns what stops it. */
+  keepThroughReload(key: string, valueNow: () => unknown) {
+    const keep = () => inTab((tab) => tab.setItem(key, JSON.stringify(valueNow() ?? null)));
+    document.addEventListener('visibilitychange', keep);
+    window.addEventListener('pagehide', keep);
+    return () => {
+      document.removeEventListener('visibilitychange', keep);
+      window.removeEventListener('pagehide', keep);
+      inTab((tab) => tab.removeItem(key));
+    };
   },
   /** react-native-web always reports 1, whatever the browser's font size. */
   fontScale: parseFloat(getComputedStyle(document.documentElement).fontSize) / 16,

@@ -57,7 +57,7 @@ export function BookScreen() {
 
   const lastJob = orders.find((order) => order.yardId === yard.id && order.status === 'completed');
   return (
-    <ServicesStep yard={yard} menu={menu} newestOrderId={orders[0]?.id}>
+    <ServicesStep yard={yard} menu={menu}>
       {chooser}
       {lastJob && <BookAgainCard order={lastJob} menu={menu} rateBasisPoints={yard.rateBasisPoints} />}
     </ServicesStep>
