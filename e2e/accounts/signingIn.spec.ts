@@ -74,3 +74,34 @@ test('after signing out and in as someone else, nothing of the first account sho
   // A device belongs to its session, and the server drops them together.
   await expect(api.get(pat, '/me')).rejects.toThrow('401');
 });
+
+test("a tab that learns of its sign-out late leaves the next person's session alone", async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const [pat, sam] = [await api.aHomeowner(), await api.signUp()];
+  await signIn(pat, '/book');
+  await page.getByText(pat.yard.line1).waitFor();
+  const second = await page.context().newPage();
+  await second.goto('/account');
+  await button(second, 'Sign out').click();
+  await signInByForm(second, sam.user.email);
+  await second.getByRole('tab', { name: 'Book' }).waitFor();
+
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await button(page, 'Sign up').waitFor();
+  await second.goto('/book');
+  await expect(second.getByText('Add your first yard')).toBeVisible();
+});
+
+test('each tab of the demo can play its own part', async ({ page, api, signIn }) => {
+  await signIn(await api.signIn('mower'));
+  const second = await page.context().newPage();
+  await second.goto('/');
+  await second.getByRole('radio', { name: 'Homeowner' }).click();
+  await second.getByRole('tab', { name: 'Book' }).waitFor();
+  const earnings = page.waitForResponse('**/api/earnings*');
+  await page.getByRole('tab', { name: 'Earnings' }).click();
+  expect((await earnings).ok()).toBe(true);
+});

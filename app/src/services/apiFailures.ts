@@ -7,6 +7,10 @@ const translators = addTranslations('failure', {
     en: "We couldn't reach the server. Check your connection and try again.",
     es: 'No pudimos conectar con el servidor. Revisa tu conexión e inténtalo de nuevo.',
   },
+  onDevice: {
+    en: "That didn't work on this device. Please try again.",
+    es: 'Eso no funcionó en este dispositivo. Inténtalo de nuevo.',
+  },
   unexpected: {
     en: 'Something went wrong on our side. Please try again.',
     es: 'Algo falló de nuestro lado. Inténtalo de nuevo.',
@@ -25,6 +29,10 @@ export function refusal(status: number, body: Partial<FailureBody>): ApiFailure 
   } = body.error ?? {};
   return Object.assign(new Error(message), { kind: 'refused' as const, status, code, fields, body });
 }
+
+/** Words fit to show, whatever was thrown: a platform's own are in English and meant for programmers. */
+export const messageOf = (error: unknown) =>
+  isApiFailure(error) ? error.message : translators[currentLanguage()]('onDevice');
 
 /** The server's name for a refusal, and undefined for any other error. */
 export const codeOf = (error: unknown) =>

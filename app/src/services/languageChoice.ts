@@ -1,13 +1,13 @@
 import type { Language } from '@lawn/domain/types/wording';
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { deviceStorage } from './deviceStorage';
 
 export type LanguageChoice = Language | 'system';
 
 const name = 'lawn.language';
 
 export async function readLanguageChoice(): Promise<LanguageChoice> {
-  const stored = await AsyncStorage.getItem(name).catch(() => null);
+  const stored = await deviceStorage.read(name);
   return stored === 'en' || stored === 'es' ? stored : 'system';
 }
 
-export const writeLanguageChoice = (choice: LanguageChoice) => AsyncStorage.setItem(name, choice);
+export const writeLanguageChoice = (choice: LanguageChoice) => deviceStorage.write(name, choice);

@@ -15,7 +15,7 @@ export const isOlderThan = (maxAgeMs: number, { dataUpdatedAt }: { dataUpdatedAt
   Math.abs(Date.now() - dataUpdatedAt) > maxAgeMs;
 
 /** Writes at once, and after each pause writes the newest that came meanwhile. */
-function paced(write: (client: PersistedClient) => Promise<void>) {
+function paced(write: (client: PersistedClient) => Promise<unknown>) {
   let waiting: PersistedClient | undefined;
   let isBusy = false;
   return async (client: PersistedClient) => {
@@ -25,8 +25,7 @@ function paced(write: (client: PersistedClient) => Promise<void>) {
     while (waiting) {
       const next = waiting;
       waiting = undefined;
-      // A full disk costs only the offline copy.
-      await write(next).catch(() => undefined);
+      await write(next);
       await new Promise((resolve) => setTimeout(resolve, pauseMs));
     }
     isBusy = false;
@@ -80,6 +79,6 @@ export function queryPersister(userId: string, maxAgeMs: number): Persister {
       deserialize: (text) => kept(JSON.parse(text) as PersistedClient),
     }),
     // The library's own waits for a time of day, so a clock that is set back stops its writes or makes it spin.
-    persistClient: paced(async (client) => storage.set(key, kept(client))),
+    persistClient: paced((client) => storage.set(key, kept(client))),
   };
 }

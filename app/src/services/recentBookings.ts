@@ -1,5 +1,5 @@
-import { randomUUID } from 'expo-crypto';
 import { userStorage } from './cache';
+import { randomId } from './randomId';
 
 /** How far a booking has come: the Idempotency-Key of its last try, and the unpaid order which that try made. */
 export type BookingProgress = { key?: string; orderId?: string; isClosed?: boolean };
@@ -13,7 +13,7 @@ const keptCount = 50;
 const known = new Map<string, BookingProgress>();
 
 export function newBookingId() {
-  const id = randomUUID();
+  const id = randomId();
   known.set(id, {});
   return id;
 }
@@ -24,12 +24,12 @@ export function newBookingId() {
  */
 export function recentBookings(userId: string) {
   const storage = userStorage(userId);
-  const readAll = async () => (await storage.get<Entry[]>(storageName).catch(() => null)) ?? [];
+  const readAll = async () => (await storage.get<Entry[]>(storageName)) ?? [];
   return {
     async note(id: string, progress: BookingProgress) {
       known.set(id, progress);
       const others = (await readAll()).filter(([otherId]) => otherId !== id);
-      await storage.set(storageName, [...others, [id, progress]].slice(-keptCount)).catch(() => undefined);
+      await storage.set(storageName, [...others, [id, progress]].slice(-keptCount));
     },
     /** Undefined for one that is older than this launch and has to be `read`. */
     peek: (id: string) => known.get(id),

@@ -15,30 +15,43 @@ async function readJson<T>(name: string): Promise<T | null> {
   }
 }
 
+/** A keychain that refuses, or storage that is full, costs only signing in again at the next launch. */
+const write = (name: string, value: unknown) =>
+  tokenStore.write(name, JSON.stringify(value)).then(
+    () => true,
+    () => false,
+  );
+const remove = (name: string) => tokenStore.remove(name).catch(() => undefined);
+
 /** The user is kept beside the token, so that the app opens with no connection. */
 export const readSession = () => readJson<Session>(sessionName);
-export const writeSession = (session: Session) => tokenStore.write(sessionName, JSON.stringify(session));
-export const forgetSession = () => tokenStore.remove(sessionName);
+export const writeSession = (session: Session) => write(sessionName, session);
+export const forgetSession = () => remove(sessionName);
+
+/** Another tab may since have stored a session of its own, which is not this one's to change. */
+export async function ifStillStored({ token }: Session, change: () => Promise<unknown>) {
+  if ((await readSession())?.token === token) await change();
+}
 
 async function changeEnding(change: (tokens: string[]) => string[]) {
   const tokens = change((await readJson<string[]>(endingName)) ?? []);
-  await (tokens.length > 0
-    ? tokenStore.write(endingName, JSON.stringify(tokens))
-    : tokenStore.remove(endingName));
+  await (tokens.length > 0 ? write(endingName, tokens) : remove(endingName));
+}
+
+async function finishSignOut(token: string) {
+  const isOver = await api({ path: '/auth/signout', body: {}, token }).then(
+    () => true,
+    (error) => isApiFailure(error) && error.kind === 'refused' && error.status === 401,
+  );
+  if (isOver) await changeEnding((tokens) => tokens.filter((other) => other !== token));
 }
 
 /** Tells the server of each sign-out that it has not heard of, which is what stops that account's pushes. */
 export async function finishSignOuts() {
-  for (const token of (await readJson<string[]>(endingName)) ?? []) {
-    const isOver = await api({ path: '/auth/signout', body: {}, token }).then(
-      () => true,
-      (error) => isApiFailure(error) && error.kind === 'refused' && error.status === 401,
-    );
-    if (isOver) await changeEnding((tokens) => tokens.filter((other) => other !== token));
-  }
+  for (const token of (await readJson<string[]>(endingName)) ?? []) await finishSignOut(token);
 }
 
 export async function endOnServer(token: string) {
   await changeEnding((tokens) => [...tokens, token]);
-  await finishSignOuts();
+  await finishSignOut(token);
 }

@@ -1,7 +1,8 @@
 import { useMutation, useQueryClient, type MutateOptions } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import { api, isUpload, type ApiRequest } from '../../services/api';
+import { messageOf } from '../../services/apiFailures';
+import { randomId } from '../../services/randomId';
 import { isApiFailure, type ApiFailure } from '../../types/apiFailure';
 import { useToast } from '../feedback/useToast';
 import { useActingFor } from '../session/useActingFor';
@@ -24,10 +25,10 @@ const mayHaveWorked = (error: unknown) =>
 function useSendOnce() {
   const unsettledKeys = useRef(new Map<string, string>());
   return async <Reply>(request: ApiRequest) => {
-    if (isUpload(request.body)) return api<Reply>({ idempotencyKey: randomUUID(), ...request });
+    if (isUpload(request.body)) return api<Reply>({ idempotencyKey: randomId(), ...request });
     const keys = unsettledKeys.current;
     const fingerprint = JSON.stringify(request);
-    const idempotencyKey = keys.get(fingerprint) ?? randomUUID();
+    const idempotencyKey = keys.get(fingerprint) ?? randomId();
     keys.set(fingerprint, idempotencyKey);
     try {
       const reply = await api<Reply>({ idempotencyKey, ...request });
@@ -73,8 +74,8 @@ export function useWrite<Input = void, Reply = unknown>(
   });
 
   const mutate = (input: Input, options?: MutateOptions<Reply, ApiFailure, Input>) =>
-    void mutation.mutateAsync(input, options).catch((error: Error) => {
-      if (!quiet && !options?.onError) toast(error.message, 'danger');
+    void mutation.mutateAsync(input, options).catch((error) => {
+      if (!quiet && !options?.onError) toast(messageOf(error), 'danger');
     });
 
   return { ...mutation, mutate };

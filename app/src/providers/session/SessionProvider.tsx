@@ -7,6 +7,7 @@ import {
   endOnServer,
   finishSignOuts,
   forgetSession,
+  ifStillStored,
   readSession,
   writeSession,
 } from '../../services/storedSession';
@@ -22,34 +23,34 @@ function sessionActions(show: (user: User | null) => void) {
     show(session?.user ?? null);
   }
 
-  async function leave({ token, user }: Session, keepsToken = false) {
-    if (!keepsToken) void endOnServer(token);
-    await Promise.all([eraseUserStorage(user.id), runSignOutTasks()]);
-  }
+  const eraseTraces = ({ user }: Session) => Promise.all([eraseUserStorage(user.id), runSignOutTasks()]);
 
   async function signOut() {
     const leaving = current;
     adopt(null);
-    await Promise.all([forgetSession(), leaving && leave(leaving)]);
+    if (!leaving) return;
+    void endOnServer(leaving.token);
+    await Promise.all([ifStillStored(leaving, forgetSession), eraseTraces(leaving)]);
   }
 
-  /** Takes the place of whoever was signed in, and ends their session unless it is to be resumed. */
-  async function switchTo(session: Session, { keepsLastToken }: { keepsLastToken: boolean }) {
+  /** Returns the session that the demo bar replaced. That one goes on, to be resumed or used in another tab. */
+  async function signIn(session: Session) {
     const leaving = current?.user.id === session.user.id ? null : current;
     adopt(session);
-    await Promise.all([writeSession(session), leaving && leave(leaving, keepsLastToken)]);
+    const [isKept] = await Promise.all([writeSession(session), leaving && eraseTraces(leaving)]);
+    // Or the next launch would open as whoever was stored before.
+    if (!isKept) await forgetSession();
+    return leaving;
   }
-
-  const signIn = (session: Session) => switchTo(session, { keepsLastToken: false });
 
   function setUser(user: User) {
     if (current?.user.id !== user.id || JSON.stringify(user) === JSON.stringify(current.user)) return;
-    current = { ...current, user };
+    const changed = (current = { ...current, user });
     show(user);
-    void writeSession(current);
+    void ifStillStored(changed, () => writeSession(changed));
   }
 
-  return { restore: async () => adopt(await readSession()), signIn, switchTo, signOut, setUser };
+  return { restore: async () => adopt(await readSession()), signIn, signOut, setUser };
 }
 
 type SessionState = Omit<ReturnType<typeof sessionActions>, 'restore'> & { user: User | null };

@@ -1,9 +1,9 @@
 import type { Photo, PhotoKind } from '@lawn/domain/types/photo';
 import { onlineManager } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { isApiFailure } from '../../types/apiFailure';
 import { api } from '../api';
 import { userStorage } from '../cache';
+import { randomId } from '../randomId';
 import { onSignOut } from '../signOutTasks';
 import { photoFiles } from './photoFiles';
 
@@ -33,7 +33,7 @@ function show(next: UnsentPhoto[]) {
 
 async function store(next: UnsentPhoto[]) {
   show(next);
-  await session?.storage.set(storageName, next);
+  return session?.storage.set(storageName, next);
 }
 
 const mark = (id: string, state: UnsentPhoto['state'], refusal?: string) =>
@@ -95,9 +95,14 @@ export const photoQueue = {
   },
 
   async add(orderId: string, kind: PhotoKind, uri: string) {
-    const id = randomUUID();
+    const id = randomId();
     await photoFiles.keep(id, uri);
-    await store([...unsent, { id, orderId, kind, state: 'waiting' }]);
+    const isKept = await store([...unsent, { id, orderId, kind, state: 'waiting' }]);
+    // It could neither go now nor outlive a restart.
+    if (!isKept && !onlineManager.isOnline()) {
+      await remove(id);
+      throw new Error('Storage is full');
+    }
     void sendWaiting();
   },
 

@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const succeeds = (change: Promise<unknown>) =>
+  change.then(
+    () => true,
+    () => false,
+  );
+
+async function removeMatching(prefix: string) {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
+}
+
+/** Storage may be full, or blocked by the browser. The app works without it, so nothing here throws. */
+export const deviceStorage = {
+  read: (key: string) => AsyncStorage.getItem(key).catch(() => null),
+  /** Answers whether it was kept. */
+  write: (key: string, text: string) => succeeds(AsyncStorage.setItem(key, text)),
+  remove: async (key: string) => void (await succeeds(AsyncStorage.removeItem(key))),
+  removeAll: async (prefix: string) => void (await succeeds(removeMatching(prefix))),
+};
