@@ -42,12 +42,17 @@ const findHeading = lookUpBySpelling(
   ),
 );
 
+/** "Customer #" is not the name, nor "Price (monthly)" a visit's price. */
+const lookAlikes: Partial<Record<Column, RegExp>> = {
+  name: /#|\b(id|no|number)\b/i,
+  price: /\b(month|mo\b|year|yr\b|annual|season|hour|hr\b|mes\b|mensual|anual|hora)/i,
+};
+
 /** "Price (USD)" and "Email (optional)" are the plain headings, but "Size (acres)" is one of its own. */
 function headingOf(cell: string) {
   if (cell.length > 60) return undefined;
   const heading = findHeading(cell) ?? findHeading(cell.replace(/[([].*[)\]]/, ''));
-  // "Phone #" is the phone, but "Customer #" is not the name.
-  return heading?.column === 'name' && /#|\b(id|no|number)\b/i.test(cell) ? undefined : heading;
+  return heading && lookAlikes[heading.column]?.test(cell) ? undefined : heading;
 }
 
 /** Any of a customer's phones or emails will do. A billing address would not do for a yard's. */

@@ -76,6 +76,16 @@ describe('a file as a spreadsheet saves it', () => {
     expect(remarks.filter(({ kind }) => kind === 'error')).toEqual([]);
   });
 
+  test("takes no house number for an address, nor a month's price for a visit's", async () => {
+    const numbered = await read(
+      'Name,Street #,Street name,City,State,Zip,Size\nPat,12,Oak St,Austin,TX,78704,s',
+    );
+    expect(said(numbered).at(-1)).toMatch(/^2 error .*street with its number/);
+    const monthly = await read(clean.replace('price', 'Price (monthly)'));
+    expect(monthly.rows).toMatchObject([{ priceCents: null }]);
+    expect(said(monthly)[0]).toMatch(/not read: "Price \(monthly\)"/);
+  });
+
   describe("in Windows' own encoding", () => {
     const windowsText = (text) => Buffer.from(text.replaceAll('’', '\x92'), 'latin1');
     const fix = /Read as Windows text.*--encoding windows-1252/;

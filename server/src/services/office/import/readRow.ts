@@ -23,6 +23,10 @@ const wordings = {
     en: 'It has more cells than there are headings. Put quotation marks round a value that holds a comma',
     es: 'Tiene más celdas que encabezados. Pon entre comillas los valores que lleven una coma',
   },
+  noStreet: {
+    en: 'Write the street with its number, in one column',
+    es: 'Escribe la calle con su número, en una sola columna',
+  },
   unreachable: { en: 'It has no email and no phone', es: 'No tiene correo ni teléfono' },
   mowingAssumed: {
     en: 'It names no services, so it is for mowing',
@@ -87,7 +91,9 @@ function readName({ oneOf, optional, has }: CellReader) {
 
 function readAddress({ optional, required }: CellReader) {
   const { shape } = addressInputSchema;
-  const line1 = required('address', (cell) => readBy(shape.line1, cell));
+  const line1 = required('address', (cell) =>
+    /\p{L}/u.test(cell) ? readBy(shape.line1, cell) : { fix: wordings.noStreet },
+  );
   const line2 = optional('line2', (cell) => readBy(shape.line2, cell));
   const city = required('city', (cell) => readBy(shape.city, cell));
   const region = required('state', (cell) => readBy(regionSchema, cell));
