@@ -29,3 +29,14 @@ it('shows a phone number and a first name as people write them', () => {
   expect(formatPhone('+15125550123')).toBe('(512) 555-0123');
   expect(firstNameOf("José O'Neil-Nguyễn")).toBe('José');
 });
+
+it.each([
+  ['Lee, Pat', 'Pat'],
+  ['Pat Lee, Jr.', 'Pat'],
+  ['Drew Lee', 'Drew'],
+  ['Mrs. Brandt', 'Mrs. Brandt'],
+  ['Mr. and Mrs. Lee', 'Mr. and Mrs. Lee'],
+  ['Acme, Inc.', 'Acme'],
+])('greets "%s", as a customer list has it, as "%s"', (name, greeted) => {
+  expect(firstNameOf(name)).toBe(greeted);
+});

@@ -60,4 +60,8 @@ export const formatInstant = (instant: string | Date, language: Language, timeZo
 
 export const formatPhone = (phone: string) => phone.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3');
 
-export const firstNameOf = (name: string) => name.split(/\s/, 1)[0] ?? name;
+/** Its group is "Pat" in "Pat Lee" and "Lee, Pat", and keeps a title with its name. PostgreSQL reads it too. */
+export const firstNamePattern =
+  /^(?:\S+,\s+(?!Inc|LLC))?((?:(?:Mrs?|Ms|Miss|Dra?|Sra?|and|&)\.?\s+)*[^\s,]*)/;
+
+export const firstNameOf = (name: string) => firstNamePattern.exec(name)?.[1] || name;
