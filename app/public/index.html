@@ -27,6 +27,19 @@
         outline: 2px solid #1d4f91;
         outline-offset: 1px;
       }
+      /* Room for a field's label and its error. */
+      :is(input, textarea) {
+        scroll-margin-block: 3rem;
+      }
+      /* A double click or a long press on a control selects no text. */
+      :is([role='tab'], [role='radio'], [role='checkbox']) {
+        -webkit-user-select: none;
+        user-select: none;
+      }
+      /* A phone's input grows with its text by itself. */
+      textarea {
+        field-sizing: content;
+      }
       /* A title takes the focus only so that reading goes on from there. */
       :is(h1, h2):focus {
         outline: none;

@@ -38,6 +38,11 @@ export const focus = {
         if (isOn(`body, ${titles}`)) focusFirstOf(control, ...titlesFromTop());
       });
   },
+  /** A browser shows the field alone, and before its error is drawn. The page gives fields a margin for that. */
+  toField(field: HTMLElement | null) {
+    field?.focus();
+    afterFrame(() => field?.scrollIntoView({ block: 'nearest' }));
+  },
   /** Takes a focus that has fallen to the page, or if eager, any but a text field's. Returns what calls it off. */
   toTitle(title: HTMLElement, isEager: boolean) {
     const frame = afterFrame(() => {

@@ -1,7 +1,7 @@
 import { checkFields } from '@lawn/domain/services/fieldErrors';
 import { newMessageSchema } from '@lawn/domain/types/ticket';
 import { useRef, useState } from 'react';
-import { Platform, View, type TextInputInstance, type TextStyle } from 'react-native';
+import { Platform, View, type TextInputInstance } from 'react-native';
 import { useMessageDraft } from '../../providers/chat/useMessageDraft';
 import { useIsOnline } from '../../providers/connectivity/useIsOnline';
 import { useSupportText } from '../../providers/language/translations/useSupportText';
@@ -17,9 +17,6 @@ type KeyPress = {
   nativeEvent: { key: string; shiftKey?: boolean; isComposing?: boolean };
   preventDefault(): void;
 };
-
-/** A phone's input grows with its text by itself, and a browser's has to be told to. */
-const growing = Platform.select({ web: { fieldSizing: 'content' } as TextStyle });
 
 export function Composer({ draftKey, onSend }: Props) {
   const t = useSupportText();
@@ -66,7 +63,7 @@ export function Composer({ draftKey, onSend }: Props) {
           onChange={setDraft}
           error={draft.trim() ? (checked.problems?.body?.[language] ?? failure) : undefined}
           onKeyPress={Platform.OS === 'web' && isWide ? sendOnEnter : undefined}
-          style={[growing, { maxHeight: 160 * fontScale }]}
+          style={{ maxHeight: 160 * fontScale }}
         />
       </View>
       <Button

@@ -2,6 +2,7 @@ import { use, useEffect, useLayoutEffect, useRef } from 'react';
 import type { TextInputInstance } from 'react-native';
 import { useIsOnline } from '../../../providers/connectivity/useIsOnline';
 import { useLayout } from '../../../providers/theme/useLayout';
+import { focus } from '../../../services/focus';
 import { TextField, type TextFieldProps } from '../TextField';
 import { InputOrderContext } from './InputOrder';
 import { useSubmit } from './useSubmit';
@@ -21,7 +22,7 @@ export function FormInput({ name, startsFocused, ...props }: Props) {
   const submit = useSubmit();
   const isOnline = useIsOnline();
   useLayoutEffect(
-    () => inputOrder.add(name, { isTyped: true, goTo: () => ref.current?.focus() }),
+    () => inputOrder.add(name, { isTyped: true, goTo: () => focus.toField(ref.current) }),
     [inputOrder, name],
   );
   const takesFocus = useLayout().isWide && startsFocused;
