@@ -1,7 +1,7 @@
 import type { en } from './en.ts';
 
 export const es: typeof en = {
-  service: { mow: 'Corte de césped', weed_eat: 'Desbroce', edge: 'Bordes', blow: 'Soplado' },
+  service: { mow: 'Corte', weed_eat: 'Desbroce', edge: 'Orillado', blow: 'Soplado' },
   mail: {
     greeting: 'Hola, {{name}}:',
     callUs: '¿Preguntas? Llama al {{phone}}.',
