@@ -1,8 +1,9 @@
 import { expect, it } from 'vitest';
 import { postalCodeSchema, regionSchema } from '../types/address.ts';
 import { blankable, emailSchema, phoneSchema } from '../types/fields.ts';
-import { searchQuerySchema } from '../types/office.ts';
+import { customerSearchSchema } from '../types/office.ts';
 import { confirmEmailSchema, nameSchema, signInSchema } from '../types/user.ts';
+import { reportRangeSchema } from './reportPeriods.ts';
 import { typedMoneySchema } from './typedMoney.ts';
 import { typedNumberSchemas } from './typedNumber.ts';
 
@@ -17,7 +18,8 @@ it.each([
   ['123 456', codeSchema],
   ['$1,200.50', typedMoneySchema],
   ['8.25 %', typedNumberSchemas[4]],
-  ['#1042', searchQuerySchema.shape.q],
+  ['#1042', customerSearchSchema.shape.q],
+  ['5/31/2027', reportRangeSchema.shape.from],
   ['Pat Lee', nameSchema],
   [' ', blankable(emailSchema)],
 ])('reads "%s" the same with an invisible mark round each character', (clean, schema) => {

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import { z } from 'zod';
-import { daySchema, type Day } from '../types/fields.ts';
+import { daySchema, typedSchema, type Day } from '../types/fields.ts';
 import { maxReportDays } from '../types/reports.ts';
 import { problem } from '../types/wording.ts';
 import { addDays, daysBetween } from './days.ts';
@@ -54,11 +54,8 @@ const typedFormats = ['M-D', 'MM-D', 'M-DD', 'MM-DD'].flatMap((monthDay) => [
 ]);
 
 /** A date as Americans type it, or year first. */
-const typedDaySchema = z
-  .string()
-  .transform((typed) =>
-    moment.utc(typed.trim().replace(/[/.]/g, '-'), typedFormats, true).format('YYYY-MM-DD'),
-  )
+const typedDaySchema = typedSchema
+  .transform((typed) => moment.utc(typed.replace(/[/.]/g, '-'), typedFormats, true).format('YYYY-MM-DD'))
   .refine((day) => daySchema.safeParse(day).success, { message: notADate, abort: true });
 
 export const reportRangeSchema = z

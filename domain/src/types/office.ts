@@ -34,6 +34,8 @@ export const officeCountsSchema = z.object({
   pinsToPlace: z.int(),
   /** Imported yards that the geocoder has not yet looked for. */
   pinsBeingFound: z.int(),
+  /** Customers with an imported plan that waits for a card and their yes. */
+  waitingCustomers: z.int(),
 });
 export type OfficeCounts = z.infer<typeof officeCountsSchema>;
 
@@ -71,10 +73,15 @@ export const clearFlagsSchema = z.object({
 });
 export type ClearFlags = z.infer<typeof clearFlagsSchema>;
 
-export const searchQuerySchema = pageQuerySchema.extend({
+const searchQuerySchema = pageQuerySchema.extend({
   q: typedSchema.max(100).default(''),
 });
-export type SearchQuery = z.infer<typeof searchQuerySchema>;
+
+/** `waiting` lists those whose imported plan has not started. A search always covers everyone. */
+export const customerSearchSchema = searchQuerySchema.extend({
+  show: z.enum(['all', 'waiting']).default('all'),
+});
+export type CustomerSearch = z.infer<typeof customerSearchSchema>;
 
 export const orderFilterSchema = z.enum(['all', 'upcoming', 'unpaid', 'completed', 'cancelled']);
 export type OrderFilter = z.infer<typeof orderFilterSchema>;

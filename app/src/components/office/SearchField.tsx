@@ -1,3 +1,4 @@
+import { asItLooks } from '@lawn/domain/services/pastedText';
 import { useEffect, useState } from 'react';
 import { TextField } from '../ui/TextField';
 
@@ -7,7 +8,7 @@ const pauseMs = 200;
 export function SearchField({ label, onSearch }: { label: string; onSearch: (words: string) => void }) {
   const [typed, setTyped] = useState('');
   useEffect(() => {
-    const timer = setTimeout(() => onSearch(typed.trim()), pauseMs);
+    const timer = setTimeout(() => onSearch(asItLooks(typed)), pauseMs);
     return () => clearTimeout(timer);
   }, [typed, onSearch]);
   return (

@@ -2,6 +2,7 @@ import type {
   Customer,
   CustomerChange,
   CustomerListItem,
+  CustomerSearch,
   NewCustomer,
   UnplacedYard,
 } from '@lawn/domain/types/office';
@@ -12,8 +13,12 @@ import { useWrite } from '../api/useWrite';
 
 const pathOf = ({ id }: { id: string }) => `/office/customers/${id}`;
 
-export const useCustomerSearch = (q: string) =>
-  usePagedQuery<CustomerListItem>('/office/customers', { query: { q }, keepPrevious: true, persist: !q });
+export const useCustomerSearch = (q: string, show?: CustomerSearch['show']) =>
+  usePagedQuery<CustomerListItem>('/office/customers', {
+    query: { q, show },
+    keepPrevious: true,
+    persist: !q,
+  });
 
 export const useCustomer = (id: string | undefined) => useApiQuery<Customer>(id ? pathOf({ id }) : null);
 

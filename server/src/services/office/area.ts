@@ -22,6 +22,7 @@ import { readSetup } from './readSetup.ts';
 import { searchOrders } from './searchOrders.ts';
 import { sweepSearchBacklog } from './sweepSearchBacklog.ts';
 import { countUnplacedYards } from './unplacedYards.ts';
+import { countWaitingCustomers } from './waitingPlans.ts';
 
 function overviewRoutes(api: Api, { db }: Deps) {
   api.get(
@@ -32,7 +33,11 @@ function overviewRoutes(api: Api, { db }: Deps) {
   api.get(
     '/office/counts',
     { config, schema: { summary: 'How much waits for an agent', response: { 200: officeCountsSchema } } },
-    async () => ({ ...(await countFlags(db)), ...(await countUnplacedYards(db)) }),
+    async () => ({
+      ...(await countFlags(db)),
+      ...(await countUnplacedYards(db)),
+      ...(await countWaitingCustomers(db)),
+    }),
   );
   api.get(
     '/office/audit',

@@ -3,8 +3,8 @@ import {
   customerChangeSchema,
   customerListItemSchema,
   customerSchema,
+  customerSearchSchema,
   newCustomerSchema,
-  searchQuerySchema,
   unplacedYardSchema,
 } from '@lawn/domain/types/office';
 import type { Api } from '../../types/area.ts';
@@ -25,7 +25,7 @@ export function customerRoutes(api: Api, deps: Deps) {
       config,
       schema: {
         summary: 'Search customers',
-        querystring: searchQuerySchema,
+        querystring: customerSearchSchema,
         response: { 200: pageOf(customerListItemSchema) },
       },
     },

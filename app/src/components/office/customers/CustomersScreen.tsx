@@ -7,9 +7,11 @@ import { useCustomersText } from '../../../providers/language/translations/useCu
 import { useNav } from '../../../providers/navigation/useNav';
 import { useParams } from '../../../providers/navigation/useParams';
 import { useCustomerSearch } from '../../../providers/queries/useCustomers';
+import { useOfficeCounts } from '../../../providers/queries/useOffice';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
+import { Checkbox } from '../../ui/Checkbox';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListItem } from '../../ui/ListItem';
 import { ListScreen } from '../../ui/ListScreen';
@@ -50,7 +52,10 @@ export function CustomersScreen() {
   const { id } = useParams<'Customers'>();
   const [q, setQ] = useState('');
   const [isAdding, setIsAdding] = useState(false);
-  const customers = useCustomerSearch(q);
+  const [onlyWaiting, setOnlyWaiting] = useState(false);
+  const waitingCount = useOfficeCounts().data?.waitingCustomers ?? 0;
+  const offersWaiting = waitingCount > 0 && !q;
+  const customers = useCustomerSearch(q, offersWaiting && onlyWaiting ? 'waiting' : undefined);
 
   const open = (customer: { id: string }) => {
     setIsAdding(false);
@@ -87,6 +92,13 @@ export function CustomersScreen() {
             />
           </ButtonRow>
           <PinsNotice />
+          {offersWaiting && (
+            <Checkbox
+              label={t('onlyWaiting', { count: waitingCount })}
+              value={onlyWaiting}
+              onChange={setOnlyWaiting}
+            />
+          )}
         </>
       }
       query={customers}

@@ -2,7 +2,7 @@ import { defineText } from '../defineText';
 
 export const useCustomersText = defineText('customers', {
   title: { en: 'Customers', es: 'Clientes' },
-  search: { en: 'Name, phone, email or address', es: 'Nombre, teléfono, correo o dirección' },
+  search: { en: 'Name, phone, email or address', es: 'Nombre, tel., correo o dirección' },
   new: { en: 'New customer', es: 'Cliente nuevo' },
   import: { en: 'Import', es: 'Importar' },
   noCustomers: { en: 'No customers yet', es: 'Aún no hay clientes' },
@@ -78,6 +78,11 @@ export const useCustomersText = defineText('customers', {
   'plan.active': { en: 'Active', es: 'Activo' },
   'plan.paused': { en: 'Paused', es: 'En pausa' },
   'plan.ended': { en: 'Ended', es: 'Terminado' },
+  onlyWaiting_one: { en: 'Only the one whose plan needs a yes', es: 'Solo quien debe aceptar su plan' },
+  onlyWaiting_other: {
+    en: 'Only the {{count}} whose plans need a yes',
+    es: 'Solo los {{count}} que deben aceptar su plan',
+  },
   planWaits: { en: 'Needs a card and a yes', es: 'Falta tarjeta y un sí' },
   planNewPrice: { en: 'New price needs a yes', es: 'Falta aceptar el precio' },
   cards: { en: 'Cards', es: 'Tarjetas' },

@@ -60,6 +60,12 @@ test("a plan waits for a card and a yes, and then books at the row's price", asy
   const [plan] = (await ok(zoe.get('/plans'))).items;
   expect(plan).toMatchObject({ status: 'paused', pauseReason: 'imported', totalCents: 6495 });
   expect((await ok(zoe.get('/orders'))).items).toEqual([]);
+  const waiting = async () => {
+    const { items } = await ok(agent.get('/office/customers?show=waiting'));
+    expect((await ok(agent.get('/office/counts'))).waitingCustomers).toBe(items.length);
+    return items.map(({ name }) => name);
+  };
+  expect(await waiting()).toContain('Zoë Marsh');
 
   const card = await ok(zoe.post('/payment-methods', { nonce: 'fake-valid-nonce' }));
   await ok(zoe.post(`/plans/${plan.id}/resume`, { paymentMethodId: card.id, expectedTotalCents: 6495 }));
@@ -67,6 +73,7 @@ test("a plan waits for a card and a yes, and then books at the row's price", asy
   expect((await ok(zoe.get('/orders'))).items).toMatchObject([
     { serviceByDate: '2027-05-07', totalCents: 6495, status: 'scheduled' },
   ]);
+  expect(await waiting()).not.toContain('Zoë Marsh');
 });
 
 test('a yard whose pin is not found is listed, and cannot be booked until it is placed', async () => {
