@@ -33,12 +33,14 @@ export type MowerRoute = z.infer<typeof mowerRouteSchema>;
 export const assignOrderSchema = z.object({ mowerId: idSchema, plannedDate: daySchema.optional() });
 export type AssignOrder = z.infer<typeof assignOrderSchema>;
 
+const dayOutlookSchema = z.object({ day: daySchema, rainChance: z.int().nullable(), rainedOut: z.boolean() });
+
 /** Where an agent may move a job: every active Mower on every day left to it. */
 export const moveOptionsSchema = z.object({
   mowerId: idSchema.nullable(),
   plannedDate: daySchema.nullable(),
   workMinutes: z.int(),
-  days: z.array(z.object({ day: daySchema, rainChance: z.int().nullable(), avoided: z.boolean() })),
+  days: z.array(dayOutlookSchema.extend({ avoided: z.boolean() })),
   mowers: z.array(
     z.object({
       id: idSchema,
@@ -83,7 +85,7 @@ export const boardSchema = z.object({
   day: daySchema,
   today: daySchema,
   /** The seven days around `day`, each with the highest rain chance over its yards. */
-  week: z.array(z.object({ day: daySchema, jobCount: z.int(), rainChance: z.int().nullable() })),
+  week: z.array(dayOutlookSchema.extend({ jobCount: z.int() })),
   /** The office called the day off, so nothing is planned on it. */
   rainedOut: z.boolean(),
   routes: z.array(boardRouteSchema),

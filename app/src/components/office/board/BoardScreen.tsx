@@ -1,4 +1,5 @@
 import { addDays } from '@lawn/domain/services/days';
+import { unstartedStatuses } from '@lawn/domain/services/orderTransitions';
 import { isWet } from '@lawn/domain/services/serviceWindow';
 import type { Board } from '@lawn/domain/types/dispatch';
 import { daySchema } from '@lawn/domain/types/fields';
@@ -15,6 +16,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { capitalized } from '../../ui/capitalized';
 import { Chip } from '../../ui/Chip';
+import { dotted } from '../../ui/dotted';
 import { Note } from '../../ui/Note';
 import { QueryView } from '../../ui/QueryView';
 import { Row } from '../../ui/Row';
@@ -41,14 +43,19 @@ function DayChips({ board }: { board: Board }) {
   );
 }
 
-function RainedOutBanner({ day }: { day: string }) {
+/** A rained-out day can have some too: those left over from the day before, or moved there by an agent. */
+const countUnstarted = ({ routes }: Board) =>
+  routes.flatMap(({ stops }) => stops).filter(({ status }) => unstartedStatuses.includes(status)).length;
+
+function RainedOutBanner({ board }: { board: Board }) {
   const t = useBoardText();
-  const reopen = useReopenDay(day);
+  const reopen = useReopenDay(board.day);
+  const count = countUnstarted(board);
   return (
     <Banner
       icon={CloudRainIcon}
       title={t('rainedOut')}
-      message={t('rainedOutMessage')}
+      message={count > 0 ? t('leftOnRainedOut', { count }) : t('rainedOutMessage')}
       action={{ label: t('reopen'), writes: true, busy: reopen.isPending, onPress: () => reopen.mutate() }}
     />
   );
@@ -81,7 +88,7 @@ export function BoardScreen() {
     <Row wrap gap="sm">
       <DayChips board={known} />
       <Row wrap gap="sm" align="start" style={{ maxWidth: '100%' }}>
-        {known.day >= known.today && !known.rainedOut && (
+        {known.day >= known.today && (!known.rainedOut || countUnstarted(known) > 0) && (
           <Button
             writes
             variant="secondary"
@@ -110,12 +117,13 @@ export function BoardScreen() {
           <>
             <WeekStrip board={board} onChange={showDay} />
             <ReplanNews replan={replan} />
-            {board.rainedOut && board.day >= board.today && <RainedOutBanner day={board.day} />}
+            {board.rainedOut && board.day >= board.today && <RainedOutBanner board={board} />}
             <DayRoutes board={board} mowerId={mower} onMowerChange={showMower} />
             <Note>
-              {replan.last &&
-                `${t('lastReplan', { when: formats.instant(replan.last.finishedAt, timeZone) })} `}
-              {t('estimate')}
+              {dotted(
+                replan.last && t('lastReplan', { when: formats.instant(replan.last.finishedAt, timeZone) }),
+                t('estimate'),
+              )}
             </Note>
           </>
         )}

@@ -1,11 +1,13 @@
 import { isRainNotable, isWet } from '@lawn/domain/services/serviceWindow';
 import type { Day } from '@lawn/domain/types/fields';
+import CloudRainIcon from 'lucide-react-native/icons/cloud-rain';
 import { useBoardText } from '../../../providers/language/translations/useBoardText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { space } from '../../../providers/theme/tokens';
 import { useLayout } from '../../../providers/theme/useLayout';
 import { capitalized } from '../../ui/capitalized';
 import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
 import { Note } from '../../ui/Note';
 import { Text } from '../../ui/Text';
 
@@ -13,18 +15,20 @@ type Props = {
   day: Day;
   jobCount?: number;
   rainChance: number | null;
+  rainedOut: boolean;
   isChosen: boolean;
   /** There is room for words as well as figures. */
   isRoomy?: boolean;
   onPress: () => void;
 };
 
-export function DayTile({ day, jobCount, rainChance, isChosen, isRoomy, onPress }: Props) {
+export function DayTile({ day, jobCount, rainChance, rainedOut, isChosen, isRoomy, onPress }: Props) {
   const t = useBoardText();
   const formats = useFormats();
   const { fontScale, isLargeText } = useLayout();
   const jobs = jobCount === undefined ? null : t('jobs', { count: jobCount });
-  const rain = isRainNotable(rainChance) ? t('rain', { chance: rainChance }) : null;
+  const forecast = isRainNotable(rainChance) ? t('rain', { chance: rainChance }) : null;
+  const rain = rainedOut ? t('rainedOutShort') : forecast;
   const [weekday, date] = [capitalized(formats.day(day, 'weekdayShort')), Number(day.slice(8))];
   const tone = isChosen ? 'primary' : 'text';
   return (
@@ -33,7 +37,7 @@ export function DayTile({ day, jobCount, rainChance, isChosen, isRoomy, onPress 
       aria-checked={isChosen}
       aria-label={[formats.day(day, 'long'), jobs, rain].filter(Boolean).join(', ')}
       selected={isChosen}
-      tone={isWet(rainChance) ? 'info' : undefined}
+      tone={rainedOut || isWet(rainChance) ? 'info' : undefined}
       gap={0}
       onPress={onPress}
       style={{
@@ -58,10 +62,14 @@ export function DayTile({ day, jobCount, rainChance, isChosen, isRoomy, onPress 
           </Text>
         </>
       )}
-      {rain && (
-        <Text variant="label" tone="info">
-          {isRoomy ? rain : `${rainChance}%`}
-        </Text>
+      {rainedOut && !isRoomy ? (
+        <Icon icon={CloudRainIcon} tone="info" size={16} />
+      ) : (
+        rain && (
+          <Text variant="label" tone="info">
+            {isRoomy ? rain : `${rainChance}%`}
+          </Text>
+        )
       )}
     </Card>
   );

@@ -51,13 +51,7 @@ function MoveFields({ options }: { options: MoveOptions }) {
       <Field role="radiogroup" label={t('days')} error={error}>
         <Row wrap gap="xs" align="stretch">
           {options.days.map((each) => (
-            <DayTile
-              key={each.day}
-              day={each.day}
-              rainChance={each.rainChance}
-              isChosen={each.day === day}
-              onPress={() => setDay(each.day)}
-            />
+            <DayTile key={each.day} {...each} isChosen={each.day === day} onPress={() => setDay(each.day)} />
           ))}
           <Segment
             role="radio"
@@ -69,7 +63,11 @@ function MoveFields({ options }: { options: MoveOptions }) {
         </Row>
       </Field>
       {chosenDay?.avoided && <Banner tone="warning" message={t('avoided')} />}
-      {isWet(chosenDay?.rainChance) && <Banner message={t('wet')} />}
+      {chosenDay?.rainedOut ? (
+        <Banner tone="warning" message={t('calledOff')} />
+      ) : (
+        isWet(chosenDay?.rainChance) && <Banner message={t('wet')} />
+      )}
       <FormField<string> name="mowerId">
         {(field) => <Choice {...field} label={t('mower')} options={mowers} />}
       </FormField>

@@ -55,6 +55,7 @@ export const useBoardText = defineText('board', {
     en: 'The customer asked us not to come on this weekday.',
     es: 'El cliente pidió que no vayamos este día de la semana.',
   },
+  calledOff: { en: 'This day is rained out.', es: 'Este día está suspendido por lluvia.' },
   wet: { en: 'Rain is likely on this day.', es: 'Es probable que llueva este día.' },
   staysWithMower: {
     en: 'Replanning will leave the job with this Mower.',
@@ -82,7 +83,7 @@ export const useBoardText = defineText('board', {
     en: "{{moved}} of {{total}} jobs changed day or Mower. Today's stops and days already promised stayed as they were.",
     es: '{{moved}} de {{total}} trabajos cambiaron de día o de jardinero. Las paradas de hoy y los días ya avisados no se tocaron.',
   },
-  lastReplan: { en: 'Last replanned {{when}}.', es: 'Último replaneo: {{when}}.' },
+  lastReplan: { en: 'Last replanned {{when}}', es: 'Último replaneo: {{when}}' },
 
   rainOut: { en: 'Rain out this day', es: 'Suspender por lluvia' },
   rainOutTitle: { en: 'Rain out {{day}}?', es: '¿Suspender el {{day}} por lluvia?' },
@@ -112,6 +113,15 @@ export const useBoardText = defineText('board', {
   rainedOutJobs_one: { en: '{{count}} job rescheduled', es: '{{count}} trabajo reprogramado' },
   rainedOutJobs_other: { en: '{{count}} jobs rescheduled', es: '{{count}} trabajos reprogramados' },
   rainedOut: { en: 'Rained out', es: 'Suspendido por lluvia' },
+  rainedOutShort: { en: 'Rained out', es: 'Suspendido' },
+  leftOnRainedOut_one: {
+    en: '{{count}} job is still on this day. Rain it out again to put that off too.',
+    es: 'Aún queda {{count}} trabajo este día. Suspéndelo de nuevo para aplazarlo también.',
+  },
+  leftOnRainedOut_other: {
+    en: '{{count}} jobs are still on this day. Rain it out again to put those off too.',
+    es: 'Aún quedan {{count}} trabajos este día. Suspéndelo de nuevo para aplazarlos también.',
+  },
   rainedOutMessage: {
     en: 'Nothing more is planned on this day.',
     es: 'No se planea nada más para este día.',

@@ -70,6 +70,11 @@ test('raining out a day does what its preview said, and tells each customer once
   expect((await d.read(spared)).status).toBe('scheduled');
   expect(await d.mailTo(first.customer, /weather/i)).toHaveLength(1);
   expect((await ok(d.agent.get(`/board?day=${day}`))).rainedOut).toBe(true);
+  const board = await ok(d.agent.get('/board'));
+  const options = await ok(d.agent.get(`/orders/${first.id}/move-options`));
+  expect(board.rainedOut).toBe(false);
+  for (const days of [board.week, options.days])
+    expect(days.filter(({ rainedOut }) => rainedOut)).toMatchObject([{ day }]);
 
   await ok(d.agent.delete(`/rain-outs/${day}`));
   expect((await d.read(first)).plannedDate).toBe(day);

@@ -2,7 +2,7 @@ import { addDays, daysBetween, daysFrom } from '@lawn/domain/services/days';
 import type { Board } from '@lawn/domain/types/dispatch';
 import type { Day } from '@lawn/domain/types/fields';
 import type { Flag } from '@lawn/domain/types/order';
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, between, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../../types/database.ts';
 import type { Deps } from '../../../types/deps.ts';
 import { rainedOutDays } from '../../../types/tables/dispatch.ts';
@@ -47,7 +47,10 @@ export async function readBoard({ db, clock }: Deps, askedDay?: Day): Promise<Bo
       .orderBy(orders.serviceByDate)
       .limit(100),
     countStops(db, weekStart, weekEnd, office),
-    db.select().from(rainedOutDays).where(eq(rainedOutDays.day, day)),
+    db
+      .select()
+      .from(rainedOutDays)
+      .where(between(rainedOutDays.day, weekStart, weekEnd)),
   ]);
 
   const stopsByMower = Map.groupBy(stops, (stop) => stop.mowerId);
@@ -68,6 +71,7 @@ export async function readBoard({ db, clock }: Deps, askedDay?: Day): Promise<Bo
     (place) => place !== null,
   );
   const chances = await rainChancesAt(db, ...places);
+  const isRainedOut = (asked: Day) => rainOuts.some((closed) => closed.day === asked);
 
   return {
     day,
@@ -76,8 +80,9 @@ export async function readBoard({ db, clock }: Deps, askedDay?: Day): Promise<Bo
       day: each,
       jobCount: counts.get(each) ?? 0,
       rainChance: chances[each] ?? null,
+      rainedOut: isRainedOut(each),
     })),
-    rainedOut: rainOuts.length > 0,
+    rainedOut: isRainedOut(day),
     routes,
     unassigned,
   };

@@ -5,6 +5,7 @@ import { and, between, eq, ne } from 'drizzle-orm';
 import type { Caller } from '../../../types/caller.ts';
 import type { Deps } from '../../../types/deps.ts';
 import { users } from '../../../types/tables/auth.ts';
+import { rainedOutDays } from '../../../types/tables/dispatch.ts';
 import { orders } from '../../../types/tables/orders.ts';
 import { found } from '../../http/failures.ts';
 import { isRepeat } from '../../http/intents.ts';
@@ -68,6 +69,10 @@ export async function readMoveOptions({ db, clock }: Deps, orderId: string): Pro
   const lastDay = lastDayFor(job, today);
   const days = daysFrom(today, lastDay);
   const chances = await rainChancesAt(db, job);
+  const rainOuts = await db
+    .select()
+    .from(rainedOutDays)
+    .where(between(rainedOutDays.day, today, lastDay));
   const others = await readJobs(
     db,
     and(between(orders.plannedDate, today, lastDay), isUnfinishedJob, ne(orders.id, orderId)),
@@ -81,6 +86,7 @@ export async function readMoveOptions({ db, clock }: Deps, orderId: string): Pro
     days: days.map((day) => ({
       day,
       rainChance: chances[day] ?? null,
+      rainedOut: rainOuts.some((closed) => closed.day === day),
       avoided: job.avoidWeekdays.includes(weekdayOf(day)),
     })),
     mowers: (await readCrew(db, today, isActiveMower)).map((mower) => ({
