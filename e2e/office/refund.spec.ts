@@ -53,10 +53,15 @@ test('a refund is read as people type it, shown back, and sent once though its r
   await expect(shown(page, /^\$12\.50 is waiting to be refunded/)).toBeVisible();
 
   await button(page, 'Refund').click();
+  await page.getByLabel('Reason').fill('Tipped by mistake');
+  await review('1');
+  const earlierRefund = shown(page, 'This is on top of $12.50 already refunded or on its way.');
+  await expect(earlierRefund).toBeVisible();
+  await button(page, 'Change').click();
   await page.getByRole('radio', { name: 'The tip' }).click();
   await button(page, 'Use the full $5.00').click();
-  await page.getByLabel('Reason').fill('Tipped by mistake');
   await button(page, 'Review').click();
+  await expect(earlierRefund).toBeHidden();
   await button(page, 'Refund $5.00').click();
   await expect(shown(page, 'Refunded $5.00')).toBeVisible();
 

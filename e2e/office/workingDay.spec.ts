@@ -29,7 +29,10 @@ test('an agent invites a Mower, sets how they work, and gives them time off', as
   await press(page, 'Save');
   await expect(page.getByText('Enter 1 to 16 hours')).toBeVisible();
   await page.getByLabel('Hours a day').fill('7.5');
+  // Another agent's change, made while this form is open, must outlast it.
+  await api.call(agent, 'PATCH', `/mowers/${page.url().split('/').at(-1)}`, { phone: '5125550188' });
   await press(page, 'Save');
+  await expect(page.getByText('(512) 555-0188')).toBeVisible();
   for (const shown of ['Mon – Fri', '7 h 30 min', '62.5% of each job']) {
     await expect(page.getByText(shown, { exact: true })).toBeVisible();
   }
@@ -96,6 +99,13 @@ test('an agent moves a job, replans, and rains its day out', async ({ page, api,
   await press(page, 'Rain out and tell customers');
   await expect(page.getByText('Nothing more is planned on this day.')).toBeVisible();
   expect(await read()).toMatchObject({ status: 'rescheduled', weatherNote: 'Storms all day' });
+
+  await expect(button(page, 'Rain out this day')).toBeHidden();
+  const mowerId = (await api.signIn('mower')).user.id;
+  await api.post(agent, `/orders/${order.id}/assign`, { mowerId, plannedDate: serviceByDate });
+  await page.reload();
+  await expect(page.getByText('1 job is still on this day.')).toBeVisible();
+  await expect(button(page, 'Rain out this day')).toBeVisible();
 });
 
 test('a flag offers what resolves it, and several can be cleared at once', async ({ page, api, signIn }) => {

@@ -6,6 +6,7 @@ import { useChangeCustomer } from '../../../providers/queries/useCustomers';
 import { Dialog } from '../../ui/Dialog';
 import { Form, type FormValues } from '../../ui/form/Form';
 import { SubmitButton } from '../../ui/form/SubmitButton';
+import { onlyEdited } from '../onlyEdited';
 import { CustomerFields } from './CustomerFields';
 
 /** An emptied field must reach the server as "none", not as "unchanged". */
@@ -27,7 +28,7 @@ export function EditCustomerDialog({ customer, onClose }: { customer: Customer; 
         schema={customerChangeSchema}
         initialValues={{ name, phone: phone && formatPhone(phone), email, language }}
         toInput={withBlanks}
-        onSubmit={(input) => change.mutateAsync(input).then(onClose)}
+        onSubmit={(input, form) => change.mutateAsync(onlyEdited(input, form)).then(onClose)}
       >
         <CustomerFields usesApp={usesApp} />
         <SubmitButton label={common('save')} />

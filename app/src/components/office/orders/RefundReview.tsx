@@ -1,3 +1,4 @@
+import { refundableCents } from '@lawn/domain/services/paymentRules';
 import type { OrderDetail } from '@lawn/domain/types/order';
 import type { RefundOrder } from '@lawn/domain/types/orderRequests';
 import { useToast } from '../../../providers/feedback/useToast';
@@ -27,8 +28,11 @@ export function RefundReview({ order, draft, refund, onChange, onClose }: Props)
   const common = useCommonText();
   const toast = useToast();
 
-  const amount = useFormats().money(draft.amountCents);
+  const formats = useFormats();
+  const amount = formats.money(draft.amountCents);
   const payment = order.payments.find(({ id }) => id === draft.paymentId);
+  // Another agent may have answered the same complaint.
+  const earlierCents = payment ? payment.amountCents - refundableCents(payment, order.refunds, []) : 0;
 
   const onSuccess = ({ refunds }: OrderDetail) => {
     const status = refunds.at(-1)?.status ?? 'pending';
@@ -50,6 +54,9 @@ export function RefundReview({ order, draft, refund, onChange, onClose }: Props)
         </Text>
         <Text tone="muted">{draft.reason}</Text>
       </Card>
+      {earlierCents > 0 && (
+        <Text tone="warning">{t('refundedBefore', { amount: formats.money(earlierCents) })}</Text>
+      )}
       <Text tone="muted">{t('refundFinal')}</Text>
       {refund.error && <Banner tone="danger" message={refund.error.message} />}
       <ButtonRow>

@@ -10,6 +10,7 @@ import { FormNumber } from '../../ui/form/FormNumber';
 import { FormText } from '../../ui/form/FormText';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { WeekdayPicker } from '../../ui/WeekdayPicker';
+import { onlyEdited } from '../onlyEdited';
 
 // Text that its field refused must not become a number by being multiplied.
 const scaled = (value: unknown, factor: number) =>
@@ -41,7 +42,7 @@ export function EditMowerDialog({ mower, onClose }: { mower: Mower; onClose: () 
         schema={mowerChangeSchema}
         initialValues={values}
         toInput={toChange}
-        onSubmit={(input) => change.mutateAsync(input).then(onClose)}
+        onSubmit={(input, form) => change.mutateAsync(onlyEdited(input, form)).then(onClose)}
       >
         <FormText name="name" kind="name" autoComplete="off" label={t('name')} />
         <FormText name="phone" kind="phone" autoComplete="off" label={t('phone')} />

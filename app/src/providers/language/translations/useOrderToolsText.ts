@@ -2,7 +2,7 @@ import { defineText } from '../defineText';
 
 export const useOrderToolsText = defineText('orderTools', {
   title: { en: 'Orders', es: 'Pedidos' },
-  search: { en: 'Name, phone, address or number', es: 'Nombre, teléfono, dirección o número' },
+  search: { en: 'Name, phone, address or number', es: 'Nombre, tel., dirección o número' },
   show: { en: 'Show', es: 'Mostrar' },
   'filter.all': { en: 'All orders', es: 'Todos los pedidos' },
   'filter.upcoming': { en: 'Still to do', es: 'Por hacer' },
@@ -100,6 +100,10 @@ export const useOrderToolsText = defineText('orderTools', {
   refundAll: { en: 'Use the full {{amount}}', es: 'Usar el total: {{amount}}' },
   review: { en: 'Review', es: 'Revisar' },
   refundTo: { en: 'Back to {{card}}', es: 'De vuelta a {{card}}' },
+  refundedBefore: {
+    en: 'This is on top of {{amount}} already refunded or on its way.',
+    es: 'Se suma a {{amount}} ya reembolsados o en camino.',
+  },
   refundFinal: { en: "A refund can't be undone.", es: 'Un reembolso no se puede deshacer.' },
   sendRefund: { en: 'Refund {{amount}}', es: 'Reembolsar {{amount}}' },
   'refundSent.succeeded': { en: 'Refunded {{amount}}', es: 'Se reembolsaron {{amount}}' },
