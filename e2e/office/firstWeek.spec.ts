@@ -86,6 +86,8 @@ test("an owner's first week, from an empty database", async ({ page, api, demo, 
     await fill('Rate', '825');
     await press('Save');
     await sees(/Enter a percentage up to 30/);
+    await fill('Rate', '.0825');
+    await sees(/8.25, not 0.0825/);
     await fill('Rate', '8.25%');
     await press('Save');
 
@@ -132,6 +134,8 @@ test("an owner's first week, from an empty database", async ({ page, api, demo, 
 
   await test.step('Monday: the customers on plans give a card and say yes', async () => {
     await openSection('Customers');
+    await page.getByRole('checkbox', { name: `Only the ${planCount} whose plans need a yes` }).click();
+    await expect(button(page, /\(512\) 555-/).filter({ visible: true })).toHaveCount(planCount);
     await fill('Name, phone, email or address', '512.555.0009');
     await press(/José Abbott/);
     await press('Add a card');

@@ -20,17 +20,21 @@ import { taxPlaceName } from './taxPlaceName';
 
 const states = Object.entries(stateNames).map(([value, label]) => ({ value, label, description: value }));
 
-/** The figure stands in the field as it was typed, so 825 is refused rather than read as 8.25. */
+const notAPercentage = problem({
+  en: 'Enter a percentage up to 30, like 8.25',
+  es: 'Escribe un porcentaje de hasta 30, como 8.25',
+});
+const aFraction = problem({
+  en: 'Enter it as a percentage: 8.25, not 0.0825',
+  es: 'Escríbelo como porcentaje: 8.25, no 0.0825',
+});
+
+/** The figure stands in the field as it was typed, so 825 and 0.0825 are refused rather than read as 8.25. */
 const percentSchema = z
   .number()
   .min(0)
-  .max(
-    30,
-    problem({
-      en: 'Enter a percentage up to 30, like 8.25',
-      es: 'Escribe un porcentaje de hasta 30, como 8.25',
-    }),
-  );
+  .max(30, notAPercentage)
+  .refine((percent) => percent === 0 || percent >= 0.2, aFraction);
 
 const formSchema = taxPlaceSchema
   .extend({ percent: percentSchema })
