@@ -1,5 +1,6 @@
 import type { Report, ReportName, ReportQuery } from '@lawn/domain/types/reports';
 import { useMutation } from '@tanstack/react-query';
+import { messageOf } from '../../services/apiFailures';
 import { saveDownload } from '../../services/files';
 import { useApiQuery } from '../api/useApiQuery';
 import { useToast } from '../feedback/useToast';
@@ -16,6 +17,6 @@ export function useReportDownload(name: ReportName, { from, to }: Pick<Report, '
         query: { from, to },
         fileName: `${name}-${from}-${to}.csv`,
       }),
-    onError: (error) => toast(error.message, 'danger'),
+    onError: (error) => toast(messageOf(error), 'danger'),
   });
 }
