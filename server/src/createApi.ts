@@ -4,6 +4,7 @@ import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-
 import { checkAccess } from './services/auth/checkAccess.ts';
 import { notFound } from './services/http/failures.ts';
 import { intentOf } from './services/http/intents.ts';
+import { languageOf } from './services/http/languageOf.ts';
 import { openApiOptions } from './services/http/openApi.ts';
 import { sendFailure } from './services/http/sendFailure.ts';
 import { validateWithZod } from './services/http/validation.ts';
@@ -50,9 +51,10 @@ const apiRoutes = (deps: Deps, areas: Area[]) => async (api: FastifyInstance) =>
 export const createApi = (deps: Deps, areas: Area[]) => async (site: FastifyInstance) => {
   site.decorateRequest('caller');
   site.decorateRequest('tokenHash', '');
+
   site.decorateRequest('language', {
     getter() {
-      return /^es\b/i.test(this.headers['accept-language'] ?? '') ? 'es' : 'en';
+      return languageOf(this);
     },
   });
   site.setValidatorCompiler(validateWithZod);

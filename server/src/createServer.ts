@@ -5,6 +5,7 @@ import { createApi } from './createApi.ts';
 import type { ServerEnvironment } from './environment.ts';
 import { browserPolicy } from './services/http/browserPolicy.ts';
 import { refuseOtherSites } from './services/http/refuseOtherSites.ts';
+import { sendFailure } from './services/http/sendFailure.ts';
 import { serveWebApp } from './services/http/serveWebApp.ts';
 import type { Settings } from './types/settings.ts';
 import type { Wiring } from './types/wiring.ts';
@@ -34,6 +35,8 @@ export async function createServer(
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: 100_000,
+    frameworkErrors: sendFailure,
+
     // Long enough to upload a photo on a weak signal.
     requestTimeout: 120_000,
     trustProxy: trustedProxies?.length ? trustedProxies : false,

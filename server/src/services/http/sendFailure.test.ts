@@ -82,3 +82,13 @@ it('keeps the connection open after a body past the limit, so that its sender ca
   expect(status).toBe(413);
   expect(headers.connection).not.toBe('close');
 });
+
+it.each([
+  ['/orders/%E0%A4', 400],
+  [`/orders/${'a'.repeat(101)}`, 414],
+])('words an address that no route can read like any other failure: %#', async (path, status) => {
+  expect(await t.anonymous.get(path, { 'accept-language': 'es' })).toMatchObject({
+    status,
+    body: { error: { code: 'bad_request', message: 'La solicitud no es válida' } },
+  });
+});

@@ -3,6 +3,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Failure } from './Failure.ts';
 import { databaseDown, uniqueViolation } from './failures.ts';
 import { keyReused } from './intents.ts';
+import { languageOf } from './languageOf.ts';
 
 const bodyTooLarge = (limitBytes: number) =>
   new Failure(413, 'too_large', {
@@ -50,6 +51,9 @@ export function sendFailure(error: FastifyError, request: FastifyRequest, reply:
   const failure = asFailure(error, request);
   if (failure === ourFault) request.log.error({ err: error }, 'Request failed');
   const { fields, beside, retryAfterSeconds } = failure.extras;
+  // A request whose address the router refused has none of our decorators.
+  const language = languageOf(request);
+
   if (failure.status === 413) {
     // Fastify would hang up, and a client that is still sending would get a broken pipe in place of the limit.
     reply.removeHeader('connection');
@@ -59,8 +63,8 @@ export function sendFailure(error: FastifyError, request: FastifyRequest, reply:
   return reply.code(failure.status).send({
     error: {
       code: failure.code,
-      message: failure.wording[request.language],
-      fields: fields && problemsIn(fields, request.language),
+      message: failure.wording[language],
+      fields: fields && problemsIn(fields, language),
     },
     ...beside,
   });
