@@ -87,7 +87,7 @@ it.each([
   ['/orders/%E0%A4', 400],
   [`/orders/${'a'.repeat(101)}`, 414],
 ])('words an address that no route can read like any other failure: %#', async (path, status) => {
-  expect(await t.anonymous.get(path, { 'accept-language': 'es' })).toMatchObject({
+  expect(await t.anonymous.get(path, undefined, { 'accept-language': 'es' })).toMatchObject({
     status,
     body: { error: { code: 'bad_request', message: 'La solicitud no es válida' } },
   });
