@@ -32,13 +32,17 @@ test('a link waits through a wrong password and a sloppy email, then opens with 
   await expect(page).toHaveURL('/orders');
 });
 
-test('a forgotten password is replaced with a code pasted as "123 456"', async ({ page, api }) => {
+test('a forgotten password is replaced with a code pasted as "123 456", after a reload', async ({
+  page,
+  api,
+}) => {
   const { user } = await api.signUp();
   await page.goto('/sign-in');
   await field(page, 'Email').fill(user.email);
   await button(page, 'Forgot your password?').click();
   await button(page, 'Send code').click();
   await expect(field(page, 'Code')).toBeFocused();
+  await page.reload();
 
   const [, first, last] = /\b(\d{3}) ?(\d{3})\b/.exec((await api.outbox(user.email))[0].text);
   await field(page, 'Code').fill(`${first} ${last}`);

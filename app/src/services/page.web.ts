@@ -1,3 +1,5 @@
+import { onSignOut } from './signOutTasks';
+
 /** This tab's own storage, which a browser may block or have no room in. */
 function inTab<T>(work: (storage: Storage) => T) {
   try {
@@ -6,6 +8,8 @@ function inTab<T>(work: (storage: Storage) => T) {
     return null;
   }
 }
+
+onSignOut(() => inTab((tab) => tab.clear()));
 
 export const page = {
   setTitle(title: string) {

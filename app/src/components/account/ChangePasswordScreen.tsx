@@ -1,8 +1,8 @@
 import { setPasswordSchema } from '@lawn/domain/types/user';
-import { useState } from 'react';
 import { useToast } from '../../providers/feedback/useToast';
 import { useAccountText } from '../../providers/language/translations/useAccountText';
 import { useAuthText } from '../../providers/language/translations/useAuthText';
+import { useStateThroughReload } from '../../providers/navigation/useStateThroughReload';
 import { useAskForOwnCode, useSetPassword } from '../../providers/queries/useAccount';
 import { useUser } from '../../providers/session/useUser';
 import { Button } from '../ui/Button';
@@ -24,7 +24,10 @@ export function ChangePasswordScreen() {
   const authText = useAuthText();
   const toast = useToast();
   const { email, hasPassword } = useUser();
-  const [proof, setProof] = useState<keyof typeof schemas>(hasPassword ? 'password' : 'none');
+  const [proof, setProof] = useStateThroughReload<keyof typeof schemas>(
+    'proof',
+    hasPassword ? 'password' : 'none',
+  );
   const ask = useAskForOwnCode();
   const save = useSaveAndReturn(useSetPassword().mutateAsync, t('passwordSaved'));
   const onCodeSent = () => (proof === 'code' ? toast(authText('sentAgain')) : setProof('code'));

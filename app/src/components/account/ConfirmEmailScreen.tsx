@@ -1,9 +1,9 @@
 import { confirmEmailSchema } from '@lawn/domain/types/user';
-import { useState } from 'react';
 import { useToast } from '../../providers/feedback/useToast';
 import { useAccountText } from '../../providers/language/translations/useAccountText';
 import { useAuthText } from '../../providers/language/translations/useAuthText';
 import { useNav } from '../../providers/navigation/useNav';
+import { useStateThroughReload } from '../../providers/navigation/useStateThroughReload';
 import { useAskForOwnCode, useConfirmEmail } from '../../providers/queries/useAccount';
 import { useUser } from '../../providers/session/useUser';
 import { Button } from '../ui/Button';
@@ -23,7 +23,7 @@ export function ConfirmEmailScreen() {
   const { email } = useUser();
   const ask = useAskForOwnCode();
   const confirm = useSaveAndReturn(useConfirmEmail().mutateAsync, t('confirmed'));
-  const [sentTo, setSentTo] = useState<string | null>();
+  const [sentTo, setSentTo] = useStateThroughReload<string | null | undefined>('sentTo', undefined);
   const isSent = sentTo === email;
 
   const sendButton = (

@@ -2,6 +2,7 @@ import { oneTimeCodeSchema, type Session } from '@lawn/domain/types/user';
 import { useState } from 'react';
 import { useAuthText } from '../../providers/language/translations/useAuthText';
 import { useParams } from '../../providers/navigation/useParams';
+import { useStateThroughReload } from '../../providers/navigation/useStateThroughReload';
 import { useAskForCode } from '../../providers/queries/useAuth';
 import { useSession } from '../../providers/session/useSession';
 import { Form } from '../ui/form/Form';
@@ -20,8 +21,9 @@ export function EmailCodeScreen() {
   const params = useParams<'EmailCode'>();
   const { signIn } = useSession();
   const askForCode = useAskForCode();
-  const [email, setEmail] = useState(params.email);
-  const [isSent, setIsSent] = useState(false);
+  const [email, setEmail] = useStateThroughReload('email', params.email);
+  // A phone's browser may reload the page while its user is fetching the code.
+  const [isSent, setIsSent] = useStateThroughReload('isSent', false);
   const [session, setSession] = useState<Session>();
   const isReset = params.reason === 'forgot';
 
@@ -30,8 +32,11 @@ export function EmailCodeScreen() {
     setEmail(asked.email);
     setIsSent(true);
   };
-  const onRedeemed = (redeemed: Session) =>
-    isReset || !redeemed.user.hasPassword ? setSession(redeemed) : signIn(redeemed);
+  const onRedeemed = async (redeemed: Session) => {
+    if (!isReset && redeemed.user.hasPassword) return void (await signIn(redeemed));
+    setSession(redeemed);
+    setIsSent(false);
+  };
 
   if (session) return <ChoosePasswordStep session={session} />;
   if (isSent && email)
