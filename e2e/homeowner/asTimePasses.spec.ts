@@ -39,6 +39,15 @@ test('On my way outranks a delay, and is gone once the demo bar moves to the nex
   await expect(shown(page, 'Delayed by the weather')).toBeVisible();
 });
 
+test('a job that is past its date says so, and promises no day gone by', async ({ page, api, signIn }) => {
+  const owner = await api.aHomeowner();
+  await api.anOrder(owner, { serviceByDate: await api.dayAhead(owner.yard, 2) });
+  await api.advanceClock(4 * 24);
+  await signIn(owner, '/orders');
+  await button(page, /^We're running late/).click();
+  await expect(shown(page, /cancel at no charge/)).toBeVisible();
+});
+
 test('a lost reply turns into the truth with no tap', async ({ page, api }) => {
   await page.clock.install();
   const owner = await openReview(page, api);

@@ -22,7 +22,7 @@ export function CardsScreen() {
       <QueryView query={query}>
         {({ items }) =>
           items.length > 0 ? (
-            items.map((card) => <SavedCard key={card.id} card={card} />)
+            items.map((card) => <SavedCard key={card.id} card={card} isOnly={items.length === 1} />)
           ) : (
             <EmptyState art="card" title={t('emptyTitle')} message={t('emptyMessage')} action={add} />
           )

@@ -19,7 +19,7 @@ import { Row } from '../ui/Row';
 import { cardName } from './cardName';
 import { useCardExpiry } from './useCardExpiry';
 
-export function SavedCard({ card }: { card: PaymentMethod }) {
+export function SavedCard({ card, isOnly }: { card: PaymentMethod; isOnly: boolean }) {
   const t = useCardsText();
   const isOnline = useIsOnline();
   const confirm = useConfirm();
@@ -31,7 +31,7 @@ export function SavedCard({ card }: { card: PaymentMethod }) {
   const askAndRemove = async () => {
     const question = {
       title: t('removeTitle', named),
-      message: t('removeMessage'),
+      message: isOnly ? undefined : t(card.isDefault ? 'removeDefaultMessage' : 'removeMessage'),
       confirmLabel: t('remove'),
       danger: true,
     };

@@ -27,9 +27,10 @@ export const OrderRow = memo(function OrderRow({ order }: { order: Order }) {
 
   function when() {
     if (completedAt) return capitalized(dayOf(dayAt(new Date(completedAt), order.timeZone)));
-    if (plannedDate && unstartedStatuses.includes(status))
+    const isUnstarted = unstartedStatuses.includes(status);
+    if (isUnstarted && plannedDate && plannedDate >= today)
       return plannedDate === today ? t('expectedToday') : t('expected', { day: dayOf(plannedDate) });
-    return t('by', { day: dayOf(serviceByDate) });
+    return isUnstarted && serviceByDate < today ? t('late') : t('by', { day: dayOf(serviceByDate) });
   }
 
   return (

@@ -32,7 +32,10 @@ export function VisitSummary({ order }: { order: OrderDetail }) {
     }
     if (status === 'in_progress') return { title: t('mowerWorking', { mower }) };
     if (isOnTheWay) return { title: t('mowerOnTheWay', { mower }) };
-    if (!plannedDate || plannedDate < today) return { title: t('unplanned') };
+    if (!plannedDate || plannedDate < today)
+      return order.serviceByDate < today
+        ? { title: t('late'), subtitle: t('lateAdvice') }
+        : { title: t('unplanned') };
     if (plannedDate === today) return { title: t('mowerToday', { mower }) };
     return {
       title: t('mowerExpected', { mower, day: formats.day(plannedDate) }),

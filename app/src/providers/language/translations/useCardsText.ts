@@ -27,6 +27,10 @@ export const useCardsText = defineText('cards', {
     en: 'Open orders and plans that use it move to the default card.',
     es: 'Los pedidos abiertos y planes que la usan pasan a la tarjeta principal.',
   },
+  removeDefaultMessage: {
+    en: 'Your newest other card becomes the default, and open orders and plans that use this one move to it.',
+    es: 'Tu otra tarjeta más reciente pasa a ser la principal, y recibe los pedidos abiertos y planes que usan esta.',
+  },
   payWith: { en: 'Pay with', es: 'Pagar con' },
   needed: { en: 'Add a card first', es: 'Primero agrega una tarjeta' },
 });

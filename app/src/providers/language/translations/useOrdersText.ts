@@ -41,6 +41,11 @@ export const useOrdersText = defineText('orders', {
     es: 'El día aún puede cambiar. Lo confirmamos la tarde anterior.',
   },
   unplanned: { en: "We're picking the day", es: 'Estamos eligiendo el día' },
+  late: { en: "We're running late", es: 'Vamos con retraso' },
+  lateAdvice: {
+    en: "Sorry. We'll come as soon as we can, or you can cancel at no charge.",
+    es: 'Lo sentimos. Iremos cuanto antes, o puedes cancelar sin costo.',
+  },
   gateClosed: { en: 'The gate was closed afterwards.', es: 'El portón quedó cerrado.' },
   undone: { en: '{{service}} was not done, and is not charged', es: '{{service}}: no se hizo y no se cobra' },
 
