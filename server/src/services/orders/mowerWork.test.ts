@@ -57,7 +57,10 @@ describe('doing the job', () => {
   });
 
   it('shows the Mower the address, gate notes, first name and phone only until the job is over', async () => {
-    const { id, path } = await aJob({}, { phone: '+15125550123', yard: { gateNotes: 'Code 4417' } });
+    const { id, path } = await aJob(
+      {},
+      { name: 'Quinn, Harper', phone: '+15125550123', yard: { gateNotes: 'Code 4417' } },
+    );
     expect((await ok(mower.get('/jobs'))).items.find((job) => job.id === id)).toMatchObject({
       yard: { line1: '418 Alder Lane', gateNotes: 'Code 4417' },
       customer: { firstName: 'Harper', phone: '+15125550123' },
