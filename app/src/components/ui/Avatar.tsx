@@ -4,10 +4,11 @@ import { radius } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
 import { Text } from './Text';
 
+/** A couple, "John & Mary Smith", gets both of theirs. */
 const initialsOf = (name: string) =>
   name
     .trim()
-    .split(/\s+/, 2)
+    .split(/\s+(?:(?:&|and|y)\s+)?/, 2)
     .map((word) => [...word][0]?.toUpperCase())
     .join('');
 
