@@ -84,16 +84,18 @@ test("a tab that learns of its sign-out late leaves the next person's session al
   api,
   signIn,
 }) => {
-  const [pat, sam] = [await api.aHomeowner(), await api.signUp()];
+  const [pat, sam] = [await api.signUp(), await api.signUp()];
+  const held = Promise.withResolvers();
+  await page.route(/\/api\/(?!health|demo)/, (route) => held.promise.then(() => route.continue()));
   await signIn(pat, '/book');
-  await page.getByText(pat.yard.line1).waitFor();
+  await page.getByRole('tab', { name: 'Book' }).waitFor();
   const second = await page.context().newPage();
   await second.goto('/account');
   await button(second, 'Sign out').click();
   await signInByForm(second, sam.user.email);
   await second.getByRole('tab', { name: 'Book' }).waitFor();
 
-  await page.getByRole('tab', { name: 'Account' }).click();
+  held.resolve();
   await button(page, 'Sign up').waitFor();
   await second.goto('/book');
   await expect(second.getByText('Add your first yard')).toBeVisible();
