@@ -60,6 +60,9 @@ export const newMessageSchema = z.object({ body: text(messageMaxLength) });
 /** Counting what was seen keeps a message that arrives meanwhile unread. */
 export const markReadSchema = z.object({ messageCount: z.int().min(0).max(1_000_000) });
 
+/** Given how many messages were seen, a ticket is not closed over one that the customer has sent since. */
+export const closeTicketSchema = markReadSchema.partial();
+
 export const ticketQuerySchema = pageQuerySchema.extend({
   status: ticketStatusSchema.optional(),
   kind: ticketKindSchema.optional(),

@@ -27,7 +27,9 @@ export const useReply = (id = '') =>
   });
 
 export const useCloseTicket = (id: string) =>
-  useWrite<void, TicketDetail>(() => ({ path: `/tickets/${id}/close` }), { store: pathOf });
+  useWrite<{ messageCount: number }, TicketDetail>((body) => ({ path: `/tickets/${id}/close`, body }), {
+    store: pathOf,
+  });
 
 export const useMarkRead = () =>
   useWrite<{ id: string; messageCount: number }>(

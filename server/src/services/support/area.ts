@@ -1,6 +1,7 @@
 import { pageOf } from '@lawn/domain/types/fields';
 import {
   chatPassSchema,
+  closeTicketSchema,
   markReadSchema,
   newMessageSchema,
   newTicketSchema,
@@ -89,9 +90,14 @@ function threadRoutes(api: Api, deps: Deps) {
     '/tickets/:id/close',
     {
       config: { access: ['agent'] },
-      schema: { summary: 'Close a ticket', params, response: { 200: ticketDetailSchema } },
+      schema: {
+        summary: 'Close a ticket',
+        params,
+        body: closeTicketSchema,
+        response: { 200: ticketDetailSchema },
+      },
     },
-    ({ caller, params }) => closeTicket(deps, caller, params.id),
+    ({ caller, params, body }) => closeTicket(deps, caller, params.id, body.messageCount),
   );
   api.post(
     '/tickets/:id/read',

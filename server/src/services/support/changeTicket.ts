@@ -6,6 +6,7 @@ import { ticketMessages, tickets } from '../../types/tables/support.ts';
 import { found } from '../http/failures.ts';
 import { isRepeat } from '../http/intents.ts';
 import { addMessage } from './addMessage.ts';
+import { unseenMessage } from './failures.ts';
 import { readCountOf, readTicket, selectMessages, visibleTo } from './ticketViews.ts';
 
 async function lockTicket(tx: Tx, caller: Caller, id: string) {
@@ -24,11 +25,13 @@ export const replyToTicket = (deps: Deps, caller: Caller, id: string, body: stri
     return found((await selectMessages(tx, eq(ticketMessages.id, caller.intent.id)))[0]);
   });
 
-export const closeTicket = (deps: Deps, caller: Caller, id: string) =>
+export const closeTicket = (deps: Deps, caller: Caller, id: string, seenCount = Infinity) =>
   deps.db.transaction(async (tx) => {
-    const { messageCount } = await lockTicket(tx, caller, id);
+    const { status, messageCount } = await lockTicket(tx, caller, id);
     // A repeat must not close it again over a message that came in between.
     if (!(await isRepeat(tx, caller))) {
+      if (status === 'open' && messageCount > seenCount) throw unseenMessage();
+
       await tx
         .update(tickets)
         .set({ status: 'closed', waitingSince: null, agentReadCount: messageCount })

@@ -75,6 +75,17 @@ describe('a ticket', () => {
     expect((await read(pat, ticket)).status).toBe('open');
   });
 
+  it('is not closed over a message that the agent has not seen', async () => {
+    const pat = await t.aHomeowner();
+    const ticket = await open(pat);
+    const close = (messageCount) => agent.post(`/tickets/${ticket.id}/close`, { messageCount });
+    await say(pat, ticket, 'And the gate was left open');
+    expect(await close(1)).toMatchObject({ status: 409, body: { error: { code: 'unseen_message' } } });
+    expect(await read(agent, ticket)).toMatchObject({ status: 'open', unread: true });
+    await say(agent, ticket);
+    expect((await ok(close(2))).status).toBe('closed');
+  });
+
   it('is unread for each side until that side has seen every message', async () => {
     const pat = await t.aHomeowner();
     const ticket = await open(pat);

@@ -81,7 +81,7 @@ export function InboxTicket({ ticketId, width, onClosed }: Props) {
           icon={Check}
           label={t('close')}
           busy={close.isPending}
-          onPress={() => close.mutate(undefined, { onSuccess })}
+          onPress={() => close.mutate({ messageCount: ticket?.messages.length ?? 0 }, { onSuccess })}
         />
       )}
     </>
