@@ -46,3 +46,15 @@ test('a file that is not there is named', async () => {
     stderr: expect.stringMatching(/^Can't read nowhere.csv/),
   });
 });
+
+test('saved yards that cannot be booked yet are pointed out', async () => {
+  const file = join(folder, 'untaxed.csv');
+  writeFileSync(
+    file,
+    'name,phone,address,city,state,zip,size\nPat Lee,512 555 0101,1 Oak St,Austin,TX,78704,s\n',
+  );
+  expect(await runProcess([lawnSource, 'import', file], { DATA_DIR: join(folder, 'saved') })).toMatchObject({
+    exitCode: 0,
+    stderr: expect.stringMatching(/Row 2, note: Yards in TX 78704 can't be booked yet.*\nAdded 1 customer/),
+  });
+});

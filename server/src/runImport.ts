@@ -42,13 +42,15 @@ function tryRows(rows: ImportRow[]): ImportOutcome {
 async function saveRows(rows: ImportRow[], invite: boolean) {
   const { withDeps } = await import('./withDeps.ts');
   const { importRows } = await import('./services/office/import/importRows.ts');
+  const { unservedRemarks } = await import('./services/office/import/unservedRemarks.ts');
   return withDeps(async (deps) => {
     const outcomes: ImportOutcome[] = [];
     for (let done = 0; done < rows.length; done += importBatchRows) {
       if (done > 0 && done % 1000 === 0) console.error(`Saved ${done} of ${rows.length} rows…`);
       outcomes.push(await importRows(deps, null, { rows: rows.slice(done, done + importBatchRows), invite }));
     }
-    return joinOutcomes(outcomes);
+    const saved = joinOutcomes(outcomes);
+    return { ...saved, remarks: [...saved.remarks, ...(await unservedRemarks(deps.db, saved.rows))] };
   });
 }
 
