@@ -1,10 +1,10 @@
 import type { MenuItem } from '@lawn/domain/services/pricing';
 import type { ServiceCode } from '@lawn/domain/types/price';
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
 import { useDomainText } from '../../providers/language/translations/useDomainText';
 import { useFormats } from '../../providers/language/useFormats';
-import { Checkbox } from '../ui/Checkbox';
+import { ChoiceRow } from '../ui/ChoiceRow';
 import { Section } from '../ui/Section';
 import { Stack } from '../ui/Stack';
 
@@ -15,14 +15,22 @@ type RowProps = { code: ServiceCode; priceCents: number; isChosen: boolean; onCh
 const ServiceRow = memo(function ServiceRow({ code, priceCents, isChosen, onChange }: RowProps) {
   const t = useBookingText();
   const names = useDomainText();
+  const formats = useFormats();
+  const words = useMemo(
+    () => ({
+      label: names(`service.${code}`),
+      description: t(`about.${code}`),
+      trailing: formats.money(priceCents),
+    }),
+    [code, priceCents, t, names, formats],
+  );
   return (
-    <Checkbox
+    <ChoiceRow
       card
-      label={names(`service.${code}`)}
-      description={t(`about.${code}`)}
-      trailing={useFormats().money(priceCents)}
-      value={isChosen}
-      onChange={() =>
+      role="checkbox"
+      {...words}
+      checked={isChosen}
+      onPress={() =>
         onChange((chosen) =>
           chosen.includes(code) ? chosen.filter((other) => other !== code) : [...chosen, code],
         )

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { use, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space, touchTarget } from '../../providers/theme/tokens';
@@ -44,11 +44,12 @@ function Mark({ role, checked }: Pick<Props, 'role' | 'checked'>) {
   );
 }
 
-/** A whole row that toggles: the body of Checkbox, Switch and RadioCards. */
-export function ChoiceRow({ role, checked, label, description, trailing, card, ...props }: Props) {
+type WordsProps = Pick<Props, 'label' | 'description' | 'trailing'> & { isStrong: boolean };
+
+// A tap changes none of these.
+const Words = memo(function Words({ label, description, trailing, isStrong }: WordsProps) {
   const styles = useStyles();
   const { isLargeText } = useLayout();
-  const isGrouped = use(InListGroupContext);
   const end =
     typeof trailing === 'string' ? (
       <Text variant="strong" style={styles.whole}>
@@ -57,6 +58,23 @@ export function ChoiceRow({ role, checked, label, description, trailing, card, .
     ) : (
       trailing
     );
+  return (
+    <>
+      <View style={styles.words}>
+        <Text variant={isStrong ? 'strong' : 'body'}>{label}</Text>
+        <Note>{description}</Note>
+        {isLargeText && end}
+      </View>
+      {!isLargeText && end}
+    </>
+  );
+});
+
+/** A whole row that toggles: the body of Checkbox, Switch and RadioCards. */
+export function ChoiceRow({ role, checked, label, description, trailing, card, ...props }: Props) {
+  const styles = useStyles();
+  const { isLargeText } = useLayout();
+  const isGrouped = use(InListGroupContext);
   const mark = <Mark role={role} checked={checked} />;
   return (
     <Touchable
@@ -72,12 +90,7 @@ export function ChoiceRow({ role, checked, label, description, trailing, card, .
       {...props}
     >
       {role !== 'switch' && mark}
-      <View style={styles.words}>
-        <Text variant={card || isGrouped ? 'strong' : 'body'}>{label}</Text>
-        <Note>{description}</Note>
-        {isLargeText && end}
-      </View>
-      {!isLargeText && end}
+      <Words label={label} description={description} trailing={trailing} isStrong={card || isGrouped} />
       {role === 'switch' && mark}
     </Touchable>
   );
