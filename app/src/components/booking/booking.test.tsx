@@ -3,7 +3,7 @@ import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import { api } from '../../../test/api';
 import { renderApp, setConnected } from '../../../test/renderApp';
-import * as checkbox from '../ui/Checkbox';
+import * as choiceRow from '../ui/ChoiceRow';
 import * as listItem from '../ui/ListItem';
 import * as totalBar from './TotalBar';
 
@@ -59,7 +59,7 @@ test('a new customer adds a yard, picks services and a date, adds a card and boo
 });
 
 test('a service tap draws its own row and the total once each, and sends no request', async () => {
-  const rows = jest.spyOn(checkbox, 'Checkbox');
+  const rows = jest.spyOn(choiceRow, 'ChoiceRow');
   const totals = jest.spyOn(totalBar, 'TotalBar');
   const others = jest.spyOn(listItem, 'ListItem');
   const requests = jest.spyOn(global, 'fetch');
