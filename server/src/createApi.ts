@@ -51,7 +51,6 @@ const apiRoutes = (deps: Deps, areas: Area[]) => async (api: FastifyInstance) =>
 export const createApi = (deps: Deps, areas: Area[]) => async (site: FastifyInstance) => {
   site.decorateRequest('caller');
   site.decorateRequest('tokenHash', '');
-
   site.decorateRequest('language', {
     getter() {
       return languageOf(this);

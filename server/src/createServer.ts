@@ -36,7 +36,6 @@ export async function createServer(
     genReqId: () => randomUUID(),
     bodyLimit: 100_000,
     frameworkErrors: sendFailure,
-
     // Long enough to upload a photo on a weak signal.
     requestTimeout: 120_000,
     trustProxy: trustedProxies?.length ? trustedProxies : false,

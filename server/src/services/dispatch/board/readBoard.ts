@@ -2,16 +2,16 @@ import { addDays, daysBetween, daysFrom } from '@lawn/domain/services/days';
 import type { Board } from '@lawn/domain/types/dispatch';
 import type { Day } from '@lawn/domain/types/fields';
 import type { Flag } from '@lawn/domain/types/order';
-import { and, between, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../../types/database.ts';
 import type { Deps } from '../../../types/deps.ts';
-import { rainedOutDays } from '../../../types/tables/dispatch.ts';
 import { orderFlags, orders } from '../../../types/tables/orders.ts';
 import { columnsOf, jsonListOf } from '../../http/sqlJson.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { customerName } from '../../orders/orderViews.ts';
 import { companyDay } from '../companyDay.ts';
 import { rainChancesAt } from '../forecast/readRainChances.ts';
+import { rainOutsBetween } from '../schedule/rainOutsBetween.ts';
 import { readCrew, worksOn } from '../schedule/readCrew.ts';
 import { countStops, drivingOrder, minutesOf, stopPoint, stopsOn } from './stopsOn.ts';
 
@@ -47,10 +47,7 @@ export async function readBoard({ db, clock }: Deps, askedDay?: Day): Promise<Bo
       .orderBy(orders.serviceByDate)
       .limit(100),
     countStops(db, weekStart, weekEnd, office),
-    db
-      .select()
-      .from(rainedOutDays)
-      .where(between(rainedOutDays.day, weekStart, weekEnd)),
+    rainOutsBetween(db, weekStart, weekEnd),
   ]);
 
   const stopsByMower = Map.groupBy(stops, (stop) => stop.mowerId);
@@ -71,7 +68,6 @@ export async function readBoard({ db, clock }: Deps, askedDay?: Day): Promise<Bo
     (place) => place !== null,
   );
   const chances = await rainChancesAt(db, ...places);
-  const isRainedOut = (asked: Day) => rainOuts.some((closed) => closed.day === asked);
 
   return {
     day,
@@ -80,9 +76,9 @@ export async function readBoard({ db, clock }: Deps, askedDay?: Day): Promise<Bo
       day: each,
       jobCount: counts.get(each) ?? 0,
       rainChance: chances[each] ?? null,
-      rainedOut: isRainedOut(each),
+      rainedOut: rainOuts.has(each),
     })),
-    rainedOut: isRainedOut(day),
+    rainedOut: rainOuts.has(day),
     routes,
     unassigned,
   };

@@ -5,7 +5,6 @@ import { and, between, eq, ne } from 'drizzle-orm';
 import type { Caller } from '../../../types/caller.ts';
 import type { Deps } from '../../../types/deps.ts';
 import { users } from '../../../types/tables/auth.ts';
-import { rainedOutDays } from '../../../types/tables/dispatch.ts';
 import { orders } from '../../../types/tables/orders.ts';
 import { found } from '../../http/failures.ts';
 import { isRepeat } from '../../http/intents.ts';
@@ -19,6 +18,7 @@ import { routeDriveMinutes } from '../planner/driving.ts';
 import type { Choice } from './findPlace.ts';
 import { Outlook } from './Outlook.ts';
 import { placeJob } from './placeJob.ts';
+import { rainOutsBetween } from './rainOutsBetween.ts';
 import { isActiveMower, isAway, readCrew, worksOn } from './readCrew.ts';
 import { readJobs, type JobRow } from './readJobs.ts';
 
@@ -69,10 +69,7 @@ export async function readMoveOptions({ db, clock }: Deps, orderId: string): Pro
   const lastDay = lastDayFor(job, today);
   const days = daysFrom(today, lastDay);
   const chances = await rainChancesAt(db, job);
-  const rainOuts = await db
-    .select()
-    .from(rainedOutDays)
-    .where(between(rainedOutDays.day, today, lastDay));
+  const rainOuts = await rainOutsBetween(db, today, lastDay);
   const others = await readJobs(
     db,
     and(between(orders.plannedDate, today, lastDay), isUnfinishedJob, ne(orders.id, orderId)),
@@ -86,7 +83,7 @@ export async function readMoveOptions({ db, clock }: Deps, orderId: string): Pro
     days: days.map((day) => ({
       day,
       rainChance: chances[day] ?? null,
-      rainedOut: rainOuts.some((closed) => closed.day === day),
+      rainedOut: rainOuts.has(day),
       avoided: job.avoidWeekdays.includes(weekdayOf(day)),
     })),
     mowers: (await readCrew(db, today, isActiveMower)).map((mower) => ({
