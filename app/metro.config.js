@@ -15,8 +15,6 @@ const leftOut = [
   /\/zod\/v4\/(classic\/(from-json-schema|deserialize)|core\/serialize)\.js$/,
   // Firestore's engine for regular expressions in pipeline queries, which chat does not use.
   /\/re2js\//,
-  // Optional to the stack, and on the web it imports the whole of react-native-web.
-  /\/@react-navigation\/stack\/lib\/module\/views\/InteractionManager\.js$/,
 ];
 
 config.resolver.resolveRequest = (context, name, platform) => {

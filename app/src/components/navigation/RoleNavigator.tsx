@@ -1,21 +1,17 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
+
 import { useMemo } from 'react';
-import { Platform } from 'react-native';
 import { ScreensContext, tabsRoute } from '../../providers/navigation/useNav';
 import { useSession } from '../../providers/session/useSession';
 import { useColors } from '../../providers/theme/useColors';
 import { isTab, type ScreenEntry } from '../../types/screens';
 import { Chrome } from './Chrome';
 import { linkingFor } from './linkingFor';
+import { Stack, Tab } from './navigators';
 import { screenComponentFor } from './screenComponentFor';
 import { SignedInEffects } from './SignedInEffects';
 import { tabsOf } from './tabsOf';
 import { withDetailHistory } from './withDetailHistory';
-
-const Stack = createStackNavigator();
-const Tab = createBottomTabNavigator();
 
 const noTabBar = () => null;
 
@@ -36,8 +32,6 @@ function navigatorFor(screens: ScreenEntry[]) {
   );
   return (
     <Stack.Navigator
-      // On the web, detaching is `display: none`, which costs a covered list its place.
-      detachInactiveScreens={Platform.OS !== 'web'}
       layout={({ state, children }) => <Chrome state={state}>{children}</Chrome>}
       screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
     >

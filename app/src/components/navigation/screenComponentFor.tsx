@@ -1,12 +1,10 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
 import { memo, useDeferredValue, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { InViewContext } from '../../providers/navigation/useIsInView';
 import { RouteHolder } from '../../providers/navigation/RouteHolder';
 import { useNav } from '../../providers/navigation/useNav';
 import { ActingForContext } from '../../providers/session/useActingFor';
 import { isTab, type ScreenEntry } from '../../types/screens';
-import { lyingBehind } from '../ui/lyingBehind';
 import { ScreenContext } from '../ui/ScreenContext';
 import { useFocusReturn } from '../ui/useFocusReturn';
 import { CrashBoundary } from './CrashBoundary';
@@ -31,18 +29,14 @@ export function screenComponentFor(screen: ScreenEntry) {
       <InViewContext value={isInView}>
         <ActingForContext value={customerId}>
           <ScreenContext value={surroundings}>
-            <View style={[styles.screen, !isFocused && lyingBehind]}>
-              <CrashBoundary>
-                <RouteHolder>
-                  <Content />
-                </RouteHolder>
-              </CrashBoundary>
-            </View>
+            <CrashBoundary>
+              <RouteHolder>
+                <Content />
+              </RouteHolder>
+            </CrashBoundary>
           </ScreenContext>
         </ActingForContext>
       </InViewContext>
     );
   };
 }
-
-const styles = StyleSheet.create({ screen: { flex: 1 } });
