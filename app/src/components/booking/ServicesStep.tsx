@@ -1,14 +1,10 @@
 import { quote, type MenuItem } from '@lawn/domain/services/pricing';
-import type { ServiceCode } from '@lawn/domain/types/price';
-import { createContext, use, useEffect, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { useFormats } from '../../providers/language/useFormats';
-import { useIsInView } from '../../providers/navigation/useIsInView';
 import { useNav } from '../../providers/navigation/useNav';
-import { useStateThroughReload } from '../../providers/navigation/useStateThroughReload';
-import { useUser } from '../../providers/session/useUser';
-import { recentBookings } from '../../services/recentBookings';
 import { Button } from '../ui/Button';
 import { Note } from '../ui/Note';
 import { Screen } from '../ui/Screen';
@@ -16,56 +12,31 @@ import type { BookableYard } from '../yards/yardFacts';
 import { ServicePicker, ServiceSection, type SetServices } from './ServicePicker';
 import { startBooking } from './startBooking';
 import { TotalBar } from './TotalBar';
+import { useServiceChoice, type ServiceChoice } from './useServiceChoice';
 
 type Props = { yard: BookableYard; menu: MenuItem[]; children: ReactNode };
 
-type Choice = {
-  services: ServiceCode[];
-  setServices: SetServices;
-  noteContinued: (bookingId?: string) => void;
-};
+type PartProps = Pick<Props, 'yard' | 'menu'> & { choice: ServiceChoice };
 
-const ChoiceContext = createContext<Choice>({ services: [], setServices() {}, noteContinued() {} });
-
-/** Holds the choice above the screen, so that a tap draws the list and the total again and nothing around them. */
-function ChoiceHolder({ children }: Pick<Props, 'children'>) {
-  const userId = useUser().id;
-  const isInView = useIsInView();
-  const [services, setServices] = useStateThroughReload<ServiceCode[]>('services', []);
-  const [bookingId, noteContinued] = useStateThroughReload<string | undefined>('booking', undefined);
-
-  // Once these choices have become an order, the next booking starts clean.
-  useEffect(() => {
-    if (!bookingId || !isInView) return;
-    const bookings = recentBookings(userId);
-    void Promise.resolve(bookings.peek(bookingId) ?? bookings.read(bookingId)).then(
-      ({ isClosed, orderId }) => {
-        if (!isClosed && !orderId) return;
-        noteContinued(undefined);
-        setServices([]);
-      },
-    );
-  }, [bookingId, isInView, userId, noteContinued, setServices]);
-
-  return <ChoiceContext value={{ services, setServices, noteContinued }}>{children}</ChoiceContext>;
-}
-
-function ChosenServices({ menu }: Pick<Props, 'menu'>) {
-  const { services, setServices } = use(ChoiceContext);
-  return <ServicePicker menu={menu} value={services} onChange={setServices} />;
+function ChosenServices({ menu, choice }: Omit<PartProps, 'yard'>) {
+  const setServices = useCallback<SetServices>(
+    (change) => choice.setState(({ services }) => ({ services: change(services) })),
+    [choice],
+  );
+  return <ServicePicker menu={menu} value={useStore(choice).services} onChange={setServices} />;
 }
 
 /** The price is worked out here from the cached price list, so a tap needs no request. */
-function ChosenTotal({ yard, menu }: Pick<Props, 'yard' | 'menu'>) {
+function ChosenTotal({ yard, menu, choice }: PartProps) {
   const t = useBookingText();
   const common = useCommonText();
   const formats = useFormats();
   const nav = useNav();
-  const { services, noteContinued } = use(ChoiceContext);
+  const { services } = useStore(choice);
   const { lines, taxCents, totalCents } = quote(menu, services, yard.rateBasisPoints);
   const proceed = () => {
     const params = startBooking({ yardId: yard.id, services: lines.map((line) => line.serviceCode) });
-    noteContinued(params.booking);
+    choice.setState({ bookingId: params.booking });
     nav.to('BookDate', params);
   };
 
@@ -77,17 +48,17 @@ function ChosenTotal({ yard, menu }: Pick<Props, 'yard' | 'menu'>) {
   );
 }
 
+/** A tap draws the list and the total again, and nothing around them. */
 export function ServicesStep({ yard, menu, children }: Props) {
   const t = useBookingText();
+  const choice = useServiceChoice();
   return (
-    <ChoiceHolder>
-      <Screen title={t('title')} footer={<ChosenTotal yard={yard} menu={menu} />}>
-        {children}
-        <ServiceSection>
-          <ChosenServices menu={menu} />
-        </ServiceSection>
-        <Note>{t('onlyWhatYouPick')}</Note>
-      </Screen>
-    </ChoiceHolder>
+    <Screen title={t('title')} footer={<ChosenTotal yard={yard} menu={menu} choice={choice} />}>
+      {children}
+      <ServiceSection>
+        <ChosenServices menu={menu} choice={choice} />
+      </ServiceSection>
+      <Note>{t('onlyWhatYouPick')}</Note>
+    </Screen>
   );
 }
