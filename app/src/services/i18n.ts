@@ -40,9 +40,13 @@ export function addTranslations<Entries extends Record<string, Wording>>(
       Object.entries(entries).map(([key, wording]) => [key, wording[language]]),
     );
     i18n.addResourceBundle(language, namespace, bundle);
-    // Most wording has nothing to fill in, and a screen asks for it dozens of times.
-    return (key, values) =>
-      values ? i18n.t(key as string, { ...values, lng: language, ns: namespace }) : bundle[key as string]!;
+    // A screen asks for wording dozens of times, and only a plural needs i18next to look it up.
+    return (key, values) => {
+      if (values && 'count' in values)
+        return i18n.t(key as string, { ...values, lng: language, ns: namespace });
+      const wording = bundle[key as string]!;
+      return values ? i18n.services.interpolator.interpolate(wording, values, language, values) : wording;
+    };
   };
   return { en: translatorFor('en'), es: translatorFor('es') };
 }
