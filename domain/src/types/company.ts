@@ -33,4 +33,6 @@ export const companyInputSchema = z.object({
     .min(1, problem({ en: 'Pick at least one working day', es: 'Elige al menos un día de trabajo' }))
     .optional(),
 });
-export type CompanyInput = z.infer<typeof companyInputSchema>;
+
+export const companyChangeSchema = companyInputSchema.partial();
+export type CompanyChange = z.infer<typeof companyChangeSchema>;

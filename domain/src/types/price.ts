@@ -28,7 +28,9 @@ export const servicePriceSchema = z.object({
 export type ServicePrice = z.infer<typeof servicePriceSchema>;
 
 export const setServicePriceSchema = servicePriceSchema.partial({ minutes: true, active: true });
-export type SetServicePrice = z.infer<typeof setServicePriceSchema>;
+
+export const priceChangeSchema = setServicePriceSchema.partial({ priceCents: true });
+export type PriceChange = z.infer<typeof priceChangeSchema>;
 
 export const priceLineSchema = z.object({ serviceCode: serviceCodeSchema, priceCents: priceCentsSchema });
 export type PriceLine = z.infer<typeof priceLineSchema>;
@@ -71,3 +73,9 @@ export const servedZipsSchema = z.object({
     .overwrite((zips) => [...new Set(zips)].sort()),
 });
 export type ServedZips = z.infer<typeof servedZipsSchema>;
+
+export const servedZipsEditSchema = servedZipsSchema.extend({
+  /** The list that the edit began from. With it, only the difference is applied. */
+  previous: servedZipsSchema.shape.postalCodes.optional(),
+});
+export type ServedZipsEdit = z.infer<typeof servedZipsEditSchema>;

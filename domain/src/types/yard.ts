@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { addressInputSchema, addressSchema, pointSchema } from './address.ts';
 import { blankable, idSchema, instantSchema, text, weekdaysSchema } from './fields.ts';
-import { priceLineSchema, sizeTierSchema } from './price.ts';
+import { priceCentsSchema, priceLineSchema, serviceCodeSchema, sizeTierSchema } from './price.ts';
 import { problem } from './wording.ts';
 
 export const yardSchema = addressSchema.extend({
@@ -50,6 +50,10 @@ export const ownPricesSchema = z.object({
       problem({ en: 'Give each service one price', es: 'Pon un solo precio a cada servicio' }),
     ),
 });
+
+/** Cents by service. Null goes back to the list price. */
+export const ownPricesChangeSchema = z.partialRecord(serviceCodeSchema, priceCentsSchema.nullable());
+export type OwnPricesChange = z.infer<typeof ownPricesChangeSchema>;
 
 /** The pin is null for an address that was not found. */
 export const geocodedSchema = z.object({ pin: pointSchema.nullable() });

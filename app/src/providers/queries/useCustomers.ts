@@ -6,7 +6,7 @@ import type {
   NewCustomer,
   UnplacedYard,
 } from '@lawn/domain/types/office';
-import type { PriceLine } from '@lawn/domain/types/price';
+import type { OwnPricesChange } from '@lawn/domain/types/yard';
 import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useWrite } from '../api/useWrite';
@@ -33,13 +33,10 @@ export const useChangeCustomer = (id: string) =>
 export const useInviteCustomer = (id: string) =>
   useWrite<void, Customer>(() => ({ path: `${pathOf({ id })}/invite` }), { store: pathOf });
 
-export const useSetOwnPrices = (yardId: string) =>
-  useWrite<PriceLine[]>(
-    (ownPrices) => ({ method: 'PUT', path: `/yards/${yardId}/prices`, body: { ownPrices } }),
-    {
-      refresh: ['/yards'],
-    },
-  );
+export const useChangeOwnPrices = (yardId: string) =>
+  useWrite<OwnPricesChange>((body) => ({ method: 'PATCH', path: `/yards/${yardId}/prices`, body }), {
+    refresh: ['/yards'],
+  });
 
 export const useUnplacedYards = () =>
   usePagedQuery<UnplacedYard>('/office/unplaced-yards', { pollMs: 10_000 });

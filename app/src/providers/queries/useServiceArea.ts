@@ -1,12 +1,12 @@
-import type { CompanyInput } from '@lawn/domain/types/company';
-import type { ServedZips, TaxPlace, TaxRate } from '@lawn/domain/types/price';
+import type { CompanyChange } from '@lawn/domain/types/company';
+import type { ServedZips, ServedZipsEdit, TaxPlace, TaxRate } from '@lawn/domain/types/price';
 import { useEffect } from 'react';
 import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useWrite } from '../api/useWrite';
 
-export const useSetCompany = () =>
-  useWrite<CompanyInput>((body) => ({ method: 'PUT', path: '/company', body }), { store: '/company' });
+export const useChangeCompany = () =>
+  useWrite<CompanyChange>((body) => ({ method: 'PATCH', path: '/company', body }), { store: '/company' });
 
 /** Loads every page, since the rates are sorted and searched by names that the server does not go by. */
 export function useTaxRates() {
@@ -32,4 +32,6 @@ export const useRemoveTaxRate = () =>
 export const useServedZips = () => useApiQuery<ServedZips>('/served-zips');
 
 export const useSetServedZips = () =>
-  useWrite<ServedZips>((body) => ({ method: 'PUT', path: '/served-zips', body }), { store: '/served-zips' });
+  useWrite<ServedZipsEdit>((body) => ({ method: 'PUT', path: '/served-zips', body }), {
+    store: '/served-zips',
+  });

@@ -1,7 +1,9 @@
-import { companyInputSchema, companySchema } from '@lawn/domain/types/company';
+import { companyChangeSchema, companyInputSchema, companySchema } from '@lawn/domain/types/company';
 import { pageOf } from '@lawn/domain/types/fields';
 import {
+  priceChangeSchema,
   savedTaxRateSchema,
+  servedZipsEditSchema,
   servedZipsSchema,
   servicePriceSchema,
   setServicePriceSchema,
@@ -38,6 +40,18 @@ function priceRoutes(api: Api, deps: Deps) {
       schema: {
         summary: 'Set one price',
         body: setServicePriceSchema,
+        response: { 200: servicePriceSchema },
+      },
+    },
+    ({ caller, body }) => setPrice(deps, caller, body),
+  );
+  api.patch(
+    '/prices',
+    {
+      config: { access: ['agent'] },
+      schema: {
+        summary: 'Change part of one price',
+        body: priceChangeSchema,
         response: { 200: servicePriceSchema },
       },
     },
@@ -101,8 +115,8 @@ function companyRoutes(api: Api, deps: Deps) {
     {
       config: { access: ['agent'] },
       schema: {
-        summary: 'Replace the ZIPs that are served',
-        body: servedZipsSchema,
+        summary: 'Replace the ZIPs that are served, or with `previous` apply only the difference',
+        body: servedZipsEditSchema,
         response: { 200: servedZipsSchema },
       },
     },
@@ -123,6 +137,18 @@ function companyRoutes(api: Api, deps: Deps) {
       schema: {
         summary: "Set the company's details",
         body: companyInputSchema,
+        response: { 200: companySchema },
+      },
+    },
+    ({ caller, body }) => setCompany(deps, caller, body),
+  );
+  api.patch(
+    '/company',
+    {
+      config: { access: ['agent'] },
+      schema: {
+        summary: "Change some of the company's details",
+        body: companyChangeSchema,
         response: { 200: companySchema },
       },
     },

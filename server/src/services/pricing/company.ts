@@ -1,4 +1,4 @@
-import type { CompanyInput } from '@lawn/domain/types/company';
+import type { CompanyChange } from '@lawn/domain/types/company';
 import type { Caller } from '../../types/caller.ts';
 import type { Deps } from '../../types/deps.ts';
 import { company } from '../../types/tables/pricing.ts';
@@ -6,12 +6,12 @@ import { audit } from '../http/audit.ts';
 import { defaultCompany, readCompany } from '../http/readCompany.ts';
 
 /** A field that is left out keeps its value. */
-export const setCompany = ({ db, clock }: Deps, caller: Caller, input: CompanyInput) =>
+export const setCompany = ({ db, clock }: Deps, caller: Caller, change: CompanyChange) =>
   db.transaction(async (tx) => {
     await tx
       .insert(company)
-      .values({ ...input, workingWeekdays: input.workingWeekdays ?? defaultCompany.workingWeekdays })
-      .onConflictDoUpdate({ target: company.only, set: input });
+      .values({ ...defaultCompany, ...change })
+      .onConflictDoUpdate({ target: company.only, set: { only: true, ...change } });
     const saved = await readCompany(tx);
     const details = { timeZone: saved.timeZone, workingWeekdays: saved.workingWeekdays.join() };
     await audit(tx, caller, clock.now(), { action: 'company_changed', details });

@@ -1,9 +1,9 @@
 import {
   serviceCodeSchema,
   sizeTierSchema,
+  type PriceChange,
   type ServiceCode,
   type ServicePrice,
-  type SetServicePrice,
   type SizeTier,
 } from '@lawn/domain/types/price';
 import { and, eq } from 'drizzle-orm';
@@ -32,8 +32,8 @@ const byMenuOrder = (a: ServicePrice, b: ServicePrice) =>
 export const listPrices = async (db: Queryable): Promise<ServicePrice[]> =>
   (await selectPrices(db)).sort(byMenuOrder);
 
-/** `active` and `minutes` keep their values when left out. */
-export const setPrice = (deps: Deps, caller: Caller, input: SetServicePrice) =>
+/** A field that is left out keeps its value. */
+export const setPrice = (deps: Deps, caller: Caller, input: PriceChange) =>
   deps.db.transaction(async (tx) => {
     const { serviceCode, sizeTier, active = true, minutes = usualMinutes[serviceCode][sizeTier] } = input;
     const [before] = await tx
@@ -41,9 +41,10 @@ export const setPrice = (deps: Deps, caller: Caller, input: SetServicePrice) =>
       .from(servicePrices)
       .where(and(eq(servicePrices.serviceCode, serviceCode), eq(servicePrices.sizeTier, sizeTier)))
       .for('update');
+    const priceCents = input.priceCents ?? found(before).priceCents;
     const [row] = await tx
       .insert(servicePrices)
-      .values({ ...input, active, minutes })
+      .values({ ...input, priceCents, active, minutes })
       .onConflictDoUpdate({ target: [servicePrices.serviceCode, servicePrices.sizeTier], set: input })
       .returning();
     const saved = found(row);

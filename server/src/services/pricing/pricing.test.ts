@@ -35,6 +35,12 @@ describe('prices', () => {
     });
   });
 
+  it('takes a PATCH without the price, once there is one', async () => {
+    const changed = await ok(agent.patch('/prices', { ...smallMow, minutes: 30 }));
+    expect(changed).toEqual({ ...smallMow, priceCents: 3200, active: false, minutes: 30 });
+    expect((await agent.patch('/prices', { ...smallMow, sizeTier: 'large', minutes: 30 })).status).toBe(404);
+  });
+
   it.each([0, -1, 12.5, '30'])('refuses a price of %j', async (priceCents) => {
     const { status, body } = await agent.put('/prices', { ...smallMow, priceCents });
     expect([status, Object.keys(body.error.fields)]).toEqual([400, ['priceCents']]);
@@ -84,6 +90,25 @@ describe("a yard's rate", () => {
   });
 });
 
+describe('an edit of the served ZIPs that began from 11111 and 22222', () => {
+  const zips = (digits: string) => [...digits].map((digit) => digit.repeat(5));
+
+  it.each([
+    { theirs: '12', ours: '', status: 200, served: '' },
+    { theirs: '123', ours: '24', status: 200, served: '234' },
+    { theirs: '1', ours: '123', status: 200, served: '13' },
+    { theirs: '', ours: '', status: 200, served: '' },
+    { theirs: '', ours: '12', status: 200, served: '' },
+    { theirs: '', ours: '123', status: 409, served: '' },
+    { theirs: '123', ours: '', status: 409, served: '123' },
+    { theirs: '1', ours: '2', status: 409, served: '1' },
+  ])('meets $theirs with $ours, and leaves $served', async ({ theirs, ours, status, served }) => {
+    await ok(agent.put('/served-zips', { postalCodes: zips(theirs) }));
+    const reply = await agent.put('/served-zips', { previous: zips('21'), postalCodes: zips(ours) });
+    expect([reply.status, (await ok(agent.get('/served-zips'))).postalCodes]).toEqual([status, zips(served)]);
+  });
+});
+
 it('works Monday to Saturday until the office says otherwise', async () => {
   expect((await ok(homeowner.get('/company'))).workingWeekdays).toEqual([1, 2, 3, 4, 5, 6]);
   const details = { name: 'Greenway', timeZone: 'America/Denver' };
@@ -96,6 +121,13 @@ it('works Monday to Saturday until the office says otherwise', async () => {
     workingWeekdays: [1, 5],
   });
   expect((await agent.put('/company', { ...details, workingWeekdays: [] })).status).toBe(400);
+});
+
+it('changes only the company details that a PATCH names', async () => {
+  const before = await ok(agent.get('/company'));
+  expect(await ok(agent.patch('/company', {}))).toEqual(before);
+  expect(await ok(agent.patch('/company', { phone: null }))).toEqual({ ...before, phone: null });
+  expect((await agent.patch('/company', { name: null })).status).toBe(400);
 });
 
 it.each([

@@ -1,13 +1,19 @@
 import { addressInputSchema, mapTilesSchema } from '@lawn/domain/types/address';
 import { pageOf } from '@lawn/domain/types/fields';
-import { geocodedSchema, ownPricesSchema, yardInputSchema, yardSchema } from '@lawn/domain/types/yard';
+import {
+  geocodedSchema,
+  ownPricesChangeSchema,
+  ownPricesSchema,
+  yardInputSchema,
+  yardSchema,
+} from '@lawn/domain/types/yard';
 import type { Area } from '../../types/area.ts';
 import { found } from '../http/failures.ts';
 import { pageOfShortList, shortListQuery } from '../http/shortList.ts';
 import { idParams } from '../http/validation.ts';
 import { addYard } from './addYard.ts';
 import { geocode } from './geocode.ts';
-import { setOwnPrices } from './setOwnPrices.ts';
+import { changeOwnPrices, setOwnPrices } from './setOwnPrices.ts';
 import { sweepUnplacedYards } from './sweepUnplacedYards.ts';
 import { listYards } from './yardViews.ts';
 
@@ -54,6 +60,19 @@ export const yardsArea: Area = {
         },
       },
       ({ caller, params, body }) => setOwnPrices(deps, caller, params.id, body.ownPrices),
+    );
+    api.patch(
+      '/yards/:id/prices',
+      {
+        config: { access: ['agent'] },
+        schema: {
+          summary: "Change some of a yard's own prices",
+          params: idParams,
+          body: ownPricesChangeSchema,
+          response: { 200: yardSchema },
+        },
+      },
+      ({ caller, params, body }) => changeOwnPrices(deps, caller, params.id, body),
     );
     api.get(
       '/map-tiles',

@@ -118,6 +118,21 @@ describe('who may', () => {
     await ok(agent.put(path, { ownPrices: [mow] }));
     expect((await customer.book({ expectedTotalCents: 3248 })).subtotalCents).toBe(3000);
   });
+
+  it('keeps the own prices that a PATCH leaves out, and drops those that a PUT does', async () => {
+    const [customer, agent] = [await t.aCustomer(), await t.anAgent()];
+    const path = `/yards/${customer.yard.id}/prices`;
+    const [mow, edge] = [
+      { serviceCode: 'mow', priceCents: 2000 },
+      { serviceCode: 'edge', priceCents: 800 },
+    ];
+    await Promise.all(
+      [{ edge: 800 }, { mow: 2000 }, { blow: 400 }].map((body) => ok(agent.patch(path, body))),
+    );
+    expect((await ok(agent.patch(path, { blow: null }))).ownPrices).toEqual([mow, edge]);
+    expect((await agent.patch(path, { mow: 0 })).status).toBe(400);
+    expect((await ok(agent.put(path, { ownPrices: [edge] }))).ownPrices).toEqual([edge]);
+  });
 });
 
 it('takes the time zone of a pin that has moved', async () => {

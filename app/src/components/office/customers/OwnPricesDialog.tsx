@@ -6,7 +6,7 @@ import { useCommonText } from '../../../providers/language/translations/useCommo
 import { useCustomersText } from '../../../providers/language/translations/useCustomersText';
 import { useDomainText } from '../../../providers/language/translations/useDomainText';
 import { useFormats } from '../../../providers/language/useFormats';
-import { useSetOwnPrices } from '../../../providers/queries/useCustomers';
+import { useChangeOwnPrices } from '../../../providers/queries/useCustomers';
 import { usePrices } from '../../../providers/queries/usePrices';
 import { Dialog } from '../../ui/Dialog';
 import { Form } from '../../ui/form/Form';
@@ -14,21 +14,18 @@ import { FormMoney } from '../../ui/form/FormMoney';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { QueryView } from '../../ui/QueryView';
 import { Text } from '../../ui/Text';
+import { onlyEdited } from '../onlyEdited';
 import { typedPriceSchema } from '../prices/typedPriceSchema';
 
-const formSchema = z.partialRecord(serviceCodeSchema, typedPriceSchema).transform((centsByService) =>
-  serviceCodeSchema.options.flatMap((serviceCode) => {
-    const priceCents = centsByService[serviceCode];
-    return priceCents ? { serviceCode, priceCents } : [];
-  }),
-);
+/** An emptied field must reach the server as "the list price", not as "unchanged". */
+const formSchema = z.record(serviceCodeSchema, typedPriceSchema.default(null));
 
 export function OwnPricesDialog({ yard, onClose }: { yard: Yard; onClose: () => void }) {
   const t = useCustomersText();
   const common = useCommonText();
   const names = useDomainText();
   const formats = useFormats();
-  const setOwnPrices = useSetOwnPrices(yard.id);
+  const change = useChangeOwnPrices(yard.id);
   return (
     <Dialog title={t('ownPricesOf', { address: yard.line1 })} onClose={onClose}>
       <QueryView query={usePrices()}>
@@ -38,7 +35,7 @@ export function OwnPricesDialog({ yard, onClose }: { yard: Yard; onClose: () => 
             initialValues={Object.fromEntries(
               yard.ownPrices.map((line) => [line.serviceCode, line.priceCents]),
             )}
-            onSubmit={(lines) => setOwnPrices.mutateAsync(lines).then(onClose)}
+            onSubmit={(input, form) => change.mutateAsync(onlyEdited(input, form)).then(onClose)}
           >
             <Text tone="muted">{t('ownPricesHelp')}</Text>
             {menuFor({ sizeTier: yard.sizeTier, ownPrices: [] }, items).map(({ serviceCode, priceCents }) => (

@@ -3,7 +3,7 @@ import { companyInputSchema, usTimeZones } from '@lawn/domain/types/company';
 import { useCommonText } from '../../../providers/language/translations/useCommonText';
 import { usePriceSettingsText } from '../../../providers/language/translations/usePriceSettingsText';
 import { useCompany } from '../../../providers/queries/useCompany';
-import { useSetCompany } from '../../../providers/queries/useServiceArea';
+import { useChangeCompany } from '../../../providers/queries/useServiceArea';
 import { Dialog } from '../../ui/Dialog';
 import { Form } from '../../ui/form/Form';
 import { FormField } from '../../ui/form/FormField';
@@ -12,6 +12,7 @@ import { SubmitButton } from '../../ui/form/SubmitButton';
 import { QueryView } from '../../ui/QueryView';
 import { Select } from '../../ui/Select';
 import { WeekdayPicker } from '../../ui/WeekdayPicker';
+import { onlyEdited } from '../onlyEdited';
 
 type Props = {
   /** The defaults are not offered as if they were the owner's own. */
@@ -22,7 +23,7 @@ type Props = {
 export function CompanyDialog({ isFirstTime, onClose }: Props) {
   const t = usePriceSettingsText();
   const common = useCommonText();
-  const setCompany = useSetCompany();
+  const change = useChangeCompany();
   const zones = usTimeZones.map((zone) => ({ value: zone, label: t(`zone.${zone}`) }));
   const deviceZone = usTimeZones.find((zone) => zone === Intl.DateTimeFormat().resolvedOptions().timeZone);
   return (
@@ -37,7 +38,11 @@ export function CompanyDialog({ isFirstTime, onClose }: Props) {
                 : { ...company, phone: phone && formatPhone(phone) }
             }
             toInput={(values) => ({ ...values, phone: values.phone ?? null })}
-            onSubmit={(input) => setCompany.mutateAsync(input).then(onClose)}
+            onSubmit={(input, form) => {
+              // The device's zone was offered, so it is to be saved though nobody touched it.
+              const offered = isFirstTime && { timeZone: input.timeZone };
+              return change.mutateAsync({ ...offered, ...onlyEdited(input, form) }).then(onClose);
+            }}
           >
             <FormText startsFocused name="name" label={t('companyName')} autoComplete="organization" />
             <FormText name="phone" kind="phone" label={t('phone')} hint={t('phoneHint')} />

@@ -9,7 +9,7 @@ import { useToast } from '../../../providers/feedback/useToast';
 import { useDomainText } from '../../../providers/language/translations/useDomainText';
 import { usePriceSettingsText } from '../../../providers/language/translations/usePriceSettingsText';
 import { useNav } from '../../../providers/navigation/useNav';
-import { usePrices, useSetPrice } from '../../../providers/queries/usePrices';
+import { useChangePrice, usePrices } from '../../../providers/queries/usePrices';
 import { Card } from '../../ui/Card';
 import { Form } from '../../ui/form/Form';
 import { FormMoney } from '../../ui/form/FormMoney';
@@ -64,14 +64,14 @@ function PricesForm({ prices }: { prices: ServicePrice[] }) {
   const t = usePriceSettingsText();
   const nav = useNav();
   const toast = useToast();
-  const setPrice = useSetPrice();
+  const changePrice = useChangePrice();
   const [before] = useState(prices);
   return (
     <Form
       schema={priceGridSchema}
       initialValues={gridOf(before)}
       onSubmit={async (grid) => {
-        for (const price of changedPrices(before, grid)) await setPrice.mutateAsync(price);
+        for (const change of changedPrices(before, grid)) await changePrice.mutateAsync(change);
         toast(t('saved'));
         nav.back();
       }}

@@ -48,7 +48,10 @@ export function ServedZipsDialog({ onClose }: { onClose: () => void }) {
             schema={servedZipsSchema}
             initialValues={{ postalCodes: postalCodes.join(', ') }}
             toInput={(values) => zipsIn(values.postalCodes)}
-            onSubmit={(input) => setZips.mutateAsync(input).then(onClose)}
+            onSubmit={(input, form) => {
+              const previous = zipsIn(form.getState().initialValues?.postalCodes).postalCodes;
+              return setZips.mutateAsync({ ...input, previous }).then(onClose);
+            }}
           >
             <ZipsField />
             <SubmitButton label={common('save')} />

@@ -2,9 +2,9 @@ import {
   serviceCodeSchema,
   servicePriceSchema,
   sizeTierSchema,
+  type PriceChange,
   type ServiceCode,
   type ServicePrice,
-  type SetServicePrice,
   type SizeTier,
 } from '@lawn/domain/types/price';
 import { z } from 'zod';
@@ -33,15 +33,17 @@ export function gridOf(prices: ServicePrice[]) {
 }
 
 /** Only what was edited is sent, so the audit trail stays true and another agent's change is not undone. */
-export const changedPrices = (before: ServicePrice[], grid: PriceGrid): SetServicePrice[] =>
+export const changedPrices = (before: ServicePrice[], grid: PriceGrid): PriceChange[] =>
   serviceCodeSchema.options.flatMap((serviceCode) =>
     sizeTierSchema.options.flatMap((sizeTier) => {
       const old = findPrice(before, serviceCode, sizeTier);
-      const cell = grid[serviceCode]?.[sizeTier];
-      const active = Boolean(cell?.priceCents);
-      const priceCents = cell?.priceCents ?? old?.priceCents;
-      const minutes = cell?.minutes ?? old?.minutes;
-      const isSame = old?.active === active && old.priceCents === priceCents && old.minutes === minutes;
-      return priceCents === undefined || isSame ? [] : { serviceCode, sizeTier, priceCents, active, minutes };
+      const { priceCents, minutes } = grid[serviceCode]?.[sizeTier] ?? {};
+      if (!old && !priceCents) return [];
+      const edited = {
+        ...(priceCents && !(old?.active && old.priceCents === priceCents) && { priceCents, active: true }),
+        ...(!priceCents && old?.active && { active: false }),
+        ...(minutes && minutes !== old?.minutes && { minutes }),
+      };
+      return Object.keys(edited).length > 0 ? { serviceCode, sizeTier, ...edited } : [];
     }),
   );
