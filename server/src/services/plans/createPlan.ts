@@ -11,48 +11,53 @@ import { found } from '../http/failures.ts';
 import { pointIntentAt } from '../http/intents.ts';
 import { timeZoneOf } from '../orders/booking.ts';
 import { saveOrder } from '../orders/changeOrder.ts';
-import { beginBooking, placeOrder, resumePending } from '../orders/confirmOrder.ts';
-import type { Lease } from '../orders/moneyTurn.ts';
+import { beginBooking, placeOrder, resumePending, type Placed } from '../orders/confirmOrder.ts';
 import { answerForSale } from '../orders/payOrder.ts';
 import { settleMoney } from '../orders/settleMoney.ts';
-import { endPlans } from './endPlans.ts';
+import { recentVisits } from './lockPlan.ts';
 import { readPlan } from './planViews.ts';
-import { reviewPlan } from './reviewPlan.ts';
+import { active, reviewPlan } from './reviewPlan.ts';
 import { bookingTime, dateAfter } from './rhythm.ts';
+import { cancelVisits } from './visits.ts';
 
 const neverHadAVisit = sql`not exists (
   select from orders where orders.plan_id = plans.id and orders.status not in ('payment_failed', 'cancelled')
 )`;
 
-type Written = { planId: string; lease?: Lease };
+/** Trying again after a decline takes up the plan that never began, so that no ended one is left beside it. */
+async function startPlan(tx: Tx, deps: Deps, terms: Omit<typeof plans.$inferInsert, 'status'>) {
+  const [declined] = await tx
+    .select({ id: plans.id })
+    .from(plans)
+    .where(and(eq(plans.yardId, terms.yardId), eq(plans.pauseReason, 'card_declined'), neverHadAVisit));
+  const id = declined?.id ?? randomUUID();
+  const plan = { ...terms, ...active, proposedTotalCents: null };
+  await tx
+    .insert(plans)
+    .values({ id, ...plan })
+    .onConflictDoUpdate({ target: plans.id, set: plan });
+  if (declined) await cancelVisits(tx, deps, await recentVisits(tx, id), 'system');
+  return id;
+}
 
-async function writePlan(tx: Tx, deps: Deps, caller: Caller, input: CreatePlan): Promise<Written> {
+/** Gives the visit that this request booked or took up, which is also what its repeats answer for. */
+async function writePlan(tx: Tx, deps: Deps, caller: Caller, input: CreatePlan): Promise<Placed> {
   const { yardId, services, everyWeeks, paymentMethodId, serviceByDate } = input;
   const totalCents = input.expectedTotalCents;
   const now = deps.clock.now();
   const { madeId, facts } = await beginBooking(tx, deps, caller, input);
-  if (!facts) return { planId: madeId };
+  if (!facts) return { orderId: madeId };
   const resumed = await resumePending(tx, deps, facts, input);
+  if (resumed) await pointIntentAt(tx, caller, resumed.id);
   const nextDate = dateAfter(serviceByDate, input);
   const choices = { paymentMethodId, everyWeeks, nextDate, dueAt: bookingTime(nextDate, timeZoneOf(facts)) };
   if (resumed?.planId) {
     await tx.update(plans).set(choices).where(eq(plans.id, resumed.planId));
-    await pointIntentAt(tx, caller, resumed.planId);
-    return { planId: resumed.planId };
+    return { orderId: resumed.id };
   }
 
-  // Trying again with another card replaces the plan whose first visit was declined.
-  await endPlans(
-    tx,
-    deps,
-    and(eq(plans.yardId, yardId), eq(plans.pauseReason, 'card_declined'), neverHadAVisit),
-    'system',
-  );
-  const planId = caller.intent.id;
-  await tx.insert(plans).values({
-    id: planId,
+  const planId = await startPlan(tx, deps, {
     customerId: caller.customerId,
-    status: 'active',
     yardId,
     services,
     totalCents,
@@ -62,29 +67,18 @@ async function writePlan(tx: Tx, deps: Deps, caller: Caller, input: CreatePlan):
   await audit(tx, caller, now, { action: 'plan_created', details: { totalCents, everyWeeks } });
   if (resumed) {
     await saveOrder(tx, resumed, { planId, planDate: serviceByDate });
-    return { planId };
+    return { orderId: resumed.id };
   }
   const plan = { id: planId, source: 'recurring_first' } as const;
-  const { lease } = await placeOrder(tx, deps, facts, {
-    ...input,
-    id: randomUUID(),
-    byUserId: caller.userId,
-    plan,
-  });
-  return { planId, lease };
+  return placeOrder(tx, deps, facts, { ...input, id: caller.intent.id, byUserId: caller.userId, plan });
 }
 
 /** Makes a plan with its first visit, and fails as a confirm does where that visit's card cannot be held. */
 export async function createPlan(deps: Deps, caller: Caller, input: CreatePlan) {
   const { db } = deps;
-  const { planId, lease } = await db.transaction((tx) => writePlan(tx, deps, caller, input));
-  const [firstVisit] = await db
-    .select({ id: orders.id })
-    .from(orders)
-    .where(eq(orders.planId, planId))
-    .orderBy(orders.number)
-    .limit(1);
-  const orderId = found(firstVisit).id;
+  const { orderId, lease } = await db.transaction((tx) => writePlan(tx, deps, caller, input));
+  const [visit] = await db.select({ planId: orders.planId }).from(orders).where(eq(orders.id, orderId));
+  const planId = found(visit?.planId ?? undefined);
   await settleMoney(deps, orderId, 'payingCustomer', lease);
   await reviewPlan(deps, planId);
   const plan = await readPlan(deps, caller, planId);

@@ -1,4 +1,5 @@
 import { beforeAll, describe, expect, it } from 'vitest';
+import { sentTo } from '../../../test/sentTo.ts';
 import { ok, useTestServer } from '../../../test/useTestServer.ts';
 import { importPlan } from './importPlan.ts';
 
@@ -105,6 +106,7 @@ describe('a repeat plan', () => {
       await t.advanceHours(5 * 24);
       await t.standIn.setMode('approve');
       expect(await read()).toMatchObject({ status: 'paused', pauseReason: 'card_declined' });
+      expect((await sentTo(t, customer.email))[0].subject).toBe('Your plan is paused: card declined');
 
       const { id: paymentMethodId } = await ok(
         customer.post('/payment-methods', { nonce: 'fake-valid-mastercard-nonce' }),
@@ -137,8 +139,32 @@ describe('a repeat plan', () => {
     await t.standIn.setMode('approve');
     const plan = await ok(customer.post('/plans', customer.booking({ everyWeeks: 2 })));
 
-    expect((await ok(customer.get('/plans'))).items.filter(({ status }) => status !== 'ended')).toEqual([
-      plan,
+    expect((await ok(customer.get('/plans'))).items).toEqual([plan]);
+    await ended({ customer, path: `/plans/${plan.id}` });
+  });
+
+  it('tells of a declined first visit as of any booking, and takes the choices of the next try', async () => {
+    const customer = await t.aCustomer();
+    const ask = (key, choices) =>
+      customer.post('/plans', customer.booking(choices), { 'idempotency-key': key });
+    await t.standIn.setMode('decline');
+    await ask('first', { everyWeeks: 1 });
+    await t.standIn.setMode('approve');
+    expect((await sentTo(t, customer.email, 'email')).map(({ subject }) => subject)).toEqual([
+      'Card declined, choose another card',
+    ]);
+
+    const choices = { everyWeeks: 2, services: ['mow'], serviceByDate: t.day(5), expectedTotalCents: 3248 };
+    const plan = await ok(ask('second', choices));
+    expect(plan).toMatchObject({ status: 'active', pauseReason: null, services: ['mow'], totalCents: 3248 });
+    expect(datesOf(plan)).toEqual(days(5, 19, 33, 47));
+    expect(await ok(ask('second', choices))).toEqual(plan);
+    expect((await ask('first', { everyWeeks: 1 })).status).toBe(402);
+    await t.settle();
+    expect((await ok(customer.get('/plans'))).items).toEqual([plan]);
+    expect((await ok(customer.get('/orders'))).items).toMatchObject([
+      { status: 'scheduled' },
+      { status: 'cancelled' },
     ]);
     await ended({ customer, path: `/plans/${plan.id}` });
   });

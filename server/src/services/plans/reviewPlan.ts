@@ -11,8 +11,10 @@ import {
   totalIfOffered,
   type BookingFacts,
 } from '../orders/booking.ts';
+import { noticeJob } from '../orders/changeOrder.ts';
 import { placeOrder, type Placed } from '../orders/confirmOrder.ts';
 import { settleMoney } from '../orders/settleMoney.ts';
+import { readMoney } from '../payments/money.ts';
 import { lockPlan, recentVisits, savePlan } from './lockPlan.ts';
 import { bookingTime, crowdedVisits, dateAfter, nextVisitDate, type Visit } from './rhythm.ts';
 import { cancelVisits } from './visits.ts';
@@ -39,13 +41,12 @@ async function saveAndTell(tx: Tx, deps: Deps, plan: PlanRow, set: Partial<PlanR
 async function followCard(tx: Tx, deps: Deps, plan: PlanRow, visits: Visit[]) {
   const declined = visits.findLast((visit) => visit.status === 'payment_failed');
   if (declined && plan.status === 'active') {
-    return saveAndTell(
-      tx,
-      deps,
-      plan,
-      { ...paused('card_declined'), declinedOrderId: declined.id },
-      'planCardDeclined',
-    );
+    const pause = { ...paused('card_declined'), declinedOrderId: declined.id };
+    const [sale] = (await readMoney(tx, declined.id)).payments;
+    if (sale?.source === 'recurring') return saveAndTell(tx, deps, plan, pause, 'planCardDeclined');
+    // To its customer, a plan whose first visit was declined is a booking that did not go through.
+    await deps.jobs.enqueue(tx, noticeJob({ id: declined.id, customerId: plan.customerId }, 'paymentFailed'));
+    return savePlan(tx, plan, pause);
   }
   const retried = visits.find((visit) => visit.id === plan.declinedOrderId);
   if (!retried || retried.status === 'payment_failed' || retried.status === 'pending_payment') return plan;

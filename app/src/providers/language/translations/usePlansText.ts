@@ -36,8 +36,8 @@ export const usePlansText = defineText('plans', {
     es: 'No se reservan visitas ni se cobra nada hasta que reanudes.',
   },
   'pause.card_declined': {
-    en: "The card couldn't be used, so the plan is paused. Pick another, and it carries on.",
-    es: 'No se pudo usar la tarjeta y el plan está en pausa. Elige otra y continuará.',
+    en: "The card couldn't be used, so the next visit isn't booked. Pick another to go ahead.",
+    es: 'No se pudo usar la tarjeta y la próxima visita no está reservada. Elige otra para seguir.',
   },
   'pause.imported': {
     en: 'We brought this plan over for you. Nothing is booked or charged until you check it and pick a card.',
