@@ -49,10 +49,14 @@ test('the price form sends only what was edited, and an emptied price is no long
   const grid = gridOf(before);
   expect(changedPrices(before, grid)).toEqual([]);
 
+  grid.mow.small.minutes = 25;
   grid.mow.large.priceCents = null;
+  grid.edge.small.priceCents = 3000;
   grid.blow = { small: { priceCents: 800 }, large: { minutes: 9 } };
   expect(changedPrices(before, grid)).toEqual([
-    { ...mow, sizeTier: 'large', active: false },
+    { serviceCode: 'mow', sizeTier: 'small', minutes: 25 },
+    { serviceCode: 'mow', sizeTier: 'large', active: false },
+    { serviceCode: 'edge', sizeTier: 'small', priceCents: 3000, active: true },
     { serviceCode: 'blow', sizeTier: 'small', priceCents: 800, active: true },
   ]);
 });
