@@ -175,3 +175,34 @@ test('signing out asks first while a photo is unsent', async ({ page, api }) => 
   await agree(page, 'Sign out');
   await expect(button(page, 'Sign up')).toBeVisible();
 });
+
+test('a failed Complete is told of, but not over a job that did complete', async ({ page, api }) => {
+  const complete = async (handle) => {
+    await page.route('**/complete', handle, { times: 1 });
+    await button(page, 'Complete').click();
+    await agree(page, 'Complete job');
+  };
+  const startJob = async () => {
+    await openJob(page, api);
+    await startEarly(page);
+  };
+  const done = page.getByRole('heading', { name: 'Job done' });
+  const toast = page.getByRole('status').filter({ hasText: "couldn't reach" });
+
+  await startJob();
+  await complete((route) => route.abort());
+  await expect(toast).toBeVisible();
+  await complete((route) => route.fetch().then(() => route.abort()));
+  await done.waitFor();
+  await expect(toast).toBeHidden({ timeout: 1000 });
+
+  // The screen may also learn of it while the call still waits.
+  await startJob();
+  await complete(async (route) => {
+    await route.fetch();
+    await done.waitFor();
+    await route.abort();
+  });
+  await page.getByText('Offline', { exact: true }).waitFor();
+  expect(await toast.count()).toBe(0);
+});

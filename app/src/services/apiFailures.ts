@@ -30,9 +30,12 @@ export function refusal(status: number, body: Partial<FailureBody>): ApiFailure 
   return Object.assign(new Error(message), { kind: 'refused' as const, status, code, fields, body });
 }
 
-/** Words fit to show, whatever was thrown: a platform's own are in English and meant for programmers. */
-export const messageOf = (error: unknown) =>
-  isApiFailure(error) ? error.message : translators[currentLanguage()]('onDevice');
+/** Whatever was thrown, as a failure fit to show. A platform's own words are for programmers, so they go to the log. */
+export function failureOf(error: unknown): ApiFailure {
+  if (isApiFailure(error)) return error;
+  console.error(error);
+  return refusal(0, { error: { code: 'on_device', message: translators[currentLanguage()]('onDevice') } });
+}
 
 /** The server's name for a refusal, and undefined for any other error. */
 export const codeOf = (error: unknown) =>

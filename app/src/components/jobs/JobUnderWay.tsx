@@ -4,7 +4,6 @@ import type { Job, OrderDetail } from '@lawn/domain/types/order';
 import { completeOrderSchema } from '@lawn/domain/types/orderRequests';
 import { useState } from 'react';
 import { useConfirm } from '../../providers/feedback/useConfirm';
-import { useToast } from '../../providers/feedback/useToast';
 import { useJobsText } from '../../providers/language/translations/useJobsText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useLanguage } from '../../providers/language/useLanguage';
@@ -28,10 +27,9 @@ export function JobUnderWay({ job, detail }: Props) {
   const t = useJobsText();
   const formats = useFormats();
   const confirm = useConfirm();
-  const toast = useToast();
   const { language } = useLanguage();
-  const complete = useOrderAction(job.id, 'complete');
   const { draft, change, discard } = useFinishDraft(job.id, job.rescheduleCount);
+  const complete = useOrderAction(job.id, 'complete', { onSuccess: discard });
   const [wasTried, setWasTried] = useState(false);
 
   const undone = job.services.filter((code) => draft.reasons[code] !== undefined);
@@ -61,8 +59,7 @@ export function JobUnderWay({ job, detail }: Props) {
       confirmLabel: t('completeJob'),
       cancelLabel: t('notNow'),
     };
-    if (!(await confirm(question))) return;
-    await complete.mutateAsync(checked.value).then(discard, (error: Error) => toast(error.message, 'danger'));
+    if (await confirm(question)) complete.mutate(checked.value);
   }
 
   const hasBadReason = Object.keys(errors).some((field) => field.startsWith('undone'));

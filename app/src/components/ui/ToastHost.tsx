@@ -10,7 +10,11 @@ const readingMs = ({ message, tone }: Toast) => (tone === 'danger' ? 4000 : 2500
 export function ToastHost({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast>();
   const [layers, setLayers] = useState<Layer[]>([]);
-  const show = useCallback((message: string, tone?: Tone) => setToast({ message, tone }), []);
+  const show = useCallback((message: string, tone?: Tone) => {
+    const shown = { message, tone };
+    setToast(shown);
+    return () => setToast((current) => (current === shown ? undefined : current));
+  }, []);
   const add = useCallback((layer: Layer) => {
     setLayers((others) => [layer, ...others]);
     return () => setLayers((all) => all.filter((other) => other !== layer));

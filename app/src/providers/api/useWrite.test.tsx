@@ -62,6 +62,29 @@ test("the server's complaint about a field shows once, and goes when the field i
   expect(screen.queryByText('Use at most 80 characters')).toBeNull();
 });
 
+test.each(['write', 'form'])(
+  "a platform's own error in a %s is shown in words fit to read",
+  async (place) => {
+    const reported = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const fail = () => Promise.reject(new Error('ENOSPC'));
+    function Failing() {
+      const write = useWrite(() => ({ path: '/demo/clock', body: { advanceHours: 0 } }), {
+        onSuccess: fail,
+        quiet: true,
+      });
+      return (
+        <Form schema={z.object({})} onSubmit={place === 'form' ? fail : () => write.mutate()}>
+          <SubmitButton label="Send" />
+          <Text>{write.error?.message}</Text>
+        </Form>
+      );
+    }
+    await send(await renderPart(<Failing />, { role: 'homeowner' }));
+    expect(await screen.findByText("That didn't work on this device. Please try again.")).toBeOnTheScreen();
+    expect(reported).toHaveBeenCalledWith(new Error('ENOSPC'));
+  },
+);
+
 test('money is read as people type it, and a third decimal is refused with the reason', async () => {
   const onSubmit = jest.fn();
   const user = await renderPart(

@@ -1,12 +1,12 @@
-import { useMutation, useQueryClient, type MutateOptions } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useQueryClient, type MutateOptions } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { api, isUpload, type ApiRequest } from '../../services/api';
-import { messageOf } from '../../services/apiFailures';
 import { randomId } from '../../services/randomId';
 import { isApiFailure, type ApiFailure } from '../../types/apiFailure';
 import { useToast } from '../feedback/useToast';
 import { useActingFor } from '../session/useActingFor';
 import { queryKeyOf } from './useQueryBasics';
+import { useTask } from './useTask';
 
 type WriteOptions<Input, Reply> = {
   /** The path that would answer with this reply, so that its screen needs no second call. */
@@ -41,6 +41,26 @@ function useSendOnce() {
   };
 }
 
+/** A write whose reply was lost may have worked. Its control then goes, and the toast that said otherwise goes with it. */
+function useFailureToast() {
+  const toast = useToast();
+  const control = useRef<{ isGone?: boolean; withdraw?: () => void }>({});
+  useEffect(() => {
+    const { current } = control;
+    current.isGone = false;
+    return () => {
+      current.isGone = true;
+      current.withdraw?.();
+    };
+  }, []);
+  return (failure: ApiFailure, hasRecordChanged: boolean) => {
+    if (!mayHaveWorked(failure)) toast(failure.message, 'danger');
+    // A control also goes when its screen is left, and that user must still hear of the failure.
+    else if (!(control.current.isGone && hasRecordChanged))
+      control.current.withdraw = toast(failure.message, 'danger');
+  };
+}
+
 /** A change on the server: a POST unless `toRequest` says otherwise. Whatever is in view is fetched again after it. */
 export function useWrite<Input = void, Reply = unknown>(
   toRequest: (input: Input) => ApiRequest,
@@ -48,11 +68,11 @@ export function useWrite<Input = void, Reply = unknown>(
 ) {
   const client = useQueryClient();
   const customerId = useActingFor();
-  const toast = useToast();
+  const toastFailure = useFailureToast();
   const sendOnce = useSendOnce();
 
-  const mutation = useMutation<Reply, ApiFailure, Input>({
-    mutationFn(input) {
+  const mutation = useTask<Input, Reply>({
+    async run(input) {
       const { method = 'POST', body = method === 'DELETE' ? undefined : {}, ...rest } = toRequest(input);
       return sendOnce<Reply>({ customerId, method, body, ...rest });
     },
@@ -73,10 +93,13 @@ export function useWrite<Input = void, Reply = unknown>(
     onError: () => void client.invalidateQueries(),
   });
 
-  const mutate = (input: Input, options?: MutateOptions<Reply, ApiFailure, Input>) =>
-    void mutation.mutateAsync(input, options).catch((error) => {
-      if (!quiet && !options?.onError) toast(messageOf(error), 'danger');
+  const stored = () => typeof store === 'string' && client.getQueryData(queryKeyOf(store, customerId));
+  const mutate = (input: Input, options?: MutateOptions<Reply, ApiFailure, Input>) => {
+    const before = stored();
+    mutation.mutateAsync(input, options).catch((failure: ApiFailure) => {
+      if (!quiet && !options?.onError) toastFailure(failure, stored() !== before);
     });
+  };
 
   return { ...mutation, mutate };
 }

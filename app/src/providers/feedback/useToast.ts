@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import type { Tone } from '../theme/tokens';
 
-export const ToastContext = createContext<(message: string, tone?: Tone) => void>(() => {});
+/** Shows a toast, and returns what withdraws it early. */
+export const ToastContext = createContext<(message: string, tone?: Tone) => () => void>(() => () => {});
 
 export const useToast = () => use(ToastContext);

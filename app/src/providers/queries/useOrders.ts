@@ -30,7 +30,7 @@ export const useOrder = (id: string | null | undefined) =>
 export const useOrderAction = <Action extends keyof Bodies>(
   id: string,
   action: Action,
-  options?: { quiet?: boolean },
+  options?: { quiet?: boolean; onSuccess?: () => unknown },
 ) =>
   useWrite<Bodies[Action], OrderDetail>((body) => ({ path: `/orders/${id}/${action}`, body }), {
     store: `/orders/${id}`,

@@ -1,8 +1,7 @@
 import type { Report, ReportName, ReportQuery } from '@lawn/domain/types/reports';
-import { useMutation } from '@tanstack/react-query';
-import { messageOf } from '../../services/apiFailures';
 import { saveDownload } from '../../services/files';
 import { useApiQuery } from '../api/useApiQuery';
+import { useTask } from '../api/useTask';
 import { useToast } from '../feedback/useToast';
 
 export const useReport = (range: ReportQuery) =>
@@ -10,13 +9,13 @@ export const useReport = (range: ReportQuery) =>
 
 export function useReportDownload(name: ReportName, { from, to }: Pick<Report, 'from' | 'to'>) {
   const toast = useToast();
-  return useMutation({
-    mutationFn: () =>
+  return useTask({
+    run: () =>
       saveDownload({
         path: `/reports/${name}/csv`,
         query: { from, to },
         fileName: `${name}-${from}-${to}.csv`,
       }),
-    onError: (error) => toast(messageOf(error), 'danger'),
+    onError: (error) => toast(error.message, 'danger'),
   });
 }

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Form as FinalForm } from 'react-final-form';
 import type { z } from 'zod';
 import { useLanguage } from '../../../providers/language/useLanguage';
-import { isApiFailure } from '../../../types/apiFailure';
+import { failureOf } from '../../../services/apiFailures';
 import { nestedErrors } from './formErrors';
 import { InputOrder, InputOrderContext } from './InputOrder';
 import { LeaveGuard } from './LeaveGuard';
@@ -16,7 +16,7 @@ type Props<Clean> = {
   schema: z.ZodType<Clean>;
   /** Read once: a refresh from the server must not overwrite what is being typed. */
   initialValues?: FormValues;
-  /** Gets what the schema made of the values. An ApiFailure that it throws is shown on the form. */
+  /** Gets what the schema made of the values. Whatever it throws is shown on the form. */
   onSubmit: (clean: Clean, form: FormApi<FormValues>) => unknown;
   /** Turns the fields' values into the schema's input, where their shapes differ. */
   toInput?: (values: FormValues) => unknown;
@@ -49,8 +49,8 @@ export function Form<Clean>({
     try {
       await onSubmit(checked.value, form);
       return undefined;
-    } catch (error) {
-      if (!isApiFailure(error)) throw error;
+    } catch (thrown) {
+      const error = failureOf(thrown);
       const fields = error.kind === 'refused' ? error.fields : {};
       return Object.keys(fields).length > 0 ? nestedErrors(fields) : { [FORM_ERROR]: error.message };
     }
