@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-
 import { useMemo } from 'react';
+import { tabBackBehavior } from '../../providers/navigation/toTab';
 import { ScreensContext, tabsRoute } from '../../providers/navigation/useNav';
 import { useSession } from '../../providers/session/useSession';
 import { useColors } from '../../providers/theme/useColors';
@@ -23,7 +23,7 @@ function navigatorFor(screens: ScreenEntry[]) {
   const Tabs = () => (
     <Tab.Navigator
       tabBar={noTabBar}
-      backBehavior="history"
+      backBehavior={tabBackBehavior}
       UNSTABLE_router={withDetailHistory}
       screenOptions={{ headerShown: false }}
     >

@@ -24,13 +24,13 @@ export function withDetailHistory<Action extends NavigationAction>(
       if (next?.stale !== false || next.index !== state.index) return next;
       if (action.type === 'GO_BACK')
         return tabs.getStateForAction(next, CommonActions.setParams(noDetail) as Action, options);
-      // Going from one detail to another by the tab's name would drop the list's step.
-      if (showsDetail(next) === showsDetail(state)) return { ...next, history: state.history };
 
-      // The tab stands twice in the history: once for its list, and once for the detail.
-      const { history } = next;
-      if (showsDetail(next)) return { ...next, history: [...history, ...history.slice(-1)] };
-      return history.at(-2)?.key === history.at(-1)?.key ? { ...next, history: history.slice(0, -1) } : next;
+      // With a detail open, the tab stands twice in the history: once for its list, and once for the detail.
+      const { history } = state;
+      const opens = showsDetail(next) && !showsDetail(state);
+      const closes = !showsDetail(next) && showsDetail(state) && history.at(-2)?.key === history.at(-1)?.key;
+      const earlier = opens ? history : history.slice(0, closes ? -2 : -1);
+      return { ...next, history: [...earlier, ...next.history.slice(-1)] };
     },
   };
 }

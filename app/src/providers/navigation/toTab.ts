@@ -5,8 +5,12 @@ import {
   type ParamListBase,
   type TabNavigationState,
 } from '@react-navigation/native';
+import { Platform } from 'react-native';
 
-const tabRouter = TabRouter({ backBehavior: 'history' });
+/** A browser's Back retraces every step. Android's visits each tab once. */
+export const tabBackBehavior = Platform.OS === 'web' ? 'fullHistory' : 'history';
+
+const tabRouter = TabRouter({ backBehavior: tabBackBehavior });
 
 /**
  * Closes the stack's screens and shows a tab, perhaps with one new screen over it. It is a single action, so that a
