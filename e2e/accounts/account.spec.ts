@@ -31,7 +31,9 @@ test('details, notifications, a forgotten password and the language are changed 
   await signIn(pat, '/account');
   await page.getByRole('button', { name: pat.user.name }).click();
   await page.getByLabel('Phone').fill('512.555.0123');
+  await api.call(pat, 'PATCH', '/me', { name: 'Pat Corrected' });
   await button(page, 'Save').click();
+  await expect(page.getByRole('button', { name: 'Pat Corrected' })).toBeVisible();
   await expect(page.getByRole('button', { name: '(512) 555-0123' })).toBeVisible();
   await page.getByRole('switch', { name: 'Notifications' }).click();
 

@@ -108,3 +108,19 @@ test('an agent starts an imported plan for a customer on the phone, once there i
   await expect(shown(page, 'Active')).toBeVisible();
   await expect(button(page, /^By .*Scheduled/)).toBeVisible();
 });
+
+test('changing a plan keeps what the office changed meanwhile', async ({ page, api, signIn }) => {
+  const owner = await api.aHomeowner();
+  const { id } = await api.aPlan(owner);
+  const card = await api.post(owner, '/payment-methods', { nonce: 'fake-valid-mastercard-nonce' });
+  await signIn(owner, `/plans/${id}/change`);
+  await service(page, 'Edging').click();
+  await api.call(owner, 'PATCH', `/plans/${id}`, { everyWeeks: 2, paymentMethodId: card.id });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('status')).toContainText('Plan saved');
+  expect(await planOf(api, owner)).toMatchObject({
+    services: ['mow', 'edge'],
+    everyWeeks: 2,
+    paymentMethodId: card.id,
+  });
+});

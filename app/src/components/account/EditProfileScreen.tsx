@@ -7,6 +7,7 @@ import { useUpdateMe } from '../../providers/queries/useAccount';
 import { useUser } from '../../providers/session/useUser';
 import { Form } from '../ui/form/Form';
 import { FormText } from '../ui/form/FormText';
+import { onlyEdited } from '../ui/form/onlyEdited';
 import { SubmitButton } from '../ui/form/SubmitButton';
 import { Screen } from '../ui/Screen';
 import { Stack } from '../ui/Stack';
@@ -21,7 +22,11 @@ export function EditProfileScreen() {
   const { name, phone, role } = useUser();
   const save = useSaveAndReturn(useUpdateMe().mutateAsync, t('saved'));
   return (
-    <Form schema={profileSchema} initialValues={{ name, phone: phone && formatPhone(phone) }} onSubmit={save}>
+    <Form
+      schema={profileSchema}
+      initialValues={{ name, phone: phone && formatPhone(phone) }}
+      onSubmit={(profile, form) => save(onlyEdited(profile, form))}
+    >
       <Screen title={t('profileTitle')} footer={<SubmitButton label={common('save')} />}>
         <Stack gap="lg">
           <FormText name="name" kind="name" label={authText('name')} />

@@ -38,8 +38,11 @@ function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: 
   const common = useCommonText();
   const nav = useNav();
   const toast = useToast();
-  const [services, setServices] = useState(plan.services);
-  const [everyWeeks, setEveryWeeks] = useState(plan.everyWeeks);
+  // What is left untouched follows the plan and is not sent, so that someone else's change to it stands.
+  const [chosenServices, setChosenServices] = useState<Plan['services']>();
+  const [chosenRhythm, setEveryWeeks] = useState<EveryWeeks>();
+  const services = chosenServices ?? plan.services;
+  const everyWeeks = chosenRhythm ?? plan.everyWeeks;
   const [failure, setFailure] = useState<ApiFailure>();
   const cardChoice = useCardChoice(yard.timeZone, plan.paymentMethodId);
   const { card } = cardChoice;
@@ -50,10 +53,11 @@ function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: 
   // A pause that the customer asked for outlasts a change. Saving ends any other.
   const startsIt = plan.pauseReason !== null && plan.pauseReason !== 'requested';
 
+  const offered = priced.lines.map((line) => line.serviceCode);
   const choices = {
-    services: priced.lines.map((line) => line.serviceCode),
-    everyWeeks,
-    paymentMethodId: card?.id,
+    services: offered.join() === plan.services.join() ? undefined : offered,
+    everyWeeks: chosenRhythm,
+    paymentMethodId: startsIt || card?.id !== plan.paymentMethodId ? card?.id : undefined,
   };
   const isOtherCard = cardChoice.isChosen && card?.id !== plan.paymentMethodId;
   const isChanged =
@@ -104,7 +108,11 @@ function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: 
       }
     >
       <ServiceSection>
-        <ServicePicker menu={menu} value={services} onChange={setServices} />
+        <ServicePicker
+          menu={menu}
+          value={services}
+          onChange={(change) => setChosenServices((chosen) => change(chosen ?? plan.services))}
+        />
       </ServiceSection>
       <Section title={bookingText('howOften')}>
         <Segmented
