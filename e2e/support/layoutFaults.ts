@@ -56,12 +56,21 @@ function findFaults({ allowsBrokenWords }: { allowsBrokenWords: boolean }) {
       faults.add(`unreachable control ${quote(control.ariaLabel ?? control.textContent)}`);
   }
 
+  function checkPlaceholder(input: HTMLInputElement) {
+    const pen = document.createElement('canvas').getContext('2d')!;
+    pen.font = getComputedStyle(input).font;
+    if (pen.measureText(input.placeholder).width > input.clientWidth + slackPx)
+      faults.add(`clipped placeholder ${quote(input.placeholder)}`);
+  }
+
   const texts = document.createTreeWalker(scope, NodeFilter.SHOW_TEXT);
   while (texts.nextNode()) {
     const parent = texts.currentNode.parentElement;
     if (parent && isShown(parent) && !parent.matches('textarea'))
       checkText(texts.currentNode as Text, parent);
   }
+
+  [...scope.querySelectorAll('input')].filter(isShown).forEach(checkPlaceholder);
 
   const elements = [document.documentElement, ...scope.querySelectorAll('*')].filter(isShown);
   for (const element of elements) {
