@@ -9,6 +9,7 @@ import { useLayout } from '../../providers/theme/useLayout';
 import type { ScreenEntry } from '../../types/screens';
 import { Icon } from '../ui/Icon';
 import { Logo } from '../ui/Logo';
+import { ringOnForest } from '../ui/ringOnForest';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import type { TabsProps } from './TabBar';
@@ -82,6 +83,7 @@ const useStyles = makeStyles((colors) => ({
     marginBottom: space.md,
   },
   item: {
+    ...ringOnForest(colors),
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

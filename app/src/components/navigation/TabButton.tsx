@@ -37,7 +37,15 @@ export function TabButton({ icon, label, count = 0, selected, onPress }: Props) 
 
 const useStyles = makeStyles((colors) => ({
   // Reversed, so that the label is read before the count.
-  tab: { flex: 1, flexDirection: 'column-reverse', alignItems: 'center', gap: 2, paddingVertical: 6 },
+  tab: {
+    flex: 1,
+    flexDirection: 'column-reverse',
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 6,
+    // The window's edge would cut a focus ring outside it.
+    outlineOffset: -2,
+  },
   pill: { paddingHorizontal: space.lg + 2, paddingVertical: space.xs, borderRadius: radius.pill },
   chosen: { backgroundColor: colors.primaryTint },
   shared: {
