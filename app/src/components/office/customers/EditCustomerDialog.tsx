@@ -5,8 +5,8 @@ import { useCustomersText } from '../../../providers/language/translations/useCu
 import { useChangeCustomer } from '../../../providers/queries/useCustomers';
 import { Dialog } from '../../ui/Dialog';
 import { Form, type FormValues } from '../../ui/form/Form';
+import { onlyEdited } from '../../ui/form/onlyEdited';
 import { SubmitButton } from '../../ui/form/SubmitButton';
-import { onlyEdited } from '../onlyEdited';
 import { CustomerFields } from './CustomerFields';
 
 /** An emptied field must reach the server as "none", not as "unchanged". */

@@ -11,10 +11,10 @@ import { usePrices } from '../../../providers/queries/usePrices';
 import { Dialog } from '../../ui/Dialog';
 import { Form } from '../../ui/form/Form';
 import { FormMoney } from '../../ui/form/FormMoney';
+import { onlyEdited } from '../../ui/form/onlyEdited';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { QueryView } from '../../ui/QueryView';
 import { Text } from '../../ui/Text';
-import { onlyEdited } from '../onlyEdited';
 import { typedPriceSchema } from '../prices/typedPriceSchema';
 
 /** An emptied field must reach the server as "the list price", not as "unchanged". */

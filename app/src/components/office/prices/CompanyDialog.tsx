@@ -8,11 +8,11 @@ import { Dialog } from '../../ui/Dialog';
 import { Form } from '../../ui/form/Form';
 import { FormField } from '../../ui/form/FormField';
 import { FormText } from '../../ui/form/FormText';
+import { onlyEdited } from '../../ui/form/onlyEdited';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { QueryView } from '../../ui/QueryView';
 import { Select } from '../../ui/Select';
 import { WeekdayPicker } from '../../ui/WeekdayPicker';
-import { onlyEdited } from '../onlyEdited';
 
 type Props = {
   /** The defaults are not offered as if they were the owner's own. */

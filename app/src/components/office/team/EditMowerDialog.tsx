@@ -8,9 +8,9 @@ import { Form, type FormValues } from '../../ui/form/Form';
 import { FormField } from '../../ui/form/FormField';
 import { FormNumber } from '../../ui/form/FormNumber';
 import { FormText } from '../../ui/form/FormText';
+import { onlyEdited } from '../../ui/form/onlyEdited';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { WeekdayPicker } from '../../ui/WeekdayPicker';
-import { onlyEdited } from '../onlyEdited';
 
 // Text that its field refused must not become a number by being multiplied.
 const scaled = (value: unknown, factor: number) =>
