@@ -1,5 +1,5 @@
 // A browser shows no transition, gesture or header, so React Navigation's routers run here without the views that
-// draw those. They cost a sixth of a screen's opening, and every later change would pass through them.
+// draw those. They would slow each screen's opening, and every later change would pass through them.
 import {
   createNavigatorFactory,
   StackRouter,
