@@ -6,14 +6,14 @@ import {
   type ImportResult,
   type ImportRow,
 } from '@lawn/domain/types/customerImport';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../../services/api';
-import type { ApiFailure } from '../../types/apiFailure';
+import { useTask } from '../api/useTask';
 
 export const usePreviewImport = () =>
-  useMutation<ImportPreview, ApiFailure, { name: string; content: Blob; encoding?: ImportEncoding }>({
-    mutationFn: ({ content, encoding }) =>
+  useTask<{ name: string; content: Blob; encoding?: ImportEncoding }, ImportPreview>({
+    run: ({ content, encoding }) =>
       api({ path: '/office/import/preview', query: { encoding }, body: content, contentType: 'text/csv' }),
   });
 
@@ -26,8 +26,9 @@ export function useRunImport(rows: ImportRow[]) {
     remarks: [],
   });
 
-  const run = useMutation<void, ApiFailure, { invite: boolean }>({
-    async mutationFn({ invite }) {
+  const refresh = async () => void client.invalidateQueries();
+  const run = useTask<{ invite: boolean }, void>({
+    async run({ invite }) {
       for (let first = progress.savedRows; first < rows.length; first += importBatchRows) {
         const batch = rows.slice(first, first + importBatchRows);
         const saved = await api<ImportResult>({ path: '/office/import', body: { rows: batch, invite } });
@@ -38,7 +39,8 @@ export function useRunImport(rows: ImportRow[]) {
         }));
       }
     },
-    onSettled: () => void client.invalidateQueries(),
+    onSuccess: refresh,
+    onError: refresh,
   });
 
   return { run, progress };
