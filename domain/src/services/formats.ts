@@ -37,6 +37,7 @@ const dayStyles = {
   weekdayLetter: dates({ weekday: 'narrow' }),
 };
 export type DayStyle = keyof typeof dayStyles;
+export const dayStyleNames = Object.keys(dayStyles) as DayStyle[];
 
 const instants = dates({
   weekday: 'short',

@@ -1,6 +1,6 @@
 import type { PaymentMethod } from '@lawn/domain/types/payment';
 import { useEffect, useRef, useState } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { useCardsText } from '../../providers/language/translations/useCardsText';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { useLanguage } from '../../providers/language/useLanguage';
@@ -9,6 +9,7 @@ import { useLayout } from '../../providers/theme/useLayout';
 import { cardPageUrl, readCardPageMessage, retryMessage } from '../../services/cardPage';
 import type { CardPageHandle } from '../../types/cardPage';
 import { Banner } from '../ui/Banner';
+import { Box } from '../ui/base/Box';
 import { Skeleton } from '../ui/Skeleton';
 import { CardPage } from './CardPage';
 
@@ -43,7 +44,7 @@ export function CardForm({ onAdded, onReload }: Props) {
   };
 
   return (
-    <View>
+    <Box>
       {height === 0 &&
         (isOverdue ? (
           <Banner
@@ -62,6 +63,6 @@ export function CardForm({ onAdded, onReload }: Props) {
         onMessage={onMessage}
       />
       {adding.error && <Banner tone="danger" message={adding.error.message} />}
-    </View>
+    </Box>
   );
 }

@@ -11,7 +11,7 @@ import { Icon, type IconSource } from '../ui/Icon';
 import { Note } from '../ui/Note';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { Touchable } from '../ui/base/Touchable';
 import { useFocusReturn } from '../ui/useFocusReturn';
 
 type Props = Pick<ButtonProps, 'label' | 'onPress' | 'busy' | 'disabled' | 'writes'> & { icon: IconSource };

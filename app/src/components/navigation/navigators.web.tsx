@@ -7,29 +7,30 @@ import {
   useNavigationBuilder,
 } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { Box } from '../ui/base/Box';
 import { lyingBehind } from '../ui/lyingBehind';
 
 type Props = { children: ReactNode };
 
 function Scene({ isInFront, children }: Props & { isInFront: boolean }) {
   return (
-    <View aria-hidden={!isInFront} style={[styles.scene, !isInFront && styles.behind]}>
+    <Box aria-hidden={!isInFront} style={[styles.scene, !isInFront && styles.behind]}>
       {children}
-    </View>
+    </Box>
   );
 }
 
 function StackNavigator(props: Props) {
   const { state, descriptors, render } = useNavigationBuilder(StackRouter, props);
   return render(
-    <View style={styles.stack}>
+    <Box style={styles.stack}>
       {state.routes.map(({ key }, index) => (
         <Scene key={key} isInFront={index === state.index}>
           {descriptors[key]?.render()}
         </Scene>
       ))}
-    </View>,
+    </Box>,
   );
 }
 

@@ -6,7 +6,7 @@ import { renderApp, renderPart } from '../../../test/renderApp';
 import { addTranslations } from '../../services/i18n';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
-import { isStrayTap } from '../ui/isStrayTap';
+import { isStrayTap } from '../ui/base/isStrayTap';
 import { scrollToReveal } from '../ui/scrollToReveal';
 
 const button = (name) => screen.findByRole('button', { name });

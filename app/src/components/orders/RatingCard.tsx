@@ -21,7 +21,7 @@ import { SubmitButton } from '../ui/form/SubmitButton';
 import { Note } from '../ui/Note';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { Touchable } from '../ui/base/Touchable';
 
 function Stars({ value, onChange }: { value: number; onChange: (stars: number) => void }) {
   const t = useOrdersText();

@@ -1,14 +1,15 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, type ScrollViewInstance } from 'react-native';
+import { Keyboard, View, type ScrollViewInstance } from 'react-native';
 import type { LiveTicket } from '../../providers/chat/useLiveTicket';
 import { useSupportText } from '../../providers/language/translations/useSupportText';
 import { useUser } from '../../providers/session/useUser';
 import { EmptyState } from '../ui/EmptyState';
+import { gaps } from '../ui/gaps';
 import { Note } from '../ui/Note';
 import { QueryView } from '../ui/QueryView';
 import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
-import { Stack } from '../ui/Stack';
+
 import { Text } from '../ui/Text';
 import { Thread } from './Thread';
 import { TicketStatusChip } from './TicketStatusChip';
@@ -56,9 +57,9 @@ export function Conversation({ live, footer, title: knownTitle, opening, childre
       onContentSizeChange={showNewest}
       footer={
         (ticket ?? opening) ? (
-          <Stack gap="sm" onLayout={showNewest}>
+          <View style={gaps.sm} onLayout={showNewest}>
             {footer}
-          </Stack>
+          </View>
         ) : undefined
       }
     >

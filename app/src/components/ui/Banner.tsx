@@ -3,9 +3,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space, type Tone } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
+import { Box } from './base/Box';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
@@ -26,9 +27,9 @@ export function Banner({ tone = 'info', title, message, icon = icons[tone], acti
   const tints = useTints();
   const { isLargeText } = useLayout();
   return (
-    <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.banner, tints[tone]]}>
+    <Box role={tone === 'danger' ? 'alert' : undefined} style={[styles.banner, tints[tone]]}>
       {!isLargeText && <Icon icon={icon} tone={tone} size={22} />}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         {title ? (
           <Text variant="strong" tone={tone}>
             {title}
@@ -37,12 +38,12 @@ export function Banner({ tone = 'info', title, message, icon = icons[tone], acti
         {message ? <Text tone={tone}>{message}</Text> : null}
         {children}
         {action && (
-          <View style={styles.action}>
+          <Box style={styles.action}>
             <Button variant="secondary" size="small" {...action} />
-          </View>
+          </Box>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

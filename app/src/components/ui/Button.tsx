@@ -1,15 +1,16 @@
 import { createContext, use } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useIsOnline } from '../../providers/connectivity/useIsOnline';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space, touchTarget } from '../../providers/theme/tokens';
 import { useColors } from '../../providers/theme/useColors';
 import { useLayout } from '../../providers/theme/useLayout';
+import { Box } from './base/Box';
 import { Icon, type IconSource } from './Icon';
 import { Note } from './Note';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable } from './base/Touchable';
 import { useFocusReturn } from './useFocusReturn';
 
 export type ButtonProps = {
@@ -56,7 +57,7 @@ export function Button({
   useFocusReturn(busy === true);
   const note = needsConnection ? t('needsConnection') : hint;
   return (
-    <View style={[styles.frame, use(InButtonRowContext) && styles.sharing]}>
+    <Box style={[styles.frame, use(InButtonRowContext) && styles.sharing]}>
       <Touchable
         isOnce
         disabled={isOff || busy}
@@ -78,7 +79,7 @@ export function Button({
         </Text>
       </Touchable>
       <Note align="center">{note}</Note>
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,12 @@
-import { View, type ViewProps } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space, type Tone } from '../../providers/theme/tokens';
+import type { BoxProps } from './base/baseProps';
+import { Box } from './base/Box';
 import { gaps, type Gap } from './gaps';
-import { Touchable } from './Touchable';
+import { Touchable } from './base/Touchable';
 import { useTints } from './useTints';
 
-type Props = ViewProps & {
+type Props = BoxProps & {
   onPress?: () => void;
   disabled?: boolean;
   selected?: boolean;
@@ -26,9 +27,9 @@ export function Card({ onPress, disabled, selected, tone, gap = 'sm', flush, sty
     style,
   ];
   return onPress ? (
-    <Touchable onPress={onPress} disabled={disabled} style={look} {...(props as object)} />
+    <Touchable onPress={onPress} disabled={disabled} style={look} {...props} />
   ) : (
-    <View style={look} {...props} />
+    <Box style={look} {...props} />
   );
 }
 

@@ -1,14 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import { memo, use, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space, touchTarget } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
+import { Box } from './base/Box';
 import { Icon } from './Icon';
 import { InListGroupContext } from './ListGroup';
 import { Note } from './Note';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable } from './base/Touchable';
 
 export type ChoiceProps = {
   label: string;
@@ -26,21 +26,21 @@ function Mark({ role, checked }: Pick<Props, 'role' | 'checked'>) {
   const styles = useStyles();
   if (role === 'switch')
     return (
-      <View style={[styles.track, checked && styles.trackOn]}>
-        <View style={[styles.thumb, checked && styles.thumbOn]} />
-      </View>
+      <Box style={[styles.track, checked && styles.trackOn]}>
+        <Box style={[styles.thumb, checked && styles.thumbOn]} />
+      </Box>
     );
   return (
-    <View style={[styles.mark, role === 'radio' && styles.round, checked && styles.markOn]}>
+    <Box style={[styles.mark, role === 'radio' && styles.round, checked && styles.markOn]}>
       {role === 'radio' ? (
-        checked && <View style={styles.dot} />
+        checked && <Box style={styles.dot} />
       ) : (
         // Always there, so that a tap need not make it.
-        <View style={!checked && styles.unseen}>
+        <Box style={!checked && styles.unseen}>
           <Icon icon={Check} tone="onPrimary" size={16} strokeWidth={3} />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -60,11 +60,11 @@ const Words = memo(function Words({ label, description, trailing, isStrong }: Wo
     );
   return (
     <>
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant={isStrong ? 'strong' : 'body'}>{label}</Text>
         <Note>{description}</Note>
         {isLargeText && end}
-      </View>
+      </Box>
       {!isLargeText && end}
     </>
   );

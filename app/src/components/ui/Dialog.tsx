@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { useHeldRoute } from '../../providers/navigation/RouteHolder';
@@ -8,10 +8,11 @@ import { InViewContext } from '../../providers/navigation/useIsInView';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { space } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
+import { Box } from './base/Box';
 import { InButtonRowContext } from './Button';
 import { ChangeChecksContext, useDiscardQuestion } from './form/unsavedChanges';
 import { IconButton } from './IconButton';
-import { isStrayTap } from './isStrayTap';
+import { isStrayTap } from './base/isStrayTap';
 import { AboveKeyboard } from './AboveKeyboard';
 import { InListGroupContext } from './ListGroup';
 import { QuestionBody } from './QuestionBody';
@@ -85,7 +86,7 @@ export function Dialog({ title, onClose, dismissable, children }: Props) {
       aria-label={title}
     >
       <AboveKeyboard>
-        <View
+        <Box
           style={[
             styles.scrim,
             isSheet ? styles.bottom : styles.high,
@@ -100,15 +101,15 @@ export function Dialog({ title, onClose, dismissable, children }: Props) {
               style={StyleSheet.absoluteFill}
             />
           )}
-          <View style={[styles.panel, isSheet ? { paddingBottom: insets.bottom } : styles.box]}>
+          <Box style={[styles.panel, isSheet ? { paddingBottom: insets.bottom } : styles.box]}>
             <Scroll contentContainerStyle={[styles.content, !isSheet && styles.roomy]}>
-              <View style={styles.header}>
+              <Box style={styles.header}>
                 {/* It is in view even when its screen has been left. */}
                 <InViewContext value>
                   <DialogTitle key={String(isAsking)} title={isAsking ? question.title : title} />
                 </InViewContext>
                 <IconButton icon={X} label={t('close')} tone="muted" onPress={requestClose} />
-              </View>
+              </Box>
               <InListGroupContext value={false}>
                 <InButtonRowContext value={false}>
                   <ChangeChecksContext value={changeChecks}>
@@ -123,8 +124,8 @@ export function Dialog({ title, onClose, dismissable, children }: Props) {
                 </InButtonRowContext>
               </InListGroupContext>
             </Scroll>
-          </View>
-        </View>
+          </Box>
+        </Box>
       </AboveKeyboard>
       <ToastLayer over="dialog" />
     </Modal>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
+import { Box } from './base/Box';
 import { Button, type ButtonProps } from './Button';
 import { Illustration, type Art } from './Illustration';
 import { Text } from './Text';
@@ -18,9 +19,9 @@ type Props = {
 export function EmptyState({ art, title, message, action, children, testID }: Props) {
   const { isLargeText } = useLayout();
   return (
-    <View style={styles.frame} testID={testID}>
+    <Box style={styles.frame} testID={testID}>
       <Illustration art={art} size={isLargeText ? 96 : 152} />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant="heading" align="center">
           {title}
         </Text>
@@ -29,10 +30,10 @@ export function EmptyState({ art, title, message, action, children, testID }: Pr
             {message}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {action && <Button {...action} />}
       {children}
-    </View>
+    </Box>
   );
 }
 

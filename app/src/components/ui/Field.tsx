@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { View, type Role } from 'react-native';
+import { type Role } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space } from '../../providers/theme/tokens';
+import { Box } from './base/Box';
 import { gaps } from './gaps';
 import { Text } from './Text';
 
@@ -20,12 +21,12 @@ export function Field({ label, hideLabel, hint, error, noteId, role, children }:
   // A group of choices may be taller than the window.
   const isNoteAbove = role !== undefined && error !== undefined;
   return (
-    <View role={role} aria-label={role && label} style={gaps[6]}>
+    <Box role={role} aria-label={role && label} style={gaps[6]}>
       {!hideLabel && <Text variant="label">{label}</Text>}
       {isNoteAbove && note}
       {children}
       {!isNoteAbove && note}
-    </View>
+    </Box>
   );
 }
 

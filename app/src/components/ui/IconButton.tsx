@@ -3,7 +3,7 @@ import { useIsOnline } from '../../providers/connectivity/useIsOnline';
 import { radius, touchTarget } from '../../providers/theme/tokens';
 import { Icon, type IconSource } from './Icon';
 import type { TextTone } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable } from './base/Touchable';
 
 type Props = {
   icon: IconSource;

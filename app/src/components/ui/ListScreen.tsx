@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { createContext, use, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../providers/connectivity/useIsOnline';
 import { space } from '../../providers/theme/tokens';
+import { Box } from './base/Box';
 import { focusableScroll } from './focusableScroll';
 import { QueryPlaceholder, type QueryState } from './QueryView';
 import { ScreenFrame, useScreenFrame, type FrameProps } from './ScreenFrame';
@@ -42,7 +43,7 @@ type CellProps<T> = Pick<Props<T>, 'renderItem'> & { item: T; itemKey: string };
 function Cell<T>({ item, itemKey, renderItem }: CellProps<T>) {
   const isChosen = use(ChosenKeyContext) === itemKey;
   return useMemo(
-    () => <View style={styles.item}>{renderItem(item, isChosen)}</View>,
+    () => <Box style={styles.item}>{renderItem(item, isChosen)}</Box>,
     [renderItem, item, isChosen],
   );
 }
@@ -86,6 +87,7 @@ export function ListScreen<T>({
           ListFooterComponent={hasMore ? <Skeleton rows={1} /> : null}
           onEndReached={() => hasMore && !query.isFetchingNextPage && query.fetchNextPage?.()}
           onEndReachedThreshold={2}
+
           overrideProps={windowfulAtOnce}
           // New rows come at the top, where they should be seen rather than scrolled past.
           maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
+import { StyleSheet, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
 import { space } from '../../providers/theme/tokens';
+import { Box } from './base/Box';
 import { ScreenFrame, useScreenFrame, type FrameProps } from './ScreenFrame';
 import { ScreenHeader } from './ScreenHeader';
 import { Scroll } from './Scroll';
@@ -18,13 +19,13 @@ type Props = FrameProps & {
 export function Screen({ scroll = true, scrollRef, onContentSizeChange, hero, children, ...props }: Props) {
   const frame = useScreenFrame(props);
   const content = (
-    <View style={[frame.column, styles.content, { paddingTop: frame.paddingTop }, !scroll && styles.filling]}>
+    <Box style={[frame.column, styles.content, { paddingTop: frame.paddingTop }, !scroll && styles.filling]}>
       {frame.inline.backLink}
       {hero}
       <ScreenHeader {...props} />
       {children}
-      {frame.inline.footer ? <View style={styles.inlineFooter}>{frame.inline.footer}</View> : null}
-    </View>
+      {frame.inline.footer ? <Box style={styles.inlineFooter}>{frame.inline.footer}</Box> : null}
+    </Box>
   );
   return (
     <ScreenFrame frame={frame}>

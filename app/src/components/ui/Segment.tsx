@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space, touchTarget } from '../../providers/theme/tokens';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable } from './base/Touchable';
 
 type Props = Omit<ComponentProps<typeof Touchable>, 'children'> & { label: string; checked: boolean };
 

@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { RadioCards, type OneOfProps } from './RadioCards';
 import { Text } from './Text';
 import { TextField } from './TextField';
-import { Touchable } from './Touchable';
+import { Touchable } from './base/Touchable';
 
 type Props<T> = OneOfProps<T> & { placeholder?: string; disabled?: boolean };
 

@@ -1,8 +1,9 @@
 import { use, useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { InViewContext } from '../../providers/navigation/useIsInView';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { useLayout } from '../../providers/theme/useLayout';
+import { Box } from './base/Box';
 import { lyingBehind } from './lyingBehind';
 import { ScreenContext } from './ScreenContext';
 import { useFocusReturn } from './useFocusReturn';
@@ -29,8 +30,8 @@ export function SplitView({ list, detail, placeholder, onClose, listWidth = 380 
   useFocusReturn(detail?.key ?? false);
   const besideDetail = useMemo(() => ({ ...surroundings, pane: 'list' as const }), [surroundings]);
   return (
-    <View style={styles.frame}>
-      <View
+    <Box style={styles.frame}>
+      <Box
         aria-hidden={isCovered}
         style={
           isSplit
@@ -41,15 +42,15 @@ export function SplitView({ list, detail, placeholder, onClose, listWidth = 380 
         <InViewContext value={isInView && !isCovered}>
           <ScreenContext value={isSplit ? besideDetail : surroundings}>{list}</ScreenContext>
         </InViewContext>
-      </View>
+      </Box>
       {detail ? (
-        <View style={isSplit ? styles.filling : StyleSheet.absoluteFill}>
+        <Box style={isSplit ? styles.filling : StyleSheet.absoluteFill}>
           <ScreenContext value={isSplit ? { pane: 'detail' } : { onBack: onClose }}>{detail}</ScreenContext>
-        </View>
+        </Box>
       ) : (
-        isSplit && <View style={[styles.filling, styles.centred]}>{placeholder}</View>
+        isSplit && <Box style={[styles.filling, styles.centred]}>{placeholder}</Box>
       )}
-    </View>
+    </Box>
   );
 }
 

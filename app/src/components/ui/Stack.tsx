@@ -1,7 +1,9 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import type { BoxProps } from './base/baseProps';
+import { Box } from './base/Box';
 import { gaps, type Gap } from './gaps';
 
-type Props = ViewProps & {
+type Props = BoxProps & {
   gap?: Gap;
   align?: 'start';
   /** Takes the rest of its Row. */
@@ -9,7 +11,7 @@ type Props = ViewProps & {
 };
 
 export function Stack({ gap = 'md', align, grow, style, ...props }: Props) {
-  return <View style={[gaps[gap], align && styles[align], grow && styles.growing, style]} {...props} />;
+  return <Box style={[gaps[gap], align && styles[align], grow && styles.growing, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

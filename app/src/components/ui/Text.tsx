@@ -1,13 +1,16 @@
 import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { AccessibilityInfo, Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+
 import { makeStyles } from '../../providers/theme/makeStyles';
 import type { Tone } from '../../providers/theme/tokens';
 import { restrainedTypography, typography, type TextVariant } from '../../providers/theme/typography';
 import { useLayout } from '../../providers/theme/useLayout';
+import { BareText } from './base/BareText';
+import type { BareTextProps } from './base/baseProps';
 
 export type TextTone = Tone | 'text' | 'onPrimary' | 'onForest';
 
-type Props = TextProps & {
+type Props = BareTextProps & {
   variant?: TextVariant;
   tone?: TextTone;
   align?: 'left' | 'center' | 'right';
@@ -15,7 +18,7 @@ type Props = TextProps & {
   live?: boolean;
 };
 
-const headingLevels: Partial<Record<TextVariant, number>> = { title: 1, heading: 2 };
+const headingLevels: Partial<Record<TextVariant, 1 | 2>> = { title: 1, heading: 2 };
 
 export const Text = memo(function Text({
   variant = 'body',
@@ -30,7 +33,7 @@ export const Text = memo(function Text({
   const level = headingLevels[variant];
   return (
     <>
-      <NativeText
+      <BareText
         {...(level && { role: 'heading', 'aria-level': level })}
         aria-live={live ? 'polite' : undefined}
         style={[variants[variant], styles.base, tones[tone], align && styles[align], style]}

@@ -1,13 +1,14 @@
 import { mostSquareFeet } from '@lawn/domain/services/lawnSizes';
 import { sizeTierSchema } from '@lawn/domain/types/price';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDomainText } from '../../providers/language/translations/useDomainText';
 import { useYardsText } from '../../providers/language/translations/useYardsText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useParams } from '../../providers/navigation/useParams';
 import { useActingFor } from '../../providers/session/useActingFor';
 import { useLayout } from '../../providers/theme/useLayout';
+import { Box } from '../ui/base/Box';
 import { Checkbox } from '../ui/Checkbox';
 import { FormField } from '../ui/form/FormField';
 import { FormText } from '../ui/form/FormText';
@@ -52,7 +53,7 @@ export function YardFields({ map }: { map?: ReactNode }) {
         {...filling}
       />
       <Row stacks align="start">
-        <View style={half}>
+        <Box style={half}>
           <FormText
             name="region"
             label={t('region')}
@@ -61,10 +62,10 @@ export function YardFields({ map }: { map?: ReactNode }) {
             autoCorrect={false}
             {...filling}
           />
-        </View>
-        <View style={half}>
+        </Box>
+        <Box style={half}>
           <FormText name="postalCode" label={t('postalCode')} kind="zip" {...filling} />
-        </View>
+        </Box>
       </Row>
       {map}
       <Section title={t('size')}>

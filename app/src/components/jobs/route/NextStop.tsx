@@ -3,7 +3,7 @@ import { useRouteText } from '../../../providers/language/translations/useRouteT
 import { useNav } from '../../../providers/navigation/useNav';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Touchable } from '../../ui/Touchable';
+import { Touchable } from '../../ui/base/Touchable';
 import { ArrivalActions } from '../ArrivalActions';
 import { GateNotes } from '../GateNotes';
 import { JobHeading } from '../JobHeading';

@@ -2,10 +2,11 @@ import type { BoardRoute } from '@lawn/domain/types/dispatch';
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import ChevronUpIcon from 'lucide-react-native/icons/chevron-up';
 import { Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useBoardText } from '../../../providers/language/translations/useBoardText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { space } from '../../../providers/theme/tokens';
+import { Box } from '../../ui/base/Box';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { Divider } from '../../ui/Divider';
@@ -15,7 +16,7 @@ import { Note } from '../../ui/Note';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { Touchable } from '../../ui/Touchable';
+import { Touchable } from '../../ui/base/Touchable';
 import { dotted } from '../../ui/dotted';
 import { StopRow } from './StopRow';
 
@@ -40,7 +41,7 @@ export function RouteCard({ route, color, hasBegun, isOpen, onToggle, onStopPres
 
   const heading = (
     <Row gap="sm">
-      <View style={[styles.dot, { backgroundColor: color }]} />
+      <Box style={[styles.dot, { backgroundColor: color }]} />
       <Row wrap gap="sm" style={styles.name}>
         <Text variant="strong">{name}</Text>
         {isOff && <Chip tone={count > done ? 'warning' : 'muted'} label={t('dayOff')} />}
@@ -75,13 +76,13 @@ export function RouteCard({ route, color, hasBegun, isOpen, onToggle, onStopPres
             {t('load', { time: formats.minutes(minutes), available: formats.minutes(availableMinutes) })}
           </Note>
         )}
-        <View style={styles.bar}>
+        <Box style={styles.bar}>
           <ProgressBar
             color={color}
             label={t(hasBegun ? 'progressOf' : 'loadOf', { name })}
             value={hasBegun ? done / count : minutes / availableMinutes}
           />
-        </View>
+        </Box>
       </Touchable>
       <InListGroupContext value>
         {isOpen &&

@@ -1,12 +1,12 @@
 import type { Day } from '@lawn/domain/types/fields';
-import { View } from 'react-native';
 import { useCalendarText } from '../../../providers/language/translations/useCalendarText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { makeStyles } from '../../../providers/theme/makeStyles';
 import { radius, space } from '../../../providers/theme/tokens';
+import { Box } from '../base/Box';
 import { capitalized } from '../capitalized';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Touchable } from '../base/Touchable';
 
 type Props = {
   day: Day;
@@ -29,9 +29,7 @@ export function DayCell({ day, isOffered, isChosen, span, rainChance, isTile, on
   const monthName = number === 1 && !isTile && formats.day(day, 'month').slice(0, 3);
   const note = rainChance === undefined ? monthName : `${rainChance}%`;
   return (
-    <View
-      style={[isTile ? styles.tile : styles.cell, span && styles.inSpan, span && !isTile && styles[span]]}
-    >
+    <Box style={[isTile ? styles.tile : styles.cell, span && styles.inSpan, span && !isTile && styles[span]]}>
       <Touchable
         role="radio"
         aria-checked={isChosen}
@@ -58,7 +56,7 @@ export function DayCell({ day, isOffered, isChosen, span, rainChance, isTile, on
           </Text>
         ) : null}
       </Touchable>
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { makeStyles } from '../../../providers/theme/makeStyles';
 import { useColors } from '../../../providers/theme/useColors';
 import { AfterFirstFrame } from '../AfterFirstFrame';
+import { Box } from '../base/Box';
 import { barsOf, plotHeight, topOf } from './columnShapes';
 import type { Series } from './Legend';
 
@@ -34,9 +35,9 @@ export function Columns({ columns, series, ticks, width, selectedKey, onPress, o
       <Path key={label} d={some.map((paths) => paths[part]).join('')} fill={color} opacity={opacity} />
     ));
   return (
-    <View aria-hidden style={styles.plot}>
+    <Box aria-hidden style={styles.plot}>
       {ticks.map((tick) => (
-        <View key={tick} style={[styles.rule, tick === 0 && styles.zero, { top: topOf(tick, ticks) }]} />
+        <Box key={tick} style={[styles.rule, tick === 0 && styles.zero, { top: topOf(tick, ticks) }]} />
       ))}
       {width > 0 && (
         <Svg width={width} height={plotHeight + overhang} style={styles.bars}>
@@ -56,7 +57,7 @@ export function Columns({ columns, series, ticks, width, selectedKey, onPress, o
         </Svg>
       )}
       <AfterFirstFrame>
-        <View style={styles.targets}>
+        <Box style={styles.targets}>
           {columns.map(({ key }) => (
             <Pressable
               key={key}
@@ -68,9 +69,9 @@ export function Columns({ columns, series, ticks, width, selectedKey, onPress, o
               onHoverOut={() => onHover?.(undefined)}
             />
           ))}
-        </View>
+        </Box>
       </AfterFirstFrame>
-    </View>
+    </Box>
   );
 }
 

@@ -2,6 +2,7 @@ import type { Point } from '@lawn/domain/types/address';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
+import { Box } from '../base/Box';
 import { MarkArt, PinArt } from './MarkArt';
 import { markSize, pinShape, type CanvasProps } from './mapScene';
 import { useFraming } from './useFraming';
@@ -68,7 +69,7 @@ export function PlainCanvas(props: CanvasProps) {
         </Pressable>
       ))}
       {pin && (
-        <View
+        <Box
           style={{
             position: 'absolute',
             pointerEvents: 'none',
@@ -77,7 +78,7 @@ export function PlainCanvas(props: CanvasProps) {
           }}
         >
           <PinArt />
-        </View>
+        </Box>
       )}
       <ZoomButtons
         onZoom={(more) =>
