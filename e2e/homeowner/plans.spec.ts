@@ -3,6 +3,7 @@ import {
   agree,
   button,
   calendarDay,
+  confirmBooking,
   ordersOf,
   saveCard,
   service,
@@ -53,6 +54,29 @@ test('a weekly plan is booked, skipped, changed, paused, resumed and ended', asy
   await agree(page, 'End plan');
   await expect(shown(page, 'Ended')).toBeVisible();
   expect((await planOf(api, owner)).status).toBe('ended');
+});
+
+test("booking once after a plan's first visit was declined leaves no plan waiting", async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const owner = await api.aHomeowner();
+  await signIn(owner, `/book/${owner.yard.id}/mow/review?every=1`);
+  await api.setProcessor('decline');
+  await button(page, 'Confirm').click();
+  await expect(shown(page, 'Card declined, choose another card')).toBeVisible();
+
+  await api.setProcessor('approve');
+  await button(page, /first by/).click();
+  await page.getByRole('radio', { name: 'Once' }).click();
+  await button(page, 'Review').click();
+  await confirmBooking(page);
+  expect((await planOf(api, owner)).status).toBe('ended');
+  expect(await ordersOf(api, owner)).toMatchObject([
+    { status: 'scheduled', planId: null },
+    { status: 'cancelled' },
+  ]);
 });
 
 test('a higher price waits for a yes, which resuming also gives', async ({ page, api, signIn }) => {

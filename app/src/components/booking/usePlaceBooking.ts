@@ -6,8 +6,9 @@ import { useToast } from '../../providers/feedback/useToast';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
 import { useIsInView } from '../../providers/navigation/useIsInView';
 import { useNav } from '../../providers/navigation/useNav';
-import { useConfirmOrder, useOrder, useOrderAction } from '../../providers/queries/useOrders';
-import { useCreatePlan } from '../../providers/queries/usePlans';
+import { useBook } from '../../providers/queries/useBook';
+import { useOrder, useOrderAction } from '../../providers/queries/useOrders';
+import { usePlanAction } from '../../providers/queries/usePlans';
 import { useUser } from '../../providers/session/useUser';
 import { codeOf } from '../../services/apiFailures';
 import { recentBookings, type BookingProgress } from '../../services/recentBookings';
@@ -47,9 +48,9 @@ export function usePlaceBooking(
   const [isSending, setIsSending] = useState(false);
   const isTaken = useRef(false);
   const order = useOrder(progress.orderId).data ?? refused;
-  const confirm = useConfirmOrder();
-  const createPlan = useCreatePlan();
+  const book = useBook();
   const pay = useOrderAction(order?.id ?? '', 'pay');
+  const endPlan = usePlanAction(order?.planId ?? '', 'end');
 
   const advance = (next: BookingProgress, made?: OrderDetail) => {
     setProgress(next);
@@ -70,9 +71,12 @@ export function usePlaceBooking(
   };
 
   const send = async (booking: ConfirmOrder, idempotencyKey: string) => {
-    const request = { ...booking, idempotencyKey };
-    if (rhythm === 0) return (await confirm.mutateAsync(request)).id;
-    return (await createPlan.mutateAsync({ ...request, everyWeeks: rhythm })).visits[0]?.orderId;
+    const made = await book.mutateAsync({
+      ...booking,
+      idempotencyKey,
+      ...(rhythm !== 0 && { everyWeeks: rhythm }),
+    });
+    return 'visits' in made ? made.visits[0]?.orderId : made.id;
   };
 
   const payAgain = async ({ paymentMethodId, expectedTotalCents }: ConfirmOrder) =>
@@ -86,8 +90,10 @@ export function usePlaceBooking(
     const startsAfresh =
       !isSameOrder && (order?.status === 'payment_failed' || order?.status === 'cancelled');
     const key = startsAfresh ? `${id}.${order.id}` : (progress.key ?? id);
-    if (startsAfresh) advance({ key });
     try {
+      // The plan that this booking first asked for would go on waiting for another card.
+      if (rhythm === 0 && order?.planId && order.status === 'payment_failed') await endPlan.mutateAsync({});
+      if (startsAfresh) advance({ key });
       finish(await (isSameOrder ? payAgain(booking) : send(booking, key)));
     } catch (error) {
       // An earlier try, with other choices, reached the server after all.

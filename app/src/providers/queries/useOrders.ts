@@ -36,11 +36,3 @@ export const useOrderAction = <Action extends keyof Bodies>(
     store: `/orders/${id}`,
     ...options,
   });
-
-export const useConfirmOrder = () =>
-  useWrite<requests.ConfirmOrder & { idempotencyKey: string }, OrderDetail>(
-    ({ idempotencyKey, ...body }) => ({ path: '/orders/confirm', body, idempotencyKey }),
-    {
-      store: (order) => `/orders/${order.id}`,
-    },
-  );

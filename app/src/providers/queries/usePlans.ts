@@ -1,4 +1,4 @@
-import type { ChangePlan, CreatePlan, Plan } from '@lawn/domain/types/plan';
+import type { ChangePlan, Plan } from '@lawn/domain/types/plan';
 import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useWrite } from '../api/useWrite';
@@ -8,12 +8,6 @@ const store = (plan: Plan) => `/plans/${plan.id}`;
 export const usePlans = () => usePagedQuery<Plan>('/plans');
 
 export const usePlan = (id: string) => useApiQuery<Plan>(`/plans/${id}`, { pollMs: 10_000 });
-
-export const useCreatePlan = () =>
-  useWrite<CreatePlan & { idempotencyKey: string }, Plan>(
-    ({ idempotencyKey, ...body }) => ({ path: '/plans', body, idempotencyKey }),
-    { store },
-  );
 
 export const useChangePlan = (id: string) =>
   useWrite<ChangePlan, Plan>((body) => ({ method: 'PATCH', path: `/plans/${id}`, body }), { store });
