@@ -35,6 +35,10 @@ type Props = {
 const sheetBelowWidth = 600;
 // Without them, a dialog turns an iPhone upright.
 const orientations: ('portrait' | 'landscape')[] = ['portrait', 'landscape'];
+// On the web, Tab wraps round to the first or last thing that can take the focus at all, even with an index of -1.
+// Were that the backdrop or the scrolling box, Shift+Tab would never get past it.
+// Chromium still lets the box take it while it overflows.
+const unfocusable: object = Platform.OS === 'web' ? { tabIndex: null } : {};
 
 function DialogTitle({ title }: { title: string }) {
   return (
@@ -97,12 +101,13 @@ export function Dialog({ title, onClose, dismissable, children }: Props) {
             <Pressable
               aria-hidden
               tabIndex={-1}
+              {...unfocusable}
               onPress={(event) => isStrayTap(event) || requestClose()}
               style={StyleSheet.absoluteFill}
             />
           )}
           <Box style={[styles.panel, isSheet ? { paddingBottom: insets.bottom } : styles.box]}>
-            <Scroll contentContainerStyle={[styles.content, !isSheet && styles.roomy]}>
+            <Scroll {...unfocusable} contentContainerStyle={[styles.content, !isSheet && styles.roomy]}>
               <Box style={styles.header}>
                 {/* It is in view even when its screen has been left. */}
                 <InViewContext value>

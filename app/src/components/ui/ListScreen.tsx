@@ -87,7 +87,6 @@ export function ListScreen<T>({
           ListFooterComponent={hasMore ? <Skeleton rows={1} /> : null}
           onEndReached={() => hasMore && !query.isFetchingNextPage && query.fetchNextPage?.()}
           onEndReachedThreshold={2}
-
           overrideProps={windowfulAtOnce}
           // New rows come at the top, where they should be seen rather than scrolled past.
           maintainVisibleContentPosition={{ disabled: true }}

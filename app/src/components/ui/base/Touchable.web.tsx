@@ -1,7 +1,12 @@
-import type { MouseEvent } from 'react';
+import type { KeyboardEvent, MouseEvent } from 'react';
 import type { TouchableProps } from './baseProps';
 import { isStrayTap } from './isStrayTap';
 import { styleAttributes } from './styleAttributes';
+
+// A browser clicks again and again while Enter is held, which would leave a switch on or off by chance.
+function ignoreHeldEnter(event: KeyboardEvent) {
+  if (event.repeat && event.key === 'Enter') event.preventDefault();
+}
 
 /** A real button in every role, so the browser itself handles the keys, the pointer and the pressed look. */
 export function Touchable({
@@ -27,6 +32,7 @@ export function Touchable({
       // A switch is off while it saves, and would lose the focus.
       disabled={disabled && role === 'button'}
       onClick={press}
+      onKeyDown={ignoreHeldEnter}
       {...props}
       {...styleAttributes('box touchable', style)}
       data-testid={testID}

@@ -41,3 +41,10 @@
     filter: brightness(0.97);
   }
 }
+
+/* A high-contrast theme drops backgrounds, which are what show a tick, a switch or a chosen day. */
+@media (forced-colors: active) {
+  .touchable:is([aria-checked='true'], [aria-selected='true'], [aria-current], [role='switch']) {
+    forced-color-adjust: none;
+  }
+}
