@@ -28,10 +28,10 @@ export function Composer({ draftKey, onSend }: Props) {
   const field = useRef<TextInputInstance>(null);
   const [isSending, setIsSending] = useState(false);
   const [failure, setFailure] = useState<string>();
-  const checked = checkFields(newMessageSchema, { body: draft });
+  const checked = draft.trim() ? checkFields(newMessageSchema, { body: draft }) : undefined;
 
   async function send() {
-    if (checked.problems || isSending || !isOnline) return;
+    if (!checked || checked.problems || isSending || !isOnline) return;
     field.current?.focus();
     setIsSending(true);
     setFailure(undefined);
@@ -62,7 +62,7 @@ export function Composer({ draftKey, onSend }: Props) {
           label={t('message')}
           value={draft}
           onChange={setDraft}
-          error={draft.trim() ? (checked.problems?.body?.[language] ?? failure) : undefined}
+          error={checked && (checked.problems?.body?.[language] ?? failure)}
           onKeyPress={Platform.OS === 'web' && isWide ? sendOnEnter : undefined}
           style={{ maxHeight: 160 * fontScale }}
         />
@@ -70,7 +70,7 @@ export function Composer({ draftKey, onSend }: Props) {
       <Button
         writes
         label={t('send')}
-        disabled={Boolean(checked.problems)}
+        disabled={!checked || Boolean(checked.problems)}
         busy={isSending}
         onPress={() => void send()}
       />

@@ -9,7 +9,6 @@ import { Note } from '../ui/Note';
 import { QueryView } from '../ui/QueryView';
 import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
-
 import { Text } from '../ui/Text';
 import { Thread } from './Thread';
 import { TicketStatusChip } from './TicketStatusChip';

@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { createContext, use, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { use, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../providers/connectivity/useIsOnline';
 import { space } from '../../providers/theme/tokens';
 import { Box } from './base/Box';
+import { ChosenKeyContext } from './ChosenKeyContext';
 import { focusableScroll } from './focusableScroll';
 import { QueryPlaceholder, type QueryState } from './QueryView';
 import { ScreenFrame, useScreenFrame, type FrameProps } from './ScreenFrame';
@@ -23,8 +24,7 @@ type Props<T> = FrameProps & {
   items?: T[];
   /** Rows are recycled, so they should keep no state of their own. All are drawn again when this changes. */
   renderItem: (item: T, isChosen: boolean) => ReactElement | null;
-  /** The key of the row whose detail is open. */
-  chosenKey?: string;
+
   keyOf?: (item: T) => string;
   header?: ReactNode;
   empty: ReactNode;
@@ -34,8 +34,6 @@ type Props<T> = FrameProps & {
 const windowfulAtOnce = { initialDrawBatchSize: 10 };
 
 const idOf = (item: unknown) => (item as { id: string }).id;
-
-const ChosenKeyContext = createContext<string | undefined>(undefined);
 
 type CellProps<T> = Pick<Props<T>, 'renderItem'> & { item: T; itemKey: string };
 
@@ -52,7 +50,7 @@ export function ListScreen<T>({
   query,
   items = query.items,
   renderItem,
-  chosenKey,
+
   keyOf = idOf,
   header,
   empty,
@@ -67,34 +65,32 @@ export function ListScreen<T>({
   );
   return (
     <ScreenFrame frame={frame}>
-      <ChosenKeyContext value={chosenKey}>
-        <FlashList
-          data={items}
-          keyExtractor={keyOf}
-          renderItem={renderCell}
-          contentContainerStyle={[frame.column, styles.content]}
-          ListHeaderComponentStyle={[styles.header, { paddingTop: frame.paddingTop }]}
-          ListHeaderComponent={
-            <>
-              {frame.inline.backLink}
-              <ScreenHeader {...props} />
-              {header}
-              {/* A list has no end to put it at. */}
-              {frame.inline.footer}
-            </>
-          }
-          ListEmptyComponent={<>{items ? empty : <QueryPlaceholder query={query} />}</>}
-          ListFooterComponent={hasMore ? <Skeleton rows={1} /> : null}
-          onEndReached={() => hasMore && !query.isFetchingNextPage && query.fetchNextPage?.()}
-          onEndReachedThreshold={2}
-          overrideProps={windowfulAtOnce}
-          // New rows come at the top, where they should be seen rather than scrolled past.
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={frame.refreshControl}
-          {...focusableScroll}
-        />
-      </ChosenKeyContext>
+      <FlashList
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={renderCell}
+        contentContainerStyle={[frame.column, styles.content]}
+        ListHeaderComponentStyle={[styles.header, { paddingTop: frame.paddingTop }]}
+        ListHeaderComponent={
+          <>
+            {frame.inline.backLink}
+            <ScreenHeader {...props} />
+            {header}
+            {/* A list has no end to put it at. */}
+            {frame.inline.footer}
+          </>
+        }
+        ListEmptyComponent={<>{items ? empty : <QueryPlaceholder query={query} />}</>}
+        ListFooterComponent={hasMore ? <Skeleton rows={1} /> : null}
+        onEndReached={() => hasMore && !query.isFetchingNextPage && query.fetchNextPage?.()}
+        onEndReachedThreshold={2}
+        overrideProps={windowfulAtOnce}
+        // New rows come at the top, where they should be seen rather than scrolled past.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={frame.refreshControl}
+        {...focusableScroll}
+      />
     </ScreenFrame>
   );
 }

@@ -4,6 +4,7 @@ import { InViewContext } from '../../providers/navigation/useIsInView';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { useLayout } from '../../providers/theme/useLayout';
 import { Box } from './base/Box';
+import { ChosenKeyContext } from './ChosenKeyContext';
 import { lyingBehind } from './lyingBehind';
 import { ScreenContext } from './ScreenContext';
 import { useFocusReturn } from './useFocusReturn';
@@ -11,7 +12,7 @@ import { useSplit } from './useSplit';
 
 type Props = {
   list: ReactNode;
-  /** Keyed by the chosen row, to which the focus goes back. Null while nothing is chosen. */
+  /** Keyed by the chosen row, which is marked and gets the focus back. Null while nothing is chosen. */
   detail: ReactElement | null;
   /** Fills the detail's side while nothing is chosen. */
   placeholder?: ReactNode;
@@ -40,7 +41,9 @@ export function SplitView({ list, detail, placeholder, onClose, listWidth = 380 
         }
       >
         <InViewContext value={isInView && !isCovered}>
-          <ScreenContext value={isSplit ? besideDetail : surroundings}>{list}</ScreenContext>
+          <ScreenContext value={isSplit ? besideDetail : surroundings}>
+            <ChosenKeyContext value={detail?.key ?? null}>{list}</ChosenKeyContext>
+          </ScreenContext>
         </InViewContext>
       </Box>
       {detail ? (

@@ -105,7 +105,6 @@ export function AttentionScreen() {
         )
       }
       query={query}
-      chosenKey={params.id}
       renderItem={renderItem}
       empty={<EmptyState art="done" title={t('emptyTitle')} message={t('emptyMessage')} />}
     />

@@ -102,7 +102,6 @@ export function CustomersScreen() {
         </>
       }
       query={customers}
-      chosenKey={id}
       renderItem={renderCustomer}
       empty={
         q ? (

@@ -46,7 +46,6 @@ export function OfficeOrdersScreen() {
         </>
       }
       query={orders}
-      chosenKey={params.id}
       renderItem={renderOrder}
       empty={
         q || show !== 'all' ? (

@@ -52,7 +52,6 @@ export function TeamScreen() {
       title={t('title')}
       query={team}
       footer={<Button writes icon={UserPlusIcon} label={t('invite')} onPress={() => setIsInviting(true)} />}
-      chosenKey={id}
       renderItem={renderMower}
       empty={<EmptyState art="people" title={t('empty')} message={t('emptyMessage')} />}
     />
