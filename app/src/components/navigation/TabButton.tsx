@@ -3,9 +3,9 @@ import { radius, space } from '../../providers/theme/tokens';
 import { font } from '../../providers/theme/typography';
 import { useLayout } from '../../providers/theme/useLayout';
 import { Box } from '../ui/base/Box';
+import { Touchable } from '../ui/base/Touchable';
 import { Icon, type IconSource } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/base/Touchable';
 import { TabCount } from './TabCount';
 
 type Props = { icon: IconSource; label: string; count?: number; selected: boolean; onPress: () => void };

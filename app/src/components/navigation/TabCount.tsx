@@ -1,4 +1,4 @@
-import { type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius } from '../../providers/theme/tokens';
 import { font } from '../../providers/theme/typography';

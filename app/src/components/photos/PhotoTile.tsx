@@ -7,11 +7,11 @@ import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
 import { Box } from '../ui/base/Box';
+import { Touchable } from '../ui/base/Touchable';
 import { Chip } from '../ui/Chip';
 import { Dialog } from '../ui/Dialog';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/base/Touchable';
 
 type Props = {
   kind: PhotoKind;

@@ -7,10 +7,10 @@ import { radius, space, touchTarget } from '../../providers/theme/tokens';
 import { useColors } from '../../providers/theme/useColors';
 import { useLayout } from '../../providers/theme/useLayout';
 import { Box } from './base/Box';
+import { Touchable } from './base/Touchable';
 import { Icon, type IconSource } from './Icon';
 import { Note } from './Note';
 import { Text } from './Text';
-import { Touchable } from './base/Touchable';
 import { useFocusReturn } from './useFocusReturn';
 
 export type ButtonProps = {

@@ -2,8 +2,8 @@ import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space, type Tone } from '../../providers/theme/tokens';
 import type { BoxProps } from './base/baseProps';
 import { Box } from './base/Box';
-import { gaps, type Gap } from './gaps';
 import { Touchable } from './base/Touchable';
+import { gaps, type Gap } from './gaps';
 import { useTints } from './useTints';
 
 type Props = BoxProps & {

@@ -4,11 +4,11 @@ import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space, touchTarget } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
 import { Box } from './base/Box';
+import { Touchable } from './base/Touchable';
 import { Icon } from './Icon';
 import { InListGroupContext } from './ListGroup';
 import { Note } from './Note';
 import { Text } from './Text';
-import { Touchable } from './base/Touchable';
 
 export type ChoiceProps = {
   label: string;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type Role } from 'react-native';
+import type { Role } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space } from '../../providers/theme/tokens';
 import { Box } from './base/Box';

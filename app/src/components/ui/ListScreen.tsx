@@ -24,7 +24,6 @@ type Props<T> = FrameProps & {
   items?: T[];
   /** Rows are recycled, so they should keep no state of their own. All are drawn again when this changes. */
   renderItem: (item: T, isChosen: boolean) => ReactElement | null;
-
   keyOf?: (item: T) => string;
   header?: ReactNode;
   empty: ReactNode;
@@ -50,7 +49,6 @@ export function ListScreen<T>({
   query,
   items = query.items,
   renderItem,
-
   keyOf = idOf,
   header,
   empty,

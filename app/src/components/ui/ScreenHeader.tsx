@@ -5,11 +5,11 @@ import { useCommonText } from '../../providers/language/translations/useCommonTe
 import { space, touchTarget } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
 import { Box } from './base/Box';
+import { Touchable } from './base/Touchable';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { ScreenContext } from './ScreenContext';
 import { Text } from './Text';
-import { Touchable } from './base/Touchable';
 import { useTitleFocus } from './useTitleFocus';
 
 export type HeaderProps = {

@@ -1,6 +1,5 @@
 import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
-
 import { makeStyles } from '../../providers/theme/makeStyles';
 import type { Tone } from '../../providers/theme/tokens';
 import { restrainedTypography, typography, type TextVariant } from '../../providers/theme/typography';

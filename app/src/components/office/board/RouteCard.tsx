@@ -7,6 +7,7 @@ import { useBoardText } from '../../../providers/language/translations/useBoardT
 import { useFormats } from '../../../providers/language/useFormats';
 import { space } from '../../../providers/theme/tokens';
 import { Box } from '../../ui/base/Box';
+import { Touchable } from '../../ui/base/Touchable';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { Divider } from '../../ui/Divider';
@@ -16,7 +17,6 @@ import { Note } from '../../ui/Note';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { Touchable } from '../../ui/base/Touchable';
 import { dotted } from '../../ui/dotted';
 import { StopRow } from './StopRow';
 

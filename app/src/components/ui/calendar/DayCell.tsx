@@ -4,9 +4,9 @@ import { useFormats } from '../../../providers/language/useFormats';
 import { makeStyles } from '../../../providers/theme/makeStyles';
 import { radius, space } from '../../../providers/theme/tokens';
 import { Box } from '../base/Box';
+import { Touchable } from '../base/Touchable';
 import { capitalized } from '../capitalized';
 import { Text } from '../Text';
-import { Touchable } from '../base/Touchable';
 
 type Props = {
   day: Day;
