@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { loopbackOnlyArgs } from './e2e/support/browsing.ts';
-import { findChromium } from './e2e/support/findChromium.ts';
+import { findChromiumForTests } from './e2e/support/findChromium.ts';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -17,6 +17,6 @@ export default defineConfig({
     actionTimeout: 20_000,
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: loopbackOnlyArgs },
+    launchOptions: { executablePath: findChromiumForTests(), args: loopbackOnlyArgs },
   },
 });

@@ -1,5 +1,5 @@
 import { availableParallelism } from 'node:os';
-import { findChromium } from '../../e2e/support/findChromium.ts';
+import { findChromiumForTests } from '../../e2e/support/findChromium.ts';
 import { findPostgres } from '../../server/test/findPostgres.ts';
 
 export type Counts = { passed: number; failed: number; skipped: number };
@@ -63,7 +63,7 @@ export const checks: Check[] = [
       'node bin/run.js build && PLAYWRIGHT_JSON_OUTPUT_FILE="$REPORT" playwright test --reporter list,json',
     count: playwrightCounts,
     lacks:
-      !findChromium() &&
+      !findChromiumForTests() &&
       'Chromium: `apt install chromium` or `npx playwright install chromium`, or set CHROMIUM_PATH',
   },
 ];
