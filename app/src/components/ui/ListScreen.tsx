@@ -6,6 +6,7 @@ import { space } from '../../providers/theme/tokens';
 import { Box } from './base/Box';
 import { ChosenKeyContext } from './ChosenKeyContext';
 import { focusableScroll } from './focusableScroll';
+import { ListCell } from './ListCell';
 import { QueryPlaceholder, type QueryState } from './QueryView';
 import { ScreenFrame, useScreenFrame, type FrameProps } from './ScreenFrame';
 import { ScreenHeader } from './ScreenHeader';
@@ -67,6 +68,7 @@ export function ListScreen<T>({
         data={items}
         keyExtractor={keyOf}
         renderItem={renderCell}
+        CellRendererComponent={ListCell}
         contentContainerStyle={[frame.column, styles.content]}
         ListHeaderComponentStyle={[styles.header, { paddingTop: frame.paddingTop }]}
         ListHeaderComponent={

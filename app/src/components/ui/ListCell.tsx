@@ -1,0 +1,2 @@
+/** A phone keeps FlashList's own cell. */
+export const ListCell = undefined;
