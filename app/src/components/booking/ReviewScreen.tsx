@@ -21,6 +21,7 @@ import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { ListItem } from '../ui/ListItem';
 import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
 import { useYardSummary } from '../yards/useYardSummary';
 import { streetOf } from '../yards/yardFacts';
 import { dateIn, rhythmIn, servicesIn } from './bookingParams';
@@ -42,7 +43,7 @@ function Review({ yard, services, priced, progress, params }: Booking & { params
   const summaryOf = useYardSummary();
   const namesOf = useServiceNames();
   const rhythm = rhythmIn(params);
-  const { window, soonest, spanStartFor } = useVisitDays({ ...yard, isPlanVisit: rhythm > 0 });
+  const { window, soonest, spanFor } = useVisitDays({ ...yard, isPlanVisit: rhythm > 0 });
   const date = dateIn(params, window) ?? soonest;
   const dropped = servicesIn(params).filter((code) => !services.includes(code));
 
@@ -70,6 +71,7 @@ function Review({ yard, services, priced, progress, params }: Booking & { params
   }, [isDeclined]);
 
   const day = formats.day(date);
+  const span = spanFor(date);
   const needsCard = !card && cardChoice.query.data !== undefined;
   const terms = [rhythm > 0 && t('perVisit'), card && t('onCard', { card: cardName(card) })];
   return (
@@ -101,10 +103,16 @@ function Review({ yard, services, priced, progress, params }: Booking & { params
         <ListItem
           icon={CalendarDays}
           title={rhythm ? t('firstBy', { rhythm: t(`every.${rhythm}`), day }) : t('doneBy', { day })}
-          subtitle={t('span', { first: formats.day(spanStartFor(date)), last: day })}
+          subtitle={span.promise}
           // Another date would be another order, beside the one that is still being checked.
           onPress={isChecking ? undefined : () => nav.backTo('BookDate', { ...params, date })}
-        />
+        >
+          {span.isClosed && (
+            <Text variant="caption" tone="warning">
+              {t('spanClosed')}
+            </Text>
+          )}
+        </ListItem>
       </ListGroup>
       {/* With no card, adding one is the next step, so it comes where a small phone shows it. */}
       {needsCard && <CardPicker choice={cardChoice} />}

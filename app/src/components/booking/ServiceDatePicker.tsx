@@ -1,4 +1,3 @@
-import { daysFrom } from '@lawn/domain/services/days';
 import { isWet } from '@lawn/domain/services/serviceWindow';
 import type { Day } from '@lawn/domain/types/fields';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
@@ -16,11 +15,11 @@ export function ServiceDatePicker({ yardId, value, onChange, ...terms }: Props) 
   const t = useBookingText();
   const formats = useFormats();
   const rainChances = useRainChances(yardId);
-  const { window, canCome, spanStartFor } = useVisitDays(terms);
-  const spanStart = value && spanStartFor(value);
-  const span = value && spanStart ? daysFrom(spanStart, value) : [];
-  const wetDays = span.filter((day) => isWet(rainChances?.[day])).map((day) => formats.day(day, 'weekday'));
-  const isClosed = !span.some(canCome);
+  const { window, spanFor } = useVisitDays(terms);
+  const span = value ? spanFor(value) : undefined;
+  const wetDays = (span?.days ?? [])
+    .filter((day) => isWet(rainChances?.[day]))
+    .map((day) => formats.day(day, 'weekday'));
   const note = wetDays.length > 0 ? t('spanRain', { days: formats.list(wetDays) }) : t('spanNote');
   return (
     <>
@@ -28,17 +27,16 @@ export function ServiceDatePicker({ yardId, value, onChange, ...terms }: Props) 
         label={t('dateLabel')}
         first={window.first}
         last={window.last}
-        {...{ value, onChange, spanStart, rainChances }}
+        tinted={span?.days}
+        {...{ value, onChange, rainChances }}
       />
       <Card gap={2}>
         <Text live variant={value ? 'strong' : 'body'} tone={value ? 'text' : 'muted'}>
-          {value && spanStart
-            ? t('span', { first: formats.day(spanStart), last: formats.day(value) })
-            : t('dateHelp')}
+          {span?.promise ?? t('dateHelp')}
         </Text>
-        {value ? (
-          <Text variant="caption" tone={isClosed ? 'warning' : 'muted'}>
-            {isClosed ? t('spanClosed') : note}
+        {span ? (
+          <Text variant="caption" tone={span.isClosed ? 'warning' : 'muted'}>
+            {span.isClosed ? t('spanClosed') : note}
           </Text>
         ) : null}
       </Card>

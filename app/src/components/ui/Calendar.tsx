@@ -21,8 +21,7 @@ type Props = {
   last: Day;
   value: Day | null | undefined;
   onChange: (day: Day) => void;
-  /** The days from here to the chosen one are tinted. */
-  spanStart?: Day | null;
+  tinted?: Day[];
   rainChances?: RainChances;
 };
 
@@ -34,7 +33,7 @@ function weeksAround(first: Day, last: Day) {
 }
 
 /** All the days on offer at once, with no months to page through. At large text, seven do not fit across: tiles do. */
-export function Calendar({ label, first, last, value, onChange, spanStart, rainChances = {} }: Props) {
+export function Calendar({ label, first, last, value, onChange, tinted = [], rainChances = {} }: Props) {
   const t = useCalendarText();
   const formats = useFormats();
   const { isLargeText } = useLayout();
@@ -45,17 +44,17 @@ export function Calendar({ label, first, last, value, onChange, spanStart, rainC
 
   const rainOn = (day: Day) =>
     day >= first && day <= last && isRainNotable(rainChances[day]) ? rainChances[day] : undefined;
-  const spanAt = (day: Day) => {
-    if (!value || !spanStart || day < spanStart || day > value || spanStart === value) return undefined;
-    return day === value ? 'end' : day === spanStart ? 'start' : 'middle';
-  };
+  const tintAt = (day: Day) =>
+    tinted.includes(day)
+      ? { isFirst: !tinted.includes(addDays(day, -1)), isLast: !tinted.includes(addDays(day, 1)) }
+      : undefined;
   const cell = (day: Day) => (
     <DayCell
       key={day}
       day={day}
       isOffered={day >= first && day <= last}
       isChosen={day === value}
-      span={spanAt(day)}
+      tint={tintAt(day)}
       rainChance={rainOn(day)}
       isTile={isLargeText}
       onPress={() => onChange(day)}

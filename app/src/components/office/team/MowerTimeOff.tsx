@@ -1,4 +1,4 @@
-import { addDays } from '@lawn/domain/services/days';
+import { addDays, daysFrom } from '@lawn/domain/services/days';
 import { firstNameOf } from '@lawn/domain/services/formats';
 import type { Day } from '@lawn/domain/types/fields';
 import type { Mower, TimeOffInput } from '@lawn/domain/types/team';
@@ -54,7 +54,7 @@ function TimeOffDialog({ mower, onClose }: { mower: Mower; onClose: () => void }
         first={first}
         last={addDays(first, daysShown - 1)}
         value={stretch?.lastDay}
-        spanStart={stretch?.firstDay}
+        tinted={stretch ? daysFrom(stretch.firstDay, stretch.lastDay) : undefined}
         onChange={(day) => setStretch(extended(stretch, day))}
       />
       <Row wrap justify="between" gap="xs">

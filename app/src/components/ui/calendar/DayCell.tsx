@@ -12,15 +12,15 @@ type Props = {
   day: Day;
   isOffered: boolean;
   isChosen: boolean;
-  /** Its place in the tinted days that lead up to the chosen one. */
-  span?: 'start' | 'middle' | 'end';
+  /** Its place in a run of tinted days. */
+  tint?: { isFirst: boolean; isLast: boolean };
   rainChance?: number;
   /** Outside the grid it names its own weekday. */
   isTile?: boolean;
   onPress: () => void;
 };
 
-export function DayCell({ day, isOffered, isChosen, span, rainChance, isTile, onPress }: Props) {
+export function DayCell({ day, isOffered, isChosen, tint, rainChance, isTile, onPress }: Props) {
   const t = useCalendarText();
   const formats = useFormats();
   const styles = useStyles();
@@ -29,7 +29,14 @@ export function DayCell({ day, isOffered, isChosen, span, rainChance, isTile, on
   const monthName = number === 1 && !isTile && formats.day(day, 'month').slice(0, 3);
   const note = rainChance === undefined ? monthName : `${rainChance}%`;
   return (
-    <Box style={[isTile ? styles.tile : styles.cell, span && styles.inSpan, span && !isTile && styles[span]]}>
+    <Box
+      style={[
+        isTile ? styles.tile : styles.cell,
+        tint && styles.tinted,
+        tint?.isFirst && styles.first,
+        tint?.isLast && styles.last,
+      ]}
+    >
       <Touchable
         role="radio"
         aria-checked={isChosen}
@@ -71,10 +78,9 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  inSpan: { backgroundColor: colors.primaryTint },
-  start: { borderTopLeftRadius: radius.card, borderBottomLeftRadius: radius.card },
-  middle: {},
-  end: { borderTopRightRadius: radius.card, borderBottomRightRadius: radius.card },
+  tinted: { backgroundColor: colors.primaryTint },
+  first: { borderTopLeftRadius: radius.card, borderBottomLeftRadius: radius.card },
+  last: { borderTopRightRadius: radius.card, borderBottomRightRadius: radius.card },
   day: {
     flexGrow: 1,
     minHeight: 48,

@@ -42,6 +42,7 @@ export const useBookingText = defineText('booking', {
   },
   pickDate: { en: 'Pick a date', es: 'Elige una fecha' },
   span: { en: "We'll come {{first}} to {{last}}", es: 'Iremos entre el {{first}} y el {{last}}' },
+  spanOfOne: { en: "We'll come on {{day}}", es: 'Iremos el {{day}}' },
   spanNote: {
     en: 'We tell you the day on the evening before. Nobody needs to be home.',
     es: 'Te avisamos la tarde anterior. No hace falta estar en casa.',
