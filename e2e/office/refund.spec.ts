@@ -66,4 +66,9 @@ test('a refund is read as people type it, shown back, and sent once though its r
   await expect(shown(page, 'Refunded $5.00')).toBeVisible();
 
   expect(await refundsOf()).toEqual(['1250 pending', '500 succeeded']);
+
+  const reason = shown(page, /^\w{3}, \w{3} \d+ · Missed the side strip$/);
+  await expect(reason).toBeVisible();
+  await signIn(owner, `/orders/${order.id}`);
+  await expect(reason).toBeVisible();
 });

@@ -1,11 +1,15 @@
+import { dayAt } from '@lawn/domain/services/days';
 import { wasCaptured } from '@lawn/domain/services/paymentRules';
 import type { OrderDetail, OrderStatus } from '@lawn/domain/types/order';
 import type { Payment } from '@lawn/domain/types/payment';
 import { useOrderMoneyText } from '../../providers/language/translations/useOrderMoneyText';
 import { useFormats } from '../../providers/language/useFormats';
 import { cardName } from '../cards/cardName';
+import { capitalized } from '../ui/capitalized';
+import { dotted } from '../ui/dotted';
 import { ListGroup } from '../ui/ListGroup';
 import { ListItem } from '../ui/ListItem';
+import { Text } from '../ui/Text';
 
 function stateOf(payment: Payment, orderStatus: OrderStatus) {
   const isTip = payment.kind === 'tip';
@@ -21,7 +25,7 @@ function stateOf(payment: Payment, orderStatus: OrderStatus) {
 /** Every hold, charge and refund of an order in plain words, oldest first. */
 export function OrderPayments({ order }: { order: OrderDetail }) {
   const t = useOrderMoneyText();
-  const { money } = useFormats();
+  const { money, day } = useFormats();
   const notes: Partial<Record<ReturnType<typeof stateOf>, string>> = {
     held: t('heldNote'),
     released: t('releasedNote'),
@@ -45,14 +49,18 @@ export function OrderPayments({ order }: { order: OrderDetail }) {
           />
         );
       })}
-      {order.refunds.map(({ id, status, amountCents }) => (
+      {order.refunds.map(({ id, status, amountCents, reason, at }) => (
         <ListItem
           key={id}
           title={t(`refund.${status}`)}
           subtitle={t(`refundNote.${status}`)}
           tone={status === 'failed' ? 'danger' : undefined}
           trailing={money(amountCents)}
-        />
+        >
+          <Text variant="caption">
+            {dotted(capitalized(day(dayAt(new Date(at), order.timeZone))), reason)}
+          </Text>
+        </ListItem>
       ))}
       {order.writtenOffCents > 0 && (
         <ListItem
