@@ -87,8 +87,11 @@ test('a higher price waits for a yes, which resuming also gives', async ({ page,
   await signIn(owner, '/orders');
   await button(page, /Weekly plan.*Needs an answer/s).click();
   await expect(shown(page, 'A visit now costs $34.00')).toBeVisible();
+  const comingVisits = shown(page, /^By \w{3}, /);
+  await expect(comingVisits).toHaveCount(1);
   await button(page, 'Agree to $34.00').click();
   await expect(shown(page, '$34.00 a visit')).toBeVisible();
+  await expect(comingVisits.nth(1)).toBeVisible();
   expect(await planOf(api, owner)).toMatchObject({ totalCents: 3400, proposedTotalCents: null });
 
   await setOwnMow(api, owner, 3600);

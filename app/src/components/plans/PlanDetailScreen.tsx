@@ -21,6 +21,7 @@ import { streetOf } from '../yards/yardFacts';
 import { PlanActionButton } from './PlanActionButton';
 import { PlanChip } from './PlanChip';
 import { PlanFooter } from './PlanFooter';
+import { promisedVisits } from './promisedVisits';
 import { WithPlan } from './WithPlan';
 
 function ComingVisits({ plan }: { plan: Plan }) {
@@ -28,11 +29,12 @@ function ComingVisits({ plan }: { plan: Plan }) {
   const orderText = useOrdersText();
   const formats = useFormats();
   const nav = useNav();
-  if (plan.visits.length === 0) return null;
+  const visits = promisedVisits(plan);
+  if (visits.length === 0) return null;
   return (
     <Section title={t('visits')}>
       <ListGroup>
-        {plan.visits.map(({ serviceByDate, orderId, status }) => (
+        {visits.map(({ serviceByDate, orderId, status }) => (
           <ListItem
             key={orderId ?? serviceByDate}
             title={orderText('by', { day: formats.day(serviceByDate) })}

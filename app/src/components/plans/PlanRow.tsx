@@ -6,13 +6,14 @@ import { useNav } from '../../providers/navigation/useNav';
 import { useYard } from '../../providers/queries/useYards';
 import { ListItem } from '../ui/ListItem';
 import { PlanChip } from './PlanChip';
+import { promisedVisits } from './promisedVisits';
 
 export function PlanRow({ plan }: { plan: Plan }) {
   const t = usePlansText();
   const formats = useFormats();
   const nav = useNav();
   const yard = useYard(plan.yardId);
-  const next = plan.status === 'active' ? plan.visits[0] : undefined;
+  const next = plan.status === 'active' ? promisedVisits(plan)[0] : undefined;
   return (
     <ListItem
       icon={Repeat}
