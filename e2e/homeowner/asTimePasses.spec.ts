@@ -39,6 +39,20 @@ test('On my way outranks a delay, and is gone once the demo bar moves to the nex
   await expect(shown(page, 'Delayed by the weather')).toBeVisible();
 });
 
+test("the demo bar's week books each visit of a plan on the way", async ({ page, api, signIn }) => {
+  const owner = await api.aHomeowner();
+  // The second visit can be booked until two days before its date, which is the sixth of these seven.
+  const { visits } = await api.aPlan(owner);
+  await api.advanceClock(3 * 24);
+  await signIn(owner, '/orders');
+  await button(page, 'Demo controls').click();
+  await agree(page, '+1 week');
+  await expect
+    .poll(async () => (await ordersOf(api, owner)).map(({ serviceByDate }) => serviceByDate))
+    .toContain(visits[1].serviceByDate);
+  await expect(button(page, '+1 week')).not.toHaveAttribute('aria-busy', 'true');
+});
+
 test('a job that is past its date says so, and promises no day gone by', async ({ page, api, signIn }) => {
   const owner = await api.aHomeowner();
   await api.anOrder(owner, { serviceByDate: await api.dayAhead(owner.yard, 2) });
