@@ -30,8 +30,10 @@ const dayStyles = {
   long: dates({ weekday: 'long', month: 'long', day: 'numeric' }),
   /** May 7, 2027 */
   withYear: dates({ month: 'short', day: 'numeric', year: 'numeric' }),
+  longWithYear: dates({ weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' }),
   monthDay: dates({ month: 'short', day: 'numeric' }),
   month: dates({ month: 'long' }),
+  monthShort: dates({ month: 'short' }),
   weekday: dates({ weekday: 'long' }),
   weekdayShort: dates({ weekday: 'short' }),
   weekdayLetter: dates({ weekday: 'narrow' }),
@@ -39,13 +41,14 @@ const dayStyles = {
 export type DayStyle = keyof typeof dayStyles;
 export const dayStyleNames = Object.keys(dayStyles) as DayStyle[];
 
-const instants = dates({
-  weekday: 'short',
-  month: 'short',
-  day: 'numeric',
-  hour: 'numeric',
-  minute: '2-digit',
-});
+const dayAndTime = { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' } as const;
+
+const instantStyles = {
+  /** Fri, May 7, 9:05 AM */
+  short: dates({ ...dayAndTime, weekday: 'short' }),
+  /** May 7, 2027, 9:05 AM */
+  withYear: dates({ ...dayAndTime, year: 'numeric' }),
+};
 
 export const formatMoney = (cents: number, language: Language) => dollars(language).format(cents / 100);
 
@@ -55,9 +58,13 @@ export const formatNumber = (value: number, language: Language, mostPlaces: Plac
 export const formatDay = (day: Day, language: Language, style: DayStyle = 'short') =>
   dayStyles[style](language, 'UTC').format(new Date(day));
 
-/** Fri, May 7, 9:05 AM: in the zone given, or else the device's. */
-export const formatInstant = (instant: string | Date, language: Language, timeZone?: string) =>
-  instants(language, timeZone).format(new Date(instant));
+/** In the zone given, or else the device's. */
+export const formatInstant = (
+  instant: string | Date,
+  language: Language,
+  timeZone?: string,
+  style: keyof typeof instantStyles = 'short',
+) => instantStyles[style](language, timeZone).format(new Date(instant));
 
 export const formatPhone = (phone: string) => phone.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3');
 

@@ -23,14 +23,13 @@ export const OrderRow = memo(function OrderRow({ order }: { order: Order }) {
   const namesOf = useServiceNames();
   const today = useToday(order.timeZone);
   const { status, completedAt, plannedDate, serviceByDate } = order;
-  const dayOf = (day: string) => formats.day(day, day < today.slice(0, 4) ? 'withYear' : 'short');
 
   function when() {
-    if (completedAt) return capitalized(dayOf(dayAt(new Date(completedAt), order.timeZone)));
+    if (completedAt) return capitalized(formats.day(dayAt(new Date(completedAt), order.timeZone)));
     const isUnstarted = unstartedStatuses.includes(status);
     if (isUnstarted && plannedDate && plannedDate >= today)
-      return plannedDate === today ? t('expectedToday') : t('expected', { day: dayOf(plannedDate) });
-    return isUnstarted && serviceByDate < today ? t('late') : t('by', { day: dayOf(serviceByDate) });
+      return plannedDate === today ? t('expectedToday') : t('expected', { day: formats.day(plannedDate) });
+    return isUnstarted && serviceByDate < today ? t('late') : t('by', { day: formats.day(serviceByDate) });
   }
 
   return (

@@ -1,3 +1,4 @@
+import { dayAt } from '@lawn/domain/services/days';
 import {
   formatDay,
   formatInstant,
@@ -9,6 +10,7 @@ import {
 import type { Day } from '@lawn/domain/types/fields';
 import type { Language } from '@lawn/domain/types/wording';
 import { addTranslations } from '../../services/i18n';
+import { serverClock } from '../../services/serverClock';
 import { useLanguage } from './useLanguage';
 
 const translators = addTranslations('formats', {
@@ -18,12 +20,29 @@ const translators = addTranslations('formats', {
   lastOfList: { en: '{{others}} and {{last}}', es: '{{others}} y {{last}}' },
 });
 
+const stylesWithYear: Partial<Record<DayStyle, DayStyle>> = { short: 'withYear', long: 'longWithYear' };
+
+const yearOf = (day: Day) => Number(day.slice(0, 4));
+
+/** A date of an earlier year has to name it, or it reads as a recent one. */
+const isPast = (year: number) => year < new Date(serverClock.nowMs()).getFullYear();
+
 function formatsIn(language: Language) {
   const t = translators[language];
   return {
     money: (cents: number) => formatMoney(cents, language),
-    day: (day: Day, style?: DayStyle) => formatDay(day, language, style),
-    instant: (instant: string | Date, timeZone?: string) => formatInstant(instant, language, timeZone),
+    day: (day: Day, style: DayStyle = 'short') =>
+      formatDay(day, language, isPast(yearOf(day)) ? (stylesWithYear[style] ?? style) : style),
+    /** "May 3 – May 9" */
+    range(first: Day, last: Day) {
+      const style = isPast(yearOf(first)) ? 'withYear' : 'monthDay';
+      return `${formatDay(first, language, style)} – ${formatDay(last, language, style)}`;
+    },
+    instant(instant: string | Date, timeZone?: string) {
+      const date = new Date(instant);
+      const year = timeZone ? yearOf(dayAt(date, timeZone)) : date.getFullYear();
+      return formatInstant(date, language, timeZone, isPast(year) ? 'withYear' : 'short');
+    },
     number: (value: number, mostPlaces?: Places) => formatNumber(value, language, mostPlaces),
     minutes(total: number) {
       const hours = Math.floor(Math.round(total) / 60);

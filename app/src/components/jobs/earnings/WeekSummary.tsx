@@ -32,9 +32,7 @@ export function WeekSummary({ weeks, week, onChoose }: Props) {
   const index = weeks.indexOf(week);
   const before = weeks[index + 1];
   const firstCharted = index - (index % weeksCharted);
-  const span = [week.weekStart, addDays(week.weekStart, 6)]
-    .map((day) => formats.day(day, 'monthDay'))
-    .join(' – ');
+  const span = formats.range(week.weekStart, addDays(week.weekStart, 6));
 
   const stepTo = (other: EarningsWeek | undefined) => ({
     disabled: !other,

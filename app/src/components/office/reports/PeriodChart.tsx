@@ -39,9 +39,7 @@ export function PeriodChart({
   const title = t(`chart.${grain}`, { report: t(`name.${name}`) });
 
   const nameOf = ({ from, to }: Period) =>
-    from === to
-      ? capitalized(formats.day(from))
-      : `${formats.day(from, 'monthDay')} – ${formats.day(to, 'monthDay')}`;
+    from === to ? capitalized(formats.day(from)) : formats.range(from, to);
 
   return (
     <Stack gap="xs">
@@ -49,7 +47,7 @@ export function PeriodChart({
         label={title}
         columns={periods.map((period) => ({
           key: period.from,
-          label: formats.day(period.from, 'monthDay'),
+          label: formats.day(period.from, grain === 'month' ? 'monthShort' : 'monthDay'),
           values: valuesOf(period),
         }))}
         selectedKey={pointed?.from}

@@ -37,7 +37,7 @@ export function PeriodPicker({ today, range, onChange }: Props) {
         <Select
           hideLabel
           label={t('period')}
-          placeholder={t('otherDates')}
+          placeholder={t('typedDates')}
           options={names.map((name) => ({ value: name, label: t(`period.${name}`) }))}
           value={current}
           onChange={(name) => {

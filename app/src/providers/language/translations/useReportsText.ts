@@ -12,6 +12,7 @@ export const useReportsText = defineText('reports', {
   'period.lastQuarter': { en: 'Last quarter', es: 'El trimestre pasado' },
   'period.thisYear': { en: 'This year', es: 'Este año' },
   'period.lastYear': { en: 'Last year', es: 'El año pasado' },
+  typedDates: { en: 'Your dates', es: 'Tus fechas' },
   otherDates: { en: 'Other dates', es: 'Otras fechas' },
   firstDay: { en: 'First day', es: 'Primer día' },
   lastDay: { en: 'Last day', es: 'Último día' },
