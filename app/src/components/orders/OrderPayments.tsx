@@ -1,4 +1,3 @@
-import { dayAt } from '@lawn/domain/services/days';
 import { wasCaptured } from '@lawn/domain/services/paymentRules';
 import type { OrderDetail, OrderStatus } from '@lawn/domain/types/order';
 import type { Payment } from '@lawn/domain/types/payment';
@@ -25,7 +24,7 @@ function stateOf(payment: Payment, orderStatus: OrderStatus) {
 /** Every hold, charge and refund of an order in plain words, oldest first. */
 export function OrderPayments({ order }: { order: OrderDetail }) {
   const t = useOrderMoneyText();
-  const { money, day } = useFormats();
+  const { money, dayOf } = useFormats();
   const notes: Partial<Record<ReturnType<typeof stateOf>, string>> = {
     held: t('heldNote'),
     released: t('releasedNote'),
@@ -57,9 +56,7 @@ export function OrderPayments({ order }: { order: OrderDetail }) {
           tone={status === 'failed' ? 'danger' : undefined}
           trailing={money(amountCents)}
         >
-          <Text variant="caption">
-            {dotted(capitalized(day(dayAt(new Date(at), order.timeZone))), reason)}
-          </Text>
+          <Text variant="caption">{dotted(capitalized(dayOf(at, order.timeZone)), reason)}</Text>
         </ListItem>
       ))}
       {order.writtenOffCents > 0 && (

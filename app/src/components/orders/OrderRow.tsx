@@ -1,4 +1,3 @@
-import { dayAt } from '@lawn/domain/services/days';
 import { unstartedStatuses } from '@lawn/domain/services/orderTransitions';
 import type { Order } from '@lawn/domain/types/order';
 import { memo } from 'react';
@@ -25,7 +24,7 @@ export const OrderRow = memo(function OrderRow({ order }: { order: Order }) {
   const { status, completedAt, plannedDate, serviceByDate } = order;
 
   function when() {
-    if (completedAt) return capitalized(formats.day(dayAt(new Date(completedAt), order.timeZone)));
+    if (completedAt) return capitalized(formats.dayOf(completedAt, order.timeZone));
     const isUnstarted = unstartedStatuses.includes(status);
     if (isUnstarted && plannedDate && plannedDate >= today)
       return plannedDate === today ? t('expectedToday') : t('expected', { day: formats.day(plannedDate) });

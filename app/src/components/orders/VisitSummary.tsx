@@ -1,4 +1,4 @@
-import { addDays, dayAt } from '@lawn/domain/services/days';
+import { addDays } from '@lawn/domain/services/days';
 import { jobStatuses } from '@lawn/domain/services/orderTransitions';
 import type { OrderDetail } from '@lawn/domain/types/order';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -23,7 +23,7 @@ export function VisitSummary({ order }: { order: OrderDetail }) {
 
   function progress(): { title: string; subtitle?: string } {
     if (completedAt) {
-      const day = formats.day(dayAt(new Date(completedAt), order.timeZone));
+      const day = formats.dayOf(completedAt, order.timeZone);
       const notes = [
         order.completionNote && `“${order.completionNote}”`,
         order.gateClosed && t('gateClosed'),

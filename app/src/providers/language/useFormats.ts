@@ -29,10 +29,14 @@ const isPast = (year: number) => year < new Date(serverClock.nowMs()).getFullYea
 
 function formatsIn(language: Language) {
   const t = translators[language];
+  const wordDay = (day: Day, style: DayStyle = 'short') =>
+    formatDay(day, language, isPast(yearOf(day)) ? (stylesWithYear[style] ?? style) : style);
   return {
     money: (cents: number) => formatMoney(cents, language),
-    day: (day: Day, style: DayStyle = 'short') =>
-      formatDay(day, language, isPast(yearOf(day)) ? (stylesWithYear[style] ?? style) : style),
+    day: wordDay,
+    /** The day on which an instant falls in that zone. */
+    dayOf: (instant: string, timeZone: string, style?: DayStyle) =>
+      wordDay(dayAt(new Date(instant), timeZone), style),
     /** "May 3 – May 9" */
     range(first: Day, last: Day) {
       const style = isPast(yearOf(first)) ? 'withYear' : 'monthDay';

@@ -1,4 +1,3 @@
-import { dayAt } from '@lawn/domain/services/days';
 import type { Customer } from '@lawn/domain/types/office';
 import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
 import ScrollTextIcon from 'lucide-react-native/icons/scroll-text';
@@ -78,9 +77,7 @@ function CustomerPage({ id }: { id: string }) {
   return (
     <Screen
       title={known?.name ?? t('aCustomer')}
-      subtitle={
-        known && t('since', { day: formats.day(dayAt(new Date(known.createdAt), timeZone), 'withYear') })
-      }
+      subtitle={known && t('since', { day: formats.dayOf(known.createdAt, timeZone, 'withYear') })}
       accessory={
         known && (
           <Button size="small" icon={CalendarPlusIcon} label={t('book')} onPress={() => nav.to('BookYard')} />

@@ -1,4 +1,3 @@
-import { dayAt } from '@lawn/domain/services/days';
 import type { FlaggedOrder, OrderListItem } from '@lawn/domain/types/office';
 import { memo } from 'react';
 import { useFlagsText } from '../../../providers/language/translations/useFlagsText';
@@ -30,7 +29,7 @@ export const OrderRow = memo(function OrderRow({ order, isNameKnown, selected, o
   const { address, completedAt } = order;
   const name = address ? order.customer.name : t('deletedCustomer');
   const when = completedAt
-    ? t('doneOn', { day: formats.day(dayAt(new Date(completedAt), order.timeZone)) })
+    ? t('doneOn', { day: formats.dayOf(completedAt, order.timeZone) })
     : t('by', { day: formats.day(order.serviceByDate) });
   const due = order.paymentDueCents > 0 && (
     <Chip tone="danger" label={t('due', { amount: formats.money(order.paymentDueCents) })} />
