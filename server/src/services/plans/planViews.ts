@@ -41,7 +41,7 @@ async function selectPlans(deps: Deps, { customerId }: Caller, which: SQL | unde
     .limit(limit);
   const views: Plan[] = [];
   for (const { plan, timeZone } of rows) {
-    const { declinedOrderId: _declined, nextDate: _nextDate, dueAt: _dueAt, createdAt, ...shown } = plan;
+    const { createdAt, ...shown } = plan;
     views.push({
       ...shown,
       visits: await comingVisits(deps, plan, timeZone),

@@ -1,7 +1,7 @@
 import { pauseReasonSchema, planStatusSchema, type EveryWeeks } from '@lawn/domain/types/plan';
-import { serviceCodeSchema } from '@lawn/domain/types/price';
+import { serviceCodeSchema, type PriceLine } from '@lawn/domain/types/price';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { userRef } from './auth.ts';
 import { paymentMethods } from './cards.ts';
 import { cents, day, instant, oneOf } from './columns.ts';
@@ -22,11 +22,24 @@ export const plans = pgTable(
     pauseReason: text(oneOf(pauseReasonSchema)),
     /** The visit whose decline paused the plan. Paying for it resumes the plan. */
     declinedOrderId: uuid(),
+    /** Since when it has been paused, or, while active, held up by a payment that is due. */
+    waitingSince: instant(),
+
     totalCents: cents().notNull(),
+    /** Each service's price as agreed. Null where only the total is known. */
+    agreedLines: jsonb().$type<PriceLine[]>(),
+    /** The agreed total, while a price cut has yet to reach a visit and so can be taken back. */
+    totalBeforeCutCents: cents(),
     proposedTotalCents: cents(),
+    proposedAt: instant(),
+    /** How often, and when last, the customer was asked about the proposed total. */
+    askedCount: integer().notNull().default(0),
+    askedAt: instant(),
+
+    skippedDates: day().array().notNull().default([]),
     /** The service-by date of the first visit that is not yet an order. */
     nextDate: day().notNull(),
-    /** When that visit is to be booked. */
+    /** When the plan is next to be reviewed: to book that visit, or to remind its customer. */
     dueAt: instant(),
     createdAt: instant().notNull(),
   },
@@ -36,6 +49,9 @@ export const plans = pgTable(
     index('plans_waiting')
       .on(t.customerId)
       .where(sql`${t.pauseReason} = 'imported'`),
+    index('plans_needing_someone')
+      .on(t.id)
+      .where(sql`coalesce(${t.waitingSince}, ${t.proposedAt}) is not null`),
 
     index()
       .on(t.dueAt)
