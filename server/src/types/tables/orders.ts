@@ -167,6 +167,8 @@ export const statusEvents = pgTable(
     to: text('to_status', oneOf(orderStatusSchema)).notNull(),
     byUserId: uuid(),
     reason: text(),
+    /** The new date, where this event changed it. */
+    serviceByDate: day(),
     at: instant().notNull(),
   },
   (t) => [primaryKey({ columns: [t.orderId, t.version] })],

@@ -14,6 +14,8 @@ export const yards = pgTable(
     city: text().notNull(),
     region: text().notNull(),
     postalCode: text().notNull(),
+    /** Whether the state is the ZIP's. Null until a yard that was stored unchecked has been swept. */
+    zipCheck: text().$type<'agrees' | 'differs' | 'overruled'>(),
     lat: doublePrecision(),
     lng: doublePrecision(),
     timeZone: text(),
@@ -29,6 +31,12 @@ export const yards = pgTable(
   },
   (t) => [
     index().on(t.ownerId, t.createdAt),
+    index('yards_zip_unchecked')
+      .on(t.id)
+      .where(sql`${t.zipCheck} is null`),
+    index('yards_zip_differs')
+      .on(t.id)
+      .where(sql`${t.zipCheck} = 'differs' and ${t.deletedAt} is null`),
     index('yards_unplaced')
       .on(t.id)
       .where(sql`${t.lat} is null and ${t.deletedAt} is null`),
