@@ -25,7 +25,7 @@ export const inviteMowerSchema = mowerProfileSchema.extend({
 });
 export type InviteMower = z.infer<typeof inviteMowerSchema>;
 
-export const mowerChangeSchema = inviteMowerSchema.omit({ email: true, language: true }).partial();
+export const mowerChangeSchema = inviteMowerSchema.omit({ language: true }).partial();
 export type MowerChange = z.infer<typeof mowerChangeSchema>;
 
 export const timeOffInputSchema = z

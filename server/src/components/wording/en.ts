@@ -1,3 +1,4 @@
+/** A sentence that sends its reader to the app has a `_phone` twin, which an agent says to a customer with no email. */
 export const en = {
   service: { mow: 'Mowing', weed_eat: 'Weed eating', edge: 'Edging', blow: 'Blowing' },
   mail: {
@@ -27,7 +28,9 @@ export const en = {
   },
   paymentFailed: {
     subject: 'Card declined, choose another card',
+    subject_phone: 'Your card was declined: do you have another that we can use?',
     unansweredSubject: "Your payment didn't go through, try again",
+    unansweredSubject_phone: "Your payment didn't go through: shall we try again?",
     body: "We couldn't place a hold of {{total}} for order {{number}}, so it isn't booked yet. Nothing was charged.",
   },
   orderDateChanged: {
@@ -53,8 +56,10 @@ export const en = {
   noAccess: {
     subject: "Rescheduled: we couldn't get into your yard",
     locked_gate: 'The gate was locked. Please unlock it, or add the code to your gate notes.',
+    locked_gate_phone: 'The gate was locked. Can you leave it unlocked, or give us the code?',
     loose_dog: 'A dog was loose. Please keep it inside for our next visit.',
     other: 'Please open your order to see what stopped us.',
+    other_phone: 'Something stopped our Mower from getting in.',
     body: "{{cause}} We'll be back by {{serviceBy}}. Nothing was charged.",
   },
   orderCancelled: {
@@ -64,6 +69,7 @@ export const en = {
   orderCompleted: {
     subject: 'Your yard is done',
     body: '{{mower}} completed order {{number}}. Take a look, and tell us how it went.',
+    body_phone: '{{mower}} completed order {{number}}. Are you happy with it?',
     partlyDone:
       "{{mower}} completed order {{number}} but couldn't do: {{undone}}. You pay only for what was done.",
     nothingDoneSubject: "We couldn't do your yard",
@@ -72,6 +78,8 @@ export const en = {
   paymentDue: {
     subject: 'Payment due: {{amount}}',
     body: 'Order {{number}} is done, but your card was declined. Please pay with any card before you book again.',
+    body_phone:
+      'Order {{number}} is done, but your card was declined. Do you have another that we can charge?',
   },
   refundIssued: {
     subject: "We've refunded {{amount}}",
@@ -89,10 +97,13 @@ export const en = {
   planCardDeclined: {
     subject: 'Your plan is paused: card declined',
     body: "We couldn't place a hold for your next visit. Choose another card and the plan goes on.",
+    body_phone:
+      "We couldn't place a hold for your next visit. Do you have another card, so that the plan can go on?",
   },
   planUnavailable: {
     subject: 'Your plan is paused',
     body: "We can't offer one of its services at that address for now. Open your plan to change it.",
+    body_phone: "We can't offer one of its services at that address for now. Would you like to change it?",
   },
   ticketReply: {
     subject: 'We replied to your message',

@@ -29,7 +29,9 @@ export const es: typeof en = {
   },
   paymentFailed: {
     subject: 'Tarjeta rechazada, elige otra tarjeta',
+    subject_phone: 'Tu tarjeta fue rechazada: ¿tienes otra que podamos usar?',
     unansweredSubject: 'Tu pago no se realizó, inténtalo de nuevo',
+    unansweredSubject_phone: 'Tu pago no se realizó: ¿lo intentamos de nuevo?',
     body: 'No pudimos retener {{total}} para el pedido {{number}}, así que aún no está reservado. No se cobró nada.',
   },
   orderDateChanged: {
@@ -55,8 +57,10 @@ export const es: typeof en = {
   noAccess: {
     subject: 'Reprogramado: no pudimos entrar a tu jardín',
     locked_gate: 'El portón tenía llave. Déjalo abierto o agrega el código a tus notas de acceso.',
+    locked_gate_phone: 'El portón tenía llave. ¿Puedes dejarlo abierto o darnos el código?',
     loose_dog: 'Había un perro suelto. Mantenlo adentro en nuestra próxima visita.',
     other: 'Abre tu pedido para ver qué nos lo impidió.',
+    other_phone: 'Algo le impidió entrar a nuestro jardinero.',
     body: '{{cause}} Volveremos a más tardar el {{serviceBy}}. No se cobró nada.',
   },
   orderCancelled: {
@@ -66,6 +70,7 @@ export const es: typeof en = {
   orderCompleted: {
     subject: 'Tu jardín está listo',
     body: '{{mower}} completó el pedido {{number}}. Échale un vistazo y cuéntanos qué te pareció.',
+    body_phone: '{{mower}} completó el pedido {{number}}. ¿Qué te pareció?',
     partlyDone:
       '{{mower}} completó el pedido {{number}}, pero no pudo hacer: {{undone}}. Solo pagas lo que se hizo.',
     nothingDoneSubject: 'No pudimos hacer tu jardín',
@@ -74,6 +79,8 @@ export const es: typeof en = {
   paymentDue: {
     subject: 'Pago pendiente: {{amount}}',
     body: 'El pedido {{number}} está listo, pero tu tarjeta fue rechazada. Paga con cualquier tarjeta antes de volver a reservar.',
+    body_phone:
+      'El pedido {{number}} está listo, pero tu tarjeta fue rechazada. ¿Tienes otra con la que podamos cobrar?',
   },
   refundIssued: {
     subject: 'Te reembolsamos {{amount}}',
@@ -91,10 +98,13 @@ export const es: typeof en = {
   planCardDeclined: {
     subject: 'Tu plan está en pausa: tarjeta rechazada',
     body: 'No pudimos hacer la retención de tu próxima visita. Elige otra tarjeta y el plan continuará.',
+    body_phone:
+      'No pudimos hacer la retención de tu próxima visita. ¿Tienes otra tarjeta para que el plan continúe?',
   },
   planUnavailable: {
     subject: 'Tu plan está en pausa',
     body: 'Por ahora no podemos ofrecer uno de sus servicios en esa dirección. Abre tu plan para cambiarlo.',
+    body_phone: 'Por ahora no podemos ofrecer uno de sus servicios en esa dirección. ¿Quieres cambiarlo?',
   },
   ticketReply: {
     subject: 'Respondimos a tu mensaje',

@@ -18,5 +18,10 @@ void i18n.init({
 });
 
 const translators = { en: i18n.getFixedT('en'), es: i18n.getFixedT('es') };
+type Translator = (typeof translators)[Language];
 
 export const translator = (language: Language) => translators[language];
+
+/** Takes a sentence's `_phone` twin where it has one. */
+export const phoneTranslator = (language: Language) =>
+  ((key: never, facts?: object) => translators[language](key, { ...facts, context: 'phone' })) as Translator;

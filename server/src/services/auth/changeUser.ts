@@ -25,6 +25,13 @@ export async function changeUser(tx: Tx, userId: string, changes: Changes): Prom
   return changed;
 }
 
+/** Whoever reads the old address may have signed in with it, so the password and every session go too. */
+export async function correctEmail(tx: Tx, deps: Deps, userId: string, email: string) {
+  await changeUser(tx, userId, { email });
+  await tx.update(users).set({ passwordHash: null }).where(eq(users.id, userId));
+  await endSessions(tx, deps, userId);
+}
+
 /** Deactivation signs the person out everywhere, so reactivating them brings no old session back. */
 export async function setDeactivated(tx: Tx, deps: Deps, userId: string, deactivated: boolean) {
   await tx

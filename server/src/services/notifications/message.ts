@@ -1,5 +1,6 @@
 import type { Company } from '@lawn/domain/types/company';
 import type { Block } from '../../components/emails/renderEmail.ts';
+import { phoneTranslator, translator } from '../../components/wording/translator.ts';
 import type { Queryable } from '../../types/database.ts';
 import type { Recipient } from './findRecipient.ts';
 
@@ -15,3 +16,7 @@ export type Message = {
   details?: Block[];
   action: { label: string; path: string };
 };
+
+/** A customer with no email has no app either, and hears her notices from an agent. */
+export const translatorFor = ({ email, language }: Recipient) =>
+  (email ? translator : phoneTranslator)(language);

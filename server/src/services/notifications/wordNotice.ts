@@ -1,21 +1,18 @@
 import { firstNameOf, formatDay, formatMoney } from '@lawn/domain/services/formats';
 import { eq, inArray } from 'drizzle-orm';
-import { translator } from '../../components/wording/translator.ts';
 import type { Notice } from '../../types/notices.ts';
 import { users } from '../../types/tables/auth.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { plans } from '../../types/tables/plans.ts';
 import { ticketMessages, tickets } from '../../types/tables/support.ts';
-import type { Context, Message } from './message.ts';
+import { translatorFor, type Context, type Message } from './message.ts';
 import { wordOrderNotice } from './wordOrderNotice.ts';
 
 type NoticeWith<Field extends string> = Extract<Notice, Record<Field, unknown>>;
 
-async function wordRainOut(
-  { db, recipient: { language } }: Context,
-  { day, orderIds }: NoticeWith<'orderIds'>,
-) {
-  const t = translator(language);
+async function wordRainOut({ db, recipient }: Context, { day, orderIds }: NoticeWith<'orderIds'>) {
+  const { language } = recipient;
+  const t = translatorFor(recipient);
   const delayed = await db
     .select({ number: orders.number, serviceByDate: orders.serviceByDate })
     .from(orders)
@@ -34,13 +31,11 @@ async function wordRainOut(
   };
 }
 
-async function wordPlanNotice(
-  { db, recipient: { language } }: Context,
-  { kind, planId }: NoticeWith<'planId'>,
-) {
+async function wordPlanNotice({ db, recipient }: Context, { kind, planId }: NoticeWith<'planId'>) {
   const [plan] = await db.select().from(plans).where(eq(plans.id, planId));
   if (!plan || (kind === 'planPriceRise' && plan.proposedTotalCents === null)) return null;
-  const t = translator(language);
+  const { language } = recipient;
+  const t = translatorFor(recipient);
   const prices = {
     total: formatMoney(plan.totalCents, language),
     proposed: formatMoney(plan.proposedTotalCents ?? plan.totalCents, language),
@@ -65,21 +60,22 @@ async function wordReply({ db, recipient }: Context, { ticketId, messageId }: No
     .innerJoin(users, eq(users.id, ticketMessages.authorId))
     .where(eq(ticketMessages.id, messageId));
   if (!reply) return null;
-  const t = translator(recipient.language);
+  const t = translatorFor(recipient);
   const answered = t('ticketReply.body', { agent: firstNameOf(reply.agentName) });
   // A chat's subject is its first words, and like any message may hold a gate code.
   const about = reply.kind === 'ticket' ? t('ticketReply.about', { subject: reply.subject }) : null;
   return {
     subject: t('ticketReply.subject'),
-    body: answered,
+    body: recipient.email ? answered : reply.body,
     pushBody: about ? `${answered} ${about}` : answered,
     details: recipient.emailConfirmed ? [about ?? [], reply.body].flat() : [],
     action: { label: t('open.ticket'), path: `/support/${ticketId}` },
   };
 }
 
-function wordInvitation({ recipient: { language, role, email }, company }: Context) {
-  const t = translator(language);
+function wordInvitation({ recipient, company }: Context) {
+  const { role, email } = recipient;
+  const t = translatorFor(recipient);
   return {
     subject: t('invitation.subject', { company: company.name }),
     body: t(`invitation.${role}`),

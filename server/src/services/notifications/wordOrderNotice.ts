@@ -2,14 +2,13 @@ import { firstNameOf, formatDay, formatMoney } from '@lawn/domain/services/forma
 import type { ServiceCode } from '@lawn/domain/types/price';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { receiptBlock } from '../../components/receipt/receiptBlock.ts';
-import { translator } from '../../components/wording/translator.ts';
 import type { Notice } from '../../types/notices.ts';
 import { users } from '../../types/tables/auth.ts';
 import { orders, type OrderRow } from '../../types/tables/orders.ts';
 import { payments } from '../../types/tables/payments.ts';
 import { prepared } from '../http/prepared.ts';
 import { loadReceipt } from './loadReceipt.ts';
-import type { Context, Message } from './message.ts';
+import { translatorFor, type Context, type Message } from './message.ts';
 
 type OrderNotice = Extract<Notice, { orderId: string }>;
 
@@ -23,7 +22,7 @@ const selectOrder = prepared('select_order_to_word', (db) =>
 
 async function wordReceipt({ db, recipient, company }: Context, order: OrderRow): Promise<Message | null> {
   const { language, name, emailConfirmed } = recipient;
-  const t = translator(language);
+  const t = translatorFor(recipient);
   const reader = { language, customerName: name, companyName: company.name, showsAddress: emailConfirmed };
   const receipt = await loadReceipt(db, order, reader);
   return (
@@ -59,7 +58,7 @@ export async function wordOrderNotice(context: Context, notice: OrderNotice): Pr
   if (kind === 'dayAnnounced' && !order.plannedDate) return null;
 
   const { language, emailConfirmed } = context.recipient;
-  const t = translator(language);
+  const t = translatorFor(context.recipient);
   const listOf = (codes: ServiceCode[]) => codes.map((code) => t(`service.${code}`)).join(', ');
   const cause =
     order.delayCause === 'locked_gate' || order.delayCause === 'loose_dog' ? order.delayCause : 'other';

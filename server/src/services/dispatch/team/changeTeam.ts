@@ -6,7 +6,7 @@ import type { Tx } from '../../../types/database.ts';
 import type { Deps } from '../../../types/deps.ts';
 import { mowers, timeOff } from '../../../types/tables/dispatch.ts';
 import { orders } from '../../../types/tables/orders.ts';
-import { changeUser, setDeactivated } from '../../auth/changeUser.ts';
+import { changeUser, correctEmail, setDeactivated } from '../../auth/changeUser.ts';
 import { createUser } from '../../auth/createUser.ts';
 import { audit } from '../../http/audit.ts';
 import { found } from '../../http/failures.ts';
@@ -69,10 +69,13 @@ export const changeMower = (
   deps: Deps,
   caller: Caller,
   id: string,
-  { name, phone, ...profile }: MowerChange,
+  { name, email, phone, ...profile }: MowerChange,
 ) =>
   actOnMower(deps, caller, id, async (tx, before) => {
     await changeUser(tx, id, { name, phone });
+    const hasNewEmail = email !== undefined && email !== before.email;
+    if (hasNewEmail) await correctEmail(tx, deps, id, email);
+    if (hasNewEmail && before.status !== 'deactivated') await sendInvitation(tx, deps, id);
     await tx
       .update(mowers)
       .set({ userId: id, ...profileColumns(profile) })
@@ -92,7 +95,12 @@ export const changeMower = (
     const shapeOfDays = (mower: Mower) => JSON.stringify([mower.base, mower.weekdays, mower.minutesPerDay]);
     return {
       action: 'mower_changed',
-      details: { weekdays: weekdays.join(), minutesPerDay, payShareBasisPoints },
+      details: {
+        weekdays: weekdays.join(),
+        minutesPerDay,
+        payShareBasisPoints,
+        ...(hasNewEmail && { fields: 'email' }),
+      },
       replans: shapeOfDays(before) !== shapeOfDays(after),
     };
   });
