@@ -43,6 +43,7 @@ export const flagSchema = z.enum([
   'no_mower',
   'payment_due',
   'money_unresolved',
+  'processor_failing',
   'refund_failed',
   'dispute',
   'processor_mismatch',

@@ -44,6 +44,7 @@ export async function addSale(tx: Tx, money: Money, sale: NewSale, now: Date) {
     position: money.payments.length,
     status: 'pending',
     problem: null,
+    isHardDecline: false,
     processorTxnId: null,
     refundedCents: 0,
     unansweredSince: null,

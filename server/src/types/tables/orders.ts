@@ -21,6 +21,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { userRef } from './auth.ts';
 import { paymentMethods } from './cards.ts';
+import { databaseLife } from './databaseLife.ts';
 import { cents, day, instant, oneOf } from './columns.ts';
 import { basisPoints } from './pricing.ts';
 import { yards } from './yards.ts';
@@ -99,6 +100,8 @@ export const orders = pgTable(
     moneyLeasedUntil: instant(),
     /** Since when something has been owed to, or unanswered by, the processor. */
     moneyUnresolvedSince: instant(),
+    /** The database's life in which the order was made or last searched for. In any other, its rows may lack something. */
+    moneyKnownIn: text().default(databaseLife),
   },
   (t) => [
     index().on(t.customerId, t.number),

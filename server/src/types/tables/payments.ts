@@ -48,6 +48,8 @@ export const payments = pgTable(
     source: text().$type<SaleSource>(),
     status: text(oneOf(paymentStatusSchema)).notNull(),
     problem: text(oneOf(paymentProblemSchema)),
+    /** The bank forbade trying this card again, unless the customer asks. */
+    isHardDecline: boolean().notNull().default(false),
     refundedCents: cents().notNull().default(0),
     capturedAt: instant(),
   },
@@ -77,7 +79,8 @@ export const refunds = pgTable(
     paymentId: uuid()
       .notNull()
       .references(() => payments.id),
-    agentId: userRef().notNull(),
+    /** Null for a refund that was found at the processor after a restore. */
+    agentId: userRef(),
     reason: text(),
     status: text(oneOf(refundStatusSchema)).notNull(),
     /** True where the whole charge was voided before it settled, so that the processor has no credit. */

@@ -1,4 +1,4 @@
-import { boolean, pgTable } from 'drizzle-orm/pg-core';
+import { boolean, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant } from './columns.ts';
 
 /** One row, for the nightly comparison with the processor's records. */
@@ -6,4 +6,6 @@ export const reconciliation = pgTable('reconciliation', {
   id: boolean().primaryKey().default(true),
   dueAt: instant().notNull(),
   comparedUntil: instant().notNull(),
+  /** The database's life in which the last comparison ran to its end. */
+  comparedIn: text(),
 });

@@ -41,6 +41,7 @@ export const toolsByFlag: Record<Flag, Tool[]> = {
   no_mower: ['assign'],
   payment_due: ['pay', 'write_off'],
   money_unresolved: [],
+  processor_failing: [],
   refund_failed: ['refund'],
   dispute: [],
   processor_mismatch: [],

@@ -61,6 +61,11 @@ export const useFlagsText = defineText('flags', {
     en: "Braintree hasn't confirmed a payment for over a day. We keep trying; if it stays, ask their support.",
     es: 'Braintree lleva más de un día sin confirmar un pago. Seguimos intentando; si continúa, consulta a su soporte.',
   },
+  'name.processor_failing': { en: 'Card could not be tried', es: 'No se pudo probar la tarjeta' },
+  'why.processor_failing': {
+    en: "The card network is down, or the Braintree account is set up wrongly. It is not the customer's card. Ask Braintree's support; the server's log has the code.",
+    es: 'La red de tarjetas está caída o la cuenta de Braintree está mal configurada. No es la tarjeta del cliente. Consulta al soporte de Braintree; el código está en el registro del servidor.',
+  },
   'name.refund_failed': { en: 'Refund failed', es: 'Reembolso fallido' },
   'why.refund_failed': {
     en: "A refund was refused, so the customer hasn't had that money. Try again, or pay them another way.",
