@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { addressSchema, pointSchema } from './address.ts';
 import { disputeSchema } from './dispute.ts';
 import { centsSchema, daySchema, idSchema, instantSchema } from './fields.ts';
-import { paymentSchema, refundSchema } from './payment.ts';
+import { cardLabelSchema, paymentSchema, refundSchema } from './payment.ts';
 import { priceLineSchema, serviceCodeSchema, sizeTierSchema, totalsSchema } from './price.ts';
 
 export const orderStatusSchema = z.enum([
@@ -41,6 +41,7 @@ export const flagSchema = z.enum([
   'at_risk',
   'no_fit',
   'no_mower',
+  'card_declined',
   'payment_due',
   'money_unresolved',
   'processor_failing',
@@ -78,6 +79,8 @@ export const orderSchema = z.object({
   weatherNote: z.string().nullable(),
   rescheduleCount: z.int(),
   paymentDueCents: centsSchema,
+  /** Set while a job's card stands declined: paying by then keeps its day, and no Mower sets out until it is paid. */
+  payBy: instantSchema.nullable(),
   /** The total for the work that was done. Null until the order is completed. */
   billedTotalCents: centsSchema.nullable(),
   completedAt: instantSchema.nullable(),
@@ -135,6 +138,8 @@ export const orderDetailSchema = jobSchema.extend({
   writtenOffCents: centsSchema,
   rating: z.object({ stars: z.int(), comment: z.string().nullable() }).nullable(),
   events: z.array(statusEventSchema),
+  /** The card for any hold or charge still to come. Null for a Mower. */
+  card: cardLabelSchema.nullable(),
   payments: z.array(paymentSchema),
   refunds: z.array(refundSchema),
   disputes: z.array(disputeSchema),

@@ -13,6 +13,8 @@ export const paymentMethodSchema = z.object({
 });
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 
+export const cardLabelSchema = paymentMethodSchema.pick({ brand: true, last4: true });
+
 export const addPaymentMethodSchema = z.object({ nonce: text(4096) });
 
 /** `pending` means that the processor's answer is not yet known. */
@@ -42,7 +44,9 @@ export const paymentSchema = z.object({
   status: paymentStatusSchema,
   problem: paymentProblemSchema.nullable(),
   /** Null for a Mower. */
-  card: paymentMethodSchema.pick({ brand: true, last4: true }).nullable(),
+  card: cardLabelSchema.nullable(),
+  /** When the hold would lapse. It is voided some hours before. */
+  holdExpiresAt: instantSchema.nullable(),
   at: instantSchema,
 });
 export type Payment = z.infer<typeof paymentSchema>;

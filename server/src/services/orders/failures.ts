@@ -82,6 +82,12 @@ export const cardDeclined = (beside: Record<string, unknown>) =>
     { beside },
   );
 
+export const awaitsCard = () =>
+  new Failure(409, 'awaits_card', {
+    en: "This job waits for payment, because the customer's card was declined",
+    es: 'Este trabajo espera un pago, porque se rechazó la tarjeta del cliente',
+  });
+
 export const paymentNotMade = (beside: Record<string, unknown>) =>
   new Failure(
     402,

@@ -37,6 +37,7 @@ const orderFields: JsonFields<Order> = {
   ...columnsOf(orders, 'services', 'lines', 'subtotalCents', 'taxCents', 'totalCents'),
   ...columnsOf(orders, 'serviceByDate', 'plannedDate', 'status', 'mowerId', 'weatherNote', 'rescheduleCount'),
   ...columnsOf(orders, 'paymentDueCents', 'billedTotalCents'),
+  payBy: isoInstant(orders.payBy),
   completedAt: isoInstant(orders.completedAt),
   createdAt: isoInstant(orders.createdAt),
 };
@@ -73,10 +74,13 @@ const eventJson = jsonOf<StatusEvent>({
   at: isoInstant(statusEvents.at),
 });
 
+const cardJson = jsonOf(columnsOf(paymentMethods, 'brand', 'last4'));
+
 const paymentJson = jsonOf<Payment>({
   ...columnsOf(payments, 'id', 'orderId', 'methodId', 'kind', 'amountCents', 'refundedCents'),
   ...columnsOf(payments, 'processorTxnId', 'status', 'problem'),
-  card: byId(jsonOf(columnsOf(paymentMethods, 'brand', 'last4')), paymentMethods, payments.methodId),
+  card: byId(cardJson, paymentMethods, payments.methodId),
+  holdExpiresAt: isoInstant(payments.holdExpiresAt),
   at: isoInstant(payments.at),
 });
 
@@ -106,6 +110,7 @@ const detailJson = jsonOf<OrderDetail>({
     jsonOf({ stars: orders.ratingStars, comment: orders.ratingComment }),
   ),
   events: ofOrder(eventJson, statusEvents, statusEvents.version),
+  card: byId(cardJson, paymentMethods, orders.paymentMethodId),
   payments: ofOrder(paymentJson, payments, payments.position),
   refunds: ofOrder(refundJson, refunds, refunds.position),
   disputes: ofOrder(disputeJson, disputes, disputes.reportedAt),
@@ -138,6 +143,7 @@ function asMowerSees(detail: OrderDetail, mowerId: string): OrderDetail {
   return {
     ...detail,
     ...(!isTheirJob && { address: null, yard: undefined, customer: undefined }),
+    card: null,
     payments: detail.payments.map((payment) => ({ ...payment, card: null })),
     refunds: detail.refunds.map((refund) => ({ ...refund, reason: null })),
     disputes: [],

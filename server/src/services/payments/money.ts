@@ -35,7 +35,7 @@ export async function readMoney(db: Queryable, orderId: string): Promise<Money> 
 }
 
 export type NewSale = Pick<PaymentRow, 'orderId' | 'kind' | 'methodId' | 'amountCents' | 'source'> &
-  Partial<Pick<PaymentRow, 'id' | 'unansweredSince'>>;
+  Partial<Pick<PaymentRow, 'id' | 'unansweredSince' | 'heldForDay'>>;
 
 /** Records the intent to place a hold. This and the functions below keep `money` in step with the rows. */
 export async function addSale(tx: Tx, money: Money, sale: NewSale, now: Date) {
@@ -50,6 +50,8 @@ export async function addSale(tx: Tx, money: Money, sale: NewSale, now: Date) {
     unansweredSince: null,
     watchUntil: null,
     capturedAt: null,
+    holdExpiresAt: null,
+    heldForDay: null,
     at: now,
     ...sale,
   };

@@ -100,6 +100,10 @@ export const orders = pgTable(
     moneyLeasedUntil: instant(),
     /** Since when something has been owed to, or unanswered by, the processor. */
     moneyUnresolvedSince: instant(),
+    /** When the job's hold is next looked at: to void it, to place one, or because `payBy` has come. */
+    holdDueAt: instant(),
+    /** Set while a job's evening hold stands declined. Paying by then keeps its day, and it gets no other until paid. */
+    payBy: instant(),
     /** The database's life in which the order was made or last searched for. In any other, its rows may lack something. */
     moneyKnownIn: text().default(databaseLife),
   },
@@ -152,6 +156,9 @@ export const orders = pgTable(
     index()
       .on(t.moneyDueAt)
       .where(sql`${t.moneyDueAt} is not null`),
+    index()
+      .on(t.holdDueAt)
+      .where(sql`${t.holdDueAt} is not null`),
   ],
 );
 export type OrderRow = typeof orders.$inferSelect;

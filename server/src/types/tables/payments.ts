@@ -19,7 +19,7 @@ import {
 import type { SaleSource } from '../processor.ts';
 import { userRef } from './auth.ts';
 import { paymentMethods } from './cards.ts';
-import { cents, instant, oneOf } from './columns.ts';
+import { cents, day, instant, oneOf } from './columns.ts';
 import { orderRef } from './orders.ts';
 
 /** What sales and refunds share: each is one request that must take effect once, however often it is sent. */
@@ -52,6 +52,10 @@ export const payments = pgTable(
     isHardDecline: boolean().notNull().default(false),
     refundedCents: cents().notNull().default(0),
     capturedAt: instant(),
+    /** When the processor says that the hold will lapse. */
+    holdExpiresAt: instant(),
+    /** For a hold placed on the evening before a job, the day that was planned. */
+    heldForDay: day(),
   },
   (t) => [
     unique().on(t.orderId, t.position),

@@ -24,7 +24,9 @@ export const refundablePayments = ({ payments, refunds, disputes }: OrderDetail)
 
 /** The table of transitions goes by status alone. These also need money to act on. */
 function hasMoneyFor(order: OrderDetail, tool: Tool) {
-  if (tool === 'pay') return order.status === 'payment_failed' || order.paymentDueCents > 0;
+  if (tool === 'pay')
+    return order.status === 'payment_failed' || order.paymentDueCents > 0 || Boolean(order.payBy);
+  if (tool === 'assign') return !order.payBy;
   if (tool === 'write_off') return order.paymentDueCents > 0;
   return tool !== 'refund' || refundablePayments(order).length > 0;
 }
@@ -39,6 +41,7 @@ export const toolsByFlag: Record<Flag, Tool[]> = {
   at_risk: ['assign', 'reschedule'],
   no_fit: ['assign', 'reschedule'],
   no_mower: ['assign'],
+  card_declined: ['pay', 'cancel'],
   payment_due: ['pay', 'write_off'],
   money_unresolved: [],
   processor_failing: [],

@@ -51,6 +51,11 @@ export const useFlagsText = defineText('flags', {
     en: 'No active Mower has this job. Give it to one, or invite one.',
     es: 'Ningún jardinero activo tiene este trabajo. Asígnaselo a uno o invita a alguien.',
   },
+  'name.card_declined': { en: 'Card declined', es: 'Tarjeta rechazada' },
+  'why.card_declined': {
+    en: 'The card was declined before the visit, so the job has lost its day. It gets another once it is paid.',
+    es: 'Se rechazó la tarjeta antes de la visita, así que el trabajo perdió su día. Tendrá otro cuando se pague.',
+  },
   'name.payment_due': { en: 'Payment due', es: 'Pago pendiente' },
   'why.payment_due': {
     en: "The work is done but the card was declined. The customer can't book until it is paid or written off.",
