@@ -1,5 +1,5 @@
 import { execFile, execFileSync, spawnSync } from 'node:child_process';
-import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { chownSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { constants, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -65,6 +65,15 @@ export async function startPostgres(settings: Record<string, string | number> = 
     programs,
     /** `immediate` is a crash: nothing is saved, and the next start replays the log. */
     restart: (mode: 'fast' | 'immediate') => control('restart', '-m', mode),
+    /** Stops every process of this server where it stands, until the returned function is called. */
+    freeze() {
+      const postmaster = parseInt(readFileSync(join(data, 'postmaster.pid'), 'utf8'));
+      process.kill(postmaster, 'SIGSTOP');
+      const children = execFileSync('pgrep', ['-P', String(postmaster)], { encoding: 'utf8' });
+      const pids = children.trim().split('\n').map(Number);
+      for (const pid of pids) process.kill(pid, 'SIGSTOP');
+      return () => [...pids, postmaster].forEach((pid) => process.kill(pid, 'SIGCONT'));
+    },
     stop: async () => remove(),
   };
 }

@@ -1,10 +1,13 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { hash } from 'node:crypto';
 import pg from 'pg';
 import type { BaseLogger } from 'pino';
 import { CommandError } from '../../types/commandError.ts';
-import type { Database, Db, Tx } from '../../types/database.ts';
+import type { Database, Db } from '../../types/database.ts';
+import { queriesOf, transactionHandle } from './handles.ts';
 import { migrationsFolder } from './migrationsFolder.ts';
+import { watchForFreeze } from './watchForFreeze.ts';
 
 // As on the embedded database, `count` and `sum` come back as numbers.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -12,8 +15,12 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 type Options = { url: string; poolSize: number; log: Pick<BaseLogger, 'warn'> };
 
 export async function openPostgres({ url, poolSize, log }: Options): Promise<Database> {
+  const freeze = watchForFreeze(url, () =>
+    log.warn('The database does not answer, so its connections were cut'),
+  );
   const pool = new pg.Pool({
     connectionString: url,
+    stream: freeze.newSocket,
     max: poolSize,
     connectionTimeoutMillis: 8_000,
     idleTimeoutMillis: 300_000,
@@ -25,10 +32,8 @@ export async function openPostgres({ url, poolSize, log }: Options): Promise<Dat
   });
   // A lost connection fails its own query and is replaced. Unheard, its event would end the process.
   pool.on('error', ({ message }) => log.warn({ reason: message }, 'Lost an idle database connection'));
-  pool.on('connect', (client) => {
-    client.on('error', () => {});
-    shareWrites(client);
-  });
+  pool.on('connect', (client) => client.on('error', () => {}));
+  freeze.watch(pool);
 
   try {
     (await pool.connect()).release();
@@ -39,26 +44,11 @@ export async function openPostgres({ url, poolSize, log }: Options): Promise<Dat
   }
 
   return {
-    db: Object.assign(drizzle({ client: pool, casing: 'snake_case' }), {
-      transaction: transactionsOn(pool),
-    }) as unknown as Db,
+    db: { ...queriesOf(drizzle({ client: pool, casing: 'snake_case' })), transaction: transactionsOn(pool) },
     embedded: false,
     executeSql: (text, values) => pool.query(text, values),
     migrate: async () => migrateUnderLock(await pool.connect()),
     close: () => pool.end(),
-  };
-}
-
-/** Statements issued in one turn of the event loop leave in one write, and wake the database once. */
-function shareWrites(client: pg.PoolClient) {
-  const { stream } = (client as pg.Client).connection;
-  const query = client.query.bind(client) as (...args: unknown[]) => never;
-  client.query = (...args: unknown[]) => {
-    if (!stream.writableCorked) {
-      stream.cork();
-      setImmediate(() => stream.uncork());
-    }
-    return query(...args);
   };
 }
 
@@ -72,33 +62,37 @@ async function migrateUnderLock(client: pg.PoolClient): Promise<void> {
   }
 }
 
-/** Each connection keeps one handle for life, because prepared statements are cached by handle. */
-function transactionsOn(pool: pg.Pool): Db['transaction'] {
-  const handles = new WeakMap<pg.PoolClient, Tx>();
-  const handleOf = (client: pg.PoolClient) => {
-    if (!handles.has(client)) {
-      const handle = Object.assign(drizzle({ client, casing: 'snake_case' }), { inTransaction: true });
-      handles.set(client, handle as unknown as Tx);
-    }
-    return handles.get(client)!;
+function handleOn(client: pg.PoolClient) {
+  const orm = drizzle({ client, casing: 'snake_case' });
+  return {
+    orm,
+    ...transactionHandle(orm, (text, values) => client.query({ name: hash('sha1', text), text, values })),
   };
+}
+
+/**
+ * Runs Drizzle's transaction on one of the pool's connections. A prepared statement belongs to the Drizzle instance
+ * that built it, so each connection keeps one instance for life, and the work is given that one.
+ */
+function transactionsOn(pool: pg.Pool): Db['transaction'] {
+  const handles = new WeakMap<pg.PoolClient, ReturnType<typeof handleOn>>();
 
   return async (work) => {
     const client = await pool.connect();
-    let broken = false;
+    if (!handles.has(client)) handles.set(client, handleOn(client));
+    const { orm, tx, takeCallbacks } = handles.get(client)!;
     try {
-      // `begin` travels with the work's first statements. Should it fail, the connection is cut under the work.
-      const begun = client.query('begin').catch(() => (client as pg.Client).connection.stream.destroy());
-      const result = await work(handleOf(client));
-      await begun;
-      const { command } = await client.query('commit');
-      if (command !== 'COMMIT') throw new Error('A statement failed, so the transaction was rolled back');
+      const result = await orm.transaction(async () => {
+        const result = await work(tx);
+        // After a failed statement `commit` rolls back without an error. Any other statement reports it.
+        await client.query('select');
+        return result;
+      });
+      for (const callback of takeCallbacks()) callback();
       return result;
-    } catch (error) {
-      await client.query('rollback').catch(() => (broken = true));
-      throw error;
     } finally {
-      client.release(broken);
+      takeCallbacks();
+      client.release(client.getTransactionStatus() !== 'I');
     }
   };
 }

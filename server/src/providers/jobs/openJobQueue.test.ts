@@ -41,6 +41,20 @@ test('a job exists only if its transaction commits', async () => {
   expect(await drained()).toEqual([]);
 });
 
+test('what waits for a commit runs only after one', async () => {
+  const ran: string[] = [];
+  const failing = database.db.transaction(async (tx) => {
+    tx.afterCommit(() => ran.push('rolled back'));
+    throw new Error('Changed my mind');
+  });
+  await expect(failing).rejects.toThrow('Changed my mind');
+  await database.db.transaction(async (tx) => {
+    tx.afterCommit(() => ran.push('committed'));
+    ran.push('working');
+  });
+  expect(ran).toEqual(['working', 'committed']);
+});
+
 test('notices keep their order, even within one millisecond', async () => {
   const notices = Array.from({ length: 8 }, (_, n) => notify(`user ${n}`));
   await enqueue(...notices);

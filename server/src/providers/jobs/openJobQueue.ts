@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { PgBoss, type Job as Fetched, type JobResult } from 'pg-boss';
 import type { BaseLogger } from 'pino';
-import type { Database, Tx } from '../../types/database.ts';
+import type { Database } from '../../types/database.ts';
 import type { Job, JobQueue } from '../../types/jobs.ts';
 import { laneOf, lanes, type Lane } from './lanes.ts';
 
@@ -55,6 +55,13 @@ export async function openJobQueue({ embedded, executeSql }: Database, log: Log)
       cutShort.map(({ id }) => id),
     );
 
+  const workerIds = new Map<Lane, string>();
+  /** Saves this process's worker the wait for its next poll. Other processes only poll. */
+  function wake(lane: Lane) {
+    const workerId = workerIds.get(lane);
+    if (workerId && !lane.coalesces) boss.notifyWorker(workerId);
+  }
+
   let lastTurn = 0;
   const nextTurn = () => (lastTurn = Math.max(lastTurn + 1, Date.now() * 1000));
 
@@ -74,13 +81,14 @@ export async function openJobQueue({ embedded, executeSql }: Database, log: Log)
         data: { job, turn: nextTurn() },
         priority: laneOf(job.name).priority,
       }));
-      await boss.insert(QUEUE, rows, { db: preparedIn(tx) });
+      await boss.insert(QUEUE, rows, { db: tx });
+      tx.afterCommit(() => jobs.forEach(({ name }) => wake(laneOf(name))));
     },
 
     async start(run) {
       for (const lane of lanes) {
         const { pollingIntervalSeconds, localConcurrency } = lane;
-        await boss.work(
+        const workerId = await boss.work(
           QUEUE,
           {
             ...fetchOptions(lane),
@@ -91,6 +99,7 @@ export async function openJobQueue({ embedded, executeSql }: Database, log: Log)
           },
           (batch: Fetched<Stored>[]) => runBatch(lane, batch, run, log),
         );
+        workerIds.set(lane, workerId);
       }
     },
 
@@ -144,11 +153,3 @@ async function runBatch(lane: Lane, batch: Fetched<Stored>[], run: Run, log: Log
   }
   return results;
 }
-
-/** pg-boss's insert is long, and planning it afresh would cost more than running it. */
-const preparedIn = (tx: Tx) => ({
-  executeSql: (sql: string, params: unknown[] = []) =>
-    tx._.session.prepareQuery({ sql, params }, undefined, 'enqueue_jobs', false).execute() as Promise<{
-      rows: unknown[];
-    }>,
-});
