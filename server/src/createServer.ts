@@ -1,4 +1,5 @@
 import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyInstance, type FastifyReply } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import { createApi } from './createApi.ts';
@@ -45,16 +46,20 @@ export async function createServer(
   if (onlyOrigins?.length) {
     await server.register(cors, { origin: onlyOrigins, methods: '*', exposedHeaders: '*' });
   }
-  server.addHook(
-    'onRequest',
+  await server.register(
+    helmet,
     browserPolicy({
       imageOrigins: tileOrigins(deps.settings),
       apiOrigins: deps.chat ? firebaseOrigins : [],
       httpsOnly: deps.settings.publicUrl.startsWith('https:'),
     }),
   );
-  // A clock that cannot be read means a database that is down, which each route reports in its own way.
-  if (beforeWork) server.addHook('onRequest', () => beforeWork().catch(() => {}));
+  if (beforeWork) {
+    server.addHook('onRequest', async (request) => {
+      // The web app's files and the liveness check are served while the database is down.
+      if (!request.is404 && request.routeOptions.url !== '/api/health/live') await beforeWork();
+    });
+  }
   if (onReply) {
     server.addHook('onResponse', (_request, reply, done) => {
       onReply(reply);
