@@ -1,27 +1,27 @@
 import type { User } from '@lawn/domain/types/user';
 import { useEffect } from 'react';
-import { api } from '../../services/api';
+import { shareLanguage } from '../../services/shareLanguage';
 import { useApiQuery } from '../api/useApiQuery';
 import { useLanguage } from '../language/useLanguage';
 import { useSession } from './useSession';
 
-/** Keeps the stored user up to date, and has the server write to them in the app's language. */
+/** Keeps the stored user up to date, and has the server write to them in the language that they last chose. */
 export function useFreshUser() {
   const { setUser } = useSession();
-  const { language } = useLanguage();
+  const { choice, language } = useLanguage();
   const { data: user, refetch } = useApiQuery<User>('/me', { pollMs: false, persist: false });
-  const isInOtherLanguage = user !== undefined && user.language !== language;
+  const userId = user?.id;
 
   useEffect(() => {
     if (user) setUser(user);
   }, [user, setUser]);
 
   useEffect(() => {
-    if (!isInOtherLanguage) return;
+    if (!userId) return;
     // If this fails, the next launch tries again.
-    api({ method: 'PATCH', path: '/me', body: { language } }).then(
-      () => refetch(),
+    shareLanguage(userId, choice, language).then(
+      (wasSent) => wasSent && refetch(),
       () => undefined,
     );
-  }, [isInOtherLanguage, language, refetch]);
+  }, [userId, choice, language, refetch]);
 }

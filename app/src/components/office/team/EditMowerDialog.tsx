@@ -19,6 +19,7 @@ const scaled = (value: unknown, factor: number) =>
 /** The fields are named as the server names them, so that its errors land on them, but hold hours and percent. */
 const toChange = (values: FormValues) => ({
   name: values.name ?? '',
+  email: values.email ?? '',
   phone: values.phone ?? null,
   weekdays: values.weekdays ?? [],
   minutesPerDay: scaled(values.minutesPerDay, 60),
@@ -31,6 +32,7 @@ export function EditMowerDialog({ mower, onClose }: { mower: Mower; onClose: () 
   const change = useChangeMower(mower.id);
   const values = {
     name: mower.name,
+    email: mower.email,
     phone: mower.phone && formatPhone(mower.phone),
     weekdays: mower.weekdays,
     minutesPerDay: Number((mower.minutesPerDay / 60).toFixed(2)),
@@ -45,6 +47,7 @@ export function EditMowerDialog({ mower, onClose }: { mower: Mower; onClose: () 
         onSubmit={(input, form) => change.mutateAsync(onlyEdited(input, form)).then(onClose)}
       >
         <FormText name="name" kind="name" autoComplete="off" label={t('name')} />
+        <FormText name="email" kind="email" autoComplete="off" label={t('email')} hint={t('newEmailHint')} />
         <FormText name="phone" kind="phone" autoComplete="off" label={t('phone')} />
         <FormField name="weekdays">{(field) => <WeekdayPicker {...field} label={t('weekdays')} />}</FormField>
         <FormNumber name="minutesPerDay" mostDecimals={2} label={t('hours')} hint={t('hoursHint')} />

@@ -27,6 +27,10 @@ export const useTeamText = defineText('team', {
     en: 'They sign in with a code sent to this address.',
     es: 'Inicia sesión con un código enviado a este correo.',
   },
+  newEmailHint: {
+    en: 'Changing it signs them out, and sends an invitation to the new address.',
+    es: 'Si lo cambias, se cierra su sesión y se envía una invitación al nuevo correo.',
+  },
   phone: { en: 'Phone (optional)', es: 'Teléfono (opcional)' },
   language: { en: 'Language', es: 'Idioma' },
   sendInvitation: { en: 'Send invitation', es: 'Enviar invitación' },

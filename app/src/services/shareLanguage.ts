@@ -1,0 +1,21 @@
+import type { Language } from '@lawn/domain/types/wording';
+import { api } from './api';
+import { deviceStorage } from './deviceStorage';
+import type { LanguageChoice } from './languageChoice';
+
+const name = 'lawn.languageShared';
+
+/**
+ * Tells the account each change of language on this device, once, so that a launch here never undoes a choice made
+ * on another. Answers whether anything was sent.
+ */
+export async function shareLanguage(userId: string, choice: LanguageChoice, language: Language) {
+  const setting = `${userId} ${choice} ${language}`;
+  const shared = await deviceStorage.read(name);
+  if (shared === setting) return false;
+  // English is only the default, so on a device that is new to the account it says nothing about her.
+  const isNews = language !== 'en' || shared?.startsWith(userId) === true;
+  if (isNews) await api({ method: 'PATCH', path: '/me', body: { language } });
+  await deviceStorage.write(name, setting);
+  return isNews;
+}
