@@ -13,6 +13,8 @@ export const demoPassword = 'green-grass-demo';
 
 export type Homeowner = Session & { yard: Yard; card: PaymentMethod };
 
+const zipIn: Record<string, string> = { OR: '97202', TX: '78704', WY: '82001' };
+
 /** Sets tests up through the API of a running demo. Any refusal throws. */
 export class DemoApi {
   readonly url: string;
@@ -67,8 +69,7 @@ export class DemoApi {
     const address = {
       line1: `${randomInt(1000, 99_999)} Alder Lane`,
       city: 'Portland',
-      region: 'OR',
-      postalCode: '97202',
+      postalCode: zipIn[overrides.region ?? 'OR'],
     };
     return this.post<Yard>(owner, '/yards', {
       ...address,

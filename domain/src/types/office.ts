@@ -34,6 +34,8 @@ export const officeCountsSchema = z.object({
   pinsToPlace: z.int(),
   /** Imported yards that the geocoder has not yet looked for. */
   pinsBeingFound: z.int(),
+  /** Yards that were saved with a state that is not their ZIP's. */
+  statesToCheck: z.int(),
   /** Customers with an imported plan that waits for a card and their yes. */
   waitingCustomers: z.int(),
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addressInputSchema, addressSchema, pointSchema } from './address.ts';
+import { addressInputSchema, addressSchema, pointSchema, regionSchema } from './address.ts';
 import { blankable, idSchema, instantSchema, text, weekdaysSchema } from './fields.ts';
 import { priceCentsSchema, priceLineSchema, serviceCodeSchema, sizeTierSchema } from './price.ts';
 import { problem } from './wording.ts';
@@ -7,6 +7,8 @@ import { problem } from './wording.ts';
 export const yardSchema = addressSchema.extend({
   id: idSchema,
   ownerId: idSchema,
+  /** Whether the state is the ZIP's, or an agent has vouched for it. Null until an older yard has been checked. */
+  zipCheck: z.enum(['agrees', 'differs', 'overruled']).nullable(),
   /** The pin and its time zone are null only for an imported yard that is not yet placed. */
   lat: z.number().nullable(),
   lng: z.number().nullable(),
@@ -24,6 +26,10 @@ export const yardSchema = addressSchema.extend({
 export type Yard = z.infer<typeof yardSchema>;
 
 export const yardInputSchema = addressInputSchema.extend({
+  /** Left out, it is the ZIP's state. */
+  region: regionSchema.optional(),
+  /** An agent's word that the state is right though the ZIP is another's, since a few ZIPs cross a line. */
+  overruleState: z.boolean().optional(),
   ...pointSchema.shape,
   sizeTier: sizeTierSchema,
   gateNotes: blankable(text(300))
@@ -41,6 +47,10 @@ export type YardInput = z.infer<typeof yardInputSchema>;
 
 export const yardChangeSchema = yardInputSchema.partial();
 export type YardChange = z.infer<typeof yardChangeSchema>;
+
+/** While an order is open, a yard cannot move or be deleted. */
+export const yardUseSchema = z.object({ hasOpenOrder: z.boolean() });
+export type YardUse = z.infer<typeof yardUseSchema>;
 
 export const ownPricesSchema = z.object({
   ownPrices: z

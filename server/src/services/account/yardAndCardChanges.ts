@@ -9,6 +9,7 @@ import { cancelFailedOrders } from '../orders/cancelOrder.ts';
 import { hasOpenOrders, isCardNeededByOrders, moveOrdersToCard } from '../orders/openOrders.ts';
 import { endPlansAtYard } from '../plans/endPlans.ts';
 import { isCardNeededByPlans, movePlansToCard } from '../plans/planCards.ts';
+import { checkMayOverrule } from '../yards/checkZip.ts';
 import { findYard, isMove, markYardDeleted, updateYard } from '../yards/yardChanges.ts';
 import { readYard } from '../yards/yardViews.ts';
 
@@ -30,8 +31,14 @@ const lastCardNeeded = () =>
     es: 'Un pedido abierto o un plan necesita esta tarjeta. Agrega otra primero',
   });
 
+export async function readYardUse({ db }: Deps, { customerId }: Caller, id: string) {
+  await findYard(db, customerId, id);
+  return { hasOpenOrder: await hasOpenOrders(db, customerId, id) };
+}
+
 export const changeYard = (deps: Deps, caller: Caller, id: string, change: YardChange) =>
   deps.db.transaction(async (tx) => {
+    checkMayOverrule(caller, change);
     await lockCustomer(tx, caller.customerId);
     const yard = await findYard(tx, caller.customerId, id);
     if (isMove(yard, change)) {
@@ -54,7 +61,7 @@ export const deleteYard = (deps: Deps, caller: Caller, id: string) =>
     await audit(tx, caller, deps.clock.now(), { action: 'yard_deleted' });
   });
 
-/** Open orders and plans on the card move to the default one. */
+/** Open orders and plans on the card move to another that has not expired. */
 export const deleteCard = (deps: Deps, caller: Caller, id: string) =>
   deps.db.transaction(async (tx) => {
     const { customerId } = caller;

@@ -14,7 +14,7 @@ import { agentsOnly as config } from './agentsOnly.ts';
 import { addCustomer, changeCustomer, inviteCustomer } from './customerChanges.ts';
 import { readCustomer } from './readCustomer.ts';
 import { searchCustomers } from './searchCustomers.ts';
-import { listUnplacedYards } from './unplacedYards.ts';
+import { listUnplacedYards, listYardsInOtherState } from './unplacedYards.ts';
 
 const oneCustomer = { params: idParams, response: { 200: customerSchema } };
 
@@ -72,5 +72,17 @@ export function customerRoutes(api: Api, deps: Deps) {
       },
     },
     ({ query }) => listUnplacedYards(deps.db, query),
+  );
+  api.get(
+    '/office/states-to-check',
+    {
+      config,
+      schema: {
+        summary: "Yards whose state is not their ZIP's",
+        querystring: pageQuerySchema,
+        response: { 200: pageOf(unplacedYardSchema) },
+      },
+    },
+    ({ query }) => listYardsInOtherState(deps.db, query),
   );
 }

@@ -4,12 +4,14 @@ import type { Deps } from '../../types/deps.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
 import { audit } from '../http/audit.ts';
 import { isRepeat } from '../http/intents.ts';
+import { checkMayOverrule } from './checkZip.ts';
 import { insertYard } from './insertYard.ts';
 import { readYard } from './yardViews.ts';
 
 export const addYard = (deps: Deps, caller: Caller, input: YardInput) =>
   deps.db.transaction(async (tx) => {
     const { id } = caller.intent;
+    checkMayOverrule(caller, input);
     await lockCustomer(tx, caller.customerId);
     if (!(await isRepeat(tx, caller))) {
       await insertYard(tx, deps, caller.customerId, { ...input, id });

@@ -12,6 +12,7 @@ import { found } from '../http/failures.ts';
 import { pageOfShortList, shortListQuery } from '../http/shortList.ts';
 import { idParams } from '../http/validation.ts';
 import { addYard } from './addYard.ts';
+import { sweepUncheckedZips } from './checkZip.ts';
 import { geocode } from './geocode.ts';
 import { changeOwnPrices, setOwnPrices } from './setOwnPrices.ts';
 import { sweepUnplacedYards } from './sweepUnplacedYards.ts';
@@ -96,5 +97,5 @@ export const yardsArea: Area = {
       ({ caller, body }) => geocode(deps, caller, { ...body, line2: null }),
     );
   },
-  sweeps: [sweepUnplacedYards],
+  sweeps: [sweepUnplacedYards, sweepUncheckedZips],
 };

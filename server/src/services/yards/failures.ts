@@ -1,3 +1,4 @@
+import type { Wording } from '@lawn/domain/types/wording';
 import { Failure } from '../http/Failure.ts';
 import { badField } from '../http/failures.ts';
 
@@ -13,6 +14,20 @@ export const pinOutsideUs = () =>
   badField('pin_outside_us', 'lat', {
     en: "That pin isn't in the United States. Move it onto the yard",
     es: 'Ese marcador no está en Estados Unidos. Colócalo sobre el jardín',
+  });
+
+export const zipInOtherState = (mismatch: Wording) => badField('zip_not_in_state', 'region', mismatch);
+
+export const stateNeeded = (postalCode: string) =>
+  badField('bad_input', 'region', {
+    en: `We know of no state with ZIP ${postalCode}. Check it, or enter the state`,
+    es: `No conocemos un estado con el código postal ${postalCode}. Revísalo o escribe el estado`,
+  });
+
+export const onlyAgentsOverrule = () =>
+  new Failure(403, 'wrong_role', {
+    en: "Only the office can keep a state that isn't the ZIP's. Contact support",
+    es: 'Solo la oficina puede mantener un estado distinto al del código postal. Escribe a soporte',
   });
 
 export const halfAPin = () =>

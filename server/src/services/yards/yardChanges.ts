@@ -1,9 +1,11 @@
+import { isOtherAddress } from '@lawn/domain/services/addresses';
 import type { YardChange } from '@lawn/domain/types/yard';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Queryable, Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { yards, type YardRow } from '../../types/tables/yards.ts';
 import { found } from '../http/failures.ts';
+import { stateColumns } from './checkZip.ts';
 import { pinColumns } from './pinColumns.ts';
 
 /** The customer's own yard, or a 404. */
@@ -15,23 +17,26 @@ export async function findYard(db: Queryable, customerId: string, id: string) {
   return found(yard);
 }
 
-const alters = (yard: YardRow, change: YardChange, fields: (keyof YardChange)[]) =>
+const alters = (yard: YardRow, change: YardChange, fields: (keyof YardChange & keyof YardRow)[]) =>
   fields.some((field) => change[field] !== undefined && change[field] !== yard[field]);
 
-/** Whether the yard would be somewhere else. Sending back the same address and pin is no move. */
+/** Whether the yard would be somewhere else. */
 export const isMove = (yard: YardRow, change: YardChange) =>
-  alters(yard, change, ['line1', 'city', 'region', 'postalCode', 'lat', 'lng']);
+  isOtherAddress(yard, { ...yard, ...change }) || alters(yard, change, ['lat', 'lng']);
 
 export async function updateYard(tx: Tx, deps: Deps, yard: YardRow, change: YardChange) {
-  const pin = isMove(yard, change)
+  // A state and ZIP that are left alone hold up no other change, even where they disagree.
+  const isStateAsked = change.overruleState || alters(yard, change, ['region', 'postalCode']);
+  const state = isStateAsked ? stateColumns({ ...yard, ...change }) : {};
+  const pin = alters(yard, change, ['line1', 'city', 'region', 'postalCode', 'lat', 'lng'])
     ? await pinColumns(deps, { lat: change.lat ?? yard.lat, lng: change.lng ?? yard.lng })
     : {};
   // The id keeps the statement whole when nothing else is set.
   await tx
     .update(yards)
-    .set({ ...change, ...pin, id: yard.id })
+    .set({ ...change, ...state, ...pin, id: yard.id })
     .where(eq(yards.id, yard.id));
-  if (isMove(yard, change) || alters(yard, change, ['sizeTier'])) {
+  if (isMove(yard, change) || alters(yard, change, ['region', 'postalCode', 'sizeTier'])) {
     await deps.jobs.enqueue(tx, { name: 'pricesChanged', payload: { yardId: yard.id } });
   }
 }

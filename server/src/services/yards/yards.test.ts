@@ -34,7 +34,13 @@ describe('adding a yard', () => {
   it('saves one that is not served, on the right side of a time-zone border', async () => {
     const homeowner = await t.aHomeowner();
     const yard = await ok(
-      homeowner.post('/yards', { ...austinYard, region: 'AZ', lat: 35.109183, lng: -114.598155 }),
+      homeowner.post('/yards', {
+        ...austinYard,
+        region: 'AZ',
+        postalCode: '86442',
+        lat: 35.109183,
+        lng: -114.598155,
+      }),
     );
     expect(yard).toMatchObject({ timeZone: 'America/Phoenix', rateBasisPoints: null });
   });

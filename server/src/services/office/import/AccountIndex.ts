@@ -1,7 +1,7 @@
+import { plainText } from '@lawn/domain/services/plainText';
 import type { ImportRow } from '@lawn/domain/types/customerImport';
 import type { KnownAccount } from '../../../types/customerImport.ts';
 import { addressKey } from './addressKey.ts';
-import { plainText } from './plainText.ts';
 
 const keyOf = (name: string, detail: string) => `${plainText(name)}\n${detail}`;
 

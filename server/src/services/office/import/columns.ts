@@ -1,4 +1,4 @@
-import { lookUpBySpelling } from './plainText.ts';
+import { lookUpBySpelling } from './lookUpBySpelling.ts';
 
 /** Where a file has two headings for one column, the earlier in its list is read first. */
 const headings = {
@@ -92,7 +92,6 @@ const requiredColumns: [Column, ...Column[]][] = [
   ['name', 'firstName', 'lastName'],
   ['address'],
   ['city'],
-  ['state'],
   ['zip'],
   ['size', 'squareFeet', 'acres'],
 ];

@@ -1,3 +1,4 @@
+import { plainText } from '@lawn/domain/services/plainText';
 import type { ImportCounts, ImportRow } from '@lawn/domain/types/customerImport';
 import type { Wording } from '@lawn/domain/types/wording';
 import { randomUUID } from 'node:crypto';
@@ -5,7 +6,6 @@ import type { ImportStep, KnownAccount, Remark } from '../../../types/customerIm
 import { mostYards, tooManyYards } from '../../yards/failures.ts';
 import { AccountIndex } from './AccountIndex.ts';
 import { addressKey } from './addressKey.ts';
-import { plainText } from './plainText.ts';
 
 const shareAName = (a: string, b: string) => {
   const words = plainText(a).split(' ');

@@ -1,3 +1,4 @@
+import { plainText } from '@lawn/domain/services/plainText';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { mostImportBytes, type ImportEncoding, type ImportRow } from '@lawn/domain/types/customerImport';
 import type { Day } from '@lawn/domain/types/fields';
@@ -6,7 +7,6 @@ import type { CustomerFile, Remark } from '../../../types/customerImport.ts';
 import { addressKey } from './addressKey.ts';
 import { fileTooLarge } from './failures.ts';
 import { hasUnreadLetter } from './garbledLetters.ts';
-import { plainText } from './plainText.ts';
 import { dateOrderOf } from './readDate.ts';
 import { readRow } from './readRow.ts';
 import { readTable, type Table, type TableRow } from './readTable.ts';

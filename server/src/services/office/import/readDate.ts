@@ -2,7 +2,7 @@ import { addDays, daysBetween } from '@lawn/domain/services/days';
 import { formatDay } from '@lawn/domain/services/formats';
 import { daySchema, type Day } from '@lawn/domain/types/fields';
 import type { Reading } from '../../../types/customerImport.ts';
-import { lookUpBySpelling } from './plainText.ts';
+import { lookUpBySpelling } from './lookUpBySpelling.ts';
 
 const monthOf = lookUpBySpelling(
   [

@@ -1,8 +1,9 @@
+import { plainText } from '@lawn/domain/services/plainText';
 import { sizeTierOf } from '@lawn/domain/services/lawnSizes';
 import type { EveryWeeks } from '@lawn/domain/types/plan';
 import { serviceCodeSchema, type ServiceCode, type SizeTier } from '@lawn/domain/types/price';
 import type { Reading } from '../../../types/customerImport.ts';
-import { lookUpBySpelling, plainText } from './plainText.ts';
+import { lookUpBySpelling } from './lookUpBySpelling.ts';
 import { withoutExponent } from './readTypedCells.ts';
 
 const tierOf = lookUpBySpelling<SizeTier>([

@@ -1,3 +1,5 @@
+import { stateOfZip, zipMismatch } from '@lawn/domain/services/addresses';
+import { plainText } from '@lawn/domain/services/plainText';
 import { addressInputSchema, regionSchema } from '@lawn/domain/types/address';
 import { importRowSchema, type ImportRow } from '@lawn/domain/types/customerImport';
 import type { Day } from '@lawn/domain/types/fields';
@@ -6,7 +8,6 @@ import type { Wording } from '@lawn/domain/types/wording';
 import type { Reading, Remark } from '../../../types/customerImport.ts';
 import type { Column } from './columns.ts';
 import { fixForLetters } from './garbledLetters.ts';
-import { plainText } from './plainText.ts';
 import { readDate, type DateOrder } from './readDate.ts';
 import { readFrequency, readServices, readSize } from './readLawnCells.ts';
 import type { Table, TableRow } from './readTable.ts';
@@ -27,6 +28,14 @@ const wordings = {
     en: 'Write the street with its number, in one column',
     es: 'Escribe la calle con su número, en una sola columna',
   },
+  noState: {
+    en: 'We know of no state with this ZIP. Check it, or write the state',
+    es: 'No conocemos un estado con este código postal. Revísalo o escribe el estado',
+  },
+  otherState: ({ en, es }: Wording) => ({
+    en: `${en}. Correct one of them. If the ZIP crosses the state line, add this yard on the customer’s page`,
+    es: `${es}. Corrige uno de los dos. Si el código cruza el límite estatal, agrega el jardín en la página del cliente`,
+  }),
   unreachable: { en: 'It has no email and no phone', es: 'No tiene correo ni teléfono' },
   mowingAssumed: {
     en: 'It names no services, so it is for mowing',
@@ -89,16 +98,31 @@ function readName({ oneOf, optional, has }: CellReader) {
   });
 }
 
-function readAddress({ optional, required }: CellReader) {
+/** A state that is left out is the ZIP's. */
+function readStateAndZip({ optional, required, has }: CellReader) {
+  const typed = optional('state', (cell) => readBy(regionSchema, cell));
+  return required('zip', (cell): Reading<{ region: string; postalCode: string } | null> => {
+    const zip = readZip(cell, typed);
+    if (zip.fix) return zip;
+    const postalCode = zip.value;
+    const region = has('state') ? typed : stateOfZip(postalCode);
+    // A state that could not be read has its own error.
+    if (!region) return has('state') ? { value: null } : { fix: wordings.noState };
+    const mismatch = zipMismatch({ region, postalCode });
+    return mismatch ? { fix: wordings.otherState(mismatch) } : { ...zip, value: { region, postalCode } };
+  });
+}
+
+function readAddress(reader: CellReader) {
+  const { optional, required } = reader;
   const { shape } = addressInputSchema;
   const line1 = required('address', (cell) =>
     /\p{L}/u.test(cell) ? readBy(shape.line1, cell) : { fix: wordings.noStreet },
   );
   const line2 = optional('line2', (cell) => readBy(shape.line2, cell));
   const city = required('city', (cell) => readBy(shape.city, cell));
-  const region = required('state', (cell) => readBy(regionSchema, cell));
-  const postalCode = required('zip', (cell) => readZip(cell, region));
-  return line1 && city && region && postalCode ? { line1, line2, city, region, postalCode } : null;
+  const stateAndZip = readStateAndZip(reader);
+  return line1 && city && stateAndZip ? { line1, line2, city, ...stateAndZip } : null;
 }
 
 function readWork({ optional, has, remark }: CellReader, file: FileFacts) {

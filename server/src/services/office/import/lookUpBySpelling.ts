@@ -1,11 +1,4 @@
-/** Lower case, with no accents or apostrophes, and single spaces for all other punctuation. */
-export const plainText = (typed: string) =>
-  typed
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\p{M}'’]/gu, '')
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .trim();
+import { plainText } from '@lawn/domain/services/plainText';
 
 /** Finds a value by any of its spellings, whatever their case, spacing or punctuation. */
 export function lookUpBySpelling<T>(spellings: [value: T, spellings: string][]) {
