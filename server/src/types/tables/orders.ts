@@ -75,10 +75,15 @@ export const orders = pgTable(
     weatherNote: text(),
 
     // The finished job.
+    /** When the work was done. */
     completedAt: instant(),
+    /** When we learned of it, which says what a pay period could have known. Null where that was at once. */
+    completionLearnedAt: instant(),
     completionNote: text(),
     gateClosed: boolean(),
     undone: jsonb().$type<UndoneService[]>().notNull().default([]),
+    /** Billed, and then unticked by the Mower. */
+    undoneLater: text(oneOf(serviceCodeSchema)).array().notNull().default([]),
     billedSubtotalCents: cents(),
     billedTaxCents: cents(),
     billedTotalCents: cents(),
