@@ -23,6 +23,8 @@ export type Transaction = {
   /** Ours, sent as the processor's `orderId`: `<order id>:<payment or refund id>`. */
   reference: string;
   cardToken: string | null;
+  /** When a sale's hold lapses, where the processor says. */
+  holdExpiresAt: Date | null;
 };
 
 /** No usable answer came, so the call may or may not have taken effect. */

@@ -82,6 +82,7 @@ describe('a sale', () => {
       amountCents: 3248,
       reference: `${orderId}:1`,
       cardToken,
+      holdExpiresAt: new Date(now.getTime() + 8 * day * 1000),
     });
     expect(await processor.capture(id, 3248)).toEqual(refused('91507'));
     advanceSeconds(17 * 3600 - 1);
@@ -91,9 +92,26 @@ describe('a sale', () => {
     expect(await processor.void(id)).toEqual(refused('91504'));
   });
 
-  test('lapses after seven days', async () => {
-    const id = await hold();
-    advanceSeconds(7 * day - 1);
+  test('is captured only in full where it is recurring on a Mastercard', async () => {
+    const { card } = await vault('fake-valid-mastercard-nonce');
+    const { id } = (await authorize({ cardToken: card.token, source: 'recurring' })).transaction;
+    expect(await processor.capture(id, 3248)).toEqual(refused('95601'));
+    expect((await processor.capture(id, 4330)).outcome).toBe('approved');
+  });
+
+  test.each([
+    ['visa', undefined, 8],
+    ['visa', 'recurring_first', 8],
+    ['visa', 'recurring', 3],
+    ['visa', 'unscheduled', 3],
+    ['mastercard', 'recurring', 7],
+    ['amex', undefined, 7],
+    ['discover', undefined, 30],
+  ])('on %s with the source %s lapses after %i days, as its reply says', async (brand, source, days) => {
+    const { card } = await vault(`fake-valid-${brand}-nonce`);
+    const { id, holdExpiresAt } = (await authorize({ cardToken: card.token, source })).transaction;
+    expect(holdExpiresAt).toEqual(new Date(now.getTime() + days * day * 1000));
+    advanceSeconds(days * day - 1);
     expect(await statuses()).toEqual(['authorized']);
     advanceSeconds(1);
     expect(await processor.capture(id, 4330)).toEqual(refused('91507'));

@@ -22,12 +22,19 @@ const transactionSchema = z.object({
   status: z.enum(transactionStatuses),
   amount: amountSchema,
   orderId: z.string().nullish(),
+  authorizationExpiresAt: z.coerce.date().nullish(),
   creditCard: z.object({ token: z.string().nullish() }).nullish(),
 });
 
 export function readTransaction(reply: unknown): Transaction {
-  const { amount, orderId, creditCard, ...rest } = transactionSchema.parse(reply);
-  return { ...rest, amountCents: amount, reference: orderId ?? '', cardToken: creditCard?.token ?? null };
+  const { amount, orderId, creditCard, authorizationExpiresAt, ...rest } = transactionSchema.parse(reply);
+  return {
+    ...rest,
+    amountCents: amount,
+    reference: orderId ?? '',
+    cardToken: creditCard?.token ?? null,
+    holdExpiresAt: authorizationExpiresAt ?? null,
+  };
 }
 
 export const errorCodesOf = (reply: Pick<ValidatedResponse<unknown>, 'errors'>) =>

@@ -29,9 +29,13 @@ function endHold(sale: Transaction | undefined, now: Date): StepResult {
     : { progress: 'undecided' };
 }
 
-export async function captureHold({ processor, clock }: Deps, payment: PaymentRow, amountCents: number) {
+export async function captureHold(deps: Deps, payment: PaymentRow, amountCents: number) {
+  const { processor, clock } = deps;
   const result = await processor.capture(transactionIdOf(payment), amountCents);
-  return endHold(await saleAfter(processor, payment, result), clock.now());
+  const sale = await saleAfter(processor, payment, result);
+  // Mastercard may refuse to capture less than a recurring hold. Once that is voided, the bill is charged afresh.
+  if (sale?.status === 'authorized' && amountCents < payment.amountCents) return voidHold(deps, payment);
+  return endHold(sale, clock.now());
 }
 
 export async function voidHold({ processor, clock }: Deps, payment: PaymentRow): Promise<StepResult> {

@@ -28,7 +28,7 @@ export function followSale(sale: Transaction, now: Date): Partial<PaymentRow> | 
     case 'authorizing':
       return undefined;
     case 'authorized':
-      return { processorTxnId, status: 'authorized' };
+      return { processorTxnId, status: 'authorized', holdExpiresAt: sale.holdExpiresAt };
     case 'voided':
       return { processorTxnId, status: 'voided' };
     case 'authorization_expired':
