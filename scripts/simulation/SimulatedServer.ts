@@ -7,7 +7,8 @@ import { ordersArea } from '../../server/src/services/orders/area.ts';
 import { plansArea } from '../../server/src/services/plans/area.ts';
 import { pricingArea } from '../../server/src/services/pricing/area.ts';
 import { yardsArea } from '../../server/src/services/yards/area.ts';
-import type { Db } from '../../server/src/types/database.ts';
+import type { Area } from '../../server/src/types/area.ts';
+import type { Db, Tx } from '../../server/src/types/database.ts';
 import type { Deps } from '../../server/src/types/deps.ts';
 import type { Job, JobQueue } from '../../server/src/types/jobs.ts';
 import type { Processor } from '../../server/src/types/processor.ts';
@@ -19,7 +20,9 @@ import type { ApiReply, ApiRequest } from './types.ts';
 export const moneyAreas = [pricingArea, yardsArea, cardsArea, ordersArea, plansArea, accountArea];
 
 export type Surroundings = {
-  deps: Pick<Deps, 'db' | 'clock' | 'processor' | 'timeZones' | 'weather'>;
+  deps: Pick<Deps, 'db' | 'clock' | 'processor' | 'timeZones' | 'weather'> & Partial<Deps>;
+  /** `moneyAreas` unless given. */
+  areas?: Area[];
   turns: Turns;
   /** Hears of jobs once their transaction has committed. */
   onJobs(jobs: Job[]): void;
@@ -41,7 +44,7 @@ export class SimulatedServer {
   life: Life | null = null;
   readonly #around: Surroundings;
   readonly #api;
-  #uncommittedJobs: Job[] = [];
+  readonly #uncommittedJobs = new WeakMap<Tx, Job[]>();
 
   constructor(around: Surroundings) {
     this.#around = around;
@@ -49,7 +52,7 @@ export class SimulatedServer {
       write: (line) => this.life?.isDead || around.onError(inBrief(line)),
     });
     const jobs: Pick<JobQueue, 'enqueue'> = {
-      enqueue: async (_tx, ...queued) => void this.#uncommittedJobs.push(...queued),
+      enqueue: async (tx, ...queued) => void this.#uncommittedJobs.get(tx)!.push(...queued),
     };
     const { db, processor } = around.deps;
     this.deps = {
@@ -59,7 +62,7 @@ export class SimulatedServer {
       db: this.#stepwiseDb(db),
       processor: this.#stepwiseProcessor(processor),
     } as Deps;
-    this.#api = Fastify({ loggerInstance: log }).register(createApi(this.deps, moneyAreas));
+    this.#api = Fastify({ loggerInstance: log }).register(createApi(this.deps, around.areas ?? moneyAreas));
   }
 
   async send(request: ApiRequest): Promise<ApiReply> {
@@ -83,9 +86,12 @@ export class SimulatedServer {
   #stepwiseDb(db: Db): Db {
     const transaction: Db['transaction'] = (work) =>
       this.#step('transaction', async () => {
-        this.#uncommittedJobs = [];
-        const result = await db.transaction(work);
-        this.#around.onJobs(this.#uncommittedJobs);
+        const queued: Job[] = [];
+        const result = await db.transaction((tx) => {
+          this.#uncommittedJobs.set(tx, queued);
+          return work(tx);
+        });
+        this.#around.onJobs(queued);
         return result;
       });
     const writes = (['insert', 'update', 'delete', 'execute'] as const).map((name) => [

@@ -1,15 +1,24 @@
 import { hash } from 'node:crypto';
 import { Piscina } from 'piscina';
 import { startPostgres } from '../../server/test/startPostgres.ts';
-import type { default as roundWorker, RoundTask } from './roundWorker.ts';
 import { count } from './tally.ts';
 import type { Tally } from './types.ts';
 
-export const ordersPerRound = 200;
+/** One of the seeded simulations. Its size is a number of orders or visits, asked for with `sizeOption`. */
+export type Simulation = { worker: URL; sizeOption: string; roundSize: number };
+
+export type RoundTask = {
+  seed: number;
+  round: number;
+  size: number;
+  postgresUrl?: string;
+  isTraced: boolean;
+};
+type RoundResult = { tally: Tally; violations: string[]; fingerprint: string; trace: string[] };
 
 export type SimulationOptions = {
   seed: number;
-  orders: number;
+  size: number;
   round?: number;
   trace?: boolean;
   threads: number;
@@ -26,11 +35,15 @@ const fastSettings = {
 };
 
 /** Shares a run's rounds among threads. Each round has a seed of its own, so any one can be replayed alone. */
-export async function runSimulation(opened: AsyncDisposableStack, options: SimulationOptions) {
-  const { seed, orders, threads, embedded } = options;
-  const queue = Array.from({ length: Math.ceil(orders / ordersPerRound) }, (_, index) => ({
+export async function runSimulation(
+  opened: AsyncDisposableStack,
+  { worker, sizeOption, roundSize }: Simulation,
+  options: SimulationOptions,
+) {
+  const { seed, size, threads, embedded } = options;
+  const queue = Array.from({ length: Math.ceil(size / roundSize) }, (_, index) => ({
     round: index + 1,
-    orders: Math.min(ordersPerRound, orders - index * ordersPerRound),
+    size: Math.min(roundSize, size - index * roundSize),
   })).filter(({ round }) => round === (options.round ?? round));
   const roundCount = queue.length;
 
@@ -39,8 +52,8 @@ export async function runSimulation(opened: AsyncDisposableStack, options: Simul
     : opened.adopt(await startPostgres(fastSettings), ({ stop }) => stop()).url;
   // On PostgreSQL a round spends half of its time waiting.
   const concurrentTasksPerWorker = embedded ? 1 : 3;
-  const pool = new Piscina<RoundTask, Awaited<ReturnType<typeof roundWorker>>>({
-    filename: new URL('roundWorker.ts', import.meta.url).href,
+  const pool = new Piscina<RoundTask, RoundResult>({
+    filename: worker.href,
     minThreads: Math.min(threads, roundCount),
     maxThreads: Math.min(threads, roundCount),
     concurrentTasksPerWorker,
@@ -59,7 +72,7 @@ export async function runSimulation(opened: AsyncDisposableStack, options: Simul
       if (fingerprints.length % 10 === 0) console.error(`${fingerprints.length} of ${roundCount} rounds`);
       if (options.trace) console.log(result.trace.join('\n'));
       if (result.violations.length === 0) continue;
-      const replay = `npm run simulate -- --seed ${seed} --orders ${orders} --round ${next.round} --trace`;
+      const replay = `npm run simulate -- ${sizeOption} ${size} --seed ${seed} --round ${next.round} --trace`;
       violations.push(
         [`Round ${next.round} fails. Replay it with: ${replay}`, ...result.violations.slice(0, 5)].join(
           '\n  ',

@@ -6,7 +6,7 @@ import { Dice } from './Dice.ts';
 import { openCluster } from './openCluster.ts';
 import { runKills } from './runKills.ts';
 import { runRaces } from './runRaces.ts';
-import { ordersPerRound, runSimulation, type SimulationOptions } from './runSimulation.ts';
+import { runSimulation, type Simulation, type SimulationOptions } from './runSimulation.ts';
 import { describeTally } from './tally.ts';
 import type { Tally } from './types.ts';
 import { wholeNumber } from './wholeNumber.ts';
@@ -24,7 +24,7 @@ async function prove({ seed, embedded }: Shared, run: (opened: AsyncDisposableSt
   console.error(`Running with seed ${seed} on ${embedded ? 'the embedded database' : 'PostgreSQL'}`);
   const { tally, violations, fingerprint } = await Promise.race([run(opened), interrupted]);
 
-  const size = `${tally.orders ?? 0} orders in ${Math.round(process.uptime())} s${fingerprint ? `, fingerprint ${fingerprint}` : ''}`;
+  const size = `${tally.visits ? `${tally.visits} visits` : `${tally.orders ?? 0} orders`} in ${Math.round(process.uptime())} s${fingerprint ? `, fingerprint ${fingerprint}` : ''}`;
   const verdict = violations.length > 0 ? 'FAILED' : 'every invariant held';
   console.log(
     [describeTally(tally), ...violations.slice(0, 20), `Seed ${seed}: ${size}, ${verdict}`].join('\n'),
@@ -48,21 +48,29 @@ const embedded = [
   !findPostgres(),
 ] as const;
 
-program.name('npm run simulate --').description('Checks that money stays right through faults');
+const inRounds = (command: Command) =>
+  seeded(command)
+    .option('--round <n>', 'replay only this round of the run', wholeNumber(1))
+    .option('--trace', 'print every step')
+    .option('--threads <n>', 'how many cores to use', wholeNumber(1), Math.ceil(availableParallelism() / 2))
+    .option(...embedded);
 
-seeded(program.command('run', { isDefault: true }))
+function simulate(simulation: Simulation, options: SimulationOptions) {
+  const { size, round = 1 } = options;
+  if (round > Math.ceil(size / simulation.roundSize)) program.error(`A run of ${size} has no round ${round}`);
+  return prove(options, (opened) => runSimulation(opened, simulation, options));
+}
+
+const money = { worker: new URL('roundWorker.ts', import.meta.url), sizeOption: '--orders', roundSize: 200 };
+
+program.name('npm run simulate --').description('Checks that money and promises stay right through faults');
+
+inRounds(program.command('run', { isDefault: true }))
   .description('random taps, processor faults, clock jumps and crashes, the same for the same seed')
   .option('--orders <n>', 'how many orders to make, at least', wholeNumber(1), 1000)
-  .option('--round <n>', 'replay only this round of the run', wholeNumber(1))
-  .option('--trace', 'print every step')
-  .option('--threads <n>', 'how many cores to use', wholeNumber(1), Math.ceil(availableParallelism() / 2))
-  .option(...embedded)
-  .action((options: SimulationOptions) => {
-    const { orders, round = 1 } = options;
-    if (round > Math.ceil(orders / ordersPerRound))
-      program.error(`A run of ${orders} orders has no round ${round}`);
-    return prove(options, (opened) => runSimulation(opened, options));
-  });
+  .action((options: SimulationOptions & { orders: number }) =>
+    simulate(money, { ...options, size: options.orders }),
+  );
 
 seeded(program.command('races'))
   .description('rival requests sent at once to two server processes on PostgreSQL')
