@@ -23,5 +23,7 @@ type Translator = (typeof translators)[Language];
 export const translator = (language: Language) => translators[language];
 
 /** Takes a sentence's `_phone` twin where it has one. */
-export const phoneTranslator = (language: Language) =>
-  ((key: never, facts?: object) => translators[language](key, { ...facts, context: 'phone' })) as Translator;
+export function phoneTranslator(language: Language) {
+  const t = translators[language] as (key: string, facts: object) => string;
+  return ((key: string, facts?: object) => t(key, { ...facts, context: 'phone' })) as Translator;
+}
