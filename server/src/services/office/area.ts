@@ -20,7 +20,6 @@ import { importRoutes } from './import/importRoutes.ts';
 import { listAuditEntries } from './listAuditEntries.ts';
 import { readSetup } from './readSetup.ts';
 import { searchOrders } from './searchOrders.ts';
-import { sweepSearchBacklog } from './sweepSearchBacklog.ts';
 import { countUnplacedYards } from './unplacedYards.ts';
 import { countWaitingCustomers } from './waitingPlans.ts';
 
@@ -102,5 +101,4 @@ export const officeArea: Area = {
     customerRoutes(api, deps);
     importRoutes(api, deps);
   },
-  sweeps: [sweepSearchBacklog],
 };

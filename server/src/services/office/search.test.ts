@@ -153,6 +153,10 @@ test.each([
   ['Weiß Ærø', 'weiss aero'],
   ['Иван Петров', 'петр'],
   ['김민준', '김민'],
+  ['Lee Van Kirk', 'vankirk'],
+  ['Gia DeLuca', 'De Luca'],
+  ['Piet van der Berg', 'piet vanderberg'],
+  ['Els Vanderbeek', 'van der beek els'],
 ])('%s is found by "%s", and by the name as it was saved', async (name, typed) => {
   await t.aHomeowner({ name });
   expect([await namesFor(typed), await namesFor(name)]).toEqual([[name], [name]]);
@@ -165,7 +169,7 @@ test("adding many customers to a small company reads nobody else's words", async
         sql`select sum(seq_tup_read) from pg_stat_xact_user_tables where relname like 'search%'`,
       )
     ).rows;
-  await t.deps.db.execute(sql`analyze search_entries, search_terms`);
+  await t.deps.db.execute(sql`analyze search_entries`);
   await t.deps.db.transaction(async (tx) => {
     const before = await rowsScanned(tx);
     await tx.execute(sql`

@@ -1,13 +1,14 @@
 import type { Address } from '@lawn/domain/types/address';
 import type { CustomerListItem, CustomerSearch } from '@lawn/domain/types/office';
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from '../../types/database.ts';
 import { users } from '../../types/tables/auth.ts';
+import { searchEntries } from '../../types/tables/office.ts';
+import { orders } from '../../types/tables/orders.ts';
 import { isLiveCustomer } from '../auth/lockCustomer.ts';
 import { readCursor, toPage } from '../http/paging.ts';
-import { firstEntries } from './firstEntries.ts';
-import { matchWords, type Match } from './matchWords.ts';
+import { matchWords } from './matchWords.ts';
 import { orderNumberIn } from './typedSearch.ts';
 import { hasWaitingPlan } from './waitingPlans.ts';
 
@@ -22,20 +23,15 @@ const firstAddress = sql<Address | null>`(
 const listedAfter = (after: SQL | undefined) =>
   isLiveCustomer(after ? sql`(${sortName}, users.id) > ${after}` : sql`true`);
 
-/** An array of the ids of the first customers who match. */
-function findCustomers(match: Match, after: SQL | undefined, limit: number) {
-  const order = sql`sort_name, customer_id`;
-  const where = after ? sql`is_listed and (${order}) > ${after}` : sql`is_listed`;
-  const keysOf = (entries: SQL) => sql`select customer_id from ${entries} group by ${order}`;
-  return firstEntries(match, { where, order, keysOf }, limit);
-}
-
-async function isFound(db: Queryable, typed: string, after: SQL | undefined, limit: number) {
+async function isFound(db: Queryable, typed: string) {
+  const byWords = db
+    .select({ id: searchEntries.customerId })
+    .from(searchEntries)
+    .where(and(eq(searchEntries.isListed, true), await matchWords(db, typed)));
   const number = orderNumberIn(typed);
-  const match = await matchWords(db, typed);
-  const ids = [match ? findCustomers(match, after, limit) : sql`'{}'::uuid[]`];
-  if (number !== undefined) ids.push(sql`array(select customer_id from orders where number = ${number})`);
-  return sql`users.id = any(${sql.join(ids, sql` || `)})`;
+  if (number === undefined) return inArray(users.id, byWords);
+  const byNumber = db.select({ id: orders.customerId }).from(orders).where(eq(orders.number, number));
+  return inArray(users.id, byWords.unionAll(byNumber));
 }
 
 /** By name. An order's number finds its customer. */
@@ -43,7 +39,6 @@ export async function searchCustomers(db: Queryable, query: CustomerSearch) {
   // The cursor holds an id alone: a name could be longer than a cursor may be, and has no place in a URL.
   const lastId = readCursor(query, z.uuid());
   const after = lastId ? sql`((select ${sortName} from users where id = ${lastId}), ${lastId})` : undefined;
-  const limit = query.limit + 1;
   const isShown = query.show === 'waiting' ? hasWaitingPlan : undefined;
   const { id, name, email, phone } = users;
   const rows: CustomerListItem[] = await db
@@ -56,8 +51,8 @@ export async function searchCustomers(db: Queryable, query: CustomerSearch) {
       yardCount: sql<number>`(select count(*)::int from ${ownYards})`,
     })
     .from(users)
-    .where(and(listedAfter(after), query.q ? await isFound(db, query.q, after, limit) : isShown))
+    .where(and(listedAfter(after), query.q ? await isFound(db, query.q) : isShown))
     .orderBy(sortName, users.id)
-    .limit(limit);
+    .limit(query.limit + 1);
   return toPage(rows, query, (customer) => customer.id);
 }

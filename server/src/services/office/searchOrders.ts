@@ -1,11 +1,11 @@
 import type { OrderFilter, OrderSearch } from '@lawn/domain/types/office';
-import { and, desc, eq, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from '../../types/database.ts';
+import { searchEntries } from '../../types/tables/office.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { readCursor, toPage } from '../http/paging.ts';
-import { findOrders, type OrderPage } from './findOrders.ts';
-import { matchWords, withinCustomer } from './matchWords.ts';
+import { matchWords } from './matchWords.ts';
 import { orderListColumns } from './orderListColumns.ts';
 import { orderNumberIn } from './typedSearch.ts';
 
@@ -21,10 +21,12 @@ const filters: Record<OrderFilter, SQL | undefined> = {
 const selectOrders = (db: Queryable, where: SQL | undefined, limit: number) =>
   db.select(orderListColumns).from(orders).where(where).orderBy(desc(orders.number)).limit(limit);
 
-async function isFound(db: Queryable, { q, customerId }: OrderSearch, page: OrderPage) {
-  const match = await matchWords(db, q);
-  if (!match) return sql`false`;
-  return sql`${orders.number} = any(${findOrders(customerId ? withinCustomer(match, customerId) : match, page)})`;
+async function isFound(db: Queryable, typed: string) {
+  const yardsFound = db
+    .select({ id: searchEntries.yardId })
+    .from(searchEntries)
+    .where(await matchWords(db, typed));
+  return inArray(orders.yardId, yardsFound);
 }
 
 /** Newest first, but for the order whose number was typed, which leads the first page. */
@@ -43,23 +45,15 @@ export async function searchOrders(db: Queryable, query: OrderSearch) {
   // A bare number may also be a house number or a ZIP; "#1042" can only be an order.
   if (number !== undefined && /\D/.test(query.q) && numbered.length > 0)
     return { items: numbered, nextCursor: null };
-  const wanted = and(inScope, before === undefined ? undefined : lt(orders.number, before)) ?? sql`true`;
-  const limit = query.limit + 1;
-  const page = {
-    list: query.show,
-    wanted,
-    before,
-    // The order whose number was typed may be found by its words too, and is then left out.
-    limit: limit + (number === undefined ? 0 : 1),
-  };
   const rows = await selectOrders(
     db,
     and(
-      wanted,
+      inScope,
+      before === undefined ? undefined : lt(orders.number, before),
       number === undefined ? undefined : ne(orders.number, number),
-      query.q ? await isFound(db, query, page) : undefined,
+      query.q ? await isFound(db, query.q) : undefined,
     ),
-    limit,
+    query.limit + 1,
   );
   const fromTheTop = 2 ** 31 - 1;
   return toPage([...numbered, ...rows], query, (order) =>

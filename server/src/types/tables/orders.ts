@@ -131,18 +131,6 @@ export const orders = pgTable(
     index('orders_upcoming')
       .on(t.number)
       .where(sql`${t.status} in ('scheduled', 'rescheduled', 'in_progress')`),
-    index('orders_owing_by_yard')
-      .on(t.yardId, t.number)
-      .where(sql`${t.status} = 'payment_failed' or ${t.paymentDueCents} > 0`),
-    index('orders_cancelled_by_customer')
-      .on(t.customerId, t.number)
-      .where(sql`${t.status} = 'cancelled'`),
-    index('orders_cancelled_by_yard')
-      .on(t.yardId, t.number)
-      .where(sql`${t.status} = 'cancelled'`),
-    index('orders_upcoming_by_yard')
-      .on(t.yardId, t.number)
-      .where(sql`${t.status} in ('scheduled', 'rescheduled', 'in_progress')`),
     index('orders_unfinished_jobs')
       .on(t.mowerId, t.serviceByDate)
       .where(sql`${t.status} in ('scheduled', 'rescheduled', 'in_progress')`),
