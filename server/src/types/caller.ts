@@ -9,5 +9,7 @@ export type Caller = {
   role: Role;
   /** Whose yards, cards and orders are meant: the caller's own, or the customer's for whom an agent acts. */
   customerId: string;
+  /** Where the request came from, as limits count it. */
+  network: string;
   intent: Intent;
 };

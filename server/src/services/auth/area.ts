@@ -13,6 +13,7 @@ import { z } from 'zod';
 import type { Api, Area } from '../../types/area.ts';
 import type { Deps } from '../../types/deps.ts';
 import { sessions } from '../../types/tables/auth.ts';
+import { networkOf } from '../http/networkOf.ts';
 import { changeEmail, confirmEmail, requestOwnCode, setPassword } from './credentials.ts';
 import { requestCode, sendRequestedCode, sweepCodes } from './sendCodes.ts';
 import { endSessions, sweepIdleSessions } from './sessions.ts';
@@ -30,7 +31,7 @@ function publicRoutes(api: Api, deps: Deps) {
       schema: { summary: 'Make a homeowner account', body: signUpSchema, response: { 201: sessionSchema } },
     },
     async ({ body, ip, language }, reply) =>
-      reply.code(201).send(await signUp(deps, ip, { language, ...body })),
+      reply.code(201).send(await signUp(deps, networkOf(ip), { language, ...body })),
   );
   api.post(
     '/auth/signin',
@@ -38,7 +39,7 @@ function publicRoutes(api: Api, deps: Deps) {
       config,
       schema: { summary: 'Sign in with a password', body: signInSchema, response: { 200: sessionSchema } },
     },
-    ({ body, ip }) => signIn(deps, ip, body),
+    ({ body, ip }) => signIn(deps, networkOf(ip), body),
   );
   api.post(
     '/auth/otp',
@@ -50,9 +51,10 @@ function publicRoutes(api: Api, deps: Deps) {
         response: { 200: sessionSchema, 202: acceptedSchema },
       },
     },
-    async ({ body: { email, code, postalCode } }, reply) => {
-      if (code) return signInByCode(deps, { email, code, postalCode });
-      await requestCode(deps, email);
+    async ({ body: { email, code, postalCode }, ip }, reply) => {
+      const attempter = { email, network: networkOf(ip) };
+      if (code) return signInByCode(deps, attempter, { code, postalCode });
+      await requestCode(deps, attempter);
       return reply.code(202).send({});
     },
   );

@@ -7,6 +7,7 @@ import type { Deps } from '../../types/deps.ts';
 import { users } from '../../types/tables/auth.ts';
 import { found, notFound, notSignedIn, wrongRole } from '../http/failures.ts';
 import { freshIntent } from '../http/intents.ts';
+import { networkOf } from '../http/networkOf.ts';
 import { isLiveCustomer } from './lockCustomer.ts';
 import { findSession, hashToken } from './sessions.ts';
 
@@ -37,5 +38,5 @@ export async function checkAccess(deps: Deps, request: FastifyRequest, access: A
   const named = role === 'agent' ? request.headers['x-customer-id'] : undefined;
   if (!admits(access, role, named !== undefined)) throw wrongRole();
   const customerId = named === undefined ? userId : await findCustomerId(deps, named);
-  request.caller = { userId, role, customerId, intent: freshIntent() };
+  request.caller = { userId, role, customerId, network: networkOf(request.ip), intent: freshIntent() };
 }

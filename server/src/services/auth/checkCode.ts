@@ -1,47 +1,46 @@
-import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
-import type { Queryable, Tx } from '../../types/database.ts';
+import { and, desc, eq, gt } from 'drizzle-orm';
+import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { oneTimeCodes, users } from '../../types/tables/auth.ts';
+import { countAttempts, forgiveAttempt, forgiveAttempts, noteAttempt } from '../http/attemptLimits.ts';
+import { codeTries, countsFor, visitorOf, wrongCodes, type Attempter } from './limits.ts';
 import { matchesHash } from './passwords.ts';
-
-const mostTries = 5;
 
 export type RightCode = { userId: string; requestId: string };
 
-const rowOf = ({ userId, requestId }: RightCode) =>
-  and(eq(oneTimeCodes.userId, userId), eq(oneTimeCodes.requestId, requestId));
-
-/** Spends a try before comparing, outside any transaction, so that simultaneous guesses all count. */
-export async function checkCode(
-  { db, clock }: Deps,
-  email: string,
-  typed: string,
-): Promise<RightCode | null> {
-  const [code] = await db
-    .update(oneTimeCodes)
-    .set({ tries: sql`${oneTimeCodes.tries} + 1` })
-    .where(
-      and(
-        inArray(oneTimeCodes.userId, db.select({ id: users.id }).from(users).where(eq(users.email, email))),
-        lt(oneTimeCodes.tries, mostTries),
-        gt(oneTimeCodes.expiresAt, clock.now()),
-      ),
-    )
-    .returning();
-  return (await matchesHash(code?.codeHash, typed)) && code ? code : null;
+/** The code that this network asked for, which no stranger can replace, and the newest, for a phone that has moved. */
+async function acceptedCodes({ db, clock }: Deps, { email, network }: Attempter) {
+  const live = await db
+    .select({ code: oneTimeCodes })
+    .from(oneTimeCodes)
+    .innerJoin(users, eq(users.id, oneTimeCodes.userId))
+    .where(and(eq(users.email, email), gt(oneTimeCodes.expiresAt, clock.now())))
+    .orderBy(desc(oneTimeCodes.sequence));
+  return [live.find(({ code }) => code.network === network)?.code, live[0]?.code];
 }
 
-export async function refundTry(db: Queryable, code: RightCode) {
-  await db
-    .update(oneTimeCodes)
-    .set({ tries: sql`${oneTimeCodes.tries} - 1` })
-    .where(rowOf(code));
+/** Counts the try before comparing, so that simultaneous guesses all count. Call `forgiveTry` if it was no guess. */
+export async function checkCode(deps: Deps, attempter: Attempter, typed: string): Promise<RightCode | null> {
+  if (!(await noteAttempt(deps.db, deps.clock.now(), codeTries, visitorOf(attempter)))) return null;
+  await countAttempts(deps, countsFor(deps, wrongCodes, attempter));
+  const codes = await acceptedCodes(deps, attempter);
+  const matches = await Promise.all(codes.map((code) => matchesHash(code?.codeHash, typed)));
+  return codes[matches.indexOf(true)] ?? null;
 }
 
-/** Uses the code up and confirms the email that it went to. False if another request used it first. */
-export async function spendCode(tx: Tx, code: RightCode, now: Date) {
-  const spent = await tx.delete(oneTimeCodes).where(rowOf(code)).returning({ userId: oneTimeCodes.userId });
-  if (spent.length === 0) return false;
-  await tx.update(users).set({ emailConfirmedAt: now }).where(eq(users.id, code.userId));
+export async function forgiveTry(deps: Deps, attempter: Attempter) {
+  await forgiveAttempt(deps, codeTries, visitorOf(attempter));
+  await forgiveAttempts(deps, countsFor(deps, wrongCodes, attempter));
+}
+
+export const endCodes = (tx: Tx, userId: string) =>
+  tx.delete(oneTimeCodes).where(eq(oneTimeCodes.userId, userId));
+
+/** Ends all of the locked user's codes, and confirms the email that they went to. False if this one had ended. */
+export async function spendCode(tx: Tx, { userId, requestId }: RightCode, now: Date) {
+  const isThisCode = and(eq(oneTimeCodes.userId, userId), eq(oneTimeCodes.requestId, requestId));
+  if ((await tx.$count(oneTimeCodes, isThisCode)) === 0) return false;
+  await endCodes(tx, userId);
+  await tx.update(users).set({ emailConfirmedAt: now }).where(eq(users.id, userId));
   return true;
 }

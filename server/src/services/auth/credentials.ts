@@ -8,9 +8,9 @@ import { sessions, users, type UserRow } from '../../types/tables/auth.ts';
 import { countAttempt, forgiveAttempt } from '../http/attemptLimits.ts';
 import { isRepeat, wasDone } from '../http/intents.ts';
 import { changeUser } from './changeUser.ts';
-import { checkCode, spendCode, type RightCode } from './checkCode.ts';
+import { checkCode, endCodes, forgiveTry, spendCode, type RightCode } from './checkCode.ts';
 import { currentPasswordRequired, wrongCode, wrongPassword } from './failures.ts';
-import { emailChanges, failedSignIns } from './limits.ts';
+import { emailChanges, wrongPasswords } from './limits.ts';
 import { lockUser } from './lockUser.ts';
 import { hashPassword, matchesHash } from './passwords.ts';
 import { requestCode } from './sendCodes.ts';
@@ -18,14 +18,15 @@ import { endSessions } from './sessions.ts';
 import { readMe, readSession } from './userView.ts';
 
 async function checkPassword(deps: Deps, user: UserRow, typed: string) {
-  await countAttempt(deps, failedSignIns, user.id);
+  await countAttempt(deps, wrongPasswords.visitor, user.id);
   if (!(await matchesHash(user.passwordHash, typed))) throw wrongPassword();
-  await forgiveAttempt(deps, failedSignIns, user.id);
+  await forgiveAttempt(deps, wrongPasswords.visitor, user.id);
 }
 
-async function checkOwnCode(deps: Deps, user: UserRow, typed: string) {
-  const code = user.email && (await checkCode(deps, user.email, typed));
-  if (!code || code.userId !== user.id) throw wrongCode(400);
+async function checkOwnCode(deps: Deps, { network }: Caller, { id, email }: UserRow, typed: string) {
+  const code = email && (await checkCode(deps, { email, network }, typed));
+  if (!code || code.userId !== id) throw wrongCode(400);
+  await forgiveTry(deps, { email, network });
   return code;
 }
 
@@ -56,18 +57,21 @@ async function changeCredentials(
 
 export async function requestOwnCode(deps: Deps, { caller, tokenHash }: Asker) {
   const { user } = await readSession(deps.db, tokenHash);
-  if (user.email && !(await wasDone(deps.db, caller))) await requestCode(deps, user.email, caller);
+  if (!user.email || (await wasDone(deps.db, caller))) return;
+  await requestCode(deps, { email: user.email, network: caller.network }, caller);
 }
 
 export const confirmEmail = (deps: Deps, asker: Asker, typed: string) =>
-  changeCredentials(deps, asker, async ({ user }) => ({ code: await checkOwnCode(deps, user, typed) }));
+  changeCredentials(deps, asker, async ({ user }) => ({
+    code: await checkOwnCode(deps, asker.caller, user, typed),
+  }));
 
-/** Signs every other device out. */
+/** Signs every other device out, and ends the codes that were sent before. */
 export const setPassword = (deps: Deps, asker: Asker, typed: z.infer<typeof setPasswordSchema>) =>
   changeCredentials(deps, asker, async ({ user, resetAllowedUntil }) => {
     const mayReset =
       !user.passwordHash || (resetAllowedUntil !== null && resetAllowedUntil > deps.clock.now());
-    const code = typed.code ? await checkOwnCode(deps, user, typed.code) : undefined;
+    const code = typed.code ? await checkOwnCode(deps, asker.caller, user, typed.code) : undefined;
     if (typed.currentPassword) await checkPassword(deps, user, typed.currentPassword);
     else if (!code && !mayReset) throw currentPasswordRequired();
 
@@ -76,6 +80,7 @@ export const setPassword = (deps: Deps, asker: Asker, typed: z.infer<typeof setP
       code,
       async change(tx) {
         await tx.update(users).set({ passwordHash }).where(eq(users.id, user.id));
+        await endCodes(tx, user.id);
         await endSessions(tx, deps, user.id, ne(sessions.tokenHash, asker.tokenHash));
       },
     };

@@ -4,10 +4,10 @@ import { codeEmail } from '../../components/emails/codeEmail.ts';
 import type { Caller } from '../../types/caller.ts';
 import type { Deps } from '../../types/deps.ts';
 import { oneTimeCodes, users } from '../../types/tables/auth.ts';
-import { countAttempt } from '../http/attemptLimits.ts';
+import { clearAttempts, countAttempts } from '../http/attemptLimits.ts';
 import { isRepeat } from '../http/intents.ts';
 import { readCompany } from '../http/readCompany.ts';
-import { codeRequests } from './limits.ts';
+import { codeRequests, codeTries, countsFor, visitorOf, type Attempter } from './limits.ts';
 import { hashPassword } from './passwords.ts';
 
 const codeLifeMs = 10 * 60_000;
@@ -17,18 +17,20 @@ const resendAfterMs = 90_000;
 const later = (now: Date, ms: number) => new Date(now.getTime() + ms);
 
 /** Runs the same statements whether or not the account exists, so neither reply nor delay tells. */
-export async function requestCode(deps: Deps, email: string, caller?: Caller) {
-  await countAttempt(deps, codeRequests, email);
+export async function requestCode(deps: Deps, attempter: Attempter, caller?: Caller) {
+  const { email, network } = attempter;
+  await countAttempts(deps, countsFor(deps, codeRequests, attempter));
+  await clearAttempts(deps, codeTries, visitorOf(attempter));
   const now = deps.clock.now();
   const requestId = randomUUID();
   await deps.db.transaction(async (tx) => {
     if (caller && (await isRepeat(tx, caller))) return;
     await tx.execute(sql`
-      insert into ${oneTimeCodes} (user_id, request_id, tries, expires_at, send_due_at)
-      select id, ${requestId}, 0, ${later(now, codeLifeMs).toISOString()}, ${later(now, resendAfterMs).toISOString()}
+      insert into ${oneTimeCodes} (user_id, network, request_id, expires_at, send_due_at)
+      select id, ${network}, ${requestId}, ${later(now, codeLifeMs).toISOString()}, ${later(now, resendAfterMs).toISOString()}
       from ${users} where email = ${email} and deactivated_at is null for share
-      on conflict (user_id) do update set request_id = excluded.request_id, code_hash = null, tries = 0,
-        expires_at = excluded.expires_at, send_due_at = excluded.send_due_at`);
+      on conflict (user_id, network) do update set request_id = excluded.request_id, code_hash = null,
+        sequence = excluded.sequence, expires_at = excluded.expires_at, send_due_at = excluded.send_due_at`);
     await deps.jobs.enqueue(tx, { name: 'sendCode', payload: { requestId } });
   });
 }

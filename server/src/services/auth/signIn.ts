@@ -3,10 +3,10 @@ import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Deps } from '../../types/deps.ts';
 import { users } from '../../types/tables/auth.ts';
-import { countAttempt, forgiveAttempt } from '../http/attemptLimits.ts';
+import { countAttempt, countAttempts, forgiveAttempts } from '../http/attemptLimits.ts';
 import { createUser } from './createUser.ts';
 import { deactivated, wrongCredentials } from './failures.ts';
-import { failedSignIns, signUps } from './limits.ts';
+import { countsFor, signUps, wrongPasswords } from './limits.ts';
 import { lockUser } from './lockUser.ts';
 import { hashPassword, matchesHash } from './passwords.ts';
 import { createSession } from './sessions.ts';
@@ -14,11 +14,11 @@ import { toUser } from './userView.ts';
 
 export async function signUp(
   deps: Deps,
-  networkAddress: string,
+  network: string,
   { password, ...person }: z.infer<typeof signUpSchema>,
 ): Promise<Session> {
   const { signUpsPerHour } = deps.settings;
-  if (signUpsPerHour !== null) await countAttempt(deps, signUps(signUpsPerHour), networkAddress);
+  if (signUpsPerHour !== null) await countAttempt(deps, signUps(signUpsPerHour), network);
   const passwordHash = await hashPassword(password);
   return deps.db.transaction(async (tx) => {
     const user = await createUser(tx, deps, { ...person, role: 'homeowner', passwordHash });
@@ -28,15 +28,14 @@ export async function signUp(
 
 export async function signIn(
   deps: Deps,
-  networkAddress: string,
+  network: string,
   { email, password }: z.infer<typeof signInSchema>,
 ): Promise<Session> {
-  // Counted by address too, so that a stranger cannot lock someone out of their own account.
-  const attempter = `${email} ${networkAddress}`;
-  await countAttempt(deps, failedSignIns, attempter);
+  const counts = countsFor(deps, wrongPasswords, { email, network });
+  await countAttempts(deps, counts);
   const [known] = await deps.db.select().from(users).where(eq(users.email, email));
   if (!(await matchesHash(known?.passwordHash, password)) || !known) throw wrongCredentials();
-  await forgiveAttempt(deps, failedSignIns, attempter);
+  await forgiveAttempts(deps, counts);
 
   return deps.db.transaction(async (tx) => {
     const user = await lockUser(tx, known.id);

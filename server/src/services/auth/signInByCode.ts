@@ -5,8 +5,9 @@ import type { Deps } from '../../types/deps.ts';
 import { users } from '../../types/tables/auth.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { yards } from '../../types/tables/yards.ts';
-import { checkCode, refundTry, spendCode, type RightCode } from './checkCode.ts';
+import { checkCode, forgiveTry, spendCode, type RightCode } from './checkCode.ts';
 import { postalCodeRequired, wrongCode, wrongPostalCode } from './failures.ts';
+import type { Attempter } from './limits.ts';
 import { lockUser } from './lockUser.ts';
 import { createSession, endSessions } from './sessions.ts';
 import { toUser } from './userView.ts';
@@ -29,27 +30,25 @@ async function postalCodesOf(db: Queryable, userId: string) {
 }
 
 /** An unconfirmed email may have been mistyped, so its reader must also know where the yard is. */
-async function checkPostalCode({ db }: Deps, code: RightCode, typed: string | null | undefined) {
+async function postalCodesToAsk({ db }: Deps, code: RightCode): Promise<string[]> {
   const [unconfirmed] = await db
     .select({ id: users.id })
     .from(users)
     .where(and(eq(users.id, code.userId), isNull(users.emailConfirmedAt)));
-  const known = unconfirmed ? await postalCodesOf(db, code.userId) : [];
-  if (known.length === 0) return;
-  if (!typed) {
-    await refundTry(db, code);
-    throw postalCodeRequired();
-  }
-  if (!known.includes(typed)) throw wrongPostalCode();
+  return unconfirmed ? postalCodesOf(db, code.userId) : [];
 }
 
 export async function signInByCode(
   deps: Deps,
-  typed: { email: string; code: string; postalCode?: string | null },
+  attempter: Attempter,
+  typed: { code: string; postalCode?: string | null },
 ): Promise<Session> {
-  const code = await checkCode(deps, typed.email, typed.code);
+  const code = await checkCode(deps, attempter, typed.code);
   if (!code) throw wrongCode(401);
-  await checkPostalCode(deps, code, typed.postalCode);
+  const known = await postalCodesToAsk(deps, code);
+  if (known.length > 0 && typed.postalCode && !known.includes(typed.postalCode)) throw wrongPostalCode();
+  await forgiveTry(deps, attempter);
+  if (known.length > 0 && !typed.postalCode) throw postalCodeRequired();
 
   return deps.db.transaction(async (tx) => {
     const now = deps.clock.now();

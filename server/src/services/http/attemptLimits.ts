@@ -7,17 +7,27 @@ import { attemptCounts } from '../../types/tables/http.ts';
 import { Failure } from './Failure.ts';
 import { prepared } from './prepared.ts';
 
-/** The wording names the limit. Counts live in the database, so they hold across processes. */
-export type AttemptLimit = { name: string; most: number; minutes: number; wording: Wording };
+/** So many in a period that starts with the first. Counts live in the database, so they hold across processes. */
+export type Allowance = { name: string; most: number; minutes: number };
 
-const keyOf = (limit: AttemptLimit, subject: string) =>
+/** An allowance that refuses aloud. The wording names the limit. */
+export type AttemptLimit = Allowance & { wording: Wording };
+
+/** A limit, and whose attempts it counts: an account, an email, a network. */
+export type Count = readonly [limit: AttemptLimit, subject: string];
+
+export const keyOf = (limit: Allowance, subject: string) =>
   hash('sha256', `${limit.name} ${subject}`, 'base64url');
+
+/** The count for all who share a network, or none for the demo's own machine. */
+export const perNetwork = ({ settings }: Deps, limit: AttemptLimit, network: string): Count[] =>
+  network === settings.unlimitedNetwork ? [] : [[limit, network]];
 
 export const tooManyAttempts = (limit: AttemptLimit) =>
   new Failure(429, 'too_many_attempts', limit.wording, { retryAfterSeconds: limit.minutes * 60 });
 
 /** Counts one attempt, and says whether the limit had room for it. */
-export async function noteAttempt(db: Queryable, now: Date, limit: AttemptLimit, subject: string) {
+export async function noteAttempt(db: Queryable, now: Date, limit: Allowance, subject: string) {
   const resetsAt = new Date(now.getTime() + limit.minutes * 60_000);
   const lapsed = lte(attemptCounts.resetsAt, now);
   const counted = await db
@@ -43,6 +53,15 @@ export async function countAttempt({ db, clock }: Deps, limit: AttemptLimit, sub
   if (!(await noteAttempt(db, clock.now(), limit, subject))) throw tooManyAttempts(limit);
 }
 
+/** Counts against all of them or none, in order. Put the narrowest first, so that one stranger cannot fill the widest. */
+export async function countAttempts(deps: Deps, counts: Count[]) {
+  for (const [index, [limit, subject]] of counts.entries()) {
+    if (await noteAttempt(deps.db, deps.clock.now(), limit, subject)) continue;
+    await forgiveAttempts(deps, counts.slice(0, index));
+    throw tooManyAttempts(limit);
+  }
+}
+
 const selectCount = prepared('select_attempt_count', (db) =>
   db
     .select({ count: attemptCounts.count, resetsAt: attemptCounts.resetsAt })
@@ -51,16 +70,24 @@ const selectCount = prepared('select_attempt_count', (db) =>
 );
 
 /** For attempts whose outcome comes too late to forgive them: ask this before, and `noteAttempt` a failure after. */
-export async function isAtLimit(db: Queryable, now: Date, limit: AttemptLimit, subject: string) {
+export async function isAtLimit(db: Queryable, now: Date, limit: Allowance, subject: string) {
   const [counted] = await selectCount(db, { key: keyOf(limit, subject) });
   return counted !== undefined && counted.resetsAt > now && counted.count >= limit.most;
 }
 
-export async function forgiveAttempt({ db }: Deps, limit: AttemptLimit, subject: string) {
+export async function forgiveAttempt({ db }: Deps, limit: Allowance, subject: string) {
   await db
     .update(attemptCounts)
     .set({ count: sql`${attemptCounts.count} - 1` })
     .where(and(eq(attemptCounts.key, keyOf(limit, subject)), gt(attemptCounts.count, 0)));
+}
+
+export async function forgiveAttempts(deps: Deps, counts: Count[]) {
+  for (const count of counts) await forgiveAttempt(deps, ...count);
+}
+
+export async function clearAttempts({ db }: Deps, limit: Allowance, subject: string) {
+  await db.delete(attemptCounts).where(eq(attemptCounts.key, keyOf(limit, subject)));
 }
 
 export async function sweepAttemptCounts({ db, clock }: Deps) {

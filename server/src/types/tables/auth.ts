@@ -1,7 +1,7 @@
 import { roleSchema } from '@lawn/domain/types/user';
 import { languageSchema } from '@lawn/domain/types/wording';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigserial, boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, oneOf } from './columns.ts';
 
 export const users = pgTable(
@@ -42,14 +42,28 @@ export const sessions = pgTable(
   (t) => [index().on(t.userId), index().on(t.lastUsedAt)],
 );
 
-/** A person has one code at a time. It is made as it is mailed, so only its hash is ever stored. */
-export const oneTimeCodes = pgTable('one_time_codes', {
-  userId: userRef().primaryKey(),
-  /** New with each request, so that a slow send cannot overwrite a later one. */
-  requestId: uuid().notNull(),
-  codeHash: text(),
-  tries: integer().notNull(),
-  expiresAt: instant().notNull(),
-  /** Null once mailed. */
-  sendDueAt: instant(),
+/** One for each network that asked for it. A code is made as it is mailed, so only its hash is ever stored. */
+export const oneTimeCodes = pgTable(
+  'one_time_codes',
+  {
+    userId: userRef().notNull(),
+    network: text().notNull().default(''),
+    sequence: bigserial({ mode: 'number' }),
+    /** New with each request, so that a slow send cannot overwrite a later one. */
+    requestId: uuid().notNull(),
+    codeHash: text(),
+    expiresAt: instant().notNull(),
+    /** Null once mailed. */
+    sendDueAt: instant(),
+  },
+  (t) => [primaryKey({ columns: [t.userId, t.network] })],
+);
+
+/** An address that an account has just left, kept for long enough to tell it so. */
+export const formerEmails = pgTable('former_emails', {
+  id: uuid().primaryKey(),
+  userId: userRef().notNull(),
+  email: text().notNull(),
+  wasConfirmed: boolean().notNull(),
+  changedAt: instant().notNull(),
 });

@@ -23,6 +23,9 @@ export const attemptCounts = pgTable(
     key: text().primaryKey(),
     count: integer().notNull(),
     resetsAt: instant().notNull(),
+    /** Attempts that may yet fail. Those of a process that died are forgotten at `underWayUntil`. */
+    underWay: integer().notNull().default(0),
+    underWayUntil: instant(),
   },
   (t) => [index().on(t.resetsAt)],
 );

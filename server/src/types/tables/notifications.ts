@@ -1,4 +1,5 @@
 import { platformSchema } from '@lawn/domain/types/user';
+import { sql } from 'drizzle-orm';
 import { bigserial, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { Device } from '../messaging.ts';
 import type { Notice } from '../notices.ts';
@@ -61,7 +62,14 @@ export const outbox = pgTable(
     channel: text({ enum: ['email', 'push'] }).notNull(),
     subject: text().notNull(),
     text: text().notNull(),
+    /** Set on mail to an address that the user no longer has. */
+    formerEmail: text(),
     at: instant().notNull(),
   },
-  (t) => [index().on(t.userId, t.id)],
+  (t) => [
+    index().on(t.userId, t.id),
+    index()
+      .on(t.formerEmail)
+      .where(sql`${t.formerEmail} is not null`),
+  ],
 );
