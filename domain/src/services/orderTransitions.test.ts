@@ -6,10 +6,10 @@ import { nextStatus, rolesFor } from './orderTransitions.ts';
 const unstarted = (status) => {
   const crew = { start: 'in_progress', weather_delay: 'rescheduled', no_access: 'rescheduled' };
   return {
-    homeowner: { cancel: 'cancelled', reschedule: status },
+    homeowner: { cancel: 'cancelled', reschedule: status, pay: status },
     mower: { ...crew, on_my_way: status },
-    agent: { ...crew, cancel: 'cancelled', reschedule: status, assign: status },
-    system: { cancel: 'cancelled' },
+    agent: { ...crew, cancel: 'cancelled', reschedule: status, assign: status, pay: status },
+    system: { cancel: 'cancelled', decline: status, reschedule: status },
   };
 };
 const finishing = { complete: 'completed', weather_delay: 'rescheduled', no_access: 'rescheduled' };

@@ -3,6 +3,8 @@ import type { Day } from '@lawn/domain/types/fields';
 export type OrderNoticeKind =
   | 'orderScheduled'
   | 'paymentFailed'
+  /** The hold on the evening before a job was declined. It is said again if the job then loses its day. */
+  | 'holdDeclined'
   | 'orderDateChanged'
   | 'dayAnnounced'
   | 'onMyWay'

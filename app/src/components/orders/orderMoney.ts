@@ -8,7 +8,11 @@ export const lastSaleOf = (order: OrderDetail) =>
   order.payments.filter(({ kind }) => kind === 'service').at(-1);
 
 export const awaitsPayment = (order: OrderDetail, role: Role) =>
-  canDo(order.status, 'pay', role) && (order.status !== 'completed' || order.paymentDueCents > 0);
+  canDo(order.status, 'pay', role) &&
+  (order.status === 'pending_payment' ||
+    order.status === 'payment_failed' ||
+    order.paymentDueCents > 0 ||
+    Boolean(order.payBy));
 
 export const canTip = (order: OrderDetail, role: Role, now: Date) =>
   canDo(order.status, 'tip', role) &&

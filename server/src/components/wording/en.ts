@@ -24,7 +24,7 @@ export const en = {
   },
   orderScheduled: {
     subject: 'Scheduled: done by {{serviceBy}}',
-    body: "Order {{number}} is booked. We've put a hold of {{total}} on your card, and charge it only when the work is done.",
+    body: "Order {{number}} is booked. We've put a hold of {{total}} on your card, and charge it only when the work is done. If the hold would run out first, we release it and place another on the evening before we come.",
   },
   paymentFailed: {
     subject: 'Card declined, choose another card',
@@ -32,6 +32,19 @@ export const en = {
     unansweredSubject: "Your payment didn't go through, try again",
     unansweredSubject_phone: "Your payment didn't go through: shall we try again?",
     body: "We couldn't place a hold of {{total}} for order {{number}}, so it isn't booked yet. Nothing was charged.",
+  },
+  holdDeclined: {
+    subject: 'Card declined: pay by {{payBy}} to keep your visit',
+    body: "We couldn't place a hold of {{total}} on your {{card}} for order {{number}}. Pay with any card by {{payBy}} to keep your place. Nothing is charged until the work is done.",
+    body_phone:
+      "We couldn't place a hold of {{total}} on your {{card}} for order {{number}}. Do you have another card? We need one by {{payBy}} to keep your place.",
+    tooLateSubject: "Card declined: we can't come until it's paid",
+    tooLate:
+      "We couldn't place a hold of {{total}} on your {{card}}, so order {{number}} has no day. Pay with any card and we'll find it one. Nothing is charged until the work is done.",
+    tooLate_phone:
+      "We couldn't place a hold of {{total}} on your {{card}}, so order {{number}} has no day. Do you have another card? Then we'll find it one.",
+    card: '{{brand}} ending in {{last4}}',
+    planWaits: 'Your plan is paused until then.',
   },
   orderDateChanged: {
     subject: 'New date: done by {{serviceBy}}',

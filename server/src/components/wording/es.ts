@@ -25,7 +25,7 @@ export const es: typeof en = {
   },
   orderScheduled: {
     subject: 'Programado: listo a más tardar el {{serviceBy}}',
-    body: 'El pedido {{number}} está reservado. Retuvimos {{total}} en tu tarjeta y solo cobraremos al terminar el trabajo.',
+    body: 'El pedido {{number}} está reservado. Retuvimos {{total}} en tu tarjeta y solo cobraremos al terminar el trabajo. Si la retención fuera a vencer antes, la liberamos y hacemos otra la tarde anterior a la visita.',
   },
   paymentFailed: {
     subject: 'Tarjeta rechazada, elige otra tarjeta',
@@ -33,6 +33,19 @@ export const es: typeof en = {
     unansweredSubject: 'Tu pago no se realizó, inténtalo de nuevo',
     unansweredSubject_phone: 'Tu pago no se realizó: ¿lo intentamos de nuevo?',
     body: 'No pudimos retener {{total}} para el pedido {{number}}, así que aún no está reservado. No se cobró nada.',
+  },
+  holdDeclined: {
+    subject: 'Tarjeta rechazada: paga antes del {{payBy}} para conservar tu visita',
+    body: 'No pudimos retener {{total}} en tu {{card}} para el pedido {{number}}. Paga con cualquier tarjeta antes del {{payBy}} para conservar tu lugar. No se cobra nada hasta terminar el trabajo.',
+    body_phone:
+      'No pudimos retener {{total}} en tu {{card}} para el pedido {{number}}. ¿Tienes otra tarjeta? La necesitamos antes del {{payBy}} para conservar tu lugar.',
+    tooLateSubject: 'Tarjeta rechazada: no podemos ir hasta que se pague',
+    tooLate:
+      'No pudimos retener {{total}} en tu {{card}}, así que el pedido {{number}} no tiene día. Paga con cualquier tarjeta y le buscaremos uno. No se cobra nada hasta terminar el trabajo.',
+    tooLate_phone:
+      'No pudimos retener {{total}} en tu {{card}}, así que el pedido {{number}} no tiene día. ¿Tienes otra tarjeta? Con ella le buscaremos uno.',
+    card: '{{brand}} terminada en {{last4}}',
+    planWaits: 'Tu plan queda en pausa hasta entonces.',
   },
   orderDateChanged: {
     subject: 'Nueva fecha: listo a más tardar el {{serviceBy}}',

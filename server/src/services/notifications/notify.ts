@@ -14,7 +14,7 @@ import { findRecipient } from './findRecipient.ts';
 import { addPhoneCall } from './phoneCalls.ts';
 import { wordNotice } from './wordNotice.ts';
 
-const neverSilenced: Notice['kind'][] = ['paymentFailed', 'paymentDue', 'planCardDeclined'];
+const neverSilenced: Notice['kind'][] = ['paymentFailed', 'holdDeclined', 'paymentDue', 'planCardDeclined'];
 
 /** "On the way" is wrong the next day, so such notices are given up sooner. */
 const retryHours: Partial<Record<Notice['kind'], number>> = { onMyWay: 1, orderStarted: 1, dayAnnounced: 12 };

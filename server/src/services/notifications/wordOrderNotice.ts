@@ -9,6 +9,7 @@ import { payments } from '../../types/tables/payments.ts';
 import { prepared } from '../http/prepared.ts';
 import { loadReceipt } from './loadReceipt.ts';
 import { translatorFor, type Context, type Message } from './message.ts';
+import { wordHoldDeclined } from './wordHoldDeclined.ts';
 
 type OrderNotice = Extract<Notice, { orderId: string }>;
 
@@ -53,9 +54,10 @@ export async function wordOrderNotice(context: Context, notice: OrderNotice): Pr
   const { order, mowerName } = row;
   const { kind } = notice;
   if (kind === 'receipt') return wordReceipt(context, order);
+  if (kind === 'holdDeclined') return wordHoldDeclined(context, order);
   // The order was paid, or taken off its day, before this could be said.
   if (kind === 'paymentDue' && order.paymentDueCents === 0) return null;
-  if (kind === 'dayAnnounced' && !order.plannedDate) return null;
+  if (kind === 'dayAnnounced' && (!order.plannedDate || order.payBy)) return null;
 
   const { language, emailConfirmed } = context.recipient;
   const t = translatorFor(context.recipient);

@@ -4,6 +4,7 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { orders } from '../../types/tables/orders.ts';
+import { eveningHoldHour } from '../payments/holdTimes.ts';
 import { noticeJob } from './changeOrder.ts';
 import { isUnfinishedJob } from './openOrders.ts';
 
@@ -26,6 +27,11 @@ const unchanged = (rows: Seen[]) => sql`(
 
 const isGiven = eq(orders.id, sql`given.id`);
 
+const eveningBefore = sql`(given."plannedDate" - 1 + make_time(${eveningHoldHour}, 0, 0)) at time zone ${orders.timeZone}`;
+
+/** A job whose card stands declined may keep its day, but gets no other. */
+const mayHaveDay = sql`(${orders.payBy} is null or ${orders.plannedDate} = given."plannedDate")`;
+
 /** Gives jobs their Mower, day and place, except those that have changed meanwhile. Returns the ids written. */
 export async function writeAssignments(tx: Tx, assignments: Assignment[], pins?: { mowerPinned: true }) {
   if (assignments.length === 0) return [];
@@ -35,11 +41,12 @@ export async function writeAssignments(tx: Tx, assignments: Assignment[], pins?:
       mowerId: sql`given."mowerId"`,
       plannedDate: sql`given."plannedDate"`,
       stopIndex: sql`given."stopIndex"`,
+      holdDueAt: sql`least(${orders.holdDueAt}, ${eveningBefore})`,
       version: nextVersion,
       ...pins,
     })
     .from(unchanged(assignments))
-    .where(isGiven)
+    .where(and(isGiven, mayHaveDay))
     .returning({ id: orders.id });
   return written.map(({ id }) => id);
 }

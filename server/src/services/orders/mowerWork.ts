@@ -7,13 +7,19 @@ import type { Deps } from '../../types/deps.ts';
 import { mowers } from '../../types/tables/dispatch.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
 import { changeOrder } from './changeOrder.ts';
-import { notBooked } from './failures.ts';
+import { awaitsCard, notBooked } from './failures.ts';
 import { clearFlags, jobFlags } from './flags.ts';
 import { moneyOwed } from './moneyTurn.ts';
 
 const secondTapMs = 10 * 60_000;
 
+/** No Mower sets out for a card that has been declined. The office may start such a job all the same. */
+function checkCardStands(order: OrderRow, by: Caller) {
+  if (order.payBy && by.role === 'mower') throw awaitsCard();
+}
+
 export function announceOnMyWay(tx: Tx, deps: Deps, order: OrderRow, by: Caller) {
+  checkCardStands(order, by);
   const now = deps.clock.now();
   const isSecondTap = order.onMyWayAt !== null && now.getTime() - order.onMyWayAt.getTime() < secondTapMs;
   return changeOrder(tx, deps, order, {
@@ -23,13 +29,16 @@ export function announceOnMyWay(tx: Tx, deps: Deps, order: OrderRow, by: Caller)
   });
 }
 
-export const startOrder = (tx: Tx, deps: Deps, order: OrderRow, by: Caller) =>
-  changeOrder(tx, deps, order, {
+export function startOrder(tx: Tx, deps: Deps, order: OrderRow, by: Caller) {
+  checkCardStands(order, by);
+  return changeOrder(tx, deps, order, {
     action: 'start',
     by,
+    ...(order.payBy && { set: moneyOwed(order, deps.clock.now()) }),
     notice: 'orderStarted',
     audit: { action: 'order_started' },
   });
+}
 
 async function mowerPayFor(tx: Tx, mowerId: string | null, subtotalCents: number) {
   const [mower] = mowerId ? await tx.select().from(mowers).where(eq(mowers.userId, mowerId)) : [];
