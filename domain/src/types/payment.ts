@@ -10,6 +10,8 @@ export const paymentMethodSchema = z.object({
   expMonth: z.int(),
   expYear: z.int(),
   isDefault: z.boolean(),
+  /** The bank declined the last payment that was tried on it. */
+  wasDeclined: z.boolean(),
 });
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 

@@ -27,8 +27,8 @@ const cannotDeleteYard = () =>
 
 const lastCardNeeded = () =>
   new Failure(409, 'card_in_use', {
-    en: 'An open order or a plan needs this card. Add another card first',
-    es: 'Un pedido abierto o un plan necesita esta tarjeta. Agrega otra primero',
+    en: 'An open order or a plan needs this card, and no other can pay. Add another card first',
+    es: 'Un pedido abierto o un plan necesita esta tarjeta y no hay otra vigente. Agrega otra primero',
   });
 
 export async function readYardUse({ db }: Deps, { customerId }: Caller, id: string) {

@@ -1,23 +1,26 @@
 import { eq } from 'drizzle-orm';
 import { hash } from 'node:crypto';
 import type { Caller } from '../../types/caller.ts';
-import type { Queryable } from '../../types/database.ts';
+import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
-import { paymentMethods, type PaymentMethodRow } from '../../types/tables/cards.ts';
+import type { VaultedCard } from '../../types/processor.ts';
+import { paymentMethods } from '../../types/tables/cards.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
 import { countAttempt, forgiveAttempt } from '../http/attemptLimits.ts';
 import { audit } from '../http/audit.ts';
 import { found } from '../http/failures.ts';
-import { isRepeat, wasDone } from '../http/intents.ts';
+import { isRepeat, pointIntentAt, recordIdOf, wasDone } from '../http/intents.ts';
 import { failedCards } from './failedCards.ts';
 import { badNonce, cardNotVerified, mostCards, tooManyCards, vaultUnavailable } from './failures.ts';
-import { makeDefault, savedCards, unexpired } from './savedCards.ts';
+import { replaceBadDefault, savedCards, selectCards, type SavedCard } from './savedCards.ts';
 import { dropVaultDeletion, oweVaultDeletion } from './vaultDeletions.ts';
 
 const dayMs = 86_400_000;
 
-const cardOfIntent = async (db: Queryable, { intent }: Caller) =>
-  found((await db.select().from(paymentMethods).where(eq(paymentMethods.id, intent.id)))[0]);
+const readCard = async (tx: Tx, id: string) =>
+  found((await selectCards(tx).where(eq(paymentMethods.id, id)))[0]);
+
+const cardOfIntent = async (tx: Tx, caller: Caller) => readCard(tx, await recordIdOf(tx, caller));
 
 async function vault(deps: Deps, { customerId, intent }: Caller, nonce: string) {
   await countAttempt(deps, failedCards, customerId);
@@ -39,37 +42,46 @@ async function vault(deps: Deps, { customerId, intent }: Caller, nonce: string) 
   return result.card;
 }
 
-/** Verifies and saves a card. It becomes the default unless there is one that has not expired. */
-export async function addCard(
-  deps: Deps,
-  caller: Caller,
-  { nonce }: { nonce: string },
-): Promise<PaymentMethodRow> {
+const isSameCard = (saved: SavedCard, card: VaultedCard) =>
+  (['brand', 'last4', 'expMonth', 'expYear'] as const).every((field) => saved[field] === card[field]);
+
+/** Gives the id of the card. One that the customer has already is kept as it is, and its copy leaves the vault. */
+async function keepCard(tx: Tx, caller: Caller, vaulted: VaultedCard, now: Date) {
+  const { token, ...details } = vaulted;
+  const others = await savedCards(tx, caller.customerId);
+  const same = others.find((saved) => isSameCard(saved, vaulted));
+  if (same) {
+    await pointIntentAt(tx, caller, same.id);
+    await oweVaultDeletion(tx, { kind: 'card', key: token, dueAt: now });
+    return same.id;
+  }
+  if (others.length >= mostCards) throw tooManyCards();
+  const { id } = caller.intent;
+  await tx.insert(paymentMethods).values({
+    ...details,
+    id,
+    userId: caller.customerId,
+    processorToken: token,
+    isDefault: false,
+    createdAt: now,
+  });
+  await dropVaultDeletion(tx, token);
+  await audit(tx, caller, now, { action: 'card_added' });
+  return id;
+}
+
+/** Verifies and saves a card. It becomes the default unless there is a good one. */
+export async function addCard(deps: Deps, caller: Caller, { nonce }: { nonce: string }): Promise<SavedCard> {
   const { db, clock } = deps;
-  if (await wasDone(db, caller)) return cardOfIntent(db, caller);
+  if (await wasDone(db, caller)) return db.transaction((tx) => cardOfIntent(tx, caller));
   if ((await savedCards(db, caller.customerId)).length >= mostCards) throw tooManyCards();
-  const { token, ...details } = await vault(deps, caller, nonce);
+  const vaulted = await vault(deps, caller, nonce);
 
   return db.transaction(async (tx) => {
     await lockCustomer(tx, caller.customerId);
-    await dropVaultDeletion(tx, token);
     if (await isRepeat(tx, caller)) return cardOfIntent(tx, caller);
-    const others = await savedCards(tx, caller.customerId);
-    if (others.length >= mostCards) throw tooManyCards();
-
-    const now = clock.now();
-    const card: PaymentMethodRow = {
-      ...details,
-      id: caller.intent.id,
-      userId: caller.customerId,
-      processorToken: token,
-      isDefault: false,
-      removedAt: null,
-      createdAt: now,
-    };
-    await tx.insert(paymentMethods).values(card);
-    await audit(tx, caller, now, { action: 'card_added' });
-    const hasGoodDefault = (await unexpired(tx, others, now)).some(({ isDefault }) => isDefault);
-    return hasGoodDefault ? card : makeDefault(tx, card);
+    const id = await keepCard(tx, caller, vaulted, clock.now());
+    await replaceBadDefault(tx, caller.customerId, id, clock.now());
+    return readCard(tx, id);
   });
 }

@@ -7,8 +7,9 @@ import { addCard } from './addCard.ts';
 
 const t = useTestServer();
 
-const add = (who, nonce = 'fake-valid-nonce', headers = {}) =>
-  who.post('/payment-methods', { nonce }, headers);
+let lastYear = 2030;
+const anotherCard = () => `test-1111-12-${++lastYear}-${randomUUID()}`;
+const add = (who, nonce = anotherCard(), headers = {}) => who.post('/payment-methods', { nonce }, headers);
 const cardsOf = async (who) => (await ok(who.get('/payment-methods'))).items;
 const defaultsOf = async (who) => (await cardsOf(who)).filter((card) => card.isDefault).map(({ id }) => id);
 const vaulted = (who) => t.deps.db.$count(standInCards, eq(standInCards.customerId, who.id));
@@ -23,6 +24,7 @@ describe('adding a card', () => {
     expect(first.body).toEqual({
       id: expect.any(String),
       userId: pat.id,
+      wasDeclined: false,
       processorToken: expect.any(String),
       brand: 'Mastercard',
       last4: '4444',

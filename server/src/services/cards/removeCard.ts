@@ -7,15 +7,15 @@ import { makeDefault, savedCards, unexpired } from './savedCards.ts';
 import { oweVaultDeletion } from './vaultDeletions.ts';
 
 /**
- * Removes one of a locked customer's cards, and returns the default card afterwards, or null if none is left.
- * The newest card that has not expired succeeds a default, and failing that the newest.
+ * Removes one of a locked customer's cards, and returns the card that can pay in its place, if any.
+ * The newest good card succeeds a default, and failing that the newest.
  */
 export async function removeCard(
   tx: Tx,
   { clock }: Deps,
   customerId: string,
   cardId: string,
-): Promise<PaymentMethodRow | null> {
+): Promise<PaymentMethodRow | undefined> {
   const now = clock.now();
   const cards = await savedCards(tx, customerId);
   const card = found(cards.find(({ id }) => id === cardId));
@@ -26,8 +26,10 @@ export async function removeCard(
   await oweVaultDeletion(tx, { kind: 'card', key: card.processorToken, dueAt: now });
 
   const others = cards.filter((other) => other !== card);
-  const standing = others.find(({ isDefault }) => isDefault);
-  if (standing) return standing;
-  const successor = (await unexpired(tx, others, now))[0] ?? others[0];
-  return successor ? makeDefault(tx, successor) : null;
+  const usable = await unexpired(tx, others, now);
+  const good = usable.filter(({ wasDeclined }) => !wasDeclined);
+  const heir = good.find(({ isDefault }) => isDefault) ?? good[0] ?? usable[0];
+  const successor = heir ?? others[0];
+  if (card.isDefault && successor) await makeDefault(tx, successor);
+  return heir;
 }

@@ -24,7 +24,7 @@ import {
   yardNotPlaced,
 } from './failures.ts';
 
-type Card = Pick<PaymentMethodRow, 'id' | 'processorToken' | 'expMonth' | 'expYear'>;
+type Card = Pick<PaymentMethodRow, 'id' | 'processorToken' | 'expMonth' | 'expYear' | 'isDefault'>;
 type UnpaidOrder = Pick<
   OrderRow,
   'id' | 'status' | 'yardId' | 'serviceByDate' | 'services' | 'paymentDueCents'
@@ -69,7 +69,7 @@ export const selectBookingFacts = prepared('select_booking_facts', (db) =>
         'ownPrices',
       ),
       rateBasisPoints: yardRate,
-      card: columnsOf(paymentMethods, 'id', 'processorToken', 'expMonth', 'expYear'),
+      card: columnsOf(paymentMethods, 'id', 'processorToken', 'expMonth', 'expYear', 'isDefault'),
       prices: jsonListOf(
         jsonOf<ServicePrice>(
           columnsOf(servicePrices, 'serviceCode', 'sizeTier', 'priceCents', 'active', 'minutes'),

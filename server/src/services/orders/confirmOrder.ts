@@ -6,6 +6,7 @@ import type { SaleSource } from '../../types/processor.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
 import { failedCards } from '../cards/failedCards.ts';
+import { replaceBadDefault } from '../cards/savedCards.ts';
 import { isAtLimit, tooManyAttempts } from '../http/attemptLimits.ts';
 import { audit } from '../http/audit.ts';
 import { found } from '../http/failures.ts';
@@ -24,6 +25,7 @@ import {
   type BookingFacts,
 } from './booking.ts';
 import { insertOrder, lockOrder, saveOrder } from './changeOrder.ts';
+import { dropDeclinedTwins, readDeclined } from './declinedTwins.ts';
 import { leaseFrom, type Lease } from './moneyTurn.ts';
 import { answerForSale } from './payOrder.ts';
 import { settleMoney } from './settleMoney.ts';
@@ -91,22 +93,25 @@ export async function resumePending(tx: Tx, deps: Deps, facts: BookingFacts, inp
   return order.status === 'pending_payment' ? saveOrder(tx, order, { paymentMethodId: card.id }) : order;
 }
 
-/** Locks the customer and reads what a booking needs. A repeated request gets the id of what it made instead. */
-export async function beginBooking(
-  tx: Tx,
-  deps: Deps,
-  caller: Caller,
-  { yardId, paymentMethodId }: ConfirmOrder,
-) {
+/**
+ * Locks the customer, clears away an earlier try that was declined, and reads what a booking needs.
+ * A repeated request gets the id of what it made instead.
+ */
+export async function beginBooking(tx: Tx, deps: Deps, caller: Caller, input: ConfirmOrder) {
   const { customerId } = caller;
-  const [wasDone, , [facts], isBarred] = await together(
+  const { yardId, paymentMethodId, services } = input;
+  const [wasDone, , [facts], declined, isBarred] = await together(
     isRepeat(tx, caller),
     lockCustomer(tx, customerId),
     selectBookingFacts(tx, { customerId, yardId, cardId: paymentMethodId }),
+    readDeclined(tx, { customerId, yardId }),
     isAtLimit(tx, deps.clock.now(), failedCards, customerId),
   );
   if (wasDone) return { madeId: await recordIdOf(tx, caller) };
   if (isBarred) throw tooManyAttempts(failedCards);
+  await dropDeclinedTwins(tx, deps, declined, { services, isNewPlan: 'everyWeeks' in input });
+  if (facts?.card?.isDefault === false)
+    await replaceBadDefault(tx, customerId, paymentMethodId, deps.clock.now());
   return { facts: found(facts) };
 }
 

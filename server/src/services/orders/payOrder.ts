@@ -4,6 +4,7 @@ import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
+import { replaceBadDefault } from '../cards/savedCards.ts';
 import { addSale, hasUnansweredAttempt, readMoney } from '../payments/money.ts';
 import { actWithCard } from './actOnOrder.ts';
 import {
@@ -15,6 +16,7 @@ import {
   termsFor,
 } from './booking.ts';
 import { assertAllowed, changeOrder } from './changeOrder.ts';
+import { dropDeclinedTwins, readDeclined } from './declinedTwins.ts';
 import {
   cardDeclined,
   nothingDue,
@@ -63,6 +65,13 @@ async function startPaying(tx: Tx, deps: Deps, order: OrderRow, by: Caller, paym
   const newTerms = order.status === 'payment_failed' ? await rebook(tx, order, now) : undefined;
   const amountCents = order.status === 'completed' ? order.paymentDueCents : (newTerms ?? order).totalCents;
   checkTotal(payment.expectedTotalCents, amountCents);
+  if (order.status === 'payment_failed') {
+    await dropDeclinedTwins(tx, deps, await readDeclined(tx, order), {
+      services: order.services,
+      paying: order,
+    });
+  }
+  await replaceBadDefault(tx, order.customerId, card.id, now);
 
   const money = await readMoney(tx, order.id);
   if (!money.payments.some(({ kind, status }) => kind === 'service' && status === 'pending')) {
