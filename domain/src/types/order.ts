@@ -97,6 +97,8 @@ export const statusEventSchema = z.object({
   /** Null where nobody asked for the change. */
   byUserId: idSchema.nullable(),
   reason: z.string().nullable(),
+  /** The new date, where the event changed it. */
+  serviceByDate: daySchema.nullable(),
   at: instantSchema,
 });
 export type StatusEvent = z.infer<typeof statusEventSchema>;

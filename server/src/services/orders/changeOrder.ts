@@ -18,9 +18,23 @@ import { notInThisStatus } from './failures.ts';
 const orderId = sql.placeholder('id');
 
 const withEvent = (db: Queryable) => {
-  const { action, from, byUserId, reason, at } = statusEvents;
-  const event = placeholdersFor({ action, from, byUserId, reason, at });
-  const values = { ...event, orderId, version: sql.placeholder('version'), to: sql.placeholder('status') };
+  const { action, from, byUserId, reason, at, serviceByDate } = statusEvents;
+  // The order's own `serviceByDate` is a placeholder in the same statement.
+  const { newDate, ...event } = placeholdersFor({
+    action,
+    from,
+    byUserId,
+    reason,
+    at,
+    newDate: serviceByDate,
+  });
+  const values = {
+    ...event,
+    serviceByDate: newDate,
+    orderId,
+    version: sql.placeholder('version'),
+    to: sql.placeholder('status'),
+  };
   return db.with(db.$with('event').as(db.insert(statusEvents).values(values)));
 };
 
@@ -37,7 +51,10 @@ const insertWithEvent = preparedWrite('insert_order_with_event', orders, (db, va
   withEvent(db).insert(orders).values(values),
 );
 
-type EventValues = Pick<StatusEvent, 'action' | 'from' | 'byUserId' | 'reason'> & { at: Date };
+type EventValues = Pick<StatusEvent, 'action' | 'from' | 'byUserId' | 'reason'> & {
+  at: Date;
+  newDate: StatusEvent['serviceByDate'];
+};
 
 export const mayRead = (caller: Caller, order: Pick<OrderRow, 'customerId' | 'mowerId'>) =>
   caller.role === 'agent' || order[caller.role === 'mower' ? 'mowerId' : 'customerId'] === caller.userId;
@@ -51,7 +68,14 @@ export async function lockOrder(tx: Tx, id: string, caller?: Caller): Promise<Or
 type NewOrder = Omit<typeof orders.$inferInsert, 'status'> & { id: string };
 
 export async function insertOrder(tx: Tx, order: NewOrder, byUserId: string | null) {
-  const event: EventValues = { action: 'book', from: null, byUserId, reason: null, at: order.createdAt };
+  const event: EventValues = {
+    action: 'book',
+    from: null,
+    byUserId,
+    reason: null,
+    at: order.createdAt,
+    newDate: null,
+  };
   await insertWithEvent(tx, { ...order, status: 'pending_payment', version: 0 }, event);
 }
 
@@ -104,9 +128,17 @@ export async function changeOrder(
   const { id } = order;
   const set = { ...change.set, status: assertAllowed(order, action, by), version: order.version + 1 };
   const changed = { ...order, ...set };
-  const isHistory = changed.status !== order.status || changed.serviceByDate !== order.serviceByDate;
+  const newDate = changed.serviceByDate === order.serviceByDate ? null : changed.serviceByDate;
+  const isHistory = changed.status !== order.status || newDate !== null;
   const byUserId = by === 'system' ? null : by.userId;
-  const event: EventValues = { action, from: order.status, byUserId, reason: change.reason ?? null, at: now };
+  const event: EventValues = {
+    action,
+    from: order.status,
+    byUserId,
+    reason: change.reason ?? null,
+    at: now,
+    newDate,
+  };
 
   const jobs = [...(change.jobs ?? [])];
   if (change.notice) jobs.push(noticeJob(order, change.notice));

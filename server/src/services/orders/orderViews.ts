@@ -70,7 +70,7 @@ const jobFields: JsonFields<Job> = {
 };
 
 const eventJson = jsonOf<StatusEvent>({
-  ...columnsOf(statusEvents, 'id', 'orderId', 'action', 'from', 'to', 'byUserId', 'reason'),
+  ...columnsOf(statusEvents, 'id', 'orderId', 'action', 'from', 'to', 'byUserId', 'reason', 'serviceByDate'),
   at: isoInstant(statusEvents.at),
 });
 
