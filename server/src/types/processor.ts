@@ -1,4 +1,4 @@
-/** Braintree's transaction statuses. */
+/** Braintree's transaction statuses. `failed` is the network's or the set-up's fault, and says nothing of the card. */
 export const transactionStatuses = [
   'authorizing',
   'authorized',
@@ -25,10 +25,19 @@ export type Transaction = {
   cardToken: string | null;
   /** When a sale's hold lapses, where the processor says. */
   holdExpiresAt: Date | null;
+  /** The bank said no, and forbade trying the card again unless the customer asks. */
+  isHardDecline: boolean;
+  /** A sale that was captured and then voided, which is how a whole refund is made before settlement. */
+  wasChargeVoided: boolean;
+  /** For a credit, the sale that it refunds. */
+  saleId: string | null;
 };
 
 /** No usable answer came, so the call may or may not have taken effect. */
 export type Unknown = { outcome: 'unknown' };
+
+/** The card network is down or the merchant's set-up is wrong. Nothing happened, and the card is not at fault. */
+export type NotTried = { outcome: 'notTried' };
 
 export type TransactionResult =
   | { outcome: 'approved'; transaction: Transaction }
@@ -36,8 +45,9 @@ export type TransactionResult =
   | { outcome: 'declined'; transaction: Transaction }
   /** The gateway has just seen the same card, amount and reference. */
   | { outcome: 'duplicate' }
-  /** The request was not valid, in the processor's codes, and nothing happened. */
+  /** This card or transaction does not allow it, in the processor's codes, and nothing happened. */
   | { outcome: 'refused'; codes: string[] }
+  | NotTried
   | Unknown;
 
 export type Lookup = { outcome: 'found'; transactions: Transaction[] } | Unknown;
@@ -76,7 +86,10 @@ export type Processor = {
     /** With a token of our choosing, a repeat finds the card that a lost reply left in the vault. */
     token?: string;
   }): Promise<
-    { outcome: 'approved'; card: VaultedCard } | { outcome: 'declined' } | { outcome: 'refused' } | Unknown
+    | { outcome: 'approved'; card: VaultedCard }
+    | { outcome: 'declined' | 'refused' | 'brandNotTaken' }
+    | NotTried
+    | Unknown
   >;
   /** Deleting what is already gone succeeds. */
   deleteCard(token: string): Promise<{ outcome: 'approved' } | Unknown>;
@@ -100,6 +113,8 @@ export type Processor = {
   find(transactionId: string): Promise<Lookup>;
   /** Every transaction with that reference, oldest first. */
   search(reference: string): Promise<Lookup>;
+  /** Every transaction whose reference names that order, oldest first. */
+  searchOrder(orderId: string): Promise<Lookup>;
   /** Every transaction made in that time, both ends included, oldest first. It may take minutes. */
   list(from: Date, to: Date): Promise<Lookup>;
 

@@ -1,6 +1,8 @@
+import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { openTestDatabase } from '../../../test/openTestDatabase.ts';
+import { standInTransactions } from '../../types/tables/standIn.ts';
 import { connectGateway } from './connectGateway.ts';
 import { createBraintreeProcessor } from './createBraintreeProcessor.ts';
 import { startBraintreeStandIn } from './startBraintreeStandIn.ts';
@@ -83,6 +85,9 @@ describe('a sale', () => {
       reference: `${orderId}:1`,
       cardToken,
       holdExpiresAt: new Date(now.getTime() + 8 * day * 1000),
+      isHardDecline: false,
+      wasChargeVoided: false,
+      saleId: null,
     });
     expect(await processor.capture(id, 3248)).toEqual(refused('91507'));
     advanceSeconds(17 * 3600 - 1);
@@ -137,6 +142,15 @@ describe('a sale', () => {
     expect((await authorize({ cardToken: expiring.card.token })).outcome).toBe('declined');
   });
 
+  test('whose settlement is confirmed reads as settled', async () => {
+    const id = await hold();
+    await database.db
+      .update(standInTransactions)
+      .set({ status: 'settlement_confirmed' })
+      .where(eq(standInTransactions.id, id));
+    expect((await processor.find(id)).transactions[0].status).toBe('settled');
+  });
+
   test('of simultaneous captures, one is accepted', async () => {
     const id = await hold();
     const results = await Promise.all([1, 2, 3].map(() => processor.capture(id, 4330)));
@@ -159,6 +173,8 @@ describe('faults', () => {
   test.each([
     ['decline', 'declined', ['processor_declined']],
     ['reject', 'declined', ['gateway_rejected']],
+    ['network-down', 'notTried', ['failed']],
+    [{ errorCode: 91577 }, 'notTried', []],
     ['unreachable', 'unknown', []],
     ['unavailable', 'unknown', []],
     ['lose-reply', 'unknown', ['authorized']],
@@ -167,6 +183,24 @@ describe('faults', () => {
     standIn.setFaultHook(() => fault);
     expect((await authorize()).outcome).toBe(outcome);
     expect(await statuses()).toEqual(ledger);
+  });
+
+  test.each([
+    ['network-down', 'notTried'],
+    [{ errorCode: 94205 }, 'notTried'],
+    [{ errorCode: 81703 }, 'brandNotTaken'],
+  ])('saving a card with %o gives %s', async (fault, outcome) => {
+    const faults = [null, fault];
+    standIn.setFaultHook(() => faults.shift());
+    expect(await vault('fake-valid-nonce')).toEqual({ outcome });
+  });
+
+  test.each([1, 3])('a search page that lacks one of its %i rows loses none', async (count) => {
+    const amounts = Array.from({ length: count }, (_, index) => index + 1);
+    for (const amountCents of amounts) await authorize({ amountCents });
+    standIn.setFaultHook(() => 'short-page');
+    const { transactions } = await processor.searchOrder(orderId);
+    expect(transactions.map(({ amountCents }) => amountCents)).toEqual(amounts);
   });
 
   test('a late request takes effect after its caller gave up', async () => {

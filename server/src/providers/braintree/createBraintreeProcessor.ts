@@ -1,30 +1,30 @@
-import type { BraintreeGateway, TransactionSearchFn } from 'braintree';
+import type { BraintreeGateway } from 'braintree';
 import type { FastifyBaseLogger } from 'fastify';
-import { processorTimeoutMs, type Lookup, type Processor, type Unknown } from '../../types/processor.ts';
+import {
+  processorTimeoutMs,
+  type Lookup,
+  type NotTried,
+  type Processor,
+  type Unknown,
+} from '../../types/processor.ts';
 import { toAmount } from './amounts.ts';
+import { isBadCardEntry, isBrandNotTaken } from './codes.ts';
 import { connectGateway, type BraintreeAccount } from './connectGateway.ts';
 import {
+  assertTried,
   errorCodesOf,
   isSdkError,
+  NotTriedError,
   orMissing,
   readCard,
   readDispute,
   readResult,
   readTransaction,
 } from './replies.ts';
+import { searchFor } from './searchFor.ts';
 
 const customerIdTaken = '91609';
 const listTimeoutMs = 10 * 60_000;
-
-async function searchFor(gateway: BraintreeGateway, criteria: TransactionSearchFn): Promise<Lookup> {
-  const stream = gateway.transaction.search(criteria);
-  // The stream can fail again after its reader has left, which would otherwise end the process.
-  stream.on('error', () => {});
-  const found = (await stream.toArray()) as { createdAt: string }[];
-  // Times are in whole seconds, and among equals the gateway lists the newest first.
-  found.reverse().sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
-  return { outcome: 'found', transactions: found.map(readTransaction) };
-}
 
 async function vaultCard(
   gateway: BraintreeGateway,
@@ -32,7 +32,7 @@ async function vaultCard(
 ): ReturnType<Processor['vaultCard']> {
   const customer = await gateway.customer.create({ id: customerId });
   if (!customer.success && !errorCodesOf(customer).includes(customerIdTaken)) {
-    throw new Error(`Braintree would not make a customer: ${customer.message}`);
+    throw new NotTriedError(customer.message, errorCodesOf(customer));
   }
   const reply = await gateway.paymentMethod.create({
     customerId,
@@ -41,7 +41,13 @@ async function vaultCard(
     options: { verifyCard: true },
   });
   if (reply.success) return { outcome: 'approved', card: readCard(reply.paymentMethod) };
-  if (errorCodesOf(reply).length === 0) return { outcome: 'declined' };
+  const codes = errorCodesOf(reply);
+  if (codes.length === 0) {
+    assertTried(reply.message, 'verification' in reply && reply.verification);
+    return { outcome: 'declined' };
+  }
+  if (codes.some(isBrandNotTaken)) return { outcome: 'brandNotTaken' };
+  if (!codes.some(isBadCardEntry)) throw new NotTriedError(reply.message, codes);
   const earlier = token && (await orMissing(gateway.paymentMethod.find(token)));
   return earlier ? { outcome: 'approved', card: readCard(earlier) } : { outcome: 'refused' };
 }
@@ -74,6 +80,26 @@ export function createBraintreeProcessor(
     }
   }
 
+  /** For the calls that involve a card. */
+  const tryCard = <T>(
+    name: keyof Processor,
+    work: (gateway: BraintreeGateway) => Promise<T>,
+    limitMs?: number,
+  ) =>
+    call(
+      name,
+      (gateway) =>
+        work(gateway).catch((error: unknown): NotTried => {
+          if (!(error instanceof NotTriedError)) throw error;
+          log.warn(
+            { call: name, codes: error.codes, cause: error.message },
+            'Braintree could not try the card',
+          );
+          return { outcome: 'notTried' };
+        }),
+      limitMs,
+    );
+
   const gone = async (deletion: Promise<unknown>) => {
     await orMissing(deletion);
     return { outcome: 'approved' } as const;
@@ -90,12 +116,12 @@ export function createBraintreeProcessor(
     }).finally(() => setTimeout(() => (recentForm = undefined), 2000).unref());
 
   return {
-    vaultCard: (card) => call('vaultCard', (gateway) => vaultCard(gateway, card), 2 * timeoutMs),
+    vaultCard: (card) => tryCard('vaultCard', (gateway) => vaultCard(gateway, card), 2 * timeoutMs),
     deleteCard: (token) => call('deleteCard', (gateway) => gone(gateway.paymentMethod.delete(token))),
     deleteCustomer: (id) => call('deleteCustomer', (gateway) => gone(gateway.customer.delete(id))),
 
     authorize: ({ reference, cardToken, amountCents, source }) =>
-      call('authorize', async (gateway) =>
+      tryCard('authorize', async (gateway) =>
         readResult(
           await gateway.transaction.sale({
             orderId: reference,
@@ -106,12 +132,12 @@ export function createBraintreeProcessor(
         ),
       ),
     capture: (id, amountCents) =>
-      call('capture', async (gateway) =>
+      tryCard('capture', async (gateway) =>
         readResult(await gateway.transaction.submitForSettlement(id, toAmount(amountCents))),
       ),
-    void: (id) => call('void', async (gateway) => readResult(await gateway.transaction.void(id))),
+    void: (id) => tryCard('void', async (gateway) => readResult(await gateway.transaction.void(id))),
     refund: ({ reference, transactionId, amountCents }) =>
-      call('refund', async (gateway) => {
+      tryCard('refund', async (gateway) => {
         // The SDK also takes options here, though its published types know only an amount.
         const options = { amount: toAmount(amountCents), orderId: reference } as unknown as string;
         return readResult(await gateway.transaction.refund(transactionId, options));
@@ -127,6 +153,10 @@ export function createBraintreeProcessor(
       }),
     search: (reference) =>
       call('search', (gateway) => searchFor(gateway, (where) => where.orderId().is(reference))),
+    searchOrder: (orderId) =>
+      call('searchOrder', (gateway) =>
+        searchFor(gateway, (where) => where.orderId().startsWith(`${orderId}:`)),
+      ),
     list: (from, to) =>
       call(
         'list',

@@ -8,6 +8,7 @@ import {
   type VaultedCard,
 } from '../../types/processor.ts';
 import { toCents } from './amounts.ts';
+import { forbidsRetry, isRefusal, wasNotTried } from './codes.ts';
 
 // The SDK passes on whatever it was sent. A reply that fails these schemas counts as no answer.
 
@@ -19,31 +20,72 @@ const amountSchema = z
 const transactionSchema = z.object({
   id: z.string(),
   type: z.enum(['sale', 'credit']),
-  status: z.enum(transactionStatuses),
+  status: z.union([
+    z.enum(transactionStatuses),
+    z.literal('settlement_confirmed').transform(() => 'settled' as const),
+  ]),
   amount: amountSchema,
   orderId: z.string().nullish(),
   authorizationExpiresAt: z.coerce.date().nullish(),
   creditCard: z.object({ token: z.string().nullish() }).nullish(),
+  refundedTransactionId: z.string().nullish(),
+  gatewayRejectionReason: z.string().nullish(),
+  processorResponseType: z.string().nullish(),
+  merchantAdviceCode: z.string().nullish(),
+  statusHistory: z.array(z.object({ status: z.string() })).default([]),
 });
 
 export function readTransaction(reply: unknown): Transaction {
-  const { amount, orderId, creditCard, authorizationExpiresAt, ...rest } = transactionSchema.parse(reply);
+  const read = transactionSchema.parse(reply);
+  const wasSubmitted = read.statusHistory.some(({ status }) => status === 'submitted_for_settlement');
   return {
-    ...rest,
-    amountCents: amount,
-    reference: orderId ?? '',
-    cardToken: creditCard?.token ?? null,
-    holdExpiresAt: authorizationExpiresAt ?? null,
+    id: read.id,
+    type: read.type,
+    status: wasNotTried(read) ? 'failed' : read.status,
+    amountCents: read.amount,
+    reference: read.orderId ?? '',
+    cardToken: read.creditCard?.token ?? null,
+    holdExpiresAt: read.authorizationExpiresAt ?? null,
+    isHardDecline: read.status === 'processor_declined' && forbidsRetry(read),
+    wasChargeVoided: read.type === 'sale' && read.status === 'voided' && wasSubmitted,
+    saleId: read.refundedTransactionId ?? null,
   };
 }
 
 export const errorCodesOf = (reply: Pick<ValidatedResponse<unknown>, 'errors'>) =>
   reply.errors.deepErrors().map(({ code }) => code);
 
+/** Ends a call that the processor answered without trying the card. */
+export class NotTriedError extends Error {
+  readonly codes: string[];
+
+  constructor(message: string, codes: string[]) {
+    super(message);
+    this.codes = codes;
+  }
+}
+
+const attemptSchema = z.object({
+  status: z.string(),
+  gatewayRejectionReason: z.string().nullish(),
+  processorResponseCode: z.string().nullish(),
+});
+
+/** Throws for a transaction or a verification that never reached the card's bank. */
+export function assertTried(message: string, reply: unknown) {
+  const attempt = attemptSchema.parse(reply);
+  if (!wasNotTried(attempt)) return;
+  throw new NotTriedError(message, [
+    attempt.gatewayRejectionReason ?? attempt.processorResponseCode ?? attempt.status,
+  ]);
+}
+
 export function readResult(reply: ValidatedResponse<SdkTransaction>): TransactionResult {
   if (reply.success) return { outcome: 'approved', transaction: readTransaction(reply.transaction) };
   const codes = errorCodesOf(reply);
-  if (codes.length > 0) return { outcome: 'refused', codes };
+  if (codes.some(isRefusal)) return { outcome: 'refused', codes };
+  if (codes.length > 0) throw new NotTriedError(reply.message, codes);
+  assertTried(reply.message, reply.transaction);
   if (reply.transaction.gatewayRejectionReason === 'duplicate') return { outcome: 'duplicate' };
   return { outcome: 'declined', transaction: readTransaction(reply.transaction) };
 }

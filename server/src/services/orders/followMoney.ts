@@ -10,10 +10,25 @@ import { changeOrder, noticeJob, saveOrder, type OrderChange } from './changeOrd
 import { clearFlags, raiseFlag, raiseMismatch } from './flags.ts';
 
 const dayMs = 86_400_000;
+/** Short enough for the office to hear before a customer's own sale is given up. */
+const outageMs = 10 * 60_000;
+
+/** The flag outlives a booking that the outage cost, so that the office can call that customer. */
+async function followOutage(tx: Tx, order: OrderRow, step: Step, result: StepResult, now: Date) {
+  const hasLasted = now.getTime() - (order.moneyUnresolvedSince ?? now).getTime() >= outageMs;
+  const isAnswered = result.progress === 'done' && result.payment?.problem !== 'unanswered';
+  // The first sale of an order, answered promptly, can have raised no flag: that spares the busiest path a statement.
+  const mayBeFlagged = hasLasted || step.payment.position > 0;
+  if (result.wasNotTried && hasLasted) await raiseFlag(tx, order.id, 'processor_failing', now);
+  if (isAnswered && mayBeFlagged && step.kind !== 'watch') {
+    await clearFlags(tx, order.id, ['processor_failing']);
+  }
+}
 
 /** Tells the customer and the agents what one call to the processor came to. */
 export async function followResult(tx: Tx, deps: Deps, order: OrderRow, step: Step, result: StepResult) {
   const now = deps.clock.now();
+  await followOutage(tx, order, step, result, now);
   if (result.isMismatch) {
     const attempt = ('refund' in step && step.refund) || step.payment;
     await raiseMismatch(tx, order.id, `${step.kind} ${attempt.id}`, now);

@@ -3,6 +3,7 @@ import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { paymentMethods } from '../../types/tables/cards.ts';
 import { nextTryAt } from '../http/backoff.ts';
+import { isHardDeclined } from './hardDeclines.ts';
 import { captureHold, voidHold } from './hold.ts';
 import { addSale, changePayment, changeRefund, type Money, type NewSale } from './money.ts';
 import { tryRefund } from './refund.ts';
@@ -45,8 +46,10 @@ async function prepareSale(tx: Tx, { payment, isWanted }: Step & { kind: 'sale' 
   const mayGiveUp = !isWanted || now >= giveUpAt(payment);
   const shouldSend = isWanted && (occasion.customerAsks || !isAttended(payment) || (!wasSent && !mayGiveUp));
   const sendOn = (shouldSend && cards.find((card) => card.id === methodId)) || null;
+  const isUnasked = !occasion.customerAsks && !isAttended(payment);
+  const isForbidden = sendOn !== null && isUnasked && (await isHardDeclined(tx, sendOn));
   if (sendOn) await changePayment(tx, payment, { methodId, unansweredSince: now });
-  return saleCall({ payment, wasSent, sendOn, mayGiveUp, cards }, isWanted);
+  return saleCall({ payment, wasSent, sendOn, mayGiveUp, isForbidden, cards }, isWanted);
 }
 
 /** Records what is about to be sent. Captures and voids need no record, since sending one twice does no harm. */

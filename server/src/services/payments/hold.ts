@@ -35,7 +35,7 @@ export async function captureHold(deps: Deps, payment: PaymentRow, amountCents: 
   const sale = await saleAfter(processor, payment, result);
   // Mastercard may refuse to capture less than a recurring hold. Once that is voided, the bill is charged afresh.
   if (sale?.status === 'authorized' && amountCents < payment.amountCents) return voidHold(deps, payment);
-  return endHold(sale, clock.now());
+  return { ...endHold(sale, clock.now()), wasNotTried: result.outcome === 'notTried' };
 }
 
 export async function voidHold({ processor, clock }: Deps, payment: PaymentRow): Promise<StepResult> {

@@ -4,7 +4,7 @@ import type { PaymentRow, RefundRow } from '../../types/tables/payments.ts';
 import { fetchSale, saleAfter } from './hold.ts';
 import { referenceOf } from './money.ts';
 import type { StepResult } from './steps.ts';
-import { isTaken, watchFrom, watchMs } from './transactions.ts';
+import { answerAmong, isTaken, watchFrom, watchMs } from './transactions.ts';
 
 export type RefundTry = {
   payment: PaymentRow;
@@ -36,7 +36,7 @@ const followCredit = (attempt: RefundTry, credit: Transaction, now: Date) =>
 async function findEarlier({ processor, clock }: Deps, attempt: RefundTry) {
   const earlier = await processor.search(referenceOf(attempt.refund));
   if (earlier.outcome === 'unknown') return unsent(attempt, 'unreachable');
-  const credit = earlier.transactions.find(isTaken) ?? earlier.transactions[0];
+  const credit = answerAmong(earlier.transactions);
   return credit && followCredit(attempt, credit, clock.now());
 }
 
@@ -55,6 +55,8 @@ async function sendRefund(deps: Deps, attempt: RefundTry, sale: Transaction): Pr
       return followCredit(attempt, result.transaction, deps.clock.now());
     case 'refused':
       return (await findEarlier(deps, attempt)) ?? decided(attempt, { status: 'failed' }, deps.clock.now());
+    case 'notTried':
+      return { ...unsent(attempt, 'undecided'), wasNotTried: true };
     case 'duplicate':
       return { progress: 'undecided' };
     case 'unknown':

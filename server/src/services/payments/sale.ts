@@ -4,7 +4,7 @@ import type { PaymentMethodRow } from '../../types/tables/cards.ts';
 import type { PaymentRow } from '../../types/tables/payments.ts';
 import { referenceOf } from './money.ts';
 import type { StepResult } from './steps.ts';
-import { followSale, isLive, watchFrom } from './transactions.ts';
+import { answerAmong, followSale, watchFrom } from './transactions.ts';
 
 export type SaleCard = Pick<PaymentMethodRow, 'id' | 'processorToken'>;
 
@@ -16,6 +16,8 @@ export type SaleTry = {
   sendOn: SaleCard | null;
   /** Whether finding nothing is final. */
   mayGiveUp: boolean;
+  /** The card's bank has forbidden another try, so the sale fails without being sent. */
+  isForbidden?: boolean;
   /** The customer's cards, since an earlier send may have been on another. */
   cards: SaleCard[];
 };
@@ -47,9 +49,10 @@ export async function trySale({ processor, clock }: Deps, attempt: SaleTry): Pro
   if (attempt.wasSent) {
     const earlier = await processor.search(reference);
     if (earlier.outcome === 'unknown') return { progress: 'unreachable' };
-    const sale = earlier.transactions.find(isLive) ?? earlier.transactions[0];
+    const sale = answerAmong(earlier.transactions);
     if (sale) return follow(attempt, sale, clock.now());
   }
+  if (attempt.isForbidden) return answered(attempt, { status: 'failed', problem: 'declined' }, clock.now());
   if (!sendOn) {
     return answered(
       attempt,
@@ -70,6 +73,13 @@ export async function trySale({ processor, clock }: Deps, attempt: SaleTry): Pro
       return follow(attempt, result.transaction, clock.now());
     case 'refused':
       return answered(attempt, { status: 'failed', problem: 'declined' }, clock.now());
+    case 'notTried':
+      // This send is in no doubt, so it may be made again unasked.
+      return {
+        progress: 'undecided',
+        wasNotTried: true,
+        ...(!attempt.wasSent && { payment: { unansweredSince: null } }),
+      };
     case 'duplicate':
       return { progress: 'undecided' };
     case 'unknown':

@@ -23,6 +23,8 @@ export type StepResult = {
   progress: 'done' | 'waiting' | 'undecided' | 'unreachable';
   payment?: Partial<PaymentRow>;
   refund?: Partial<RefundRow>;
+  /** The card network is down or our set-up is wrong, which the office must hear of if it lasts. */
+  wasNotTried?: boolean;
   /** The processor holds something that only a person can put right. */
   isMismatch?: boolean;
 };

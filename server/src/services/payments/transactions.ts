@@ -14,6 +14,10 @@ export const isTaken = (transaction: Transaction) => takenStatuses.includes(tran
 export const isLive = (transaction: Transaction) =>
   transaction.status === 'authorized' || isTaken(transaction);
 
+/** Of the transactions with one reference, the one that answers it. One that never reached the bank answers nothing. */
+export const answerAmong = (transactions: Transaction[]) =>
+  transactions.find(isLive) ?? transactions.find(({ status }) => status !== 'failed');
+
 /** How long the processor is searched for a late copy of a request that went unanswered. */
 export const watchMs = 24 * 3_600_000;
 
@@ -33,7 +37,9 @@ export function followSale(sale: Transaction, now: Date): Partial<PaymentRow> | 
       return { processorTxnId, status: 'voided' };
     case 'authorization_expired':
       return { processorTxnId, status: 'voided', problem: 'hold_lapsed' };
+    case 'failed':
+      return { processorTxnId, status: 'failed', problem: 'unanswered' };
     default:
-      return { processorTxnId, status: 'failed', problem: 'declined' };
+      return { processorTxnId, status: 'failed', problem: 'declined', isHardDecline: sale.isHardDecline };
   }
 }
