@@ -11,7 +11,14 @@ import { audit } from '../http/audit.ts';
 import { found } from '../http/failures.ts';
 import { isRepeat, pointIntentAt, recordIdOf, wasDone } from '../http/intents.ts';
 import { failedCards } from './failedCards.ts';
-import { badNonce, cardNotVerified, mostCards, tooManyCards, vaultUnavailable } from './failures.ts';
+import {
+  badNonce,
+  brandNotTaken,
+  cardNotVerified,
+  mostCards,
+  tooManyCards,
+  vaultUnavailable,
+} from './failures.ts';
 import { replaceBadDefault, savedCards, selectCards, type SavedCard } from './savedCards.ts';
 import { dropVaultDeletion, oweVaultDeletion } from './vaultDeletions.ts';
 
@@ -38,7 +45,8 @@ async function vault(deps: Deps, { customerId, intent }: Caller, nonce: string) 
   if (result.outcome === 'declined') throw cardNotVerified();
   if (result.outcome === 'refused') throw badNonce();
   await forgiveAttempt(deps, failedCards, customerId);
-  if (result.outcome === 'unknown') throw vaultUnavailable();
+  if (result.outcome === 'brandNotTaken') throw brandNotTaken();
+  if (result.outcome !== 'approved') throw vaultUnavailable();
   return result.card;
 }
 

@@ -15,6 +15,12 @@ export const cardNotVerified = () =>
     es: 'Tu banco no aceptó esta tarjeta. Revisa los datos o prueba con otra',
   });
 
+export const brandNotTaken = () =>
+  badField('card_brand_not_taken', 'nonce', {
+    en: "We don't take this brand of card. Try another",
+    es: 'No aceptamos esta marca de tarjeta. Prueba con otra',
+  });
+
 export const badNonce = () =>
   badField('bad_nonce', 'nonce', {
     en: "We couldn't read that card. Enter it in the card form again",

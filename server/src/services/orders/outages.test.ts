@@ -112,6 +112,21 @@ it('does not take a failure whose reply was lost for a decline', async () => {
   expect(await customer.book()).toMatchObject({ id: order.id, status: 'scheduled' });
 });
 
+it.each([
+  ['network-down', 503, 'processor_unavailable'],
+  [{ errorCode: 94205 }, 503, 'processor_unavailable'],
+  [{ errorCode: 81703 }, 400, 'card_brand_not_taken'],
+])('saving a card with %o answers %i, and is not held against the account', async (fault, status, code) => {
+  const homeowner = await t.aHomeowner();
+  const save = () => homeowner.post('/payment-methods', { nonce: 'fake-valid-nonce' });
+  for (let tries = 0; tries < 11; tries++) {
+    const faults = [null, fault];
+    t.standIn.setFaultHook(() => faults.shift() ?? null);
+    expect(await save()).toMatchObject({ status, body: { error: { code } } });
+  }
+  expect((await save()).status).toBe(201);
+});
+
 describe('after a decline, finished work', () => {
   it.each([
     ['is still charged if it was soft', { responseCode: '2001' }, 0],
