@@ -25,5 +25,5 @@ export const translator = (language: Language) => translators[language];
 /** Takes a sentence's `_phone` twin where it has one. */
 export function phoneTranslator(language: Language) {
   const t = translators[language] as (key: string, facts: object) => string;
-  return ((key: string, facts?: object) => t(key, { ...facts, context: 'phone' })) as Translator;
+  return ((key: string, facts?: object) => t(key, { ...facts, context: 'phone' })) as unknown as Translator;
 }
