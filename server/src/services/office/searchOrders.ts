@@ -21,12 +21,36 @@ const filters: Record<OrderFilter, SQL | undefined> = {
 const selectOrders = (db: Queryable, where: SQL | undefined, limit: number) =>
   db.select(orderListColumns).from(orders).where(where).orderBy(desc(orders.number)).limit(limit);
 
-async function isFound(db: Queryable, typed: string) {
+const recentOrders = 3000;
+
+/**
+ * A common word fills a page from the newest orders. For any other, the orders of the yards that match are read.
+ * Left to choose, PostgreSQL goes through all history for a town that the company has left.
+ */
+async function findByWords(db: Queryable, typed: string, wanted: SQL | undefined, limit: number) {
   const yardsFound = db
     .select({ id: searchEntries.yardId })
     .from(searchEntries)
     .where(await matchWords(db, typed));
-  return inArray(orders.yardId, yardsFound);
+  const newest = (where: SQL | undefined, count: number) =>
+    db
+      .select({ number: orders.number, yardId: orders.yardId })
+      .from(orders)
+      .where(where)
+      .orderBy(desc(orders.number))
+      .limit(count);
+
+  const recent = newest(wanted, recentOrders).as('recent');
+  let found = await db
+    .select()
+    .from(recent)
+    .where(inArray(recent.yardId, yardsFound))
+    .orderBy(desc(recent.number))
+    .limit(limit);
+  if (found.length < limit)
+    found = await newest(and(wanted, sql`${orders.yardId} = any(array${yardsFound})`), limit);
+  const numbers = found.map(({ number }) => number);
+  return selectOrders(db, inArray(orders.number, numbers), limit);
 }
 
 /** Newest first, but for the order whose number was typed, which leads the first page. */
@@ -45,16 +69,13 @@ export async function searchOrders(db: Queryable, query: OrderSearch) {
   // A bare number may also be a house number or a ZIP; "#1042" can only be an order.
   if (number !== undefined && /\D/.test(query.q) && numbered.length > 0)
     return { items: numbered, nextCursor: null };
-  const rows = await selectOrders(
-    db,
-    and(
-      inScope,
-      before === undefined ? undefined : lt(orders.number, before),
-      number === undefined ? undefined : ne(orders.number, number),
-      query.q ? await isFound(db, query.q) : undefined,
-    ),
-    query.limit + 1,
+  const wanted = and(
+    inScope,
+    before === undefined ? undefined : lt(orders.number, before),
+    number === undefined ? undefined : ne(orders.number, number),
   );
+  const limit = query.limit + 1;
+  const rows = await (query.q ? findByWords(db, query.q, wanted, limit) : selectOrders(db, wanted, limit));
   const fromTheTop = 2 ** 31 - 1;
   return toPage([...numbered, ...rows], query, (order) =>
     order.number === number ? fromTheTop : order.number,

@@ -114,7 +114,8 @@ export const orders = pgTable(
   },
   (t) => [
     index().on(t.customerId, t.number),
-    index().on(t.yardId, t.number),
+    // With the status, a search reads no row of a yard's history but those that it shows.
+    index().on(t.yardId, t.number, t.status),
 
     index()
       .on(t.planId, t.number)
