@@ -20,7 +20,7 @@ export const mowerRouteSchema = z.object({
   base: pointSchema.nullable(),
   /** What is left to do, in driving order. Today's also holds any job under way or left from an earlier day. */
   stops: z.array(jobSchema),
-  /** Completed that day, oldest first, and so without an address. */
+  /** Completed that day, oldest first, and so without an address. `services` has only those that were done. */
   finished: z.array(orderSchema),
   /** For the whole day, from the base and back. */
   driveMinutes: z.int(),

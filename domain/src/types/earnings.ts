@@ -19,6 +19,7 @@ const earningsEntrySchema = z.object({
   amountCents: z.int(),
   orderId: idSchema,
   orderNumber: z.int(),
+  /** Those that were done. */
   services: z.array(serviceCodeSchema),
   sizeTier: sizeTierSchema,
   ratingStars: z.int().nullable(),

@@ -4,6 +4,7 @@ import { disputeSchema } from './dispute.ts';
 import { centsSchema, daySchema, idSchema, instantSchema } from './fields.ts';
 import { cardLabelSchema, paymentSchema, refundSchema } from './payment.ts';
 import { priceLineSchema, serviceCodeSchema, sizeTierSchema, totalsSchema } from './price.ts';
+import { workReportSchema } from './workReport.ts';
 
 export const orderStatusSchema = z.enum([
   'pending_payment',
@@ -49,6 +50,8 @@ export const flagSchema = z.enum([
   'dispute',
   'processor_mismatch',
   'low_rating',
+  'late_untick',
+  'work_reported',
 ]);
 export type Flag = z.infer<typeof flagSchema>;
 
@@ -91,7 +94,7 @@ export type Order = z.infer<typeof orderSchema>;
 export const statusEventSchema = z.object({
   id: idSchema,
   orderId: idSchema,
-  action: z.enum(['book', ...orderActionSchema.options]),
+  action: z.enum(['book', 'note', ...orderActionSchema.options]),
   from: orderStatusSchema.nullable(),
   to: orderStatusSchema,
   /** Null where nobody asked for the change. */
@@ -136,6 +139,8 @@ export const orderDetailSchema = jobSchema.extend({
   completionNote: z.string().nullable(),
   gateClosed: z.boolean().nullable(),
   undone: z.array(undoneServiceSchema),
+  /** Billed, and then unticked by the Mower. */
+  undoneLater: z.array(serviceCodeSchema),
   billed: totalsSchema.nullable(),
   writtenOffCents: centsSchema,
   rating: z.object({ stars: z.int(), comment: z.string().nullable() }).nullable(),
@@ -146,7 +151,10 @@ export const orderDetailSchema = jobSchema.extend({
   refunds: z.array(refundSchema),
   disputes: z.array(disputeSchema),
   photos: z.array(z.object({ id: idSchema, kind: photoKindSchema })),
-  /** These two are for agents only. */
+  /** An agent sees them all, a Mower their own, and the customer none. */
+  workReports: z.array(workReportSchema),
+  /** The rest are for agents only. This one is what `undoneLater` leaves to be refunded. */
+  impliedRefundCents: centsSchema.optional(),
   writeOffReason: z.string().nullable().optional(),
   flags: z.array(flagSchema).optional(),
 });

@@ -20,8 +20,11 @@ export const cancelOrderSchema = z.object({ reason: optionalText(300) });
 
 export const rescheduleOrderSchema = z.object({ serviceByDate: daySchema });
 
+/** One limit, since a note written for Complete goes with a delay instead if the job is put off. */
+const noteSchema = optionalText(500);
+
 export const completeOrderSchema = z.object({
-  note: optionalText(500),
+  note: noteSchema,
   gateClosed: z.boolean().optional(),
   undone: z
     .array(z.object({ serviceCode: serviceCodeSchema, reason: text(200) }))
@@ -30,9 +33,9 @@ export const completeOrderSchema = z.object({
 });
 export type CompleteOrder = z.infer<typeof completeOrderSchema>;
 
-export const weatherDelaySchema = z.object({ note: optionalText(300) });
+export const weatherDelaySchema = z.object({ note: noteSchema });
 
-export const noAccessSchema = z.object({ cause: accessProblemSchema, note: optionalText(300) });
+export const noAccessSchema = z.object({ cause: accessProblemSchema, note: noteSchema });
 
 export const refundOrderSchema = z.object({
   /** Its cap is what is left to refund, which the refusal names. */

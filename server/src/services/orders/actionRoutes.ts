@@ -12,9 +12,10 @@ import { actOnOrder } from './actOnOrder.ts';
 import { cancelOrder } from './cancelOrder.ts';
 import { delayOrder, rescheduleOrder } from './delayOrder.ts';
 import { refundOrder, writeOffOrder } from './giveBack.ts';
-import { announceOnMyWay, completeOrder, startOrder } from './mowerWork.ts';
+import { announceOnMyWay, startOrder } from './mowerWork.ts';
 import { payOrder } from './payOrder.ts';
 import { rateOrder, tipOrder } from './thanks.ts';
+import { completeOrAdd } from './workReports/reportWork.ts';
 
 type Action<Body> = { path: string; action: OrderAction; summary: string; body: z.ZodType<Body> };
 type UseCase<Body> = (deps: Deps, caller: Caller, orderId: string, body: Body) => Promise<OrderDetail>;
@@ -87,7 +88,7 @@ export function actionRoutes(api: Api, apiDeps: Deps) {
       summary: 'Finish the job, and charge for what was done',
       body: bodies.completeOrderSchema,
     },
-    locked(completeOrder),
+    locked(completeOrAdd),
   );
   route(
     {

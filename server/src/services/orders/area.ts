@@ -3,11 +3,13 @@ import { actionRoutes } from './actionRoutes.ts';
 import { orderRoutes } from './orderRoutes.ts';
 import { sweepMoney } from './settleMoney.ts';
 import { sweepOverdue } from './sweepOverdue.ts';
+import { workReportRoutes } from './workReports/workReportRoutes.ts';
 
 export const ordersArea: Area = {
   routes(api, deps) {
     orderRoutes(api, deps);
     actionRoutes(api, deps);
+    workReportRoutes(api, deps);
   },
   sweeps: [sweepMoney, sweepOverdue],
 };

@@ -100,6 +100,8 @@ export type OrderChange = {
   set?: Partial<Omit<OrderRow, 'status'>>;
   /** Shown in the order's history. */
   reason?: string | null;
+  /** When it happened, where that was before we learned of it. */
+  at?: Date;
   /** What to tell the customer. */
   notice?: OrderNoticeKind;
   jobs?: Job[];
@@ -136,7 +138,7 @@ export async function changeOrder(
     from: order.status,
     byUserId,
     reason: change.reason ?? null,
-    at: now,
+    at: change.at ?? now,
     newDate,
   };
 

@@ -5,7 +5,14 @@ import { orderFlags } from '../../types/tables/orders.ts';
 import { prepared } from '../http/prepared.ts';
 
 /** These mark something that happened, so each new one is news. The rest mark a state, which an agent may accept. */
-const happenings: Flag[] = ['rescheduled_often', 'refund_failed', 'dispute', 'low_rating'];
+const happenings: Flag[] = [
+  'rescheduled_often',
+  'refund_failed',
+  'dispute',
+  'low_rating',
+  'late_untick',
+  'work_reported',
+];
 
 const deleteFlags = prepared('delete_flags', (db) =>
   db

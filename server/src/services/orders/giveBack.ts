@@ -11,6 +11,12 @@ import { changeOrder } from './changeOrder.ts';
 import { notCaptured, nothingDue, paymentInProgress, refundTooLarge } from './failures.ts';
 import { clearFlags } from './flags.ts';
 import { moneyOwed } from './moneyTurn.ts';
+import { readOrder } from './orderViews.ts';
+
+async function clearUntickIfRepaid(tx: Tx, agent: Caller, { id, undoneLater }: OrderRow) {
+  if (undoneLater.length > 0 && (await readOrder(tx, agent, id)).impliedRefundCents === 0)
+    await clearFlags(tx, id, ['late_untick']);
+}
 
 /** Records a refund on a locked order, for the processor to be told of afterwards. */
 export async function refundOrder(tx: Tx, deps: Deps, order: OrderRow, by: Caller, input: RefundOrder) {
@@ -41,6 +47,7 @@ export async function refundOrder(tx: Tx, deps: Deps, order: OrderRow, by: Calle
     audit: { action: 'order_refunded', details: { amountCents } },
   });
   await clearFlags(tx, order.id, ['refund_failed']);
+  await clearUntickIfRepaid(tx, by, order);
 }
 
 /** Lets go of what is due on a locked order, so that the customer can book again. */
@@ -57,4 +64,5 @@ export async function writeOffOrder(tx: Tx, deps: Deps, order: OrderRow, by: Cal
     audit: { action: 'order_written_off', details: { amountCents } },
   });
   await clearFlags(tx, order.id, ['payment_due']);
+  await clearUntickIfRepaid(tx, by, order);
 }

@@ -46,7 +46,14 @@ async function mowerPayFor(tx: Tx, mowerId: string | null, subtotalCents: number
 }
 
 /** Fixes what the customer and the Mower are owed. The card is charged afterwards, so it cannot fail this. */
-export async function completeOrder(tx: Tx, deps: Deps, order: OrderRow, by: Caller, input: CompleteOrder) {
+export async function completeOrder(
+  tx: Tx,
+  deps: Deps,
+  order: OrderRow,
+  by: Caller,
+  input: CompleteOrder,
+  doneAt?: Date,
+) {
   const now = deps.clock.now();
   const undone = [...new Map(input.undone?.map((service) => [service.serviceCode, service])).values()];
   const undoneCodes = undone.map((service) => service.serviceCode);
@@ -56,8 +63,10 @@ export async function completeOrder(tx: Tx, deps: Deps, order: OrderRow, by: Cal
   await changeOrder(tx, deps, order, {
     action: 'complete',
     by,
+    at: doneAt,
     set: {
-      completedAt: now,
+      completedAt: doneAt ?? now,
+      ...(doneAt && { completionLearnedAt: now }),
       completionNote: input.note ?? null,
       gateClosed: input.gateClosed ?? null,
       undone,

@@ -1,8 +1,10 @@
 import { firstNamePattern } from '@lawn/domain/services/formats';
 import { jobStatuses } from '@lawn/domain/services/orderTransitions';
+import { impliedRefundCents } from '@lawn/domain/services/workDone';
 import type { Dispute } from '@lawn/domain/types/dispute';
 import type { Job, Order, OrderDetail, StatusEvent } from '@lawn/domain/types/order';
 import type { Payment, Refund } from '@lawn/domain/types/payment';
+import type { WorkReport } from '@lawn/domain/types/workReport';
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Caller } from '../../types/caller.ts';
 import type { Queryable } from '../../types/database.ts';
@@ -12,6 +14,7 @@ import { disputes } from '../../types/tables/disputes.ts';
 import { orderFlags, orders, statusEvents } from '../../types/tables/orders.ts';
 import { payments, refunds } from '../../types/tables/payments.ts';
 import { photos } from '../../types/tables/photos.ts';
+import { workReports } from '../../types/tables/workReports.ts';
 import { yards } from '../../types/tables/yards.ts';
 import { found } from '../http/failures.ts';
 import { prepared } from '../http/prepared.ts';
@@ -93,16 +96,23 @@ const disputeJson = jsonOf<Dispute>(
   columnsOf(disputes, 'id', 'paymentId', 'status', 'amountCents', 'replyByDate'),
 );
 
+const workReportJson = jsonOf<WorkReport>({
+  ...columnsOf(workReports, 'id', 'mowerId', 'outcome', 'note', 'gateClosed', 'undone'),
+  mowerName: byId(users.name, users, workReports.mowerId),
+  doneAt: isoInstant(workReports.doneAt),
+  receivedAt: isoInstant(workReports.receivedAt),
+});
+
 const billedJson = jsonOf({
   subtotalCents: orders.billedSubtotalCents,
   taxCents: orders.billedTaxCents,
   totalCents: orders.billedTotalCents,
 });
 
-const detailJson = jsonOf<OrderDetail>({
+const detailJson = jsonOf<Omit<OrderDetail, 'impliedRefundCents'>>({
   ...jobFields,
   ...columnsOf(orders, 'rateBasisPoints', 'earliestDate', 'delayCause', 'completionNote', 'gateClosed'),
-  ...columnsOf(orders, 'undone', 'writtenOffCents', 'writeOffReason'),
+  ...columnsOf(orders, 'undone', 'undoneLater', 'writtenOffCents', 'writeOffReason'),
   mowerFirstName: byId(firstName, users, orders.mowerId),
   billed: unlessNull(orders.billedTotalCents, billedJson),
   rating: unlessNull(
@@ -115,6 +125,7 @@ const detailJson = jsonOf<OrderDetail>({
   refunds: ofOrder(refundJson, refunds, refunds.position),
   disputes: ofOrder(disputeJson, disputes, disputes.reportedAt),
   photos: ofOrder(jsonOf(columnsOf(photos, 'id', 'kind')), photos, photos.createdAt),
+  workReports: ofOrder(workReportJson, workReports, workReports.receivedAt),
   flags: ofOrder(
     sql`${orderFlags.flag}`,
     orderFlags,
@@ -155,7 +166,8 @@ export async function readOrder(db: Queryable, caller: Caller, id: string): Prom
   const { detail } = found((await selectDetail(db, { id }))[0]);
   // The yard may have moved or gone since a finished order, whose own `address` is the one that holds.
   if (!jobStatuses.includes(detail.status)) detail.yard = undefined;
-  if (caller.role === 'agent') return detail;
+  if (caller.role === 'agent') return { ...detail, impliedRefundCents: impliedRefundCents(detail) };
+  detail.workReports = detail.workReports.filter(({ mowerId }) => mowerId === caller.userId);
   detail.flags = undefined;
   detail.writeOffReason = undefined;
   return caller.role === 'mower' ? asMowerSees(detail, caller.userId) : detail;

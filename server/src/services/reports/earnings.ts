@@ -1,5 +1,6 @@
 import { addDays, dayAt, instantOf, laterDay } from '@lawn/domain/services/days';
 import { weekStartOf } from '@lawn/domain/services/reportFigures';
+import { servicesDone } from '@lawn/domain/services/workDone';
 import type { EarningsDetail, EarningsEntry, EarningsWeek } from '@lawn/domain/types/earnings';
 import { daySchema, type Day, type Page, type PageQuery } from '@lawn/domain/types/fields';
 import { and, between, eq, gte, isNotNull, lt, sql, type Column } from 'drizzle-orm';
@@ -57,7 +58,7 @@ export async function listEarnings(
 const jobColumns = {
   orderId: orders.id,
   orderNumber: orders.number,
-  services: orders.services,
+  work: { services: orders.services, undone: orders.undone, undoneLater: orders.undoneLater },
   sizeTier: orders.sizeTier,
   ratingStars: orders.ratingStars,
 };
@@ -91,8 +92,17 @@ export async function readEarnings(deps: Deps, caller: Caller, day: Day): Promis
     .where(and(isTip, eq(refunds.status, 'succeeded'), theirsThatWeek(refunds.succeededAt)));
 
   const asEntries = (rows: typeof jobs, kind: EarningsEntry['kind'], sign = 1) =>
-    rows.flatMap(({ at, cents, ...row }) =>
-      at ? { ...row, kind, at, day: dayAt(at, timeZone), amountCents: sign * (cents ?? 0) } : [],
+    rows.flatMap(({ at, cents, work, ...row }) =>
+      at
+        ? {
+            ...row,
+            services: servicesDone(work),
+            kind,
+            at,
+            day: dayAt(at, timeZone),
+            amountCents: sign * (cents ?? 0),
+          }
+        : [],
     );
   const jobEntries = asEntries(jobs, 'job');
   const tipEntries = [...asEntries(tipRefunds, 'tip_refund', -1), ...asEntries(tips, 'tip')];

@@ -1,5 +1,12 @@
 import type { Flag } from '@lawn/domain/types/order';
 
-const urgentFlags: Flag[] = ['overdue', 'payment_due', 'refund_failed', 'dispute', 'processor_mismatch'];
+const urgentFlags: Flag[] = [
+  'overdue',
+  'payment_due',
+  'refund_failed',
+  'dispute',
+  'work_reported',
+  'processor_mismatch',
+];
 
 export const flagTone = (flag: Flag) => (urgentFlags.includes(flag) ? 'danger' : 'warning');

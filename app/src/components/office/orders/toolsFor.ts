@@ -49,4 +49,6 @@ export const toolsByFlag: Record<Flag, Tool[]> = {
   dispute: [],
   processor_mismatch: [],
   low_rating: ['refund'],
+  late_untick: ['refund'],
+  work_reported: [],
 };

@@ -86,6 +86,16 @@ export const useFlagsText = defineText('flags', {
     en: "Our payment records differ from Braintree's. Compare this order's payments with theirs.",
     es: 'Nuestros registros de pago no coinciden con los de Braintree. Compara los pagos de este pedido con los suyos.',
   },
+  'name.late_untick': { en: 'Billed for work not done', es: 'Trabajo cobrado sin hacer' },
+  'why.late_untick': {
+    en: 'The Mower unticked a service after this order had been completed and billed.',
+    es: 'El jardinero desmarcó un servicio cuando el pedido ya estaba completado y facturado.',
+  },
+  'name.work_reported': { en: 'Done after it changed', es: 'Hecho tras un cambio' },
+  'why.work_reported': {
+    en: 'A Mower with no signal marked this job done, but it had been cancelled or moved. Nothing was charged or paid for that work.',
+    es: 'Un jardinero sin señal marcó este trabajo como hecho, pero se había cancelado o movido. No se cobró ni se pagó nada por ese trabajo.',
+  },
   'name.low_rating': { en: 'Low rating', es: 'Calificación baja' },
   'why.low_rating': {
     en: 'The customer gave two stars or fewer. Get in touch, and put it right.',

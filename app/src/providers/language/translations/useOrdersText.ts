@@ -76,6 +76,7 @@ export const useOrdersText = defineText('orders', {
   'event.authorize': { en: 'Booked, card held', es: 'Reservado, importe retenido' },
   'event.decline': { en: "Payment didn't go through", es: 'El pago no se realizó' },
   'event.pay': { en: 'Payment tried again', es: 'Nuevo intento de pago' },
+  'event.note': { en: 'Note from the Mower', es: 'Nota del jardinero' },
   'event.cancel': { en: 'Order cancelled', es: 'Pedido cancelado' },
   'event.reschedule': { en: 'Date changed', es: 'Fecha cambiada' },
   'event.assign': { en: 'Mower assigned', es: 'Jardinero asignado' },

@@ -1,3 +1,4 @@
+import { servicesDone } from '@lawn/domain/services/workDone';
 import type { MowerRoute } from '@lawn/domain/types/dispatch';
 import type { Day } from '@lawn/domain/types/fields';
 import { and, eq, gt, min, ne } from 'drizzle-orm';
@@ -19,7 +20,7 @@ export async function readRoute({ db, clock }: Deps, caller: Caller, askedDay?: 
   const [mower] = await readCrew(db, day, eq(users.id, caller.userId));
   const base = mower?.base ?? null;
   const rows = await db
-    .select({ job: jobJson, point: stopPoint })
+    .select({ job: jobJson, point: stopPoint, undone: orders.undone, undoneLater: orders.undoneLater })
     .from(orders)
     .where(and(isTheirs, stopsOn(day, office)))
     .orderBy(...drivingOrder);
@@ -37,9 +38,13 @@ export async function readRoute({ db, clock }: Deps, caller: Caller, askedDay?: 
     nextDay: next?.day ?? null,
     base,
     stops: jobs.filter((job) => job.status !== 'completed'),
-    finished: jobs
-      .filter((job) => job.status === 'completed')
-      .map(({ yard: _yard, customer: _customer, ...order }) => ({ ...order, address: null })),
+    finished: rows
+      .filter(({ job }) => job.status === 'completed')
+      .map(({ job: { yard: _yard, customer: _customer, ...order }, undone, undoneLater }) => ({
+        ...order,
+        address: null,
+        services: servicesDone({ services: order.services, undone, undoneLater }),
+      })),
     ...minutesOf(base, stops),
     rainChance: (await rainChancesAt(db, ...places))[day] ?? null,
   };

@@ -1,14 +1,16 @@
 import { jobStatuses } from '@lawn/domain/services/orderTransitions';
 import { photoLimits, type Photo, type PhotoKind } from '@lawn/domain/types/photo';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { Caller } from '../../../types/caller.ts';
 import type { Queryable } from '../../../types/database.ts';
 import type { Deps } from '../../../types/deps.ts';
-import { orders } from '../../../types/tables/orders.ts';
+import { orders, statusEvents } from '../../../types/tables/orders.ts';
 import { photos } from '../../../types/tables/photos.ts';
+import { workReports } from '../../../types/tables/workReports.ts';
 import { lockCustomer } from '../../auth/lockCustomer.ts';
 import { found } from '../../http/failures.ts';
 import { isRepeat, wasDone } from '../../http/intents.ts';
+import { everHadJob } from '../everHadJob.ts';
 import { cleanPhoto } from './cleanPhoto.ts';
 import { orderTakesNoPhotos, photoIsProof, tooManyPhotos } from './failures.ts';
 
@@ -17,18 +19,23 @@ type PhotoPath = { id: string; photoId: string };
 const isSeenBy = ({ role, userId }: Caller) =>
   role === 'agent' ? undefined : eq(role === 'mower' ? orders.mowerId : orders.customerId, userId);
 
-async function findOrder(db: Queryable, caller: Caller, orderId: string) {
+async function findOrder(db: Queryable, orderId: string, isAllowed: SQL | undefined) {
   const [order] = await db
     .select({ status: orders.status, customerId: orders.customerId })
     .from(orders)
-    .where(and(eq(orders.id, orderId), isSeenBy(caller)));
+    .where(and(eq(orders.id, orderId), isAllowed));
   return found(order);
 }
 
+const wasWorkedOn = async (db: Queryable, orderId: string) =>
+  (await db.$count(statusEvents, and(eq(statusEvents.orderId, orderId), eq(statusEvents.action, 'start')))) >
+    0 || (await db.$count(workReports, eq(workReports.orderId, orderId))) > 0;
+
 async function findOrderWithRoom(db: Queryable, caller: Caller, orderId: string) {
-  const order = await findOrder(db, caller, orderId);
-  // An upload may arrive long after Complete, when the phone finds a signal again.
-  if (![...jobStatuses, 'completed'].includes(order.status)) throw orderTakesNoPhotos();
+  const order = await findOrder(db, orderId, everHadJob(caller.userId));
+  // An upload may arrive long after the job is over, when the phone finds a signal again.
+  const isLive = [...jobStatuses, 'completed'].includes(order.status);
+  if (!isLive && !(await wasWorkedOn(db, orderId))) throw orderTakesNoPhotos();
   if ((await db.$count(photos, eq(photos.orderId, orderId))) >= photoLimits.perOrder) throw tooManyPhotos();
   return order;
 }
@@ -62,7 +69,7 @@ export async function readPhoto({ db }: Deps, caller: Caller, { id, photoId }: P
 }
 
 export async function removePhoto({ db }: Deps, caller: Caller, { id, photoId }: PhotoPath) {
-  const { status } = await findOrder(db, caller, id);
+  const { status } = await findOrder(db, id, isSeenBy(caller));
   if (!jobStatuses.includes(status)) throw photoIsProof();
   await db.delete(photos).where(and(eq(photos.id, photoId), eq(photos.orderId, id)));
 }
