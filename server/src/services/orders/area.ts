@@ -2,6 +2,7 @@ import type { Area } from '../../types/area.ts';
 import { actionRoutes } from './actionRoutes.ts';
 import { orderRoutes } from './orderRoutes.ts';
 import { sweepMoney } from './settleMoney.ts';
+import { sweepHolds } from './sweepHolds.ts';
 import { sweepOverdue } from './sweepOverdue.ts';
 import { workReportRoutes } from './workReports/workReportRoutes.ts';
 
@@ -11,5 +12,5 @@ export const ordersArea: Area = {
     actionRoutes(api, deps);
     workReportRoutes(api, deps);
   },
-  sweeps: [sweepMoney, sweepOverdue],
+  sweeps: [sweepHolds, sweepMoney, sweepOverdue],
 };

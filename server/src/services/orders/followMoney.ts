@@ -8,6 +8,7 @@ import { isAttended } from '../payments/sale.ts';
 import type { Step, StepResult } from '../payments/steps.ts';
 import { changeOrder, noticeJob, saveOrder, type OrderChange } from './changeOrder.ts';
 import { clearFlags, raiseFlag, raiseMismatch } from './flags.ts';
+import { followDecline } from './followDecline.ts';
 
 const dayMs = 86_400_000;
 /** Short enough for the office to hear before a customer's own sale is given up. */
@@ -37,6 +38,10 @@ export async function followResult(tx: Tx, deps: Deps, order: OrderRow, step: St
   if (result.payment?.problem === 'declined' && isAttended(step.payment)) {
     await noteAttempt(tx, now, failedCards, order.customerId);
   }
+  // The order was moved to another card after a decline, and that one said no as well.
+  if (result.payment?.problem === 'declined' && step.payment.heldForDay && order.payBy) {
+    await deps.jobs.enqueue(tx, noticeJob(order, 'holdDeclined'));
+  }
   if (step.kind !== 'refund') return;
   if (result.refund?.status === 'failed') await raiseFlag(tx, order.id, 'refund_failed', now);
   if (result.refund?.status === 'succeeded') {
@@ -61,15 +66,17 @@ function bookingOutcome(order: OrderRow, { payments }: Money): Omit<OrderChange,
 
 type Standing = Pick<
   OrderRow,
-  'paymentDueCents' | 'moneyDueAt' | 'moneyLeasedUntil' | 'moneyUnresolvedSince'
+  'paymentDueCents' | 'moneyDueAt' | 'moneyLeasedUntil' | 'moneyUnresolvedSince' | 'holdDueAt' | 'payBy'
 >;
 
 /** Writes where the order's money now stands, with the status and the flags that follow from that. */
 export async function followStanding(tx: Tx, deps: Deps, order: OrderRow, money: Money, standing: Standing) {
   const now = deps.clock.now();
   const outcome = bookingOutcome(order, money);
-  if (outcome) await changeOrder(tx, deps, order, { ...outcome, by: 'system', set: standing });
-  else await saveOrder(tx, order, standing);
+  const saved = outcome
+    ? await changeOrder(tx, deps, order, { ...outcome, by: 'system', set: standing })
+    : await saveOrder(tx, order, standing);
+  await followDecline(tx, deps, saved, order.payBy !== null);
 
   if (standing.paymentDueCents > order.paymentDueCents) {
     await raiseFlag(tx, order.id, 'payment_due', now);

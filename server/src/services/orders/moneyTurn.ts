@@ -1,13 +1,18 @@
+import { unstartedStatuses } from '@lawn/domain/services/orderTransitions';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { processorTimeoutMs } from '../../types/processor.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
 import { together } from '../http/together.ts';
 import { disownResult, prepareCall, recordResult, retryAt, type Call } from '../payments/calls.ts';
+import { jobDayOf } from '../payments/holdTimes.ts';
 import { addSale, readMoney, type Money } from '../payments/money.ts';
 import {
+  needsEveningHold,
   needsLateCharge,
+  nextHoldLook,
   paymentDueCents,
+  standsDeclined,
   stepKey,
   stepsOwed,
   type Bill,
@@ -41,8 +46,11 @@ export const moneyOwed = (order: OrderRow, now: Date) => ({
   moneyUnresolvedSince: order.moneyUnresolvedSince ?? now,
 });
 
+const isUnstarted = (order: OrderRow) => unstartedStatuses.includes(order.status);
+
 function billOf(order: OrderRow): Bill {
-  const bill = { orderId: order.id, methodId: order.paymentMethodId };
+  const jobDay = isUnstarted(order) && order.plannedDate ? jobDayOf(order.plannedDate, order.timeZone) : null;
+  const bill = { orderId: order.id, methodId: order.paymentMethodId, jobDay };
   if (order.status === 'cancelled' || order.status === 'payment_failed')
     return { ...bill, wants: 'nothing', amountCents: 0 };
   if (order.billedTotalCents === null) return { ...bill, wants: 'hold', amountCents: order.totalCents };
@@ -65,6 +73,22 @@ function deadlinesFor(order: OrderRow, steps: Step[], pass: Pass, now: Date) {
   return { moneyUnresolvedSince, moneyDueAt, moneyLeasedUntil: null };
 }
 
+function holdDeadlinesFor(order: OrderRow, bill: Bill, money: Money, now: Date) {
+  const isDeclined = isUnstarted(order) && standsDeclined(bill, money);
+  const payBy = isDeclined ? (order.payBy ?? bill.jobDay?.payBy ?? now) : null;
+  return { payBy, holdDueAt: nextHoldLook(bill, money, payBy, now) };
+}
+
+/** Records the intent of a sale that nobody has to ask for: the charge for finished work, or the evening's hold. */
+async function addSaleIfDue(tx: Tx, order: OrderRow, bill: Bill, money: Money, now: Date) {
+  if (needsLateCharge(bill, money)) {
+    await addSale(tx, money, { ...saleFor(bill), source: 'unscheduled' }, now);
+  } else if (needsEveningHold(bill, money, now)) {
+    const source = order.planId ? 'recurring' : 'unscheduled';
+    await addSale(tx, money, { ...saleFor(bill), source, heldForDay: order.plannedDate }, now);
+  }
+}
+
 async function leaseNext(
   tx: Tx,
   deps: Deps,
@@ -74,16 +98,16 @@ async function leaseNext(
 ): Promise<Lease | undefined> {
   const now = deps.clock.now();
   const bill = billOf(order);
-  if (needsLateCharge(bill, money))
-    await addSale(tx, money, { ...saleFor(bill), source: 'unscheduled' }, now);
+  await addSaleIfDue(tx, order, bill, money, now);
 
-  const steps = stepsOwed(bill, money);
+  const steps = stepsOwed(bill, money, now);
   const step = pickStep(steps, pass);
   const call =
     step && (await prepareCall(tx, step, { bill, now, customerAsks: pass.runBy === 'payingCustomer' }));
   const lease = leaseFrom(now);
   await followStanding(tx, deps, order, money, {
     ...deadlinesFor(order, steps, pass, now),
+    ...holdDeadlinesFor(order, bill, money, now),
     ...(call && lease),
     paymentDueCents: paymentDueCents(bill, money),
   });

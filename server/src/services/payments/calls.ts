@@ -52,7 +52,7 @@ async function prepareSale(tx: Tx, { payment, isWanted }: Step & { kind: 'sale' 
   return saleCall({ payment, wasSent, sendOn, mayGiveUp, isForbidden, cards }, isWanted);
 }
 
-/** Records what is about to be sent. Captures and voids need no record, since sending one twice does no harm. */
+/** Records what is about to be sent. A capture needs no record, nor does the void of a hold that nothing will use. */
 export async function prepareCall(tx: Tx, step: Step, occasion: Occasion): Promise<Call> {
   switch (step.kind) {
     case 'sale':
@@ -60,6 +60,8 @@ export async function prepareCall(tx: Tx, step: Step, occasion: Occasion): Promi
     case 'capture':
       return { step, make: (deps) => captureHold(deps, step.payment, step.amountCents) };
     case 'void':
+      if (occasion.bill.wants !== 'nothing')
+        await changePayment(tx, step.payment, { unansweredSince: occasion.now });
       return { step, make: (deps) => voidHold(deps, step.payment) };
     case 'watch':
       return { step, make: (deps) => voidLateCopies(deps, step) };

@@ -25,16 +25,22 @@ function endHold(sale: Transaction | undefined, now: Date): StepResult {
   if (!sale) return { progress: 'unreachable' };
   const payment = followSale(sale, now);
   return payment && payment.status !== 'authorized'
-    ? { progress: 'done', payment }
+    ? { progress: 'done', payment: { ...payment, unansweredSince: null } }
     : { progress: 'undecided' };
 }
 
-export async function captureHold(deps: Deps, payment: PaymentRow, amountCents: number) {
-  const { processor, clock } = deps;
+export async function captureHold(
+  { processor, clock }: Deps,
+  payment: PaymentRow,
+  amountCents: number,
+): Promise<StepResult> {
   const result = await processor.capture(transactionIdOf(payment), amountCents);
   const sale = await saleAfter(processor, payment, result);
-  // Mastercard may refuse to capture less than a recurring hold. Once that is voided, the bill is charged afresh.
-  if (sale?.status === 'authorized' && amountCents < payment.amountCents) return voidHold(deps, payment);
+  // Mastercard may refuse to capture less than a recurring hold. It is marked for voiding, and the bill charged afresh.
+  const isRefused = result.outcome !== 'notTried' && sale?.status === 'authorized';
+  if (isRefused && amountCents < payment.amountCents) {
+    return { progress: 'done', payment: { unansweredSince: clock.now() } };
+  }
   return { ...endHold(sale, clock.now()), wasNotTried: result.outcome === 'notTried' };
 }
 

@@ -1,5 +1,6 @@
 import { wasCaptured } from '@lawn/domain/services/paymentRules';
 import type { PaymentRow, RefundRow } from '../../types/tables/payments.ts';
+import { isHoldTime, isRunningOut, voidAt, type JobDay } from './holdTimes.ts';
 import { hasUnansweredAttempt, type Money } from './money.ts';
 
 /** What an order wants of the customer's card as things stand. */
@@ -8,6 +9,8 @@ export type Bill = {
   methodId: string;
   wants: 'hold' | 'charge' | 'nothing';
   amountCents: number;
+  /** Null unless the job has a day and has not been started. */
+  jobDay: JobDay | null;
 };
 
 /** One piece of work at the processor. */
@@ -32,11 +35,16 @@ export type StepResult = {
 export const stepKey = (step: Step) =>
   `${step.kind} ${(('refund' in step && step.refund) || step.payment).id}`;
 
-function paymentStep(bill: Bill, payment: PaymentRow): Step | [] {
+/** A hold whose void has been sent is never captured, since that void may yet arrive and undo the charge. */
+const isUnusable = (bill: Bill, hold: PaymentRow) =>
+  hold.unansweredSince !== null || (hold.kind === 'service' && hold.amountCents < bill.amountCents);
+
+function paymentStep(bill: Bill, payment: PaymentRow, now: Date): Step | [] {
   const wants = payment.kind === 'tip' ? 'charge' : bill.wants;
   if (payment.status === 'pending') return { kind: 'sale', payment, isWanted: wants !== 'nothing' };
-  if (payment.status !== 'authorized' || wants === 'hold') return [];
-  if (wants === 'nothing') return { kind: 'void', payment };
+  if (payment.status !== 'authorized') return [];
+  if (wants === 'nothing' || isUnusable(bill, payment)) return { kind: 'void', payment };
+  if (wants === 'hold') return isRunningOut(payment, bill.jobDay, now) ? { kind: 'void', payment } : [];
   return {
     kind: 'capture',
     payment,
@@ -55,7 +63,7 @@ function refundsToTry({ payments, refunds }: Money) {
  * All that is still to do at the processor, most urgent first. It is worked out from the rows each time,
  * so a crash between any two steps loses nothing.
  */
-export function stepsOwed(bill: Bill, money: Money): Step[] {
+export function stepsOwed(bill: Bill, money: Money, now: Date): Step[] {
   const refundSteps = (payment: PaymentRow) =>
     refundsToTry(money)
       .filter((refund) => refund.paymentId === payment.id)
@@ -70,26 +78,51 @@ export function stepsOwed(bill: Bill, money: Money): Step[] {
       },
     );
   return [
-    ...money.payments.flatMap((payment) => paymentStep(bill, payment)),
+    ...money.payments.flatMap((payment) => paymentStep(bill, payment, now)),
     ...money.payments.flatMap(refundSteps),
     ...money.payments.flatMap(watchSteps),
   ];
 }
 
-const isUncovered = (bill: Bill, { payments }: Money) =>
-  bill.wants === 'charge' &&
-  !payments.some(
-    (payment) => payment.kind === 'service' && (payment.status === 'authorized' || wasCaptured(payment)),
-  );
+const salesOf = ({ payments }: Money) => payments.filter((payment) => payment.kind === 'service');
 
-const lateCharge = ({ payments }: Money) => payments.find((payment) => payment.source === 'unscheduled');
+const isCovered = (money: Money) =>
+  salesOf(money).some((sale) => sale.status === 'authorized' || wasCaptured(sale));
 
-/** Work done on a hold that has lapsed is charged to the saved card, once, when no other attempt is in doubt. */
+/** The last answer was a no, to the card that the order is still on or before a try that is still open. */
+export function standsDeclined(bill: Bill, money: Money) {
+  const sales = salesOf(money);
+  const answered = sales.findLast((sale) => sale.status !== 'pending');
+  return answered?.status === 'failed' && (answered !== sales.at(-1) || answered.methodId === bill.methodId);
+}
+
+/** Nothing is held or in doubt, and a card that has said no is not tried again unasked. */
+const mayStartSale = (bill: Bill, money: Money) =>
+  !isCovered(money) && !hasUnansweredAttempt(money) && !standsDeclined(bill, money);
+
+export const needsEveningHold = (bill: Bill, money: Money, now: Date) =>
+  isHoldTime(bill.jobDay, now) && mayStartSale(bill, money);
+
+const lateCharge = (money: Money) =>
+  salesOf(money).find((sale) => sale.source === 'unscheduled' && sale.heldForDay === null);
+
+/** Work done without a live hold is charged to the saved card, once. */
 export const needsLateCharge = (bill: Bill, money: Money) =>
-  isUncovered(bill, money) && !lateCharge(money) && !hasUnansweredAttempt(money);
+  bill.wants === 'charge' && !lateCharge(money) && mayStartSale(bill, money);
 
-/** What the customer must pay themselves, because that one charge failed. */
+/** What the customer must pay themselves, because that one charge failed or their card had been declined before it. */
 export function paymentDueCents(bill: Bill, money: Money) {
+  if (bill.wants !== 'charge' || isCovered(money)) return 0;
   const charge = lateCharge(money);
-  return charge && charge.status !== 'pending' && isUncovered(bill, money) ? bill.amountCents : 0;
+  return (charge && charge.status !== 'pending') || standsDeclined(bill, money) ? bill.amountCents : 0;
+}
+
+/** The next moment at which the clock alone changes what a job's hold needs. */
+export function nextHoldLook(bill: Bill, money: Money, payBy: Date | null, now: Date) {
+  if (bill.wants !== 'hold') return null;
+  const hold = salesOf(money).find((sale) => sale.status === 'authorized');
+  const ahead = [hold && voidAt(hold), bill.jobDay?.holdAt, payBy].flatMap((at) =>
+    at && at > now ? at.getTime() : [],
+  );
+  return ahead.length > 0 ? new Date(Math.min(...ahead)) : null;
 }
