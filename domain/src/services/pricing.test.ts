@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { serviceCodeSchema } from '../types/price.ts';
-import { billFor, menuFor, quote, shareOf } from './pricing.ts';
+import { billFor, menuFor, quote, shareOf, withinAgreed } from './pricing.ts';
 
 const seeded = { seed: 20270105, numRuns: 500 };
 const codes = serviceCodeSchema.options;
@@ -102,6 +102,37 @@ it('bills a job with services left undone as if only the rest had been booked', 
       );
       expect(totalCents).toBeLessThanOrEqual(order.totalCents);
     }),
+    seeded,
+  );
+});
+
+it('fits a dearer quote to the agreed total, with lines and tax that add up', () => {
+  const chosen = fc.subarray(codes, { minLength: 1 });
+  fc.assert(
+    fc.property(
+      menus,
+      menus,
+      rates,
+      rates,
+      chosen,
+      fc.subarray(codes),
+      (oldMenu, menu, oldRate, rate, booked, undone) => {
+        const [agreed, today] = [quote(oldMenu, booked, oldRate), quote(menu, booked, rate)];
+        const order = { ...withinAgreed(today, agreed, rate), rateBasisPoints: rate };
+        const prices = order.lines.map((line) => line.priceCents);
+        expect(order.totalCents).toBe(Math.min(agreed.totalCents, today.totalCents));
+        expect(prices.reduce((sum, cents) => sum + cents) + order.taxCents).toBe(order.totalCents);
+        expect(order.subtotalCents + order.taxCents).toBe(order.totalCents);
+        expect(Math.min(...prices)).toBeGreaterThan(0);
+        expect(order.taxCents).toBeGreaterThanOrEqual(0);
+        if (order.subtotalCents > booked.length)
+          expect(Math.abs(order.taxCents - shareOf(order.subtotalCents, rate))).toBeLessThanOrEqual(1);
+        expect(billFor(order, []).totalCents).toBe(order.totalCents);
+        expect(billFor(order, undone).totalCents).toBeLessThanOrEqual(order.totalCents);
+        if (today.totalCents > agreed.totalCents)
+          expect(withinAgreed(today, agreed, oldRate).lines).toEqual(agreed.lines);
+      },
+    ),
     seeded,
   );
 });

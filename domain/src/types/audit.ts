@@ -30,6 +30,7 @@ export const auditActionSchema = z.enum([
   'flags_cleared',
   'plan_created',
   'plan_changed',
+  'plan_price_agreed',
   'plan_skipped',
   'plan_paused',
   'plan_resumed',

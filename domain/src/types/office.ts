@@ -15,6 +15,7 @@ import {
 import { flagSchema, orderSchema } from './order.ts';
 import { nameSchema, roleSchema, userSchema } from './user.ts';
 import { languageSchema, problem } from './wording.ts';
+import { waitReasonSchema } from './waitingPlan.ts';
 
 export const setupStepSchema = z.enum(['company', 'prices', 'taxRates', 'servedZips', 'mower', 'customers']);
 export type SetupStep = z.infer<typeof setupStepSchema>;
@@ -38,6 +39,7 @@ export const officeCountsSchema = z.object({
   statesToCheck: z.int(),
   /** Customers with an imported plan that waits for a card and their yes. */
   waitingCustomers: z.int(),
+  plansByReason: z.partialRecord(waitReasonSchema, z.int()),
 });
 export type OfficeCounts = z.infer<typeof officeCountsSchema>;
 

@@ -24,8 +24,12 @@ export const planSchema = z.object({
   pauseReason: pauseReasonSchema.nullable(),
   /** A visit's total as last agreed. */
   totalCents: centsSchema,
-  /** A higher total that waits for the customer's yes. No visit is made meanwhile. */
+  /** A higher total that waits for the customer's yes. Visits go on at `totalCents` meanwhile. */
   proposedTotalCents: centsSchema.nullable(),
+  /** The order whose payment due is holding up an active plan. */
+  owingOrderId: idSchema.nullable(),
+  /** The service-by dates still to come that were skipped. */
+  skippedDates: z.array(daySchema),
   /** The coming visits, soonest first. One that is not yet booked has no order. */
   visits: z.array(
     z.object({
@@ -45,6 +49,9 @@ export type CreatePlan = z.infer<typeof createPlanSchema>;
 export const resumePlanSchema = z
   .object({ paymentMethodId: idSchema, expectedTotalCents: centsSchema })
   .partial();
+
+export const skipVisitSchema = z.object({ serviceByDate: daySchema.optional() });
+export type SkipVisit = z.infer<typeof skipVisitSchema>;
 
 export const changePlanSchema = resumePlanSchema.extend({
   services: servicesSchema.optional(),

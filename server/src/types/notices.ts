@@ -17,11 +17,24 @@ export type OrderNoticeKind =
   | 'receipt'
   | 'paymentDue';
 
+export const planNoticeKinds = [
+  'planPriceRise',
+  'planPriceReminder',
+  'planPriceAgreed',
+  'planCardDeclined',
+  'planUnavailable',
+  'planPaymentDue',
+  'planPaused',
+  'planEnded',
+  'planRestarted',
+] as const;
+export type PlanNoticeKind = (typeof planNoticeKinds)[number];
+
 /** Something to tell a person. It holds ids, never names or notes: the message is worded when it is sent. */
 export type Notice =
   | { kind: OrderNoticeKind; orderId: string }
   | { kind: 'refundIssued'; orderId: string; amountCents: number }
   | { kind: 'rainOut'; day: Day; orderIds: string[] }
-  | { kind: 'planPriceRise' | 'planCardDeclined' | 'planUnavailable'; planId: string }
+  | { kind: PlanNoticeKind; planId: string }
   | { kind: 'ticketReply'; ticketId: string; messageId: string }
   | { kind: 'invitation' };

@@ -105,7 +105,39 @@ export const en = {
   },
   planPriceRise: {
     subject: 'Your plan needs your yes to a new price',
-    body: 'A visit would go from {{total}} to {{proposed}}. We book no visit at the new price until you agree.',
+    body: 'A visit would go from {{total}} to {{proposed}}. Until you answer, your visits go on at {{total}}. Open your plan to agree, or to change or end it.',
+    body_phone:
+      'A visit would go from {{total}} to {{proposed}}. Until you answer, your visits go on at {{total}}. Do you agree to {{proposed}}?',
+  },
+  planPriceReminder: {
+    subject: "Reminder: please answer about your plan's new price",
+    body: 'We still need your yes to {{proposed}} a visit. Your visits go on at {{total}} for now. Open your plan to agree, or to change or end it.',
+    body_phone:
+      'We still need your yes to {{proposed}} a visit. Your visits go on at {{total}} for now. Do you agree to {{proposed}}?',
+  },
+  planPriceAgreed: {
+    subject: 'Your plan has its new price',
+    body: "We noted your yes to {{total}} a visit. Any visit that is already booked keeps its price. If that's not what you said, please tell us.",
+  },
+  planPaymentDue: {
+    subject: 'Your plan is waiting for a payment',
+    body: "We can't book your next visit while an earlier one is unpaid. Pay for it and the plan goes on.",
+    body_phone:
+      "We can't book your next visit while an earlier one is unpaid. Can you pay for it now, so that the plan can go on?",
+  },
+  planPaused: {
+    subject: 'We paused your plan',
+    body: 'No visits are booked and nothing is charged until you resume it.',
+  },
+  planEnded: {
+    subject: 'Your plan has ended',
+    body: "Visits that hadn't started are cancelled, and there is no fee. You can book again whenever you like.",
+  },
+  planRestarted: {
+    subject: 'Your plan has restarted',
+    body: 'We can offer your plan again, so its visits go on at {{total}} each. Open your plan to see their dates, or to pause or end it.',
+    body_phone:
+      'We can offer your plan again, so its visits go on at {{total}} each. Is that still what you want?',
   },
   planCardDeclined: {
     subject: 'Your plan is paused: card declined',
@@ -115,7 +147,7 @@ export const en = {
   },
   planUnavailable: {
     subject: 'Your plan is paused',
-    body: "We can't offer one of its services at that address for now. Open your plan to change it.",
+    body: "We can't offer one of its services at that address for now. It restarts when we can. Open your plan to change it.",
     body_phone: "We can't offer one of its services at that address for now. Would you like to change it?",
   },
   ticketReply: {

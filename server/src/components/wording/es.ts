@@ -106,7 +106,39 @@ export const es: typeof en = {
   },
   planPriceRise: {
     subject: 'Tu plan necesita que aceptes un nuevo precio',
-    body: 'Cada visita pasaría de {{total}} a {{proposed}}. No reservaremos ninguna al nuevo precio hasta que lo aceptes.',
+    body: 'Cada visita pasaría de {{total}} a {{proposed}}. Hasta que respondas, tus visitas siguen a {{total}}. Abre tu plan para aceptar, cambiarlo o terminarlo.',
+    body_phone:
+      'Cada visita pasaría de {{total}} a {{proposed}}. Hasta que respondas, tus visitas siguen a {{total}}. ¿Aceptas {{proposed}}?',
+  },
+  planPriceReminder: {
+    subject: 'Recordatorio: responde sobre el nuevo precio de tu plan',
+    body: 'Aún falta que aceptes {{proposed}} por visita. Por ahora tus visitas siguen a {{total}}. Abre tu plan para aceptar, cambiarlo o terminarlo.',
+    body_phone:
+      'Aún falta que aceptes {{proposed}} por visita. Por ahora tus visitas siguen a {{total}}. ¿Aceptas {{proposed}}?',
+  },
+  planPriceAgreed: {
+    subject: 'Tu plan ya tiene su nuevo precio',
+    body: 'Anotamos que aceptas {{total}} por visita. Las visitas ya reservadas mantienen su precio. Si no es lo que dijiste, avísanos.',
+  },
+  planPaymentDue: {
+    subject: 'Tu plan espera un pago',
+    body: 'No podemos reservar tu próxima visita mientras haya otra sin pagar. Págala y el plan continuará.',
+    body_phone:
+      'No podemos reservar tu próxima visita mientras haya otra sin pagar. ¿Puedes pagarla ahora para que el plan continúe?',
+  },
+  planPaused: {
+    subject: 'Pusimos tu plan en pausa',
+    body: 'No se reservan visitas ni se cobra nada hasta que lo reanudes.',
+  },
+  planEnded: {
+    subject: 'Tu plan terminó',
+    body: 'Se cancelaron las visitas que no habían empezado, sin ningún cargo. Puedes volver a reservar cuando quieras.',
+  },
+  planRestarted: {
+    subject: 'Tu plan se reanudó',
+    body: 'Ya podemos ofrecer tu plan de nuevo, así que las visitas siguen a {{total}} cada una. Abre tu plan para ver las fechas, pausarlo o terminarlo.',
+    body_phone:
+      'Ya podemos ofrecer tu plan de nuevo, así que las visitas siguen a {{total}} cada una. ¿Sigues queriéndolo?',
   },
   planCardDeclined: {
     subject: 'Tu plan está en pausa: tarjeta rechazada',
@@ -116,7 +148,7 @@ export const es: typeof en = {
   },
   planUnavailable: {
     subject: 'Tu plan está en pausa',
-    body: 'Por ahora no podemos ofrecer uno de sus servicios en esa dirección. Abre tu plan para cambiarlo.',
+    body: 'Por ahora no podemos ofrecer uno de sus servicios en esa dirección. Se reanudará cuando podamos. Abre tu plan para cambiarlo.',
     body_phone: 'Por ahora no podemos ofrecer uno de sus servicios en esa dirección. ¿Quieres cambiarlo?',
   },
   ticketReply: {

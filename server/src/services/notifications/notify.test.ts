@@ -79,7 +79,7 @@ describe('what is said', () => {
           'orderCancelled',
           'orderCompleted',
         ].map((kind) => ({ kind, orderId })),
-        ...['planCardDeclined', 'planUnavailable'].map((kind) => ({ kind, planId: plan.id })),
+        ...['planPriceAgreed', 'planRestarted'].map((kind) => ({ kind, planId: plan.id })),
         { kind: 'refundIssued', orderId, amountCents: 1250 },
         { kind: 'rainOut', day: t.day(1), orderIds: [orderId] },
         { kind: 'invitation' },

@@ -4,7 +4,7 @@ import { renderEmail } from '../../components/emails/renderEmail.ts';
 import { translator } from '../../components/wording/translator.ts';
 import type { Deps } from '../../types/deps.ts';
 import type { Device } from '../../types/messaging.ts';
-import type { Notice } from '../../types/notices.ts';
+import { planNoticeKinds, type Notice } from '../../types/notices.ts';
 import { deliveries, type DeliveryRow } from '../../types/tables/notifications.ts';
 import { nextTryAt } from '../http/backoff.ts';
 import { claimDue } from '../http/dueRows.ts';
@@ -14,7 +14,7 @@ import { findRecipient } from './findRecipient.ts';
 import { addPhoneCall } from './phoneCalls.ts';
 import { wordNotice } from './wordNotice.ts';
 
-const neverSilenced: Notice['kind'][] = ['paymentFailed', 'holdDeclined', 'paymentDue', 'planCardDeclined'];
+const neverSilenced: Notice['kind'][] = ['paymentFailed', 'holdDeclined', 'paymentDue', ...planNoticeKinds];
 
 /** "On the way" is wrong the next day, so such notices are given up sooner. */
 const retryHours: Partial<Record<Notice['kind'], number>> = { onMyWay: 1, orderStarted: 1, dayAnnounced: 12 };

@@ -9,7 +9,14 @@ import { phoneCalls } from '../../types/tables/notifications.ts';
 import { readCursor, toPage } from '../http/paging.ts';
 import type { Message } from './message.ts';
 
-const notWorthACall: Notice['kind'][] = ['onMyWay', 'orderStarted', 'receipt', 'invitation'];
+const notWorthACall: Notice['kind'][] = [
+  'onMyWay',
+  'orderStarted',
+  'receipt',
+  'invitation',
+  'planPriceAgreed',
+  'planPaused',
+];
 const aboutMoney: Notice['kind'][] = ['paymentDue', 'refundIssued'];
 
 /** The latest news of an order replaces what nobody got round to phoning, unless that was about money. */

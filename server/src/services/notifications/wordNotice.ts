@@ -1,12 +1,12 @@
-import { firstNameOf, formatDay, formatMoney } from '@lawn/domain/services/formats';
+import { firstNameOf, formatDay } from '@lawn/domain/services/formats';
 import { eq, inArray } from 'drizzle-orm';
 import type { Notice } from '../../types/notices.ts';
 import { users } from '../../types/tables/auth.ts';
 import { orders } from '../../types/tables/orders.ts';
-import { plans } from '../../types/tables/plans.ts';
 import { ticketMessages, tickets } from '../../types/tables/support.ts';
 import { translatorFor, type Context, type Message } from './message.ts';
 import { wordOrderNotice } from './wordOrderNotice.ts';
+import { wordPlanNotice } from './wordPlanNotice.ts';
 
 type NoticeWith<Field extends string> = Extract<Notice, Record<Field, unknown>>;
 
@@ -28,22 +28,6 @@ async function wordRainOut({ db, recipient }: Context, { day, orderIds }: Notice
       orderIds.length === 1
         ? { label: t('open.order'), path: `/orders/${orderIds[0]}` }
         : { label: t('open.orders'), path: '/orders' },
-  };
-}
-
-async function wordPlanNotice({ db, recipient }: Context, { kind, planId }: NoticeWith<'planId'>) {
-  const [plan] = await db.select().from(plans).where(eq(plans.id, planId));
-  if (!plan || (kind === 'planPriceRise' && plan.proposedTotalCents === null)) return null;
-  const { language } = recipient;
-  const t = translatorFor(recipient);
-  const prices = {
-    total: formatMoney(plan.totalCents, language),
-    proposed: formatMoney(plan.proposedTotalCents ?? plan.totalCents, language),
-  };
-  return {
-    subject: t(`${kind}.subject`),
-    body: t(`${kind}.body`, prices),
-    action: { label: t('open.plan'), path: `/plans/${planId}` },
   };
 }
 

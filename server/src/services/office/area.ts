@@ -21,7 +21,8 @@ import { listAuditEntries } from './listAuditEntries.ts';
 import { readSetup } from './readSetup.ts';
 import { searchOrders } from './searchOrders.ts';
 import { countUnplacedYards } from './unplacedYards.ts';
-import { countWaitingCustomers } from './waitingPlans.ts';
+import { waitingPlanRoutes } from './waitingPlanRoutes.ts';
+import { countWaitingPlans } from './waitingPlans.ts';
 
 function overviewRoutes(api: Api, { db }: Deps) {
   api.get(
@@ -35,7 +36,7 @@ function overviewRoutes(api: Api, { db }: Deps) {
     async () => ({
       ...(await countFlags(db)),
       ...(await countUnplacedYards(db)),
-      ...(await countWaitingCustomers(db)),
+      ...(await countWaitingPlans(db)),
     }),
   );
   api.get(
@@ -99,6 +100,7 @@ export const officeArea: Area = {
     overviewRoutes(api, deps);
     orderRoutes(api, deps);
     customerRoutes(api, deps);
+    waitingPlanRoutes(api, deps);
     importRoutes(api, deps);
   },
 };

@@ -1,6 +1,6 @@
 import { addDays, dayAt, instantOf } from '@lawn/domain/services/days';
 import { isCardExpired } from '@lawn/domain/services/paymentRules';
-import { menuFor, quote } from '@lawn/domain/services/pricing';
+import { menuFor, quote, withinAgreed, type AgreedPrice } from '@lawn/domain/services/pricing';
 import { earliestDay, isInWindow, serviceWindow } from '@lawn/domain/services/serviceWindow';
 import type { Day } from '@lawn/domain/types/fields';
 import type { ServiceCode, ServicePrice } from '@lawn/domain/types/price';
@@ -122,15 +122,18 @@ function quoteIfOffered({ yard, rateBasisPoints, prices }: BookingFacts, service
 export const totalIfOffered = (facts: BookingFacts, services: ServiceCode[]) =>
   quoteIfOffered(facts, services)?.totalCents ?? null;
 
-/** What an order keeps from the day that it is booked, or the reason why these services cannot be. */
-export function termsFor(facts: BookingFacts, services: ServiceCode[]) {
+/**
+ * What an order keeps from the day that it is booked, or the reason why these services cannot be.
+ * A plan's visit costs no more than was agreed.
+ */
+export function termsFor(facts: BookingFacts, services: ServiceCode[], agreed?: AgreedPrice) {
   const { yard, rateBasisPoints } = facts;
   if (rateBasisPoints === null) throw notServed();
   const priced = quoteIfOffered(facts, services);
   if (!priced) throw serviceUnavailable();
   const { line1, line2, city, region, postalCode, sizeTier } = yard;
   return {
-    ...priced,
+    ...(agreed ? withinAgreed(priced, agreed, rateBasisPoints) : priced),
     services,
     rateBasisPoints,
     sizeTier,

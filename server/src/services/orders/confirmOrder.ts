@@ -1,3 +1,4 @@
+import type { AgreedPrice } from '@lawn/domain/services/pricing';
 import type { ConfirmOrder } from '@lawn/domain/types/orderRequests';
 import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
@@ -34,6 +35,7 @@ type Booking = Pick<ConfirmOrder, 'services' | 'serviceByDate' | 'expectedTotalC
   id: string;
   byUserId: string | null;
   plan?: { id: string; source: SaleSource };
+  agreed?: AgreedPrice;
 };
 
 /** An order whose intent to hold the card is written. Pass it to `settleMoney` once the transaction has committed. */
@@ -46,7 +48,7 @@ export async function placeOrder(tx: Tx, deps: Deps, facts: BookingFacts, bookin
   const place = { timeZone: timeZoneOf(facts), planId: plan?.id ?? null };
   const card = usableCard(facts.card, place.timeZone, now);
   const dates = datesFor(serviceByDate, place, now);
-  const terms = termsFor(facts, booking.services);
+  const terms = termsFor(facts, booking.services, booking.agreed);
   checkNothingIsDue(facts);
   checkTotal(booking.expectedTotalCents, terms.totalCents);
 

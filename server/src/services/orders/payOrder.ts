@@ -45,7 +45,10 @@ export async function answerForSale(
   return order;
 }
 
-/** After a decline nothing was promised, so the date and the price are checked as for a new booking. */
+/**
+ * After a decline nothing was promised, so the date and the price are checked as for a new booking.
+ * A plan's visit keeps its agreed total through a rise.
+ */
 async function rebook(tx: Tx, order: OrderRow, now: Date) {
   const facts = await readBookingFacts(tx, {
     customerId: order.customerId,
@@ -53,7 +56,10 @@ async function rebook(tx: Tx, order: OrderRow, now: Date) {
     cardId: null,
   });
   checkNothingIsDue(facts);
-  return { ...datesFor(order.serviceByDate, order, now), ...termsFor(facts, order.services) };
+  return {
+    ...datesFor(order.serviceByDate, order, now),
+    ...termsFor(facts, order.services, order.planId ? order : undefined),
+  };
 }
 
 /** Records the intent to pay for a locked order with that card. A sale that is still unanswered is taken up again. */

@@ -9,14 +9,15 @@ import { plans } from '../../types/tables/plans.ts';
 import { audit } from '../http/audit.ts';
 import { found } from '../http/failures.ts';
 import { pointIntentAt } from '../http/intents.ts';
-import { timeZoneOf } from '../orders/booking.ts';
+import { termsFor, timeZoneOf } from '../orders/booking.ts';
 import { saveOrder } from '../orders/changeOrder.ts';
 import { beginBooking, placeOrder, resumePending, type Placed } from '../orders/confirmOrder.ts';
 import { answerForSale } from '../orders/payOrder.ts';
 import { settleMoney } from '../orders/settleMoney.ts';
 import { recentVisits } from './lockPlan.ts';
+import { active, agreedAt } from './planStates.ts';
 import { readPlan } from './planViews.ts';
-import { active, reviewPlan } from './reviewPlan.ts';
+import { reviewPlan } from './reviewPlan.ts';
 import { bookingTime, dateAfter } from './rhythm.ts';
 import { cancelVisits } from './visits.ts';
 
@@ -31,7 +32,7 @@ async function startPlan(tx: Tx, deps: Deps, terms: Omit<typeof plans.$inferInse
     .from(plans)
     .where(and(eq(plans.yardId, terms.yardId), eq(plans.pauseReason, 'card_declined'), neverHadAVisit));
   const id = declined?.id ?? randomUUID();
-  const plan = { ...terms, ...active, proposedTotalCents: null };
+  const plan = { ...terms, ...active, skippedDates: [] };
   await tx
     .insert(plans)
     .values({ id, ...plan })
@@ -60,7 +61,7 @@ async function writePlan(tx: Tx, deps: Deps, caller: Caller, input: CreatePlan):
     customerId: caller.customerId,
     yardId,
     services,
-    totalCents,
+    ...agreedAt({ totalCents, lines: (resumed ?? termsFor(facts, services)).lines }),
     ...choices,
     createdAt: now,
   });

@@ -4,7 +4,7 @@ import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { plans, type PlanRow } from '../../types/tables/plans.ts';
 import { readBookingFacts, totalIfOffered } from '../orders/booking.ts';
-import { paused } from './reviewPlan.ts';
+import { paused } from './planStates.ts';
 
 type ImportedPlan = Pick<PlanRow, 'customerId' | 'yardId' | 'services' | 'everyWeeks'> & {
   nextDate?: Day | null;
@@ -20,7 +20,7 @@ export async function importPlan(tx: Tx, { clock }: Deps, plan: ImportedPlan) {
   });
   await tx.insert(plans).values({
     ...plan,
-    ...paused('imported'),
+    ...paused('imported', now),
     totalCents: totalIfOffered(facts, plan.services) ?? 0,
     nextDate: plan.nextDate ?? serviceWindow(now, facts.yard.timeZone ?? 'UTC').first,
     createdAt: now,

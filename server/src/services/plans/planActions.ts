@@ -1,11 +1,12 @@
 import { addDays } from '@lawn/domain/services/days';
 import { serviceWindow } from '@lawn/domain/services/serviceWindow';
 import type { AuditAction } from '@lawn/domain/types/audit';
-import type { ChangePlan } from '@lawn/domain/types/plan';
+import type { ChangePlan, SkipVisit } from '@lawn/domain/types/plan';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
+import type { PlanNoticeKind } from '../../types/notices.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { plans, type PlanRow } from '../../types/tables/plans.ts';
 import { audit } from '../http/audit.ts';
@@ -16,23 +17,33 @@ import { settleMoney } from '../orders/settleMoney.ts';
 import { endPlans } from './endPlans.ts';
 import { cardNeeded, planEnded, planPaused } from './failures.ts';
 import { lockPlan, recentVisits, savePlan } from './lockPlan.ts';
+import { active, agreedAt, paused } from './planStates.ts';
 import { readPlan } from './planViews.ts';
-import { active, factsOf, paused, reviewPlan } from './reviewPlan.ts';
-import { dateAfter, nextVisitDate, type Visit } from './rhythm.ts';
+import { factsOf, reviewPlan } from './reviewPlan.ts';
+import type { Visit } from './rhythm.ts';
+import { rewind, skipVisit } from './skips.ts';
+import { tellCustomer } from './tellCustomer.ts';
 import { cancelVisits } from './visits.ts';
 
 type Turn = { tx: Tx; deps: Deps; caller: Caller; plan: PlanRow; visits: Visit[] };
-export type PlanAction = { audit: AuditAction; run(turn: Turn, input: ChangePlan): Promise<unknown> };
+type PlanInput = ChangePlan & SkipVisit;
+export type PlanAction = { audit: AuditAction; run(turn: Turn, input: PlanInput): Promise<unknown> };
 
-/** The rhythm goes back to the first cancelled visit, so that resuming in time brings it back. */
-const rewound = (plan: PlanRow, cancelled: Visit[]) =>
-  cancelled.reduce(
-    (day, visit) => (visit.planDate && visit.planDate < day ? visit.planDate : day),
-    plan.nextDate,
-  );
+/** What the office does for a customer is confirmed to them, since it may cancel no visit and so send nothing else. */
+async function confirmIfByOffice({ tx, deps, caller, plan }: Turn, kind: PlanNoticeKind) {
+  if (caller.role === 'agent') await tellCustomer(tx, deps, plan, kind);
+}
+
+async function recordYes(turn: Turn, totalCents: number) {
+  const { tx, deps, caller, plan } = turn;
+  const details = { totalCents, previousTotalCents: plan.totalCents };
+  await audit(tx, caller, deps.clock.now(), { action: 'plan_price_agreed', details });
+  await confirmIfByOffice(turn, 'planPriceAgreed');
+}
 
 /** The plan with the customer's choices. Naming the total agrees to it, and so does choosing other services. */
-async function withChoices({ tx, deps, plan }: Turn, input: ChangePlan) {
+async function withChoices(turn: Turn, input: ChangePlan) {
+  const { tx, deps, plan } = turn;
   const { services = plan.services, paymentMethodId = plan.paymentMethodId, expectedTotalCents } = input;
   const chosen = { ...plan, services, paymentMethodId };
   const facts = await factsOf(tx, chosen);
@@ -40,10 +51,12 @@ async function withChoices({ tx, deps, plan }: Turn, input: ChangePlan) {
   const hasNewServices = services.join() !== plan.services.join();
   if (!hasNewServices && expectedTotalCents === undefined) return { chosen, facts };
 
-  const { totalCents } = termsFor(facts, services);
-  if (expectedTotalCents === undefined && plan.proposedTotalCents !== null) return { chosen, facts };
-  checkTotal(expectedTotalCents ?? totalCents, totalCents);
-  return { chosen: { ...chosen, totalCents, proposedTotalCents: null }, facts };
+  const terms = termsFor(facts, services);
+  const acceptsRise = plan.proposedTotalCents !== null && terms.totalCents > plan.totalCents;
+  // A rise is accepted only by naming its total.
+  checkTotal(expectedTotalCents ?? (acceptsRise ? plan.totalCents : terms.totalCents), terms.totalCents);
+  if (acceptsRise) await recordYes(turn, terms.totalCents);
+  return { chosen: { ...chosen, ...agreedAt(terms) }, facts };
 }
 
 async function resume(turn: Turn, input: ChangePlan) {
@@ -54,8 +67,8 @@ async function resume(turn: Turn, input: ChangePlan) {
   termsFor(facts, chosen.services);
   // A declined visit makes way for a new one on the same date, if that can still be booked.
   const declined = visits.filter((visit) => visit.status === 'payment_failed');
-  const nextDate = rewound(plan, await cancelVisits(tx, deps, declined, 'system'));
-  return savePlan(tx, plan, { ...chosen, ...active, nextDate, dueAt: deps.clock.now() });
+  const rhythm = await rewind(tx, plan, await cancelVisits(tx, deps, declined, 'system'));
+  return savePlan(tx, plan, { ...chosen, ...active, ...rhythm, dueAt: deps.clock.now() });
 }
 
 async function change(turn: Turn, input: ChangePlan) {
@@ -71,17 +84,24 @@ async function change(turn: Turn, input: ChangePlan) {
   await savePlan(tx, plan, { ...changed, everyWeeks, nextDate, dueAt: changed.dueAt && deps.clock.now() });
 }
 
-async function skip({ tx, deps, caller, plan, visits }: Turn) {
+async function skip({ tx, deps, caller, plan, visits }: Turn, { serviceByDate }: SkipVisit) {
   if (plan.status === 'paused') throw planPaused();
-  if ((await cancelVisits(tx, deps, visits, caller, 1)).length > 0) return;
-  const { first } = serviceWindow(deps.clock.now(), timeZoneOf(await factsOf(tx, plan)));
-  await savePlan(tx, plan, { nextDate: dateAfter(nextVisitDate(plan, visits, first), plan) });
+  const window = serviceWindow(deps.clock.now(), timeZoneOf(await factsOf(tx, plan)));
+  await skipVisit(tx, deps, plan, { by: caller, visits, window, serviceByDate });
 }
 
-async function pause({ tx, deps, caller, plan, visits }: Turn) {
+async function pause(turn: Turn) {
+  const { tx, deps, caller, plan, visits } = turn;
   if (plan.pauseReason === 'imported') return;
-  const nextDate = rewound(plan, await cancelVisits(tx, deps, visits, caller));
-  await savePlan(tx, plan, { ...paused('requested'), declinedOrderId: null, nextDate });
+  const rhythm = await rewind(tx, plan, await cancelVisits(tx, deps, visits, caller));
+  await savePlan(tx, plan, { ...paused('requested', deps.clock.now()), ...rhythm, declinedOrderId: null });
+  if (plan.pauseReason !== 'requested') await confirmIfByOffice(turn, 'planPaused');
+}
+
+async function end(turn: Turn) {
+  const { tx, deps, caller, plan } = turn;
+  await endPlans(tx, deps, eq(plans.id, plan.id), caller);
+  await confirmIfByOffice(turn, 'planEnded');
 }
 
 export const planActions = {
@@ -89,10 +109,7 @@ export const planActions = {
   skip: { audit: 'plan_skipped', run: skip },
   pause: { audit: 'plan_paused', run: pause },
   resume: { audit: 'plan_resumed', run: resume },
-  end: {
-    audit: 'plan_ended',
-    run: ({ tx, deps, caller, plan }) => endPlans(tx, deps, eq(plans.id, plan.id), caller),
-  },
+  end: { audit: 'plan_ended', run: end },
 } satisfies Record<string, PlanAction>;
 
 export async function actOnPlan(
@@ -100,7 +117,7 @@ export async function actOnPlan(
   caller: Caller,
   planId: string,
   action: PlanAction,
-  input: ChangePlan = {},
+  input: PlanInput = {},
 ) {
   await deps.db.transaction(async (tx) => {
     if (await isRepeat(tx, caller)) return;

@@ -1,5 +1,11 @@
 import { pageOf, pageQuerySchema } from '@lawn/domain/types/fields';
-import { changePlanSchema, createPlanSchema, planSchema, resumePlanSchema } from '@lawn/domain/types/plan';
+import {
+  changePlanSchema,
+  createPlanSchema,
+  planSchema,
+  resumePlanSchema,
+  skipVisitSchema,
+} from '@lawn/domain/types/plan';
 import { z } from 'zod';
 import type { Api } from '../../types/area.ts';
 import type { Deps } from '../../types/deps.ts';
@@ -12,7 +18,6 @@ const config = { access: 'customer' } as const;
 const onePlan = { params: idParams, response: { 200: planSchema } };
 
 const plainActions = [
-  ['skip', 'Cancel the next visit that has not started'],
   ['pause', 'Cancel the unstarted visits, and book no more until resumed'],
   ['end', 'Cancel the unstarted visits, and end the plan'],
 ] as const;
@@ -70,6 +75,18 @@ export function planRoutes(api: Api, deps: Deps) {
       },
     },
     ({ caller, params, body }) => actOnPlan(deps, caller, params.id, planActions.resume, body),
+  );
+  api.post(
+    '/plans/:id/skip',
+    {
+      config,
+      schema: {
+        summary: 'Skip the visit that is due by a date, or else the next that has not started',
+        body: skipVisitSchema,
+        ...onePlan,
+      },
+    },
+    ({ caller, params, body }) => actOnPlan(deps, caller, params.id, planActions.skip, body),
   );
   for (const [name, summary] of plainActions) {
     api.post(

@@ -10,42 +10,41 @@ import { yards } from '../../types/tables/yards.ts';
 import { found } from '../http/failures.ts';
 import { readCursor, toPage } from '../http/paging.ts';
 import { recentVisits } from './lockPlan.ts';
-import { dateAfter, nextVisitDate } from './rhythm.ts';
+import { comingVisits } from './rhythm.ts';
 
-const leastVisitsShown = 4;
+/** To select beside `plans`: the order that must be paid before an active plan books again. */
+export const owingOrderId = sql<string | null>`(
+  select orders.id from orders
+  where plans.status = 'active' and plans.waiting_since is not null
+    and orders.customer_id = plans.customer_id and orders.payment_due_cents > 0
+  order by orders.created_at limit 1
+)`;
 
-/** They reach as far as a booking can, so that the app can warn of booking the yard twice. */
-async function comingVisits({ db, clock }: Deps, plan: PlanRow, timeZone: string | null) {
-  const recent = await recentVisits(db, plan.id);
-  const visits: Plan['visits'] = recent
-    .filter((visit) => visit.status !== 'completed')
-    .map(({ id, serviceByDate, status }) => ({ serviceByDate, orderId: id, status }));
-  if (!timeZone || (plan.status !== 'active' && plan.pauseReason !== 'imported')) return visits;
-
-  const { first, last } = serviceWindow(clock.now(), timeZone);
-  let serviceByDate = nextVisitDate(plan, recent, first);
-  while (visits.length < leastVisitsShown || serviceByDate <= last) {
-    visits.push({ serviceByDate, orderId: null, status: null });
-    serviceByDate = nextVisitDate(plan, recent, dateAfter(serviceByDate, plan));
-  }
-  return visits.sort((a, b) => a.serviceByDate.localeCompare(b.serviceByDate));
+async function datesOf({ db, clock }: Deps, plan: PlanRow, timeZone: string | null) {
+  const window = timeZone === null ? null : serviceWindow(clock.now(), timeZone);
+  const willBook = plan.status === 'active' || plan.pauseReason === 'imported';
+  return {
+    visits: comingVisits(plan, await recentVisits(db, plan.id), willBook ? window : null),
+    skippedDates:
+      window && plan.status !== 'ended' ? plan.skippedDates.filter((day) => day >= window.today) : [],
+  };
 }
 
 async function selectPlans(deps: Deps, { customerId }: Caller, which: SQL | undefined, limit: number) {
   const rows = await deps.db
-    .select({ plan: plans, timeZone: yards.timeZone })
+    .select({ plan: plans, timeZone: yards.timeZone, owingId: owingOrderId })
     .from(plans)
     .innerJoin(yards, eq(yards.id, plans.yardId))
     .where(and(eq(plans.customerId, customerId), which))
     .orderBy(desc(plans.createdAt), desc(plans.id))
     .limit(limit);
   const views: Plan[] = [];
-  for (const { plan, timeZone } of rows) {
-    const { createdAt, ...shown } = plan;
+  for (const { plan, timeZone, owingId } of rows) {
     views.push({
-      ...shown,
-      visits: await comingVisits(deps, plan, timeZone),
-      createdAt: createdAt.toISOString(),
+      ...plan,
+      ...(await datesOf(deps, plan, timeZone)),
+      owingOrderId: owingId,
+      createdAt: plan.createdAt.toISOString(),
     });
   }
   return views;

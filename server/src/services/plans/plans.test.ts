@@ -83,17 +83,18 @@ describe('a repeat plan', () => {
     await ended(made);
   });
 
-  it('books nothing at a higher price without a yes', async () => {
+  it('books at the agreed total until it has a yes to a higher one', async () => {
     const made = await aPlan();
     const { customer, path, orders, read } = made;
     await ok(customer.patch(`/yards/${customer.yard.id}`, { sizeTier: 'medium' }));
     await t.advanceHours(6 * 24);
     expect(await read()).toMatchObject({ totalCents: 4330, proposedTotalCents: 6495 });
-    expect(await orders()).toHaveLength(1);
+    expect((await orders())[1]).toMatchObject({ totalCents: 4330, sizeTier: 'medium' });
 
     expect((await customer.patch(path, { expectedTotalCents: 4330 })).body.totalCents).toBe(6495);
     expect((await ok(customer.patch(path, { expectedTotalCents: 6495 }))).proposedTotalCents).toBeNull();
-    expect((await orders())[1]).toMatchObject({ totalCents: 6495, serviceByDate: t.day(4) });
+    await t.advanceHours(7 * 24);
+    expect((await orders())[2]).toMatchObject({ totalCents: 6495, serviceByDate: t.day(4) });
     await ended(made);
   });
 

@@ -1,6 +1,6 @@
 import { isCardExpired } from '@lawn/domain/services/paymentRules';
 import { serviceWindow } from '@lawn/domain/services/serviceWindow';
-import type { PauseReason } from '@lawn/domain/types/plan';
+import type { Day } from '@lawn/domain/types/fields';
 import { randomUUID } from 'node:crypto';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
@@ -8,6 +8,8 @@ import type { PlanRow } from '../../types/tables/plans.ts';
 import {
   orderWithPaymentDue,
   readBookingFacts,
+  termsFor,
+  timeZoneOf,
   totalIfOffered,
   type BookingFacts,
 } from '../orders/booking.ts';
@@ -16,7 +18,10 @@ import { placeOrder, type Placed } from '../orders/confirmOrder.ts';
 import { settleMoney } from '../orders/settleMoney.ts';
 import { readMoney } from '../payments/money.ts';
 import { lockPlan, recentVisits, savePlan } from './lockPlan.ts';
+import { active, agreedAt, paused } from './planStates.ts';
+import { askIfDue, followPrice, nextAskAt } from './priceChanges.ts';
 import { bookingTime, crowdedVisits, dateAfter, nextVisitDate, type Visit } from './rhythm.ts';
+import { saveAndTell } from './tellCustomer.ts';
 import { cancelVisits } from './visits.ts';
 
 const whileBlockedMs = 3_600_000;
@@ -24,24 +29,11 @@ const whileBlockedMs = 3_600_000;
 export const factsOf = (tx: Tx, { customerId, yardId, paymentMethodId }: PlanRow) =>
   readBookingFacts(tx, { customerId, yardId, cardId: paymentMethodId });
 
-export const paused = (pauseReason: PauseReason) => ({ status: 'paused' as const, pauseReason, dueAt: null });
-export const active = { status: 'active', pauseReason: null, declinedOrderId: null } as const;
-
-type PlanNotice = 'planPriceRise' | 'planCardDeclined' | 'planUnavailable';
-
-async function saveAndTell(tx: Tx, deps: Deps, plan: PlanRow, set: Partial<PlanRow>, kind: PlanNotice) {
-  await deps.jobs.enqueue(tx, {
-    name: 'notify',
-    payload: { userId: plan.customerId, notice: { kind, planId: plan.id } },
-  });
-  return savePlan(tx, plan, set);
-}
-
 /** A declined visit pauses the plan, and paying for that visit resumes it on the card that worked. */
 async function followCard(tx: Tx, deps: Deps, plan: PlanRow, visits: Visit[]) {
   const declined = visits.findLast((visit) => visit.status === 'payment_failed');
   if (declined && plan.status === 'active') {
-    const pause = { ...paused('card_declined'), declinedOrderId: declined.id };
+    const pause = { ...paused('card_declined', deps.clock.now()), declinedOrderId: declined.id };
     const [sale] = (await readMoney(tx, declined.id)).payments;
     if (sale?.source === 'recurring') return saveAndTell(tx, deps, plan, pause, 'planCardDeclined');
     // To its customer, a plan whose first visit was declined is a booking that did not go through.
@@ -53,20 +45,44 @@ async function followCard(tx: Tx, deps: Deps, plan: PlanRow, visits: Visit[]) {
   return savePlan(tx, plan, { ...active, paymentMethodId: retried.paymentMethodId });
 }
 
-/** A lower total applies at once. A higher one is announced, and waits for the customer's yes. */
-async function followPrice(tx: Tx, deps: Deps, plan: PlanRow, facts: BookingFacts) {
+/** A plan pauses while its yard or one of its services is not on offer, and restarts when they are again. */
+async function followOffer(tx: Tx, deps: Deps, plan: PlanRow, facts: BookingFacts, visits: Visit[]) {
   const totalCents = totalIfOffered(facts, plan.services);
   if (totalCents === null) {
     return plan.status === 'active'
-      ? saveAndTell(tx, deps, plan, paused('unavailable'), 'planUnavailable')
+      ? saveAndTell(tx, deps, plan, paused('unavailable', deps.clock.now()), 'planUnavailable')
       : plan;
   }
-  if (totalCents === (plan.proposedTotalCents ?? plan.totalCents)) return plan;
-  // An imported plan has no agreed total until the customer starts it.
-  if (totalCents <= plan.totalCents || plan.pauseReason === 'imported') {
-    return savePlan(tx, plan, { totalCents, proposedTotalCents: null });
-  }
-  return saveAndTell(tx, deps, plan, { proposedTotalCents: totalCents }, 'planPriceRise');
+  const offered =
+    plan.pauseReason === 'unavailable'
+      ? await followCard(tx, deps, await saveAndTell(tx, deps, plan, active, 'planRestarted'), visits)
+      : plan;
+  return askIfDue(tx, deps, await followPrice(tx, deps, offered, totalCents));
+}
+
+/** The plan's next review is at that time, unless a reminder is due first. */
+function reviewAt(plan: PlanRow, time: Date, now: Date) {
+  const askAt = nextAskAt(plan, now);
+  return { dueAt: askAt && askAt < time ? askAt : time };
+}
+
+async function bookVisit(tx: Tx, deps: Deps, plan: PlanRow, facts: BookingFacts, serviceByDate: Day) {
+  const nextDate = dateAfter(serviceByDate, plan);
+  await savePlan(tx, plan, {
+    ...(plan.proposedTotalCents === null && agreedAt(termsFor(facts, plan.services))),
+    ...reviewAt(plan, bookingTime(nextDate, timeZoneOf(facts)), deps.clock.now()),
+    nextDate,
+    waitingSince: null,
+  });
+  return placeOrder(tx, deps, facts, {
+    id: randomUUID(),
+    byUserId: null,
+    plan: { id: plan.id, source: 'recurring' },
+    services: plan.services,
+    serviceByDate,
+    expectedTotalCents: plan.totalCents,
+    agreed: { totalCents: plan.totalCents, lines: plan.agreedLines ?? [] },
+  });
 }
 
 async function bookIfDue(tx: Tx, deps: Deps, plan: PlanRow, facts: BookingFacts, visits: Visit[]) {
@@ -77,26 +93,21 @@ async function bookIfDue(tx: Tx, deps: Deps, plan: PlanRow, facts: BookingFacts,
     return undefined;
   }
   const window = serviceWindow(now, timeZone);
-  const nextDate = nextVisitDate(plan, visits, window.first);
-  const dueAt = bookingTime(nextDate, timeZone);
+  const serviceByDate = nextVisitDate(plan, visits, window.first);
+  const bookAt = bookingTime(serviceByDate, timeZone);
+  // A new rhythm counts from this date, so a skip does not move it.
+  const nextDate = nextVisitDate({ ...plan, skippedDates: [] }, visits, window.first);
 
-  if (dueAt > now) {
-    await savePlan(tx, plan, { nextDate, dueAt });
-  } else if (plan.proposedTotalCents !== null || orderWithPaymentDue(facts)) {
-    await savePlan(tx, plan, { nextDate, dueAt: new Date(now.getTime() + whileBlockedMs) });
+  if (orderWithPaymentDue(facts) && (bookAt <= now || plan.waitingSince)) {
+    const blocked = { nextDate, dueAt: new Date(now.getTime() + whileBlockedMs) };
+    if (plan.waitingSince) await savePlan(tx, plan, blocked);
+    else await saveAndTell(tx, deps, plan, { ...blocked, waitingSince: now }, 'planPaymentDue');
+  } else if (bookAt > now) {
+    await savePlan(tx, plan, { nextDate, waitingSince: null, ...reviewAt(plan, bookAt, now) });
   } else if (!facts.card || isCardExpired(facts.card, window.today)) {
-    await saveAndTell(tx, deps, plan, { nextDate, ...paused('card_declined') }, 'planCardDeclined');
+    await saveAndTell(tx, deps, plan, { nextDate, ...paused('card_declined', now) }, 'planCardDeclined');
   } else {
-    const following = dateAfter(nextDate, plan);
-    await savePlan(tx, plan, { nextDate: following, dueAt: bookingTime(following, timeZone) });
-    return placeOrder(tx, deps, facts, {
-      id: randomUUID(),
-      byUserId: null,
-      plan: { id: plan.id, source: 'recurring' },
-      services: plan.services,
-      serviceByDate: nextDate,
-      expectedTotalCents: plan.totalCents,
-    });
+    return bookVisit(tx, deps, plan, facts, serviceByDate);
   }
   return undefined;
 }
@@ -110,7 +121,13 @@ async function review(tx: Tx, deps: Deps, planId: string): Promise<Placed[]> {
 
   const withCard = await followCard(tx, deps, locked, visits);
   const facts = await factsOf(tx, withCard);
-  const placed = await bookIfDue(tx, deps, await followPrice(tx, deps, withCard, facts), facts, visits);
+  const placed = await bookIfDue(
+    tx,
+    deps,
+    await followOffer(tx, deps, withCard, facts, visits),
+    facts,
+    visits,
+  );
   return [...(placed ? [placed] : []), ...dropped.map(({ id }) => ({ orderId: id }))];
 }
 

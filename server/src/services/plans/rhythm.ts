@@ -1,14 +1,17 @@
 import { addDays, daysBetween, instantOf, laterDay } from '@lawn/domain/services/days';
 import { cancellableStatuses } from '@lawn/domain/services/orderTransitions';
+import type { ServiceWindow } from '@lawn/domain/services/serviceWindow';
 import type { Day } from '@lawn/domain/types/fields';
+import type { Plan } from '@lawn/domain/types/plan';
 import type { OrderRow } from '../../types/tables/orders.ts';
 import type { PlanRow } from '../../types/tables/plans.ts';
 
 export type Visit = OrderRow & { doneOn: Day | null };
-type Rhythm = Pick<PlanRow, 'nextDate' | 'everyWeeks'>;
+type Rhythm = Pick<PlanRow, 'nextDate' | 'everyWeeks' | 'skippedDates'>;
 
 const bookedDaysAhead = 5;
 const leastDaysApart = 4;
+const leastVisitsShown = 4;
 
 export const isUnstarted = (visit: Pick<OrderRow, 'status'>) => cancellableStatuses.includes(visit.status);
 
@@ -18,17 +21,39 @@ export const dateAfter = (day: Day, { everyWeeks }: Pick<Rhythm, 'everyWeeks'>) 
 export const bookingTime = (day: Day, timeZone: string) =>
   instantOf(addDays(day, -bookedDaysAhead), timeZone);
 
+export const areTooNear = (a: Day, b: Day) => Math.abs(daysBetween(a, b)) < leastDaysApart;
+
 /** A visit that ran late counts from the day on which it was done. */
 const isTooNear = (visit: Visit, day: Day) =>
   daysBetween(laterDay(visit.serviceByDate, visit.doneOn ?? ''), day) < leastDaysApart &&
   daysBetween(day, visit.serviceByDate) < leastDaysApart;
 
-/** The plan's next date that can still be booked. One that was missed, or is too near a visit, is passed over. */
+/** The plan's next date that can still be booked. One that was missed, or is too near a visit or a skip, is passed over. */
 export function nextVisitDate(rhythm: Rhythm, visits: Visit[], firstBookable: Day) {
   let day = rhythm.nextDate;
-  const isCrowded = () => visits.some((visit) => isTooNear(visit, day));
+  const isCrowded = () =>
+    visits.some((visit) => isTooNear(visit, day)) ||
+    rhythm.skippedDates.some((skipped) => areTooNear(skipped, day));
   while (day < firstBookable || isCrowded()) day = dateAfter(day, rhythm);
   return day;
+}
+
+/**
+ * The unfinished visits and, with a window, those still to be booked. They reach as far as a booking can, so that the app
+ * can warn of booking the yard twice.
+ */
+export function comingVisits(rhythm: Rhythm, recent: Visit[], window: ServiceWindow | null) {
+  const visits: Plan['visits'] = recent
+    .filter((visit) => visit.status !== 'completed')
+    .map(({ id, serviceByDate, status }) => ({ serviceByDate, orderId: id, status }));
+  if (!window) return visits;
+
+  let serviceByDate = nextVisitDate(rhythm, recent, window.first);
+  while (visits.length < leastVisitsShown || serviceByDate <= window.last) {
+    visits.push({ serviceByDate, orderId: null, status: null });
+    serviceByDate = nextVisitDate(rhythm, recent, dateAfter(serviceByDate, rhythm));
+  }
+  return visits.sort((a, b) => a.serviceByDate.localeCompare(b.serviceByDate));
 }
 
 /** The unstarted visits that a delay or a new date has left too soon after another. */

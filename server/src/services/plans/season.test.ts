@@ -37,17 +37,17 @@ it('charges a weekly plan exactly right through a season of rain, a skip, a pric
     await t.advanceHours(24 * { 1: 3, 4: 2, 6: 5 }[weekdayOf(t.day())]);
   }
 
-  // 24 Thursdays from April 8 to September 16. Ten come before the rise, less the skip; of the 14 after, August 12 is lost.
+  // 24 Thursdays from April 8 to September 16. Eleven are booked before the yes, less the skip; of the 13 after, August 12 is lost.
   const taken = (await t.standIn.ledger())
     .filter(({ status }) => status === 'settled')
     .map((sale) => sale.amountCents);
-  expect(taken).toEqual([...Array(9).fill(4330), ...Array(13).fill(4871)]);
+  expect(taken).toEqual([...Array(10).fill(4330), ...Array(12).fill(4871)]);
   // The rained-off visit outlasted its hold. The skip and the end each released one.
   const untaken = (await t.standIn.ledger()).filter(({ status }) => status !== 'settled');
   expect(untaken.map(({ status }) => status)).toEqual(['authorization_expired', 'voided', 'voided']);
 
   const visits = (await ok(customer.get('/orders'))).items.filter((order) => order.status === 'completed');
-  expect(visits.reduce((sum, order) => sum + order.billedTotalCents, 0)).toBe(102_293);
+  expect(visits.reduce((sum, order) => sum + order.billedTotalCents, 0)).toBe(101_752);
   expect(visits.filter((order) => order.rescheduleCount > 0)).toHaveLength(1);
   expect(visits.map((order) => order.serviceByDate)).toContain('2027-04-29');
 }, 180_000);

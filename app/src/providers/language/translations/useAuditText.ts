@@ -64,6 +64,10 @@ export const useAuditText = defineText('audit', {
   'action.order_written_off': { en: 'Wrote off a payment', es: 'Condonó un pago' },
   'action.flags_cleared': { en: 'Cleared a flag', es: 'Quitó un aviso' },
   'action.plan_created': { en: 'Started a plan', es: 'Empezó un plan' },
+  'action.plan_price_agreed': {
+    en: "Recorded a yes to a plan's new price",
+    es: 'Anotó el sí al nuevo precio de un plan',
+  },
   'action.plan_changed': { en: 'Changed a plan', es: 'Cambió un plan' },
   'action.plan_skipped': { en: "Skipped a plan's visit", es: 'Saltó una visita de un plan' },
   'action.plan_paused': { en: 'Paused a plan', es: 'Pausó un plan' },
