@@ -27,6 +27,8 @@ function uuidFrom(name: string) {
   return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(13, 16)}-8${hex.slice(17, 20)}-${hex.slice(20, 32)}`;
 }
 
+const intentIdOf = (userId: string, key: string) => uuidFrom(`${userId} ${key}`);
+
 export const freshIntent = (): Intent => ({ id: randomUUID(), fingerprint: null });
 
 export function intentOf(request: FastifyRequest): Intent {
@@ -37,7 +39,7 @@ export function intentOf(request: FastifyRequest): Intent {
   // The body may hold a password, which a bare hash would open to guessing. The token is stored nowhere.
   const secret = request.routeOptions.url?.startsWith('/api/auth/') ? request.headers.authorization : null;
   return {
-    id: uuidFrom(`${userId} ${key}`),
+    id: intentIdOf(userId, key),
     fingerprint: hash('sha256', JSON.stringify([request.url, customerId, request.body, secret]), 'base64url'),
   };
 }
@@ -77,6 +79,15 @@ export async function pointIntentAt(tx: Tx, { intent }: Caller, recordId: string
 export async function recordIdOf(tx: Tx, { intent }: Caller) {
   const [earlier] = await tx.select().from(intents).where(eq(intents.id, intent.id));
   return earlier?.recordId ?? intent.id;
+}
+
+/** The record that a user's request with this key made or took up, or null where none has committed. */
+export async function recordIdOfKey(db: Queryable, userId: string, key: string) {
+  const [earlier] = await db
+    .select()
+    .from(intents)
+    .where(eq(intents.id, intentIdOf(userId, key)));
+  return earlier ? (earlier.recordId ?? earlier.id) : null;
 }
 
 /** A key is honoured for 90 days. The sweep counts nothing as done, since forgetting one sets nothing in motion. */
