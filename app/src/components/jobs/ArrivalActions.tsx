@@ -40,7 +40,7 @@ export function ArrivalActions({ job }: { job: Job }) {
   return (
     <ActionTiles>
       <ActionTile icon={Navigation} label={t('directions')} onPress={drive} />
-      {canDo(job.status, 'on_my_way', 'mower') && <OnMyWay job={job} />}
+      {canDo(job.status, 'on_my_way', 'mower') && !job.payBy && <OnMyWay job={job} />}
       {phone && <ActionTile icon={Phone} label={t('call')} onPress={() => call(phone)} />}
     </ActionTiles>
   );

@@ -1,13 +1,14 @@
 import type { Job } from '@lawn/domain/types/order';
 import type { ReactNode } from 'react';
 import { useJobsText } from '../../providers/language/translations/useJobsText';
+import { Banner } from '../ui/Banner';
 import { Screen } from '../ui/Screen';
 import { StatusChip } from '../ui/StatusChip';
 
 type Props = { job: Job; footer: ReactNode; children: ReactNode };
 
 /** The screen of an unfinished job, titled with its address. */
-export function JobFrame({ job: { yard, number, status }, footer, children }: Props) {
+export function JobFrame({ job: { yard, number, status, payBy }, footer, children }: Props) {
   const t = useJobsText();
   const place = [yard.line2, yard.city, `${yard.region} ${yard.postalCode}`].filter(Boolean).join(', ');
   return (
@@ -17,6 +18,7 @@ export function JobFrame({ job: { yard, number, status }, footer, children }: Pr
       accessory={<StatusChip status={status} />}
       footer={footer}
     >
+      {payBy && <Banner tone="danger" title={t('dontGo')} message={t('dontGoWhy')} />}
       {children}
     </Screen>
   );

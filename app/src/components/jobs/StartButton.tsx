@@ -38,6 +38,7 @@ export function StartButton({ job, onStarted, variant }: Props) {
       size="big"
       variant={variant}
       label={t('start')}
+      disabled={Boolean(job.payBy)}
       busy={start.isPending}
       onPress={() => void startIfMeant()}
     />

@@ -24,7 +24,7 @@ export function OrderFooter({ order }: { order: OrderDetail }) {
 
   function mainAction() {
     if (awaitsPayment(order, role)) {
-      const unbooked = order.status === 'payment_failed' ? moneyText('chooseCard') : common('retry');
+      const unbooked = order.status === 'pending_payment' ? common('retry') : moneyText('chooseCard');
       const label =
         order.status === 'completed'
           ? moneyText('payAmount', { amount: formats.money(order.paymentDueCents) })

@@ -7,6 +7,7 @@ import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { SaleProblem } from '../booking/SaleProblem';
 import { Banner } from '../ui/Banner';
+import { CardDeclinedNotice } from './CardDeclinedNotice';
 import { delayNoteOf } from './delayNoteOf';
 import { lastSaleOf } from './orderMoney';
 import { useIsOnTheWay } from './useIsOnTheWay';
@@ -45,10 +46,11 @@ export function OrderNotices({ order }: { order: OrderDetail }) {
   const verdict = useSaleVerdict(order);
   const isChecking =
     order.status === 'pending_payment' ||
-    (order.paymentDueCents > 0 && lastSaleOf(order)?.status === 'pending');
+    ((order.paymentDueCents > 0 || Boolean(order.payBy)) && lastSaleOf(order)?.status === 'pending');
   return (
     <>
       <SaleProblem failure={null} isChecking={isChecking} verdict={verdict} />
+      <CardDeclinedNotice order={order} />
       {order.paymentDueCents > 0 && !isChecking && (
         <Banner
           tone="danger"

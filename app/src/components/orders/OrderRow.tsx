@@ -25,6 +25,7 @@ export const OrderRow = memo(function OrderRow({ order }: { order: Order }) {
 
   function when() {
     if (completedAt) return capitalized(formats.dayOf(completedAt, order.timeZone));
+    if (order.payBy && !plannedDate) return t('awaitsPayment');
     const isUnstarted = unstartedStatuses.includes(status);
     if (isUnstarted && plannedDate && plannedDate >= today)
       return plannedDate === today ? t('expectedToday') : t('expected', { day: formats.day(plannedDate) });
@@ -35,8 +36,8 @@ export const OrderRow = memo(function OrderRow({ order }: { order: Order }) {
     <Card gap="xs" onPress={() => nav.to('OrderDetail', { id: order.id })}>
       <Row wrap gap="xs" justify="between">
         <Text variant="strong">{when()}</Text>
-        {order.paymentDueCents > 0 ? (
-          <Chip tone="danger" label={t('paymentDue')} />
+        {order.paymentDueCents > 0 || order.payBy ? (
+          <Chip tone="danger" label={t(order.payBy ? 'cardDeclined' : 'paymentDue')} />
         ) : (
           <StatusChip status={status} />
         )}

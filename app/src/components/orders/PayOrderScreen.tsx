@@ -84,7 +84,8 @@ function Pay({ order }: { order: OrderDetail }) {
       </Screen>
     );
   const lastSale = lastSaleOf(order);
-  const failedAgain = isDue && pay.isError && lastSale?.status === 'failed' ? t('notMade') : undefined;
+  const failedAgain =
+    (isDue || order.payBy) && pay.isError && lastSale?.status === 'failed' ? t('notMade') : undefined;
   return (
     <Screen
       title={t('payTitle')}

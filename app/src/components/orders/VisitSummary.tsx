@@ -31,6 +31,7 @@ export function VisitSummary({ order }: { order: OrderDetail }) {
       return { title: t('mowerDone', { mower, day }), subtitle: notes.filter(Boolean).join('\n') };
     }
     if (status === 'in_progress') return { title: t('mowerWorking', { mower }) };
+    if (order.payBy && !plannedDate) return { title: t('awaitsPayment') };
     if (isOnTheWay) return { title: t('mowerOnTheWay', { mower }) };
     if (!plannedDate || plannedDate < today)
       return order.serviceByDate < today

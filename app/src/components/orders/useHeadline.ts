@@ -7,5 +7,6 @@ import { useIsOnTheWay } from './useIsOnTheWay';
 export function useHeadline(order: OrderDetail) {
   const t = useOrdersText();
   const isComing = useIsOnTheWay(order) && unstartedStatuses.includes(order.status);
+  if (order.payBy) return t('cardDeclined');
   return isComing ? t('step.coming') : t(`headline.${order.status}`);
 }

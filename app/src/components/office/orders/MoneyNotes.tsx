@@ -1,6 +1,7 @@
 import type { OrderDetail } from '@lawn/domain/types/order';
 import { useOrderToolsText } from '../../../providers/language/translations/useOrderToolsText';
 import { useFormats } from '../../../providers/language/useFormats';
+import { CardDeclinedNotice } from '../../orders/CardDeclinedNotice';
 import { Banner } from '../../ui/Banner';
 
 /** Whatever about an order's money an agent may have to explain. */
@@ -12,6 +13,7 @@ export function MoneyNotes({ order }: { order: OrderDetail }) {
     .reduce((sum, refund) => sum + refund.amountCents, 0);
   return (
     <>
+      <CardDeclinedNotice order={order} />
       {waitingCents > 0 && <Banner message={t('refundWaits', { amount: formats.money(waitingCents) })} />}
       {order.refunds
         .filter(({ status }) => status === 'failed')

@@ -73,8 +73,8 @@ export const useBookingText = defineText('booking', {
     es: 'Ahora retenemos el importe en la tarjeta y solo cobramos al terminar el trabajo. Cancela gratis antes de que empiece.',
   },
   holdForPlan: {
-    en: 'A hold now for the first visit, and five days ahead for each later one. A charge only when the work is done. Skip, pause or end at any time.',
-    es: 'Ahora retenemos el importe de la primera visita, y el de las demás cinco días antes. Solo cobramos al terminar cada visita. Omite, pausa o termina cuando quieras.',
+    en: 'A hold now for the first visit, and the evening before each later one. A charge only when the work is done. Skip, pause or end at any time.',
+    es: 'Ahora retenemos el importe de la primera visita, y el de las demás la tarde anterior. Solo cobramos al terminar cada visita. Omite, pausa o termina cuando quieras.',
   },
   onCard: { en: 'on {{card}}', es: 'con {{card}}' },
   alreadyBooked: {

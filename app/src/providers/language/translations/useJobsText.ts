@@ -11,6 +11,11 @@ export const useJobsText = defineText('jobs', {
   job: { en: 'Job', es: 'Trabajo' },
   orderNumber: { en: 'Order {{number}}', es: 'Pedido {{number}}' },
   allServices: { en: 'All four', es: 'Los cuatro' },
+  dontGo: { en: "Don't go yet", es: 'No vayas aún' },
+  dontGoWhy: {
+    en: "This job is waiting for the customer's payment. If that doesn't come by 7 am, it leaves your list.",
+    es: 'Este trabajo espera el pago del cliente. Si no llega antes de las 7 a. m., sale de tu lista.',
+  },
   dueToday: { en: 'By today', es: 'Vence hoy' },
   dueBy: { en: 'By {{day}}', es: 'Límite: {{day}}' },
   late: { en: 'Late', es: 'Atrasado' },

@@ -22,13 +22,34 @@ export const useOrderMoneyText = defineText('orderMoney', {
     es: 'El pago con {{card}} no se realizó',
   },
   heldNote: { en: 'Charged only when the work is done.', es: 'Solo se cobra al terminar el trabajo.' },
+  heldUntilNote: {
+    en: 'This hold is released by {{day}}. We place another on {{card}} the evening before the visit, and charge only when the work is done.',
+    es: 'Esta retención se libera a más tardar el {{day}}. Hacemos otra en {{card}} la tarde anterior a la visita, y solo cobramos al terminar el trabajo.',
+  },
+  nothingHeld: { en: 'Nothing is held right now', es: 'Ahora no hay nada retenido' },
+  holdToCome: {
+    en: 'We hold {{amount}} on {{card}} the evening before the visit, and charge only when the work is done.',
+    es: 'Retenemos {{amount}} en {{card}} la tarde anterior a la visita, y solo cobramos al terminar el trabajo.',
+  },
+  chargeToCome: {
+    en: '{{card}} is charged when the work is done.',
+    es: 'Se cobra a {{card}} al terminar el trabajo.',
+  },
+  payToKeepDay: {
+    en: 'Paying with any card by {{when}} keeps the visit on its day. It is only a hold until the work is done.',
+    es: 'Si se paga con cualquier tarjeta antes del {{when}}, la visita conserva su día. Solo es una retención hasta terminar el trabajo.',
+  },
+  payForNewDay: {
+    en: 'The visit has no day until it is paid. Any card can pay it, and it is only a hold until the work is done.',
+    es: 'La visita no tiene día hasta que se pague. Sirve cualquier tarjeta, y solo es una retención hasta terminar el trabajo.',
+  },
   releasedNote: {
     en: 'Nothing was taken. A bank can take a few days to show it.',
     es: 'No se cobró nada. El banco puede tardar unos días en mostrarlo.',
   },
   lapsedNote: {
-    en: 'Holds last about a week. Nothing was taken by this one, and the work is charged once.',
-    es: 'Las retenciones duran cerca de una semana. Esta no cobró nada, y el trabajo se cobra una sola vez.',
+    en: 'Nothing was taken by it, and the work is charged once.',
+    es: 'No cobró nada, y el trabajo se cobra una sola vez.',
   },
   nothingTaken: { en: 'Nothing was taken.', es: 'No se cobró nada.' },
   'refund.pending': { en: 'Refund on its way', es: 'Reembolso en camino' },

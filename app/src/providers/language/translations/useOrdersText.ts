@@ -13,6 +13,8 @@ export const useOrdersText = defineText('orders', {
   by: { en: 'By {{day}}', es: 'Para el {{day}}' },
   expected: { en: 'Expected {{day}}', es: 'Previsto el {{day}}' },
   expectedToday: { en: 'Expected today', es: 'Previsto para hoy' },
+  cardDeclined: { en: 'Card declined', es: 'Tarjeta rechazada' },
+  awaitsPayment: { en: 'Waiting for payment', es: 'En espera del pago' },
   paymentDue: { en: 'Payment due', es: 'Pago pendiente' },
 
   'headline.pending_payment': { en: 'Almost booked', es: 'Casi reservado' },

@@ -60,8 +60,8 @@ export const usePlansText = defineText('plans', {
     es: 'Los cambios se aplican desde la próxima visita que aún no esté reservada.',
   },
   holdNote: {
-    en: 'Each visit puts a hold on the card five days ahead, and is charged only when it is done.',
-    es: 'Cada visita retiene su importe cinco días antes y solo se cobra al terminar.',
+    en: 'Each visit puts a hold on the card the evening before, and is charged only when it is done.',
+    es: 'Cada visita retiene su importe la tarde anterior y solo se cobra al terminar.',
   },
   changed: { en: 'Plan saved', es: 'Plan guardado' },
   start: { en: 'Start plan', es: 'Iniciar plan' },
