@@ -1,6 +1,6 @@
 /**
- * Waits for statements that were issued at once on one transaction, and so share a trip to the database, which
- * runs them in order. Unlike `Promise.all` it lets all end before it throws, so that none outlives the transaction.
+ * Like `Promise.all`, but lets all the work end before it throws, so that no statement outlives its transaction.
+ * The work may run in any order: await a lock before the reads that rely on it.
  */
 export async function together<const Work extends readonly unknown[]>(...work: Work) {
   for (const outcome of await Promise.allSettled(work)) {

@@ -72,10 +72,8 @@ export async function placeOrder(tx: Tx, deps: Deps, facts: BookingFacts, bookin
     amountCents: terms.totalCents,
     source: plan?.source ?? null,
   } as const;
-  const [, call] = await together(
-    insertOrder(tx, order, booking.byUserId),
-    beginSale(tx, { payments: [], refunds: [] }, sale, card, now),
-  );
+  await insertOrder(tx, order, booking.byUserId);
+  const call = await beginSale(tx, { payments: [], refunds: [] }, sale, card, now);
   return { orderId: id, lease: { call, until: lease.moneyLeasedUntil } };
 }
 
@@ -102,14 +100,13 @@ export async function resumePending(tx: Tx, deps: Deps, facts: BookingFacts, inp
 export async function beginBooking(tx: Tx, deps: Deps, caller: Caller, input: ConfirmOrder) {
   const { customerId } = caller;
   const { yardId, paymentMethodId, services } = input;
-  const [wasDone, , [facts], declined, isBarred] = await together(
-    isRepeat(tx, caller),
-    lockCustomer(tx, customerId),
+  if (await isRepeat(tx, caller)) return { madeId: await recordIdOf(tx, caller) };
+  await lockCustomer(tx, customerId);
+  const [[facts], declined, isBarred] = await together(
     selectBookingFacts(tx, { customerId, yardId, cardId: paymentMethodId }),
     readDeclined(tx, { customerId, yardId }),
     isAtLimit(tx, deps.clock.now(), failedCards, customerId),
   );
-  if (wasDone) return { madeId: await recordIdOf(tx, caller) };
   if (isBarred) throw tooManyAttempts(failedCards);
   await dropDeclinedTwins(tx, deps, declined, { services, isNewPlan: 'everyWeeks' in input });
   if (facts?.card?.isDefault === false)

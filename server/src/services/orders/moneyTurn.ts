@@ -3,7 +3,6 @@ import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { processorTimeoutMs } from '../../types/processor.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
-import { together } from '../http/together.ts';
 import { disownResult, prepareCall, recordResult, retryAt, type Call } from '../payments/calls.ts';
 import { jobDayOf } from '../payments/holdTimes.ts';
 import { addSale, readMoney, type Money } from '../payments/money.ts';
@@ -137,7 +136,8 @@ export async function firstTurn(tx: Tx, deps: Deps, orderId: string, pass: Pass)
 /** Records a call's result with all that follows from it, and leases the next step if there is one. */
 export async function nextTurn(tx: Tx, deps: Deps, { call, until }: Lease, result: StepResult, pass: Pass) {
   const { orderId } = call.step.payment;
-  const [order, money] = await together(lockOrder(tx, orderId), readMoney(tx, orderId));
+  const order = await lockOrder(tx, orderId);
+  const money = await readMoney(tx, orderId);
   if (order.moneyLeasedUntil?.getTime() !== until.getTime()) {
     await disownResult(tx, money, call.step, deps.clock.now());
     await saveOrder(tx, order, { moneyDueAt: deps.clock.now() });
