@@ -8,16 +8,14 @@ import {
 import { openDatabase } from './openDatabase.ts';
 import { kindOfDatabase } from './providers/database/claimDatabase.ts';
 import { createLog } from './providers/log/createLog.ts';
+import { productionSetting } from './readStorage.ts';
 import type { Database } from './types/database.ts';
 import type { Deps } from './types/deps.ts';
 import type { Wiring } from './types/wiring.ts';
 
-/** Real card settings mean production, so that a command is never answered by a demo by mistake. */
-const hasProductionSettings = () => Boolean(process.env.BRAINTREE_MERCHANT_ID);
-
 async function wire(database: Database, log: Logger): Promise<Wiring> {
   const kind = (await kindOfDatabase(database.db)) ?? (database.embedded ? 'demo' : 'production');
-  if (kind === 'demo' && !hasProductionSettings()) {
+  if (kind === 'demo' && !productionSetting()) {
     const { wireDemo } = await import('./wireDemo.ts');
     return wireDemo({ database, log, environment: readEnvironment(demoEnvironment) });
   }
@@ -27,7 +25,7 @@ async function wire(database: Database, log: Logger): Promise<Wiring> {
 
 /** Runs a one-off command on the installation that the settings name. Jobs that it queues wait for a server. */
 export async function withDeps<T>(work: (deps: Deps) => Promise<T>): Promise<T> {
-  const environment = readEnvironment(hasProductionSettings() ? productionEnvironment : storageEnvironment);
+  const environment = readEnvironment(productionSetting() ? productionEnvironment : storageEnvironment);
   const log = createLog('warn');
   await using database = await openDatabase(environment, log);
   const { deps, close } = await wire(database, log);

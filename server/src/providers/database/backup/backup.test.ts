@@ -100,6 +100,14 @@ describe('into one empty database', () => {
   });
 });
 
+test("a demo's backup does not replace production's", async () => {
+  const real = join(folder.path, 'real.backup');
+  const contents = gzipSync('{"lawnBackup":1,"kind":"production","migrations":[]}\n');
+  writeFileSync(real, contents);
+  await expect(writeBackup(t.deps.db, real, quiet)).rejects.toThrow('is a backup of production');
+  expect(readFileSync(real)).toEqual(contents);
+});
+
 test('only its owner can read a backup', () => {
   expect(statSync(file).mode & 0o077).toBe(0);
 });

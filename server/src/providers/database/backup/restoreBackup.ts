@@ -1,31 +1,17 @@
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles, type MigrationMeta } from 'drizzle-orm/migrator';
-import { createReadStream } from 'node:fs';
-import { createInterface } from 'node:readline';
-import { pipeline } from 'node:stream';
-import { createGunzip } from 'node:zlib';
 import { CommandError } from '../../../types/commandError.ts';
 import type { Db, Tx } from '../../../types/database.ts';
 import type { Job, JobQueue } from '../../../types/jobs.ts';
 import { users } from '../../../types/tables/auth.ts';
 import { claimDatabase } from '../claimDatabase.ts';
 import { migrationsFolder } from '../migrationsFolder.ts';
-import { columnList, headerSchema, readTables, type Header, type Progress } from './format.ts';
+import { columnList, readTables, type Header, type Progress } from './format.ts';
+import { parseHeader, readLines } from './readLines.ts';
 import { withoutChecks } from './withoutChecks.ts';
 
-async function* readLines(file: string): AsyncGenerator<string, undefined> {
-  try {
-    yield* createInterface({ input: pipeline(createReadStream(file), createGunzip(), () => {}) });
-  } catch (error) {
-    const { syscall, message } = error as NodeJS.ErrnoException;
-    throw new CommandError(
-      syscall ? `Cannot read ${file}: ${message}` : `${file} is not a backup, or is damaged: ${message}`,
-    );
-  }
-}
-
 function readHeader(file: string, line: string | undefined, migrations: MigrationMeta[]): Header {
-  const header = line?.startsWith('{"lawnBackup":') && headerSchema.safeParse(JSON.parse(line)).data;
+  const header = parseHeader(line);
   if (!header) throw new CommandError(`${file} was not made by \`lawn backup\`.`);
   if (header.migrations.some((hash, index) => hash !== migrations[index]?.hash)) {
     throw new CommandError(

@@ -8,6 +8,7 @@ import type { Db, Tx } from '../../../types/database.ts';
 import { readUnfinishedJobs } from '../../jobs/readBacklog.ts';
 import { kindOfDatabase } from '../claimDatabase.ts';
 import { columnList, readTables, type Header, type Progress } from './format.ts';
+import { parseHeader, readLines } from './readLines.ts';
 
 /** Node also ends a line at these two characters, which JSON allows inside a string. */
 const asLine = (json: string) => `${json.replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029')}\n`;
@@ -23,6 +24,22 @@ async function readHeader(tx: Tx): Promise<Header> {
     sql`select hash from drizzle.__drizzle_migrations order by id`,
   );
   return { lawnBackup: 1, kind, migrations: rows.map(({ hash }) => hash) };
+}
+
+/** A scheduled backup that has lost all its settings finds the demo's database, and must not pass that off as production's. */
+async function refuseToReplaceProduction(file: string, { kind }: Header) {
+  if (kind === 'production') return;
+  const lines = readLines(file);
+  const earlier = await lines.next().then(
+    ({ value }) => parseHeader(value),
+    () => undefined,
+  );
+  await lines.return(undefined);
+  if (earlier?.kind === 'production') {
+    throw new CommandError(
+      `${file} is a backup of production, and this is a demo's database. Set DATABASE_URL, or name another file.`,
+    );
+  }
 }
 
 async function* linesOf(tx: Tx, header: Header, progress: Progress) {
@@ -51,7 +68,9 @@ export async function writeBackup(db: Db, file: string, progress: Progress): Pro
   try {
     await db.transaction(async (tx) => {
       await tx.execute(sql`set transaction isolation level repeatable read, read only`);
-      const lines = linesOf(tx, await readHeader(tx), progress);
+      const header = await readHeader(tx);
+      await refuseToReplaceProduction(file, header);
+      const lines = linesOf(tx, header, progress);
       await pipeline(lines, createGzip(), createWriteStream(draft, { mode: 0o600, flush: true }));
     });
     await rename(draft, file);
