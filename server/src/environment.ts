@@ -69,7 +69,21 @@ export const demoEnvironment = serverEnvironment.safeExtend({
     .default([]),
 });
 
-const proxies = needed('addresses or ranges with commas, such as 10.0.0.0/8');
+const proxies = needed('addresses or ranges with commas, such as 10.0.0.0/8, or none');
+const trustedProxies = list
+  .transform((items) => (items.join() === 'none' ? [] : items))
+  .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], proxies)));
+
+/** Only a proxy on the same machine can reach a server that listens on loopback. Elsewhere there is no safe guess. */
+const proxyIsKnown = z.superRefine<Record<string, unknown>>(
+  ({ HOST, TRUSTED_PROXIES }, context) => {
+    if (TRUSTED_PROXIES !== undefined || /^(127(\.\d+){3}|::1|localhost)$/.test(String(HOST))) return;
+    const message =
+      "is missing: with this HOST, set it to the proxy's address or range, or to none if visitors connect directly";
+    context.addIssue({ code: 'custom', path: ['TRUSTED_PROXIES'], message });
+  },
+  { when: () => true },
+);
 
 function isPrivateKey(pem: string) {
   try {
@@ -121,9 +135,7 @@ export const productionEnvironment = serverEnvironment
       .optional(),
     APNS_SANDBOX: z.stringbool(needed('true or false')).optional(),
     LOG_LEVEL: logLevel.default('info'),
-    TRUSTED_PROXIES: list
-      .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], proxies)))
-      .default([]),
+    TRUSTED_PROXIES: trustedProxies.optional(),
     METRICS_PORT: whole(1, 65535).optional(),
     METRICS_HOST: text('an address to listen on').default('127.0.0.1'),
     SIGN_UPS_PER_HOUR: whole(1, 1_000_000).default(10),
@@ -131,6 +143,7 @@ export const productionEnvironment = serverEnvironment
     GEOCODER_URL: address(/^https?$/, 'a web address').optional(),
   })
   .check(
+    proxyIsKnown,
     together('FIREBASE_', ['PROJECT_ID', 'CLIENT_EMAIL', 'PRIVATE_KEY']),
     together('ANDROID_', ['APP_ID', 'CERT_SHA256']),
     together('APNS_', ['TEAM_ID', 'KEY_ID', 'PRIVATE_KEY', 'BUNDLE_ID']),
@@ -140,6 +153,9 @@ export type StorageEnvironment = z.infer<typeof storageEnvironment>;
 export type ServerEnvironment = z.infer<typeof serverEnvironment>;
 export type DemoEnvironment = z.infer<typeof demoEnvironment>;
 export type ProductionEnvironment = z.infer<typeof productionEnvironment>;
+
+export const trustedProxiesOf = ({ TRUSTED_PROXIES }: ProductionEnvironment) =>
+  TRUSTED_PROXIES ?? ['127.0.0.0/8', '::1'];
 
 export const mapTilesOf = ({ MAP_TILE_URL: url, MAP_ATTRIBUTION: attribution }: ServerEnvironment) =>
   url && attribution ? { url, attribution } : null;

@@ -32,7 +32,6 @@ describe('lawn serve', () => {
       ANDROID_APP_ID: 'com.example.lawn',
       ANDROID_CERT_SHA256: Array(32).fill('ab').join(':'),
       SIGN_UPS_PER_HOUR: 1,
-      TRUSTED_PROXIES: '127.0.0.1',
     };
     serving = await startProcess([lawnSource, 'serve'], settings);
     api = httpClient(serving.url);
@@ -94,7 +93,7 @@ describe('lawn serve', () => {
     });
   });
 
-  test('tells clients apart by what a trusted proxy says, and logs requests without their secrets', async () => {
+  test('tells clients apart by what a proxy on its own machine says, and logs requests without their secrets', async () => {
     const first = await signUp('pat@example.com', '203.0.113.1');
     expect((await signUp('lee@example.com', '198.51.100.9, 203.0.113.1')).status).toBe(429);
     expect((await signUp('lee@example.com', '203.0.113.2')).status).toBe(201);

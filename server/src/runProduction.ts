@@ -1,6 +1,11 @@
 import type { FastifyReply } from 'fastify';
 import { createServer } from './createServer.ts';
-import { productionEnvironment, readEnvironment, type ProductionEnvironment } from './environment.ts';
+import {
+  productionEnvironment,
+  readEnvironment,
+  trustedProxiesOf,
+  type ProductionEnvironment,
+} from './environment.ts';
 import { openDatabase } from './openDatabase.ts';
 import { createLog } from './providers/log/createLog.ts';
 import { listen } from './services/http/listen.ts';
@@ -46,7 +51,7 @@ export async function runProduction(): Promise<void> {
   }
 
   const server = await createServer(wiring, environment, {
-    trustedProxies: environment.TRUSTED_PROXIES,
+    trustedProxies: trustedProxiesOf(environment),
     onReply: (reply) => observers.forEach((observe) => observe(reply)),
   });
   opened.defer(await startBackground(wiring));
