@@ -47,6 +47,25 @@ export const noRows = () =>
     es: 'El archivo tiene encabezados, pero ningún cliente',
   });
 
+export const mostRowCharacters = 50_000;
+export const mostCellCharacters = 10_000;
+export const mostColumns = 500;
+
+const rowTooLarge = (row: number, most: number, what: Wording) =>
+  new Failure(413, 'row_too_large', {
+    en: `Row ${row} has more than ${most.toLocaleString('en-US')} ${what.en}. Shorten it or remove it`,
+    es: `La fila ${row} tiene más de ${most.toLocaleString('en-US')} ${what.es}. Acórtala o quítala`,
+  });
+
+export const rowTooLong = (row: number) =>
+  rowTooLarge(row, mostRowCharacters, { en: 'characters', es: 'caracteres' });
+
+export const cellTooLong = (row: number) =>
+  rowTooLarge(row, mostCellCharacters, { en: 'characters in one cell', es: 'caracteres en una celda' });
+
+export const tooManyColumns = (row: number) =>
+  rowTooLarge(row, mostColumns, { en: 'columns', es: 'columnas' });
+
 const rowLimit = mostImportRows.toLocaleString('en-US');
 
 export const tooManyRows = () =>

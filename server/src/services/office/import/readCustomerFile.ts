@@ -63,7 +63,7 @@ export async function readCustomerFile(
   encoding: ImportEncoding,
 ): Promise<CustomerFile> {
   if (bytes.length > mostImportBytes) throw fileTooLarge();
-  const { header, rows } = readTable(legacyHookDecode(bytes, encoding));
+  const { header, rows } = await readTable(legacyHookDecode(bytes, encoding));
   const dateOrder = dateOrderOf(rows.map(({ cells }) => cells[header.positions.nextDate ?? -1] ?? ''));
 
   const file: CustomerFile = { rows: [], remarks: headerRemarks(header), hasUnreadLetters: false };

@@ -1,24 +1,30 @@
-import { withoutInvisibleMarks } from '@lawn/domain/services/pastedText';
 import { mostImportRows } from '@lawn/domain/types/customerImport';
 import Papa from 'papaparse';
 import { missingColumns, readHeader, type Header } from './columns.ts';
 import {
+  cellTooLong,
   columnDoubled,
   columnsMissing,
   headingUnread,
+  mostCellCharacters,
+  mostColumns,
+  mostRowCharacters,
   noHeader,
   noRows,
   notText,
-  quoteNotClosed,
+  tooManyColumns,
   tooManyRows,
 } from './failures.ts';
 import { hasUnreadLetter } from './garbledLetters.ts';
+import { asUnixText, splitRows } from './splitRows.ts';
 
 export type TableRow = { row: number; cells: string[] };
 export type Table = { header: Header & TableRow; rows: TableRow[] };
 
 const delimiters = [',', ';', '\t', '|'];
 const mostRowsAboveHeader = 50;
+/** Room for empty rows among the customers. */
+const mostLines = 10 * mostImportRows;
 const fewestKnownHeadings = 3;
 
 /** Takes off what spreadsheets put round a value to keep it as text: `="02125"` and `'02125`. */
@@ -33,12 +39,12 @@ const cleanCell = (cell: string) =>
 /** Guessing a delimiter from counts goes wrong under a title, so each is tried for the row that names most columns. */
 function findHeader(text: string) {
   const candidates = delimiters.flatMap((delimiter) =>
-    Papa.parse<string[]>(text.slice(0, 100_000), {
+    Papa.parse<string[]>(text, {
       delimiter,
       newline: '\n',
       preview: mostRowsAboveHeader,
     }).data.map((raw, index) => {
-      const cells = raw.map(cleanCell);
+      const cells = raw.slice(0, mostColumns).map(cleanCell);
       return { ...readHeader(cells), cells, row: index + 1, delimiter };
     }),
   );
@@ -57,26 +63,32 @@ function findHeader(text: string) {
   return header;
 }
 
-/** The heading row and every row under it that has a letter or a digit. */
-export function readTable(fileText: string): Table {
-  const unixText = withoutInvisibleMarks(fileText).replace(/\r\n?/g, '\n');
-  const header = findHeader(unixText);
-  const { delimiter } = header;
-  // People who type a file leave a space after each comma, which would hide a quoted cell from the parser.
-  const text = unixText.replace(new RegExp(`([${delimiter}]) +"(?=[^"${delimiter}\\n])`, 'g'), '$1"');
+const hasContent = (text: string) => /[\p{L}\p{N}]/u.test(text);
 
+/** A spreadsheet may save a million empty rows below its last customer. */
+function withoutEmptyEnd(text: string) {
+  const step = mostRowCharacters;
+  const isEmptyRows = (piece: string) => /[\r\n]/.test(piece) && !/[^\s,;|]/.test(piece);
+  let end = text.length;
+  while (end > step && isEmptyRows(text.slice(end - step, end))) end -= step;
+  return text.slice(0, end);
+}
+
+function cleanRow(row: number, raw: string[]) {
+  const cells = raw.slice(0, raw.findLastIndex(Boolean) + 1);
+  if (cells.length > mostColumns) throw tooManyColumns(row);
+  if (cells.some((cell) => cell.length > mostCellCharacters)) throw cellTooLong(row);
+  return cells.map((cell) => cell && cleanCell(cell));
+}
+
+/** The heading row and every row under it that has a letter or a digit. */
+export async function readTable(text: string): Promise<Table> {
+  const header = findHeader(asUnixText(text.slice(0, mostRowCharacters)));
   const rows: TableRow[] = [];
-  let row = 0;
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    fastMode: false,
-    step({ data, errors }) {
-      row += 1;
-      if (errors.length > 0) throw quoteNotClosed(row);
-      if (row <= header.row || !data.some((cell) => /[\p{L}\p{N}]/u.test(cell))) return;
-      if (rows.push({ row, cells: data.map(cleanCell) }) > mostImportRows) throw tooManyRows();
-    },
+  await splitRows(withoutEmptyEnd(text), header.delimiter, (row, raw) => {
+    if (row > mostLines) throw tooManyRows();
+    if (row <= header.row || !raw.some(hasContent)) return;
+    if (rows.push({ row, cells: cleanRow(row, raw) }) > mostImportRows) throw tooManyRows();
   });
   if (rows.length === 0) throw noRows();
   return { header, rows };
