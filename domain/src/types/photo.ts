@@ -9,6 +9,7 @@ export type PhotoKind = Photo['kind'];
 export const photoLimits = {
   megabytes: 15,
   megapixels: 50,
+  longestSidePixels: 20_000,
   perOrder: 6,
   /** The longer side of a photo as it is sent and stored. */
   sidePixels: 1600,

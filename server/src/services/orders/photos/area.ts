@@ -3,6 +3,7 @@ import { photoLimits, photoSchema } from '@lawn/domain/types/photo';
 import { hash } from 'node:crypto';
 import type { Api, Area } from '../../../types/area.ts';
 import { idParams } from '../../http/validation.ts';
+import { admitUpload } from './admitUpload.ts';
 import { notAPhoto, photoTooHeavy } from './failures.ts';
 import { addPhoto, readPhoto, removePhoto } from './orderPhotos.ts';
 
@@ -28,6 +29,7 @@ export const photosArea: Area = {
       '/orders/:id/photos',
       {
         config: { access: ['mower'] },
+        onRequest: admitUpload,
         bodyLimit: photoLimits.megabytes * 1_000_000,
         schema: {
           summary: 'Add a before or after photo. The body is a JPEG, PNG or WebP file',

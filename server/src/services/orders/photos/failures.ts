@@ -15,6 +15,20 @@ export const tooManyPixels = () =>
     es: `Una foto puede tener ${megapixels} megapíxeles como máximo`,
   });
 
+const longestSide = photoLimits.longestSidePixels.toLocaleString('en-US');
+
+export const tooLongASide = () =>
+  new Failure(413, 'photo_too_large', {
+    en: `A photo can be ${longestSide} pixels long at most`,
+    es: `Una foto puede medir ${longestSide} píxeles de largo como máximo`,
+  });
+
+export const tooLargeToUnpack = () =>
+  new Failure(413, 'photo_too_large', {
+    en: 'Saved this way, the photo takes too much memory to open. Make it smaller, or save it as an ordinary JPEG',
+    es: 'Guardada así, la foto ocupa demasiada memoria al abrirla. Redúcela o guárdala como JPEG normal',
+  });
+
 export const tooManyPhotos = () =>
   new Failure(413, 'too_many_photos', {
     en: `An order can have ${perOrder} photos at most`,
