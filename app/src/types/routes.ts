@@ -63,6 +63,7 @@ export type Routes = {
   Customers: { id?: string } | undefined;
   Import: undefined;
   Pins: undefined;
+  States: undefined;
   Setup: undefined;
   Prices: undefined;
   EditPrices: undefined;

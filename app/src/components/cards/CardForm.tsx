@@ -10,6 +10,7 @@ import { cardPageUrl, readCardPageMessage, retryMessage } from '../../services/c
 import type { CardPageHandle } from '../../types/cardPage';
 import { Banner } from '../ui/Banner';
 import { Box } from '../ui/base/Box';
+import { ScrolledIntoView } from '../ui/ScrolledIntoView';
 import { Skeleton } from '../ui/Skeleton';
 import { CardPage } from './CardPage';
 
@@ -62,7 +63,11 @@ export function CardForm({ onAdded, onReload }: Props) {
         height={Math.max(height, 1)}
         onMessage={onMessage}
       />
-      {adding.error && <Banner tone="danger" message={adding.error.message} />}
+      {adding.error && (
+        <ScrolledIntoView>
+          <Banner tone="danger" message={adding.error.message} />
+        </ScrolledIntoView>
+      )}
     </Box>
   );
 }

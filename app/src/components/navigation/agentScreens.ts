@@ -8,6 +8,7 @@ import { BoardScreen } from '../office/board/BoardScreen';
 import { ActingForNotice } from '../office/customers/ActingForNotice';
 import { CustomersScreen } from '../office/customers/CustomersScreen';
 import { PinsScreen } from '../office/customers/PinsScreen';
+import { StatesScreen } from '../office/customers/StatesScreen';
 import { ImportScreen } from '../office/import/ImportScreen';
 import { InboxScreen } from '../office/inbox/InboxScreen';
 import { OfficeOrderScreen } from '../office/orders/OfficeOrderScreen';
@@ -41,6 +42,7 @@ export const agentScreens: ScreenEntry[] = [
   { name: 'Customers', path: 'office/customers/:id?', tab: 'Customers', component: CustomersScreen },
   { name: 'Import', path: 'office/import', tab: 'Customers', component: ImportScreen },
   { name: 'Pins', path: 'office/pins', tab: 'Customers', component: PinsScreen },
+  { name: 'States', path: 'office/states', tab: 'Customers', component: StatesScreen },
   ...customerScreens.map((screen) => ({ ...screen, notice: ActingForNotice })),
   {
     name: 'ToPhone',

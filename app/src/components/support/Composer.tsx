@@ -6,13 +6,14 @@ import { useMessageDraft } from '../../providers/chat/useMessageDraft';
 import { useIsOnline } from '../../providers/connectivity/useIsOnline';
 import { useSupportText } from '../../providers/language/translations/useSupportText';
 import { useLanguage } from '../../providers/language/useLanguage';
+import type { OutgoingMessage } from '../../providers/queries/useTickets';
 import { useLayout } from '../../providers/theme/useLayout';
 import { Box } from '../ui/base/Box';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
 import { TextField } from '../ui/TextField';
 
-type Props = { draftKey: string; onSend: (message: { body: string }) => Promise<unknown> };
+type Props = { draftKey: string; onSend: (message: OutgoingMessage) => Promise<unknown> };
 
 type KeyPress = {
   nativeEvent: { key: string; shiftKey?: boolean; isComposing?: boolean };
@@ -24,25 +25,18 @@ export function Composer({ draftKey, onSend }: Props) {
   const { language } = useLanguage();
   const { isLargeText, isWide, fontScale } = useLayout();
   const isOnline = useIsOnline();
-  const [draft, setDraft] = useMessageDraft(draftKey);
+  const draft = useMessageDraft(draftKey);
   const field = useRef<TextInputInstance>(null);
-  const [isSending, setIsSending] = useState(false);
   const [failure, setFailure] = useState<string>();
-  const checked = draft.trim() ? checkFields(newMessageSchema, { body: draft }) : undefined;
+  const checked = draft.text.trim() ? checkFields(newMessageSchema, { body: draft.text }) : undefined;
 
   async function send() {
-    if (!checked || checked.problems || isSending || !isOnline) return;
+    if (!checked || checked.problems || draft.isSending || !isOnline) return;
     field.current?.focus();
-    setIsSending(true);
     setFailure(undefined);
-    try {
-      await onSend(checked.value);
-      // What was typed while it was on its way stays.
-      setDraft((typed = '') => (typed.startsWith(draft) ? typed.slice(draft.length) : typed));
-    } catch (error) {
-      setFailure((error as Error).message);
-    }
-    setIsSending(false);
+    await draft
+      .send((idempotencyKey) => onSend({ ...checked.value, idempotencyKey }))
+      .catch((error: Error) => setFailure(error.message));
   }
 
   function sendOnEnter(event: KeyPress) {
@@ -60,9 +54,11 @@ export function Composer({ draftKey, onSend }: Props) {
           hideLabel
           multiline
           label={t('message')}
-          value={draft}
-          onChange={setDraft}
-          error={checked && (checked.problems?.body?.[language] ?? failure)}
+          value={draft.text}
+          onChange={draft.setText}
+          error={
+            checked && (checked.problems?.body?.[language] ?? (draft.isUnanswered ? failure : undefined))
+          }
           onKeyPress={Platform.OS === 'web' && isWide ? sendOnEnter : undefined}
           style={{ maxHeight: 160 * fontScale }}
         />
@@ -71,7 +67,7 @@ export function Composer({ draftKey, onSend }: Props) {
         writes
         label={t('send')}
         disabled={!checked || Boolean(checked.problems)}
-        busy={isSending}
+        busy={draft.isSending}
         onPress={() => void send()}
       />
     </Row>

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useLiveTicket } from '../../providers/chat/useLiveTicket';
 import { useSupportText } from '../../providers/language/translations/useSupportText';
-import { useReply, useTickets, useWriteInChat } from '../../providers/queries/useTickets';
+import {
+  useReply,
+  useTickets,
+  useWriteInChat,
+  type OutgoingMessage,
+} from '../../providers/queries/useTickets';
 import { EmptyState } from '../ui/EmptyState';
 import { Composer } from './Composer';
 import { Conversation } from './Conversation';
@@ -17,7 +22,7 @@ export function LiveChatScreen() {
   const live = useLiveTicket(chatId);
   const start = useWriteInChat();
   const reply = useReply(chatId);
-  const send = async (message: { body: string }) =>
+  const send = async (message: OutgoingMessage) =>
     chatId ? reply.mutateAsync(message) : setChatId((await start.mutateAsync(message)).id);
 
   return (

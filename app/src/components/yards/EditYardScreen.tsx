@@ -15,6 +15,7 @@ import { Divider } from '../ui/Divider';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
+import { ScrolledIntoView } from '../ui/ScrolledIntoView';
 import { YardForm } from './YardForm';
 
 /** Only what was edited, so that a form opened from an old copy cannot undo a change made elsewhere. */
@@ -56,7 +57,11 @@ function DeleteYard({ yard }: { yard: Yard }) {
   return (
     <>
       <Divider />
-      {deletion.error && <Banner tone="danger" message={deletion.error.message} />}
+      {deletion.error && (
+        <ScrolledIntoView>
+          <Banner tone="danger" message={deletion.error.message} />
+        </ScrolledIntoView>
+      )}
       <Button
         writes
         variant="danger"

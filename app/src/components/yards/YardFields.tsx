@@ -16,9 +16,10 @@ import { RadioCards } from '../ui/RadioCards';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { WeekdayPicker } from '../ui/WeekdayPicker';
+import { ZipField } from './ZipField';
 
-/** `map` goes beneath the address. */
-export function YardFields({ map }: { map?: ReactNode }) {
+/** `children` go beneath the address. */
+export function YardFields({ children }: { children?: ReactNode }) {
   const t = useYardsText();
   const names = useDomainText();
   const formats = useFormats();
@@ -54,6 +55,9 @@ export function YardFields({ map }: { map?: ReactNode }) {
       />
       <Row stacks align="start">
         <Box style={half}>
+          <ZipField label={t('postalCode')} {...filling} />
+        </Box>
+        <Box style={half}>
           <FormText
             name="region"
             label={t('region')}
@@ -63,11 +67,8 @@ export function YardFields({ map }: { map?: ReactNode }) {
             {...filling}
           />
         </Box>
-        <Box style={half}>
-          <FormText name="postalCode" label={t('postalCode')} kind="zip" {...filling} />
-        </Box>
       </Row>
-      {map}
+      {children}
       <Section title={t('size')}>
         <FormField name="sizeTier">
           {(field) => (

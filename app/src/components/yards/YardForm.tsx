@@ -1,4 +1,4 @@
-import { yardInputSchema, type Yard, type YardInput } from '@lawn/domain/types/yard';
+import type { Yard, YardInput } from '@lawn/domain/types/yard';
 import type { FormApi } from 'final-form';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useRef, type ReactNode } from 'react';
@@ -7,6 +7,7 @@ import { useToast } from '../../providers/feedback/useToast';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { useYardsText } from '../../providers/language/translations/useYardsText';
 import { useNav } from '../../providers/navigation/useNav';
+import { useHasOpenOrder } from '../../providers/queries/useYards';
 import { refusal } from '../../services/apiFailures';
 import type { ApiFailure } from '../../types/apiFailure';
 import { Button } from '../ui/Button';
@@ -14,13 +15,14 @@ import { Form } from '../ui/form/Form';
 import { SubmitButton } from '../ui/form/SubmitButton';
 import { useSubmit } from '../ui/form/useSubmit';
 import { Map } from '../ui/Map';
+import { Note } from '../ui/Note';
 import { Screen } from '../ui/Screen';
+import { StateNotice, StaysPutNotice } from './AddressNotices';
 import { PinDialog } from './PinDialog';
 import { usePinQuestion } from './usePinQuestion';
+import { detailsSchemaFor, type Place } from './yardDetails';
 import { YardFields } from './YardFields';
 import { pinOf } from './yardFacts';
-
-const detailsSchema = yardInputSchema.omit({ lat: true, lng: true });
 
 type Props = {
   title: string;
@@ -29,7 +31,7 @@ type Props = {
   children?: ReactNode;
 };
 
-function SavedPin({ yard, onMove }: { yard: Yard; onMove: () => void }) {
+function SavedPin({ yard, staysPut, onMove }: { yard: Yard; staysPut: boolean; onMove: () => void }) {
   const t = useYardsText();
   const submit = useSubmit();
   const move = () => {
@@ -39,7 +41,11 @@ function SavedPin({ yard, onMove }: { yard: Yard; onMove: () => void }) {
   return (
     <>
       <Map label={t('mapLabel', { street: yard.line1 })} pin={pinOf(yard)} height={160} />
-      <Button writes variant="secondary" icon={MapPin} label={t('movePin')} onPress={move} />
+      {staysPut ? (
+        <Note>{t('pinStaysPut')}</Note>
+      ) : (
+        <Button writes variant="secondary" icon={MapPin} label={t('movePin')} onPress={move} />
+      )}
     </>
   );
 }
@@ -51,8 +57,9 @@ export function YardForm({ title, yard, onSave, children }: Props) {
   const toast = useToast();
   const { question, ask, savedPinFor } = usePinQuestion(yard);
   const wantsToMove = useRef(false);
+  const hasOpenOrder = useHasOpenOrder(yard?.id);
 
-  const save = async (details: Omit<YardInput, 'lat' | 'lng'>, form: FormApi) => {
+  const save = async (details: Omit<YardInput, 'lat' | 'lng'> & Place, form: FormApi) => {
     const pin = (!wantsToMove.current && savedPinFor(details)) || (await ask(details));
     wantsToMove.current = false;
     if (!pin && !form.getState().dirty) return;
@@ -68,16 +75,22 @@ export function YardForm({ title, yard, onSave, children }: Props) {
 
   const submitButton = (
     <FormSpy subscription={{ values: true }}>
-      {({ values }) => <SubmitButton label={savedPinFor(values ?? {}) ? t('save') : common('continue')} />}
+      {({ values }) => (
+        <SubmitButton label={hasOpenOrder || savedPinFor(values ?? {}) ? t('save') : common('continue')} />
+      )}
     </FormSpy>
   );
 
   return (
-    <Form schema={detailsSchema} initialValues={yard} onSubmit={save}>
+    <Form schema={detailsSchemaFor(yard, hasOpenOrder)} initialValues={yard} onSubmit={save}>
       <Screen title={title} footer={submitButton}>
-        <YardFields
-          map={yard && pinOf(yard) && <SavedPin yard={yard} onMove={() => (wantsToMove.current = true)} />}
-        />
+        <YardFields>
+          <StateNotice yard={yard} />
+          {yard && hasOpenOrder && <StaysPutNotice yard={yard} />}
+          {yard && pinOf(yard) && (
+            <SavedPin yard={yard} staysPut={hasOpenOrder} onMove={() => (wantsToMove.current = true)} />
+          )}
+        </YardFields>
         {children}
       </Screen>
       {question && <PinDialog {...question} />}

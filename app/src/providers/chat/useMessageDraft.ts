@@ -1,24 +1,81 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { codeOf } from '../../services/apiFailures';
 import { userStorage } from '../../services/cache';
+import { randomId } from '../../services/randomId';
+import { useRequestOutcome } from '../queries/useRequestOutcome';
 import { useUser } from '../session/useUser';
 
-/** A message being typed, which survives leaving the thread and restarting the app. */
+/** `sent` is the text that last left the device, with its Idempotency-Key, until the server is known to have it. */
+type Draft = { text: string; sent?: { text: string; key: string } };
+
+/** What was typed while the message was on its way stays. */
+function afterArrival(draft: Draft, key: string): Draft {
+  const { text, sent } = draft;
+  if (sent?.key !== key) return draft;
+  return { text: text.startsWith(sent.text) ? text.slice(sent.text.length) : text };
+}
+
+function draftStorage(userId: string, threadKey: string) {
+  const storage = userStorage(userId);
+  const names = { text: `draft.message.${threadKey}`, sent: `draft.sent.${threadKey}` };
+  const keep = (name: string, value: unknown) => (value ? storage.set(name, value) : storage.remove(name));
+  return {
+    read: async (): Promise<Draft> => ({
+      text: (await storage.get<string>(names.text)) ?? '',
+      sent: (await storage.get<Draft['sent']>(names.sent)) ?? undefined,
+    }),
+    write: ({ text, sent }: Draft) => Promise.all([keep(names.text, text), keep(names.sent, sent)]),
+  };
+}
+
+/** A message being typed. It survives leaving the thread and restarting the app, but not its own arrival. */
 export function useMessageDraft(threadKey: string) {
   const userId = useUser().id;
-  const key = `draft.message.${threadKey}`;
-  const [draft, setDraft] = useState<string>();
+  const [draft, setDraft] = useState<Draft>();
+  const isOpen = useRef(false);
 
   useEffect(() => {
-    void userStorage(userId)
-      .get<string>(key)
-      .then((saved) => setDraft((typed) => typed ?? saved ?? ''));
-  }, [userId, key]);
+    isOpen.current = true;
+    void draftStorage(userId, threadKey)
+      .read()
+      .then((saved) => setDraft((typed) => typed ?? saved));
+    return () => void (isOpen.current = false);
+  }, [userId, threadKey]);
 
   useEffect(() => {
-    if (draft === undefined) return;
-    const storage = userStorage(userId);
-    void (draft ? storage.set(key, draft) : storage.remove(key));
-  }, [userId, key, draft]);
+    if (draft) void draftStorage(userId, threadKey).write(draft);
+  }, [userId, threadKey, draft]);
 
-  return [draft ?? '', setDraft] as const;
+  const [isSending, setIsSending] = useState(false);
+  const unansweredKey = isSending ? undefined : draft?.sent?.key;
+  const hasArrived = useRequestOutcome(unansweredKey) !== undefined;
+  if (draft && unansweredKey && hasArrived) setDraft(afterArrival(draft, unansweredKey));
+
+  const text = draft?.text ?? '';
+
+  /** The same text is sent under the same key, however often and from whichever launch. */
+  async function send(post: (idempotencyKey: string) => Promise<unknown>) {
+    const key = draft?.sent?.text.trim() === text.trim() ? draft.sent.key : randomId();
+    setDraft({ text, sent: { text, key } });
+    setIsSending(true);
+    try {
+      await post(key).catch((error: unknown) => {
+        // A chat's first message may have arrived by another path than its repeat.
+        if (codeOf(error) !== 'idempotency_key_reused') throw error;
+      });
+      setDraft((typed) => typed && afterArrival(typed, key));
+      const storage = draftStorage(userId, threadKey);
+      if (!isOpen.current) await storage.write(afterArrival(await storage.read(), key));
+    } finally {
+      setIsSending(false);
+    }
+  }
+
+  return {
+    text,
+    setText: (typed: string) => setDraft((before) => ({ ...before, text: typed })),
+    send,
+    isSending,
+    isUnanswered: unansweredKey !== undefined,
+  };
 }

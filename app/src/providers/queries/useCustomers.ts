@@ -40,3 +40,6 @@ export const useChangeOwnPrices = (yardId: string) =>
 
 export const useUnplacedYards = () =>
   usePagedQuery<UnplacedYard>('/office/unplaced-yards', { pollMs: 10_000 });
+
+export const useStatesToCheck = () =>
+  usePagedQuery<UnplacedYard>('/office/states-to-check', { pollMs: 10_000 });

@@ -3,6 +3,8 @@ import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useWrite } from '../api/useWrite';
 
+export type OutgoingMessage = { body: string; idempotencyKey: string };
+
 const pathOf = ({ id }: { id: string }) => `/tickets/${id}`;
 
 export const useTickets = (query: Pick<TicketQuery, 'status'> = {}) =>
@@ -19,12 +21,18 @@ export const useOpenTicket = () =>
   useWrite<NewTicket, TicketDetail>((body) => ({ path: '/tickets', body }), { store: pathOf });
 
 export const useWriteInChat = () =>
-  useWrite<{ body: string }, TicketDetail>((body) => ({ path: '/chat', body }), { store: pathOf });
+  useWrite<OutgoingMessage, TicketDetail>(
+    ({ idempotencyKey, ...body }) => ({ path: '/chat', body, idempotencyKey }),
+    { store: pathOf },
+  );
 
 export const useReply = (id = '') =>
-  useWrite<{ body: string }, TicketMessage>((body) => ({ path: `/tickets/${id}/messages`, body }), {
-    refresh: [pathOf({ id })],
-  });
+  useWrite<OutgoingMessage, TicketMessage>(
+    ({ idempotencyKey, ...body }) => ({ path: `/tickets/${id}/messages`, body, idempotencyKey }),
+    {
+      refresh: [pathOf({ id })],
+    },
+  );
 
 export const useCloseTicket = (id: string) =>
   useWrite<{ messageCount: number }, TicketDetail>((body) => ({ path: `/tickets/${id}/close`, body }), {

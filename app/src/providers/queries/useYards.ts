@@ -1,6 +1,6 @@
 import type { Forecast } from '@lawn/domain/types/dispatch';
 import type { Page } from '@lawn/domain/types/fields';
-import type { Yard, YardChange, YardInput } from '@lawn/domain/types/yard';
+import type { Yard, YardChange, YardInput, YardUse } from '@lawn/domain/types/yard';
 import { useEffect } from 'react';
 import { useApiQuery } from '../api/useApiQuery';
 import { useWrite } from '../api/useWrite';
@@ -11,6 +11,9 @@ const refresh = ['/yards'];
 export const useYards = () => useApiQuery<Page<Yard>>('/yards');
 
 export const useYard = (id: string) => useYards().data?.items.find((yard) => yard.id === id);
+
+export const useHasOpenOrder = (yardId: string | undefined) =>
+  useApiQuery<YardUse>(yardId ? `/yards/${yardId}/use` : null, { staleMs: 0 }).data?.hasOpenOrder ?? false;
 
 export const useAddYard = () => useWrite<YardInput, Yard>((body) => ({ path: '/yards', body }), { refresh });
 

@@ -14,7 +14,7 @@ function FindingPins() {
 export function PinsNotice() {
   const t = useCustomersText();
   const nav = useNav();
-  const { pinsToPlace = 0, pinsBeingFound = 0 } = useOfficeCounts().data ?? {};
+  const { pinsToPlace = 0, pinsBeingFound = 0, statesToCheck = 0 } = useOfficeCounts().data ?? {};
   return (
     <>
       {pinsToPlace > 0 && (
@@ -23,6 +23,14 @@ export function PinsNotice() {
           icon={MapPinIcon}
           title={t('pinsToPlace', { count: pinsToPlace })}
           action={{ label: t('placePins'), onPress: () => nav.to('Pins') }}
+        />
+      )}
+      {statesToCheck > 0 && (
+        <Banner
+          tone="warning"
+          icon={MapPinIcon}
+          title={t('statesToCheck', { count: statesToCheck })}
+          action={{ label: t('checkStates'), onPress: () => nav.to('States') }}
         />
       )}
       {pinsBeingFound > 0 && <FindingPins />}

@@ -38,7 +38,7 @@ export const OrderRow = memo(function OrderRow({ order, isNameKnown, selected, o
     <ListItem
       title={isNameKnown ? serviceNames(order.services) : name}
       subtitle={dotted(`#${order.number}`, address?.line1)}
-      trailing={formats.money(order.totalCents)}
+      trailing={order.status === 'cancelled' ? undefined : formats.money(order.totalCents)}
       selected={selected}
       onPress={() => onOpen(order.id)}
     >

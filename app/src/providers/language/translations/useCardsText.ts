@@ -17,6 +17,7 @@ export const useCardsText = defineText('cards', {
   },
   expires: { en: 'Expires {{date}}', es: 'Vence {{date}}' },
   expired: { en: 'Expired {{date}}', es: 'Venció {{date}}' },
+  wasDeclined: { en: 'Declined last time', es: 'Rechazada la última vez' },
   default: { en: 'Default', es: 'Principal' },
   makeDefault: { en: 'Make default', es: 'Hacer principal' },
   makeDefaultNamed: { en: 'Make default: {{card}}', es: 'Hacer principal: {{card}}' },

@@ -93,6 +93,21 @@ export const useCustomersText = defineText('customers', {
   noOrders: { en: 'No orders yet.', es: 'Aún no tiene pedidos.' },
   tickets: { en: 'Tickets', es: 'Solicitudes' },
 
+  statesTitle: { en: 'States to check', es: 'Estados por revisar' },
+  statesSubtitle: {
+    en: 'These yards may be paying the wrong sales tax. Correct each one, or confirm its state.',
+    es: 'Estos jardines pueden estar pagando un impuesto equivocado. Corrige cada uno o confirma su estado.',
+  },
+  statesToCheck_one: {
+    en: "{{count}} yard's state doesn't match its ZIP",
+    es: 'El estado de {{count}} jardín no coincide con su código postal',
+  },
+  statesToCheck_other: {
+    en: "{{count}} yards' states don't match their ZIPs",
+    es: 'El estado de {{count}} jardines no coincide con su código postal',
+  },
+  checkStates: { en: 'Check addresses', es: 'Revisar direcciones' },
+  noStates: { en: 'Every state matches its ZIP', es: 'Todos los estados coinciden con su código postal' },
   pinsTitle: { en: 'Pins to place', es: 'Jardines por ubicar' },
   pinsSubtitle: {
     en: "These addresses weren't found, so they can't be booked yet",

@@ -21,6 +21,29 @@ export const useYardsText = defineText('yards', {
   city: { en: 'City', es: 'Ciudad' },
   region: { en: 'State', es: 'Estado' },
   postalCode: { en: 'ZIP code', es: 'Código postal' },
+  mendState: {
+    en: 'Correct one of them, so that the sales tax is right.',
+    es: 'Corrige uno de los dos para que el impuesto sea el correcto.',
+  },
+  askToOverrule: {
+    en: 'If this ZIP crosses a state line, ask Support to save the address.',
+    es: 'Si este código postal cruza un límite estatal, pide a Soporte que guarde la dirección.',
+  },
+  overrule: { en: 'This yard really is in {{state}}', es: 'Este jardín sí está en {{state}}' },
+  overruleNote: {
+    en: 'Only for a ZIP that crosses a line. It sets the sales tax.',
+    es: 'Solo para un código postal que cruza un límite. Determina el impuesto.',
+  },
+  staysPut: { en: 'This yard has an open order', es: 'Este jardín tiene un pedido abierto' },
+  staysPutMessage: {
+    en: 'Its address can change once that is done or cancelled. Everything else can be saved now.',
+    es: 'La dirección podrá cambiar cuando termine o se cancele. Todo lo demás se puede guardar ahora.',
+  },
+  keepAddress: { en: 'Keep the saved address', es: 'Mantener la dirección guardada' },
+  pinStaysPut: {
+    en: 'The pin can be moved once no order is open.',
+    es: 'El marcador se podrá mover cuando no haya pedidos abiertos.',
+  },
   size: { en: 'Lawn size', es: 'Tamaño del césped' },
   sizeNeeded: { en: 'Pick a lawn size', es: 'Elige el tamaño del césped' },
   'area.small': {
