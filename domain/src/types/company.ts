@@ -30,7 +30,10 @@ export const companyInputSchema = z.object({
     problem({ en: 'Choose a US time zone', es: 'Elige una zona horaria de EE. UU.' }),
   ),
   workingWeekdays: weekdaysSchema
-    .min(1, problem({ en: 'Pick at least one working day', es: 'Elige al menos un día de trabajo' }))
+    .refine(
+      (days) => days.length > 0,
+      problem({ en: 'Pick at least one working day', es: 'Elige al menos un día de trabajo' }),
+    )
     .optional(),
 });
 

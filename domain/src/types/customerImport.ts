@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { addressInputSchema } from './address.ts';
-import { daySchema, emailSchema, phoneSchema } from './fields.ts';
+import { daySchema, emailSchema, listOf, phoneSchema } from './fields.ts';
 import { createPlanSchema } from './plan.ts';
 import { priceCentsSchema, servicesSchema, sizeTierSchema } from './price.ts';
 import { nameSchema } from './user.ts';
@@ -66,7 +66,7 @@ export const importPreviewSchema = importResultSchema.extend({
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
 
 export const importBatchSchema = z.object({
-  rows: z.array(importRowSchema).min(1).max(importBatchRows),
+  rows: listOf(importBatchRows, z.array(importRowSchema).min(1)),
   invite: z.boolean().default(false),
 });
 export type ImportBatch = z.infer<typeof importBatchSchema>;

@@ -15,11 +15,19 @@ export const daySchema = z.iso
   );
 export type Day = string;
 
+/** A list in a request, never in a reply. One that is too long is refused before its items are checked, which could take seconds. */
+export const listOf = <List extends z.ZodArray>(most: number, list: List) =>
+  z.preprocess((given: z.input<List>, context) => {
+    if (Array.isArray(given) && given.length > most)
+      context.addIssue({ code: 'too_big', origin: 'array', maximum: most });
+    return given;
+  }, list.max(most));
+
 /** 0 is Sunday. */
-export const weekdaysSchema = z
-  .array(z.int().min(0).max(6))
-  .max(7)
-  .overwrite((weekdays) => [...new Set(weekdays)].sort());
+export const weekdaysSchema = listOf(
+  7,
+  z.array(z.int().min(0).max(6)).overwrite((weekdays) => [...new Set(weekdays)].sort()),
+);
 
 /** Half an emoji, as a length limit can leave behind, cannot be stored. */
 const withWholeCharacters = (typed: string) => typed.replace(/[\uD800-\uDFFF]/gu, '\uFFFD');

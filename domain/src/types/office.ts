@@ -7,6 +7,7 @@ import {
   emailSchema,
   idSchema,
   instantSchema,
+  listOf,
   pageOf,
   pageQuerySchema,
   phoneSchema,
@@ -70,10 +71,12 @@ export const attentionQuerySchema = pageQuerySchema.extend({ flag: flagSchema.op
 
 /** It names the flags that the agent saw, so that one raised since is not cleared unseen. */
 export const clearFlagsSchema = z.object({
-  orders: z
-    .array(z.object({ id: idSchema, flags: z.array(flagSchema).min(1).max(flagSchema.options.length) }))
-    .min(1)
-    .max(100),
+  orders: listOf(
+    100,
+    z
+      .array(z.object({ id: idSchema, flags: listOf(flagSchema.options.length, z.array(flagSchema).min(1)) }))
+      .min(1),
+  ),
 });
 export type ClearFlags = z.infer<typeof clearFlagsSchema>;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { centsSchema, daySchema, idSchema, optionalText, text } from './fields.ts';
+import { centsSchema, daySchema, idSchema, listOf, optionalText, text } from './fields.ts';
 import { accessProblemSchema } from './order.ts';
 import { serviceCodeSchema, servicesSchema } from './price.ts';
 import { problem } from './wording.ts';
@@ -26,10 +26,7 @@ const noteSchema = optionalText(500);
 export const completeOrderSchema = z.object({
   note: noteSchema,
   gateClosed: z.boolean().optional(),
-  undone: z
-    .array(z.object({ serviceCode: serviceCodeSchema, reason: text(200) }))
-    .max(4)
-    .optional(),
+  undone: listOf(4, z.array(z.object({ serviceCode: serviceCodeSchema, reason: text(200) }))).optional(),
 });
 export type CompleteOrder = z.infer<typeof completeOrderSchema>;
 

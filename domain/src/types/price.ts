@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { postalCodeSchema, regionSchema } from './address.ts';
-import { blankable, centsSchema } from './fields.ts';
+import { blankable, centsSchema, listOf } from './fields.ts';
 import { problem } from './wording.ts';
 
 export const serviceCodeSchema = z.enum(['mow', 'weed_eat', 'edge', 'blow']);
@@ -9,11 +9,17 @@ export type ServiceCode = z.infer<typeof serviceCodeSchema>;
 export const sizeTierSchema = z.enum(['small', 'medium', 'large']);
 export type SizeTier = z.infer<typeof sizeTierSchema>;
 
+/** In any one list of a request. */
+export const mostServices = 50;
+
 /** Each service once, in the menu's order, so that two choices of the same services compare equal. */
-export const servicesSchema = z
-  .array(serviceCodeSchema)
-  .min(1, problem({ en: 'Pick at least one service', es: 'Elige al menos un servicio' }))
-  .overwrite((chosen) => serviceCodeSchema.options.filter((code) => chosen.includes(code)));
+export const servicesSchema = listOf(
+  mostServices,
+  z
+    .array(serviceCodeSchema)
+    .min(1, problem({ en: 'Pick at least one service', es: 'Elige al menos un servicio' }))
+    .overwrite((chosen) => serviceCodeSchema.options.filter((code) => chosen.includes(code))),
+);
 
 export const priceCentsSchema = z.int().min(1).max(1_000_000);
 
@@ -67,12 +73,14 @@ export type TaxPlace = z.infer<typeof taxPlaceSchema>;
 
 /** With none listed, every address that has a tax rate is served. */
 export const servedZipsSchema = z.object({
-  postalCodes: z
-    .array(postalCodeSchema)
-    .max(5000)
-    .overwrite((zips) => [...new Set(zips)].sort()),
+  postalCodes: listOf(
+    5000,
+    z.array(postalCodeSchema).overwrite((zips) => [...new Set(zips)].sort()),
+  ),
 });
 export type ServedZips = z.infer<typeof servedZipsSchema>;
+
+export const savedZipsSchema = z.object({ postalCodes: z.array(z.string()) });
 
 export const servedZipsEditSchema = servedZipsSchema.extend({
   /** The list that the edit began from. With it, only the difference is applied. */

@@ -10,7 +10,10 @@ const shareProblem = problem({ en: 'Enter a share from 0 to 100%', es: 'Escribe 
 const mowerProfileSchema = z
   .object({
     base: pointSchema.nullable(),
-    weekdays: weekdaysSchema.min(1, problem({ en: 'Pick at least one day', es: 'Elige al menos un día' })),
+    weekdays: weekdaysSchema.refine(
+      (days) => days.length > 0,
+      problem({ en: 'Pick at least one day', es: 'Elige al menos un día' }),
+    ),
     minutesPerDay: z.int(hoursProblem).min(60, hoursProblem).max(960, hoursProblem),
     payShareBasisPoints: z.int(shareProblem).min(0, shareProblem).max(10_000, shareProblem),
   })

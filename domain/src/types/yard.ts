@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { addressInputSchema, addressSchema, pointSchema, regionSchema } from './address.ts';
-import { blankable, idSchema, instantSchema, text, weekdaysSchema } from './fields.ts';
-import { priceCentsSchema, priceLineSchema, serviceCodeSchema, sizeTierSchema } from './price.ts';
+import { blankable, idSchema, instantSchema, listOf, text, weekdaysSchema } from './fields.ts';
+import {
+  mostServices,
+  priceCentsSchema,
+  priceLineSchema,
+  serviceCodeSchema,
+  sizeTierSchema,
+} from './price.ts';
 import { problem } from './wording.ts';
 
 export const yardSchema = addressSchema.extend({
@@ -53,12 +59,10 @@ export const yardUseSchema = z.object({ hasOpenOrder: z.boolean() });
 export type YardUse = z.infer<typeof yardUseSchema>;
 
 export const ownPricesSchema = z.object({
-  ownPrices: z
-    .array(priceLineSchema)
-    .refine(
-      (lines) => new Set(lines.map((line) => line.serviceCode)).size === lines.length,
-      problem({ en: 'Give each service one price', es: 'Pon un solo precio a cada servicio' }),
-    ),
+  ownPrices: listOf(mostServices, z.array(priceLineSchema)).refine(
+    (lines) => new Set(lines.map((line) => line.serviceCode)).size === lines.length,
+    problem({ en: 'Give each service one price', es: 'Pon un solo precio a cada servicio' }),
+  ),
 });
 
 /** Cents by service. Null goes back to the list price. */

@@ -31,7 +31,15 @@ export function found<T>(record: T | undefined): T {
   return record;
 }
 
-export function badInput(fields: Record<string, Wording>) {
+const mostProblems = 20;
+/** A field's name, and the problem with it, may repeat what was sent. */
+const clipped = (text: string) => text.slice(0, 300);
+
+export function badInput(problems: Record<string, Wording>) {
+  const reported = Object.entries(problems).slice(0, mostProblems);
+  const fields = Object.fromEntries(
+    reported.map(([field, { en, es }]) => [clipped(field), { en: clipped(en), es: clipped(es) }]),
+  );
   const summary = (language: keyof Wording) =>
     Object.entries(fields)
       .map(([field, wording]) => `${field || 'body'}: ${wording[language]}`)

@@ -3,8 +3,8 @@ import { pageOf } from '@lawn/domain/types/fields';
 import {
   priceChangeSchema,
   savedTaxRateSchema,
+  savedZipsSchema,
   servedZipsEditSchema,
-  servedZipsSchema,
   servicePriceSchema,
   setServicePriceSchema,
   taxPlaceSchema,
@@ -106,7 +106,7 @@ function companyRoutes(api: Api, deps: Deps) {
     '/served-zips',
     {
       config: { access: ['agent'] },
-      schema: { summary: 'The ZIPs that are served', response: { 200: servedZipsSchema } },
+      schema: { summary: 'The ZIPs that are served', response: { 200: savedZipsSchema } },
     },
     () => readServedZips(deps.db),
   );
@@ -117,7 +117,7 @@ function companyRoutes(api: Api, deps: Deps) {
       schema: {
         summary: 'Replace the ZIPs that are served, or with `previous` apply only the difference',
         body: servedZipsEditSchema,
-        response: { 200: servedZipsSchema },
+        response: { 200: savedZipsSchema },
       },
     },
     ({ caller, body }) => setServedZips(deps, caller, body),
