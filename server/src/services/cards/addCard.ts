@@ -6,7 +6,7 @@ import type { Deps } from '../../types/deps.ts';
 import type { VaultedCard } from '../../types/processor.ts';
 import { paymentMethods } from '../../types/tables/cards.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
-import { countAttempt, forgiveAttempt } from '../http/attemptLimits.ts';
+import { countAttempt, forgiveAttempt, noteAttempt, type AttemptLimit } from '../http/attemptLimits.ts';
 import { audit } from '../http/audit.ts';
 import { found } from '../http/failures.ts';
 import { isRepeat, pointIntentAt, recordIdOf, wasDone } from '../http/intents.ts';
@@ -24,13 +24,24 @@ import { dropVaultDeletion, oweVaultDeletion } from './vaultDeletions.ts';
 
 const dayMs = 86_400_000;
 
+/** Each save is a check at the card's bank, which is as useful to a thief when it passes as when it fails. */
+const cardSaves: AttemptLimit = {
+  name: 'card-save',
+  most: 25,
+  minutes: 24 * 60,
+  wording: {
+    en: 'An account can save 25 cards a day. Try again tomorrow',
+    es: 'Una cuenta puede guardar 25 tarjetas al día. Inténtalo mañana',
+  },
+};
+
 const readCard = async (tx: Tx, id: string) =>
   found((await selectCards(tx).where(eq(paymentMethods.id, id)))[0]);
 
 const cardOfIntent = async (tx: Tx, caller: Caller) => readCard(tx, await recordIdOf(tx, caller));
 
 async function vault(deps: Deps, { customerId, intent }: Caller, nonce: string) {
-  await countAttempt(deps, failedCards, customerId);
+  await countAttempt(deps, cardSaves, customerId);
   const token = hash('sha256', `${intent.id} ${customerId} ${nonce}`).slice(0, 32);
   // Owed until the card is ours, so that a crash or a lost reply leaves no stray card in the vault.
   const dueAt = new Date(deps.clock.now().getTime() + dayMs);
@@ -42,12 +53,13 @@ async function vault(deps: Deps, { customerId, intent }: Caller, nonce: string) 
   });
 
   const result = await deps.processor.vaultCard({ customerId, nonce, token });
-  if (result.outcome === 'declined') throw cardNotVerified();
-  if (result.outcome === 'refused') throw badNonce();
-  await forgiveAttempt(deps, failedCards, customerId);
-  if (result.outcome === 'brandNotTaken') throw brandNotTaken();
-  if (result.outcome !== 'approved') throw vaultUnavailable();
-  return result.card;
+  if (result.outcome === 'approved') return result.card;
+  await forgiveAttempt(deps, cardSaves, customerId);
+  if (result.outcome === 'declined' || result.outcome === 'refused') {
+    await noteAttempt(deps.db, deps.clock.now(), failedCards, customerId);
+    throw result.outcome === 'declined' ? cardNotVerified() : badNonce();
+  }
+  throw result.outcome === 'brandNotTaken' ? brandNotTaken() : vaultUnavailable();
 }
 
 const isSameCard = (saved: SavedCard, card: VaultedCard) =>

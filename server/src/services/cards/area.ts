@@ -5,6 +5,7 @@ import type { Area } from '../../types/area.ts';
 import { pageOfShortList, shortListQuery } from '../http/shortList.ts';
 import { idParams } from '../http/validation.ts';
 import { addCard } from './addCard.ts';
+import { asCardAttempt } from './cardAttempts.ts';
 import { savedCards } from './savedCards.ts';
 import { serveCardForm } from './serveCardForm.ts';
 import { setDefaultCard } from './setDefaultCard.ts';
@@ -34,7 +35,8 @@ export const cardsArea: Area = {
           response: { 201: paymentMethodSchema },
         },
       },
-      async ({ caller, body }, reply) => reply.code(201).send(await addCard(deps, caller, body)),
+      async ({ caller, body }, reply) =>
+        reply.code(201).send(await asCardAttempt(deps, caller, () => addCard(deps, caller, body))),
     );
     api.post(
       '/payment-methods/:id/default',

@@ -29,7 +29,7 @@ export const tooManyAttempts = (limit: AttemptLimit) =>
 /** Counts one attempt, and says whether the limit had room for it. */
 export async function noteAttempt(db: Queryable, now: Date, limit: Allowance, subject: string) {
   const resetsAt = new Date(now.getTime() + limit.minutes * 60_000);
-  const lapsed = lte(attemptCounts.resetsAt, now);
+  const lapsed = sql`(${lte(attemptCounts.resetsAt, now)} or ${attemptCounts.count} = 0)`;
   const counted = await db
     .insert(attemptCounts)
     .values({ key: keyOf(limit, subject), count: 1, resetsAt })
@@ -69,7 +69,6 @@ const selectCount = prepared('select_attempt_count', (db) =>
     .where(eq(attemptCounts.key, sql.placeholder('key'))),
 );
 
-/** For attempts whose outcome comes too late to forgive them: ask this before, and `noteAttempt` a failure after. */
 export async function isAtLimit(db: Queryable, now: Date, limit: Allowance, subject: string) {
   const [counted] = await selectCount(db, { key: keyOf(limit, subject) });
   return counted !== undefined && counted.resetsAt > now && counted.count >= limit.most;

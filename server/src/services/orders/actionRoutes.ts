@@ -7,6 +7,7 @@ import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
+import { asCardAttempt } from '../cards/cardAttempts.ts';
 import { idParams } from '../http/validation.ts';
 import { actOnOrder } from './actOnOrder.ts';
 import { cancelOrder } from './cancelOrder.ts';
@@ -31,6 +32,11 @@ const locked =
     actOnOrder(deps, caller, orderId, (tx, order) => work(tx, deps, order, caller, body));
 
 /** Everything that can be done to an order. The table of transitions decides which roles may call each. */
+const tryingCard =
+  <Body>(useCase: UseCase<Body>): UseCase<Body> =>
+  (deps, caller, orderId, body) =>
+    asCardAttempt(deps, caller, () => useCase(deps, caller, orderId, body));
+
 export function actionRoutes(api: Api, apiDeps: Deps) {
   function route<Body>({ path, action, summary, body }: Action<Body>, useCase: UseCase<Body>) {
     const schema = {
@@ -51,7 +57,7 @@ export function actionRoutes(api: Api, apiDeps: Deps) {
       summary: 'Pay after a decline, or what is due',
       body: bodies.payOrderSchema,
     },
-    payOrder,
+    tryingCard(payOrder),
   );
   route(
     {
@@ -125,5 +131,8 @@ export function actionRoutes(api: Api, apiDeps: Deps) {
     { path: 'rating', action: 'rate', summary: 'Rate the job', body: bodies.ratingSchema },
     locked(rateOrder),
   );
-  route({ path: 'tip', action: 'tip', summary: 'Tip the Mower', body: bodies.tipSchema }, tipOrder);
+  route(
+    { path: 'tip', action: 'tip', summary: 'Tip the Mower', body: bodies.tipSchema },
+    tryingCard(tipOrder),
+  );
 }

@@ -6,9 +6,7 @@ import type { Deps } from '../../types/deps.ts';
 import type { SaleSource } from '../../types/processor.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
-import { failedCards } from '../cards/failedCards.ts';
 import { replaceBadDefault } from '../cards/savedCards.ts';
-import { isAtLimit, tooManyAttempts } from '../http/attemptLimits.ts';
 import { audit } from '../http/audit.ts';
 import { found } from '../http/failures.ts';
 import { isRepeat, pointIntentAt, recordIdOf } from '../http/intents.ts';
@@ -102,12 +100,10 @@ export async function beginBooking(tx: Tx, deps: Deps, caller: Caller, input: Co
   const { yardId, paymentMethodId, services } = input;
   if (await isRepeat(tx, caller)) return { madeId: await recordIdOf(tx, caller) };
   await lockCustomer(tx, customerId);
-  const [[facts], declined, isBarred] = await together(
+  const [[facts], declined] = await together(
     selectBookingFacts(tx, { customerId, yardId, cardId: paymentMethodId }),
     readDeclined(tx, { customerId, yardId }),
-    isAtLimit(tx, deps.clock.now(), failedCards, customerId),
   );
-  if (isBarred) throw tooManyAttempts(failedCards);
   await dropDeclinedTwins(tx, deps, declined, { services, isNewPlan: 'everyWeeks' in input });
   if (facts?.card?.isDefault === false)
     await replaceBadDefault(tx, customerId, paymentMethodId, deps.clock.now());

@@ -4,6 +4,7 @@ import { confirmOrderSchema } from '@lawn/domain/types/orderRequests';
 import type { FastifyReply } from 'fastify';
 import type { Api } from '../../types/area.ts';
 import type { Deps } from '../../types/deps.ts';
+import { asCardAttempt } from '../cards/cardAttempts.ts';
 import { notFound } from '../http/failures.ts';
 import { idParams } from '../http/validation.ts';
 import { mayRead } from './changeOrder.ts';
@@ -25,7 +26,8 @@ export function orderRoutes(api: Api, deps: Deps) {
         response: { 201: orderDetailSchema },
       },
     },
-    async ({ caller, body }, reply) => reply.code(201).send(await confirmOrder(deps, caller, body)),
+    async ({ caller, body }, reply) =>
+      reply.code(201).send(await asCardAttempt(deps, caller, () => confirmOrder(deps, caller, body))),
   );
 
   api.get(

@@ -9,6 +9,7 @@ import {
 import { z } from 'zod';
 import type { Api } from '../../types/area.ts';
 import type { Deps } from '../../types/deps.ts';
+import { asCardAttempt } from '../cards/cardAttempts.ts';
 import { idParams } from '../http/validation.ts';
 import { createPlan } from './createPlan.ts';
 import { actOnPlan, planActions } from './planActions.ts';
@@ -45,7 +46,8 @@ export function planRoutes(api: Api, deps: Deps) {
         response: { 201: planSchema },
       },
     },
-    async ({ caller, body }, reply) => reply.code(201).send(await createPlan(deps, caller, body)),
+    async ({ caller, body }, reply) =>
+      reply.code(201).send(await asCardAttempt(deps, caller, () => createPlan(deps, caller, body))),
   );
   api.get(
     '/plans/:id',

@@ -6,6 +6,7 @@ import type { Deps } from '../../types/deps.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { ticketMessages, tickets } from '../../types/tables/support.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
+import { noteAttempt, tooManyAttempts, type AttemptLimit } from '../http/attemptLimits.ts';
 import { found } from '../http/failures.ts';
 import { isRepeat } from '../http/intents.ts';
 import { addMessage, mostMessages } from './addMessage.ts';
@@ -13,8 +14,19 @@ import { readTicket } from './ticketViews.ts';
 
 type Topic = Pick<typeof tickets.$inferInsert, 'kind' | 'subject' | 'category' | 'orderId'>;
 
+const newTickets: AttemptLimit = {
+  name: 'ticket',
+  most: 20,
+  minutes: 24 * 60,
+  wording: {
+    en: 'You can start 20 conversations a day. Add to one that you already have',
+    es: 'Puedes empezar 20 conversaciones al día. Escribe en una que ya tengas',
+  },
+};
+
 async function insertTicket(tx: Tx, { clock }: Deps, { userId, intent }: Caller, topic: Topic) {
   const now = clock.now();
+  if (!(await noteAttempt(tx, now, newTickets, userId))) throw tooManyAttempts(newTickets);
   const [ticket] = await tx
     .insert(tickets)
     .values({ ...topic, id: intent.id, userId, status: 'open', lastMessageAt: now, createdAt: now })
