@@ -79,7 +79,11 @@ test("booking once after a plan's first visit was declined leaves no plan waitin
   ]);
 });
 
-test('a higher price waits for a yes, which resuming also gives', async ({ page, api, signIn }) => {
+test('visits go on while a higher price waits for a yes, which resuming also gives', async ({
+  page,
+  api,
+  signIn,
+}) => {
   const owner = await api.aHomeowner();
   await api.aPlan(owner);
   await setOwnMow(api, owner, 3400);
@@ -88,10 +92,9 @@ test('a higher price waits for a yes, which resuming also gives', async ({ page,
   await button(page, /Weekly plan.*Needs an answer/s).click();
   await expect(shown(page, 'A visit now costs $34.00')).toBeVisible();
   const comingVisits = shown(page, /^By \w{3}, /);
-  await expect(comingVisits).toHaveCount(1);
+  await expect(comingVisits.nth(3)).toBeVisible();
   await button(page, 'Agree to $34.00').click();
   await expect(shown(page, '$34.00 a visit')).toBeVisible();
-  await expect(comingVisits.nth(1)).toBeVisible();
   expect(await planOf(api, owner)).toMatchObject({ totalCents: 3400, proposedTotalCents: null });
 
   await setOwnMow(api, owner, 3600);
@@ -101,6 +104,42 @@ test('a higher price waits for a yes, which resuming also gives', async ({ page,
   await button(page, 'Resume at $36.00').click();
   await expect(shown(page, 'Active')).toBeVisible();
   await expect(shown(page, '$36.00 a visit')).toBeVisible();
+});
+
+test('Change plan says when saving accepts a rise, and can be saved without', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const owner = await api.aHomeowner();
+  const { id } = await api.aPlan(owner);
+  await setOwnMow(api, owner, 3400);
+  await api.advanceClock(0);
+  await signIn(owner, `/plans/${id}`);
+  await button(page, 'Change plan').click();
+  await expect(shown(page, 'Saving agrees to a price rise')).toBeVisible();
+  await page.getByRole('radio', { name: 'Every two weeks' }).click();
+  await button(page, 'Save and stay at $30.00').click();
+  await expect(shown(page, 'Two-week plan')).toBeVisible();
+  expect(await planOf(api, owner)).toMatchObject({ totalCents: 3000, proposedTotalCents: 3400 });
+
+  await button(page, 'Change plan').click();
+  await button(page, 'Save and agree').click();
+  await expect(shown(page, '$34.00 a visit')).toBeVisible();
+});
+
+test('a skip names its visit, and outlasts a pause', async ({ page, api, signIn }) => {
+  const owner = await api.aHomeowner();
+  const { id, visits } = await api.aPlan(owner);
+  const third = formatDay(visits[2].serviceByDate, 'en');
+  await signIn(owner, `/plans/${id}`);
+  await button(page, `Skip ${third}`).click();
+  await agree(page, 'Skip');
+  await button(page, 'Pause plan').click();
+  await agree(page, 'Pause plan');
+  await button(page, 'Resume').click();
+  await expect(shown(page, `Skipped: ${third}`)).toBeVisible();
+  await expect(shown(page, `By ${third}`)).toBeHidden();
 });
 
 test('an agent starts an imported plan for a customer on the phone, once there is a card', async ({

@@ -67,6 +67,7 @@ export type Routes = {
   Setup: undefined;
   Prices: undefined;
   EditPrices: undefined;
+  WaitingPlans: { reason?: string } | undefined;
   ToPhone: undefined;
   Audit: { topic?: string; subjectId?: string } | undefined;
 };

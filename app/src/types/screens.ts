@@ -15,6 +15,7 @@ export type TabName =
   | 'Board'
   | 'Customers'
   | 'Team'
+  | 'WaitingPlans'
   | 'ToPhone'
   | 'Audit'
   | 'Prices'

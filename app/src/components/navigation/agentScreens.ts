@@ -1,6 +1,7 @@
 import { useFlaggedOrderCount } from '../../providers/queries/useOffice';
 import { usePhoneCallCount } from '../../providers/queries/usePhoneCalls';
 import { useTicketCount } from '../../providers/queries/useTickets';
+import { useWaitingPlanCount } from '../../providers/queries/useWaitingPlans';
 import type { ScreenEntry } from '../../types/screens';
 import { AttentionScreen } from '../office/attention/AttentionScreen';
 import { AuditScreen } from '../office/audit/AuditScreen';
@@ -14,6 +15,7 @@ import { InboxScreen } from '../office/inbox/InboxScreen';
 import { OfficeOrderScreen } from '../office/orders/OfficeOrderScreen';
 import { OfficeOrdersScreen } from '../office/orders/OfficeOrdersScreen';
 import { ToPhoneScreen } from '../office/phone/ToPhoneScreen';
+import { WaitingPlansScreen } from '../office/plans/WaitingPlansScreen';
 import { EditPricesScreen } from '../office/prices/EditPricesScreen';
 import { PricesScreen } from '../office/prices/PricesScreen';
 import { ReportsScreen } from '../office/reports/ReportsScreen';
@@ -44,6 +46,13 @@ export const agentScreens: ScreenEntry[] = [
   { name: 'Pins', path: 'office/pins', tab: 'Customers', component: PinsScreen },
   { name: 'States', path: 'office/states', tab: 'Customers', component: StatesScreen },
   ...customerScreens.map((screen) => ({ ...screen, notice: ActingForNotice })),
+  {
+    name: 'WaitingPlans',
+    path: 'office/plans',
+    tab: 'WaitingPlans',
+    component: WaitingPlansScreen,
+    useCount: useWaitingPlanCount,
+  },
   {
     name: 'ToPhone',
     path: 'office/to-phone',

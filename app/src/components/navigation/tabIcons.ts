@@ -8,6 +8,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import MapIcon from 'lucide-react-native/icons/map';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Route from 'lucide-react-native/icons/route';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Sprout from 'lucide-react-native/icons/sprout';
@@ -29,6 +30,7 @@ export const tabIcons: Record<TabName, IconSource> = {
   Board: MapIcon,
   Orders: CalendarCheck,
   Customers: Users,
+  WaitingPlans: Repeat,
   ToPhone: Phone,
   Team: HardHat,
   Prices: Tag,

@@ -6,6 +6,7 @@ import { useBookingText } from '../../providers/language/translations/useBooking
 import { useCardsText } from '../../providers/language/translations/useCardsText';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { usePlansText } from '../../providers/language/translations/usePlansText';
+import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { useChangePlan, usePlanAction } from '../../providers/queries/usePlans';
 import { usePrices } from '../../providers/queries/usePrices';
@@ -18,6 +19,7 @@ import { TotalBar } from '../booking/TotalBar';
 import { useAgreedTotal } from '../booking/useAgreedTotal';
 import { CardPicker } from '../cards/CardPicker';
 import { useCardChoice } from '../cards/useCardChoice';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { useLeaveGuard } from '../ui/form/useLeaveGuard';
@@ -36,6 +38,7 @@ function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: 
   const bookingText = useBookingText();
   const cardText = useCardsText();
   const common = useCommonText();
+  const { money } = useFormats();
   const nav = useNav();
   const toast = useToast();
   // What is left untouched follows the plan and is not sent, so that someone else's change to it stands.
@@ -64,20 +67,25 @@ function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: 
     isOtherCard ||
     everyWeeks !== plan.everyWeeks ||
     [...services].sort().join() !== [...plan.services].sort().join();
+  const isRise =
+    plan.pauseReason !== 'imported' &&
+    (plan.proposedTotalCents !== null || (!choices.services && totalCents > plan.totalCents));
+  const amounts = { amount: money(totalCents), was: money(plan.totalCents) };
   const isSent = useRef(false);
   useLeaveGuard(() => isChanged && !isSent.current);
 
-  const save = async () => {
+  /** Naming the total agrees to it. */
+  const save = async (expectedTotalCents?: number) => {
     setFailure(undefined);
     isSent.current = true;
     try {
-      const changed = await change.mutateAsync({ ...choices, expectedTotalCents: totalCents });
+      const changed = await change.mutateAsync({ ...choices, expectedTotalCents });
       const saved =
         startsIt && changed.pauseReason && changed.pauseReason !== 'card_declined'
           ? await resume.mutateAsync({})
           : changed;
       if (saved.pauseReason === 'card_declined') toast(t('pause.card_declined'), 'danger');
-      else toast(t('changed'));
+      else toast(isRise && expectedTotalCents ? t('changedAndAgreed', amounts) : t('changed'));
       nav.back();
     } catch (error) {
       isSent.current = false;
@@ -88,6 +96,14 @@ function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: 
   };
 
   const missing = priced.lines.length === 0 ? bookingText('pickOne') : card ? undefined : cardText('needed');
+  const isBusy = change.isPending || resume.isPending;
+  const plainLabel = startsIt ? t('start') : common('save');
+  const saveWithoutRise = {
+    writes: true,
+    label: t('saveAndKeep', amounts),
+    disabled: !card || isBusy,
+    onPress: () => void save(),
+  };
   return (
     <Screen
       title={t(plan.pauseReason === 'imported' ? 'start' : 'change')}
@@ -98,15 +114,23 @@ function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: 
           <TotalBar totalCents={totalCents} note={missing ?? bookingText('perVisit')}>
             <Button
               writes
-              label={startsIt ? t('start') : common('save')}
+              label={isRise ? t('saveAndAgree') : plainLabel}
               disabled={missing !== undefined}
-              busy={change.isPending || resume.isPending}
-              onPress={() => void save()}
+              busy={isBusy}
+              onPress={() => void save(totalCents)}
             />
           </TotalBar>
         </>
       }
     >
+      {isRise && (
+        <Banner
+          tone="warning"
+          title={t('savingAgreesTitle')}
+          message={t('savingAgrees', amounts)}
+          action={!choices.services && (isChanged || startsIt) ? saveWithoutRise : undefined}
+        />
+      )}
       <ServiceSection>
         <ServicePicker
           menu={menu}

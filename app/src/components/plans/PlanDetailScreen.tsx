@@ -11,6 +11,7 @@ import { useServiceNames } from '../booking/useServiceNames';
 import { cardName } from '../cards/cardName';
 import { Banner } from '../ui/Banner';
 import { ButtonRow } from '../ui/ButtonRow';
+import { dotted } from '../ui/dotted';
 import { ListGroup } from '../ui/ListGroup';
 import { ListItem } from '../ui/ListItem';
 import { Note } from '../ui/Note';
@@ -38,11 +39,22 @@ function ComingVisits({ plan }: { plan: Plan }) {
           <ListItem
             key={orderId ?? serviceByDate}
             title={orderText('by', { day: formats.day(serviceByDate) })}
-            trailing={status && <StatusChip status={status} />}
+            trailing={
+              status ? (
+                <StatusChip status={status} />
+              ) : (
+                plan.status === 'active' && (
+                  <PlanActionButton plan={plan} action="skip" serviceByDate={serviceByDate} />
+                )
+              )
+            }
             onPress={orderId ? () => nav.to('OrderDetail', { id: orderId }) : undefined}
           />
         ))}
       </ListGroup>
+      {plan.skippedDates.length > 0 && (
+        <Note>{t('skipped', { days: dotted(...plan.skippedDates.map((day) => formats.day(day))) })}</Note>
+      )}
       <Note>{t('whenBooked')}</Note>
     </Section>
   );
@@ -54,7 +66,8 @@ function Detail({ plan }: { plan: Plan }) {
   const namesOf = useServiceNames();
   const yard = useYard(plan.yardId);
   const card = usePaymentMethods().data?.items.find(({ id }) => id === plan.paymentMethodId);
-  const { status, pauseReason, proposedTotalCents, totalCents } = plan;
+  const { status, pauseReason, proposedTotalCents, totalCents, owingOrderId } = plan;
+  const nav = useNav();
   return (
     <Screen
       title={t(`name.${plan.everyWeeks}`)}
@@ -64,6 +77,13 @@ function Detail({ plan }: { plan: Plan }) {
     >
       {pauseReason && (
         <Banner tone={pauseReason === 'requested' ? 'info' : 'warning'} message={t(`pause.${pauseReason}`)} />
+      )}
+      {owingOrderId && (
+        <Banner
+          tone="warning"
+          message={t('owing')}
+          action={{ label: t('payOwing'), onPress: () => nav.to('PayOrder', { id: owingOrderId }) }}
+        />
       )}
       {proposedTotalCents !== null && (
         <Banner

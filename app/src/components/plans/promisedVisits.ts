@@ -1,5 +1,5 @@
 import type { Plan } from '@lawn/domain/types/plan';
 
-/** While a higher price waits for the customer's yes, only the visits that are already booked will come. */
-export const promisedVisits = ({ visits, proposedTotalCents }: Plan) =>
-  proposedTotalCents === null ? visits : visits.filter(({ orderId }) => orderId);
+/** While a payment that is due holds the plan up, only the visits that are already booked will come. */
+export const promisedVisits = ({ visits, owingOrderId }: Plan) =>
+  owingOrderId ? visits.filter(({ orderId }) => orderId) : visits;

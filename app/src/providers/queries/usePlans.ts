@@ -1,4 +1,4 @@
-import type { ChangePlan, Plan } from '@lawn/domain/types/plan';
+import type { ChangePlan, Plan, SkipVisit } from '@lawn/domain/types/plan';
 import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useWrite } from '../api/useWrite';
@@ -12,9 +12,9 @@ export const usePlan = (id: string) => useApiQuery<Plan>(`/plans/${id}`, { pollM
 export const useChangePlan = (id: string) =>
   useWrite<ChangePlan, Plan>((body) => ({ method: 'PATCH', path: `/plans/${id}`, body }), { store });
 
-/** Only resuming takes a body: the card and the total that the customer agrees to. */
+/** Resuming takes the card and the total that the customer agrees to, and skipping the visit's date. */
 export const usePlanAction = (id: string, action: 'skip' | 'pause' | 'resume' | 'end') =>
-  useWrite<Pick<ChangePlan, 'paymentMethodId' | 'expectedTotalCents'>, Plan>(
+  useWrite<Pick<ChangePlan, 'paymentMethodId' | 'expectedTotalCents'> & SkipVisit, Plan>(
     (body) => ({ path: `/plans/${id}/${action}`, body }),
     { store },
   );

@@ -1,5 +1,6 @@
 import type { Plan } from '@lawn/domain/types/plan';
 import { useCustomersText } from '../../../providers/language/translations/useCustomersText';
+import { useWaitingPlansText } from '../../../providers/language/translations/useWaitingPlansText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { useNav } from '../../../providers/navigation/useNav';
 import { usePlans } from '../../../providers/queries/usePlans';
@@ -15,8 +16,16 @@ import { dotted } from '../../ui/dotted';
 
 function PlanChip({ plan }: { plan: Plan }) {
   const t = useCustomersText();
-  if (plan.pauseReason === 'imported') return <Chip tone="warning" label={t('planWaits')} />;
-  if (plan.proposedTotalCents !== null) return <Chip tone="warning" label={t('planNewPrice')} />;
+  const reasons = useWaitingPlansText();
+  if (plan.owingOrderId) return <Chip tone="warning" label={reasons('name.payment_due')} />;
+  if (plan.pauseReason)
+    return (
+      <Chip
+        tone={plan.pauseReason === 'requested' ? 'muted' : 'warning'}
+        label={reasons(`name.${plan.pauseReason}`)}
+      />
+    );
+  if (plan.proposedTotalCents !== null) return <Chip tone="warning" label={reasons('name.price_rise')} />;
   return <Chip tone={plan.status === 'active' ? 'primary' : 'muted'} label={t(`plan.${plan.status}`)} />;
 }
 

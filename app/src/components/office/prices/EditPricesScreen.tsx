@@ -11,7 +11,7 @@ import { usePriceSettingsText } from '../../../providers/language/translations/u
 import { useNav } from '../../../providers/navigation/useNav';
 import { useChangePrice, usePrices } from '../../../providers/queries/usePrices';
 import { Card } from '../../ui/Card';
-import { Form } from '../../ui/form/Form';
+import { Form, notSent } from '../../ui/form/Form';
 import { FormMoney } from '../../ui/form/FormMoney';
 import { FormNumber } from '../../ui/form/FormNumber';
 import { SubmitButton } from '../../ui/form/SubmitButton';
@@ -23,6 +23,7 @@ import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { changedPrices, gridOf, priceGridSchema } from './priceGrid';
+import { useConfirmPausing } from './useConfirmPausing';
 
 function ServiceFields({ serviceCode }: { serviceCode: ServiceCode }) {
   const t = usePriceSettingsText();
@@ -65,15 +66,19 @@ function PricesForm({ prices }: { prices: ServicePrice[] }) {
   const nav = useNav();
   const toast = useToast();
   const changePrice = useChangePrice();
+  const confirmPausing = useConfirmPausing();
   const [before] = useState(prices);
   return (
     <Form
       schema={priceGridSchema}
       initialValues={gridOf(before)}
       onSubmit={async (grid) => {
-        for (const change of changedPrices(before, grid)) await changePrice.mutateAsync(change);
+        const changes = changedPrices(before, grid);
+        const removedPrices = changes.filter(({ active }) => active === false);
+        if (removedPrices.length > 0 && !(await confirmPausing({ removedPrices }))) return notSent;
+        for (const change of changes) await changePrice.mutateAsync(change);
         toast(t('saved'));
-        nav.back();
+        return nav.back();
       }}
     >
       <Screen title={t('prices')} width="wide" footer={<SubmitButton label={t('savePrices')} />}>

@@ -5,11 +5,12 @@ import { useCommonText } from '../../../providers/language/translations/useCommo
 import { usePriceSettingsText } from '../../../providers/language/translations/usePriceSettingsText';
 import { useServedZips, useSetServedZips } from '../../../providers/queries/useServiceArea';
 import { Dialog } from '../../ui/Dialog';
-import { Form } from '../../ui/form/Form';
+import { Form, notSent } from '../../ui/form/Form';
 import { FormInput } from '../../ui/form/FormInput';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { useFormField } from '../../ui/form/useFormField';
 import { QueryView } from '../../ui/QueryView';
+import { useConfirmPausing } from './useConfirmPausing';
 
 const zipsIn = (typed = '') => ({
   postalCodes: asItLooks(typed)
@@ -40,6 +41,7 @@ export function ServedZipsDialog({ onClose }: { onClose: () => void }) {
   const t = usePriceSettingsText();
   const common = useCommonText();
   const setZips = useSetServedZips();
+  const confirmPausing = useConfirmPausing();
   return (
     <Dialog title={t('servedZips')} onClose={onClose}>
       <QueryView query={useServedZips()}>
@@ -48,7 +50,8 @@ export function ServedZipsDialog({ onClose }: { onClose: () => void }) {
             schema={servedZipsSchema}
             initialValues={{ postalCodes: postalCodes.join(', ') }}
             toInput={(values) => zipsIn(values.postalCodes)}
-            onSubmit={(input, form) => {
+            onSubmit={async (input, form) => {
+              if (!(await confirmPausing(input))) return notSent;
               const previous = zipsIn(form.getState().initialValues?.postalCodes).postalCodes;
               return setZips.mutateAsync({ ...input, previous }).then(onClose);
             }}

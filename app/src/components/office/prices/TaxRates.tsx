@@ -5,7 +5,9 @@ import { useState } from 'react';
 import { useConfirm } from '../../../providers/feedback/useConfirm';
 import { useCommonText } from '../../../providers/language/translations/useCommonText';
 import { usePriceSettingsText } from '../../../providers/language/translations/usePriceSettingsText';
+import { useWaitingPlansText } from '../../../providers/language/translations/useWaitingPlansText';
 import { useRemoveTaxRate, useTaxRates } from '../../../providers/queries/useServiceArea';
+import { useCountPausedPlans } from '../../../providers/queries/useWaitingPlans';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
@@ -29,6 +31,8 @@ export function TaxRates() {
   const confirm = useConfirm();
   const rates = useTaxRates();
   const removeRate = useRemoveTaxRate();
+  const countPaused = useCountPausedPlans();
+  const planText = useWaitingPlansText();
   const [search, setSearch] = useState('');
   const all = rates.items ?? [];
   // The server's order is by state code, which puts Alaska before Alabama.
@@ -37,9 +41,13 @@ export function TaxRates() {
     .sort((a, b) => taxPlaceName(a).localeCompare(taxPlaceName(b)));
   const [editing, setEditing] = useState<{ rate?: TaxRate }>();
 
-  async function remove(rate: TaxRate) {
+  async function remove(rate: TaxRate, planCount: number) {
     const title = t('removeTaxRateTitle', { place: taxPlaceName(rate) });
-    const message = t(rate.postalCode ? 'removeZipRate' : 'removeStateRate');
+    const effect = t(rate.postalCode ? 'removeZipRate' : 'removeStateRate');
+    const message =
+      planCount === 0
+        ? effect
+        : `${effect}\n\n${planText('pauses', { count: planCount })}. ${planText('pausesEffect')}`;
     if (await confirm({ title, message, confirmLabel: t('remove'), danger: true })) removeRate.mutate(rate);
   }
 
@@ -62,7 +70,12 @@ export function TaxRates() {
               icon={TrashIcon}
               tone="muted"
               label={t('removeTaxRate', { place })}
-              onPress={() => void remove(rate)}
+              onPress={() =>
+                countPaused.mutate(
+                  { removedTaxRate: rate },
+                  { onSuccess: ({ planCount }) => void remove(rate, planCount) },
+                )
+              }
             />
           </Row>
         }

@@ -12,6 +12,9 @@ import { LeaveGuard } from './LeaveGuard';
 // eslint-disable-next-line @typescript-eslint/no-explicit-any -- a form holds whatever its fields put there
 export type FormValues = Record<string, any>;
 
+/** For `onSubmit` to return when the user backs out at a question. The form stays as it is, and unsaved. */
+export const notSent = Symbol('not sent');
+
 type Props<Clean> = {
   schema: z.ZodType<Clean>;
   /** Read once: a refresh from the server must not overwrite what is being typed. */
@@ -47,8 +50,7 @@ export function Form<Clean>({
     const checked = checkFields(schema, toInput(values));
     if (checked.problems) return nestedErrors(problemsIn(checked.problems, language));
     try {
-      await onSubmit(checked.value, form);
-      return undefined;
+      return (await onSubmit(checked.value, form)) === notSent ? { [FORM_ERROR]: '' } : undefined;
     } catch (thrown) {
       const error = failureOf(thrown);
       const fields = error.kind === 'refused' ? error.fields : {};

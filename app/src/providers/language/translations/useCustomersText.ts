@@ -83,8 +83,6 @@ export const useCustomersText = defineText('customers', {
     en: 'Only the {{count}} whose plans need a yes',
     es: 'Solo los {{count}} que deben aceptar su plan',
   },
-  planWaits: { en: 'Needs a card and a yes', es: 'Falta tarjeta y un sí' },
-  planNewPrice: { en: 'New price needs a yes', es: 'Falta aceptar el precio' },
   cards: { en: 'Cards', es: 'Tarjetas' },
   addCard: { en: 'Add a card', es: 'Agregar una tarjeta' },
   noCards: { en: 'No card yet.', es: 'Aún no tiene tarjeta.' },

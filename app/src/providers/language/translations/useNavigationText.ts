@@ -16,6 +16,7 @@ export const useNavigationText = defineText('navigation', {
   'tab.Team': { en: 'Team', es: 'Equipo' },
   'tab.Prices': { en: 'Prices and area', es: 'Precios y zona' },
   'tab.Reports': { en: 'Reports', es: 'Informes' },
+  'tab.WaitingPlans': { en: 'Waiting plans', es: 'Planes en espera' },
   'tab.ToPhone': { en: 'To phone', es: 'Por llamar' },
   'tab.Audit': { en: 'Audit trail', es: 'Auditoría' },
   attentionShort: { en: 'Attention', es: 'Atender' },

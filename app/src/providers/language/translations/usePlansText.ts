@@ -26,11 +26,27 @@ export const usePlansText = defineText('plans', {
 
   riseTitle: { en: 'A visit now costs {{amount}}', es: 'Una visita ahora cuesta {{amount}}' },
   riseMessage: {
-    en: 'It was {{amount}}. No more visits are booked until you say yes. Any already booked keep their price.',
-    es: 'Antes era {{amount}}. No se reservan más visitas hasta que aceptes. Las ya reservadas mantienen su precio.',
+    en: 'You pay {{amount}} a visit until you say yes. Any already booked keep their price.',
+    es: 'Pagas {{amount}} por visita hasta que aceptes. Las ya reservadas mantienen su precio.',
   },
   agree: { en: 'Agree to {{amount}}', es: 'Aceptar {{amount}}' },
-  agreed: { en: 'Thank you. The visits carry on.', es: 'Gracias. Las visitas continúan.' },
+  agreed: { en: 'Thank you. The new price is agreed.', es: 'Gracias. Aceptaste el nuevo precio.' },
+  savingAgreesTitle: { en: 'Saving agrees to a price rise', es: 'Al guardar aceptas una subida de precio' },
+  savingAgrees: {
+    en: "You pay {{was}} a visit now. At today's prices, these services cost {{amount}}.",
+    es: 'Ahora pagas {{was}} por visita. A los precios de hoy, estos servicios cuestan {{amount}}.',
+  },
+  saveAndAgree: { en: 'Save and agree', es: 'Guardar y aceptar' },
+  saveAndKeep: { en: 'Save and stay at {{was}}', es: 'Guardar y seguir a {{was}}' },
+  changedAndAgreed: { en: 'Plan saved at {{amount}} a visit', es: 'Plan guardado a {{amount}} por visita' },
+  owing: {
+    en: 'No more visits are booked while an earlier one is unpaid. Pay for it and the plan goes on.',
+    es: 'No se reservan más visitas mientras haya otra sin pagar. Págala y el plan continuará.',
+  },
+  payOwing: { en: 'Pay what is due', es: 'Pagar lo pendiente' },
+  skipped: { en: 'Skipped: {{days}}', es: 'Omitidas: {{days}}' },
+  skipOne: { en: 'Skip', es: 'Omitir' },
+  skipDay: { en: 'Skip {{day}}', es: 'Omitir el {{day}}' },
   'pause.requested': {
     en: 'No visits are booked and nothing is charged until you resume.',
     es: 'No se reservan visitas ni se cobra nada hasta que reanudes.',
@@ -44,8 +60,8 @@ export const usePlansText = defineText('plans', {
     es: 'Trasladamos este plan por ti. No se reserva ni se cobra nada hasta que lo revises y elijas una tarjeta.',
   },
   'pause.unavailable': {
-    en: "This yard or one of these services isn't on offer right now, so the plan is paused.",
-    es: 'Este jardín o uno de estos servicios no está disponible ahora y el plan está en pausa.',
+    en: "This yard or one of these services isn't on offer right now, so the plan is paused. It restarts when we can offer it again.",
+    es: 'Este jardín o uno de estos servicios no está disponible ahora y el plan está en pausa. Se reanudará cuando podamos ofrecerlo.',
   },
   'mend.requested': { en: 'Resume', es: 'Reanudar' },
   'mend.card_declined': { en: 'Pick another card', es: 'Elegir otra tarjeta' },

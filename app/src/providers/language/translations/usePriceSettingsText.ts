@@ -28,8 +28,8 @@ export const usePriceSettingsText = defineText('priceSettings', {
     es: 'Los precios son antes de impuestos. Deja vacío lo que no ofrezcas. Las rutas se planean con los minutos; si los dejas vacíos, se usa un valor típico.',
   },
   pricesEffect: {
-    en: 'Booked orders keep their price. A repeat plan asks its customer before it charges more.',
-    es: 'Los pedidos reservados conservan su precio. Un plan le pregunta a su cliente antes de cobrar más.',
+    en: 'Booked orders keep their price. A repeat plan goes on at its agreed total until its customer says yes to a higher one.',
+    es: 'Los pedidos reservados conservan su precio. Un plan sigue a su total acordado hasta que su cliente acepte uno mayor.',
   },
   minutes: { en: 'Minutes', es: 'Minutos' },
   priceOf: { en: '{{service}}, {{size}}: price', es: '{{service}}, {{size}}: precio' },
