@@ -6,7 +6,7 @@ test.use({ ...desktop, ownServer: 'waiting plans' });
 test('the office records a yes by phone, and ends a plan that got none', async ({ page, api, signIn }) => {
   const owners = [];
   for (const name of ['Yolanda Yes', 'Silas Silent']) {
-    const owner = await api.aHomeowner({ name });
+    const owner = await api.aHomeowner({}, { name });
     await api.aPlan(owner);
     await setOwnMow(api, owner, 3400);
     owners.push(owner);
@@ -41,13 +41,13 @@ test('an edit says how many plans it would pause, before it is saved', async ({ 
   await button(page, 'Back').click();
   await agree(page, 'Discard');
 
-  await page.getByLabel('Find a state or ZIP').fill('Oregon');
+  await page.getByLabel('State or ZIP').fill('Oregon');
   await button(page, /^Remove.*Oregon/).click();
   await expect(page.getByRole('dialog')).toContainText('This pauses 1 repeat plan');
   await agree(page, 'Cancel');
   expect(await status()).toBe('active');
 
-  await button(page, /served ZIPs/i).click();
+  await button(page, 'Edit the served ZIPs').click();
   await page.getByRole('dialog').getByRole('textbox').fill('78704');
   await agree(page, 'Save');
   await agree(page, 'Save and pause');

@@ -151,7 +151,7 @@ export const auditTopics: Record<AuditAction, AuditTopic> = {
   order_booked: 'orders', order_cancelled: 'orders', order_rescheduled: 'orders', order_assigned: 'orders',
   order_started: 'orders', order_completed: 'orders', order_delayed: 'orders', flags_cleared: 'orders',
   plan_created: 'orders', plan_changed: 'orders', plan_skipped: 'orders', plan_paused: 'orders',
-  plan_resumed: 'orders', plan_ended: 'orders',
+  plan_resumed: 'orders', plan_ended: 'orders', plan_price_agreed: 'orders',
   customer_added: 'customers', customer_changed: 'customers', customer_invited: 'customers',
   customers_imported: 'customers', yard_added: 'customers', yard_changed: 'customers', yard_deleted: 'customers',
   card_added: 'customers', card_removed: 'customers', default_card_changed: 'customers',
