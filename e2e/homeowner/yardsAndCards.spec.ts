@@ -46,7 +46,7 @@ test("the device's position moves the pin, and a yard with an open order stays p
   const owner = await api.aHomeowner();
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: 45.5, longitude: -122.6 });
-  const listed = button(page, new RegExp(owner.yard.line1));
+  const listed = button(page, /Alder L/);
   await signIn(owner, '/yards');
   await listed.click();
   await button(page, 'Move the pin').click();
@@ -58,17 +58,18 @@ test("the device's position moves the pin, and a yard with an open order stays p
 
   const order = await api.anOrder(owner);
   await listed.click();
-  await button(page, 'Move the pin').click();
-  await page
-    .getByRole('dialog')
-    .getByRole('group')
-    .click({ position: { x: 60, y: 200 } });
-  await agree(page, 'Save yard');
-  await expect(page.getByRole('alert')).toContainText('open order');
+  await expect(shown(page, 'The pin can be moved once no order is open.')).toBeVisible();
   await page.getByLabel('Gate notes').fill('Code 4821');
+  await page.getByLabel('Street address').fill('9 Other Road');
+  await expect(shown(page, 'This yard has an open order')).toBeVisible();
+  await button(page, 'Save yard').click();
+  await expect(shown(page, "The address can't change while an order is open")).toBeInViewport();
+  await button(page, 'Keep the saved address').click();
+  await page.getByLabel('Street address').fill(owner.yard.line1.replace('Lane', 'Ln'));
   await button(page, 'Save yard').click();
   await expect(listed).toBeVisible();
   expect(await api.get(owner, `/yards/${owner.yard.id}`)).toMatchObject({
+    line1: expect.stringMatching(/Alder Ln$/),
     lat: 45.5,
     gateNotes: 'Code 4821',
   });
@@ -124,11 +125,13 @@ test('a card that could not be saved stays in the form, and removing the default
   signIn,
 }) => {
   const owner = await api.aHomeowner();
+  await page.setViewportSize({ width: 375, height: 667 });
   await signIn(owner, '/cards');
   await button(page, 'Add a card').click();
   await api.setProcessor('unreachable');
   await saveCard(page, 'Amex');
   await expect(page.getByRole('alert')).toContainText(/processor/i);
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
   await api.setProcessor('approve');
   await page.getByTitle('Secure card form').contentFrame().getByRole('button', { name: 'Save card' }).click();
   await expect(button(page, /^Make default: .* 0005$/)).toBeVisible();
@@ -159,4 +162,34 @@ test('tiles that are set are asked for and credited, and the pin shows when they
   await askedForTile;
   await expect(shown(page, '© <b>Made-up</b> Maps')).toBeVisible();
   await expect(page.locator('.map-pin')).toBeVisible();
+});
+
+test('the ZIP fills the state, another state is refused by name, and an agent may overrule that', async ({
+  page,
+  api,
+  signIn,
+  openAs,
+}) => {
+  const owner = await api.signUp();
+  async function typeInWrongState(form) {
+    await form.getByLabel('Street address').fill('21 Fig St');
+    await form.getByLabel('City').fill('Fort Campbell');
+    await form.getByLabel('ZIP code').fill('42223');
+    await expect(form.getByLabel('State', { exact: true })).toHaveValue('KY');
+    await form.getByLabel('State', { exact: true }).fill('TN');
+    await form.getByRole('radio', { name: 'Small' }).click();
+    await button(form, 'Continue').click();
+    await expect(shown(form, 'ZIP 42223 is in Kentucky, not Tennessee')).toBeInViewport();
+  }
+  await signIn(owner, '/yards/new');
+  await typeInWrongState(page);
+  await expect(page.getByRole('checkbox', { name: /really is in/ })).toHaveCount(0);
+
+  const office = await openAs(await api.signIn('agent'), `/customers/${owner.user.id}/yards/new`);
+  await typeInWrongState(office);
+  await office.getByRole('checkbox', { name: /really is in Tennessee/ }).click();
+  await button(office, 'Continue').click();
+  await agree(office, 'Save yard');
+  await expect(shown(office, 'Yard saved')).toBeVisible();
+  expect((await api.get(owner, '/yards')).items).toMatchObject([{ region: 'TN', zipCheck: 'overruled' }]);
 });

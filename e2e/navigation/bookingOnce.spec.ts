@@ -21,6 +21,11 @@ async function expectFreshStart(page, path = '/book') {
   await expect(button(page, 'Confirm')).toHaveCount(0);
 }
 
+const expectBooked = (page) => expect(page.getByRole('heading', { name: "You're booked" })).toBeVisible();
+
+const loseReply = (page, path) =>
+  page.route(`**/api${path}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
 for (const rhythm of [undefined, 'Weekly'])
   test(`history cannot place ${rhythm ? 'a plan' : 'an order'} again after a reload`, async ({
     page,
@@ -96,7 +101,7 @@ test('a reload before the answer comes makes no second order', async ({ page, ap
   await button(page, 'Confirm').click();
   await placed.promise;
   await page.reload();
-  await confirmBooking(page);
+  await expectBooked(page);
   expect(await ordersOf(api, pat)).toHaveLength(1);
 });
 
@@ -112,17 +117,37 @@ test('a review left open in a second tab leads to the order that the first place
   await second.goto(review);
   await button(second, 'Confirm').waitFor();
   await confirmBooking(page);
-  await confirmBooking(second);
+  await expectBooked(second);
   expect(await ordersOf(api, pat)).toHaveLength(1);
 });
+
+for (const rhythm of [undefined, 'Weekly'])
+  test(`after a lost answer the review finds the ${rhythm ? 'plan' : 'order'} by itself`, async ({
+    page,
+    api,
+    signIn,
+  }) => {
+    const pat = await api.aHomeowner();
+    await signIn(pat, '/book');
+    await reachReview(page, await api.dayAhead(pat.yard, 4), rhythm);
+    await loseReply(page, rhythm ? '/plans' : '/orders/confirm');
+    await confirmBooking(page);
+    expect(await ordersOf(api, pat)).toHaveLength(1);
+  });
 
 test('another card after a lost answer makes no second order', async ({ page, api }) => {
   const pat = await api.aHomeowner();
   await api.post(pat, '/payment-methods', { nonce: 'fake-valid-mastercard-nonce' });
   await openReview(page, api, pat);
-  await page.route('**/api/orders/confirm', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route('**/api/me/request?*', (route) => route.fulfill({ json: { recordId: null } }));
+  await loseReply(page, '/orders/confirm');
+  const listed = page.waitForResponse(
+    async (reply) => /\/orders(\?|$)/.test(reply.url()) && (await reply.json()).items.length > 0,
+  );
   await button(page, 'Confirm').click();
+  await listed;
   await page.getByRole('radio', { name: /Mastercard/ }).click();
+  await expect(page.getByText('This would be another')).toHaveCount(0);
   await button(page, 'Confirm').click();
   await expect(page).toHaveURL('/orders');
   await expect(page.getByText('your changes were not applied')).toBeVisible();

@@ -15,7 +15,7 @@ import { cardName } from '../cards/cardName';
 import { CardPicker } from '../cards/CardPicker';
 import { useCardChoice } from '../cards/useCardChoice';
 import { PriceLines } from '../orders/PriceLines';
-import { useSaleVerdict } from '../orders/useSaleVerdict';
+import { hasOtherCard, useSaleVerdict } from '../orders/useSaleVerdict';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
@@ -24,12 +24,13 @@ import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { useYardSummary } from '../yards/useYardSummary';
 import { streetOf } from '../yards/yardFacts';
-import { dateIn, rhythmIn, servicesIn } from './bookingParams';
+import { rhythmIn, servicesIn } from './bookingParams';
 import { NearbyVisitNotice } from './NearbyVisitNotice';
 import { SaleProblem } from './SaleProblem';
 import { TotalBar } from './TotalBar';
 import { useAgreedTotal } from './useAgreedTotal';
 import { usePlaceBooking } from './usePlaceBooking';
+import { useReviewDate } from './useReviewDate';
 import { useServiceNames } from './useServiceNames';
 import { useVisitDays } from './useVisitDays';
 import { WithBooking, type Booking } from './WithBooking';
@@ -44,17 +45,21 @@ function Review({ yard, services, priced, progress, params }: Booking & { params
   const namesOf = useServiceNames();
   const rhythm = rhythmIn(params);
   const { window, soonest, spanFor } = useVisitDays({ ...yard, isPlanVisit: rhythm > 0 });
-  const date = dateIn(params, window) ?? soonest;
+  const offered = useReviewDate(params, window, soonest);
   const dropped = servicesIn(params).filter((code) => !services.includes(code));
 
   const cardChoice = useCardChoice(yard.timeZone);
   const { card } = cardChoice;
   const { totalCents, correctFrom } = useAgreedTotal(priced.totalCents);
-  const { place, isSending, order, failure } = usePlaceBooking(params, progress, correctFrom);
+  const { place, isSending, wasSent, order, failure } = usePlaceBooking(params, progress, correctFrom);
   const verdict = useSaleVerdict(order);
   const isChecking = order?.status === 'pending_payment';
-  const confirm = () =>
-    card &&
+  // An order that is being checked has its date already, whatever the clock has done since.
+  const { date, lostDate } = isChecking ? { date: order.serviceByDate, lostDate: undefined } : offered;
+  const confirm = () => {
+    if (!card) return;
+    // Or a decline would move the choice to another card unasked.
+    cardChoice.choose(card.id);
     void place({
       yardId: yard.id,
       services,
@@ -62,6 +67,7 @@ function Review({ yard, services, priced, progress, params }: Booking & { params
       paymentMethodId: card.id,
       expectedTotalCents: totalCents,
     });
+  };
 
   // The cards are last on the page, and a decline asks for another.
   const page = useRef<ScrollViewInstance>(null);
@@ -80,7 +86,15 @@ function Review({ yard, services, priced, progress, params }: Booking & { params
       scrollRef={page}
       footer={
         <>
-          <SaleProblem failure={failure} isChecking={isChecking} verdict={isSending ? undefined : verdict} />
+          {lostDate && (
+            <Banner tone="warning" message={t('dateLost', { lost: formats.day(lostDate), day })} />
+          )}
+          <SaleProblem
+            failure={failure}
+            isChecking={isChecking}
+            verdict={isSending ? undefined : verdict}
+            hasOtherCard={hasOtherCard(order, card)}
+          />
           <TotalBar
             totalCents={totalCents}
             note={needsCard ? cardText('needed') : terms.filter(Boolean).join(', ')}
@@ -97,7 +111,8 @@ function Review({ yard, services, priced, progress, params }: Booking & { params
       }
     >
       {dropped.length > 0 && <Banner tone="warning" message={t('dropped', { services: namesOf(dropped) })} />}
-      <NearbyVisitNotice yardId={yard.id} date={date} />
+      {/* Once confirmed, the visit that it found could be this very one. */}
+      {!wasSent && <NearbyVisitNotice yardId={yard.id} date={date} />}
       <ListGroup>
         <ListItem icon={House} title={streetOf(yard)} subtitle={summaryOf(yard)} />
         <ListItem

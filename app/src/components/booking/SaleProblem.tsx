@@ -11,14 +11,17 @@ type Props = {
   isChecking?: boolean;
   /** What the order says went wrong, where the call that failed could not yet tell. */
   verdict?: string;
+  /** A decline is old news once another card is chosen. */
+  hasOtherCard?: boolean;
 };
 
 /** Why a booking or a payment did not go through, and what to do next. */
-export function SaleProblem({ failure, isChecking, verdict }: Props) {
+export function SaleProblem({ failure, isChecking, verdict, hasOtherCard }: Props) {
   const t = useBookingText();
   const nav = useNav();
   const code = codeOf(failure);
   const { orderId } = besideError(failure);
+  if (hasOtherCard && (!failure || code === 'card_declined')) return null;
   if (failure && code !== 'processor_unavailable')
     return (
       <Banner

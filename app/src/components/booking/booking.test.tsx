@@ -28,7 +28,7 @@ test('a new customer adds a yard, picks services and a date, adds a card and boo
   const owner = await api.signUp();
   const user = await renderApp({ as: owner });
   await user.press(await findButton('Add a yard'));
-  const address = { 'Street address': '418 Alder Lane', City: 'Austin', State: 'Texas', 'ZIP code': '78704' };
+  const address = { 'Street address': '418 Alder Lane', City: 'Austin', 'ZIP code': '78704' };
   for (const [label, text] of Object.entries(address))
     await fireEvent.changeText(await screen.findByLabelText(label), text);
   await user.press(screen.getByRole('radio', { name: /Small/ }));

@@ -9,6 +9,7 @@ import { useNav } from '../../providers/navigation/useNav';
 import { useBook } from '../../providers/queries/useBook';
 import { useOrder, useOrderAction } from '../../providers/queries/useOrders';
 import { usePlanAction } from '../../providers/queries/usePlans';
+import { useRequestOutcome } from '../../providers/queries/useRequestOutcome';
 import { useUser } from '../../providers/session/useUser';
 import { codeOf } from '../../services/apiFailures';
 import { recentBookings, type BookingProgress } from '../../services/recentBookings';
@@ -28,7 +29,7 @@ const isPayableAs = ({ serviceByDate, services }: ConfirmOrder, order: OrderDeta
  * processor's answer is unknown the order is watched until it has one.
  *
  * The booking's id is its Idempotency-Key, so that no other tab, reload or change of card can make a second order.
- * Only an order that is known to have failed earns a new key.
+ * Only an order that is known to have failed earns a new key. Where a reply was missed, the key finds the order.
  */
 export function usePlaceBooking(
   params: BookingParams,
@@ -47,9 +48,15 @@ export function usePlaceBooking(
   const [refused, setRefused] = useState<OrderDetail>();
   const [isSending, setIsSending] = useState(false);
   const isTaken = useRef(false);
+  const arrivedId = useRequestOutcome(progress.orderId || isSending ? undefined : (progress.key ?? id));
+  if (arrivedId) {
+    setProgress({ ...progress, orderId: arrivedId });
+    setFailure(undefined);
+  }
   const order = useOrder(progress.orderId).data ?? refused;
   const book = useBook();
   const pay = useOrderAction(order?.id ?? '', 'pay');
+  const cancel = useOrderAction(order?.id ?? '', 'cancel');
   const endPlan = usePlanAction(order?.planId ?? '', 'end');
 
   const advance = (next: BookingProgress, made?: OrderDetail) => {
@@ -82,6 +89,12 @@ export function usePlaceBooking(
   const payAgain = async ({ paymentMethodId, expectedTotalCents }: ConfirmOrder) =>
     (await pay.mutateAsync({ paymentMethodId, expectedTotalCents })).id;
 
+  /** What this booking first asked for would go on waiting for another card. A new plan takes up the old one. */
+  const dropDeclined = async ({ planId }: OrderDetail) => {
+    if (!planId) await cancel.mutateAsync({});
+    else if (rhythm === 0) await endPlan.mutateAsync({});
+  };
+
   const place = async (booking: ConfirmOrder) => {
     if (isTaken.current) return;
     isTaken.current = true;
@@ -91,9 +104,8 @@ export function usePlaceBooking(
       !isSameOrder && (order?.status === 'payment_failed' || order?.status === 'cancelled');
     const key = startsAfresh ? `${id}.${order.id}` : (progress.key ?? id);
     try {
-      // The plan that this booking first asked for would go on waiting for another card.
-      if (rhythm === 0 && order?.planId && order.status === 'payment_failed') await endPlan.mutateAsync({});
-      if (startsAfresh) advance({ key });
+      if (startsAfresh && order.status === 'payment_failed') await dropDeclined(order);
+      if (startsAfresh || !progress.orderId) advance({ key });
       finish(await (isSameOrder ? payAgain(booking) : send(booking, key)));
     } catch (error) {
       // An earlier try, with other choices, reached the server after all.
@@ -118,5 +130,11 @@ export function usePlaceBooking(
     if (isBooked && isInView && !isSending) finishUnasked();
   }, [isBooked, isInView, isSending]);
 
-  return { place, isSending, order, failure: isSending ? undefined : failure };
+  return {
+    place,
+    isSending,
+    wasSent: isSending || Boolean(progress.key ?? progress.orderId),
+    order,
+    failure: isSending ? undefined : failure,
+  };
 }

@@ -41,8 +41,8 @@ export function ChangeDateDialog({ order, onClose }: Props) {
   const reschedule = useOrderAction(order.id, 'reschedule', { quiet: true });
   const newDay = day === order.serviceByDate ? undefined : day;
 
-  const onSuccess = () => {
-    toast(t('dateChanged'));
+  const onSuccess = ({ serviceByDate }: Order) => {
+    toast(t('dateChanged', { day: formats.day(serviceByDate) }));
     onClose();
   };
 

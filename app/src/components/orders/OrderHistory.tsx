@@ -26,7 +26,9 @@ export function OrderHistory({ order }: { order: OrderDetail }) {
   );
   return (
     <Card gap={0} role="list">
-      {events.map(({ id, action, reason, at }, index) => {
+      {events.map(({ id, action, reason, serviceByDate, at }, index) => {
+        const day = serviceByDate && formats.day(serviceByDate);
+        const isRescheduled = action === 'reschedule';
         const isLast = index === events.length - 1;
         return (
           <Row key={id} role="listitem" align="stretch">
@@ -35,8 +37,11 @@ export function OrderHistory({ order }: { order: OrderDetail }) {
               {!isLast && <Box style={styles.line} />}
             </Box>
             <Stack grow gap={0} style={!isLast && styles.spaced}>
-              <Text variant="strong">{t(`event.${action}`)}</Text>
+              <Text variant="strong">
+                {day && isRescheduled ? t('dateChanged', { day }) : t(`event.${action}`)}
+              </Text>
               <Note>{capitalized(formats.instant(at, order.timeZone))}</Note>
+              {day && !isRescheduled ? <Text variant="caption">{t('newDate', { day })}</Text> : null}
               {reason ? <Text variant="caption">{reason}</Text> : null}
             </Stack>
           </Row>

@@ -22,6 +22,7 @@ function stateOf(payment: Payment, orderStatus: OrderStatus, now: Date) {
     if (orderStatus === 'cancelled') return 'releasing';
     return orderStatus === 'completed' ? 'charging' : 'held';
   }
+  if (isTip) return payment.problem === 'declined' ? 'declinedTip' : 'unansweredTip';
   return payment.problem ?? (payment.status === 'voided' ? 'released' : 'unanswered');
 }
 
@@ -49,6 +50,8 @@ export function OrderPayments({ order }: { order: OrderDetail }) {
     hold_lapsed: t('lapsedNote'),
     declined: t('nothingTaken'),
     unanswered: t('nothingTaken'),
+    declinedTip: t('noTipTaken'),
+    unansweredTip: t('noTipTaken'),
   };
   if (order.payments.length === 0 && !awaitsHold) return null;
   return (

@@ -30,7 +30,7 @@ import { isBookable } from '../yards/yardFacts';
 import { ChangeDateDialog } from './ChangeDateDialog';
 import { awaitsPayment, lastSaleOf } from './orderMoney';
 import { PriceLines } from './PriceLines';
-import { useSaleVerdict } from './useSaleVerdict';
+import { hasOtherCard, useSaleVerdict } from './useSaleVerdict';
 import { WithOrder } from './WithOrder';
 
 /** After a decline nothing was promised, so the order is priced as a new booking would be. */
@@ -66,12 +66,15 @@ function Pay({ order }: { order: OrderDetail }) {
     toast(isDue ? t('paid') : bookingText('booked'));
     nav.back();
   };
-  const send = () =>
-    card &&
+  const send = () => {
+    if (!card) return;
+    // Or a decline would move the choice to another card unasked.
+    cardChoice.choose(card.id);
     pay.mutate(
       { paymentMethodId: card.id, expectedTotalCents: totalCents },
       { onSuccess, onError: correctFrom },
     );
+  };
 
   if (!awaitsPayment(order, role) && !pay.isPending && !pay.isSuccess)
     return (
@@ -97,6 +100,7 @@ function Pay({ order }: { order: OrderDetail }) {
               failure={pay.error}
               isChecking={lastSale?.status === 'pending'}
               verdict={verdict ?? failedAgain}
+              hasOtherCard={hasOtherCard(order, card)}
             />
           )}
           <TotalBar

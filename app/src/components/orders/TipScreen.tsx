@@ -1,6 +1,7 @@
 import { tipDays, tipOf } from '@lawn/domain/services/paymentRules';
 import type { OrderDetail } from '@lawn/domain/types/order';
 import { tipSchema, type Tip } from '@lawn/domain/types/orderRequests';
+import { useState } from 'react';
 import { FormSpy } from 'react-final-form';
 import { useNow } from '../../providers/clock/useNow';
 import { useToast } from '../../providers/feedback/useToast';
@@ -11,8 +12,11 @@ import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { useOrderAction } from '../../providers/queries/useOrders';
 import { useUser } from '../../providers/session/useUser';
+import { codeOf } from '../../services/apiFailures';
+import { cardName } from '../cards/cardName';
 import { CardPicker } from '../cards/CardPicker';
 import { useCardChoice } from '../cards/useCardChoice';
+import { Banner } from '../ui/Banner';
 import { EmptyState } from '../ui/EmptyState';
 import { Form, type FormValues } from '../ui/form/Form';
 import { FormField } from '../ui/form/FormField';
@@ -20,7 +24,7 @@ import { FormMoney } from '../ui/form/FormMoney';
 import { SubmitButton } from '../ui/form/SubmitButton';
 import { Screen } from '../ui/Screen';
 import { Segmented } from '../ui/Segmented';
-import { canTip } from './orderMoney';
+import { canTip, lastSaleOf } from './orderMoney';
 import { WithOrder } from './WithOrder';
 
 const usualCents = [300, 500, 1000];
@@ -37,13 +41,21 @@ function TipForm({ order }: { order: OrderDetail }) {
   const toast = useToast();
   const now = useNow();
   const { role } = useUser();
-  const cardChoice = useCardChoice(order.timeZone);
+  const cardChoice = useCardChoice(order.timeZone, lastSaleOf(order)?.methodId);
   const { card } = cardChoice;
   const tip = useOrderAction(order.id, 'tip');
+  const [declinedId, setDeclinedId] = useState<string>();
 
   const send = async ({ amountCents }: Pick<Tip, 'amountCents'>) => {
     if (!card) return;
-    await tip.mutateAsync({ amountCents, paymentMethodId: card.id });
+    setDeclinedId(undefined);
+    cardChoice.choose(card.id);
+    try {
+      await tip.mutateAsync({ amountCents, paymentMethodId: card.id });
+    } catch (error) {
+      if (codeOf(error) !== 'card_declined') throw error;
+      return setDeclinedId(card.id);
+    }
     toast(t('tipped'));
     nav.back();
   };
@@ -85,7 +97,14 @@ function TipForm({ order }: { order: OrderDetail }) {
       <Screen
         title={t('tip')}
         subtitle={t('tipNote', { mower: order.mowerFirstName ?? t('mower') })}
-        footer={submitButton}
+        footer={
+          <>
+            {card && card.id === declinedId && (
+              <Banner tone="danger" message={t('tipDeclined', { card: cardName(card) })} />
+            )}
+            {submitButton}
+          </>
+        }
       >
         <FormField name="usual">
           {(field) => (

@@ -85,6 +85,10 @@ export const useBookingText = defineText('booking', {
     en: 'This yard is already on a repeat plan, with a visit due by {{day}}. This would be extra.',
     es: 'Este jardín ya tiene un plan, con una visita para el {{day}}. Esto sería adicional.',
   },
+  dateLost: {
+    en: '{{lost}} can no longer be booked. This order is now due by {{day}}.',
+    es: 'Ya no se puede reservar para el {{lost}}. Este pedido queda para el {{day}}.',
+  },
   confirm: { en: 'Confirm', es: 'Confirmar' },
   booked: { en: 'Booked', es: 'Reservado' },
   dropped: {

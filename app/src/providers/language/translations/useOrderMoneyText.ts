@@ -21,6 +21,15 @@ export const useOrderMoneyText = defineText('orderMoney', {
     en: "The payment on {{card}} didn't go through",
     es: 'El pago con {{card}} no se realizó',
   },
+  'payment.declinedTip': {
+    en: 'The tip on {{card}} was declined',
+    es: 'La propina con {{card}} fue rechazada',
+  },
+  'payment.unansweredTip': {
+    en: "The tip on {{card}} didn't go through",
+    es: 'La propina con {{card}} no se realizó',
+  },
+  noTipTaken: { en: 'No tip was taken.', es: 'No se cobró la propina.' },
   heldNote: { en: 'Charged only when the work is done.', es: 'Solo se cobra al terminar el trabajo.' },
   heldUntilNote: {
     en: 'This hold is released by {{day}}. We place another on {{card}} the evening before the visit, and charge only when the work is done.',

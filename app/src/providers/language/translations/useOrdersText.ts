@@ -73,6 +73,7 @@ export const useOrdersText = defineText('orders', {
   },
   editGateNotes: { en: 'Edit gate notes', es: 'Editar notas de acceso' },
 
+  newDate: { en: 'Now due by {{day}}', es: 'Ahora, a más tardar el {{day}}' },
   history: { en: 'History', es: 'Historial' },
   'event.book': { en: 'Order placed', es: 'Pedido realizado' },
   'event.authorize': { en: 'Booked, card held', es: 'Reservado, importe retenido' },
@@ -94,7 +95,7 @@ export const useOrdersText = defineText('orders', {
 
   changeDate: { en: 'Change date', es: 'Cambiar fecha' },
   moveTo: { en: 'Move to {{day}}', es: 'Mover al {{day}}' },
-  dateChanged: { en: 'Date changed', es: 'Fecha cambiada' },
+  dateChanged: { en: 'Date changed to {{day}}', es: 'Fecha cambiada al {{day}}' },
   cancel: { en: 'Cancel order', es: 'Cancelar pedido' },
   cancelTitle: { en: 'Cancel this order?', es: '¿Cancelar este pedido?' },
   cancelMessage: {
@@ -129,6 +130,10 @@ export const useOrdersText = defineText('orders', {
   otherAmount: { en: 'Other', es: 'Otra' },
   ownAmount: { en: 'Amount', es: 'Importe' },
   sendTip: { en: 'Tip {{amount}}', es: 'Dar {{amount}} de propina' },
+  tipDeclined: {
+    en: 'The tip was declined on {{card}}, and nothing was taken for it. Choose another card.',
+    es: 'La propina fue rechazada en {{card}} y no se cobró. Elige otra tarjeta.',
+  },
   tipped: { en: 'Thank you! The tip is on its way.', es: '¡Gracias! La propina va en camino.' },
   tipChecking: {
     en: "The card processor hasn't answered yet. We keep checking, and the order will show the result.",
