@@ -37,4 +37,5 @@ export type Notice =
   | { kind: 'rainOut'; day: Day; orderIds: string[] }
   | { kind: PlanNoticeKind; planId: string }
   | { kind: 'ticketReply'; ticketId: string; messageId: string }
+  | { kind: 'emailChanged'; formerEmailId: string }
   | { kind: 'invitation' };

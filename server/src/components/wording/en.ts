@@ -3,6 +3,7 @@ export const en = {
   service: { mow: 'Mowing', weed_eat: 'Weed eating', edge: 'Edging', blow: 'Blowing' },
   mail: {
     greeting: 'Hi {{name}},',
+    greetingUnnamed: 'Hello,',
     callUs: 'Questions? Call {{phone}}.',
     yard: 'Yard: {{street}}',
     order: 'Order {{number}}: {{services}}',
@@ -154,6 +155,10 @@ export const en = {
     subject: 'We replied to your message',
     about: 'About: {{subject}}',
     body: '{{agent}} from our team has answered.',
+  },
+  emailChanged: {
+    subject: 'The email on your account was changed',
+    body: 'Your {{company}} account now has another email, and we will no longer write to this one. If you did not ask for that, contact us at once.',
   },
   invitation: {
     subject: "You're invited to {{company}}",

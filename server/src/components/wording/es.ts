@@ -4,6 +4,7 @@ export const es: typeof en = {
   service: { mow: 'Corte', weed_eat: 'Desbroce', edge: 'Orillado', blow: 'Soplado' },
   mail: {
     greeting: 'Hola, {{name}}:',
+    greetingUnnamed: 'Hola:',
     callUs: '¿Preguntas? Llama al {{phone}}.',
     yard: 'Jardín: {{street}}',
     order: 'Pedido {{number}}: {{services}}',
@@ -155,6 +156,10 @@ export const es: typeof en = {
     subject: 'Respondimos a tu mensaje',
     about: 'Asunto: {{subject}}',
     body: '{{agent}}, de nuestro equipo, te respondió.',
+  },
+  emailChanged: {
+    subject: 'Se cambió el correo de tu cuenta',
+    body: 'Tu cuenta de {{company}} ahora tiene otro correo, y ya no escribiremos a este. Si no lo pediste, comunícate con nosotros de inmediato.',
   },
   invitation: {
     subject: 'Te invitamos a {{company}}',

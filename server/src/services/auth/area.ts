@@ -15,6 +15,7 @@ import type { Deps } from '../../types/deps.ts';
 import { sessions } from '../../types/tables/auth.ts';
 import { networkOf } from '../http/networkOf.ts';
 import { changeEmail, confirmEmail, requestOwnCode, setPassword } from './credentials.ts';
+import { sweepFormerEmails } from './leaveEmail.ts';
 import { requestCode, sendRequestedCode, sweepCodes } from './sendCodes.ts';
 import { endSessions, sweepIdleSessions } from './sessions.ts';
 import { signIn, signUp } from './signIn.ts';
@@ -116,5 +117,5 @@ export const authArea: Area = {
     signedInRoutes(api, deps);
   },
   jobs: { sendCode: sendRequestedCode },
-  sweeps: [sweepCodes, sweepIdleSessions],
+  sweeps: [sweepCodes, sweepIdleSessions, sweepFormerEmails],
 };

@@ -4,6 +4,7 @@ import type { Deps } from '../../types/deps.ts';
 import { oneTimeCodes, users, type UserRow } from '../../types/tables/auth.ts';
 import { uniqueViolation } from '../http/failures.ts';
 import { emailTaken } from './failures.ts';
+import { leaveEmail } from './leaveEmail.ts';
 import { lockUser } from './lockUser.ts';
 import { endSessions } from './sessions.ts';
 
@@ -27,9 +28,9 @@ export async function changeUser(tx: Tx, userId: string, changes: Changes): Prom
 
 /** Whoever reads the old address may have signed in with it, so the password and every session go too. */
 export async function correctEmail(tx: Tx, deps: Deps, userId: string, email: string) {
+  await leaveEmail(tx, deps, await lockUser(tx, userId));
   await changeUser(tx, userId, { email });
   await tx.update(users).set({ passwordHash: null }).where(eq(users.id, userId));
-  await endSessions(tx, deps, userId);
 }
 
 /** Deactivation signs the person out everywhere, so reactivating them brings no old session back. */

@@ -10,6 +10,7 @@ import { isRepeat, wasDone } from '../http/intents.ts';
 import { changeUser } from './changeUser.ts';
 import { checkCode, endCodes, forgiveTry, spendCode, type RightCode } from './checkCode.ts';
 import { currentPasswordRequired, wrongCode, wrongPassword } from './failures.ts';
+import { leaveEmail } from './leaveEmail.ts';
 import { emailChanges, wrongPasswords } from './limits.ts';
 import { lockUser } from './lockUser.ts';
 import { hashPassword, matchesHash } from './passwords.ts';
@@ -90,5 +91,11 @@ export const changeEmail = (deps: Deps, asker: Asker, typed: z.infer<typeof chan
   changeCredentials(deps, asker, async ({ user }) => {
     await checkPassword(deps, user, typed.currentPassword);
     await countAttempt(deps, emailChanges, user.id);
-    return { change: (tx) => changeUser(tx, user.id, { email: typed.email }) };
+    return {
+      async change(tx) {
+        const before = await lockUser(tx, user.id);
+        await changeUser(tx, user.id, { email: typed.email });
+        if (typed.email !== before.email) await leaveEmail(tx, deps, before, asker.tokenHash);
+      },
+    };
   });

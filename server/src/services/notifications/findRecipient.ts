@@ -1,6 +1,6 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
-import { users } from '../../types/tables/auth.ts';
+import { formerEmails, users } from '../../types/tables/auth.ts';
 import { devices } from '../../types/tables/notifications.ts';
 import { prepared } from '../http/prepared.ts';
 
@@ -10,7 +10,8 @@ const selectRecipient = prepared('select_recipient', (db) =>
       user: {
         id: users.id,
         role: users.role,
-        name: users.name,
+        /** Empty where a stranger may have typed both it and the address. Accounts that the office made have no password. */
+        name: sql<string>`case when ${users.emailConfirmedAt} is null and ${users.passwordHash} is not null then '' else ${users.name} end`,
         email: users.email,
         language: users.language,
         notify: users.notify,
@@ -31,3 +32,9 @@ export async function findRecipient(db: Queryable, userId: string) {
   return rows[0] && { ...rows[0].user, devices: rows.flatMap(({ device }) => device ?? []) };
 }
 export type Recipient = NonNullable<Awaited<ReturnType<typeof findRecipient>>>;
+
+/** The same person at an address that their account has left. Whoever changed it may have chosen the name too. */
+export async function atFormerEmail(db: Queryable, recipient: Recipient, formerEmailId: string) {
+  const [former] = await db.select().from(formerEmails).where(eq(formerEmails.id, formerEmailId));
+  return former && { ...recipient, name: '', email: former.email, emailConfirmed: former.wasConfirmed };
+}

@@ -6,15 +6,24 @@ import type { Deps } from '../../types/deps.ts';
 import type { Device } from '../../types/messaging.ts';
 import { planNoticeKinds, type Notice } from '../../types/notices.ts';
 import { deliveries, type DeliveryRow } from '../../types/tables/notifications.ts';
+import { forgiveAttempt, noteAttempt, type Allowance } from '../http/attemptLimits.ts';
 import { nextTryAt } from '../http/backoff.ts';
 import { claimDue } from '../http/dueRows.ts';
 import { readCompany } from '../http/readCompany.ts';
 import { dropDevice } from './devices.ts';
-import { findRecipient } from './findRecipient.ts';
+import { atFormerEmail, findRecipient } from './findRecipient.ts';
 import { addPhoneCall } from './phoneCalls.ts';
 import { wordNotice } from './wordNotice.ts';
 
-const neverSilenced: Notice['kind'][] = ['paymentFailed', 'holdDeclined', 'paymentDue', ...planNoticeKinds];
+const neverSilenced: Notice['kind'][] = [
+  'emailChanged',
+  'paymentFailed',
+  'holdDeclined',
+  'paymentDue',
+  ...planNoticeKinds,
+];
+
+const mailOnly: Notice['kind'][] = ['invitation', 'emailChanged'];
 
 /** "On the way" is wrong the next day, so such notices are given up sooner. */
 const retryHours: Partial<Record<Notice['kind'], number>> = { onMyWay: 1, orderStarted: 1, dayAnnounced: 12 };
@@ -22,13 +31,18 @@ const usualRetryHours = 72;
 const leaseMs = 10 * 60_000;
 const dueDeliveries = { table: deliveries, key: deliveries.id, deadline: 'dueAt', batchSize: 20 } as const;
 
+/** Anyone can sign up with a stranger's address. Codes are not notices, and have limits of their own. */
+const unconfirmedMail: Allowance = { name: 'unconfirmed-mail', most: 10, minutes: 24 * 60 };
+
 /** Reads everything afresh, so that a retry follows a new email, a sign-out or a deletion. */
 async function prepare({ db, pusher }: Deps, userId: string, notice: Notice) {
-  const recipient = await findRecipient(db, userId);
+  const user = await findRecipient(db, userId);
+  const recipient =
+    user && notice.kind === 'emailChanged' ? await atFormerEmail(db, user, notice.formerEmailId) : user;
   if (!recipient || (!recipient.notify && !neverSilenced.includes(notice.kind))) return null;
   const company = await readCompany(db);
   const message = await wordNotice({ db, recipient, company }, notice);
-  const devices = notice.kind === 'invitation' ? [] : pusher.reachable(recipient.devices);
+  const devices = mailOnly.includes(notice.kind) ? [] : pusher.reachable(recipient.devices);
   return message && { kind: notice.kind, recipient, company, message, devices };
 }
 type Prepared = NonNullable<Awaited<ReturnType<typeof prepare>>>;
@@ -37,7 +51,9 @@ async function sendEmail({ mailer, settings }: Deps, { recipient, company, messa
   const { id, email, name, language } = recipient;
   if (!email) return;
   const { subject, body, details = [], action } = message;
-  const blocks = [translator(language)('mail.greeting', { name: firstNameOf(name) }), body, ...details];
+  const t = translator(language);
+  const greeting = name ? t('mail.greeting', { name: firstNameOf(name) }) : t('mail.greetingUnnamed');
+  const blocks = [greeting, body, ...details];
   const link = { label: action.label, url: settings.publicUrl + action.path };
   await mailer.send({
     userId: id,
@@ -52,12 +68,18 @@ async function sendPush({ db, pusher }: Deps, { recipient, message }: Prepared, 
   if ((await pusher.send(device, push)) === 'dead_token') await dropDevice(db, device);
 }
 
-/** Sends to a device, or with none by email, and says whether that went through. */
+/** Sends to a device, or with none by email, and says whether there is no more to do. */
 async function trySend(deps: Deps, prepared: Prepared, device: Device | null) {
+  const { email, emailConfirmed } = prepared.recipient;
+  const rationed = device || emailConfirmed ? null : email;
+  // Past the day's mail, what matters most waits for tomorrow and the rest is left to the app.
+  if (rationed && !(await noteAttempt(deps.db, deps.clock.now(), unconfirmedMail, rationed)))
+    return !neverSilenced.includes(prepared.kind);
   try {
     await (device ? sendPush(deps, prepared, device) : sendEmail(deps, prepared));
     return true;
   } catch (err) {
+    if (rationed) await forgiveAttempt(deps, unconfirmedMail, rationed);
     const about = {
       userId: prepared.recipient.id,
       kind: prepared.kind,

@@ -1,10 +1,11 @@
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, or } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 import { users } from '../../types/tables/auth.ts';
 import { outbox } from '../../types/tables/notifications.ts';
 
-/** What the demo's stand-ins sent to the person with this email, newest first. */
+/** What the demo's stand-ins sent to the person with this email, or to it after their account had left it, newest first. */
 export function readOutbox(db: Queryable, email: string) {
+  const owner = db.select({ id: users.id }).from(users).where(eq(users.email, email));
   return db
     .select({
       id: outbox.id,
@@ -14,7 +15,6 @@ export function readOutbox(db: Queryable, email: string) {
       at: outbox.at,
     })
     .from(outbox)
-    .innerJoin(users, eq(users.id, outbox.userId))
-    .where(eq(users.email, email))
+    .where(or(eq(outbox.userId, owner), eq(outbox.formerEmail, email)))
     .orderBy(desc(outbox.id));
 }

@@ -68,6 +68,15 @@ function wordInvitation({ recipient, company }: Context) {
   };
 }
 
+function wordEmailChanged({ recipient, company }: Context) {
+  const t = translatorFor(recipient);
+  return {
+    subject: t('emailChanged.subject'),
+    body: t('emailChanged.body', { company: company.name }),
+    action: { label: t('open.signIn'), path: '/' },
+  };
+}
+
 /** Null where there is no longer anything to say. */
 export async function wordNotice(context: Context, notice: Notice): Promise<Message | null> {
   if ('orderId' in notice) return wordOrderNotice(context, notice);
@@ -77,6 +86,8 @@ export async function wordNotice(context: Context, notice: Notice): Promise<Mess
       return wordRainOut(context, notice);
     case 'ticketReply':
       return wordReply(context, notice);
+    case 'emailChanged':
+      return wordEmailChanged(context);
     case 'invitation':
       return wordInvitation(context);
   }

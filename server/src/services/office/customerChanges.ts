@@ -6,7 +6,9 @@ import type { Deps } from '../../types/deps.ts';
 import { invitations } from '../../types/tables/office.ts';
 import { changeUser } from '../auth/changeUser.ts';
 import { createUser } from '../auth/createUser.ts';
+import { leaveEmail } from '../auth/leaveEmail.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
+import { lockUser } from '../auth/lockUser.ts';
 import { audit } from '../http/audit.ts';
 import { isRepeat } from '../http/intents.ts';
 import { alreadyUsesApp, emailNeededToSignIn, noEmailToInvite } from './failures.ts';
@@ -38,6 +40,7 @@ export const changeCustomer = (deps: Deps, caller: Caller, customerId: string, c
     if (changed.length === 0) return before;
     if (change.email === null && before.usesApp) throw emailNeededToSignIn();
 
+    if (changed.includes('email')) await leaveEmail(tx, deps, await lockUser(tx, customerId));
     await changeUser(tx, customerId, Object.fromEntries(changed.map((field) => [field, change[field]])));
     // The invitation went to the old address.
     if (changed.includes('email')) await tx.delete(invitations).where(eq(invitations.customerId, customerId));
