@@ -56,6 +56,7 @@ export class SimulatedServer {
     };
     const { db, processor } = around.deps;
     this.deps = {
+      settings: {},
       ...around.deps,
       log,
       jobs,

@@ -41,6 +41,7 @@ const homeUrges: Record<HomeTapKind, number> = {
   addCard: 4,
   removeCard: 3,
   setPrice: 0.5,
+  setTax: 2,
   look: 2,
 };
 
@@ -153,6 +154,9 @@ export class Town {
     else if (kind === 'setPrice') {
       const { serviceCode, priceCents } = tap.body as ServicePrice;
       this.#view.prices[serviceCode] = priceCents;
+    } else if (kind === 'setTax') {
+      for (const other of this.#view.homes)
+        if (other.region === home.region) other.rateBasisPoints = tap.body!.rateBasisPoints as number;
     }
   }
 }

@@ -38,7 +38,15 @@ export async function moveIn(send: MustSend, tokens: Tokens): Promise<People> {
       body: { nonce: 'fake-valid-nonce' },
     });
     const mowerToken = tokens.mower[index % tokens.mower.length]!;
-    homes.push({ token, mowerToken, yardId: yard.id, rateBasisPoints, cardIds: [card.id], planIds: [] });
+    homes.push({
+      token,
+      mowerToken,
+      yardId: yard.id,
+      region: place.region,
+      rateBasisPoints,
+      cardIds: [card.id],
+      planIds: [],
+    });
   }
   return { homes, agentTokens: tokens.agent, prices: { ...prices } };
 }

@@ -19,6 +19,7 @@ const isFor =
 
 function billCents({ order }: Account) {
   if (order.status !== 'completed') return 0;
+  if (order.undone.length === 0) return order.totalCents;
   const done = order.lines.filter(
     (line) => !order.undone.some(({ serviceCode }) => serviceCode === line.serviceCode),
   );
@@ -27,6 +28,16 @@ function billCents({ order }: Account) {
     order.rateBasisPoints,
   );
 }
+
+/** Tax that was worked out of a plan's agreed total may be a cent from the tax on its subtotal. */
+const priceAddsUp: Invariant = function* ({ order }) {
+  const { lines, subtotalCents, taxCents, totalCents } = order;
+  const linesCents = lines.reduce((total, { priceCents }) => total + priceCents, 0);
+  if (linesCents !== subtotalCents || subtotalCents + taxCents !== totalCents)
+    yield 'has lines that do not add up to its total';
+  const offCents = Math.abs(totalWithTax(subtotalCents, order.rateBasisPoints) - totalCents);
+  if (offCents > (order.planId ? 1 : 0)) yield `has tax that is ${offCents} cents from its rate`;
+};
 
 const holds: Invariant = function* ({ order, ledger }) {
   const live = ledger.filter(({ status }) => status === 'authorized');
@@ -122,6 +133,7 @@ const everyStatusHasItsEvent: Invariant = function* ({ order, events }) {
 };
 
 export const orderInvariants = [
+  priceAddsUp,
   holds,
   takenEqualsOwed,
   unpaidIsShown,

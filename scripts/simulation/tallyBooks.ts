@@ -1,5 +1,6 @@
 import type { Books } from './readBooks.ts';
 import { count } from './tally.ts';
+import { totalWithTax } from './totalWithTax.ts';
 import type { Tally } from './types.ts';
 
 export function tallyBooks(tally: Tally, { accounts, plans }: Books) {
@@ -11,6 +12,9 @@ export function tallyBooks(tally: Tally, { accounts, plans }: Books) {
     const counts = {
       [`orders ${order.status}`]: 1,
       'plan visits': Number(order.planId !== null),
+      'plan visits with tax a cent off, to keep a total': Number(
+        totalWithTax(order.subtotalCents, order.rateBasisPoints) !== order.totalCents,
+      ),
       'orders written off': Number(order.writtenOffCents > 0),
       'charges after a lapsed hold': payments.filter(({ source }) => source === 'unscheduled').length,
       'tips charged': payments.filter(({ kind, capturedAt }) => kind === 'tip' && capturedAt).length,

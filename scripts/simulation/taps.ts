@@ -76,6 +76,12 @@ export const homeTaps: Record<HomeTapKind, (town: Town, home: Home, key: string)
       body: { serviceCode, sizeTier: 'small', priceCents },
     };
   },
+  setTax: ({ dice, agentTokens }, { region, rateBasisPoints }) => ({
+    method: 'PUT',
+    token: dice.pick(agentTokens),
+    path: '/tax-rates',
+    body: { region, rateBasisPoints: Math.max(0, rateBasisPoints + dice.pick([-25, 12.5, 50, 100])) },
+  }),
   look: (_town, { token }) => ({ method: 'GET', token, path: '/orders?limit=5' }),
 };
 

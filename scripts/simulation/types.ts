@@ -19,6 +19,7 @@ export type Home = {
   token: string;
   mowerToken: string;
   yardId: string;
+  region: string;
   rateBasisPoints: number;
   cardIds: string[];
   planIds: string[];
@@ -44,7 +45,8 @@ export type TownView = People & {
 export type OrderTapKind =
   'pay' | 'cancel' | 'start' | 'complete' | 'delay' | 'reschedule' | 'refund' | 'writeOff' | 'tip';
 
-export type HomeTapKind = 'confirm' | 'plan' | 'planAction' | 'addCard' | 'removeCard' | 'setPrice' | 'look';
+export type HomeTapKind =
+  'confirm' | 'plan' | 'planAction' | 'addCard' | 'removeCard' | 'setPrice' | 'setTax' | 'look';
 
 /** One thing that a person asks for. Sent again with the same key, it is the same wish. */
 export type Tap = ApiRequest & {
