@@ -1,4 +1,4 @@
-import { menuFor, quote } from '@lawn/domain/services/pricing';
+import { menuFor, quote, withinAgreed } from '@lawn/domain/services/pricing';
 import { isInWindow, serviceWindow } from '@lawn/domain/services/serviceWindow';
 import type { OrderDetail } from '@lawn/domain/types/order';
 import { useState } from 'react';
@@ -33,12 +33,13 @@ import { PriceLines } from './PriceLines';
 import { hasOtherCard, useSaleVerdict } from './useSaleVerdict';
 import { WithOrder } from './WithOrder';
 
-/** After a decline nothing was promised, so the order is priced as a new booking would be. */
+/** After a decline nothing was promised, so the order is priced as a new booking would be. A plan's total stands. */
 function usePriceToday(order: OrderDetail) {
   const yard = useYard(order.yardId);
   const prices = usePrices().data?.items;
   if (order.status !== 'payment_failed' || !yard || !prices || !isBookable(yard)) return order;
-  return quote(menuFor(yard, prices), order.services, yard.rateBasisPoints);
+  const today = quote(menuFor(yard, prices), order.services, yard.rateBasisPoints);
+  return order.planId ? withinAgreed(today, order, yard.rateBasisPoints) : today;
 }
 
 function Pay({ order }: { order: OrderDetail }) {
