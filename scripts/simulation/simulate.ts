@@ -24,7 +24,7 @@ async function prove({ seed, embedded }: Shared, run: (opened: AsyncDisposableSt
   console.error(`Running with seed ${seed} on ${embedded ? 'the embedded database' : 'PostgreSQL'}`);
   const { tally, violations, fingerprint } = await Promise.race([run(opened), interrupted]);
 
-  const size = `${tally.visits ? `${tally.visits} visits` : `${tally.orders ?? 0} orders`} in ${Math.round(process.uptime())} s${fingerprint ? `, fingerprint ${fingerprint}` : ''}`;
+  const size = `${tally.orders ?? tally.visits ?? 0} ${'orders' in tally ? 'orders' : 'visits'} in ${Math.round(process.uptime())} s${fingerprint ? `, fingerprint ${fingerprint}` : ''}`;
   const verdict = violations.length > 0 ? 'FAILED' : 'every invariant held';
   console.log(
     [describeTally(tally), ...violations.slice(0, 20), `Seed ${seed}: ${size}, ${verdict}`].join('\n'),
@@ -62,6 +62,11 @@ function simulate(simulation: Simulation, options: SimulationOptions) {
 }
 
 const money = { worker: new URL('roundWorker.ts', import.meta.url), sizeOption: '--orders', roundSize: 200 };
+const promises = {
+  worker: new URL('promises/roundWorker.ts', import.meta.url),
+  sizeOption: 'promises --visits',
+  roundSize: 500,
+};
 
 program.name('npm run simulate --').description('Checks that money and promises stay right through faults');
 
@@ -70,6 +75,13 @@ inRounds(program.command('run', { isDefault: true }))
   .option('--orders <n>', 'how many orders to make, at least', wholeNumber(1), 1000)
   .action((options: SimulationOptions & { orders: number }) =>
     simulate(money, { ...options, size: options.orders }),
+  );
+
+inRounds(program.command('promises'))
+  .description('companies with sickness, rain, full weeks and edits, held to what their customers were told')
+  .option('--visits <n>', 'how many visits to follow to their end, at least', wholeNumber(1), 1000)
+  .action((options: SimulationOptions & { visits: number }) =>
+    simulate(promises, { ...options, size: options.visits }),
   );
 
 seeded(program.command('races'))

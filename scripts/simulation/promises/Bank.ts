@@ -1,0 +1,44 @@
+import type { Processor, Transaction } from '../../../server/src/types/processor.ts';
+
+/** A processor in memory that always answers. The money simulation has the real adapter, and its faults. */
+export class Bank {
+  /** The customers whose card is being declined. */
+  readonly declining = new Set<string>();
+  readonly #owners = new Map<string, string>();
+  readonly #sales: Transaction[] = [];
+
+  #change(id: string, change: Partial<Transaction>) {
+    const transaction = Object.assign(this.#sales[Number(id)]!, change);
+    return { outcome: 'approved', transaction: { ...transaction } } as const;
+  }
+
+  readonly processor = {
+    vaultCard: async ({ customerId, token = customerId }) => {
+      this.#owners.set(token, customerId);
+      return {
+        outcome: 'approved',
+        card: { token, brand: 'Visa', last4: '1111', expMonth: 12, expYear: 2040 },
+      };
+    },
+    authorize: async ({ reference, cardToken, amountCents }) => {
+      const isDeclined = this.declining.has(this.#owners.get(cardToken)!);
+      const transaction: Transaction = {
+        id: String(this.#sales.length),
+        type: 'sale',
+        status: isDeclined ? 'processor_declined' : 'authorized',
+        amountCents,
+        reference,
+        cardToken,
+        holdExpiresAt: null,
+        isHardDecline: isDeclined,
+        wasChargeVoided: false,
+        saleId: null,
+      };
+      this.#sales.push({ ...transaction });
+      return { outcome: isDeclined ? 'declined' : 'approved', transaction };
+    },
+    capture: async (id, amountCents) => this.#change(id, { status: 'submitted_for_settlement', amountCents }),
+    void: async (id) => this.#change(id, { status: 'voided' }),
+    find: async (id) => ({ outcome: 'found', transactions: [{ ...this.#sales[Number(id)]! }] }),
+  } satisfies Partial<Processor>;
+}

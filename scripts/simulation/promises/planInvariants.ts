@@ -1,0 +1,99 @@
+import { addDays, daysBetween } from '@lawn/domain/services/days';
+import type { Day, Page } from '@lawn/domain/types/fields';
+import type { Company } from './Company.ts';
+import type { Home, Order, PlanWish } from './types.ts';
+
+/** Why the office's list says that each plan waits, by its id. */
+type Listed = Map<string, string>;
+
+export async function readListed(company: Company): Promise<Listed> {
+  const listed: Listed = new Map();
+  for (let cursor: string | null = ''; cursor !== null;) {
+    const path: string = `/office/plans?limit=100${cursor && `&cursor=${cursor}`}`;
+    const page = await company.send<Page<{ id: string; reason: string }>>({
+      method: 'GET',
+      token: company.agentToken,
+      path,
+    });
+    for (const { id, reason } of page?.items ?? []) listed.set(id, reason);
+    cursor = page?.nextCursor ?? null;
+  }
+  return listed;
+}
+
+/** Being listed excuses a missing visit only for a cause that is real and that stops visits. A price rise does not. */
+function isStopped(company: Company, home: Home, reason: string | undefined) {
+  if (reason === 'unavailable') return company.offer.totalFor(home) === null;
+  return (
+    (reason === 'card_declined' || reason === 'payment_due') && company.world.bank.declining.has(home.id)
+  );
+}
+
+/** What became of a visit that was due on that date, or undefined if it was dropped. */
+function fateOf(company: Company, home: Home, plan: PlanWish, due: Day, listed: Listed) {
+  const visits = [...company.orders.values()].filter(
+    (order) => order.planId === plan.id && order.status !== 'cancelled',
+  );
+  const isNear = (day: Day | null | undefined) => !!day && Math.abs(daysBetween(day, due)) <= 3;
+  if (visits.some((order) => order.planDate === due && order.status !== 'payment_failed')) return 'booked';
+  if (plan.skipped.has(due)) return 'skipped';
+  if (plan.isPaused) return 'paused by its customer';
+  if (isStopped(company, home, listed.get(plan.id))) return 'listed for the office';
+  const daysOf = (order: Order) => [
+    order.serviceByDate,
+    order.plannedDate,
+    company.doingsOf(order.number).doneOn,
+  ];
+  if (visits.flatMap(daysOf).some(isNear)) return 'replaced by a visit within three days';
+  return [...plan.skipped].some(isNear) ? 'skipped' : undefined;
+}
+
+function checkToldOf(company: Company, home: Home, plan: PlanWish, listed: Listed) {
+  const reason = listed.get(plan.id);
+  const totalCents = company.offer.totalFor(home);
+  if (!isStopped(company, home, reason)) plan.heardItStopped = false;
+  else if (!plan.heardItStopped && !plan.isPaused)
+    company.fail(home, `her plan stopped (${reason}), and she has not heard`);
+
+  if (totalCents === null || totalCents <= plan.mostAgreedCents || plan.isPaused) return;
+  if (!reason) company.fail(home, 'her price has risen, and her plan is not listed');
+  else if (reason === 'price_rise' && plan.askedCents !== totalCents)
+    company.fail(home, `her price has risen to ${totalCents}, and she was not asked`);
+}
+
+/** At the end of the last day on which a date can be booked, its visit must be accounted for. */
+export function checkDueVisits(company: Company, listed: Listed) {
+  for (const home of company.homes.values()) {
+    const { plan } = home;
+    if (!plan) continue;
+    checkToldOf(company, home, plan, listed);
+    if (plan.nextDue > company.day(2)) continue;
+    const fate = fateOf(company, home, plan, plan.nextDue, listed);
+    if (fate) company.count(`due visits ${fate}`);
+    else
+      company.fail(
+        home,
+        `the visit due ${plan.nextDue} is not booked, skipped or rightly listed (${listed.get(plan.id) ?? 'unlisted'})`,
+      );
+    plan.nextDue = addDays(plan.nextDue, 7 * plan.everyWeeks);
+  }
+}
+
+/** No skipped visit returns, none costs more than she agreed, and none is cancelled unasked without cause. */
+export async function checkPlanVisits(company: Company) {
+  for (const order of company.open()) {
+    const home = company.homeOf(order);
+    const { plan } = home;
+    const fail = (problem: string) => company.fail(home, `order ${order.number} ${problem}`);
+    const isDropped = order.status === 'cancelled' && !company.doingsOf(order.number).isCancelWanted;
+    if (isDropped) company.count('visits cancelled unasked');
+    if (isDropped && !order.planId) fail('was cancelled unasked');
+    if (!plan || order.planId !== plan.id) continue;
+
+    if (order.status !== 'cancelled' && plan.skipped.has(order.planDate!))
+      fail(`brings back ${order.planDate}, which she skipped`);
+    if (order.totalCents > plan.mostAgreedCents) fail(`costs ${order.totalCents}, which she never agreed to`);
+    if (isDropped && !fateOf(company, home, plan, order.serviceByDate, await readListed(company)))
+      fail('was cancelled unasked');
+  }
+}

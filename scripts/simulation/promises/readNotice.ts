@@ -1,0 +1,58 @@
+import { addDays } from '@lawn/domain/services/days';
+import type { Day } from '@lawn/domain/types/fields';
+import type { Belief } from './types.ts';
+
+export type Notice = { subject: string; text: string };
+
+const date = /[A-Z][a-z]+, ([A-Z][a-z]{2})[a-z]* (\d+)/.source;
+const months = 'JanFebMarAprMayJunJulAugSepOctNovDec';
+
+/** The date that follows these words. A notice names no year, so it is the one that is near. */
+function dayAfter(words: string, text: string, today: Day) {
+  const [, month, dayOfMonth] = new RegExp(`(?:${words}) ${date}`).exec(text) ?? [];
+  if (!month || !dayOfMonth) return undefined;
+  const ending = `${String(months.indexOf(month) / 3 + 1).padStart(2, '0')}-${dayOfMonth.padStart(2, '0')}`;
+  const year = Number(today.slice(0, 4));
+  return [year - 1, year, year + 1]
+    .map((each) => `${each}-${ending}`)
+    .find((day) => day > addDays(today, -180));
+}
+
+function promiseIn(text: string, today: Day): Belief | undefined {
+  const on = dayAfter("We're coming on|we can come is", text, today);
+  if (on) return { kind: 'on', day: on };
+  const by = dayAfter('done by|back by|and by', text, today);
+  return by ? { kind: 'by', day: by } : undefined;
+}
+
+const withoutPromise: [RegExp, Belief][] = [
+  [/^We can't come by/, { kind: 'noDay' }],
+  [/^We missed you/, { kind: 'missed' }],
+  [/^(Scheduled|New date|Rescheduled)/, { kind: 'undated' }],
+  [/is cancelled$|^Your yard is done/, { kind: 'over' }],
+];
+
+/** What a reader of the English would now expect of a visit. Undefined if it says nothing about when. */
+export function beliefFrom({ subject, text }: Notice, orderNumber: number, today: Day) {
+  // A rain-out has a sentence for each of her orders.
+  const about = subject.endsWith('is rained out')
+    ? (new RegExp(`Order ${orderNumber}[^.]*`).exec(text)?.[0] ?? '')
+    : `${subject}. ${text}`;
+  return promiseIn(about, today) ?? withoutPromise.find(([pattern]) => pattern.test(subject))?.[1];
+}
+
+export const namesADay = ({ subject }: Notice) => new RegExp(date).test(subject);
+
+export const orderNumbersIn = ({ subject, text }: Notice) =>
+  new Set([...`${subject} ${text}`.matchAll(/order (\d+)/gi)].map(([, number]) => Number(number)));
+
+export const saysPlanStopped = ({ subject }: Notice) =>
+  /^Your plan is (paused|waiting|on hold)/.test(subject);
+
+/** The new total that a notice asks her to agree to. */
+export function askedCentsIn({ subject, text }: Notice) {
+  const dollars = /new price/.test(subject)
+    ? [...text.matchAll(/\$([\d.]*\d)/g)].map(([, amount]) => Number(amount))
+    : [];
+  return dollars.length > 0 ? Math.round(100 * Math.max(...dollars)) : undefined;
+}
