@@ -134,7 +134,7 @@ describe('an unconfirmed address', () => {
     const order = await sender.book();
     async function reschedule(times) {
       for (let turn = 0; turn < times; turn++) {
-        await ok(sender.post(`/orders/${order.id}/reschedule`, { serviceByDate: t.day(10 + (turn % 2)) }));
+        await ok(sender.post(`/orders/${order.id}/reschedule`, { serviceByDate: t.day(10 + turn) }));
         await t.settle();
       }
     }
