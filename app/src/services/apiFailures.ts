@@ -40,3 +40,11 @@ export function failureOf(error: unknown): ApiFailure {
 /** The server's name for a refusal, and undefined for any other error. */
 export const codeOf = (error: unknown) =>
   isApiFailure(error) && error.kind === 'refused' ? error.code : undefined;
+
+export const isNotFound = (error: unknown) =>
+  isApiFailure(error) && error.kind === 'refused' && error.status === 404;
+
+/** Whether the same request may work later, as it is. After a 401 that is once its user has signed in again. */
+export const mayPassLater = (error: unknown) =>
+  isApiFailure(error) &&
+  (error.kind === 'offline' || error.status >= 500 || [401, 408, 429].includes(error.status));

@@ -1,4 +1,5 @@
 import { deviceStorage } from './deviceStorage';
+import type { SessionEnd } from './signOutTasks';
 
 const prefixOf = (userId: string) => `lawn.user.${userId}.`;
 
@@ -9,9 +10,15 @@ export function openUserStorage(userId: string) {
   ownerId = userId;
 }
 
-export async function eraseUserStorage(userId: string) {
+/** How the names of a Mower's unsent work begin. */
+export const unsentWorkNames = { drafts: 'finish.', photos: 'unsentPhotos' };
+
+export async function eraseUserStorage(userId: string, { keepsUnsentWork }: SessionEnd) {
   if (ownerId === userId) ownerId = null;
-  await deviceStorage.removeAll(prefixOf(userId));
+  const isKept = (key: string) =>
+    keepsUnsentWork && Object.values(unsentWorkNames).some((name) => key.startsWith(prefixOf(userId) + name));
+  const keys = await deviceStorage.keysStarting(prefixOf(userId));
+  await deviceStorage.removeAll(keys.filter((key) => !isKept(key)));
 }
 
 /** What is kept on the device for one user, until they sign out. */
@@ -24,6 +31,10 @@ export function userStorage(userId: string) {
     setText,
     get: async <T>(name: string) => JSON.parse((await getText(name)) ?? 'null') as T | null,
     set: (name: string, value: unknown) => setText(name, JSON.stringify(value)),
+    namesStarting: async (start: string) =>
+      (await deviceStorage.keysStarting(prefixOf(userId) + start)).map((key) =>
+        key.slice(prefixOf(userId).length),
+      ),
     remove: (name: string) => deviceStorage.remove(prefixOf(userId) + name),
   };
 }

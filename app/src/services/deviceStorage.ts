@@ -6,16 +6,13 @@ const succeeds = (change: Promise<unknown>) =>
     () => false,
   );
 
-async function removeMatching(prefix: string) {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
-}
-
 /** Storage may be full, or blocked by the browser. The app works without it, so nothing here throws. */
 export const deviceStorage = {
   read: (key: string) => AsyncStorage.getItem(key).catch(() => null),
   /** Answers whether it was kept. */
   write: (key: string, text: string) => succeeds(AsyncStorage.setItem(key, text)),
   remove: async (key: string) => void (await succeeds(AsyncStorage.removeItem(key))),
-  removeAll: async (prefix: string) => void (await succeeds(removeMatching(prefix))),
+  removeAll: async (keys: string[]) => void (await succeeds(AsyncStorage.multiRemove(keys))),
+  keysStarting: async (prefix: string) =>
+    (await AsyncStorage.getAllKeys().catch(() => [])).filter((key) => key.startsWith(prefix)),
 };

@@ -1,14 +1,19 @@
 const minuteMs = 60_000;
 
 let offsetMs = 0;
+let isKnown = false;
 const listeners = new Set<() => void>();
 
 /** The server's time, kept from its replies, so that a phone set wrong still knows the day. */
 export const serverClock = {
   nowMs: () => Date.now() + offsetMs,
 
+  /** False after a launch with no signal, when there is only the phone's own time. */
+  isKnown: () => isKnown,
+
   sync(serverTime: string | null) {
     const measuredMs = Date.parse(serverTime ?? '') - Date.now();
+    isKnown ||= !Number.isNaN(measuredMs);
     // Smaller differences are the journey's, not the clock's.
     if (!(Math.abs(measuredMs - offsetMs) > minuteMs / 4)) return;
     offsetMs = measuredMs;

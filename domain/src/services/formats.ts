@@ -48,6 +48,8 @@ const instantStyles = {
   short: dates({ ...dayAndTime, weekday: 'short' }),
   /** May 7, 2027, 9:05 AM */
   withYear: dates({ ...dayAndTime, year: 'numeric' }),
+  /** 9:05 AM */
+  time: dates({ hour: 'numeric', minute: '2-digit' }),
 };
 
 export const formatMoney = (cents: number, language: Language) => dollars(language).format(cents / 100);

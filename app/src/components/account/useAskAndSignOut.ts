@@ -3,27 +3,29 @@ import { useAccountText } from '../../providers/language/translations/useAccount
 import { useSession } from '../../providers/session/useSession';
 import { useUser } from '../../providers/session/useUser';
 
-/** Only a Mower's app loads the queue. One that could not be loaded holds nothing. */
-const countUnsentPhotos = () =>
-  import('../../services/photos/photoQueue').then(
-    ({ photoQueue }) => photoQueue.list().length,
-    () => 0,
+const nothing = { photos: 0, jobs: 0 };
+
+/** Only a Mower's app loads this code. Where it could not be loaded, nothing was noted. */
+const countUnsent = () =>
+  import('../../services/work/countUnsentWork').then(
+    ({ countUnsentWork }) => countUnsentWork(),
+    () => nothing,
   );
 
-/** Signing out deletes a Mower's unsent photos, so it asks first when there are any. */
+/** Signing out deletes a Mower's unsent work, so it asks first when there is any. */
 export function useAskAndSignOut() {
   const t = useAccountText();
   const confirm = useConfirm();
   const { signOut } = useSession();
   const { role } = useUser();
   return async () => {
-    const count = role === 'mower' ? await countUnsentPhotos() : 0;
+    const { photos, jobs } = role === 'mower' ? await countUnsent() : nothing;
     const question = {
-      title: t('unsentPhotos', { count }),
-      message: t('unsentPhotosWhy'),
+      title: jobs > 0 ? t('unsentJobs', { count: jobs }) : t('unsentPhotos', { count: photos }),
+      message: t('unsentWorkWhy'),
       confirmLabel: t('signOut'),
       danger: true,
     };
-    if (count === 0 || (await confirm(question))) await signOut();
+    if (photos + jobs === 0 || (await confirm(question))) await signOut();
   };
 }

@@ -7,6 +7,7 @@ import { useToast } from '../../providers/feedback/useToast';
 import { useJobsText } from '../../providers/language/translations/useJobsText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useOrderAction } from '../../providers/queries/useOrders';
+import { useWorkDraft } from '../../providers/work/useWorkDrafts';
 import { Dialog } from '../ui/Dialog';
 import { Form } from '../ui/form/Form';
 import { FormField } from '../ui/form/FormField';
@@ -19,12 +20,23 @@ import { ActionTile, ActionTiles } from './ActionTile';
 
 type DialogProps = { job: Job; onClose: () => void; onDelayed: (order: OrderDetail) => void };
 
+/** The note that was being written for Complete goes with the delay instead. */
+function useDelay<Action extends 'weather-delay' | 'no-access'>(job: Job, action: Action) {
+  const { draft, change } = useWorkDraft(job);
+  const delay = useOrderAction(job.id, action, { onSuccess: () => draft.note && change({ note: '' }) });
+  return { delay, initialValues: { note: draft.note } };
+}
+
 function WeatherDialog({ job, onClose, onDelayed }: DialogProps) {
   const t = useJobsText();
-  const delay = useOrderAction(job.id, 'weather-delay');
+  const { delay, initialValues } = useDelay(job, 'weather-delay');
   return (
     <Dialog title={t('weatherDelay')} onClose={onClose}>
-      <Form schema={weatherDelaySchema} onSubmit={(input) => delay.mutateAsync(input).then(onDelayed)}>
+      <Form
+        schema={weatherDelaySchema}
+        initialValues={initialValues}
+        onSubmit={(input) => delay.mutateAsync(input).then(onDelayed)}
+      >
         <Text>{t('weatherDelayWhy', { name: job.customer.firstName })}</Text>
         <FormText name="note" label={t('note')} />
         <SubmitButton size="big" label={t('delayJob')} />
@@ -35,11 +47,15 @@ function WeatherDialog({ job, onClose, onDelayed }: DialogProps) {
 
 function NoAccessDialog({ job, onClose, onDelayed }: DialogProps) {
   const t = useJobsText();
-  const delay = useOrderAction(job.id, 'no-access');
+  const { delay, initialValues } = useDelay(job, 'no-access');
   const causes = accessProblemSchema.options.map((value) => ({ value, label: t(`cause.${value}`) }));
   return (
     <Dialog title={t('cannotGetIn')} onClose={onClose}>
-      <Form schema={noAccessSchema} onSubmit={(input) => delay.mutateAsync(input).then(onDelayed)}>
+      <Form
+        schema={noAccessSchema}
+        initialValues={initialValues}
+        onSubmit={(input) => delay.mutateAsync(input).then(onDelayed)}
+      >
         <Text>{t('cannotGetInWhy', { name: job.customer.firstName })}</Text>
         <FormField name="cause">
           {(field) => <RadioCards {...field} label={t('whatStopsYou')} options={causes} />}

@@ -19,6 +19,8 @@ import { JobFrame } from './JobFrame';
 import { JobMap } from './JobMap';
 import { JobPhotos } from './photos/JobPhotos';
 import { StartButton } from './StartButton';
+import { LateWorkNotices } from './unsent/LateWorkNotices';
+import { MarkAsDoneButton } from './unsent/MarkAsDoneButton';
 
 type Props = { job: Job; detail: OrderDetail | undefined };
 
@@ -33,12 +35,14 @@ export function JobAhead({ job, detail }: Props) {
   const footer = (
     <ButtonRow>
       <StartButton job={job} variant={isPutOff ? 'secondary' : 'primary'} />
+      <MarkAsDoneButton job={job} />
       {isPutOff && <BackToRouteButton />}
     </ButtonRow>
   );
   return (
     <JobFrame job={job} footer={footer}>
       {delayCause && <Banner title={t(`delayed.${delayCause}`)} message={delayNoteOf(detail)} />}
+      {detail && <LateWorkNotices orderId={job.id} order={detail} />}
       <JobMap yard={job.yard} />
       <GateNotes yard={job.yard} />
       <ArrivalActions job={job} />

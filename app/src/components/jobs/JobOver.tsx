@@ -1,53 +1,23 @@
 import type { OrderDetail } from '@lawn/domain/types/order';
-import { useDomainText } from '../../providers/language/translations/useDomainText';
 import { useJobsText } from '../../providers/language/translations/useJobsText';
 import { useFormats } from '../../providers/language/useFormats';
 import { Banner } from '../ui/Banner';
-import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
-import { Stack } from '../ui/Stack';
 import { StatusChip } from '../ui/StatusChip';
-import { Text } from '../ui/Text';
-import { ValueRow } from '../ui/ValueRow';
 import { BackToRouteButton } from './BackToRouteButton';
 import { JobEarnings } from './JobEarnings';
 import { JobPhotos } from './photos/JobPhotos';
+import { UploadNotices } from './photos/UploadNotices';
+import { LateWorkNotices } from './unsent/LateWorkNotices';
+import { WorkDone } from './WorkDone';
 
-function WorkDone({ order }: { order: OrderDetail }) {
-  const t = useJobsText();
-  const domain = useDomainText();
-  const formats = useFormats();
-  return (
-    <Card>
-      {order.services.map((code) => {
-        const left = order.undone.find(({ serviceCode }) => serviceCode === code);
-        return (
-          <Stack key={code} gap={0}>
-            <ValueRow
-              strong
-              label={domain(`service.${code}`)}
-              value={t(left ? 'serviceLeft' : 'serviceDone')}
-              tone={left ? 'warning' : 'primary'}
-            />
-            {left && <Text tone="muted">{left.reason}</Text>}
-          </Stack>
-        );
-      })}
-      {order.gateClosed && (
-        <ValueRow strong label={t('gateClosed')} value={t('serviceDone')} tone="primary" />
-      )}
-      <Divider />
-      <ValueRow label={t('customerBilled')} value={formats.money(order.billedTotalCents ?? 0)} />
-      {order.completionNote && (
-        <Stack gap={0}>
-          <Text tone="muted">{t('yourNote')}</Text>
-          <Text>{order.completionNote}</Text>
-        </Stack>
-      )}
-    </Card>
-  );
+/** Why each service was left, whether it was unticked at Complete or after it. */
+function reasonsOf({ undone, undoneLater, workReports }: OrderDetail) {
+  const late = workReports
+    .flatMap((report) => report.undone)
+    .filter(({ serviceCode }) => undoneLater.includes(serviceCode));
+  return Object.fromEntries([...late, ...undone].map(({ serviceCode, reason }) => [serviceCode, reason]));
 }
 
 /** A completed or cancelled job, which a Mower reads without its address. */
@@ -62,6 +32,8 @@ export function JobOver({ order }: { order: OrderDetail }) {
   if (!order.completedAt) {
     return (
       <Screen title={number} {...frame}>
+        <LateWorkNotices orderId={order.id} order={order} />
+        <UploadNotices orderId={order.id} />
         <EmptyState art="route" title={t('jobOff')} message={t('jobOffWhy')} />
       </Screen>
     );
@@ -76,8 +48,15 @@ export function JobOver({ order }: { order: OrderDetail }) {
           message={order.rating.comment ?? undefined}
         />
       )}
+      <LateWorkNotices orderId={order.id} order={order} />
       <JobEarnings orderId={order.id} completedAt={order.completedAt} />
-      <WorkDone order={order} />
+      <WorkDone
+        services={order.services}
+        reasons={reasonsOf(order)}
+        gateClosed={order.gateClosed}
+        note={order.completionNote}
+        billedCents={order.billedTotalCents ?? 0}
+      />
       <JobPhotos order={order} saved={order.photos} />
     </Screen>
   );

@@ -3,12 +3,15 @@ import { billFor } from '@lawn/domain/services/pricing';
 import type { Job, OrderDetail } from '@lawn/domain/types/order';
 import { completeOrderSchema } from '@lawn/domain/types/orderRequests';
 import { useState } from 'react';
+import { useIsOnline } from '../../providers/connectivity/useIsOnline';
 import { useConfirm } from '../../providers/feedback/useConfirm';
 import { useJobsText } from '../../providers/language/translations/useJobsText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useLanguage } from '../../providers/language/useLanguage';
 import { useOrderAction } from '../../providers/queries/useOrders';
+import { useWorkDraft } from '../../providers/work/useWorkDrafts';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Checkbox } from '../ui/Checkbox';
 import { Section } from '../ui/Section';
 import { TextField } from '../ui/TextField';
@@ -18,17 +21,20 @@ import { GateNotes, hasGate } from './GateNotes';
 import { JobFrame } from './JobFrame';
 import { JobMap } from './JobMap';
 import { JobPhotos } from './photos/JobPhotos';
-import { useFinishDraft } from './useFinishDraft';
+import { StartButton } from './StartButton';
+import { DoneAtButton } from './unsent/DoneAtButton';
 import { WorkChecklist } from './WorkChecklist';
 
 type Props = { job: Job; detail: OrderDetail | undefined };
 
+/** The checklist of a job that has been started, or that is being done with no signal. */
 export function JobUnderWay({ job, detail }: Props) {
   const t = useJobsText();
   const formats = useFormats();
   const confirm = useConfirm();
   const { language } = useLanguage();
-  const { draft, change, discard } = useFinishDraft(job.id, job.rescheduleCount);
+  const { draft, change, discard } = useWorkDraft(job);
+  const isOnline = useIsOnline();
   const complete = useOrderAction(job.id, 'complete', { onSuccess: discard });
   const [wasTried, setWasTried] = useState(false);
 
@@ -50,6 +56,11 @@ export function JobUnderWay({ job, detail }: Props) {
     return [hasGate(job.yard) && !draft.gateClosed && t('completeGate'), charge].filter(Boolean).join(' ');
   }
 
+  function isReady() {
+    setWasTried(true);
+    return !checked.problems;
+  }
+
   async function completeIfMeant() {
     setWasTried(true);
     if (checked.problems) return;
@@ -63,15 +74,23 @@ export function JobUnderWay({ job, detail }: Props) {
   }
 
   const hasBadReason = Object.keys(errors).some((field) => field.startsWith('undone'));
+  const hint = hasBadReason ? t('needsReason') : errors.note;
   const footer = (
-    <Button
-      writes
-      size="big"
-      label={t('complete')}
-      hint={hasBadReason ? t('needsReason') : errors.note}
-      busy={complete.isPending}
-      onPress={() => void completeIfMeant()}
-    />
+    <ButtonRow>
+      {job.status === 'in_progress' ? (
+        <Button
+          writes
+          size="big"
+          label={t('complete')}
+          hint={hint}
+          busy={complete.isPending}
+          onPress={() => void completeIfMeant()}
+        />
+      ) : (
+        <StartButton job={job} />
+      )}
+      {!isOnline && <DoneAtButton job={job} hint={hint} isReady={isReady} />}
+    </ButtonRow>
   );
 
   return (
@@ -81,7 +100,7 @@ export function JobUnderWay({ job, detail }: Props) {
         services={job.services}
         reasons={draft.reasons}
         errorOf={(code) => errors[`undone.${undone.indexOf(code)}.reason`]}
-        onChange={(reasons) => change({ reasons })}
+        onChange={(reasons) => void change({ reasons })}
       />
       {hasGate(job.yard) && (
         <Checkbox
@@ -89,7 +108,7 @@ export function JobUnderWay({ job, detail }: Props) {
           label={t('gateClosed')}
           description={t('gateClosedHint')}
           value={draft.gateClosed}
-          onChange={(gateClosed) => change({ gateClosed })}
+          onChange={(gateClosed) => void change({ gateClosed })}
         />
       )}
       <JobPhotos order={job} saved={detail?.photos} />
@@ -98,7 +117,7 @@ export function JobUnderWay({ job, detail }: Props) {
         label={t('note')}
         error={errors.note}
         value={draft.note}
-        onChange={(note) => change({ note })}
+        onChange={(note) => void change({ note })}
       />
       <DelayButtons job={job} />
       <Section title={t('yardOf', { name: job.customer.firstName })}>

@@ -1,18 +1,18 @@
 import type { ServiceCode } from '@lawn/domain/types/price';
 import { useDomainText } from '../../providers/language/translations/useDomainText';
 import { useJobsText } from '../../providers/language/translations/useJobsText';
+import type { WorkDraft } from '../../services/work/workDrafts';
 import { Checkbox } from '../ui/Checkbox';
 import { Section } from '../ui/Section';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-import type { FinishDraft } from './useFinishDraft';
 
 type Props = {
   services: ServiceCode[];
-  reasons: FinishDraft['reasons'];
+  reasons: WorkDraft['reasons'];
   errorOf: (service: ServiceCode) => string | undefined;
-  onChange: (reasons: FinishDraft['reasons']) => void;
+  onChange: (reasons: WorkDraft['reasons']) => void;
 };
 
 /** Every service starts ticked, so that a job done in full needs no taps here. */

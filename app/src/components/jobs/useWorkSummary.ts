@@ -12,6 +12,6 @@ export function useWorkSummary() {
       .map((code) => domain(`service.${code}`))
       .map((name, index) => (index ? name.toLowerCase() : name));
     const work = services.length === serviceCodeSchema.options.length ? t('allServices') : names.join(', ');
-    return `${work} · ${domain(`size.${sizeTier}`)}`;
+    return `${work || t('nothingDone')} · ${domain(`size.${sizeTier}`)}`;
   };
 }

@@ -3,6 +3,7 @@ import { QueryClient, QueryClientProvider, useIsRestoring } from '@tanstack/reac
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { useEffect, useState, type ReactNode } from 'react';
+import { isNotFound } from '../../services/apiFailures';
 import { isOlderThan, queryPersister } from '../../services/queryPersister';
 import type { ApiFailure } from '../../types/apiFailure';
 import { useSession } from '../session/useSession';
@@ -62,7 +63,8 @@ function UserQueries({ user, children }: { user: User | null; children: ReactNod
         // Another release may expect other shapes.
         buster: Constants.expoConfig?.version,
         dehydrateOptions: {
-          shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.persist === true,
+          shouldDehydrateQuery: ({ state, meta }) =>
+            state.data !== undefined && meta?.persist === true && !isNotFound(state.error),
         },
       }}
     >

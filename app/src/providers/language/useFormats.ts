@@ -47,6 +47,7 @@ function formatsIn(language: Language) {
       const year = timeZone ? yearOf(dayAt(date, timeZone)) : date.getFullYear();
       return formatInstant(date, language, timeZone, isPast(year) ? 'withYear' : 'short');
     },
+    time: (instant: Date, timeZone: string) => formatInstant(instant, language, timeZone, 'time'),
     number: (value: number, mostPlaces?: Places) => formatNumber(value, language, mostPlaces),
     minutes(total: number) {
       const hours = Math.floor(Math.round(total) / 60);

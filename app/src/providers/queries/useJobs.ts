@@ -5,12 +5,13 @@ import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
 
-const pollMs = 10_000;
+const inViewPollMs = 10_000;
 
-export const useJobs = () => usePagedQuery<Job>('/jobs', { pollMs });
+export const useJobs = (pollMs = inViewPollMs) => usePagedQuery<Job>('/jobs', { pollMs });
 
 /** Today's, unless a day is named. */
-export const useMowerRoute = (day?: Day) => useApiQuery<MowerRoute>('/route', { query: { day }, pollMs });
+export const useMowerRoute = (day?: Day, pollMs = inViewPollMs) =>
+  useApiQuery<MowerRoute>('/route', { query: { day }, pollMs });
 
 /**
  * A job as a list has shown it since `sinceMs`, by the newest such list. Offline, that is all there is of a job never

@@ -1,5 +1,6 @@
 import type { Order, OrderDetail } from '@lawn/domain/types/order';
 import type * as requests from '@lawn/domain/types/orderRequests';
+import type { AcceptWork } from '@lawn/domain/types/workReport';
 import type { z } from 'zod';
 import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
@@ -17,6 +18,7 @@ type Bodies = {
   'weather-delay': z.infer<typeof requests.weatherDelaySchema>;
   'no-access': z.infer<typeof requests.noAccessSchema>;
   assign: { mowerId: string; plannedDate?: string };
+  'accept-work': AcceptWork;
   refunds: requests.RefundOrder;
   'write-off': z.infer<typeof requests.writeOffSchema>;
 };

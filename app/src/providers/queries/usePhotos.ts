@@ -15,5 +15,5 @@ export const usePhotoSource = (orderId: string, photoId: string) =>
     meta: { persist: false },
   });
 
-export const useRemovePhoto = (orderId: string) =>
-  useWrite<string>((photoId) => ({ method: 'DELETE', path: pathOf(orderId, photoId) }));
+export const useRemovePhoto = (orderId: string, onSuccess: () => void) =>
+  useWrite<string>((photoId) => ({ method: 'DELETE', path: pathOf(orderId, photoId) }), { onSuccess });

@@ -2,7 +2,7 @@ import type { Session, User } from '@lawn/domain/types/user';
 import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { setCredentials } from '../../services/api';
 import { eraseUserStorage, openUserStorage } from '../../services/cache';
-import { runSignOutTasks } from '../../services/signOutTasks';
+import { runSignOutTasks, type SessionEnd } from '../../services/signOutTasks';
 import {
   endOnServer,
   finishSignOuts,
@@ -13,31 +13,36 @@ import {
 } from '../../services/storedSession';
 import { useIsOnline } from '../connectivity/useIsOnline';
 
+const unasked: SessionEnd = { keepsUnsentWork: true };
+
 function sessionActions(show: (user: User | null) => void) {
   let current: Session | null = null;
 
   function adopt(session: Session | null) {
     current = session;
-    setCredentials(session && { token: session.token, onRejected: () => void signOut() });
+    setCredentials(session && { token: session.token, onRejected: () => void endSession(unasked) });
     if (session) openUserStorage(session.user.id);
     show(session?.user ?? null);
   }
 
-  const eraseTraces = ({ user }: Session) => Promise.all([eraseUserStorage(user.id), runSignOutTasks()]);
+  const eraseTraces = ({ user }: Session, end: SessionEnd) =>
+    Promise.all([eraseUserStorage(user.id, end), runSignOutTasks(end)]);
 
-  async function signOut() {
+  async function endSession(end: SessionEnd) {
     const leaving = current;
     adopt(null);
     if (!leaving) return;
     void endOnServer(leaving.token);
-    await Promise.all([ifStillStored(leaving, forgetSession), eraseTraces(leaving)]);
+    await Promise.all([ifStillStored(leaving, forgetSession), eraseTraces(leaving, end)]);
   }
+
+  const signOut = () => endSession({ keepsUnsentWork: false });
 
   /** Returns the session that the demo bar replaced. That one goes on, to be resumed or used in another tab. */
   async function signIn(session: Session) {
     const leaving = current?.user.id === session.user.id ? null : current;
     adopt(session);
-    const [isKept] = await Promise.all([writeSession(session), leaving && eraseTraces(leaving)]);
+    const [isKept] = await Promise.all([writeSession(session), leaving && eraseTraces(leaving, unasked)]);
     // Or the next launch would open as whoever was stored before.
     if (!isKept) await forgetSession();
     return leaving;

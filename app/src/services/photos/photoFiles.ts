@@ -15,7 +15,4 @@ export const photoFiles = {
   async discard(id: string) {
     if (fileOf(id).exists) fileOf(id).delete();
   },
-  async discardAll() {
-    if (folder().exists) folder().delete();
-  },
 };

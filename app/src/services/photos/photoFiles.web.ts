@@ -1,4 +1,4 @@
-import { clear, createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get, set } from 'idb-keyval';
 
 // Local storage would be full after a few photos.
 const store = createStore('unsent-photos', 'photos');
@@ -17,5 +17,4 @@ export const photoFiles = {
   uri: async (id: string) => URL.createObjectURL(new Blob([await bytesOf(id)], { type: 'image/jpeg' })),
   bytes: async (id: string) => new Uint8Array(await bytesOf(id)),
   discard: (id: string) => del(id, store),
-  discardAll: () => clear(store),
 };

@@ -2,7 +2,8 @@ import type { Photo, PhotoKind } from '@lawn/domain/types/photo';
 import { onlineManager } from '@tanstack/react-query';
 import { isApiFailure } from '../../types/apiFailure';
 import { api } from '../api';
-import { userStorage } from '../cache';
+import { mayPassLater } from '../apiFailures';
+import { unsentWorkNames, userStorage } from '../cache';
 import { randomId } from '../randomId';
 import { onSignOut } from '../signOutTasks';
 import { photoFiles } from './photoFiles';
@@ -17,7 +18,7 @@ export type UnsentPhoto = {
   refusal?: string;
 };
 
-const storageName = 'unsentPhotos';
+const storageName = unsentWorkNames.photos;
 const retryEveryMs = 15_000;
 
 type Session = { storage: ReturnType<typeof userStorage>; onSent(orderId: string): Promise<unknown> };
@@ -45,17 +46,18 @@ async function remove(id: string) {
 }
 
 async function send({ id, orderId, kind }: UnsentPhoto) {
+  const sentIn = session;
   mark(id, 'sending');
   try {
     const body = await photoFiles.bytes(id);
     await api<Photo>({ path: `/orders/${orderId}/photos`, query: { kind }, body, idempotencyKey: id });
   } catch (error) {
     if (!isApiFailure(error)) return mark(id, 'lost');
-    const mayPass = error.kind === 'offline' || error.status >= 500 || [408, 429].includes(error.status);
-    return mayPass ? mark(id, 'waiting') : mark(id, 'refused', error.message);
+    return mayPassLater(error) ? mark(id, 'waiting') : mark(id, 'refused', error.message);
   }
   await session?.onSent(orderId);
-  await remove(id);
+  // A list that was closed meanwhile still names it, and its next send is taken as a repeat.
+  if (session === sentIn) await remove(id);
 }
 
 /** One at a time, each once a round, so that a weak signal is not split and one bad photo holds up no other. */
@@ -106,6 +108,13 @@ export const photoQueue = {
     void sendWaiting();
   },
 
+  /** Tries a job's refused photos again, since there may be room for them now. */
+  retry(orderId: string) {
+    for (const photo of unsent)
+      if (photo.orderId === orderId && photo.state === 'refused') mark(photo.id, 'waiting');
+    void sendWaiting();
+  },
+
   sendWaiting,
   remove,
   list: () => unsent,
@@ -115,4 +124,7 @@ export const photoQueue = {
   },
 };
 
-onSignOut(() => photoFiles.discardAll());
+// Only this Mower's: another's may be waiting on the same phone.
+onSignOut(
+  ({ keepsUnsentWork }) => keepsUnsentWork || Promise.all(unsent.map(({ id }) => photoFiles.discard(id))),
+);

@@ -6,6 +6,7 @@ import { useJobsText } from '../../../providers/language/translations/useJobsTex
 import { usePhotosText } from '../../../providers/language/translations/usePhotosText';
 import { useUnsentPhotos } from '../../../providers/photos/useUnsentPhotos';
 import { useRemovePhoto } from '../../../providers/queries/usePhotos';
+import { photoQueue } from '../../../services/photos/photoQueue';
 import { SavedPhoto } from '../../photos/SavedPhoto';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
@@ -22,7 +23,7 @@ type Props = { order: Pick<Order, 'id' | 'status'>; saved: Photo[] | undefined }
 export function JobPhotos({ order, saved = [] }: Props) {
   const t = useJobsText();
   const photosText = usePhotosText();
-  const remove = useRemovePhoto(order.id);
+  const remove = useRemovePhoto(order.id, () => photoQueue.retry(order.id));
   const unsent = useUnsentPhotos().filter(({ orderId }) => orderId === order.id);
   const [adding, setAdding] = useState<PhotoKind | null>(null);
   const count = saved.length + unsent.length;

@@ -3,11 +3,13 @@ import { useRouteText } from '../../../providers/language/translations/useRouteT
 import { useNav } from '../../../providers/navigation/useNav';
 import { Touchable } from '../../ui/base/Touchable';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { ArrivalActions } from '../ArrivalActions';
 import { GateNotes } from '../GateNotes';
 import { JobHeading } from '../JobHeading';
 import { StartButton } from '../StartButton';
+import { MarkAsDoneButton } from '../unsent/MarkAsDoneButton';
 
 export function NextStop({ job, stopNumber }: { job: Job; stopNumber: number }) {
   const t = useRouteText();
@@ -23,7 +25,10 @@ export function NextStop({ job, stopNumber }: { job: Job; stopNumber: number }) 
       {job.status === 'in_progress' ? (
         <Button size="big" label={t('finishUp')} onPress={open} />
       ) : (
-        <StartButton job={job} onStarted={open} />
+        <ButtonRow>
+          <StartButton job={job} onStarted={open} />
+          <MarkAsDoneButton job={job} onOpened={open} />
+        </ButtonRow>
       )}
     </Card>
   );

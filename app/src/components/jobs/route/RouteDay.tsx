@@ -1,5 +1,4 @@
 import { isWet } from '@lawn/domain/services/serviceWindow';
-import type { MowerRoute } from '@lawn/domain/types/dispatch';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useJobsText } from '../../../providers/language/translations/useJobsText';
@@ -15,14 +14,16 @@ import { Map } from '../../ui/Map';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { JobHeading } from '../JobHeading';
+import { MarkedStop } from '../unsent/MarkedStop';
 import { useWorkSummary } from '../useWorkSummary';
 import { NextStop } from './NextStop';
+import type { RouteSoFar } from './useRouteSoFar';
 
-function NoStops({ route: { day, today, nextDay, finished } }: { route: MowerRoute }) {
+function NoStops({ route: { day, today, nextDay, doneCount } }: { route: RouteSoFar }) {
   const t = useRouteText();
   const nav = useNav();
   const formats = useFormats();
-  const isDone = day === today && finished.length > 0;
+  const isDone = day === today && doneCount > 0;
   return (
     <EmptyState
       art={isDone ? 'done' : 'route'}
@@ -41,7 +42,7 @@ function NoStops({ route: { day, today, nextDay, finished } }: { route: MowerRou
   );
 }
 
-function FinishedStops({ finished }: Pick<MowerRoute, 'finished'>) {
+function FinishedStops({ finished, marked }: Pick<RouteSoFar, 'finished' | 'marked'>) {
   const t = useRouteText();
   const jobsText = useJobsText();
   const nav = useNav();
@@ -58,17 +59,20 @@ function FinishedStops({ finished }: Pick<MowerRoute, 'finished'>) {
             onPress={() => nav.to('Job', { id: order.id })}
           />
         ))}
+        {marked.map(({ job, done }) => (
+          <MarkedStop key={job.id} job={job} done={done} />
+        ))}
       </ListGroup>
     </Section>
   );
 }
 
-export function RouteDay({ route }: { route: MowerRoute }) {
+export function RouteDay({ route }: { route: RouteSoFar }) {
   const t = useRouteText();
   const nav = useNav();
   const isToday = route.day === route.today;
   // Numbers go on from the finished stops, so that a stop keeps its number all day.
-  const stops = route.stops.map((job, index) => ({ job, number: route.finished.length + index + 1 }));
+  const stops = route.stops.map((job, index) => ({ job, number: route.doneCount + index + 1 }));
   const pins = stops.map(({ job: { id, yard }, number }) => ({
     id,
     number,
@@ -106,7 +110,7 @@ export function RouteDay({ route }: { route: MowerRoute }) {
           {t('mayChange')}
         </Text>
       )}
-      {route.finished.length > 0 && <FinishedStops finished={route.finished} />}
+      {route.doneCount > 0 && <FinishedStops finished={route.finished} marked={route.marked} />}
     </>
   );
 }

@@ -1,5 +1,4 @@
 import { addDays } from '@lawn/domain/services/days';
-import type { MowerRoute } from '@lawn/domain/types/dispatch';
 import { daySchema } from '@lawn/domain/types/fields';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -14,22 +13,26 @@ import { QueryView } from '../../ui/QueryView';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { UploadNotices } from '../photos/UploadNotices';
+import { UnsentStops } from '../unsent/UnsentStops';
 import { RouteDay } from './RouteDay';
+import { useRouteSoFar, type RouteSoFar } from './useRouteSoFar';
 
 export function RouteScreen() {
   const t = useRouteText();
   const nav = useNav();
   const formats = useFormats();
-  const todaysRoute = useMowerRoute().data;
+  const soFar = useRouteSoFar();
+  const { data: todaysPlan } = useMowerRoute();
+  const todaysRoute = todaysPlan && soFar(todaysPlan);
   const today = todaysRoute?.today;
   const asked = daySchema.safeParse(useParams<'Route'>().day).data;
   const laterDay = asked && (!today || asked > today) ? asked : undefined;
   const route = useMowerRoute(laterDay);
   const shownDay = laterDay ?? today;
 
-  function summaryOf({ stops, finished, driveMinutes, workMinutes }: MowerRoute) {
-    if (finished.length > 0) {
-      const progress = t('progress', { done: finished.length, total: stops.length + finished.length });
+  function summaryOf({ stops, doneCount, driveMinutes, workMinutes }: RouteSoFar) {
+    if (doneCount > 0) {
+      const progress = t('progress', { done: doneCount, total: stops.length + doneCount });
       const minutesLeft = stops.reduce((sum, job) => sum + job.workMinutes, 0);
       return stops.length > 0
         ? `${progress} · ${t('workLeft', { time: formats.minutes(minutesLeft) })}`
@@ -51,9 +54,9 @@ export function RouteScreen() {
   return (
     <Screen
       // After each job the page starts again at its top, where the next stop is.
-      key={`${todaysRoute?.finished.length}:${todaysRoute?.stops[0]?.id}`}
+      key={`${todaysRoute?.doneCount}:${todaysRoute?.stops[0]?.id}`}
       title={laterDay ? capitalized(formats.day(laterDay)) : t('today')}
-      subtitle={route.data && summaryOf(route.data)}
+      subtitle={route.data && summaryOf(soFar(route.data))}
       onRefresh={route.refetch}
       accessory={
         <Row gap={0}>
@@ -72,8 +75,9 @@ export function RouteScreen() {
         </Row>
       }
     >
+      <UnsentStops />
       <UploadNotices />
-      <QueryView query={route}>{(data) => <RouteDay route={data} />}</QueryView>
+      <QueryView query={route}>{(data) => <RouteDay route={soFar(data)} />}</QueryView>
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Row';
 import { ClearFlagsButton } from './ClearFlagsButton';
 import { flagTone } from './flagTone';
+import { ImpliedRefund } from './ImpliedRefund';
 import { toolsByFlag, toolsFor, type Tool } from './toolsFor';
 
 type Props = { order: OrderDetail; onTool: (tool: Tool) => void };
@@ -22,6 +23,7 @@ function FlagBanner({ order, flag, onTool }: Props & { flag: Flag }) {
   const name = t(`name.${flag}`);
   return (
     <Banner tone={flagTone(flag)} icon={FlagIcon} title={name} message={t(`why.${flag}`)}>
+      {flag === 'late_untick' && <ImpliedRefund order={order} />}
       <Row wrap stacks gap="sm" style={{ marginTop: space.sm }}>
         {toolsByFlag[flag]
           .filter((tool) => allowed.includes(tool))

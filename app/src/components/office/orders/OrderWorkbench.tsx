@@ -16,6 +16,7 @@ import { OrderFacts } from './OrderFacts';
 import { OrderFlags } from './OrderFlags';
 import { ToolDialog } from './ToolDialog';
 import { toolsByFlag, toolsFor, type Tool } from './toolsFor';
+import { WorkReports } from './WorkReports';
 
 type Props = {
   order: OrderDetail;
@@ -63,6 +64,7 @@ export function OrderWorkbench({ order, customer, isNarrow }: Props) {
   return (
     <>
       <OrderFlags order={order} onTool={onTool} />
+      <WorkReports order={order} />
       {customer}
       <OrderFacts order={order} />
       {tools.length > 0 && (

@@ -93,7 +93,9 @@ export function RefundDialog({ order, onClose }: { order: OrderDetail; onClose: 
       ) : (
         <Form
           schema={draftSchemaFor(payments)}
-          initialValues={draft ?? { paymentId: payments[0]?.id }}
+          initialValues={
+            draft ?? { paymentId: payments[0]?.id, amountCents: order.impliedRefundCents || undefined }
+          }
           onSubmit={review}
         >
           <RefundFields payments={payments} />

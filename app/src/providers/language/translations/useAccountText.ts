@@ -18,9 +18,17 @@ export const useAccountText = defineText('account', {
   signOut: { en: 'Sign out', es: 'Cerrar sesión' },
   unsentPhotos_one: { en: "{{count}} photo hasn't been sent", es: 'Falta enviar {{count}} foto' },
   unsentPhotos_other: { en: "{{count}} photos haven't been sent", es: 'Falta enviar {{count}} fotos' },
-  unsentPhotosWhy: {
-    en: 'Signing out deletes unsent photos from this device.',
-    es: 'Al cerrar sesión, las fotos sin enviar se borran de este dispositivo.',
+  unsentJobs_one: {
+    en: "Your work on {{count}} job hasn't been sent",
+    es: 'Falta enviar lo de {{count}} trabajo',
+  },
+  unsentJobs_other: {
+    en: "Your work on {{count}} jobs hasn't been sent",
+    es: 'Falta enviar lo de {{count}} trabajos',
+  },
+  unsentWorkWhy: {
+    en: 'Signing out deletes unsent stops, notes and photos from this device.',
+    es: 'Al cerrar sesión, las paradas, notas y fotos sin enviar se borran de este dispositivo.',
   },
 
   profileTitle: { en: 'Your details', es: 'Tus datos' },

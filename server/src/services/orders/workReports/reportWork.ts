@@ -63,6 +63,10 @@ const hasMoved = (order: OrderRow, { rescheduleCount, done }: ReportWork) =>
 
 /** The history is where the customer reads it. */
 async function addNoteToHistory(tx: Tx, order: OrderRow, { mowerId, note, receivedAt }: Report) {
+  if (!note) return;
+  // The phone sends it here too if it never heard that its delay, with the same note, had worked.
+  const isThere = and(eq(statusEvents.orderId, order.id), eq(statusEvents.reason, note));
+  if ((await tx.$count(statusEvents, isThere)) > 0) return;
   const { id: orderId, status, version } = await saveOrder(tx, order, { version: order.version + 1 });
   const event = { action: 'note', from: status, to: status, byUserId: mowerId, reason: note } as const;
   await tx.insert(statusEvents).values({ ...event, orderId, version, at: receivedAt });
@@ -83,7 +87,7 @@ async function fileReport(tx: Tx, deps: Deps, order: OrderRow, by: Caller, input
     return added ? keep({ outcome: 'added', ...added }) : 'added';
   }
   if (!input.done) {
-    if (report.note) await addNoteToHistory(tx, order, report);
+    await addNoteToHistory(tx, order, report);
     return keep({ outcome: 'added' });
   }
   if (isTheirs && jobStatuses.includes(order.status) && !hasMoved(order, input)) {
