@@ -90,7 +90,7 @@ test('visits go on while a higher price waits for a yes, which resuming also giv
   await api.advanceClock(0);
   await signIn(owner, '/orders');
   await button(page, /Weekly plan.*Needs an answer/s).click();
-  await expect(shown(page, 'A visit now costs $34.00')).toBeVisible();
+  await expect(shown(page, 'The price has risen to $34.00')).toBeVisible();
   const comingVisits = shown(page, /^By \w{3}, /);
   await expect(comingVisits.nth(3)).toBeVisible();
   await button(page, 'Agree to $34.00').click();

@@ -54,6 +54,7 @@ it.each([
     await ok(make());
     expect(await hit.subjects()).toContain('Your plan is paused');
     expect(await waiting('?reason=unavailable')).toMatchObject([{ id: hit.plan.id }]);
+    expect((await waiting()).map(({ reason }) => reason)).toEqual(['unavailable', 'requested']);
     expect((await elsewhere.read()).status).toBe('active');
 
     await t.advanceHours(6 * 24);

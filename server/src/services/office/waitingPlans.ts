@@ -23,7 +23,10 @@ const reason = sql<WaitReason>`case
 end`;
 const isWaiting = and(isNotNull(since), isNotNull(reason));
 
-const positionSchema = z.tuple([z.iso.datetime(), z.uuid()]);
+/** These come last, since they need nothing of the office and are often the oldest. */
+const isRequested = sql`(${plans.pauseReason} is not distinct from 'requested')`;
+
+const positionSchema = z.tuple([z.boolean(), z.iso.datetime(), z.uuid()]);
 
 export async function listWaitingPlans(db: Queryable, query: PageQuery & { reason?: WaitReason }) {
   const after = readCursor(query, positionSchema);
@@ -43,13 +46,13 @@ export async function listWaitingPlans(db: Queryable, query: PageQuery & { reaso
       and(
         isWaiting,
         query.reason && eq(reason, query.reason),
-        after && sql`(${since}, ${plans.id}) > (${after[0]}, ${after[1]})`,
+        after && sql`(${isRequested}, ${since}, ${plans.id}) > (${after[0]}, ${after[1]}, ${after[2]})`,
       ),
     )
-    .orderBy(since, plans.id)
+    .orderBy(isRequested, since, plans.id)
     .limit(query.limit + 1);
   const items = rows.map((row): WaitingPlan => ({ ...row, since: row.since.toISOString() }));
-  return toPage(items, query, (plan) => [plan.since, plan.id]);
+  return toPage(items, query, (plan) => [plan.reason === 'requested', plan.since, plan.id]);
 }
 
 export async function countWaitingPlans(db: Queryable) {

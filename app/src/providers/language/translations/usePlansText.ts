@@ -24,7 +24,7 @@ export const usePlansText = defineText('plans', {
     es: 'Cada visita se reserva cinco días antes de su fecha.',
   },
 
-  riseTitle: { en: 'A visit now costs {{amount}}', es: 'Una visita ahora cuesta {{amount}}' },
+  riseTitle: { en: 'The price has risen to {{amount}}', es: 'El precio subió a {{amount}}' },
   riseMessage: {
     en: 'You pay {{amount}} a visit until you say yes. Any already booked keep their price.',
     es: 'Pagas {{amount}} por visita hasta que aceptes. Las ya reservadas mantienen su precio.',

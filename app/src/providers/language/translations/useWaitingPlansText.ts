@@ -3,8 +3,8 @@ import { defineText } from '../defineText';
 export const useWaitingPlansText = defineText('waitingPlans', {
   title: { en: 'Waiting plans', es: 'Planes en espera' },
   subtitle: {
-    en: 'Stopped, or waiting for a yes. The oldest come first.',
-    es: 'Detenidos o a la espera de un sí. Primero los más antiguos.',
+    en: 'Plans that are stopped, or wait for a yes',
+    es: 'Planes detenidos o a la espera de un sí',
   },
   emptyTitle: { en: 'No plan is waiting', es: 'Ningún plan está en espera' },
   emptyMessage: {
