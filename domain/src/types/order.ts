@@ -49,6 +49,7 @@ export const flagSchema = z.enum([
   'refund_failed',
   'dispute',
   'processor_mismatch',
+  'money_recovered',
   'low_rating',
   'late_untick',
   'work_reported',

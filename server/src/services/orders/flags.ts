@@ -6,6 +6,7 @@ import { prepared } from '../http/prepared.ts';
 
 /** These mark something that happened, so each new one is news. The rest mark a state, which an agent may accept. */
 const happenings: Flag[] = [
+  'money_recovered',
   'rescheduled_often',
   'refund_failed',
   'dispute',

@@ -1,3 +1,4 @@
+import { wasCaptured } from '@lawn/domain/services/paymentRules';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
@@ -52,10 +53,12 @@ export async function followResult(tx: Tx, deps: Deps, order: OrderRow, step: St
 
 /** What the answer to its hold does to an order that was waiting for it. */
 function bookingOutcome(order: OrderRow, { payments }: Money): Omit<OrderChange, 'by'> | undefined {
-  const sale = payments.at(-1);
+  // Only a restore leaves an order that is charged already waiting for its hold.
+  const charge = payments.find((payment) => payment.kind === 'service' && wasCaptured(payment));
+  const sale = charge ?? payments.at(-1);
   if (order.status !== 'pending_payment' || !sale || sale.status === 'pending') return undefined;
   // A plan speaks for its own visits, which are booked overnight.
-  if (sale.status !== 'authorized')
+  if (!charge && sale.status !== 'authorized')
     return { action: 'decline', notice: order.planId ? undefined : 'paymentFailed' };
   return {
     action: 'authorize',

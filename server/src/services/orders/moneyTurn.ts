@@ -4,6 +4,7 @@ import type { Deps } from '../../types/deps.ts';
 import { processorTimeoutMs } from '../../types/processor.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
 import { disownResult, prepareCall, recordResult, retryAt, type Call } from '../payments/calls.ts';
+import { readDatabaseLife } from '../payments/databaseLife.ts';
 import { jobDayOf } from '../payments/holdTimes.ts';
 import { addSale, readMoney, type Money } from '../payments/money.ts';
 import {
@@ -47,7 +48,7 @@ export const moneyOwed = (order: OrderRow, now: Date) => ({
 
 const isUnstarted = (order: OrderRow) => unstartedStatuses.includes(order.status);
 
-function billOf(order: OrderRow): Bill {
+export function billOf(order: OrderRow): Bill {
   const jobDay = isUnstarted(order) && order.plannedDate ? jobDayOf(order.plannedDate, order.timeZone) : null;
   const bill = { orderId: order.id, methodId: order.paymentMethodId, jobDay };
   if (order.status === 'cancelled' || order.status === 'payment_failed')
@@ -120,7 +121,10 @@ const saleFor = ({ orderId, methodId, amountCents }: Bill) => ({
   kind: 'service' as const,
 });
 
-/** Leases the order's first owed step, unless someone is already at work on it, who will see to that step too. */
+/**
+ * Leases the order's first owed step, unless someone is already at work on it, who will see to that step too.
+ * Rows that may have come out of a backup are `unsearched`, and no call is made on their word.
+ */
 export async function firstTurn(tx: Tx, deps: Deps, orderId: string, pass: Pass) {
   const order = await lockOrder(tx, orderId);
   const { moneyLeasedUntil, moneyDueAt } = order;
@@ -130,6 +134,7 @@ export async function firstTurn(tx: Tx, deps: Deps, orderId: string, pass: Pass)
     return undefined;
   }
   if (!moneyDueAt || (pass.runBy === 'sweep' && moneyDueAt > now)) return undefined;
+  if (order.moneyKnownIn !== (await readDatabaseLife(tx))) return 'unsearched' as const;
   return leaseNext(tx, deps, order, await readMoney(tx, orderId), pass);
 }
 

@@ -1,3 +1,4 @@
+import { wasCaptured } from '@lawn/domain/services/paymentRules';
 import type { Payment } from '@lawn/domain/types/payment';
 import type { PayOrder } from '@lawn/domain/types/orderRequests';
 import type { Caller } from '../../types/caller.ts';
@@ -80,7 +81,9 @@ async function startPaying(tx: Tx, deps: Deps, order: OrderRow, by: Caller, paym
   await replaceBadDefault(tx, order.customerId, card.id, now);
 
   const money = await readMoney(tx, order.id);
-  if (!money.payments.some(({ kind, status }) => kind === 'service' && status === 'pending')) {
+  // After a restore, an order that reads as unpaid may turn out to have been charged.
+  const sales = money.payments.filter(({ kind }) => kind === 'service');
+  if (!sales.some((sale) => sale.status === 'pending' || wasCaptured(sale))) {
     if (hasUnansweredAttempt(money)) throw paymentInProgress();
     await addSale(
       tx,

@@ -1,4 +1,3 @@
-import { idSchema } from '@lawn/domain/types/fields';
 import { and, between, eq, isNotNull, sql } from 'drizzle-orm';
 import { isDeepStrictEqual } from 'node:util';
 import type { Queryable } from '../../types/database.ts';
@@ -7,19 +6,17 @@ import type { Transaction } from '../../types/processor.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { payments, refunds } from '../../types/tables/payments.ts';
 import { differenceOver } from '../payments/differences.ts';
-import { readMoney, type Money } from '../payments/money.ts';
+import { attemptIdOf, orderIdOf, readMoney, type Money } from '../payments/money.ts';
 import { raiseMismatch } from './flags.ts';
 
 type Difference = { transactionId: string; orderNumber: number | null; ours: string; theirs: string };
 
-type Suspect = { transactionId: string; orderId: string | undefined };
+type Suspect = { transactionId: string; orderId: string | undefined; listed?: Transaction };
 
 /** The processor cuts a search off at 50,000 results, so history is asked for a week at a time. */
 const sliceMs = 7 * 86_400_000;
 
 const noMoney: Money = { payments: [], refunds: [] };
-
-const orderIdOf = ({ reference }: Transaction) => idSchema.safeParse(reference.split(':')[0]).data;
 
 async function moneyByOrder(db: Queryable, orderIds: string[]) {
   const rowsOf = (table: typeof payments | typeof refunds) =>
@@ -41,7 +38,11 @@ async function suspectsAmong(db: Queryable, transactions: Transaction[]): Promis
   );
   return transactions
     .filter((transaction) => differenceOver(transaction.id, moneyOf(orderIdOf(transaction)), transaction))
-    .map((transaction) => ({ transactionId: transaction.id, orderId: orderIdOf(transaction) }));
+    .map((transaction) => ({
+      transactionId: transaction.id,
+      orderId: orderIdOf(transaction),
+      listed: transaction,
+    }));
 }
 
 const recordedBetween = (db: Queryable, table: typeof payments | typeof refunds, from: Date, to: Date) =>
@@ -52,33 +53,52 @@ const recordedBetween = (db: Queryable, table: typeof payments | typeof refunds,
 
 async function readOurSide(db: Queryable, orderId: string | undefined) {
   if (!orderId) return undefined;
+  const { id, number, moneyLeasedUntil: leasedUntil, moneyUnresolvedSince: unresolvedSince } = orders;
   const [order] = await db
-    .select({ id: orders.id, number: orders.number, moneyDueAt: orders.moneyDueAt })
+    .select({ id, number, leasedUntil, unresolvedSince })
     .from(orders)
-    .where(eq(orders.id, orderId));
+    .where(eq(id, orderId));
   return order && { ...order, money: await readMoney(db, orderId) };
 }
 
-/** The two sides were read at different moments, so a suspect is looked at again while its order holds still. */
+/** Whether the rows show this transaction's request as sent, and are still looking for it. */
+const isAwaited = ({ payments, refunds }: Money, transaction: Transaction) =>
+  [...payments, ...refunds].some(
+    ({ id, unansweredSince, watchUntil }) =>
+      id === attemptIdOf(transaction) && (unansweredSince ?? watchUntil),
+  );
+
+/**
+ * The two sides were read at different moments, so a suspect is looked at again. A transaction that we lack is
+ * always reported, unless the call that made it is still running.
+ */
 async function lookAgain({ db, processor, clock }: Deps, { transactionId, orderId }: Suspect) {
-  const order = await readOurSide(db, orderId);
-  if (order?.moneyDueAt) return 'inProgress';
+  const before = await readOurSide(db, orderId);
   const lookup = await processor.find(transactionId);
   if (lookup.outcome === 'unknown') return 'unreachable';
-  if (!isDeepStrictEqual(order, await readOurSide(db, orderId))) return 'inProgress';
-
-  const difference = differenceOver(transactionId, order?.money ?? noMoney, lookup.transactions[0]);
+  const [transaction] = lookup.transactions;
+  const order = await readOurSide(db, orderId);
+  const money = order?.money ?? noMoney;
+  const difference = differenceOver(transactionId, money, transaction);
   if (!difference) return null;
-  const { gist, ...sides } = difference;
-  if (order) await raiseMismatch(db, order.id, gist, clock.now());
+
+  const { gist, isLacking, ...sides } = difference;
+  const isInCall = Boolean(order?.leasedUntil && order.leasedUntil > clock.now());
+  const willBeFound = isLacking && transaction !== undefined && isAwaited(money, transaction);
+  const isMoving = isInCall || Boolean(order?.unresolvedSince) || !isDeepStrictEqual(before, order);
+  if (isLacking ? willBeFound && isInCall : isMoving) return 'inProgress';
+  if (order && !willBeFound) await raiseMismatch(db, order.id, gist, clock.now());
   return { transactionId, orderNumber: order?.number ?? null, ...sides };
 }
+
+/** Has a go at a difference before it is reported. False means that the processor stopped answering. */
+type Mend = (deps: Deps, transaction: Transaction) => Promise<boolean>;
 
 /**
  * Compares every transaction since `from`, on either side, and flags each order that differs.
  * Null means that the processor stopped answering.
  */
-export async function reconcile(deps: Deps, from: Date) {
+export async function reconcile(deps: Deps, from: Date, mend?: Mend) {
   const { db, processor } = deps;
   const to = deps.clock.now();
   const seen = new Set<string>();
@@ -92,6 +112,8 @@ export async function reconcile(deps: Deps, from: Date) {
   }
   const ours = [await recordedBetween(db, payments, from, to), await recordedBetween(db, refunds, from, to)];
   const unlisted = ours.flat().filter(({ transactionId }) => !seen.has(transactionId));
+
+  for (const { listed } of suspects) if (mend && listed && !(await mend(deps, listed))) return null;
 
   const report = { compared: seen.size + unlisted.length, inProgress: 0, differences: [] as Difference[] };
   for (const suspect of [...suspects, ...unlisted]) {

@@ -3,6 +3,7 @@ import { orders } from '../../types/tables/orders.ts';
 import { tryEachDue } from '../http/dueRows.ts';
 import { waitAtMost } from '../http/waitAtMost.ts';
 import { firstTurn, nextTurn, type Lease, type Pass } from './moneyTurn.ts';
+import { recoverOrder } from './recoverOrder.ts';
 
 /** The app gives up after ten seconds, and a reply that says how things stand is better than none. */
 const requestPatienceMs = 8500;
@@ -12,9 +13,11 @@ export const headStartMs = 500;
 /** Commit the intent, call the processor outside any transaction, commit the result: for each step in turn. */
 async function runPass(deps: Deps, orderId: string, runBy: Pass['runBy'], firstLease?: Lease) {
   const pass: Pass = { runBy, tried: new Map() };
-  let next = firstLease ?? (await deps.db.transaction((tx) => firstTurn(tx, deps, orderId, pass)));
-  while (next) {
-    const lease = next;
+  const begin = () => deps.db.transaction((tx) => firstTurn(tx, deps, orderId, pass));
+  let next = firstLease ?? (await begin());
+  if (next === 'unsearched' && (await recoverOrder(deps, orderId))) next = await begin();
+  while (next && next !== 'unsearched') {
+    const lease: Lease = next;
     const result = await lease.call.make(deps);
     next = await deps.db.transaction((tx) => nextTurn(tx, deps, lease, result, pass));
   }

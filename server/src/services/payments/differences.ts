@@ -41,6 +41,7 @@ export function differenceOver(id: string, money: Money, transaction: Transactio
   const theirs = transaction && theirView(transaction);
   if ((ours ?? nothing) === (theirs ?? nothing)) return null;
   return {
+    isLacking: ours === undefined,
     ours: ours ?? 'no record',
     theirs: transaction ? `${theirs} (${transaction.status})` : 'no record',
     /** The same while the transaction only settles. */

@@ -1,6 +1,8 @@
+import { idSchema } from '@lawn/domain/types/fields';
 import { eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Queryable, Tx } from '../../types/database.ts';
+import type { Transaction } from '../../types/processor.ts';
 import { payments, refunds, type PaymentRow, type RefundRow } from '../../types/tables/payments.ts';
 import { prepared } from '../http/prepared.ts';
 import { preparedWrite } from '../http/preparedWrite.ts';
@@ -35,7 +37,7 @@ export async function readMoney(db: Queryable, orderId: string): Promise<Money> 
 }
 
 export type NewSale = Pick<PaymentRow, 'orderId' | 'kind' | 'methodId' | 'amountCents' | 'source'> &
-  Partial<Pick<PaymentRow, 'id' | 'unansweredSince' | 'heldForDay'>>;
+  Partial<Pick<PaymentRow, 'id' | 'unansweredSince' | 'heldForDay' | 'status'>>;
 
 /** Records the intent to place a hold. This and the functions below keep `money` in step with the rows. */
 export async function addSale(tx: Tx, money: Money, sale: NewSale, now: Date) {
@@ -82,6 +84,9 @@ export async function changeRefund(tx: Tx, refund: RefundRow, change: Partial<Re
 
 /** What the processor knows a sale or a refund by. It stays the same on a resend, so that a lost reply can be found. */
 export const referenceOf = (attempt: { id: string; orderId: string }) => `${attempt.orderId}:${attempt.id}`;
+
+export const orderIdOf = ({ reference }: Transaction) => idSchema.safeParse(reference.split(':')[0]).data;
+export const attemptIdOf = ({ reference }: Transaction) => idSchema.safeParse(reference.split(':')[1]).data;
 
 export const hasUnansweredAttempt = (money: Money) =>
   money.payments.some((payment) => payment.status === 'pending') ||

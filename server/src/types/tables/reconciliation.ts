@@ -6,6 +6,6 @@ export const reconciliation = pgTable('reconciliation', {
   id: boolean().primaryKey().default(true),
   dueAt: instant().notNull(),
   comparedUntil: instant().notNull(),
-  /** The database's life in which the last comparison ran to its end. */
+  /** The database's life when it was last looked at. A new one calls for a comparison at once. */
   comparedIn: text(),
 });

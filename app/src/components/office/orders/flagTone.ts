@@ -7,6 +7,8 @@ const urgentFlags: Flag[] = [
   'dispute',
   'work_reported',
   'processor_mismatch',
+  'processor_failing',
+  'money_recovered',
 ];
 
 export const flagTone = (flag: Flag) => (urgentFlags.includes(flag) ? 'danger' : 'warning');

@@ -48,6 +48,7 @@ export const toolsByFlag: Record<Flag, Tool[]> = {
   refund_failed: ['refund'],
   dispute: [],
   processor_mismatch: [],
+  money_recovered: ['complete', 'cancel'],
   low_rating: ['refund'],
   late_untick: ['refund'],
   work_reported: [],

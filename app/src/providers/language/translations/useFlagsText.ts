@@ -71,6 +71,11 @@ export const useFlagsText = defineText('flags', {
     en: "The card network is down, or the Braintree account is set up wrongly. It is not the customer's card. Ask Braintree's support; the server's log has the code.",
     es: 'La red de tarjetas está caída o la cuenta de Braintree está mal configurada. No es la tarjeta del cliente. Consulta al soporte de Braintree; el código está en el registro del servidor.',
   },
+  'name.money_recovered': { en: 'Payments recovered', es: 'Pagos recuperados' },
+  'why.money_recovered': {
+    en: 'Braintree had payments or refunds that we lacked, as after a restored backup, and they now show here. Check whether the job was already done or cancelled, and whether a refund that was held back is still owed.',
+    es: 'Braintree tenía pagos o reembolsos que nos faltaban, como ocurre al restaurar una copia de seguridad, y ya aparecen aquí. Revisa si el trabajo ya se hizo o se canceló, y si aún se debe algún reembolso que se detuvo.',
+  },
   'name.refund_failed': { en: 'Refund failed', es: 'Reembolso fallido' },
   'why.refund_failed': {
     en: "A refund was refused, so the customer hasn't had that money. Try again, or pay them another way.",
