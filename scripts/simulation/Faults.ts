@@ -37,6 +37,11 @@ export class Faults {
     return { late: (arrive) => this.#late.push({ atMs, arrive }) };
   }
 
+  /** A restore takes longer than any request can be on its way. */
+  dropLateRequests() {
+    this.#late.length = 0;
+  }
+
   /** Moves the clock on, letting each late request arrive at its own time. */
   async advance(ms: number) {
     const untilMs = this.#time.ms + ms;
@@ -58,7 +63,7 @@ export class Faults {
       return dice.weighted({ unreachable: 2, unavailable: 1, 'lose-reply': 3, 'unavailable-after': 1, late });
     }
     if (!dice.chance(this.#declineRate)) return null;
-    if (operation === 'sale') return dice.weighted({ decline: 4, reject: 1 });
-    return operation === 'refund' ? 'decline' : null;
+    if (operation === 'sale') return dice.weighted({ decline: 4, reject: 1, 'network-down': 1 });
+    return operation === 'refund' ? dice.weighted({ decline: 2, 'network-down': 1 }) : null;
   }
 }

@@ -1,4 +1,4 @@
-import type { StandInRequest } from '../../server/src/types/standIn.ts';
+import type { StandInFault, StandInRequest } from '../../server/src/types/standIn.ts';
 
 /**
  * Listens to the wire for a sale or a refund that is sent again without a search for the first.
@@ -6,7 +6,9 @@ import type { StandInRequest } from '../../server/src/types/standIn.ts';
  */
 export function blindResendAlarm(raise: (problem: string) => void) {
   const sendsAllowed = new Map<string | null, number>();
-  return ({ operation, subject }: StandInRequest) => {
+  return ({ operation, subject }: StandInRequest, fault?: StandInFault | null) => {
+    // That answer leaves no doubt that nothing happened.
+    if (fault === 'network-down') return null;
     const change = operation === 'search' ? 1 : operation === 'sale' || operation === 'refund' ? -1 : 0;
     const allowed = (sendsAllowed.get(subject) ?? 1) + change;
     sendsAllowed.set(subject, allowed);

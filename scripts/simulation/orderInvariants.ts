@@ -91,7 +91,9 @@ const refundsAddUp: Invariant = function* ({ payments, refunds, ledger }) {
     if (given > payment.amountCents) yield 'has refunds above their charge';
   }
   for (const refund of refunds) {
-    const credits = ledger.filter(isFor(refund)).filter(({ status }) => status !== 'processor_declined');
+    const credits = ledger
+      .filter(isFor(refund))
+      .filter(({ status }) => status !== 'processor_declined' && status !== 'failed');
     if (credits.length > 1) yield 'had one refund paid twice';
   }
   for (const refund of refunds.filter(({ status }) => status === 'failed')) {

@@ -2,6 +2,7 @@ import { and, inArray, isNull, sql } from 'drizzle-orm';
 import { createHash } from 'node:crypto';
 import { jobRunner, runSweeps } from '../../server/src/services/http/background.ts';
 import { reconcile } from '../../server/src/services/orders/reconcile.ts';
+import type { StandInRequest } from '../../server/src/types/standIn.ts';
 import { orders } from '../../server/src/types/tables/orders.ts';
 import { blindResendAlarm } from './blindResendAlarm.ts';
 import { Dice } from './Dice.ts';
@@ -10,6 +11,7 @@ import { describeViolation, findViolations } from './findViolations.ts';
 import { lullMs } from './lullMs.ts';
 import type { World } from './openWorld.ts';
 import { readBooks } from './readBooks.ts';
+import { restoreOlderBackup } from './restoreOlderBackup.ts';
 import { moneyAreas, type SimulatedServer } from './SimulatedServer.ts';
 import { count } from './tally.ts';
 import { tallyBooks } from './tallyBooks.ts';
@@ -46,7 +48,8 @@ export async function runRound(world: World, plan: RoundPlan): Promise<RoundResu
   const crashRate = dice.pick([0.005, 0.02, 0.06]);
   const fingerprint = createHash('sha256');
 
-  const listenIn = blindResendAlarm((problem) => world.errors.push(problem));
+  const newAlarm = () => blindResendAlarm((problem) => world.errors.push(problem));
+  let listenIn = newAlarm();
 
   function note(what: string) {
     // Ids are random, and decide nothing.
@@ -111,9 +114,9 @@ export async function runRound(world: World, plan: RoundPlan): Promise<RoundResu
     await faults.advance(ms);
   }
 
-  async function tapOnce() {
+  async function send(taps: Tap[]) {
     await advance(dice.between(1, 2 * secondMs));
-    for (const tap of town.nextTaps()) {
+    for (const tap of taps) {
       count(tally, 'requests');
       note(`${tap.key} sends ${tap.method} ${tap.path} ${JSON.stringify(tap.body ?? {})}`);
       await start(tap.key, (server) => answer(server, tap));
@@ -121,16 +124,16 @@ export async function runRound(world: World, plan: RoundPlan): Promise<RoundResu
     while (turns.waiting.length > 0 && dice.chance(0.85)) await step();
   }
 
-  async function storm() {
+  async function rage(moves: number, isEnough = () => false) {
     standIn.setFaultHook((request) => {
-      listenIn(request);
       const fault = faults.choose(request);
+      listenIn(request, fault);
       if (fault) note(`  processor's ${request.operation}: ${typeof fault === 'string' ? fault : 'late'}`);
       return fault;
     });
-    for (let moves = dice.between(100, 400); moves > 0 && town.orders.size < plan.orders; moves--) {
+    for (let left = moves; left > 0 && !isEnough(); left--) {
       const move = dice.weighted({ tap: 80, jobs: 14, sweep: 3, stall: 2, jump: 1.5 });
-      if (move === 'tap') await tapOnce();
+      if (move === 'tap') await send(town.nextTaps());
       else if (move === 'jobs') await start('jobs', runJobs);
       else {
         if (move === 'jump') count(tally, 'clock jumps');
@@ -140,11 +143,25 @@ export async function runRound(world: World, plan: RoundPlan): Promise<RoundResu
         await start('sweep', runBackground);
       }
     }
+  }
+
+  async function finishWork() {
     while (turns.waiting.length > 0) await step();
   }
 
+  async function startAfresh(listener: (request: StandInRequest) => void) {
+    note('an older backup is RESTORED');
+    while (turns.waiting[0]) await turns.kill(turns.waiting[0].life);
+    faults.dropLateRequests();
+    const alarm = newAlarm();
+    listenIn = (request, fault) => {
+      listener(request);
+      return alarm(request, fault);
+    };
+  }
+
   async function lull() {
-    standIn.setFaultHook(listenIn);
+    standIn.setFaultHook((request) => listenIn(request));
     for (const ms of lullMs) {
       await faults.advance(ms);
       for (let passes = 0; (await runBackground(servers[0]!)) > 0; passes++) {
@@ -154,7 +171,8 @@ export async function runRound(world: World, plan: RoundPlan): Promise<RoundResu
   }
 
   for (;;) {
-    await storm();
+    await rage(dice.between(100, 400), () => town.orders.size >= plan.orders);
+    await finishWork();
     await lull();
     const books = await readBooks(db, await standIn.ledger());
     const violations = [
@@ -170,6 +188,10 @@ export async function runRound(world: World, plan: RoundPlan): Promise<RoundResu
     if (report === null || report?.differences.length)
       violations.push(`Reconcile found ${JSON.stringify(report?.differences)}`);
     tallyBooks(tally, books);
+    if (violations.length === 0) {
+      const round = { dice, town, tally, rage, send, finishWork, lull, startAfresh };
+      violations.push(...(await restoreOlderBackup(world, round)));
+    }
     return { round: plan.round, violations, tally, fingerprint: fingerprint.digest('hex') };
   }
 }

@@ -23,6 +23,8 @@ export async function refundOrder(tx: Tx, deps: Deps, order: OrderRow, by: Calle
   const now = deps.clock.now();
   const { amountCents, reason, paymentId } = input;
   const money = await readMoney(tx, order.id);
+  // A restore forgets the request's key, but the refund that it made comes back from the processor under its id.
+  if (money.refunds.some(({ id }) => id === by.intent.id)) return;
   const payment = money.payments
     .filter(wasCaptured)
     .find(({ id, kind }) => (paymentId ? id === paymentId : kind === 'service'));
