@@ -37,6 +37,13 @@ export async function restoreOlderBackup({ db, standIn, jobs, errors, servers }:
   await round.rage(dice.between(20, 60));
   const [restore, savedJobs, tapsBefore] = [await takeSnapshot(db), [...jobs], town.journal.entries.size];
   await round.rage(dice.between(20, 100));
+  // Days that are lost, in which charges settle, waiting refunds go out and plans book their visits.
+  if (dice.chance(0.5)) {
+    await round.finishWork();
+    await round.lull();
+    town.catchUp((await readAll()).accounts.map(({ order }) => order));
+    await round.rage(dice.between(20, 60));
+  }
   const lostTaps = [...town.journal.entries.values()].slice(tapsBefore).map(({ tap }) => tap);
 
   const lost = await readAll();

@@ -4,7 +4,7 @@ import { withoutChecks } from '../src/providers/database/backup/withoutChecks.ts
 import type { Db } from '../src/types/database.ts';
 
 /** The processor and the clock are outside the database that a real restore takes back. */
-const isOurs = ({ name }: { name: string }) => !/^(stand_in_|demo_clock)/.test(name);
+const isOurs = ({ name }: { name: string }) => !/^(stand_in_|installation$)/.test(name);
 
 /** Copies our tables, and resolves with a function that puts them back in place, as `pg_restore --data-only` would. */
 export async function takeSnapshot(db: Db) {
