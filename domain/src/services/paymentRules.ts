@@ -1,5 +1,6 @@
 import type { Dispute } from '../types/dispute.ts';
 import type { Day } from '../types/fields.ts';
+import type { Order } from '../types/order.ts';
 import type { Payment, PaymentMethod, Refund } from '../types/payment.ts';
 
 /** A card is good through the last day of its expiry month. */
@@ -8,6 +9,15 @@ export const isCardExpired = (card: Pick<PaymentMethod, 'expMonth' | 'expYear'>,
 
 export const wasCaptured = ({ status }: Pick<Payment, 'status'>) =>
   status === 'captured' || status === 'refunded';
+
+/** A booking without its hold, a job whose card was declined, or finished work that could not be charged. */
+export const awaitsPayment = (
+  order: Pick<Order, 'status' | 'paymentDueCents'> & { payBy: Date | string | null },
+) =>
+  order.status === 'pending_payment' ||
+  order.status === 'payment_failed' ||
+  order.paymentDueCents > 0 ||
+  Boolean(order.payBy);
 
 /** What may still be refunded. A waiting refund counts as gone, and so does what a bank has taken back or may yet. */
 export function refundableCents(

@@ -65,7 +65,7 @@ export async function lockOrder(tx: Tx, id: string, caller?: Caller): Promise<Or
   return found(rows.find((order) => !caller || mayRead(caller, order)));
 }
 
-type NewOrder = Omit<typeof orders.$inferInsert, 'status'> & { id: string };
+type NewOrder = typeof orders.$inferInsert & { id: string };
 
 export async function insertOrder(tx: Tx, order: NewOrder, byUserId: string | null) {
   const event: EventValues = {
@@ -76,7 +76,7 @@ export async function insertOrder(tx: Tx, order: NewOrder, byUserId: string | nu
     at: order.createdAt,
     newDate: null,
   };
-  await insertWithEvent(tx, { ...order, status: 'pending_payment', version: 0 }, event);
+  await insertWithEvent(tx, { ...order, version: 0 }, event);
 }
 
 /** Writes bookkeeping, which is no action of anyone's, to a locked order. */

@@ -13,6 +13,7 @@ import { isRepeat, pointIntentAt, recordIdOf } from '../http/intents.ts';
 import { together } from '../http/together.ts';
 import { beginSale } from '../payments/calls.ts';
 import { readMoney } from '../payments/money.ts';
+import { slotAgain } from './assignments.ts';
 import {
   checkNothingIsDue,
   checkTotal,
@@ -50,27 +51,36 @@ export async function placeOrder(tx: Tx, deps: Deps, facts: BookingFacts, bookin
   checkNothingIsDue(facts);
   checkTotal(booking.expectedTotalCents, terms.totalCents);
 
-  const lease = leaseFrom(now);
   const order = {
     ...place,
     ...dates,
     ...terms,
-    ...lease,
     id,
     customerId: facts.yard.ownerId,
     yardId: facts.yard.id,
     planDate: plan ? serviceByDate : null,
     paymentMethodId: card.id,
-    moneyUnresolvedSince: now,
     createdAt: now,
   };
+  // A plan's later visit is held only on the evening before its day.
+  if (plan?.source === 'recurring') {
+    await insertOrder(tx, { ...order, status: 'scheduled' }, booking.byUserId);
+    await slotAgain(tx, deps, [id]);
+    return { orderId: id };
+  }
+
+  const lease = leaseFrom(now);
   const sale = {
     orderId: id,
     kind: 'service',
     amountCents: terms.totalCents,
     source: plan?.source ?? null,
   } as const;
-  await insertOrder(tx, order, booking.byUserId);
+  await insertOrder(
+    tx,
+    { ...order, ...lease, status: 'pending_payment', moneyUnresolvedSince: now },
+    booking.byUserId,
+  );
   const call = await beginSale(tx, { payments: [], refunds: [] }, sale, card, now);
   return { orderId: id, lease: { call, until: lease.moneyLeasedUntil } };
 }

@@ -30,6 +30,10 @@ export const isCardNeededByOrders = (db: Queryable, customerId: string, cardId: 
 export async function moveOrdersToCard(tx: Tx, customerId: string, fromCardId: string, toCardId: string) {
   await tx
     .update(orders)
-    .set({ paymentMethodId: toCardId })
+    .set({
+      paymentMethodId: toCardId,
+      // A job that waits on a declined card is looked at again at once, since the new one may work.
+      holdDueAt: sql`case when ${orders.payBy} is null then ${orders.holdDueAt} else ${orders.createdAt} end`,
+    })
     .where(and(eq(orders.customerId, customerId), eq(orders.paymentMethodId, fromCardId), isOpen));
 }

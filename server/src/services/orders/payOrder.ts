@@ -1,4 +1,5 @@
 import { wasCaptured } from '@lawn/domain/services/paymentRules';
+import { awaitsPayment } from '@lawn/domain/services/paymentRules';
 import type { Payment } from '@lawn/domain/types/payment';
 import type { PayOrder } from '@lawn/domain/types/orderRequests';
 import type { Caller } from '../../types/caller.ts';
@@ -64,10 +65,10 @@ async function rebook(tx: Tx, order: OrderRow, now: Date) {
 }
 
 /** Records the intent to pay for a locked order with that card. A sale that is still unanswered is taken up again. */
-async function startPaying(tx: Tx, deps: Deps, order: OrderRow, by: Caller, payment: PayOrder) {
+export async function startPaying(tx: Tx, deps: Deps, order: OrderRow, by: Caller, payment: PayOrder) {
   const now = deps.clock.now();
   assertAllowed(order, 'pay', by);
-  if (order.status === 'completed' && order.paymentDueCents === 0) throw nothingDue();
+  if (!awaitsPayment(order)) throw nothingDue();
   const card = await findUsableCard(tx, order, payment.paymentMethodId, now);
   const newTerms = order.status === 'payment_failed' ? await rebook(tx, order, now) : undefined;
   const amountCents = order.status === 'completed' ? order.paymentDueCents : (newTerms ?? order).totalCents;

@@ -2,7 +2,7 @@ import { addDays } from '@lawn/domain/services/days';
 import { serviceWindow } from '@lawn/domain/services/serviceWindow';
 import type { AuditAction } from '@lawn/domain/types/audit';
 import type { ChangePlan, SkipVisit } from '@lawn/domain/types/plan';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, or } from 'drizzle-orm';
 import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
@@ -23,7 +23,7 @@ import { factsOf, reviewPlan } from './reviewPlan.ts';
 import type { Visit } from './rhythm.ts';
 import { rewind, skipVisit } from './skips.ts';
 import { tellCustomer } from './tellCustomer.ts';
-import { cancelVisits } from './visits.ts';
+import { cancelVisits, putVisitsOnCard } from './visits.ts';
 
 type Turn = { tx: Tx; deps: Deps; caller: Caller; plan: PlanRow; visits: Visit[] };
 type PlanInput = ChangePlan & SkipVisit;
@@ -60,23 +60,25 @@ async function withChoices(turn: Turn, input: ChangePlan) {
 }
 
 async function resume(turn: Turn, input: ChangePlan) {
-  const { tx, deps, plan, visits } = turn;
+  const { tx, deps, caller, plan, visits } = turn;
   const { chosen, facts } = await withChoices(turn, input);
   if (!facts.card) throw cardNeeded();
   usableCard(facts.card, timeZoneOf(facts), deps.clock.now());
   termsFor(facts, chosen.services);
-  // A declined visit makes way for a new one on the same date, if that can still be booked.
+  await putVisitsOnCard(tx, deps, visits, caller, chosen.paymentMethodId);
+  // A visit that was never booked makes way for a new one on the same date, if that can still be booked.
   const declined = visits.filter((visit) => visit.status === 'payment_failed');
   const rhythm = await rewind(tx, plan, await cancelVisits(tx, deps, declined, 'system'));
   return savePlan(tx, plan, { ...chosen, ...active, ...rhythm, dueAt: deps.clock.now() });
 }
 
 async function change(turn: Turn, input: ChangePlan) {
-  const { tx, deps, plan, visits } = turn;
-  const changed =
-    plan.pauseReason === 'card_declined' && input.paymentMethodId
-      ? await resume(turn, input)
-      : (await withChoices(turn, input)).chosen;
+  const { tx, deps, caller, plan, visits } = turn;
+  const resumes = plan.pauseReason === 'card_declined' && input.paymentMethodId;
+  const changed = resumes ? await resume(turn, input) : (await withChoices(turn, input)).chosen;
+  if (!resumes && changed.paymentMethodId !== plan.paymentMethodId) {
+    await putVisitsOnCard(tx, deps, visits, caller, changed.paymentMethodId);
+  }
   const { everyWeeks = plan.everyWeeks } = input;
   // The new rhythm counts from the last visit. A plan that has had none keeps its first date.
   const hasBegun = visits.some((visit) => visit.status !== 'payment_failed');
@@ -131,7 +133,11 @@ export async function actOnPlan(
     .select({ id: orders.id })
     .from(orders)
     .where(
-      and(eq(orders.planId, planId), eq(orders.status, 'cancelled'), isNotNull(orders.moneyUnresolvedSince)),
+      and(
+        eq(orders.planId, planId),
+        or(eq(orders.status, 'cancelled'), isNotNull(orders.payBy)),
+        isNotNull(orders.moneyUnresolvedSince),
+      ),
     );
   await Promise.all(owing.map(({ id }) => settleMoney(deps, id)));
   await reviewPlan(deps, planId);

@@ -16,7 +16,6 @@ import {
 import { noticeJob } from '../orders/changeOrder.ts';
 import { placeOrder, type Placed } from '../orders/confirmOrder.ts';
 import { settleMoney } from '../orders/settleMoney.ts';
-import { readMoney } from '../payments/money.ts';
 import { lockPlan, recentVisits, savePlan } from './lockPlan.ts';
 import { active, agreedAt, paused } from './planStates.ts';
 import { askIfDue, followPrice, nextAskAt } from './priceChanges.ts';
@@ -29,19 +28,21 @@ const whileBlockedMs = 3_600_000;
 export const factsOf = (tx: Tx, { customerId, yardId, paymentMethodId }: PlanRow) =>
   readBookingFacts(tx, { customerId, yardId, cardId: paymentMethodId });
 
+const isDeclined = (visit: Visit) => visit.status === 'payment_failed' || visit.payBy !== null;
+
 /** A declined visit pauses the plan, and paying for that visit resumes it on the card that worked. */
 async function followCard(tx: Tx, deps: Deps, plan: PlanRow, visits: Visit[]) {
-  const declined = visits.findLast((visit) => visit.status === 'payment_failed');
+  const declined = visits.findLast(isDeclined);
   if (declined && plan.status === 'active') {
     const pause = { ...paused('card_declined', deps.clock.now()), declinedOrderId: declined.id };
-    const [sale] = (await readMoney(tx, declined.id)).payments;
-    if (sale?.source === 'recurring') return saveAndTell(tx, deps, plan, pause, 'planCardDeclined');
+    // The notice of an evening decline speaks for the plan too.
+    if (declined.payBy) return savePlan(tx, plan, pause);
     // To its customer, a plan whose first visit was declined is a booking that did not go through.
     await deps.jobs.enqueue(tx, noticeJob({ id: declined.id, customerId: plan.customerId }, 'paymentFailed'));
     return savePlan(tx, plan, pause);
   }
   const retried = visits.find((visit) => visit.id === plan.declinedOrderId);
-  if (!retried || retried.status === 'payment_failed' || retried.status === 'pending_payment') return plan;
+  if (!retried || isDeclined(retried) || retried.status === 'pending_payment') return plan;
   return savePlan(tx, plan, { ...active, paymentMethodId: retried.paymentMethodId });
 }
 

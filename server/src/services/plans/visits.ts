@@ -1,7 +1,10 @@
+import { unstartedStatuses } from '@lawn/domain/services/orderTransitions';
+import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { cancelOrder } from '../orders/cancelOrder.ts';
-import { lockOrder, type OrderChange } from '../orders/changeOrder.ts';
+import { lockOrder, saveOrder, type OrderChange } from '../orders/changeOrder.ts';
+import { startPaying } from '../orders/payOrder.ts';
 import { isUnstarted, type Visit } from './rhythm.ts';
 
 /** Cancels those of the visits that are still unstarted once locked, and returns them. */
@@ -14,4 +17,21 @@ export async function cancelVisits(tx: Tx, deps: Deps, visits: Visit[], by: Orde
     cancelled.push(visit);
   }
   return cancelled;
+}
+
+/** Booked visits take the plan's card for any hold to come, and one that stands declined is paid with it. */
+export async function putVisitsOnCard(
+  tx: Tx,
+  deps: Deps,
+  visits: Visit[],
+  by: Caller,
+  paymentMethodId: string,
+) {
+  for (const visit of visits.filter(isUnstarted)) {
+    const order = await lockOrder(tx, visit.id);
+    if (!unstartedStatuses.includes(order.status)) continue;
+    if (order.payBy)
+      await startPaying(tx, deps, order, by, { paymentMethodId, expectedTotalCents: order.totalCents });
+    else await saveOrder(tx, order, { paymentMethodId });
+  }
 }
