@@ -60,8 +60,29 @@ test('the review says so when midnight takes its date', async ({ page, api, sign
   await signIn(pat, `/book/${pat.yard.id}/mow/review?date=${chosen}`);
   await expect(page.getByText(`Done by ${said(chosen)}`)).toBeVisible();
   await passHours(api, 24);
-  await expect(page.getByText(new RegExp(`${said(chosen)}.* can no longer be booked`))).toBeInViewport();
-  const notice = await page.getByText(/can no longer be booked/).innerText();
+  await expect(page.getByText(new RegExp(`${said(chosen)}.* can no longer be chosen`))).toBeInViewport();
+  const notice = await page.getByText(/can no longer be chosen/).innerText();
   await confirmBooking(page);
-  expect(notice).toContain(`now due by ${said((await ordersOf(api, pat))[0].serviceByDate)}`);
+  expect(notice).toContain(`The date is now ${said((await ordersOf(api, pat))[0].serviceByDate)}`);
+});
+
+test('a day that has passed is not given as the plan, to the Mower or the office', async ({
+  page,
+  api,
+  signIn,
+  openAs,
+}) => {
+  const pat = await api.aHomeowner();
+  const { id } = await api.anOrder(pat);
+  const mower = await api.signIn('mower');
+  await expect.poll(async () => (await api.get(pat, `/orders/${id}`)).plannedDate).not.toBeNull();
+  await api.post(mower, `/orders/${id}/start`);
+  await passHours(api, 24 * 6);
+  const day = said((await api.get(pat, `/orders/${id}`)).plannedDate);
+
+  await signIn(mower, '/jobs');
+  await expect(button(page, new RegExp(pat.yard.line1))).toContainText(`Left over from ${day}`);
+  const office = await openAs(await api.signIn('agent'), `/office/orders/${id}`);
+  await expect(shown(office, 'Left over from')).toBeVisible();
+  await expect(shown(office, 'Planned for')).toHaveCount(0);
 });

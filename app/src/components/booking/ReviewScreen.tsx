@@ -86,7 +86,7 @@ function Review({ yard, services, priced, progress, params }: Booking & { params
       scrollRef={page}
       footer={
         <>
-          {lostDate && (
+          {lostDate && order?.serviceByDate !== date && (
             <Banner tone="warning" message={t('dateLost', { lost: formats.day(lostDate), day })} />
           )}
           <SaleProblem

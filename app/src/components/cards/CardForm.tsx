@@ -9,9 +9,9 @@ import { useLayout } from '../../providers/theme/useLayout';
 import { cardPageUrl, readCardPageMessage, retryMessage } from '../../services/cardPage';
 import type { CardPageHandle } from '../../types/cardPage';
 import { Banner } from '../ui/Banner';
-import { Box } from '../ui/base/Box';
 import { ScrolledIntoView } from '../ui/ScrolledIntoView';
 import { Skeleton } from '../ui/Skeleton';
+import { Stack } from '../ui/Stack';
 import { CardPage } from './CardPage';
 
 const loadTimeoutMs = 10_000;
@@ -45,7 +45,7 @@ export function CardForm({ onAdded, onReload }: Props) {
   };
 
   return (
-    <Box>
+    <Stack gap="sm">
       {height === 0 &&
         (isOverdue ? (
           <Banner
@@ -68,6 +68,6 @@ export function CardForm({ onAdded, onReload }: Props) {
           <Banner tone="danger" message={adding.error.message} />
         </ScrolledIntoView>
       )}
-    </Box>
+    </Stack>
   );
 }

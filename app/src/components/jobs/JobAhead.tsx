@@ -52,7 +52,7 @@ export function JobAhead({ job, detail }: Props) {
         <ValueRow label={t('lawn')} value={domain(`size.${job.sizeTier}`)} />
         <ValueRow label={t('usualTime')} value={formats.minutes(job.workMinutes)} />
         <ValueRow
-          label={t('plannedDay')}
+          label={t(job.plannedDate && job.plannedDate < today ? 'leftOverDay' : 'plannedDay')}
           value={job.plannedDate ? capitalized(formats.day(job.plannedDate)) : t('notPlanned')}
         />
         <ValueRow label={t('serviceBy')} value={capitalized(formats.day(job.serviceByDate))} />

@@ -18,10 +18,13 @@ function JobCard({ job }: { job: Job }) {
   const t = useJobsText();
   const nav = useNav();
   const formats = useFormats();
-  const isForToday = useToday(job.timeZone) === job.plannedDate;
+  const today = useToday(job.timeZone);
+  const isForToday = today === job.plannedDate;
   const done = useDoneMarks()(job.id);
   if (done) return <MarkedStop job={job} done={done} />;
-  const planned = job.plannedDate ? t('plannedFor', { day: formats.day(job.plannedDate) }) : t('notPlanned');
+  const planned = job.plannedDate
+    ? t(job.plannedDate < today ? 'leftOver' : 'plannedFor', { day: formats.day(job.plannedDate) })
+    : t('notPlanned');
   return (
     <Card selected={job.status === 'in_progress'} onPress={() => nav.to('Job', { id: job.id })}>
       <JobHeading job={job}>

@@ -1,5 +1,6 @@
 import { jobStatuses } from '@lawn/domain/services/orderTransitions';
 import type { OrderDetail } from '@lawn/domain/types/order';
+import { useToday } from '../../../providers/clock/useToday';
 import { useDomainText } from '../../../providers/language/translations/useDomainText';
 import { useOrderToolsText } from '../../../providers/language/translations/useOrderToolsText';
 import { useFormats } from '../../../providers/language/useFormats';
@@ -31,6 +32,7 @@ export function OrderFacts({ order }: { order: OrderDetail }) {
   const names = useDomainText();
   const serviceNames = useServiceNames();
   const formats = useFormats();
+  const today = useToday(order.timeZone);
   const { address, yard, rating, completedAt } = order;
   const isJob = jobStatuses.includes(order.status);
   const hasNotes = [yard?.gateNotes, order.completionNote, rating].some(Boolean);
@@ -51,7 +53,7 @@ export function OrderFacts({ order }: { order: OrderDetail }) {
       <ValueRow label={t('serviceBy')} value={capitalized(formats.day(order.serviceByDate))} />
       {isJob && (
         <ValueRow
-          label={t('plannedFor')}
+          label={t(order.plannedDate && order.plannedDate < today ? 'leftOver' : 'plannedFor')}
           value={order.plannedDate ? capitalized(formats.day(order.plannedDate)) : t('notYet')}
         />
       )}

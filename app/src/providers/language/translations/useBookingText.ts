@@ -86,8 +86,8 @@ export const useBookingText = defineText('booking', {
     es: 'Este jardín ya tiene un plan, con una visita para el {{day}}. Esto sería adicional.',
   },
   dateLost: {
-    en: '{{lost}} can no longer be booked. This order is now due by {{day}}.',
-    es: 'Ya no se puede reservar para el {{lost}}. Este pedido queda para el {{day}}.',
+    en: 'The date is now {{day}}, since {{lost}} can no longer be chosen.',
+    es: 'La fecha ahora es el {{day}}, porque ya no se puede elegir el {{lost}}.',
   },
   confirm: { en: 'Confirm', es: 'Confirmar' },
   booked: { en: 'Booked', es: 'Reservado' },

@@ -21,6 +21,7 @@ export const useJobsText = defineText('jobs', {
   dueBy: { en: 'By {{day}}', es: 'Límite: {{day}}' },
   late: { en: 'Late', es: 'Atrasado' },
   plannedToday: { en: 'Planned for today', es: 'Previsto para hoy' },
+  leftOver: { en: 'Left over from {{day}}', es: 'Pendiente desde el {{day}}' },
   plannedFor: { en: 'Planned for {{day}}', es: 'Previsto para el {{day}}' },
   notPlanned: { en: 'No day planned yet', es: 'Aún sin día previsto' },
   dog: { en: 'Dog in the yard', es: 'Hay un perro' },
@@ -30,6 +31,7 @@ export const useJobsText = defineText('jobs', {
   lawn: { en: 'Lawn', es: 'Césped' },
   usualTime: { en: 'Usual time', es: 'Tiempo habitual' },
   serviceBy: { en: 'Service by', es: 'Fecha límite' },
+  leftOverDay: { en: 'Left over from', es: 'Pendiente desde' },
   plannedDay: { en: 'Planned for', es: 'Previsto para' },
   customer: { en: 'Customer', es: 'Cliente' },
 

@@ -28,6 +28,7 @@ export const useOrderToolsText = defineText('orderTools', {
   deletedCustomer: { en: 'Deleted account', es: 'Cuenta eliminada' },
 
   serviceBy: { en: 'Service by', es: 'Fecha límite' },
+  leftOver: { en: 'Left over from', es: 'Pendiente desde' },
   plannedFor: { en: 'Planned for', es: 'Planeado para' },
   finished: { en: 'Finished', es: 'Terminado' },
   mower: { en: 'Mower', es: 'Jardinero' },
