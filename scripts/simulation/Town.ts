@@ -7,10 +7,10 @@ import type { ApiReply, HomeTapKind, OrderTapKind, People, SeenOrder, Tap, TownV
 
 type Urges = Partial<Record<OrderTapKind | 'leave', number>>;
 
-const unstarted: Urges = { start: 72, cancel: 14, delay: 7, reschedule: 4, leave: 3 };
+const unstarted: Urges = { start: 62, cancel: 12, delay: 7, reschedule: 4, leave: 15 };
 
 /** What people tend to do about an order. To leave it is to stop looking until the next lull. */
-const urges: Record<OrderStatus | 'paymentDue', Urges> = {
+const urges: Record<OrderStatus | 'paymentDue' | 'declined', Urges> = {
   pending_payment: { pay: 4, cancel: 2, leave: 4 },
   payment_failed: { pay: 6, cancel: 2, leave: 2 },
   scheduled: unstarted,
@@ -18,6 +18,7 @@ const urges: Record<OrderStatus | 'paymentDue', Urges> = {
   in_progress: { complete: 86, cancel: 8, delay: 6 },
   completed: { refund: 20, tip: 15, leave: 65 },
   paymentDue: { pay: 6, writeOff: 2, tip: 1, leave: 1 },
+  declined: { pay: 5, start: 2, cancel: 1, delay: 1, reschedule: 1, leave: 2 },
   cancelled: { start: 1, refund: 1, leave: 40 },
 };
 
@@ -123,7 +124,8 @@ export class Town {
   #aboutAnOrder() {
     const { dice } = this.#view;
     const order = this.orders.get(dice.pick(this.#inMind))!;
-    const urge = dice.weighted(urges[order.paymentDueCents > 0 ? 'paymentDue' : order.status]);
+    const state = order.payBy ? 'declined' : order.paymentDueCents > 0 ? 'paymentDue' : order.status;
+    const urge = dice.weighted(urges[state]);
     if (urge !== 'leave') return this.onOrder(urge, order);
     this.#inMind.splice(this.#inMind.indexOf(order.id), 1);
     return undefined;

@@ -1,3 +1,4 @@
+import { holdInvariants } from './holdInvariants.ts';
 import type { Entry, Journal } from './Journal.ts';
 import { orderInvariants } from './orderInvariants.ts';
 import type { Account, Books } from './readBooks.ts';
@@ -89,6 +90,7 @@ export function findViolations(books: Books, journal: Journal, now: Date): Viola
     const { id, number, yardId } = account.order;
     return [
       ...orderInvariants.flatMap((invariant) => [...invariant(account)]),
+      ...holdInvariants.flatMap((invariant) => [...invariant(account, now)]),
       ...brokenPromises(account, askedOf.get(id) ?? [], askedAt.get(yardId) ?? []),
     ].map((what) => ({ text: `Order ${number} ${what}`, account }));
   });

@@ -10,7 +10,6 @@ type Invariant = (account: Account) => Iterable<string>;
 const sum = (items: { amountCents: number }[]) =>
   items.reduce((total, { amountCents }) => total + amountCents, 0);
 const isTaken = ({ status }: LedgerItem) => status === 'submitted_for_settlement' || status === 'settled';
-const isJob = (status: OrderStatus) => ['scheduled', 'rescheduled', 'in_progress'].includes(status);
 const wasCharged = ({ status }: { status: string }) => status === 'captured' || status === 'refunded';
 const isFor =
   ({ id }: { id: string }) =>
@@ -37,16 +36,6 @@ const priceAddsUp: Invariant = function* ({ order }) {
     yield 'has lines that do not add up to its total';
   const offCents = Math.abs(totalWithTax(subtotalCents, order.rateBasisPoints) - totalCents);
   if (offCents > (order.planId ? 1 : 0)) yield `has tax that is ${offCents} cents from its rate`;
-};
-
-const holds: Invariant = function* ({ order, ledger }) {
-  const live = ledger.filter(({ status }) => status === 'authorized');
-  if (live.length > (isJob(order.status) ? 1 : 0)) yield `is ${order.status} with ${live.length} live holds`;
-  const wasHeld = ledger.some(
-    ({ status, amountCents }) =>
-      (status === 'authorized' || status === 'authorization_expired') && amountCents === order.totalCents,
-  );
-  if (isJob(order.status) && !wasHeld) yield `is ${order.status} with no hold for its total`;
 };
 
 const takenEqualsOwed: Invariant = function* (account) {
@@ -124,9 +113,11 @@ const nextStatuses: Record<OrderStatus, OrderStatus[]> = {
 };
 
 const everyStatusHasItsEvent: Invariant = function* ({ order, events }) {
+  // A plan's later visit waits for no hold.
+  const firstStatuses: OrderStatus[] = order.planId ? ['pending_payment', 'scheduled'] : ['pending_payment'];
   let status: OrderStatus | null = null;
   for (const { from, to } of events) {
-    const allowed: OrderStatus[] = status ? nextStatuses[status] : ['pending_payment'];
+    const allowed: OrderStatus[] = status ? nextStatuses[status] : firstStatuses;
     if (from !== status || !allowed.includes(to))
       yield `has an event from ${from} to ${to} while it was ${status}`;
     status = to;
@@ -136,7 +127,6 @@ const everyStatusHasItsEvent: Invariant = function* ({ order, events }) {
 
 export const orderInvariants = [
   priceAddsUp,
-  holds,
   takenEqualsOwed,
   unpaidIsShown,
   refundsAddUp,

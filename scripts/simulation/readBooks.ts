@@ -4,6 +4,7 @@ import type { LedgerItem } from '../../server/src/types/standIn.ts';
 import { orderFlags, orders, statusEvents } from '../../server/src/types/tables/orders.ts';
 import { payments, refunds } from '../../server/src/types/tables/payments.ts';
 import { plans } from '../../server/src/types/tables/plans.ts';
+import { standInTransactions } from '../../server/src/types/tables/standIn.ts';
 
 function byOrder<Row extends { orderId: string }>(rows: Row[]) {
   const groups = Map.groupBy(rows, ({ orderId }) => orderId);
@@ -21,6 +22,10 @@ export async function readBooks(db: Queryable, ledger: LedgerItem[]) {
   const flagsOf = byOrder(await db.select().from(orderFlags).where(isNull(orderFlags.dismissedAt)));
   const ledgerOf = byOrder(ledger.map((item) => ({ ...item, orderId: item.reference.split(':')[0]! })));
 
+  const { id, status, createdAt, statusSetAt } = standInTransactions;
+  const times = await db.select({ id, status, createdAt, statusSetAt }).from(standInTransactions);
+  const saleTimes = new Map(times.map((sale) => [sale.id, sale]));
+
   const accounts = (await db.select().from(orders).orderBy(orders.number)).map((order) => ({
     order,
     payments: paymentsOf(order.id),
@@ -28,6 +33,7 @@ export async function readBooks(db: Queryable, ledger: LedgerItem[]) {
     events: eventsOf(order.id),
     flags: flagsOf(order.id).map(({ flag }) => flag),
     ledger: ledgerOf(order.id),
+    saleTimes,
   }));
   return { accounts, ledger, plans: await db.select().from(plans) };
 }

@@ -1,15 +1,14 @@
-import { and, inArray, isNull, sql } from 'drizzle-orm';
 import { createHash } from 'node:crypto';
 import { jobRunner, runSweeps } from '../../server/src/services/http/background.ts';
 import { reconcile } from '../../server/src/services/orders/reconcile.ts';
 import type { StandInRequest } from '../../server/src/types/standIn.ts';
-import { orders } from '../../server/src/types/tables/orders.ts';
 import { blindResendAlarm } from './blindResendAlarm.ts';
 import { Dice } from './Dice.ts';
 import { Faults } from './Faults.ts';
 import { describeViolation, findViolations } from './findViolations.ts';
 import { lullMs } from './lullMs.ts';
 import type { World } from './openWorld.ts';
+import { planDays } from './planDays.ts';
 import { readBooks } from './readBooks.ts';
 import { restoreOlderBackup } from './restoreOlderBackup.ts';
 import { moneyAreas, type SimulatedServer } from './SimulatedServer.ts';
@@ -57,19 +56,11 @@ export async function runRound(world: World, plan: RoundPlan): Promise<RoundResu
     plan.trace?.(`${clock.now().toISOString()} ${what}`);
   }
 
-  /** Stands in for the planner: each yard has its regular Mower. */
-  async function giveMowers(orderIds: string[]) {
-    if (orderIds.length === 0) return;
-    await db
-      .update(orders)
-      .set({ mowerId: sql`(${JSON.stringify(mowerIdByYard)}::text::jsonb ->> ${orders.yardId}::text)::uuid` })
-      .where(and(inArray(orders.id, orderIds), isNull(orders.mowerId)));
-  }
-
   /** Runs the jobs that are waiting. A job leaves the queue only once it is done, so it may run twice. */
   async function runJobs(server: SimulatedServer) {
     const waiting = [...jobs];
-    await giveMowers(waiting.flatMap((job) => (job.name === 'slotOrder' ? job.payload.orderId : [])));
+    const slotted = waiting.flatMap((job) => (job.name === 'slotOrder' ? job.payload.orderId : []));
+    await planDays(world, { dice, mowerIdByYard, slotted });
     for (const job of waiting) {
       await jobRunner(server.deps, moneyAreas)(job);
       if (jobs.includes(job)) jobs.splice(jobs.indexOf(job), 1);

@@ -16,8 +16,16 @@ async function simulate(args: string) {
 
 test('a short seeded run meets every kind of trouble, and the money stays right', { timeout }, async () => {
   const { countOf } = await simulate('--seed 1 --orders 200 --threads 1');
-  const troubles = ['crashes', 'processor: late', 'processor: lose-reply', 'charges after a lapsed hold'];
-  for (const name of [...troubles, 'plan visits', 'tips charged', 'refunds by credit', 'restores']) {
+  const troubles = ['crashes', 'processor: late', 'processor: lose-reply', 'charges without a live hold'];
+  const holds = ['evening holds', 'evening holds declined', 'holds voided and replaced'];
+  for (const name of [
+    ...troubles,
+    ...holds,
+    'plan visits',
+    'tips charged',
+    'refunds by credit',
+    'restores',
+  ]) {
     expect(countOf(name), name).toBeGreaterThan(0);
   }
 });

@@ -9,6 +9,8 @@ export function tallyBooks(tally: Tally, { accounts, plans }: Books) {
   for (const { order, payments, refunds, ledger } of accounts) {
     const known = [...payments, ...refunds].map(({ processorTxnId }) => processorTxnId);
     const surplus = ledger.filter(({ id, status }) => status === 'voided' && !known.includes(id));
+    const sales = payments.filter(({ kind }) => kind === 'service');
+    const evening = sales.filter(({ heldForDay }) => heldForDay);
     const counts = {
       [`orders ${order.status}`]: 1,
       'plan visits': Number(order.planId !== null),
@@ -16,7 +18,19 @@ export function tallyBooks(tally: Tally, { accounts, plans }: Books) {
         totalWithTax(order.subtotalCents, order.rateBasisPoints) !== order.totalCents,
       ),
       'orders written off': Number(order.writtenOffCents > 0),
-      'charges after a lapsed hold': payments.filter(({ source }) => source === 'unscheduled').length,
+      'charges without a live hold': payments.filter(
+        ({ source, heldForDay }) => source === 'unscheduled' && !heldForDay,
+      ).length,
+      'evening holds': evening.length,
+      'evening holds declined': evening.filter(({ problem }) => problem === 'declined').length,
+      'evening declines then paid': sales.filter(
+        (sale, index) =>
+          sale.holdExpiresAt && sales[index - 1]?.heldForDay && sales[index - 1]?.status === 'failed',
+      ).length,
+      'jobs waiting with no day': Number(order.payBy !== null && order.plannedDate === null),
+      'holds voided and replaced': sales
+        .slice(0, -1)
+        .filter(({ status, problem }) => status === 'voided' && !problem).length,
       'tips charged': payments.filter(({ kind, capturedAt }) => kind === 'tip' && capturedAt).length,
       'refunds by credit': refunds.filter(({ status, byVoid }) => status === 'succeeded' && !byVoid).length,
       'refunds by void': refunds.filter(({ byVoid }) => byVoid).length,

@@ -51,7 +51,8 @@ function planAction(town: Town, home: Home): ApiRequest {
 function addCard({ dice, now }: Town, home: Home, key: string) {
   const kind = dice.weighted({ good: 6, declining: 1, expiring: 2 });
   const year = now().getUTCFullYear() + (kind === 'expiring' ? 0 : 4);
-  const nonce = `test-${kind === 'declining' ? 7777 : 1111}-${now().getUTCMonth() + 1}-${year}-${key}`;
+  const last4 = kind === 'declining' ? '7777' : dice.pick(['1111', '4444', '4444', '0005', '0009']);
+  const nonce = `test-${last4}-${now().getUTCMonth() + 1}-${year}-${key}`;
   return post(home.token, '/payment-methods', { nonce });
 }
 

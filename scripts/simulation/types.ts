@@ -30,7 +30,7 @@ type Prices = Record<ServiceCode, number>;
 export type SeenOrder = Pick<
   Order,
   'id' | 'yardId' | 'status' | 'services' | 'totalCents' | 'billedTotalCents' | 'paymentDueCents'
->;
+> & { payBy: Date | string | null };
 
 export type People = { homes: Home[]; agentTokens: string[]; prices: Prices };
 

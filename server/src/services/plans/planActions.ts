@@ -65,7 +65,7 @@ async function resume(turn: Turn, input: ChangePlan) {
   if (!facts.card) throw cardNeeded();
   usableCard(facts.card, timeZoneOf(facts), deps.clock.now());
   termsFor(facts, chosen.services);
-  await putVisitsOnCard(tx, deps, visits, caller, chosen.paymentMethodId);
+  await putVisitsOnCard(tx, deps, visits, caller, facts.card.id);
   // A visit that was never booked makes way for a new one on the same date, if that can still be booked.
   const declined = visits.filter((visit) => visit.status === 'payment_failed');
   const rhythm = await rewind(tx, plan, await cancelVisits(tx, deps, declined, 'system'));
@@ -76,8 +76,8 @@ async function change(turn: Turn, input: ChangePlan) {
   const { tx, deps, caller, plan, visits } = turn;
   const resumes = plan.pauseReason === 'card_declined' && input.paymentMethodId;
   const changed = resumes ? await resume(turn, input) : (await withChoices(turn, input)).chosen;
-  if (!resumes && changed.paymentMethodId !== plan.paymentMethodId) {
-    await putVisitsOnCard(tx, deps, visits, caller, changed.paymentMethodId);
+  if (!resumes && input.paymentMethodId && input.paymentMethodId !== plan.paymentMethodId) {
+    await putVisitsOnCard(tx, deps, visits, caller, input.paymentMethodId);
   }
   const { everyWeeks = plan.everyWeeks } = input;
   // The new rhythm counts from the last visit. A plan that has had none keeps its first date.
