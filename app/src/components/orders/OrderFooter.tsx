@@ -10,7 +10,7 @@ import { useUser } from '../../providers/session/useUser';
 import { startBooking } from '../booking/startBooking';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
-import { awaitsPayment } from './orderMoney';
+import { canPay } from './orderMoney';
 
 /** Help, and the one thing that the order most calls for. */
 export function OrderFooter({ order }: { order: OrderDetail }) {
@@ -23,7 +23,7 @@ export function OrderFooter({ order }: { order: OrderDetail }) {
   const { role } = useUser();
 
   function mainAction() {
-    if (awaitsPayment(order, role)) {
+    if (canPay(order, role)) {
       const unbooked = order.status === 'pending_payment' ? common('retry') : moneyText('chooseCard');
       const label =
         order.status === 'completed'

@@ -28,7 +28,7 @@ import { Note } from '../ui/Note';
 import { Screen } from '../ui/Screen';
 import { isBookable } from '../yards/yardFacts';
 import { ChangeDateDialog } from './ChangeDateDialog';
-import { awaitsPayment, lastSaleOf } from './orderMoney';
+import { canPay, lastSaleOf } from './orderMoney';
 import { PriceLines } from './PriceLines';
 import { hasOtherCard, useSaleVerdict } from './useSaleVerdict';
 import { WithOrder } from './WithOrder';
@@ -77,7 +77,7 @@ function Pay({ order }: { order: OrderDetail }) {
     );
   };
 
-  if (!awaitsPayment(order, role) && !pay.isPending && !pay.isSuccess)
+  if (!canPay(order, role) && !pay.isPending && !pay.isSuccess)
     return (
       <Screen title={t('payTitle')}>
         <EmptyState

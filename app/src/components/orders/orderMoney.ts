@@ -1,4 +1,4 @@
-import { isInTipPeriod, tipOf } from '@lawn/domain/services/paymentRules';
+import { awaitsPayment, isInTipPeriod, tipOf } from '@lawn/domain/services/paymentRules';
 import { canDo } from '@lawn/domain/services/orderTransitions';
 import type { OrderDetail } from '@lawn/domain/types/order';
 import type { Role } from '@lawn/domain/types/user';
@@ -7,12 +7,8 @@ import type { Role } from '@lawn/domain/types/user';
 export const lastSaleOf = (order: OrderDetail) =>
   order.payments.filter(({ kind }) => kind === 'service').at(-1);
 
-export const awaitsPayment = (order: OrderDetail, role: Role) =>
-  canDo(order.status, 'pay', role) &&
-  (order.status === 'pending_payment' ||
-    order.status === 'payment_failed' ||
-    order.paymentDueCents > 0 ||
-    Boolean(order.payBy));
+export const canPay = (order: OrderDetail, role: Role) =>
+  canDo(order.status, 'pay', role) && awaitsPayment(order);
 
 export const canTip = (order: OrderDetail, role: Role, now: Date) =>
   canDo(order.status, 'tip', role) &&
