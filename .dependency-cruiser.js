@@ -3,6 +3,7 @@ const TEST = '\\.test\\.tsx?$';
 /** A service imports only from the rows above its own. The way back is a queued job. */
 const serviceRows = [
   ['http'],
+  ['workdays'],
   ['notifications', 'auth', 'pricing'],
   ['yards', 'cards'],
   ['payments'],

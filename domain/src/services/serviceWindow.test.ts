@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { usTimeZones } from '../types/company.ts';
-import { addDays, daysBetween, daysFrom } from './days.ts';
+import { addDays, daysBetween, daysFrom, weekdayOf } from './days.ts';
 import { dayAfterDelay, earliestDay, isInWindow, serviceWindow } from './serviceWindow.ts';
 
 const seeded = { seed: 20270105, numRuns: 300 };
@@ -54,10 +54,11 @@ it.each([
 );
 
 describe('dayAfterDelay', () => {
+  const on = (weekdays) => (day) => weekdays.includes(weekdayOf(day));
   const friday = {
     serviceByDate: '2027-05-07',
     today: '2027-05-06',
-    workingWeekdays: [1, 2, 3, 4, 5, 6],
+    isWorked: on([1, 2, 3, 4, 5, 6]),
     rainChances: {},
   };
 
@@ -70,7 +71,7 @@ describe('dayAfterDelay', () => {
       { rainChances: { '2027-05-08': 90, '2027-05-10': 90 } },
       '2027-05-08',
     ],
-    ['the third day when none is a working day', { workingWeekdays: [3] }, '2027-05-10'],
+    ['the third day when none is a working day', { isWorked: on([3]) }, '2027-05-10'],
     ['tomorrow for a job long overdue', { today: '2027-05-19' }, '2027-05-20'],
   ])('is %s', (_, change, day) => {
     expect(dayAfterDelay({ ...friday, ...change })).toBe(day);
@@ -90,7 +91,7 @@ describe('dayAfterDelay', () => {
           const rainChances = Object.fromEntries(
             rain.map((chance, i) => [addDays(serviceByDate, i + 1), chance]),
           );
-          const moved = dayAfterDelay({ serviceByDate, today, workingWeekdays, rainChances });
+          const moved = dayAfterDelay({ serviceByDate, today, isWorked: on(workingWeekdays), rainChances });
           expect([1, 2, 3]).toContain(daysBetween(serviceByDate, moved));
         },
       ),

@@ -1,5 +1,5 @@
 import type { Day } from '../types/fields.ts';
-import { addDays, dayAt, daysFrom, laterDay, weekdayOf } from './days.ts';
+import { addDays, dayAt, daysFrom, laterDay } from './days.ts';
 
 export type ServiceWindow = { today: Day; first: Day; last: Day };
 
@@ -23,18 +23,16 @@ export const isWet = (rainChance: number | null | undefined) => (rainChance ?? 0
 /** Lower chances would fill a calendar with figures that change nobody's plans. */
 export const isRainNotable = (rainChance: number | null | undefined) => (rainChance ?? 0) >= 30;
 
-/** The service-by date after a delay: the first dry working day of the next three. */
+/** The service-by date after a delay: the first dry worked day of the next three. */
 export function dayAfterDelay(delay: {
   serviceByDate: Day;
   today: Day;
-  workingWeekdays: number[];
+  isWorked: (day: Day) => boolean;
   rainChances: RainChances;
 }): Day {
   const { serviceByDate, today } = delay;
   // A job so late that those three days have gone counts from today, since a promise cannot lie in the past.
   const last = addDays(addDays(serviceByDate, 3) > today ? serviceByDate : today, 3);
-  const working = daysFrom(addDays(laterDay(serviceByDate, today), 1), last).filter((day) =>
-    delay.workingWeekdays.includes(weekdayOf(day)),
-  );
+  const working = daysFrom(addDays(laterDay(serviceByDate, today), 1), last).filter(delay.isWorked);
   return working.find((day) => !isWet(delay.rainChances[day])) ?? working[0] ?? last;
 }

@@ -45,6 +45,8 @@ export const moveOptionsSchema = z.object({
     z.object({
       id: idSchema,
       name: z.string(),
+      /** Those of `days` that cannot be picked for this Mower. */
+      timeOffDays: z.array(daySchema),
       /** Minutes to spare on each of `days` without this job. Null on a day off. */
       freeMinutes: z.array(z.int().nullable()),
     }),

@@ -4,6 +4,7 @@ import { disputeSchema } from './dispute.ts';
 import { centsSchema, daySchema, idSchema, instantSchema } from './fields.ts';
 import { cardLabelSchema, paymentSchema, refundSchema } from './payment.ts';
 import { priceLineSchema, serviceCodeSchema, sizeTierSchema, totalsSchema } from './price.ts';
+import { noFitCauseSchema } from './workdays.ts';
 import { workReportSchema } from './workReport.ts';
 
 export const orderStatusSchema = z.enum([
@@ -158,5 +159,6 @@ export const orderDetailSchema = jobSchema.extend({
   impliedRefundCents: centsSchema.optional(),
   writeOffReason: z.string().nullable().optional(),
   flags: z.array(flagSchema).optional(),
+  noFitCauses: z.array(noFitCauseSchema).optional(),
 });
 export type OrderDetail = z.infer<typeof orderDetailSchema>;

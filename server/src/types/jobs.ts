@@ -7,6 +7,8 @@ export type JobPayloads = {
   /** An order needs a Mower and a day: it was scheduled, delayed or given another date. */
   slotOrder: { orderId: string };
   replan: Record<string, never>;
+  /** The company no longer works on these. */
+  dropWeekdays: { weekdays: number[] };
   reviewPlan: { planId: string };
   /** Its first visit was confirmed again as a single order. */
   endPlan: { planId: string };

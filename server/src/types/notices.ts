@@ -7,6 +7,9 @@ export type OrderNoticeKind =
   | 'holdDeclined'
   | 'orderDateChanged'
   | 'dayAnnounced'
+  /** Nobody can come by the service-by date. It names the first day after, if there is one. */
+  | 'visitLate'
+  | 'dayMissed'
   | 'onMyWay'
   | 'orderStarted'
   | 'weatherDelay'
@@ -34,7 +37,8 @@ export type PlanNoticeKind = (typeof planNoticeKinds)[number];
 export type Notice =
   | { kind: OrderNoticeKind; orderId: string }
   | { kind: 'refundIssued'; orderId: string; amountCents: number }
-  | { kind: 'rainOut'; day: Day; orderIds: string[] }
+  /** Its note is the office's word to everyone, and so about nobody. */
+  | { kind: 'rainOut'; day: Day; orderIds: string[]; note?: string | null }
   | { kind: PlanNoticeKind; planId: string }
   | { kind: 'ticketReply'; ticketId: string; messageId: string }
   | { kind: 'emailChanged'; formerEmailId: string }

@@ -17,6 +17,7 @@ export const en = {
     ticket: 'Read and reply',
     receipt: 'Open your receipt',
     signIn: 'Sign in',
+    changeOrCancel: 'Change date or cancel',
   },
   code: {
     subject: 'Your code is {{code}}',
@@ -26,6 +27,9 @@ export const en = {
   orderScheduled: {
     subject: 'Scheduled: done by {{serviceBy}}',
     body: "Order {{number}} is booked. We've put a hold of {{total}} on your card, and charge it only when the work is done. If the hold would run out first, we release it and place another on the evening before we come.",
+    undatedSubject: 'Order {{number}} is booked, but for later than you asked',
+    undated:
+      "Order {{number}} is booked, but nobody can come by your date. {{when}} We've put a hold of {{total}} on your card, and charge it only when the work is done.",
   },
   paymentFailed: {
     subject: 'Card declined, choose another card',
@@ -50,10 +54,29 @@ export const en = {
   orderDateChanged: {
     subject: 'New date: done by {{serviceBy}}',
     body: 'Order {{number}} will now be done by {{serviceBy}}.',
+    undatedSubject: 'Order {{number}} has a new date, which we may not keep',
+    undated: "We've changed the date of order {{number}}, but can't promise it. {{when}}",
   },
   dayAnnounced: {
     subject: "We're coming on {{day}}",
     body: 'Please leave the gate unlocked, keep pets inside and clear anything lying on the lawn.',
+  },
+  visitLate: {
+    subject: "We can't come by {{serviceBy}}",
+    body: "We're sorry: nobody can do order {{number}} by {{serviceBy}}. {{when}} You can change the date, or cancel at no charge.",
+    body_phone:
+      "We're sorry: nobody can do order {{number}} by {{serviceBy}}. {{when}} Would you like to wait, change the date, or cancel at no charge?",
+  },
+  undated: {
+    day: 'The first day that we can come is {{day}}.',
+    noDay: 'We have no day for it yet, and will tell you as soon as we do.',
+    awaitsCard: "We'll give it a day once a card has been accepted.",
+  },
+  dayMissed: {
+    subject: 'We missed you on {{day}}',
+    body: "We're sorry that we didn't get to order {{number}}. We'll come as soon as we can. You can also change the date, or cancel at no charge.",
+    body_phone:
+      "We're sorry that we didn't get to order {{number}}. We'll come as soon as we can. Would you rather change the date, or cancel at no charge?",
   },
   onMyWay: {
     subject: '{{mower}} is on the way',
@@ -66,6 +89,8 @@ export const en = {
   weatherDelay: {
     subject: 'Rescheduled for weather: done by {{serviceBy}}',
     body: "The weather kept us from order {{number}}. We'll come as soon as we can, and by {{serviceBy}}. Nothing was charged.",
+    undatedSubject: 'Rescheduled for weather',
+    undated: 'The weather kept us from order {{number}}. {{when}} Nothing was charged.',
   },
   noAccess: {
     subject: "Rescheduled: we couldn't get into your yard",
@@ -75,6 +100,8 @@ export const en = {
     other: 'Please open your order to see what stopped us.',
     other_phone: 'Something stopped our Mower from getting in.',
     body: "{{cause}} We'll be back by {{serviceBy}}. Nothing was charged.",
+    undatedSubject: "Rescheduled: we couldn't get into your yard",
+    undated: '{{cause}} {{when}} Nothing was charged.',
   },
   orderCancelled: {
     subject: 'Order {{number}} is cancelled',
@@ -103,6 +130,8 @@ export const en = {
     subject: 'Rescheduled for weather: {{day}} is rained out',
     body: "We'll come as soon as we can. Nothing was charged.",
     order: 'Order {{number}} will be done by {{serviceBy}}.',
+    undated: 'Order {{number}} has to wait. {{when}}',
+    note: 'From our office: “{{note}}”',
   },
   planPriceRise: {
     subject: 'Your plan needs your yes to a new price',

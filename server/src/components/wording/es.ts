@@ -18,6 +18,7 @@ export const es: typeof en = {
     ticket: 'Leer y responder',
     receipt: 'Abrir tu recibo',
     signIn: 'Iniciar sesión',
+    changeOrCancel: 'Cambiar la fecha o cancelar',
   },
   code: {
     subject: 'Tu código es {{code}}',
@@ -27,6 +28,9 @@ export const es: typeof en = {
   orderScheduled: {
     subject: 'Programado: listo a más tardar el {{serviceBy}}',
     body: 'El pedido {{number}} está reservado. Retuvimos {{total}} en tu tarjeta y solo cobraremos al terminar el trabajo. Si la retención fuera a vencer antes, la liberamos y hacemos otra la tarde anterior a la visita.',
+    undatedSubject: 'El pedido {{number}} está reservado, pero para después de tu fecha',
+    undated:
+      'El pedido {{number}} está reservado, pero nadie puede ir para tu fecha. {{when}} Retuvimos {{total}} en tu tarjeta y solo cobraremos al terminar el trabajo.',
   },
   paymentFailed: {
     subject: 'Tarjeta rechazada, elige otra tarjeta',
@@ -51,10 +55,29 @@ export const es: typeof en = {
   orderDateChanged: {
     subject: 'Nueva fecha: listo a más tardar el {{serviceBy}}',
     body: 'El pedido {{number}} ahora estará listo a más tardar el {{serviceBy}}.',
+    undatedSubject: 'El pedido {{number}} tiene nueva fecha, que quizá no cumplamos',
+    undated: 'Cambiamos la fecha del pedido {{number}}, pero no podemos prometerla. {{when}}',
   },
   dayAnnounced: {
     subject: 'Vamos el {{day}}',
     body: 'Deja el portón sin llave, mantén a las mascotas adentro y recoge lo que haya en el césped.',
+  },
+  visitLate: {
+    subject: 'No podemos ir a más tardar el {{serviceBy}}',
+    body: 'Lo sentimos: nadie puede hacer el pedido {{number}} a más tardar el {{serviceBy}}. {{when}} Puedes cambiar la fecha o cancelar sin cargo.',
+    body_phone:
+      'Lo sentimos: nadie puede hacer el pedido {{number}} a más tardar el {{serviceBy}}. {{when}} ¿Prefieres esperar, cambiar la fecha o cancelar sin cargo?',
+  },
+  undated: {
+    day: 'El primer día que podemos ir es el {{day}}.',
+    noDay: 'Aún no tenemos día y te avisaremos en cuanto lo haya.',
+    awaitsCard: 'Le daremos día en cuanto se acepte una tarjeta.',
+  },
+  dayMissed: {
+    subject: 'No llegamos el {{day}}',
+    body: 'Sentimos no haber llegado al pedido {{number}}. Iremos cuanto antes. También puedes cambiar la fecha o cancelar sin cargo.',
+    body_phone:
+      'Sentimos no haber llegado al pedido {{number}}. Iremos cuanto antes. ¿Prefieres cambiar la fecha o cancelar sin cargo?',
   },
   onMyWay: {
     subject: '{{mower}} va en camino',
@@ -67,6 +90,8 @@ export const es: typeof en = {
   weatherDelay: {
     subject: 'Reprogramado por el clima: listo a más tardar el {{serviceBy}}',
     body: 'El clima nos impidió hacer el pedido {{number}}. Iremos cuanto antes, a más tardar el {{serviceBy}}. No se cobró nada.',
+    undatedSubject: 'Reprogramado por el clima',
+    undated: 'El clima nos impidió hacer el pedido {{number}}. {{when}} No se cobró nada.',
   },
   noAccess: {
     subject: 'Reprogramado: no pudimos entrar a tu jardín',
@@ -76,6 +101,8 @@ export const es: typeof en = {
     other: 'Abre tu pedido para ver qué nos lo impidió.',
     other_phone: 'Algo le impidió entrar a nuestro jardinero.',
     body: '{{cause}} Volveremos a más tardar el {{serviceBy}}. No se cobró nada.',
+    undatedSubject: 'Reprogramado: no pudimos entrar a tu jardín',
+    undated: '{{cause}} {{when}} No se cobró nada.',
   },
   orderCancelled: {
     subject: 'El pedido {{number}} está cancelado',
@@ -104,6 +131,8 @@ export const es: typeof en = {
     subject: 'Reprogramado por el clima: el {{day}} se suspende por lluvia',
     body: 'Iremos cuanto antes. No se cobró nada.',
     order: 'El pedido {{number}} estará listo a más tardar el {{serviceBy}}.',
+    undated: 'El pedido {{number}} tiene que esperar. {{when}}',
+    note: 'De nuestra oficina: “{{note}}”',
   },
   planPriceRise: {
     subject: 'Tu plan necesita que aceptes un nuevo precio',

@@ -5,6 +5,7 @@ import { lockCustomer } from '../auth/lockCustomer.ts';
 import { removeCard } from '../cards/removeCard.ts';
 import { audit } from '../http/audit.ts';
 import { Failure } from '../http/Failure.ts';
+import { slotYardAgain } from '../orders/assignments.ts';
 import { cancelFailedOrders } from '../orders/cancelOrder.ts';
 import { hasOpenOrders, isCardNeededByOrders, moveOrdersToCard } from '../orders/openOrders.ts';
 import { endPlansAtYard } from '../plans/endPlans.ts';
@@ -46,6 +47,8 @@ export const changeYard = (deps: Deps, caller: Caller, id: string, change: YardC
       await cancelFailedOrders(tx, deps, caller.customerId, id);
     }
     await updateYard(tx, deps, yard, change);
+    if (change.avoidWeekdays && change.avoidWeekdays.join() !== yard.avoidWeekdays.join())
+      await slotYardAgain(tx, deps, id);
     await audit(tx, caller, deps.clock.now(), { action: 'yard_changed' });
     return readYard(tx, id);
   });

@@ -4,6 +4,7 @@ import { sweepReplans } from './replan/requestReplan.ts';
 import { runReplan } from './replan/runReplan.ts';
 import { reviewJobs } from './schedule/reviewJobs.ts';
 import { slotOrder, sweepMowerless } from './schedule/slotOrder.ts';
+import { dropWeekdays } from './team/dropWeekdays.ts';
 import { teamRoutes } from './team/teamRoutes.ts';
 
 export const dispatchArea: Area = {
@@ -11,6 +12,6 @@ export const dispatchArea: Area = {
     boardRoutes(api, deps);
     teamRoutes(api, deps);
   },
-  jobs: { slotOrder, replan: runReplan },
+  jobs: { slotOrder, replan: runReplan, dropWeekdays },
   sweeps: [sweepMowerless, sweepReplans, reviewJobs],
 };

@@ -15,6 +15,18 @@ export const mowerIsAway = (day: Day) =>
     es: `Ese jardinero tiene libre el ${formatDay(day, 'es')}`,
   });
 
+export const dayIsRainedOut = (day: Day) =>
+  new Failure(409, 'day_rained_out', {
+    en: `${formatDay(day, 'en')} is rained out. Open it again on the Board first`,
+    es: `El ${formatDay(day, 'es')} está suspendido por lluvia. Ábrelo antes en el tablero`,
+  });
+
+export const mowerHasNoDay = (serviceByDate: Day) =>
+  new Failure(409, 'mower_has_no_day', {
+    en: `That Mower can't come on any day up to ${formatDay(serviceByDate, 'en')}. Pick another Mower, or a day`,
+    es: `Ese jardinero no puede ir ningún día hasta el ${formatDay(serviceByDate, 'es')}. Elige a otro, o un día`,
+  });
+
 export const dayOutsideSpan = (first: Day, last: Day) =>
   badField('date_outside_window', 'plannedDate', {
     en: `Pick a day from ${formatDay(first, 'en')} to ${formatDay(last, 'en')}, or change the service-by date first`,

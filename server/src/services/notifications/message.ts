@@ -4,7 +4,7 @@ import { phoneTranslator, translator } from '../../components/wording/translator
 import type { Queryable } from '../../types/database.ts';
 import type { Recipient } from './findRecipient.ts';
 
-export type Context = { db: Queryable; recipient: Recipient; company: Company };
+export type Context = { db: Queryable; now: Date; recipient: Recipient; company: Company };
 
 /** A notice put into words. A push carries the subject and body alone. */
 export type Message = {

@@ -71,7 +71,6 @@ describe('what is said', () => {
           'orderScheduled',
           'paymentFailed',
           'orderDateChanged',
-          'dayAnnounced',
           'onMyWay',
           'orderStarted',
           'weatherDelay',

@@ -35,13 +35,13 @@ const dueDeliveries = { table: deliveries, key: deliveries.id, deadline: 'dueAt'
 const unconfirmedMail: Allowance = { name: 'unconfirmed-mail', most: 10, minutes: 24 * 60 };
 
 /** Reads everything afresh, so that a retry follows a new email, a sign-out or a deletion. */
-async function prepare({ db, pusher }: Deps, userId: string, notice: Notice) {
+async function prepare({ db, clock, pusher }: Deps, userId: string, notice: Notice) {
   const user = await findRecipient(db, userId);
   const recipient =
     user && notice.kind === 'emailChanged' ? await atFormerEmail(db, user, notice.formerEmailId) : user;
   if (!recipient || (!recipient.notify && !neverSilenced.includes(notice.kind))) return null;
   const company = await readCompany(db);
-  const message = await wordNotice({ db, recipient, company }, notice);
+  const message = await wordNotice({ db, now: clock.now(), recipient, company }, notice);
   const devices = mailOnly.includes(notice.kind) ? [] : pusher.reachable(recipient.devices);
   return message && { kind: notice.kind, recipient, company, message, devices };
 }

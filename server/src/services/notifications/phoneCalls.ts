@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@lawn/domain/types/fields';
 import type { PhoneCall } from '@lawn/domain/types/phoneCall';
-import { and, eq, gt, isNull, notInArray } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, notInArray } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Deps } from '../../types/deps.ts';
 import type { Notice } from '../../types/notices.ts';
@@ -29,6 +29,7 @@ export async function addPhoneCall(
   const { kind } = notice;
   if (notWorthACall.includes(kind)) return;
   const orderId = 'orderId' in notice ? notice.orderId : null;
+  const orderIds = 'orderIds' in notice ? notice.orderIds : [orderId ?? []].flat();
   await db.transaction(async (tx) => {
     const [customer] = await tx
       .select({ id: users.id })
@@ -36,10 +37,8 @@ export async function addPhoneCall(
       .where(and(eq(users.id, userId), isNull(users.deletedAt)))
       .for('no key update');
     if (!customer) return;
-    if (orderId) {
-      const ofOrder = and(eq(phoneCalls.userId, userId), eq(phoneCalls.orderId, orderId));
-      await tx.delete(phoneCalls).where(and(ofOrder, notInArray(phoneCalls.kind, aboutMoney)));
-    }
+    const ofOrders = and(eq(phoneCalls.userId, userId), inArray(phoneCalls.orderId, orderIds));
+    await tx.delete(phoneCalls).where(and(ofOrders, notInArray(phoneCalls.kind, aboutMoney)));
     await tx
       .insert(phoneCalls)
       .values({ userId, orderId, kind, subject, text: body, createdAt: clock.now() });

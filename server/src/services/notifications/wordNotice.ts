@@ -1,35 +1,14 @@
-import { firstNameOf, formatDay } from '@lawn/domain/services/formats';
-import { eq, inArray } from 'drizzle-orm';
+import { firstNameOf } from '@lawn/domain/services/formats';
+import { eq } from 'drizzle-orm';
 import type { Notice } from '../../types/notices.ts';
 import { users } from '../../types/tables/auth.ts';
-import { orders } from '../../types/tables/orders.ts';
 import { ticketMessages, tickets } from '../../types/tables/support.ts';
 import { translatorFor, type Context, type Message } from './message.ts';
 import { wordOrderNotice } from './wordOrderNotice.ts';
 import { wordPlanNotice } from './wordPlanNotice.ts';
+import { wordRainOut } from './wordVisitDay.ts';
 
 type NoticeWith<Field extends string> = Extract<Notice, Record<Field, unknown>>;
-
-async function wordRainOut({ db, recipient }: Context, { day, orderIds }: NoticeWith<'orderIds'>) {
-  const { language } = recipient;
-  const t = translatorFor(recipient);
-  const delayed = await db
-    .select({ number: orders.number, serviceByDate: orders.serviceByDate })
-    .from(orders)
-    .where(inArray(orders.id, orderIds))
-    .orderBy(orders.number);
-  const dates = delayed.map(({ number, serviceByDate }) =>
-    t('rainOut.order', { number, serviceBy: formatDay(serviceByDate, language) }),
-  );
-  return {
-    subject: t('rainOut.subject', { day: formatDay(day, language) }),
-    body: [...dates, t('rainOut.body')].join(' '),
-    action:
-      orderIds.length === 1
-        ? { label: t('open.order'), path: `/orders/${orderIds[0]}` }
-        : { label: t('open.orders'), path: '/orders' },
-  };
-}
 
 async function wordReply({ db, recipient }: Context, { ticketId, messageId }: NoticeWith<'messageId'>) {
   const [reply] = await db

@@ -10,8 +10,16 @@ import { prepared } from '../http/prepared.ts';
 import { loadReceipt } from './loadReceipt.ts';
 import { translatorFor, type Context, type Message } from './message.ts';
 import { wordHoldDeclined } from './wordHoldDeclined.ts';
+import { isStaleDayNotice, withoutFalsePromise, wordLateDay } from './wordVisitDay.ts';
 
 type OrderNotice = Extract<Notice, { orderId: string }>;
+
+const actions: Partial<Record<OrderNotice['kind'], 'pay' | 'changeOrCancel'>> = {
+  paymentFailed: 'pay',
+  paymentDue: 'pay',
+  visitLate: 'changeOrCancel',
+  dayMissed: 'changeOrCancel',
+};
 
 const selectOrder = prepared('select_order_to_word', (db) =>
   db
@@ -57,7 +65,7 @@ export async function wordOrderNotice(context: Context, notice: OrderNotice): Pr
   if (kind === 'holdDeclined') return wordHoldDeclined(context, order);
   // The order was paid, or taken off its day, before this could be said.
   if (kind === 'paymentDue' && order.paymentDueCents === 0) return null;
-  if (kind === 'dayAnnounced' && (!order.plannedDate || order.payBy)) return null;
+  if (await isStaleDayNotice(context, order, kind)) return null;
 
   const { language, emailConfirmed } = context.recipient;
   const t = translatorFor(context.recipient);
@@ -72,17 +80,18 @@ export async function wordOrderNotice(context: Context, notice: OrderNotice): Pr
     amount: formatMoney('amountCents' in notice ? notice.amountCents : order.paymentDueCents, language),
     mower: mowerName ? firstNameOf(mowerName) : t('mail.yourMower'),
     cause: kind === 'noAccess' ? t(`noAccess.${cause}`) : '',
+    when: kind === 'visitLate' ? await wordLateDay(context, order) : '',
     undone: listOf(order.undone.map(({ serviceCode }) => serviceCode)),
   };
   const summary = [t('mail.order', { number: order.number, services: listOf(order.services) })];
   if (emailConfirmed && order.address) summary.push(t('mail.yard', { street: order.address.line1 }));
 
-  const needsCard = kind === 'paymentFailed' || kind === 'paymentDue';
   const message = {
     subject: t(`${kind}.subject`, facts),
     body: t(`${kind}.body`, facts),
     details: [summary.join('\n')],
-    action: { label: t(needsCard ? 'open.pay' : 'open.order'), path: `/orders/${order.id}` },
+    action: { label: t(`open.${actions[kind] ?? 'order'}`), path: `/orders/${order.id}` },
+    ...(await withoutFalsePromise(context, order, kind, facts)),
   };
   if (kind === 'paymentFailed' && (await wentUnanswered(context, order.id))) {
     return { ...message, subject: t('paymentFailed.unansweredSubject') };

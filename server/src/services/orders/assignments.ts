@@ -3,6 +3,7 @@ import type { Day } from '@lawn/domain/types/fields';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
+import type { OrderNoticeKind } from '../../types/notices.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { eveningHoldHour } from '../payments/holdTimes.ts';
 import { noticeJob } from './changeOrder.ts';
@@ -12,6 +13,9 @@ import { isUnfinishedJob } from './openOrders.ts';
 type Seen = { id: string; version: number };
 
 export type Assignment = Seen & { mowerId: string; plannedDate: Day; stopIndex: number };
+
+/** What an agent chose, and replanning leaves alone. */
+export type Pins = { mowerPinned: boolean; dayPinned: boolean };
 
 const nextVersion = sql`${orders.version} + 1`;
 
@@ -33,7 +37,7 @@ const eveningBefore = sql`(given."plannedDate" - 1 + make_time(${eveningHoldHour
 const mayHaveDay = sql`(${orders.payBy} is null or ${orders.plannedDate} = given."plannedDate")`;
 
 /** Gives jobs their Mower, day and place, except those that have changed meanwhile. Returns the ids written. */
-export async function writeAssignments(tx: Tx, assignments: Assignment[], pins?: { mowerPinned: true }) {
+export async function writeAssignments(tx: Tx, assignments: Assignment[], pins?: Pins) {
   if (assignments.length === 0) return [];
   const written = await tx
     .update(orders)
@@ -51,31 +55,46 @@ export async function writeAssignments(tx: Tx, assignments: Assignment[], pins?:
   return written.map(({ id }) => id);
 }
 
-/** Tells customers their day, which replanning then leaves alone. Returns how many were told. */
-export async function announceDays(tx: Tx, deps: Deps, seen: Seen[]) {
-  if (seen.length === 0) return 0;
-  const announced = await tx
+const withoutMower = {
+  mowerId: null,
+  stopIndex: null,
+  mowerPinned: false,
+  dayPinned: false,
+  onMyWayAt: null,
+  version: nextVersion,
+};
+
+/** For a locked job that nobody can come to. */
+export async function removeDay(tx: Tx, id: string) {
+  await tx
     .update(orders)
-    .set({ announcedAt: deps.clock.now(), version: nextVersion })
+    .set({ ...withoutMower, plannedDate: null })
+    .where(eq(orders.id, id));
+}
+
+async function tell(tx: Tx, deps: Deps, seen: Seen[], kind: OrderNoticeKind, announcedAt: Date | null) {
+  if (seen.length === 0) return;
+  const told = await tx
+    .update(orders)
+    .set({ announcedAt, version: nextVersion })
     .from(unchanged(seen.map(({ id, version }) => ({ id, version }))))
     .where(isGiven)
     .returning({ id: orders.id, customerId: orders.customerId });
-  await deps.jobs.enqueue(tx, ...announced.map((order) => noticeJob(order, 'dayAnnounced')));
-  return announced.length;
+  await deps.jobs.enqueue(tx, ...told.map((order) => noticeJob(order, kind)));
 }
+
+/** Tells customers their day, or that there is none. From then on they are told of any change to it. */
+export const announceDays = (tx: Tx, deps: Deps, seen: Seen[], kind: 'dayAnnounced' | 'visitLate') =>
+  tell(tx, deps, seen, kind, deps.clock.now());
+
+/** Tells customers that the day they were told went by without a visit. */
+export const reportMissedDays = (tx: Tx, deps: Deps, seen: Seen[]) => tell(tx, deps, seen, 'dayMissed', null);
 
 /** Takes a Mower's unstarted jobs away, to be slotted again. Each keeps its day, which is tried first. */
 export async function releaseJobs(tx: Tx, deps: Deps, mowerId: string, which?: SQL) {
   const released = await tx
     .update(orders)
-    .set({
-      mowerId: null,
-      stopIndex: null,
-      mowerPinned: false,
-      dayPinned: false,
-      onMyWayAt: null,
-      version: nextVersion,
-    })
+    .set(withoutMower)
     .where(
       and(eq(orders.mowerId, mowerId), isUnfinishedJob, inArray(orders.status, unstartedStatuses), which),
     )
@@ -86,6 +105,19 @@ export async function releaseJobs(tx: Tx, deps: Deps, mowerId: string, which?: S
     released.map(({ id }) => id),
   );
   return released.length;
+}
+
+/** For a yard whose avoided weekdays have changed. */
+export async function slotYardAgain(tx: Tx, deps: Deps, yardId: string) {
+  const jobs = await tx
+    .select({ id: orders.id })
+    .from(orders)
+    .where(and(eq(orders.yardId, yardId), isUnfinishedJob));
+  await slotAgain(
+    tx,
+    deps,
+    jobs.map(({ id }) => id),
+  );
 }
 
 export const slotAgain = (tx: Tx, deps: Deps, orderIds: string[]) =>

@@ -1,8 +1,8 @@
-import { addDays, dayAt } from '@lawn/domain/services/days';
+import { addDays, dayAt, laterDay } from '@lawn/domain/services/days';
 import { forecastCell } from '@lawn/domain/services/forecastCell';
 import { dayAfterDelay, type RainChances } from '@lawn/domain/services/serviceWindow';
 import type { Day } from '@lawn/domain/types/fields';
-import type { DelayCause } from '@lawn/domain/types/order';
+import type { DelayCause, Flag } from '@lawn/domain/types/order';
 import { eq } from 'drizzle-orm';
 import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
@@ -11,12 +11,13 @@ import type { Job } from '../../types/jobs.ts';
 import { forecasts } from '../../types/tables/dispatch.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
 import { yards } from '../../types/tables/yards.ts';
-import { readCompany } from '../http/readCompany.ts';
+import { readWorkdays } from '../workdays/readWorkdays.ts';
 import { datesFor, endOfDay } from './booking.ts';
 import { assertAllowed, changeOrder } from './changeOrder.ts';
 import { clearFlags, raiseFlag } from './flags.ts';
 
 const delaysWorthAFlag = 3;
+const dayFlags: Flag[] = ['overdue', 'at_risk', 'no_fit'];
 
 /** The job keeps its Mower, and dispatch finds it a new day. */
 const unplanned = {
@@ -42,25 +43,34 @@ type Delay = {
   by: Caller;
   cause: DelayCause;
   note?: string | null;
-  /** For a caller that tells the customer itself. */
-  isQuiet?: boolean;
-  /** For a caller that has already asked `dayAfterDelay`. */
-  newServiceByDate?: Day;
+  /** A rain-out has asked `dayAfterDelay` already, and tells the customer itself. */
+  rainOut?: { newServiceByDate: Day };
 };
+
+/** The visit must move. A rained-out day is closed, so its jobs may also go ahead of the rain. */
+function earliestAfter(delay: Delay, { plannedDate, earliestDate }: OrderRow, today: Day) {
+  const first = delay.rainOut ? earliestDate : addDays(plannedDate ?? earliestDate, 1);
+  return laterDay(first, addDays(today, 1));
+}
+
+async function newServiceByDate(tx: Tx, { yardId, serviceByDate }: OrderRow, today: Day, earliest: Day) {
+  const { isWorked } = await readWorkdays(tx, yardId, earliest);
+  return dayAfterDelay({
+    serviceByDate,
+    today,
+    isWorked: (day) => day >= earliest && isWorked(day),
+    rainChances: await rainChancesAt(tx, yardId),
+  });
+}
 
 /** Puts off a locked order for the weather, or because the Mower could not get in. */
 export async function delayOrder(tx: Tx, deps: Deps, order: OrderRow, delay: Delay) {
   const now = deps.clock.now();
   const today = dayAt(now, order.timeZone);
   const isWeather = delay.cause === 'weather';
+  const earliestDate = earliestAfter(delay, order, today);
   const serviceByDate =
-    delay.newServiceByDate ??
-    dayAfterDelay({
-      serviceByDate: order.serviceByDate,
-      today,
-      workingWeekdays: (await readCompany(tx)).workingWeekdays,
-      rainChances: await rainChancesAt(tx, order.yardId),
-    });
+    delay.rainOut?.newServiceByDate ?? (await newServiceByDate(tx, order, today, earliestDate));
   const notice = isWeather ? 'weatherDelay' : 'noAccess';
   const delayed = await changeOrder(tx, deps, order, {
     action: isWeather ? 'weather_delay' : 'no_access',
@@ -69,17 +79,17 @@ export async function delayOrder(tx: Tx, deps: Deps, order: OrderRow, delay: Del
     set: {
       ...unplanned,
       serviceByDate,
-      earliestDate: addDays(today, 1),
+      earliestDate,
       overdueAt: endOfDay(serviceByDate, order.timeZone),
       rescheduleCount: order.rescheduleCount + 1,
       delayCause: delay.cause,
       weatherNote: (isWeather && delay.note) || null,
     },
-    notice: delay.isQuiet ? undefined : notice,
+    notice: delay.rainOut ? undefined : notice,
     jobs: [slotJob(order)],
     audit: { action: 'order_delayed', details: { serviceByDate } },
   });
-  await clearFlags(tx, order.id, ['overdue', 'at_risk']);
+  await clearFlags(tx, order.id, dayFlags);
   if (delayed.rescheduleCount >= delaysWorthAFlag) await raiseFlag(tx, order.id, 'rescheduled_often', now);
   return delayed;
 }
@@ -96,5 +106,5 @@ export async function rescheduleOrder(tx: Tx, deps: Deps, order: OrderRow, by: C
     ...(order.status !== 'payment_failed' && { notice: 'orderDateChanged', jobs: [slotJob(order)] }),
     audit: { action: 'order_rescheduled', details: { serviceByDate } },
   });
-  await clearFlags(tx, order.id, ['overdue', 'at_risk']);
+  await clearFlags(tx, order.id, dayFlags);
 }

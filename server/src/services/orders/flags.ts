@@ -1,4 +1,5 @@
 import type { Flag } from '@lawn/domain/types/order';
+import type { NoFitCause } from '@lawn/domain/types/workdays';
 import { and, arrayContains, eq, inArray, isNull, not, sql } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 import { orderFlags } from '../../types/tables/orders.ts';
@@ -46,6 +47,18 @@ export async function raiseMismatch(db: Queryable, orderId: string, cause: strin
         causes: sql`${orderFlags.causes} || excluded.causes`,
       },
       setWhere: not(arrayContains(orderFlags.causes, [cause])),
+    });
+}
+
+/** Flags a job that fits no day of its span. A new cause is news, and with none given the last ones stand. */
+export async function raiseNoFit(db: Queryable, orderId: string, causes: NoFitCause[], now: Date) {
+  await db
+    .insert(orderFlags)
+    .values({ orderId, flag: 'no_fit', raisedAt: now, causes })
+    .onConflictDoUpdate({
+      target: [orderFlags.orderId, orderFlags.flag],
+      set: { sequence: sql`excluded.sequence`, raisedAt: now, dismissedAt: null, causes },
+      setWhere: sql`not ${orderFlags.causes} @> excluded.causes`,
     });
 }
 

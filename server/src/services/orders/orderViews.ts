@@ -126,6 +126,8 @@ const detailJson = jsonOf<Omit<OrderDetail, 'impliedRefundCents'>>({
   disputes: ofOrder(disputeJson, disputes, disputes.reportedAt),
   photos: ofOrder(jsonOf(columnsOf(photos, 'id', 'kind')), photos, photos.createdAt),
   workReports: ofOrder(workReportJson, workReports, workReports.receivedAt),
+  noFitCauses: sql`coalesce((select ${orderFlags.causes} from ${orderFlags}
+    where ${orderFlags.orderId} = ${orders.id} and ${orderFlags.flag} = 'no_fit'), '{}')`,
   flags: ofOrder(
     sql`${orderFlags.flag}`,
     orderFlags,
@@ -169,6 +171,7 @@ export async function readOrder(db: Queryable, caller: Caller, id: string): Prom
   if (caller.role === 'agent') return { ...detail, impliedRefundCents: impliedRefundCents(detail) };
   detail.workReports = detail.workReports.filter(({ mowerId }) => mowerId === caller.userId);
   detail.flags = undefined;
+  detail.noFitCauses = undefined;
   detail.writeOffReason = undefined;
   return caller.role === 'mower' ? asMowerSees(detail, caller.userId) : detail;
 }

@@ -9,11 +9,14 @@ import {
   replanSchema,
 } from '@lawn/domain/types/dispatch';
 import { orderDetailSchema } from '@lawn/domain/types/order';
+import { availabilityQuerySchema, availabilitySchema } from '@lawn/domain/types/workdays';
 import type { Access, Api } from '../../../types/area.ts';
 import type { Deps } from '../../../types/deps.ts';
 import { idParams } from '../../http/validation.ts';
+import { findYard } from '../../yards/yardChanges.ts';
 import { readReplan, replanNow } from '../replan/requestReplan.ts';
 import { assignOrder, readMoveOptions } from '../schedule/assignOrder.ts';
+import { readAvailability } from '../schedule/readAvailability.ts';
 import { previewRainOut, rainOut, reopenDay } from './rainOut.ts';
 import { readBoard } from './readBoard.ts';
 import { readRoute } from './readRoute.ts';
@@ -33,6 +36,20 @@ export function boardRoutes(api: Api, deps: Deps) {
       },
     },
     ({ caller, query }) => readRoute(deps, caller, query.day),
+  );
+  api.get(
+    '/yards/:id/availability',
+    {
+      config: { access: 'customer' },
+      schema: {
+        summary: 'The days on which a Mower could come to a yard',
+        params: idParams,
+        querystring: availabilityQuerySchema,
+        response: { 200: availabilitySchema },
+      },
+    },
+    async ({ caller, params, query }) =>
+      readAvailability(deps, await findYard(deps.db, caller.customerId, params.id), query.minutes),
   );
   api.get(
     '/board',

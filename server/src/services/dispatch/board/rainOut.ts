@@ -1,7 +1,8 @@
-import { dayAt } from '@lawn/domain/services/days';
+import { addDays, dayAt } from '@lawn/domain/services/days';
 import { forecastCell } from '@lawn/domain/services/forecastCell';
 import { unstartedStatuses } from '@lawn/domain/services/orderTransitions';
 import { dayAfterDelay } from '@lawn/domain/services/serviceWindow';
+import { anyoneCanCome } from '@lawn/domain/services/workdays';
 import type { RainOut, RainOutSummary } from '@lawn/domain/types/dispatch';
 import type { Day } from '@lawn/domain/types/fields';
 import { and, eq, ne, sql } from 'drizzle-orm';
@@ -18,6 +19,8 @@ import { columnsOf } from '../../http/sqlJson.ts';
 import { together } from '../../http/together.ts';
 import { lockOrder } from '../../orders/changeOrder.ts';
 import { delayOrder } from '../../orders/delayOrder.ts';
+import { isActiveMower, readCrew } from '../../workdays/readCrew.ts';
+import { readRainOuts } from '../../workdays/readWorkdays.ts';
 import { companyDay } from '../companyDay.ts';
 import { dayHasPassed } from '../failures.ts';
 import { readRainChances } from '../forecast/readRainChances.ts';
@@ -27,13 +30,14 @@ import { unfinishedOn } from './stopsOn.ts';
 
 /** A job under way is left to its Mower, who can see the sky. */
 async function readAffected(db: Queryable, day: Day, now: Date) {
-  const { today, workingWeekdays } = await companyDay(db, now);
+  const { today } = await companyDay(db, now);
   if (day < today) throw dayHasPassed('day');
   const jobs = await db
     .select({
       orderId: orders.id,
       ...columnsOf(orders, 'number', 'customerId', 'serviceByDate', 'timeZone'),
       customerName: users.name,
+      avoidWeekdays: yards.avoidWeekdays,
       lat: sql<number>`${yards.lat}`,
       lng: sql<number>`${yards.lng}`,
     })
@@ -43,12 +47,14 @@ async function readAffected(db: Queryable, day: Day, now: Date) {
     .where(and(unfinishedOn(day, today), ne(orders.status, 'in_progress')))
     .orderBy(orders.number);
   const chances = await readRainChances(db, jobs);
+  const crew = await readCrew(db, addDays(today, -1), isActiveMower);
+  const rainedOut = [day, ...(await readRainOuts(db, today))];
   return jobs.map((job) => ({
     ...job,
     newServiceByDate: dayAfterDelay({
       serviceByDate: job.serviceByDate,
       today: dayAt(now, job.timeZone),
-      workingWeekdays,
+      isWorked: (each) => anyoneCanCome(crew, each, { rainedOut, avoidWeekdays: job.avoidWeekdays }),
       rainChances: chances.get(forecastCell(job)) ?? {},
     }),
   }));
@@ -70,7 +76,7 @@ async function delayJob(tx: Tx, deps: Deps, job: Affected, given: RainOut & { by
   const order = await lockOrder(tx, job.orderId);
   if (!unstartedStatuses.includes(order.status) || order.plannedDate === null) return [];
   const { newServiceByDate } = job;
-  await delayOrder(tx, deps, order, { ...given, cause: 'weather', isQuiet: true, newServiceByDate });
+  await delayOrder(tx, deps, order, { ...given, cause: 'weather', rainOut: { newServiceByDate } });
   return [job];
 }
 
@@ -88,7 +94,7 @@ export const rainOut = (deps: Deps, caller: Caller, day: Day, { note }: RainOut)
       name: 'notify' as const,
       payload: {
         userId,
-        notice: { kind: 'rainOut' as const, day, orderIds: jobs.map((job) => job.orderId) },
+        notice: { kind: 'rainOut' as const, day, orderIds: jobs.map((job) => job.orderId), note },
       },
     }));
     await deps.jobs.enqueue(tx, ...notices);

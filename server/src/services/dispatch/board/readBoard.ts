@@ -1,4 +1,5 @@
 import { addDays, daysBetween, daysFrom } from '@lawn/domain/services/days';
+import { canCome } from '@lawn/domain/services/workdays';
 import type { Board } from '@lawn/domain/types/dispatch';
 import type { Day } from '@lawn/domain/types/fields';
 import type { Flag } from '@lawn/domain/types/order';
@@ -9,10 +10,10 @@ import { orderFlags, orders } from '../../../types/tables/orders.ts';
 import { columnsOf, jsonListOf } from '../../http/sqlJson.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { customerName } from '../../orders/orderViews.ts';
+import { readCrew } from '../../workdays/readCrew.ts';
+import { readRainOuts } from '../../workdays/readWorkdays.ts';
 import { companyDay } from '../companyDay.ts';
 import { rainChancesAt } from '../forecast/readRainChances.ts';
-import { rainOutsBetween } from '../schedule/rainOutsBetween.ts';
-import { readCrew, worksOn } from '../schedule/readCrew.ts';
 import { countStops, drivingOrder, minutesOf, stopPoint, stopsOn } from './stopsOn.ts';
 
 const selectStops = (db: Queryable, which: SQL | undefined) =>
@@ -47,7 +48,7 @@ export async function readBoard({ db, clock }: Deps, askedDay?: Day): Promise<Bo
       .orderBy(orders.serviceByDate)
       .limit(100),
     countStops(db, weekStart, weekEnd, office),
-    rainOutsBetween(db, weekStart, weekEnd),
+    readRainOuts(db, weekStart),
   ]);
 
   const stopsByMower = Map.groupBy(stops, (stop) => stop.mowerId);
@@ -59,7 +60,7 @@ export async function readBoard({ db, clock }: Deps, askedDay?: Day): Promise<Bo
         mowerId: mower.id,
         name: mower.name,
         base: mower.base,
-        availableMinutes: !mower.deactivatedAt && worksOn(mower, day) ? mower.minutesPerDay : 0,
+        availableMinutes: !mower.deactivatedAt && canCome(mower, day) ? mower.minutesPerDay : 0,
         ...minutesOf(mower.base, own),
         stops: own,
       };
@@ -76,9 +77,9 @@ export async function readBoard({ db, clock }: Deps, askedDay?: Day): Promise<Bo
       day: each,
       jobCount: counts.get(each) ?? 0,
       rainChance: chances[each] ?? null,
-      rainedOut: rainOuts.has(each),
+      rainedOut: rainOuts.includes(each),
     })),
-    rainedOut: rainOuts.has(day),
+    rainedOut: rainOuts.includes(day),
     routes,
     unassigned,
   };

@@ -10,7 +10,7 @@ import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { jobJson } from '../../orders/orderViews.ts';
 import { companyDay } from '../companyDay.ts';
 import { rainChancesAt } from '../forecast/readRainChances.ts';
-import { readCrew } from '../schedule/readCrew.ts';
+import { readCrew } from '../../workdays/readCrew.ts';
 import { drivingOrder, minutesOf, stopPoint, stopsOn } from './stopsOn.ts';
 
 export async function readRoute({ db, clock }: Deps, caller: Caller, askedDay?: Day): Promise<MowerRoute> {

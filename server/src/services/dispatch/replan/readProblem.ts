@@ -1,13 +1,14 @@
 import { addDays, daysFrom, laterDay } from '@lawn/domain/services/days';
+import { isPlannedLate } from '@lawn/domain/services/workdays';
 import { and, gte, isNotNull, ne } from 'drizzle-orm';
 import type { Queryable } from '../../../types/database.ts';
 import { orders } from '../../../types/tables/orders.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
+import { isActiveMower, readCrew } from '../../workdays/readCrew.ts';
 import { companyDay } from '../companyDay.ts';
 import type { Problem } from '../planner/problem.ts';
 import { Outlook, routesOf } from '../schedule/Outlook.ts';
-import { isActiveMower, readCrew } from '../schedule/readCrew.ts';
-import { readJobs, readUsualMowers } from '../schedule/readJobs.ts';
+import { readJobs, readUsualMowers, type JobRow } from '../schedule/readJobs.ts';
 
 /** Every unstarted job that has a place after today. One that has none yet is in the queue to be slotted. */
 export async function readReplannedJobs(db: Queryable, now: Date) {
@@ -32,8 +33,12 @@ const earlierOf = (a: string, b: string) => (a < b ? a : b);
 
 export async function readProblem(db: Queryable, now: Date) {
   const { which, outlook, firstDay, jobs: all } = await readReplannedJobs(db, now);
-  const jobs = all.filter((job) => !(job.fitsNowhere && outlook.isSettled(job)));
-  const lastDay = jobs.map((job) => job.serviceByDate).reduce(laterDay, firstDay);
+  const lastDay = all.map((job) => job.serviceByDate).reduce(laterDay, firstDay);
+  // A job that overfills its day takes no room from the others, but one that was put after its span does.
+  const overfills = (job: JobRow) => job.fitsNowhere && !isPlannedLate(job);
+  const jobs = all.filter(
+    (job) => job.plannedDate! <= lastDay && !(overfills(job) && outlook.isSettled(job)),
+  );
   const days = daysFrom(firstDay, lastDay);
   const crew = await readCrew(db, firstDay, isActiveMower);
   const usualMowers = await readUsualMowers(db, which);
@@ -41,7 +46,7 @@ export async function readProblem(db: Queryable, now: Date) {
     days,
     mowers: crew.map((mower) => outlook.toPlanMower(mower, days)),
     jobs: jobs.map((job) => ({ ...outlook.toPlanJob(job, days), usualMowerId: usualMowers.get(job.id) })),
-    routes: routesOf(jobs.filter((job) => !job.fitsNowhere)),
+    routes: routesOf(jobs.filter((job) => !overfills(job))),
   };
   return { problem, versions: new Map(all.map(({ id, version }) => [id, version])) };
 }

@@ -1,11 +1,16 @@
+import { weekdayOf } from '@lawn/domain/services/days';
+import { isPlannedLate } from '@lawn/domain/services/workdays';
 import type { Replan } from '@lawn/domain/types/dispatch';
+import { and } from 'drizzle-orm';
 import type { Tx } from '../../../types/database.ts';
 import type { Deps } from '../../../types/deps.ts';
 import { slotAgain, writeAssignments, type Assignment } from '../../orders/assignments.ts';
 import { clearFlags } from '../../orders/flags.ts';
+import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { driveMinutesOf } from '../planner/planRoutes.ts';
 import type { Plan, Problem } from '../planner/problem.ts';
 import { stopGap } from '../schedule/findPlace.ts';
+import { hasFlag, readJobs } from '../schedule/readJobs.ts';
 import { readReplannedJobs } from './readProblem.ts';
 
 type Result = { problem: Problem; versions: Map<string, number>; plan: Plan };
@@ -30,6 +35,8 @@ export async function savePlan(
       // Midnight may have passed meanwhile.
       const { today } = outlook.daysAt(job);
       if (day <= today || (job.plannedDate ?? '') <= today) continue;
+      // The yard may have closed that weekday meanwhile.
+      if (day !== job.plannedDate && job.avoidWeekdays.includes(weekdayOf(day))) continue;
       placed.add(id);
       if (job.mowerId !== mowerId || job.plannedDate !== day) moved.add(id);
       const stopIndex = position * stopGap;
@@ -41,13 +48,17 @@ export async function savePlan(
 
   const written = new Set(await writeAssignments(tx, assignments));
   for (const { id } of assignments) if (!written.has(id)) placed.delete(id);
-  for (const job of jobs) if (job.fitsNowhere && placed.has(job.id)) await clearFlags(tx, job.id, ['no_fit']);
+  for (const job of jobs) {
+    if (job.fitsNowhere && placed.has(job.id) && !isPlannedLate(job))
+      await clearFlags(tx, job.id, ['no_fit']);
+  }
   const leftOver = jobs.filter((job) => !placed.has(job.id) && !outlook.isSettled(job));
-  await slotAgain(
-    tx,
-    deps,
-    leftOver.map(({ id }) => id),
+  // There may be room now for a job that fitted nowhere, even if its customer has been told a day.
+  const unfitted = await readJobs(tx, and(isUnfinishedJob, hasFlag('no_fit')));
+  const soonestFirst = [...leftOver, ...unfitted].sort((a, b) =>
+    a.serviceByDate.localeCompare(b.serviceByDate),
   );
+  await slotAgain(tx, deps, [...new Set(soonestFirst.map(({ id }) => id))]);
 
   // Only jobs that had a place both before and after are compared.
   const before = problem.routes ?? [];

@@ -1,22 +1,26 @@
-import { addDays, dayAt, laterDay, weekdayOf } from '@lawn/domain/services/days';
+import { addDays, dayAt, instantOf, laterDay, weekdayOf } from '@lawn/domain/services/days';
 import { forecastCell } from '@lawn/domain/services/forecastCell';
 import { isWet } from '@lawn/domain/services/serviceWindow';
+import { canCome, isAway, isFirm, isPlannedLate, obstacleOn } from '@lawn/domain/services/workdays';
 import type { Point } from '@lawn/domain/types/address';
 import type { Day } from '@lawn/domain/types/fields';
-import { gte } from 'drizzle-orm';
+import type { Closures } from '@lawn/domain/types/workdays';
 import type { Queryable } from '../../../types/database.ts';
-import { rainedOutDays } from '../../../types/tables/dispatch.ts';
+import type { CrewMember } from '../../workdays/readCrew.ts';
+import { readRainOuts } from '../../workdays/readWorkdays.ts';
 import { readRainChances } from '../forecast/readRainChances.ts';
 import type { PlanJob, PlanMower, Route } from '../planner/problem.ts';
-import { worksOn, type CrewMember } from './readCrew.ts';
 import type { JobRow } from './readJobs.ts';
+
+/** From this hour at the yard, no more work is put on today. */
+const closingHour = 17;
 
 /** The date and the weather at one moment, and how jobs and Mowers look to the planner in their light. */
 export class Outlook {
-  readonly rainedOut: Day[];
+  private readonly rainedOut: Day[];
   private readonly now: Date;
   private readonly wetDaysByCell: Map<string, Day[]>;
-  private readonly daysByZone = new Map<string, { today: Day; tomorrow: Day }>();
+  private readonly daysByZone = new Map<string, { today: Day; tomorrow: Day; firstOpenDay: Day }>();
 
   private constructor(now: Date, wetDaysByCell: Map<string, Day[]>, rainedOut: Day[]) {
     this.now = now;
@@ -32,22 +36,16 @@ export class Outlook {
         Object.keys(chances).filter((day) => isWet(chances[day])),
       );
     }
-    const closed = await db
-      .select()
-      .from(rainedOutDays)
-      .where(gte(rainedOutDays.day, addDays(dayAt(now, 'UTC'), -1)));
-    return new Outlook(
-      now,
-      wetDaysByCell,
-      closed.map(({ day }) => day),
-    );
+    return new Outlook(now, wetDaysByCell, await readRainOuts(db, addDays(dayAt(now, 'UTC'), -1)));
   }
 
   daysAt({ timeZone }: { timeZone: string }) {
     let days = this.daysByZone.get(timeZone);
     if (!days) {
       const today = dayAt(this.now, timeZone);
-      this.daysByZone.set(timeZone, (days = { today, tomorrow: addDays(today, 1) }));
+      const tomorrow = addDays(today, 1);
+      const firstOpenDay = this.now < instantOf(today, timeZone, closingHour) ? today : tomorrow;
+      this.daysByZone.set(timeZone, (days = { today, tomorrow, firstOpenDay }));
     }
     return days;
   }
@@ -56,18 +54,42 @@ export class Outlook {
     return this.wetDaysByCell.get(forecastCell(place)) ?? [];
   }
 
+  closuresAt({ avoidWeekdays }: JobRow): Closures {
+    return { rainedOut: this.rainedOut, avoidWeekdays };
+  }
+
+  /** Whether an unstarted job waits for a Mower who won't come. `mower` is missing if they are no longer active. */
+  isStranded(job: JobRow, mower: CrewMember | undefined) {
+    if (job.status === 'in_progress' || job.mowerId === null || job.plannedDate === null) return false;
+    if (!mower) return true;
+    const { today } = this.daysAt(job);
+    // A missed job is next on its Mower's route, which is worth waiting for over a weekend but not over time off.
+    if (job.plannedDate < today) return isAway(mower, today);
+    const obstacle = obstacleOn(mower, job.plannedDate, this.closuresAt(job));
+    return job.dayPinned ? isFirm(obstacle) : obstacle !== null;
+  }
+
+  /** The day that the customer was told, while it can still be kept and keeps their service-by date. */
+  toldDayOf(job: JobRow) {
+    const day = job.announcedAt && job.plannedDate;
+    return day && day >= this.daysAt(job).firstOpenDay && day <= this.spanOf(job).serviceBy ? day : null;
+  }
+
   /** Whether planning must leave the job with its Mower and its day. */
   isSettled(job: JobRow) {
     if (job.mowerId === null || job.plannedDate === null) return false;
     const isTodays = job.plannedDate <= this.daysAt(job).today;
-    return job.status === 'in_progress' || isTodays || job.announcedAt !== null || job.dayPinned;
+    const isPromised = job.announcedAt !== null || isPlannedLate(job);
+    return job.status === 'in_progress' || isTodays || isPromised || job.dayPinned || job.payBy !== null;
   }
 
-  /** From tomorrow, unless today is all that is left. */
+  /** From tomorrow, unless today is all that is left. It is empty when not even that is. */
   spanOf(job: JobRow) {
-    const { today, tomorrow } = this.daysAt(job);
-    if (job.serviceByDate <= today) return { earliest: today, serviceBy: today };
-    return { earliest: laterDay(job.earliestDate, tomorrow), serviceBy: job.serviceByDate };
+    const { today, tomorrow, firstOpenDay } = this.daysAt(job);
+    return {
+      earliest: laterDay(job.earliestDate, job.serviceByDate <= today ? firstOpenDay : tomorrow),
+      serviceBy: laterDay(job.serviceByDate, today),
+    };
   }
 
   toPlanJob(job: JobRow, days: Day[]): PlanJob {
@@ -87,7 +109,7 @@ export class Outlook {
   }
 
   toPlanMower(mower: CrewMember, days: Day[]): PlanMower {
-    const daysOff = days.filter((day) => !worksOn(mower, day) || this.rainedOut.includes(day));
+    const daysOff = days.filter((day) => !canCome(mower, day, { rainedOut: this.rainedOut }));
     return { id: mower.id, ...mower.base, minutesPerDay: mower.minutesPerDay, daysOff };
   }
 }

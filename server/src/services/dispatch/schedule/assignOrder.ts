@@ -1,31 +1,66 @@
-import { addDays, dayAt, daysFrom, weekdayOf } from '@lawn/domain/services/days';
+import { addDays, dayAt, daysFrom, laterDay, weekdayOf } from '@lawn/domain/services/days';
+import { canCome, isAway, isFirm, isPlannedLate, obstacleOn } from '@lawn/domain/services/workdays';
 import type { AssignOrder, MoveOptions } from '@lawn/domain/types/dispatch';
 import type { Day } from '@lawn/domain/types/fields';
 import { and, between, eq, ne } from 'drizzle-orm';
 import type { Caller } from '../../../types/caller.ts';
+import type { Tx } from '../../../types/database.ts';
 import type { Deps } from '../../../types/deps.ts';
 import { users } from '../../../types/tables/auth.ts';
 import { orders } from '../../../types/tables/orders.ts';
 import { found } from '../../http/failures.ts';
 import { isRepeat } from '../../http/intents.ts';
 import { changeOrder, lockOrder } from '../../orders/changeOrder.ts';
+import { awaitsCard } from '../../orders/failures.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { readOrder } from '../../orders/orderViews.ts';
-import { dayOutsideSpan, mowerDeactivated, mowerIsAway } from '../failures.ts';
+import { isActiveMower, readCrew, type CrewMember } from '../../workdays/readCrew.ts';
+import { readRainOuts } from '../../workdays/readWorkdays.ts';
+import { dayIsRainedOut, dayOutsideSpan, mowerDeactivated, mowerHasNoDay, mowerIsAway } from '../failures.ts';
 import { rainChancesAt } from '../forecast/readRainChances.ts';
 import { lockDispatch } from '../lockDispatch.ts';
 import { routeDriveMinutes } from '../planner/driving.ts';
-import type { Choice } from './findPlace.ts';
+import { choosePlace, placeOn, type Outcome } from './choosePlace.ts';
+import { findPlace, onDay } from './findPlace.ts';
 import { Outlook } from './Outlook.ts';
 import { placeJob } from './placeJob.ts';
-import { rainOutsBetween } from './rainOutsBetween.ts';
-import { isActiveMower, isAway, readCrew, worksOn } from './readCrew.ts';
 import { readJobs, type JobRow } from './readJobs.ts';
 
-/** An agent may pick any day up to the service-by date, or one of the next few for a job that is already late. */
-function lastDayFor(job: Pick<JobRow, 'status' | 'serviceByDate'>, today: Day) {
+const daysOfferedPastSpan = 7;
+const daysAllowedPastSpan = 30;
+
+/** Whether its service-by date is out of reach, or within reach only on an overfilled day. */
+const isInTrouble = (job: JobRow, today: Day) =>
+  job.fitsNowhere || isPlannedLate(job) || job.serviceByDate < today;
+
+/** A job keeps to its service-by date, unless it is in trouble already. */
+function lastDayFor(job: JobRow, today: Day, daysPastSpan: number) {
   if (job.status === 'in_progress') return today;
-  return job.serviceByDate < today ? addDays(today, 2) : job.serviceByDate;
+  if (!isInTrouble(job, today)) return job.serviceByDate;
+  return addDays(laterDay(job.serviceByDate, today), daysPastSpan);
+}
+
+function checkDay(outlook: Outlook, job: JobRow, mower: CrewMember, day: Day) {
+  const { today } = outlook.daysAt(job);
+  const lastDay = lastDayFor(job, today, daysAllowedPastSpan);
+  const isOwnDay = day === job.plannedDate && job.status !== 'in_progress';
+  if (day < today || (day > lastDay && !isOwnDay)) throw dayOutsideSpan(today, lastDay);
+  // Whoever finishes a job that is under way can see the sky.
+  const obstacle = obstacleOn(mower, day, job.status === 'in_progress' ? {} : outlook.closuresAt(job));
+  if (isFirm(obstacle)) throw obstacle === 'rained_out' ? dayIsRainedOut(day) : mowerIsAway(day);
+}
+
+/** The day that it has, if this Mower has room then. A job that is in time is never made late unasked. */
+async function chooseDay(tx: Tx, outlook: Outlook, job: JobRow, mower: CrewMember): Promise<Outcome> {
+  const { today } = outlook.daysAt(job);
+  const { plannedDate, serviceByDate } = job;
+  const hasDayInTime = plannedDate !== null && plannedDate >= today && plannedDate <= serviceByDate;
+  const gap = hasDayInTime && (await findPlace(tx, outlook, job, { crew: [mower], ...onDay(plannedDate) }));
+  const outcome = gap ? { place: gap } : await choosePlace(tx, outlook, job, [mower]);
+  if (!outcome.place || (outcome.place.plannedDate > serviceByDate && !isInTrouble(job, today))) {
+    throw mowerHasNoDay(serviceByDate);
+  }
+  return outcome;
 }
 
 export async function assignOrder(deps: Deps, caller: Caller, orderId: string, input: AssignOrder) {
@@ -42,23 +77,19 @@ export async function assignOrder(deps: Deps, caller: Caller, orderId: string, i
       audit: { action: 'order_assigned', details: { mowerId, ...(plannedDate && { plannedDate }) } },
     });
 
+    if (order.payBy) throw awaitsCard();
+
     const today = dayAt(now, order.timeZone);
     const mower = found((await readCrew(tx, today, eq(users.id, mowerId)))[0]);
     if (mower.deactivatedAt) throw mowerDeactivated();
-    const lastDay = lastDayFor(order, today);
-    if (plannedDate && (plannedDate < today || plannedDate > lastDay)) throw dayOutsideSpan(today, lastDay);
-    if (plannedDate && isAway(mower, plannedDate)) throw mowerIsAway(plannedDate);
-
     const job = found((await readJobs(tx, eq(orders.id, orderId)))[0]);
     const outlook = await Outlook.read(tx, now, [job]);
-    const on = (day: Day): Choice => ({ crew: [mower], earliest: day, serviceBy: day });
     const fixedDay = plannedDate ?? (job.status === 'in_progress' ? today : null);
-    const sameDay = job.plannedDate && job.plannedDate >= today ? [on(job.plannedDate)] : [];
-    await placeJob(tx, deps, outlook, job, {
-      choices: fixedDay ? [on(fixedDay)] : [...sameDay, { crew: [mower], ...outlook.spanOf(job) }],
-      pinMower: true,
-      mayOverfill: fixedDay !== null,
-    });
+    if (fixedDay) checkDay(outlook, job, mower, fixedDay);
+    const outcome = fixedDay
+      ? await placeOn(tx, outlook, job, [mower], fixedDay)
+      : await chooseDay(tx, outlook, job, mower);
+    await placeJob(tx, deps, job, outcome, { mowerPinned: true, dayPinned: plannedDate !== undefined });
   });
   return readOrder(deps.db, caller, orderId);
 }
@@ -66,10 +97,13 @@ export async function assignOrder(deps: Deps, caller: Caller, orderId: string, i
 export async function readMoveOptions({ db, clock }: Deps, orderId: string): Promise<MoveOptions> {
   const job = found((await readJobs(db, eq(orders.id, orderId)))[0]);
   const today = dayAt(clock.now(), job.timeZone);
-  const lastDay = lastDayFor(job, today);
-  const days = daysFrom(today, lastDay);
+  const days = daysFrom(today, lastDayFor(job, today, daysOfferedPastSpan));
+  if (job.status !== 'in_progress' && job.plannedDate && job.plannedDate > days.at(-1)!) {
+    days.push(job.plannedDate);
+  }
+  const lastDay = days.at(-1)!;
   const chances = await rainChancesAt(db, job);
-  const rainOuts = await rainOutsBetween(db, today, lastDay);
+  const rainOuts = await readRainOuts(db, today);
   const others = await readJobs(
     db,
     and(between(orders.plannedDate, today, lastDay), isUnfinishedJob, ne(orders.id, orderId)),
@@ -83,14 +117,15 @@ export async function readMoveOptions({ db, clock }: Deps, orderId: string): Pro
     days: days.map((day) => ({
       day,
       rainChance: chances[day] ?? null,
-      rainedOut: rainOuts.has(day),
+      rainedOut: rainOuts.includes(day),
       avoided: job.avoidWeekdays.includes(weekdayOf(day)),
     })),
     mowers: (await readCrew(db, today, isActiveMower)).map((mower) => ({
       id: mower.id,
       name: mower.name,
+      timeOffDays: days.filter((day) => isAway(mower, day)),
       freeMinutes: days.map((day) => {
-        if (!worksOn(mower, day)) return null;
+        if (!canCome(mower, day)) return null;
         const stops = routes.get(`${mower.id} ${day}`) ?? [];
         const busy = stops.reduce(
           (sum, stop) => sum + stop.workMinutes,

@@ -1,12 +1,13 @@
 import { daysFrom } from '@lawn/domain/services/days';
+import { canCome } from '@lawn/domain/services/workdays';
 import type { Day } from '@lawn/domain/types/fields';
-import { and, between, eq, inArray, ne, not, sql } from 'drizzle-orm';
+import { and, between, eq, gt, inArray, ne, not, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../../../types/database.ts';
 import { orders } from '../../../types/tables/orders.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
+import type { CrewMember } from '../../workdays/readCrew.ts';
 import { planRoutes } from '../planner/planRoutes.ts';
 import { routesOf, type Outlook } from './Outlook.ts';
-import type { CrewMember } from './readCrew.ts';
 import { hasFlag, readJobs, readUsualMowers, type JobRow } from './readJobs.ts';
 
 /** Room between the stops of a route, so that adding one rewrites no other. */
@@ -14,6 +15,8 @@ export const stopGap = 2 ** 16;
 
 export type Place = { mowerId: string; plannedDate: Day; stopIndex: number };
 export type Choice = { crew: CrewMember[]; earliest: Day; serviceBy: Day };
+
+export const onDay = (day: Day) => ({ earliest: day, serviceBy: day });
 
 /** The cheapest gap for a job in these Mowers' routes on these days, moving no other job. */
 export async function findPlace(
@@ -33,9 +36,9 @@ export async function findPlace(
         crew.map(({ id }) => id),
       ),
       ne(orders.id, job.id),
-      // Work done today has used today's hours. A job that fits nowhere is already before the office.
+      // Work done today has used today's hours. A job that overfills its day is already before the office.
       earliest <= outlook.daysAt(job).today ? undefined : isUnfinishedJob,
-      not(hasFlag('no_fit')),
+      or(not(hasFlag('no_fit')), gt(orders.plannedDate, orders.serviceByDate)),
     ),
   );
   const usualMowerId =
@@ -74,16 +77,19 @@ export async function findPlace(
   return { mowerId: route.mowerId, plannedDate: route.day, stopIndex };
 }
 
-/** For a job that has no gap: the end of the least bad day of the first Mower who works on any of them. */
-export async function forcePlace(
+/**
+ * For a job that has no gap: the end of the driest, emptiest of these days on which the first possible Mower can come.
+ * A choice of one day that nobody works is taken as it is, so pass one only where that is meant.
+ */
+export async function leastBadPlace(
   db: Queryable,
   outlook: Outlook,
   job: JobRow,
   choice: Choice,
 ): Promise<Place> {
   const days = daysFrom(choice.earliest, choice.serviceBy);
-  const crew = choice.crew.map((mower) => outlook.toPlanMower(mower, days));
-  const mower = crew.find(({ daysOff = [] }) => daysOff.length < days.length) ?? crew[0]!;
+  const workedBy = (mower: CrewMember) => days.filter((day) => canCome(mower, day, outlook.closuresAt(job)));
+  const mower = choice.crew.find((each) => workedBy(each).length > 0) ?? choice.crew[0]!;
   const loads = await db
     .select({
       day: orders.plannedDate,
@@ -95,11 +101,9 @@ export async function forcePlace(
     .groupBy(orders.plannedDate);
   const loadOn = (day: Day) => loads.find((load) => load.day === day);
 
-  const { avoidDays, wetDays } = outlook.toPlanJob(job, days);
-  const drawbacksOf = (day: Day) =>
-    [mower.daysOff, avoidDays, wetDays].reduce((rank, bad) => 2 * rank + Number(bad?.includes(day)), 0);
-  const [plannedDate = choice.serviceBy] = days.sort(
-    (a, b) => drawbacksOf(a) - drawbacksOf(b) || (loadOn(a)?.minutes ?? 0) - (loadOn(b)?.minutes ?? 0),
+  const wetnessOf = (day: Day) => Number(outlook.wetDaysAt(job).includes(day));
+  const [plannedDate = choice.serviceBy] = workedBy(mower).sort(
+    (a, b) => wetnessOf(a) - wetnessOf(b) || (loadOn(a)?.minutes ?? 0) - (loadOn(b)?.minutes ?? 0),
   );
   return { mowerId: mower.id, plannedDate, stopIndex: (loadOn(plannedDate)?.lastIndex ?? 0) + 1 };
 }

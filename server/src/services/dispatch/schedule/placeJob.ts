@@ -1,42 +1,32 @@
+import { isPlannedLate } from '@lawn/domain/services/workdays';
 import type { Flag } from '@lawn/domain/types/order';
 import type { Tx } from '../../../types/database.ts';
 import type { Deps } from '../../../types/deps.ts';
-import { announceDays, writeAssignments } from '../../orders/assignments.ts';
-import { clearFlags, raiseFlag } from '../../orders/flags.ts';
-import { findPlace, forcePlace, type Choice } from './findPlace.ts';
-import type { Outlook } from './Outlook.ts';
+import { announceDays, removeDay, writeAssignments, type Pins } from '../../orders/assignments.ts';
+import { clearFlags, raiseNoFit } from '../../orders/flags.ts';
+import type { Outcome } from './choosePlace.ts';
 import type { JobRow } from './readJobs.ts';
 
-type Placing = {
-  /** Tried in order. If none has room, the job is forced into the last. */
-  choices: [...Choice[], Choice];
-  pinMower?: boolean;
-  /** An agent who overfills a day on purpose needs no flag. */
-  mayOverfill?: boolean;
-};
+/** Gives a locked job its Mower and day, or takes them away, and tells the office and the customer what they must know. */
+export async function placeJob(tx: Tx, deps: Deps, job: JobRow, outcome: Outcome, pins?: Pins) {
+  const { id, version, serviceByDate } = job;
+  const { place, noFitCauses } = outcome;
+  if (place) await writeAssignments(tx, [{ id, version, ...place }], pins);
+  else await removeDay(tx, id);
 
-/** Gives a locked job a Mower and a day, whatever it takes. */
-export async function placeJob(tx: Tx, deps: Deps, outlook: Outlook, job: JobRow, placing: Placing) {
-  let gap = null;
-  for (const choice of placing.choices) gap ??= await findPlace(tx, outlook, job, choice);
-  const place = gap ?? (await forcePlace(tx, outlook, job, placing.choices.at(-1)!));
-  const { id, version } = job;
-  await writeAssignments(
-    tx,
-    [{ id, version, ...place }],
-    placing.pinMower ? { mowerPinned: true } : undefined,
-  );
-
-  const fits = gap !== null || placing.mayOverfill;
-  const isNewDay = place.plannedDate !== job.plannedDate;
-  const settled: Flag[] = ['no_mower'];
-  if (fits) settled.push('no_fit');
+  const plannedDate = place?.plannedDate ?? null;
+  const isNewDay = plannedDate !== job.plannedDate;
+  const settled: Flag[] = [];
+  if (place || noFitCauses) settled.push('no_mower');
+  if (!noFitCauses) settled.push('no_fit');
   if (isNewDay) settled.push('at_risk');
   await clearFlags(tx, id, settled);
-  if (!fits) await raiseFlag(tx, id, 'no_fit', deps.clock.now());
+  if (noFitCauses) await raiseNoFit(tx, id, noFitCauses, deps.clock.now());
 
-  // A customer who expects one day hears of another at once.
-  if (job.announcedAt && isNewDay && job.status !== 'in_progress') {
-    await announceDays(tx, deps, [{ id, version: version + 1 }]);
+  // A customer hears at once that the day they expect has changed, or that their date can't be kept.
+  const isLate = plannedDate === null || isPlannedLate({ plannedDate, serviceByDate });
+  const isNews = job.announcedAt ? isNewDay : isLate;
+  if (isNews && job.status !== 'in_progress') {
+    await announceDays(tx, deps, [{ id, version: version + 1 }], isLate ? 'visitLate' : 'dayAnnounced');
   }
 }

@@ -1,27 +1,29 @@
-import { addDays, daysFrom, instantOf, weekdayOf } from '@lawn/domain/services/days';
+import { addDays, daysFrom, instantOf } from '@lawn/domain/services/days';
+import { anyoneCanCome, isPlannedLate } from '@lawn/domain/services/workdays';
 import type { Day } from '@lawn/domain/types/fields';
 import { and, eq, isNull, lte, or } from 'drizzle-orm';
 import type { Deps } from '../../../types/deps.ts';
 import { dispatchState } from '../../../types/tables/dispatch.ts';
 import { orderFlags, orders } from '../../../types/tables/orders.ts';
-import { announceDays } from '../../orders/assignments.ts';
+import { announceDays, reportMissedDays, slotAgain } from '../../orders/assignments.ts';
 import { lockOrder } from '../../orders/changeOrder.ts';
 import { clearFlags, raiseFlag } from '../../orders/flags.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
+import { isActiveMower, readCrew } from '../../workdays/readCrew.ts';
 import { companyDay } from '../companyDay.ts';
 import { wantForecasts } from '../forecast/wantForecasts.ts';
 import { Outlook } from './Outlook.ts';
-import { isActiveMower, readCrew } from './readCrew.ts';
 import { readJobs, type JobRow } from './readJobs.ts';
 
 const reviewEveryMs = 5 * 60_000;
 /** Hours of the day at the yard. */
 const announcementHour = 18;
 const worryHour = 15;
+const apologyHour = 9;
 /** As far as a forecast reaches. */
 const daysReviewed = 8;
 
-/** Every few minutes: tells tomorrow's customers their day, and flags the jobs that may be late. */
+/** Every few minutes: tells customers of tomorrow's visits and of missed ones, and flags the jobs that may be late. */
 export async function reviewJobs(deps: Deps) {
   const { db } = deps;
   const now = deps.clock.now();
@@ -36,15 +38,21 @@ export async function reviewJobs(deps: Deps) {
     .returning({ reviewDueAt });
   if (claimed.length === 0) return 0;
 
-  const { today, workingWeekdays } = await companyDay(db, now);
-  const bases = (await readCrew(db, today, isActiveMower)).flatMap(({ base }) => base ?? []);
+  const { today } = await companyDay(db, now);
+  // The day at a yard may be one behind the office's.
+  const crew = await readCrew(db, addDays(today, -1), isActiveMower);
+  const mowerById = new Map(crew.map((mower) => [mower.id, mower]));
+  const bases = crew.flatMap(({ base }) => base ?? []);
   const jobs = await readJobs(
     db,
     and(isUnfinishedJob, lte(orders.plannedDate, addDays(today, daysReviewed))),
   );
   await wantForecasts(db, [...bases, ...jobs], now);
   const outlook = await Outlook.read(db, now, jobs);
-  const waiting = jobs.filter((job) => job.status !== 'in_progress' && job.mowerId !== null);
+  const { stranded = [], waiting = [] } = Object.groupBy(
+    jobs.filter((job) => job.status !== 'in_progress' && job.mowerId !== null && job.payBy === null),
+    (job) => (outlook.isStranded(job, mowerById.get(job.mowerId!)) ? 'stranded' : 'waiting'),
+  );
   const instantAt = rememberInstants();
 
   const toTell = waiting.filter((job) => {
@@ -53,16 +61,27 @@ export async function reviewJobs(deps: Deps) {
     if (job.plannedDate !== tomorrow || now < instantAt(yardToday, job, announcementHour)) return false;
     return job.announcedAt === null || job.announcedAt < instantAt(yardToday, job, 0);
   });
-  await db.transaction((tx) => announceDays(tx, deps, toTell));
+  const missed = waiting.filter(
+    (job) => job.announcedAt !== null && now >= instantAt(addDays(job.plannedDate!, 1), job, apologyHour),
+  );
+  await db.transaction(async (tx) => {
+    await announceDays(tx, deps, toTell, 'dayAnnounced');
+    await reportMissedDays(tx, deps, missed);
+    await slotAgain(
+      tx,
+      deps,
+      stranded.map(({ id }) => id),
+    );
+  });
 
   const isAtRisk = (job: JobRow) => {
     const { today: yardToday } = outlook.daysAt(job);
     const { plannedDate, serviceByDate } = job;
-    if (plannedDate === null || serviceByDate < yardToday) return false;
+    if (plannedDate === null || serviceByDate < yardToday || isPlannedLate(job)) return false;
     if (plannedDate < yardToday) return true;
     if (serviceByDate === yardToday && now >= instantAt(yardToday, job, worryHour)) return true;
     const wetDays = outlook.wetDaysAt(job);
-    const isLost = (day: Day) => wetDays.includes(day) || !workingWeekdays.includes(weekdayOf(day));
+    const isLost = (day: Day) => wetDays.includes(day) || !anyoneCanCome(crew, day, outlook.closuresAt(job));
     return wetDays.includes(plannedDate) && daysFrom(plannedDate, serviceByDate).every(isLost);
   };
   await markAtRisk(deps, waiting.filter(isAtRisk));

@@ -66,13 +66,12 @@ test("the demo's Mower gets every new order, and keeps it through a replan and a
   expect(await d.read(job)).toMatchObject({ mowerId: sole.id, status: 'rescheduled' });
 });
 
-test('a delayed job is planned as soon as possible', async () => {
+test('a delayed job is planned as soon as possible after the day it had', async () => {
   const mower = await t.aMower();
   await d.assign(await d.aJob({ by: 5 }), mower, t.day(4));
-  const job = await d.aJob({ by: 5 });
-  expect(job.plannedDate).toBe(t.day(4));
+  const job = await d.assign(await d.aJob({ by: 5 }), mower, t.day(1));
   await ok(mower.post(`/orders/${job.id}/weather-delay`, {}));
-  expect((await d.read(job)).plannedDate).toBe(t.day(1));
+  expect((await d.read(job)).plannedDate).toBe(t.day(2));
 });
 
 test('an agent moves a job to a Mower and a day, which a replan leaves alone', async () => {

@@ -1,57 +1,68 @@
 import { dayAt, daysFrom } from '@lawn/domain/services/days';
-import { unstartedStatuses } from '@lawn/domain/services/orderTransitions';
+import { canCome } from '@lawn/domain/services/workdays';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Deps } from '../../../types/deps.ts';
 import { orders } from '../../../types/tables/orders.ts';
 import { lockOrder } from '../../orders/changeOrder.ts';
 import { raiseFlag } from '../../orders/flags.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
+import { isActiveMower, readCrew, type CrewMember } from '../../workdays/readCrew.ts';
 import { wantForecasts } from '../forecast/wantForecasts.ts';
 import { lockDispatch } from '../lockDispatch.ts';
 import { routeDriveMinutes } from '../planner/driving.ts';
-import type { Choice } from './findPlace.ts';
+import { choosePlace, placeOn } from './choosePlace.ts';
 import { Outlook } from './Outlook.ts';
 import { placeJob } from './placeJob.ts';
-import { isActiveMower, readCrew, worksOn, type CrewMember } from './readCrew.ts';
 import { hasFlag, readJobs, type JobRow } from './readJobs.ts';
 
 /** In a large company only so many Mowers' routes are read at first. */
 const nearbyMowerCount = 20;
 
-/** Finds a job its Mower and day. Run again, it moves the job only to a better place, and never a settled one. */
+/** A settled job moves only if its Mower can't come, or if it fits nowhere and nobody has set out for it. */
+function mayMove(outlook: Outlook, job: JobRow, own: CrewMember | undefined) {
+  if (!outlook.isSettled(job) || outlook.isStranded(job, own)) return true;
+  const isAhead = job.status !== 'in_progress' && (job.plannedDate ?? '') >= outlook.daysAt(job).firstOpenDay;
+  return job.fitsNowhere && isAhead && !job.dayPinned && job.onMyWayAt === null;
+}
+
+/** Finds a job its Mower and day. Run again, it moves the job only to a better place. */
 export const slotOrder = (deps: Deps, { orderId }: { orderId: string }) =>
   deps.db.transaction(async (tx) => {
     const now = deps.clock.now();
     await lockDispatch(tx);
     await lockOrder(tx, orderId);
     const [job] = await readJobs(tx, and(eq(orders.id, orderId), isUnfinishedJob));
-    if (!job) return;
+    if (!job || job.payBy) return;
     await wantForecasts(tx, [job], now);
     const outlook = await Outlook.read(tx, now, [job]);
-    if (outlook.isSettled(job)) return;
-
     const { today } = outlook.daysAt(job);
     const crew = nearestFirst(await readCrew(tx, today, isActiveMower), job);
-    if (crew.length === 0) return raiseFlag(tx, orderId, 'no_mower', now);
-
-    // It may have been started before its turn in the queue came.
-    const isStarted = !unstartedStatuses.includes(job.status);
-    const span = isStarted ? { earliest: today, serviceBy: today } : outlook.spanOf(job);
     const isNew = job.mowerId === null && job.plannedDate === null;
     const own = crew.find((mower) => (isNew ? isSole(deps, mower) : mower.id === job.mowerId));
-    const canKeep = own && daysFrom(span.earliest, span.serviceBy).some((day) => worksOn(own, day));
-    if (own && (isStarted || (canKeep && (isNew || job.mowerPinned)))) {
-      const choices: [Choice] = [{ crew: [own], ...span }];
-      return placeJob(tx, deps, outlook, job, { choices, pinMower: isNew, mayOverfill: isStarted });
+    if (!mayMove(outlook, job, own)) return;
+
+    if (crew.length === 0) {
+      await placeJob(tx, deps, job, { place: null });
+      return raiseFlag(tx, orderId, 'no_mower', now);
     }
 
-    const preferred: Choice[] = [];
-    if (own && canKeep) preferred.push({ crew: [own], ...span });
-    if (job.announcedAt && job.plannedDate && job.plannedDate >= today) {
-      preferred.push({ crew, earliest: job.plannedDate, serviceBy: job.plannedDate });
+    const isPinned = own !== undefined && (isNew || job.mowerPinned);
+    // It may have been started before its turn in the queue came.
+    if (job.status === 'in_progress') {
+      const outcome = await placeOn(tx, outlook, job, own ? [own] : crew, today);
+      return placeJob(tx, deps, job, outcome, { mowerPinned: isPinned, dayPinned: false });
     }
-    if (crew.length > nearbyMowerCount) preferred.push({ crew: crew.slice(0, nearbyMowerCount), ...span });
-    await placeJob(tx, deps, outlook, job, { choices: [...preferred, { crew, ...span }] });
+
+    const span = outlook.spanOf(job);
+    const daysLeft = [outlook.toldDayOf(job) ?? [], daysFrom(span.earliest, span.serviceBy)].flat();
+    const keepsPin = isPinned && daysLeft.some((day) => canCome(own, day, outlook.closuresAt(job)));
+    const preferred = [];
+    if (own && crew.length > 1) preferred.push([own]);
+    if (crew.length > nearbyMowerCount) preferred.push(crew.slice(0, nearbyMowerCount));
+    const outcome = keepsPin
+      ? await choosePlace(tx, outlook, job, [own])
+      : await choosePlace(tx, outlook, job, crew, preferred);
+    await placeJob(tx, deps, job, outcome, { mowerPinned: keepsPin, dayPinned: false });
   });
 
 const isSole = ({ settings }: Deps, mower: CrewMember) =>

@@ -51,7 +51,7 @@ export const inviteMower = (deps: Deps, caller: Caller, input: InviteMower) =>
     if (await isRepeat(tx, caller)) return readMower(tx, now, id);
     const { name, email, phone, language, ...profile } = input;
     await createUser(tx, deps, { id, role: 'mower', name, email, phone, language });
-    await createMower(tx, id, { weekdays: (await companyDay(tx, now)).workingWeekdays, ...profile });
+    await createMower(tx, id, profile);
     await sendInvitation(tx, deps, id);
     await requestReplan(tx, deps);
     await audit(tx, caller, now, { action: 'mower_invited', subjectId: id });

@@ -1,6 +1,7 @@
 import type { MowerProfile } from '@lawn/domain/types/team';
 import type { Tx } from '../../../types/database.ts';
 import { mowers } from '../../../types/tables/dispatch.ts';
+import { readCompany } from '../../http/readCompany.ts';
 
 export const profileColumns = ({ base, weekdays, minutesPerDay, payShareBasisPoints }: MowerProfile) => ({
   weekdays,
@@ -11,5 +12,6 @@ export const profileColumns = ({ base, weekdays, minutesPerDay, payShareBasisPoi
 
 /** Makes a user with the Mower's role someone who can be given work. Jobs that have no Mower then find them. */
 export async function createMower(tx: Tx, userId: string, profile: MowerProfile = {}) {
-  await tx.insert(mowers).values({ userId, ...profileColumns(profile) });
+  const weekdays = profile.weekdays ?? (await readCompany(tx)).workingWeekdays;
+  await tx.insert(mowers).values({ userId, ...profileColumns({ ...profile, weekdays }) });
 }

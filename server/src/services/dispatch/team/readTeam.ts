@@ -6,7 +6,7 @@ import { orders } from '../../../types/tables/orders.ts';
 import { found } from '../../http/failures.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { companyDay } from '../companyDay.ts';
-import { readCrew } from '../schedule/readCrew.ts';
+import { readCrew } from '../../workdays/readCrew.ts';
 
 /** Everyone, or one Mower. The deactivated come last. */
 export async function readTeam(db: Queryable, now: Date, id?: string): Promise<Mower[]> {

@@ -1,10 +1,9 @@
-import { weekdayOf } from '@lawn/domain/services/days';
 import type { Day } from '@lawn/domain/types/fields';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
-import type { Queryable } from '../../../types/database.ts';
-import { users } from '../../../types/tables/auth.ts';
-import { mowers, timeOff } from '../../../types/tables/dispatch.ts';
-import { columnsOf, jsonListOf, jsonOf } from '../../http/sqlJson.ts';
+import type { Queryable } from '../../types/database.ts';
+import { users } from '../../types/tables/auth.ts';
+import { mowers, timeOff } from '../../types/tables/dispatch.ts';
+import { columnsOf, jsonListOf, jsonOf } from '../http/sqlJson.ts';
 
 type TimeOff = { id: string; firstDay: Day; lastDay: Day };
 
@@ -33,9 +32,3 @@ export async function readCrew(db: Queryable, from: Day, which: SQL | undefined)
 }
 
 export type CrewMember = Awaited<ReturnType<typeof readCrew>>[number];
-
-export const isAway = (mower: CrewMember, day: Day) =>
-  mower.timeOff.some(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
-
-export const worksOn = (mower: CrewMember, day: Day) =>
-  mower.weekdays.includes(weekdayOf(day)) && !isAway(mower, day);

@@ -1,0 +1,23 @@
+import { anyoneCanCome } from '@lawn/domain/services/workdays';
+import type { Day } from '@lawn/domain/types/fields';
+import { eq, gte } from 'drizzle-orm';
+import type { Queryable } from '../../types/database.ts';
+import { rainedOutDays } from '../../types/tables/dispatch.ts';
+import { yards } from '../../types/tables/yards.ts';
+import { isActiveMower, readCrew } from './readCrew.ts';
+
+export async function readRainOuts(db: Queryable, from: Day) {
+  const rows = await db.select().from(rainedOutDays).where(gte(rainedOutDays.day, from));
+  return rows.map(({ day }) => day);
+}
+
+/** Who could come to a yard, and which days are closed there, from a day on. */
+export async function readWorkdays(db: Queryable, yardId: string, from: Day) {
+  const crew = await readCrew(db, from, isActiveMower);
+  const [yard] = await db
+    .select({ avoidWeekdays: yards.avoidWeekdays })
+    .from(yards)
+    .where(eq(yards.id, yardId));
+  const closures = { ...yard, rainedOut: await readRainOuts(db, from) };
+  return { crew, closures, isWorked: (day: Day) => anyoneCanCome(crew, day, closures) };
+}
