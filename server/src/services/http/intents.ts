@@ -39,7 +39,7 @@ export function intentOf(request: FastifyRequest): Intent {
   // The body may hold a password, which a bare hash would open to guessing. The token is stored nowhere.
   const secret = request.routeOptions.url?.startsWith('/api/auth/') ? request.headers.authorization : null;
   return {
-    id: intentIdOf(userId, key),
+    id: intentIdOf(userId, String(key)),
     fingerprint: hash('sha256', JSON.stringify([request.url, customerId, request.body, secret]), 'base64url'),
   };
 }
