@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, pageQuerySchema } from './fields.ts';
+import { idSchema, instantSchema, listOf, pageQuerySchema } from './fields.ts';
 import { pauseReasonSchema, planSchema } from './plan.ts';
 import { servedZipsSchema, servicePriceSchema, taxPlaceSchema } from './price.ts';
 
@@ -34,7 +34,7 @@ export const offerCutSchema = z
     /** The served ZIPs as they would be. */
     postalCodes: servedZipsSchema.shape.postalCodes,
     removedTaxRate: taxPlaceSchema,
-    removedPrices: z.array(servicePriceSchema.pick({ serviceCode: true, sizeTier: true })).max(1000),
+    removedPrices: listOf(1000, z.array(servicePriceSchema.pick({ serviceCode: true, sizeTier: true }))),
   })
   .partial();
 export type OfferCut = z.infer<typeof offerCutSchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { daySchema, idSchema, instantSchema, optionalText } from './fields.ts';
+import { daySchema, idSchema, instantSchema, listOf, optionalText } from './fields.ts';
 import { serviceCodeSchema } from './price.ts';
 
 /** Looser than Complete's limits, since a draft is sent as it was left. */
@@ -19,10 +19,10 @@ export const reportWorkSchema = z.object({
     .optional(),
   note: optionalText(reportTextLength),
   gateClosed: z.boolean().optional(),
-  undone: z
-    .array(z.object({ serviceCode: serviceCodeSchema, reason: optionalText(reportTextLength) }))
-    .max(4)
-    .optional(),
+  undone: listOf(
+    4,
+    z.array(z.object({ serviceCode: serviceCodeSchema, reason: optionalText(reportTextLength) })),
+  ).optional(),
 });
 export type ReportWork = z.infer<typeof reportWorkSchema>;
 

@@ -54,7 +54,10 @@ export const useAccountText = defineText('account', {
   wrongAddress: { en: "That isn't my address", es: 'Ese no es mi correo' },
 
   changeEmail: { en: 'Change email', es: 'Cambiar correo' },
-  changeEmailIntro: { en: 'You now sign in as {{email}}.', es: 'Ahora entras como {{email}}.' },
+  changeEmailIntro: {
+    en: 'You now sign in as {{email}}. A change signs your other devices out.',
+    es: 'Ahora entras como {{email}}. Al cambiarlo se cierra la sesión en tus otros dispositivos.',
+  },
   newEmail: { en: 'New email', es: 'Nuevo correo' },
   needsPassword: {
     en: 'Choose a password first. Changing your email asks for it.',

@@ -30,8 +30,8 @@ export const useCustomersText = defineText('customers', {
     es: 'Sin correo, sus avisos van a tu lista Por llamar.',
   },
   emailSignsIn: {
-    en: 'They sign in with it. Check who is asking before you change it.',
-    es: 'Inicia sesión con este correo. Comprueba quién lo pide antes de cambiarlo.',
+    en: 'They sign in with it, and a change signs them out. Check who is asking before you change it.',
+    es: 'Inicia sesión con este correo, y al cambiarlo se cierra su sesión. Comprueba quién lo pide antes de cambiarlo.',
   },
   language: { en: 'Language', es: 'Idioma' },
   samePhone: { en: '{{name}} already has this number.', es: '{{name}} ya tiene este número.' },
