@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 
 /** The app shrinks a photo to well under this, so its uploads never wait. */
 const smallBytes = 3_000_000;
-const largeUploads = pLimit(3);
+const largeUploads = pLimit(2);
 
 /** Leaves a large upload unread until there is room for it, so that those who wait take no memory. */
 export function admitUpload(request: FastifyRequest, reply: FastifyReply, admit: () => void) {

@@ -14,6 +14,8 @@ import {
 async function loadSharp() {
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
+  // Each thread holds rows of its own.
+  sharp.concurrency(1);
   // Uploads reach only the decoders for photos, and never those for SVG, TIFF and the like.
   sharp.block({ operation: ['VipsForeignLoad'] });
   sharp.unblock({
