@@ -81,17 +81,16 @@ it("works tax out of the agreed total at today's rate, and charges, refunds and 
   expect(report.totals).toMatchObject({ workCents: 3977 + 2983, taxCents: 353 + 265, refundedTaxCents: 353 });
 });
 
-it('keeps the agreed total when a declined visit is paid with another card', async () => {
-  const { customer, orders } = await aPlan();
-  await mowingCosts(3500);
+it('keeps the total of a declined visit through a rise, when it is paid with another card', async () => {
+  const customer = await t.aCustomer();
   await t.standIn.setMode('decline');
-  await t.advanceHours(5 * 24);
-  while ((await ok(customer.get('/plans'))).items[0].status === 'active') await t.advanceHours(12);
+  const { order } = (await customer.post('/plans', customer.booking({ everyWeeks: 1 }))).body;
   await t.standIn.setMode('approve');
+  await mowingCosts(3500);
   const card = await ok(customer.post('/payment-methods', { nonce: 'fake-valid-mastercard-nonce' }));
-  const { id } = (await orders())[1];
-  await ok(customer.post(`/orders/${id}/pay`, { paymentMethodId: card.id, expectedTotalCents: 4330 }));
-  expect(await t.ledger(id)).toContain('sale authorized 4330');
+  await ok(customer.post(`/orders/${order.id}/pay`, { paymentMethodId: card.id, expectedTotalCents: 4330 }));
+  expect(await t.ledger(order.id)).toContain('sale authorized 4330');
+  await ok(customer.post(`/plans/${order.planId}/end`, {}));
 });
 
 it('takes a yes by phone only for the total that is proposed, and confirms it', async () => {
