@@ -7,10 +7,10 @@ beforeAll(async () => {
   [mower, agent] = [await t.aMower(), await t.anAgent()];
 });
 
-async function anOrder(mode = 'approve') {
+async function anOrder(mode = 'approve', changes = {}) {
   const customer = await t.aCustomer();
   await t.standIn.setMode(mode as never);
-  const { body } = await customer.post('/orders/confirm', customer.booking());
+  const { body } = await customer.post('/orders/confirm', customer.booking(changes));
   await t.standIn.setMode('approve');
   const { id } = body.order ?? body;
   const path = `/orders/${id}`;
@@ -93,9 +93,11 @@ describe('Complete and Cancel', () => {
   });
 });
 
-describe('a hold that has lapsed', () => {
+describe('a hold that has lapsed while no server ran', () => {
+  const aFarOrder = () => anOrder('approve', { serviceByDate: t.day(30) });
+
   async function withPaymentDue() {
-    const order = await anOrder();
+    const order = await aFarOrder();
     await t.advanceHours(8 * 24);
     await t.standIn.setMode('decline');
     await t.finish(mower, order.id);
@@ -104,7 +106,7 @@ describe('a hold that has lapsed', () => {
   }
 
   it('gives way to one charge on the saved card, or to nothing on Cancel', async () => {
-    const [finished, cancelled] = [await anOrder(), await anOrder()];
+    const [finished, cancelled] = [await aFarOrder(), await aFarOrder()];
     await t.advanceHours(8 * 24);
 
     expect((await t.finish(mower, finished.id)).payments).toMatchObject([
@@ -145,7 +147,7 @@ describe('a hold that has lapsed', () => {
   });
 
   it('is charged after a tip that was in doubt has been decided', async () => {
-    const { customer, id, path, read } = await anOrder();
+    const { customer, id, path, read } = await aFarOrder();
     await t.advanceHours(8 * 24);
     await t.standIn.setMode('unreachable');
     await t.finish(mower, id);
