@@ -42,4 +42,6 @@ export type Notice =
   | { kind: PlanNoticeKind; planId: string }
   | { kind: 'ticketReply'; ticketId: string; messageId: string }
   | { kind: 'emailChanged'; formerEmailId: string }
+  /** For agents. */
+  | { kind: 'cardsNotSaving' }
   | { kind: 'invitation' };

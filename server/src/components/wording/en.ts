@@ -189,6 +189,10 @@ export const en = {
     subject: 'The email on your account was changed',
     body: 'Your {{company}} account now has another email, and we will no longer write to this one. If you did not ask for that, contact us at once.',
   },
+  cardsNotSaving: {
+    subject: "Customers' cards are not being saved",
+    body: "Braintree could not try the last three cards. The card network is down, or the Braintree account is set up wrongly. Ask Braintree's support; the server's log has the code.",
+  },
   invitation: {
     subject: "You're invited to {{company}}",
     homeowner: 'Your account is ready. Book lawn care, follow each visit and pay from your phone.',

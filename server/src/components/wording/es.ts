@@ -190,6 +190,10 @@ export const es: typeof en = {
     subject: 'Se cambió el correo de tu cuenta',
     body: 'Tu cuenta de {{company}} ahora tiene otro correo, y ya no escribiremos a este. Si no lo pediste, comunícate con nosotros de inmediato.',
   },
+  cardsNotSaving: {
+    subject: 'No se están guardando las tarjetas de los clientes',
+    body: 'Braintree no pudo probar las últimas tres tarjetas. La red de tarjetas está caída o la cuenta de Braintree está mal configurada. Consulta al soporte de Braintree; el código está en el registro del servidor.',
+  },
   invitation: {
     subject: 'Te invitamos a {{company}}',
     homeowner:

@@ -11,6 +11,7 @@ import { audit } from '../http/audit.ts';
 import { found } from '../http/failures.ts';
 import { isRepeat, pointIntentAt, recordIdOf, wasDone } from '../http/intents.ts';
 import { failedCards } from './failedCards.ts';
+import { noteSave, noteUntriedSave } from './failingSaves.ts';
 import {
   badNonce,
   brandNotTaken,
@@ -53,7 +54,11 @@ async function vault(deps: Deps, { customerId, intent }: Caller, nonce: string) 
   });
 
   const result = await deps.processor.vaultCard({ customerId, nonce, token });
-  if (result.outcome === 'approved') return result.card;
+  if (result.outcome === 'approved') {
+    await noteSave(deps);
+    return result.card;
+  }
+  if (result.outcome === 'notTried') await noteUntriedSave(deps);
   await forgiveAttempt(deps, cardSaves, customerId);
   if (result.outcome === 'declined' || result.outcome === 'refused') {
     await noteAttempt(deps.db, deps.clock.now(), failedCards, customerId);

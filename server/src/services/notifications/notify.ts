@@ -16,6 +16,7 @@ import { addPhoneCall } from './phoneCalls.ts';
 import { wordNotice } from './wordNotice.ts';
 
 const neverSilenced: Notice['kind'][] = [
+  'cardsNotSaving',
   'emailChanged',
   'paymentFailed',
   'holdDeclined',

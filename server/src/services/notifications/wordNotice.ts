@@ -56,6 +56,15 @@ function wordEmailChanged({ recipient, company }: Context) {
   };
 }
 
+function wordCardsNotSaving({ recipient }: Context) {
+  const t = translatorFor(recipient);
+  return {
+    subject: t('cardsNotSaving.subject'),
+    body: t('cardsNotSaving.body'),
+    action: { label: t('open.signIn'), path: '/' },
+  };
+}
+
 /** Null where there is no longer anything to say. */
 export async function wordNotice(context: Context, notice: Notice): Promise<Message | null> {
   if ('orderId' in notice) return wordOrderNotice(context, notice);
@@ -67,6 +76,8 @@ export async function wordNotice(context: Context, notice: Notice): Promise<Mess
       return wordReply(context, notice);
     case 'emailChanged':
       return wordEmailChanged(context);
+    case 'cardsNotSaving':
+      return wordCardsNotSaving(context);
     case 'invitation':
       return wordInvitation(context);
   }

@@ -127,6 +127,19 @@ it.each([
   expect((await save()).status).toBe(201);
 });
 
+it('writes to the agents once a day while cards cannot be saved', async () => {
+  const [homeowner, newAgent] = [await t.aHomeowner(), await t.anAgent()];
+  await t.advanceHours(25);
+  fail('vault', { errorCode: 94205 });
+  const warningsAfter = async (saves) => {
+    for (let left = saves; left > 0; left--)
+      await homeowner.post('/payment-methods', { nonce: 'fake-valid-nonce' });
+    return (await sentTo(t, newAgent.email)).filter(({ subject }) => subject.includes('not being saved'))
+      .length;
+  };
+  expect([await warningsAfter(2), await warningsAfter(1), await warningsAfter(4)]).toEqual([0, 1, 1]);
+});
+
 describe('after a decline, finished work', () => {
   it.each([
     ['is still charged if it was soft', { responseCode: '2001' }, 0],
