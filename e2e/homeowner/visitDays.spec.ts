@@ -27,7 +27,7 @@ test('only the days on which a Mower can come are tinted and promised', async ({
   await expect(shown(page, `We'll come on ${named(tuesday)}`)).toBeVisible();
 
   await calendarDay(page, monday).click();
-  const warning = shown(page, /^Each of these is a day off for us or a day to avoid/);
+  const warning = shown(page, new RegExp(`^The first day that we can is ${named(tuesday)}`));
   await expect(warning).toBeVisible();
   await button(page, /^Review/).click();
   await expect(button(page, 'Confirm')).toBeVisible();

@@ -79,6 +79,8 @@ export const orderSchema = z.object({
   ...totalsSchema.shape,
   serviceByDate: daySchema,
   plannedDate: daySchema.nullable(),
+  /** Nobody can come on any day, and the customer has been told. A job that is only queued for its day has false. */
+  hasNoDay: z.boolean(),
   status: orderStatusSchema,
   mowerId: idSchema.nullable(),
   weatherNote: z.string().nullable(),

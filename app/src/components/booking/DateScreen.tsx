@@ -18,7 +18,7 @@ function DateStep({ yard, priced, params }: Booking & { params: BookingParams })
   const t = useBookingText();
   const nav = useNav();
   const rhythm = rhythmIn(params);
-  const terms = { timeZone: yard.timeZone, avoidWeekdays: yard.avoidWeekdays, isPlanVisit: rhythm > 0 };
+  const terms = { yardId: yard.id, timeZone: yard.timeZone, avoidWeekdays: yard.avoidWeekdays, isPlanVisit: rhythm > 0, workMinutes: priced.workMinutes };
   const { window } = useVisitDays(terms);
   const date = dateIn(params, window);
   return (
@@ -42,7 +42,6 @@ function DateStep({ yard, priced, params }: Booking & { params: BookingParams })
       />
       <ServiceDatePicker
         {...terms}
-        yardId={yard.id}
         value={date}
         onChange={(day) => nav.setParams({ date: day })}
       />

@@ -44,7 +44,7 @@ function Review({ yard, services, priced, progress, params }: Booking & { params
   const summaryOf = useYardSummary();
   const namesOf = useServiceNames();
   const rhythm = rhythmIn(params);
-  const { window, soonest, spanFor } = useVisitDays({ ...yard, isPlanVisit: rhythm > 0 });
+  const { window, soonest, spanFor } = useVisitDays({ ...yard, yardId: yard.id, isPlanVisit: rhythm > 0, workMinutes: priced.workMinutes });
   const offered = useReviewDate(params, window, soonest);
   const dropped = servicesIn(params).filter((code) => !services.includes(code));
 
@@ -122,9 +122,9 @@ function Review({ yard, services, priced, progress, params }: Booking & { params
           // Another date would be another order, beside the one that is still being checked.
           onPress={isChecking ? undefined : () => nav.backTo('BookDate', { ...params, date })}
         >
-          {span.isClosed && (
+          {span.warning && (
             <Text variant="caption" tone="warning">
-              {t('spanClosed')}
+              {span.warning}
             </Text>
           )}
         </ListItem>

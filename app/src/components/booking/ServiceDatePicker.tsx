@@ -8,13 +8,13 @@ import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { useVisitDays, type VisitTerms } from './useVisitDays';
 
-type Props = VisitTerms & { yardId: string; value: Day | undefined; onChange: (day: Day) => void };
+type Props = VisitTerms & { value: Day | undefined; onChange: (day: Day) => void };
 
 /** The calendar, and beneath it what the chosen date promises. */
-export function ServiceDatePicker({ yardId, value, onChange, ...terms }: Props) {
+export function ServiceDatePicker({ value, onChange, ...terms }: Props) {
   const t = useBookingText();
   const formats = useFormats();
-  const rainChances = useRainChances(yardId);
+  const rainChances = useRainChances(terms.yardId);
   const { window, spanFor } = useVisitDays(terms);
   const span = value ? spanFor(value) : undefined;
   const wetDays = (span?.days ?? [])
@@ -35,8 +35,8 @@ export function ServiceDatePicker({ yardId, value, onChange, ...terms }: Props) 
           {span?.promise ?? t('dateHelp')}
         </Text>
         {span ? (
-          <Text variant="caption" tone={span.isClosed ? 'warning' : 'muted'}>
-            {span.isClosed ? t('spanClosed') : note}
+          <Text variant="caption" tone={span.warning ? 'warning' : 'muted'}>
+            {span.warning ?? note}
           </Text>
         ) : null}
       </Card>

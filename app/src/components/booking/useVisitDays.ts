@@ -1,38 +1,52 @@
-import { daysFrom, weekdayOf } from '@lawn/domain/services/days';
+import { daysFrom } from '@lawn/domain/services/days';
 import { earliestDay, serviceWindow } from '@lawn/domain/services/serviceWindow';
+import { canCome } from '@lawn/domain/services/workdays';
 import type { Day } from '@lawn/domain/types/fields';
 import { useNow } from '../../providers/clock/useNow';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useCompany } from '../../providers/queries/useCompany';
+import { useAvailability } from '../../providers/queries/useYards';
 
-export type VisitTerms = { timeZone: string; avoidWeekdays?: number[]; isPlanVisit: boolean };
+export type VisitTerms = {
+  yardId: string;
+  timeZone: string;
+  avoidWeekdays?: number[];
+  isPlanVisit: boolean;
+  workMinutes: number;
+};
 
 /** The service-by dates on offer at a yard, and the days on which a Mower could come for each. */
-export function useVisitDays({ timeZone, avoidWeekdays = [], isPlanVisit }: VisitTerms) {
+export function useVisitDays({ yardId, timeZone, avoidWeekdays, isPlanVisit, workMinutes }: VisitTerms) {
   const t = useBookingText();
   const formats = useFormats();
   const window = serviceWindow(useNow(), timeZone);
-  const workingWeekdays = useCompany().data?.workingWeekdays;
-  const canCome = (day: Day) =>
-    (workingWeekdays?.includes(weekdayOf(day)) ?? true) && !avoidWeekdays.includes(weekdayOf(day));
+  const availability = useAvailability(yardId, workMinutes);
+  const weekdays = useCompany().data?.workingWeekdays;
+  const isUsualDay = (day: Day) => !weekdays || canCome({ weekdays, timeOff: [] }, day, { avoidWeekdays });
+  // Until the server has answered, the company's usual days stand in for its Mowers'.
+  const stateOf = (day: Day) => availability?.[day] ?? (isUsualDay(day) ? 'open' : 'off');
+  const isWorked = (day: Day) => stateOf(day) !== 'off';
 
-  /** Where none of a date's days suits, the job still gets one of them. */
   function spanFor(serviceByDate: Day) {
-    const all = daysFrom(earliestDay(serviceByDate, window.today, isPlanVisit), serviceByDate);
-    const isClosed = !all.some(canCome);
-    const days = isClosed ? all : all.filter(canCome);
+    const days = daysFrom(earliestDay(serviceByDate, window.today, isPlanVisit), serviceByDate).filter(isWorked);
     const [first, last] = [days[0], days.at(-1)].map((day) => formats.day(day ?? serviceByDate));
+    if (days.length === 0) {
+      const next = daysFrom(serviceByDate, window.last).find(isWorked);
+      const warning = next ? t('spanOffUntil', { day: formats.day(next) }) : t('spanOffForNow');
+      return { days, promise: t('spanOff', { day: last }), warning };
+    }
     return {
       days,
-      isClosed,
       promise: days.length > 1 ? t('span', { first, last }) : t('spanOfOne', { day: last }),
+      warning: days.every((day) => stateOf(day) === 'full') ? t('spanFull', { count: days.length }) : undefined,
     };
   }
 
   return {
     window,
     spanFor,
-    soonest: daysFrom(window.first, window.last).find(canCome) ?? window.first,
+    // It doesn't wait for the server, so that a date on Review never changes by itself.
+    soonest: daysFrom(window.first, window.last).find(isUsualDay) ?? window.first,
   };
 }

@@ -1,6 +1,6 @@
 import { isInWindow, serviceWindow } from '@lawn/domain/services/serviceWindow';
 import type { Day } from '@lawn/domain/types/fields';
-import type { Order } from '@lawn/domain/types/order';
+import type { Order, OrderDetail } from '@lawn/domain/types/order';
 import { useState } from 'react';
 import { useNow } from '../../providers/clock/useNow';
 import { useToast } from '../../providers/feedback/useToast';
@@ -15,8 +15,8 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 
-type Props = { order: Order; onClose: () => void };
-type PickerProps = { order: Order; value: Day | undefined; onChange: (day: Day) => void };
+type Props = { order: OrderDetail; onClose: () => void };
+type PickerProps = { order: OrderDetail; value: Day | undefined; onChange: (day: Day) => void };
 
 function OrderDatePicker({ order, ...props }: PickerProps) {
   const yard = useYard(order.yardId);
@@ -26,6 +26,7 @@ function OrderDatePicker({ order, ...props }: PickerProps) {
       timeZone={order.timeZone}
       avoidWeekdays={yard?.avoidWeekdays}
       isPlanVisit={order.planId !== null}
+      workMinutes={order.workMinutes}
       {...props}
     />
   );

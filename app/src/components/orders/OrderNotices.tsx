@@ -9,6 +9,7 @@ import { SaleProblem } from '../booking/SaleProblem';
 import { Banner } from '../ui/Banner';
 import { CardDeclinedNotice } from './CardDeclinedNotice';
 import { delayNoteOf } from './delayNoteOf';
+import { LateNotice } from './LateNotice';
 import { lastSaleOf } from './orderMoney';
 import { useIsOnTheWay } from './useIsOnTheWay';
 import { useSaleVerdict } from './useSaleVerdict';
@@ -58,6 +59,7 @@ export function OrderNotices({ order }: { order: OrderDetail }) {
           message={moneyText('dueMessage')}
         />
       )}
+      <LateNotice order={order} />
       {order.status === 'rescheduled' && <DelayNotice order={order} />}
       {order.undone.map(({ serviceCode, reason }) => (
         <Banner

@@ -26,6 +26,7 @@ export const OrderRow = memo(function OrderRow({ order }: { order: Order }) {
   function when() {
     if (completedAt) return capitalized(formats.dayOf(completedAt, order.timeZone));
     if (order.payBy && !plannedDate) return t('awaitsPayment');
+    if (order.hasNoDay) return t('noDay');
     const isUnstarted = unstartedStatuses.includes(status);
     if (isUnstarted && plannedDate && plannedDate >= today)
       return plannedDate === today ? t('expectedToday') : t('expected', { day: formats.day(plannedDate) });

@@ -1,5 +1,6 @@
 import { addDays } from '@lawn/domain/services/days';
-import { jobStatuses } from '@lawn/domain/services/orderTransitions';
+import { jobStatuses, unstartedStatuses } from '@lawn/domain/services/orderTransitions';
+import { isPlannedLate } from '@lawn/domain/services/workdays';
 import type { OrderDetail } from '@lawn/domain/types/order';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -20,6 +21,7 @@ export function VisitSummary({ order }: { order: OrderDetail }) {
   const isOnTheWay = useIsOnTheWay(order);
   const { status, plannedDate, completedAt, mowerFirstName } = order;
   const mower = mowerFirstName ?? t('mower');
+  const isMissed = order.hasNoDay || (unstartedStatuses.includes(status) && isPlannedLate(order));
 
   function progress(): { title: string; subtitle?: string } {
     if (completedAt) {
@@ -33,6 +35,7 @@ export function VisitSummary({ order }: { order: OrderDetail }) {
     if (status === 'in_progress') return { title: t('mowerWorking', { mower }) };
     if (order.payBy && !plannedDate) return { title: t('awaitsPayment') };
     if (isOnTheWay) return { title: t('mowerOnTheWay', { mower }) };
+    if (order.hasNoDay) return { title: t('noDay') };
     if (!plannedDate || plannedDate < today)
       return order.serviceByDate < today
         ? { title: t('late'), subtitle: t('lateAdvice') }
@@ -51,7 +54,7 @@ export function VisitSummary({ order }: { order: OrderDetail }) {
       )}
       <ListItem
         icon={CalendarDays}
-        title={t('serviceBy', { day: formats.day(order.serviceByDate) })}
+        title={t(isMissed ? 'askedBy' : 'serviceBy', { day: formats.day(order.serviceByDate) })}
         subtitle={namesOf(order.services)}
       />
     </ListGroup>

@@ -1,6 +1,7 @@
 import type { Forecast } from '@lawn/domain/types/dispatch';
 import type { Page } from '@lawn/domain/types/fields';
 import type { Yard, YardChange, YardInput, YardUse } from '@lawn/domain/types/yard';
+import type { Availability } from '@lawn/domain/types/workdays';
 import { useEffect } from 'react';
 import { useApiQuery } from '../api/useApiQuery';
 import { useWrite } from '../api/useWrite';
@@ -22,6 +23,13 @@ export const useChangeYard = (id: string) =>
 
 export const useDeleteYard = (id: string) =>
   useWrite(() => ({ method: 'DELETE', path: `/yards/${id}` }), { quiet: true });
+
+/** Which coming days have a Mower with room. Undefined until that is known. */
+export const useAvailability = (yardId: string, workMinutes: number) =>
+  useApiQuery<Availability>(`/yards/${yardId}/availability?minutes=${workMinutes}`, {
+    pollMs: 60_000,
+    persist: false,
+  }).data?.days;
 
 const firstForecastMs = 2500;
 

@@ -19,6 +19,7 @@ import { yards } from '../../types/tables/yards.ts';
 import { found } from '../http/failures.ts';
 import { prepared } from '../http/prepared.ts';
 import { columnsOf, isoInstant, jsonListOf, jsonOf, type JsonFields } from '../http/sqlJson.ts';
+import { isUnfinishedJob } from './openOrders.ts';
 
 const byId = (value: SQLWrapper, table: SQLWrapper & { id: SQLWrapper }, id: SQLWrapper) =>
   sql`(select ${value} from ${table} where ${table.id} = ${id})`;
@@ -41,6 +42,7 @@ const orderFields: JsonFields<Order> = {
   ...columnsOf(orders, 'serviceByDate', 'plannedDate', 'status', 'mowerId', 'weatherNote', 'rescheduleCount'),
   ...columnsOf(orders, 'paymentDueCents', 'billedTotalCents'),
   payBy: isoInstant(orders.payBy),
+  hasNoDay: sql`(${isUnfinishedJob} and ${orders.plannedDate} is null and ${orders.announcedAt} is not null)`,
   completedAt: isoInstant(orders.completedAt),
   createdAt: isoInstant(orders.createdAt),
 };

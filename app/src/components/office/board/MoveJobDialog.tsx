@@ -27,7 +27,7 @@ import { DayTile } from './DayTile';
 /** A longer list is searched in a dialog of its own. */
 const mostMowersListed = 8;
 
-function MoveFields({ options }: { options: MoveOptions }) {
+function MoveFields({ options, serviceByDate }: { options: MoveOptions; serviceByDate?: Day }) {
   const t = useBoardText();
   const formats = useFormats();
   const { value: day, onChange: setDay, error } = useFormField<Day | undefined>('plannedDate');
@@ -39,10 +39,10 @@ function MoveFields({ options }: { options: MoveOptions }) {
     if (free === null) return t('dayOff');
     return free < options.workMinutes ? t('noRoom') : t('free', { time: formats.minutes(free) });
   };
-  const mowers = options.mowers.map(({ id, name, freeMinutes }) => ({
+  const mowers = options.mowers.map(({ id, name, freeMinutes, timeOffDays }) => ({
     value: id,
     label: name,
-    description: dotted(id === options.mowerId && t('hasItNow'), roomOf(freeMinutes[dayIndex])) || undefined,
+    description: dotted(id === options.mowerId && t('hasItNow'), day && timeOffDays.includes(day) ? t('timeOff') : roomOf(freeMinutes[dayIndex])) || undefined,
   }));
   const Choice = mowers.length > mostMowersListed ? Select : RadioCards;
 
@@ -62,6 +62,7 @@ function MoveFields({ options }: { options: MoveOptions }) {
           />
         </Row>
       </Field>
+      {day && serviceByDate && day > serviceByDate && <Banner tone="warning" message={t('afterDate')} />}
       {chosenDay?.avoided && <Banner tone="warning" message={t('avoided')} />}
       {chosenDay?.rainedOut ? (
         <Banner tone="warning" message={t('calledOff')} />
@@ -113,7 +114,7 @@ export function MoveJobDialog({ orderId, onClose }: { orderId: string; onClose: 
               initialValues={startingFrom(options)}
               onSubmit={move}
             >
-              <MoveFields options={options} />
+              <MoveFields options={options} serviceByDate={order?.serviceByDate} />
               <SubmitButton label={t('move')} />
             </Form>
           )

@@ -6,6 +6,7 @@ import { useBoardText } from '../../../providers/language/translations/useBoardT
 import { useFlagsText } from '../../../providers/language/translations/useFlagsText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { useNav } from '../../../providers/navigation/useNav';
+import { useOrder } from '../../../providers/queries/useOrders';
 import { useServiceNames } from '../../booking/useServiceNames';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -18,6 +19,7 @@ import { Row } from '../../ui/Row';
 import { StatusChip } from '../../ui/StatusChip';
 import { ValueRow } from '../../ui/ValueRow';
 import { flagTone } from '../orders/flagTone';
+import { useFlagReason } from '../orders/useFlagReason';
 import { MoveJobDialog } from './MoveJobDialog';
 
 type Props = { stop: BoardStop; mowerName: string | undefined; onClose: () => void };
@@ -28,6 +30,7 @@ export function StopDialog({ stop, mowerName, onClose }: Props) {
   const formats = useFormats();
   const serviceNames = useServiceNames();
   const nav = useNav();
+  const reasonFor = useFlagReason(useOrder(stop.orderId).data);
   const [isMoving, setIsMoving] = useState(false);
   if (isMoving) return <MoveJobDialog orderId={stop.orderId} onClose={onClose} />;
 
@@ -48,7 +51,7 @@ export function StopDialog({ stop, mowerName, onClose }: Props) {
           key={flag}
           tone={flagTone(flag)}
           title={flags(`name.${flag}`)}
-          message={flags(`why.${flag}`)}
+          message={reasonFor(flag)}
         />
       ))}
       <Card>

@@ -11,6 +11,7 @@ import { ClearFlagsButton } from './ClearFlagsButton';
 import { flagTone } from './flagTone';
 import { ImpliedRefund } from './ImpliedRefund';
 import { toolsByFlag, toolsFor, type Tool } from './toolsFor';
+import { useFlagReason } from './useFlagReason';
 
 type Props = { order: OrderDetail; onTool: (tool: Tool) => void };
 
@@ -18,11 +19,12 @@ function FlagBanner({ order, flag, onTool }: Props & { flag: Flag }) {
   const t = useFlagsText();
   const toolNames = useOrderToolsText();
   const nav = useNav();
+  const reasonFor = useFlagReason(order);
 
   const allowed = toolsFor(order);
   const name = t(`name.${flag}`);
   return (
-    <Banner tone={flagTone(flag)} icon={FlagIcon} title={name} message={t(`why.${flag}`)}>
+    <Banner tone={flagTone(flag)} icon={FlagIcon} title={name} message={reasonFor(flag)}>
       {flag === 'late_untick' && <ImpliedRefund order={order} />}
       <Row wrap stacks gap="sm" style={{ marginTop: space.sm }}>
         {toolsByFlag[flag]

@@ -50,7 +50,7 @@ export function CompanyDialog({ isFirstTime, onClose }: Props) {
               {(field) => <Select {...field} label={t('timeZone')} options={zones} />}
             </FormField>
             <FormField name="workingWeekdays">
-              {(field) => <WeekdayPicker {...field} label={t('workingDays')} />}
+              {(field) => <WeekdayPicker {...field} label={t('workingDays')} hint={t('workingDaysHint')} />}
             </FormField>
             <SubmitButton label={common('save')} />
           </Form>

@@ -55,7 +55,15 @@ export const useBoardText = defineText('board', {
     en: 'The customer asked us not to come on this weekday.',
     es: 'El cliente pidió que no vayamos este día de la semana.',
   },
-  calledOff: { en: 'This day is rained out.', es: 'Este día está suspendido por lluvia.' },
+  timeOff: { en: "Has time off, so can't take it", es: 'Está ausente, así que no puede tomarlo' },
+  afterDate: {
+    en: "This is after the service-by date. If it's a new day, we'll tell the customer.",
+    es: 'Es después de la fecha límite. Si el día cambia, avisaremos al cliente.',
+  },
+  calledOff: {
+    en: 'This day is rained out. Open it again on the Board to plan work on it.',
+    es: 'Este día está suspendido por lluvia. Ábrelo de nuevo en el tablero para planear trabajo.',
+  },
   wet: { en: 'Rain is likely on this day.', es: 'Es probable que llueva este día.' },
   staysWithMower: {
     en: 'Replanning will leave the job with this Mower.',

@@ -51,9 +51,22 @@ export const useBookingText = defineText('booking', {
     en: 'Rain is likely on {{days}}. We plan around it.',
     es: 'Es probable que llueva el {{days}}. Lo tenemos en cuenta.',
   },
-  spanClosed: {
-    en: 'Each of these is a day off for us or a day to avoid for this yard. A later date is safer.',
-    es: 'Todos son días de descanso o días a evitar en este jardín. Es mejor una fecha posterior.',
+  spanOff: { en: "We can't come by {{day}}", es: 'No podemos ir a más tardar el {{day}}' },
+  spanOffUntil: {
+    en: 'The first day that we can is {{day}}. With this date, that is when we would come.',
+    es: 'El primer día que podemos es el {{day}}. Con esta fecha, iríamos ese día.',
+  },
+  spanOffForNow: {
+    en: "We have no later day on this calendar either. If you book, we'll tell you when we can come.",
+    es: 'Tampoco tenemos un día posterior en este calendario. Si reservas, te diremos cuándo podemos ir.',
+  },
+  spanFull_one: {
+    en: 'That day is fully booked, so we may run late. A later date is safer.',
+    es: 'Ese día está lleno, así que podríamos retrasarnos. Es mejor una fecha posterior.',
+  },
+  spanFull_other: {
+    en: 'Those days are fully booked, so we may run late. A later date is safer.',
+    es: 'Esos días están llenos, así que podríamos retrasarnos. Es mejor una fecha posterior.',
   },
   howOften: { en: 'How often?', es: '¿Con qué frecuencia?' },
   'every.0': { en: 'Once', es: 'Una vez' },

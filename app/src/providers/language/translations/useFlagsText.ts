@@ -46,6 +46,23 @@ export const useFlagsText = defineText('flags', {
     en: "No Mower has room for it in time, so it overfills someone's day.",
     es: 'Ningún jardinero tiene espacio a tiempo, así que sobrecarga el día de alguien.',
   },
+  nobody: { en: 'Nobody can come by {{by}}.', es: 'Nadie puede ir a más tardar el {{by}}.' },
+  nobodyBecause: {
+    en: 'Nobody can come by {{by}}, because of {{causes}}.',
+    es: 'Nadie puede ir a más tardar el {{by}}, por {{causes}}.',
+  },
+  'cause.time_off': { en: 'time off', es: 'ausencias' },
+  'cause.day_off': { en: "Mowers' usual days off", es: 'los días de descanso de los jardineros' },
+  'cause.rained_out': { en: 'a rain-out', es: 'una suspensión por lluvia' },
+  'cause.avoided': { en: 'weekdays that the customer avoids', es: 'los días que el cliente evita' },
+  plannedLate: {
+    en: 'It is planned for {{day}}, the first day that someone can.',
+    es: 'Está previsto para el {{day}}, el primer día en que alguien puede.',
+  },
+  noDay: {
+    en: 'No Mower works on any weekday that this yard allows, so it has no day.',
+    es: 'Ningún jardinero trabaja en los días que permite este jardín, así que no tiene día.',
+  },
   'name.no_mower': { en: 'No Mower', es: 'Sin jardinero' },
   'why.no_mower': {
     en: 'No active Mower has this job. Give it to one, or invite one.',

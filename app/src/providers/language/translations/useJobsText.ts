@@ -42,6 +42,12 @@ export const useJobsText = defineText('jobs', {
 
   cannotOpenMaps: { en: 'No maps app opened', es: 'No se abrió ninguna app de mapas' },
   onMyWay: { en: 'On my way', es: 'Voy en camino' },
+  goOffDay: { en: 'Going there today?', es: '¿Vas para allá hoy?' },
+  goOffDayWhy: {
+    en: 'This job is planned for {{day}}. We will tell {{name}} that you are on your way now.',
+    es: 'Este trabajo está previsto para el {{day}}. Le avisaremos a {{name}} que ya vas en camino.',
+  },
+  goAnyway: { en: 'Tell {{name}}', es: 'Avisar a {{name}}' },
   toldOnMyWay: { en: '{{name}} knows you are on your way', es: '{{name}} sabe que vas en camino' },
 
   start: { en: 'Start', es: 'Empezar' },

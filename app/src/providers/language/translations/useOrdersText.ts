@@ -43,6 +43,17 @@ export const useOrdersText = defineText('orders', {
     es: 'El día aún puede cambiar. Lo confirmamos la tarde anterior.',
   },
   unplanned: { en: "We're picking the day", es: 'Estamos eligiendo el día' },
+  noDay: { en: 'No day yet', es: 'Aún sin día' },
+  askedBy: { en: 'You asked for it by {{day}}', es: 'Lo pediste para el {{day}}' },
+  cannotComeBy: { en: "We can't come by {{day}}", es: 'No podemos ir a más tardar el {{day}}' },
+  lateDay: {
+    en: "Sorry. We'll come on {{day}} instead. You can change the date, or cancel at no charge.",
+    es: 'Lo sentimos. Iremos el {{day}}. Puedes cambiar la fecha o cancelar sin costo.',
+  },
+  noDayAdvice: {
+    en: "Sorry. We'll tell you as soon as we have a day. You can change the date, or cancel at no charge.",
+    es: 'Lo sentimos. Te avisaremos en cuanto tengamos día. Puedes cambiar la fecha o cancelar sin costo.',
+  },
   late: { en: "We're running late", es: 'Vamos con retraso' },
   lateAdvice: {
     en: "Sorry. We'll come as soon as we can, or you can cancel at no charge.",

@@ -12,6 +12,10 @@ export const usePriceSettingsText = defineText('priceSettings', {
   notSet: { en: 'Not set', es: 'Sin indicar' },
   timeZone: { en: 'Time zone', es: 'Zona horaria' },
   workingDays: { en: 'Working days', es: 'Días de trabajo' },
+  workingDaysHint: {
+    en: 'A new Mower starts with these. A day that you remove is taken off your Mowers too.',
+    es: 'Un jardinero nuevo empieza con estos. Si quitas un día, también se les quita a tus jardineros.',
+  },
   'zone.America/New_York': { en: 'Eastern', es: 'Este' },
   'zone.America/Chicago': { en: 'Central', es: 'Centro' },
   'zone.America/Denver': { en: 'Mountain', es: 'Montaña' },
