@@ -134,8 +134,9 @@ it('writes to the agents once a day while cards cannot be saved', async () => {
   const warningsAfter = async (saves) => {
     for (let left = saves; left > 0; left--)
       await homeowner.post('/payment-methods', { nonce: 'fake-valid-nonce' });
-    return (await sentTo(t, newAgent.email)).filter(({ subject }) => subject.includes('not being saved'))
-      .length;
+    return (await sentTo(t, newAgent.email, 'email')).filter(({ subject }) =>
+      subject.includes('not being saved'),
+    ).length;
   };
   expect([await warningsAfter(2), await warningsAfter(1), await warningsAfter(4)]).toEqual([0, 1, 1]);
 });
