@@ -19,10 +19,10 @@ test('photos that arrive together are unpacked one at a time', async () => {
   const file = await picture(2000, 2000).png().toBuffer();
   const { toBuffer } = sharp.prototype;
   let [open, mostOpen] = [0, 0];
-  using _spy = vi.spyOn(sharp.prototype, 'toBuffer').mockImplementation(function () {
+  using unpack = vi.spyOn(sharp.prototype, 'toBuffer').mockImplementation(function () {
     mostOpen = Math.max(mostOpen, ++open);
     return toBuffer.call(this).finally(() => open--);
   });
   await Promise.all(Array.from({ length: 6 }, () => cleanPhoto(file)));
-  expect(mostOpen).toBe(1);
+  expect([unpack.mock.calls.length, mostOpen]).toEqual([6, 1]);
 });
