@@ -18,7 +18,13 @@ function DateStep({ yard, priced, params }: Booking & { params: BookingParams })
   const t = useBookingText();
   const nav = useNav();
   const rhythm = rhythmIn(params);
-  const terms = { yardId: yard.id, timeZone: yard.timeZone, avoidWeekdays: yard.avoidWeekdays, isPlanVisit: rhythm > 0, workMinutes: priced.workMinutes };
+  const terms = {
+    yardId: yard.id,
+    timeZone: yard.timeZone,
+    avoidWeekdays: yard.avoidWeekdays,
+    isPlanVisit: rhythm > 0,
+    workMinutes: priced.workMinutes,
+  };
   const { window } = useVisitDays(terms);
   const date = dateIn(params, window);
   return (
@@ -40,11 +46,7 @@ function DateStep({ yard, priced, params }: Booking & { params: BookingParams })
         value={rhythm}
         onChange={(weeks) => nav.setParams({ every: String(weeks) })}
       />
-      <ServiceDatePicker
-        {...terms}
-        value={date}
-        onChange={(day) => nav.setParams({ date: day })}
-      />
+      <ServiceDatePicker {...terms} value={date} onChange={(day) => nav.setParams({ date: day })} />
       {rhythm > 0 && <Note>{t('planPromise')}</Note>}
     </Screen>
   );

@@ -44,7 +44,12 @@ function Review({ yard, services, priced, progress, params }: Booking & { params
   const summaryOf = useYardSummary();
   const namesOf = useServiceNames();
   const rhythm = rhythmIn(params);
-  const { window, soonest, spanFor } = useVisitDays({ ...yard, yardId: yard.id, isPlanVisit: rhythm > 0, workMinutes: priced.workMinutes });
+  const { window, soonest, spanFor } = useVisitDays({
+    ...yard,
+    yardId: yard.id,
+    isPlanVisit: rhythm > 0,
+    workMinutes: priced.workMinutes,
+  });
   const offered = useReviewDate(params, window, soonest);
   const dropped = servicesIn(params).filter((code) => !services.includes(code));
 

@@ -29,7 +29,9 @@ export function useVisitDays({ yardId, timeZone, avoidWeekdays, isPlanVisit, wor
   const isWorked = (day: Day) => stateOf(day) !== 'off';
 
   function spanFor(serviceByDate: Day) {
-    const days = daysFrom(earliestDay(serviceByDate, window.today, isPlanVisit), serviceByDate).filter(isWorked);
+    const days = daysFrom(earliestDay(serviceByDate, window.today, isPlanVisit), serviceByDate).filter(
+      isWorked,
+    );
     const [first, last] = [days[0], days.at(-1)].map((day) => formats.day(day ?? serviceByDate));
     if (days.length === 0) {
       const next = daysFrom(serviceByDate, window.last).find(isWorked);
@@ -39,7 +41,9 @@ export function useVisitDays({ yardId, timeZone, avoidWeekdays, isPlanVisit, wor
     return {
       days,
       promise: days.length > 1 ? t('span', { first, last }) : t('spanOfOne', { day: last }),
-      warning: days.every((day) => stateOf(day) === 'full') ? t('spanFull', { count: days.length }) : undefined,
+      warning: days.every((day) => stateOf(day) === 'full')
+        ? t('spanFull', { count: days.length })
+        : undefined,
     };
   }
 

@@ -42,7 +42,11 @@ function MoveFields({ options, serviceByDate }: { options: MoveOptions; serviceB
   const mowers = options.mowers.map(({ id, name, freeMinutes, timeOffDays }) => ({
     value: id,
     label: name,
-    description: dotted(id === options.mowerId && t('hasItNow'), day && timeOffDays.includes(day) ? t('timeOff') : roomOf(freeMinutes[dayIndex])) || undefined,
+    description:
+      dotted(
+        id === options.mowerId && t('hasItNow'),
+        day && timeOffDays.includes(day) ? t('timeOff') : roomOf(freeMinutes[dayIndex]),
+      ) || undefined,
   }));
   const Choice = mowers.length > mostMowersListed ? Select : RadioCards;
 

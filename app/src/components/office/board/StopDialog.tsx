@@ -47,12 +47,7 @@ export function StopDialog({ stop, mowerName, onClose }: Props) {
         {stop.pinned && canMove && <Chip icon={PinIcon} label={t('pinned')} />}
       </Row>
       {stop.flags.map((flag) => (
-        <Banner
-          key={flag}
-          tone={flagTone(flag)}
-          title={flags(`name.${flag}`)}
-          message={reasonFor(flag)}
-        />
+        <Banner key={flag} tone={flagTone(flag)} title={flags(`name.${flag}`)} message={reasonFor(flag)} />
       ))}
       <Card>
         {stop.customerName ? <ValueRow label={t('customer')} value={stop.customerName} /> : null}

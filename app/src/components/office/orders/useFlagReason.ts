@@ -11,7 +11,9 @@ export function useFlagReason(order: OrderDetail | undefined) {
     const { plannedDate, serviceByDate, noFitCauses = [] } = order;
     if (plannedDate && plannedDate <= serviceByDate) return t('why.no_fit');
     if (plannedDate && noFitCauses.includes('full')) return t('why.no_fit');
-    const causes = formats.list(noFitCauses.flatMap((cause) => (cause === 'full' ? [] : t(`cause.${cause}`))));
+    const causes = formats.list(
+      noFitCauses.flatMap((cause) => (cause === 'full' ? [] : t(`cause.${cause}`))),
+    );
     const by = formats.day(serviceByDate);
     return [
       causes ? t('nobodyBecause', { by, causes }) : t('nobody', { by }),
