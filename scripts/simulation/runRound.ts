@@ -152,7 +152,12 @@ export async function runRound(world: World, plan: RoundPlan): Promise<RoundResu
   }
 
   async function lull() {
-    standIn.setFaultHook((request) => listenIn(request));
+    // Most evenings fall in a lull, and a bank that says no is no fault.
+    standIn.setFaultHook((request) => {
+      const answer = request.operation === 'sale' && dice.chance(0.2) ? 'decline' : null;
+      listenIn(request, answer);
+      return answer;
+    });
     for (const ms of lullMs) {
       await faults.advance(ms);
       for (let passes = 0; (await runBackground(servers[0]!)) > 0; passes++) {

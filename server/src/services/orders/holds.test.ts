@@ -1,9 +1,12 @@
 import { dayAt } from '@lawn/domain/services/days';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { sentTo } from '../../../test/sentTo.ts';
 import { useDispatch } from '../../../test/useDispatch.ts';
 import { ok } from '../../../test/useTestServer.ts';
+import { migrationsFolder } from '../../providers/database/migrationsFolder.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { payments } from '../../types/tables/payments.ts';
 
@@ -92,14 +95,19 @@ describe('a job that is further off than its hold lasts', () => {
     expect(await t.ledger(job.id)).toEqual(['sale voided 4330', 'sale submitted_for_settlement 4330']);
   });
 
-  it('is seen to though its hold has no expiry on record', async () => {
+  it('is seen to after an upgrade from 1.0.0, which kept no expiry', async () => {
     const job = await aJobOn(11);
-    await t.deps.db.update(payments).set({ holdExpiresAt: null }).where(eq(payments.orderId, job.id));
-    await t.deps.db.update(orders).set({ holdDueAt: t.deps.clock.now() }).where(eq(orders.id, job.id));
+    const { db } = t.deps;
+    await db.update(payments).set({ holdExpiresAt: null }).where(eq(payments.orderId, job.id));
+    await db.update(orders).set({ holdDueAt: null }).where(eq(orders.id, job.id));
+    const migration = readFileSync(join(migrationsFolder, '0017_hold_deadlines.sql'), 'utf8');
+    await db.execute(sql.raw(migration.split('--> statement-breakpoint').at(-1)));
     await t.advanceHours(6.4 * 24);
     expect(await t.ledger(job.id)).toEqual(['sale authorized 4330']);
     await t.advanceHours(3);
     expect(await t.ledger(job.id)).toEqual(['sale voided 4330']);
+    await d.advanceTo(job.eve, 18);
+    expect(await t.ledger(job.id)).toEqual(['sale voided 4330', 'sale authorized 4330']);
   });
 });
 

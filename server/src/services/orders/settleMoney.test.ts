@@ -148,7 +148,8 @@ describe('a hold that has lapsed while no server ran', () => {
 
   it('is charged after a tip that was in doubt has been decided', async () => {
     const { customer, id, path, read } = await aFarOrder();
-    await t.advanceHours(8 * 24);
+    await t.settle();
+    await t.controls.clock.advanceHours(8 * 24);
     await t.standIn.setMode('unreachable');
     await t.finish(mower, id);
     await customer.post(`${path}/tip`, { amountCents: 500, paymentMethodId: customer.card.id });
