@@ -28,7 +28,6 @@ export type ReportWork = z.infer<typeof reportWorkSchema>;
 
 /** `added` to an order that it did not complete, or `with_office` for an agent to decide. */
 export const workOutcomeSchema = z.enum(['completed', 'added', 'with_office']);
-export type WorkOutcome = z.infer<typeof workOutcomeSchema>;
 
 export const workReceiptSchema = z.object({ outcome: workOutcomeSchema });
 export type WorkReceipt = z.infer<typeof workReceiptSchema>;

@@ -111,7 +111,7 @@ export function JobUnderWay({ job, detail }: Props) {
           onChange={(gateClosed) => void change({ gateClosed })}
         />
       )}
-      <JobPhotos order={job} saved={detail?.photos} />
+      <JobPhotos order={{ id: job.id, status: 'in_progress' }} saved={detail?.photos} />
       <TextField
         kind="multiline"
         label={t('note')}

@@ -1,11 +1,13 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { aPhoto } from '../../../../test/demoJourney.ts';
 import { useDispatch } from '../../../../test/useDispatch.ts';
 import { ok } from '../../../../test/useTestServer.ts';
+import { migrationsFolder } from '../../../providers/database/migrationsFolder.ts';
 import { orders } from '../../../types/tables/orders.ts';
-import { workReports } from '../../../types/tables/workReports.ts';
+import { formerMowers, workReports } from '../../../types/tables/workReports.ts';
 
 const d = useDispatch();
 const { t } = d;
@@ -107,6 +109,27 @@ describe('once the job has passed on', () => {
     expect((await stranger.post(`/orders/${job.id}/work-reports`, { rescheduleCount: 0 })).status).toBe(404);
   });
 
+  it('knows the former Mower of a job that passed on under 1.0.0', async () => {
+    const job = await d.aJob();
+    await post(mower, job, 'weather-delay', { note: 'Too wet' });
+    await d.assign(job, await t.aMower());
+    await t.deps.db.delete(formerMowers);
+    expect(await upload(job)).toBe(404);
+
+    const statements = readMigrationFiles({ migrationsFolder }).flatMap((migration) => migration.sql);
+    await t.deps.db.execute(
+      sql.raw(statements.find((text) => /former_mowers[^;]+FROM status_events/.test(text))),
+    );
+    expect(await upload(job)).toBe(201);
+  });
+
+  it('does not repeat the note of a delay whose reply was lost', async () => {
+    const job = await d.aJob();
+    await post(mower, job, 'weather-delay', { note: 'Too wet' });
+    await ok(report(job, { note: 'Too wet' }));
+    expect((await d.read(job)).events.filter(({ reason }) => reason)).toHaveLength(1);
+  });
+
   it('erases what was reported with the account, and takes no more', async () => {
     const job = await d.aJob();
     await post(job.customer, job, 'cancel');
@@ -127,7 +150,8 @@ describe('a stop marked done with no signal', () => {
     const marked = { ...doneAt(await d.read(job), now()), ...edging };
     await t.advanceHours(20);
     const key = { 'idempotency-key': randomUUID() };
-    for (const _ of [1, 2]) expect(await ok(report(job, marked, key))).toEqual({ outcome: 'completed' });
+    const replies = [await ok(report(job, marked, key)), await ok(report(job, marked, key))];
+    expect(replies).toEqual([{ outcome: 'completed' }, { outcome: 'completed' }]);
 
     expect(await d.read(job)).toMatchObject({ status: 'completed', completedAt: marked.done.at, flags: [] });
     expect(minutesSince((await rowOf(job)).completionLearnedAt)).toBe(0);
@@ -147,6 +171,20 @@ describe('a stop marked done with no signal', () => {
     await t.advanceHours(hoursLater);
     await ok(report(job, doneAt(job, new Date(Date.parse(now()) + hoursFromThen * 3_600_000).toISOString())));
     expect(minutesSince((await d.read(job)).completedAt)).toBe(0);
+  });
+
+  it('counts though the card was declined meanwhile, which the phone never heard', async () => {
+    const job = await d.aJob();
+    const payBy = new Date(Date.parse(now()) + 3_600_000);
+    await t.deps.db.update(orders).set({ payBy }).where(eq(orders.id, job.id));
+    expect(await ok(report(job, doneAt(job, now())))).toEqual({ outcome: 'completed' });
+    await t.advanceHours(2);
+    expect(await d.read(job)).toMatchObject({
+      status: 'completed',
+      mowerId: mower.id,
+      payBy: null,
+      flags: [],
+    });
   });
 
   it('goes to the office, with its photos, if it was cancelled meanwhile', async () => {
