@@ -44,6 +44,12 @@
       :is(h1, h2):focus {
         outline: none;
       }
+      /* A high-contrast theme drops backgrounds, which are what show a tick, a switch or a chosen day. */
+      @media (forced-colors: active) {
+        :is([aria-checked='true'], [aria-selected='true'], [aria-current], [role='switch']) {
+          forced-color-adjust: none;
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0f1511;

@@ -1,6 +1,6 @@
+import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useColors } from '../../providers/theme/useColors';
-import { Box } from '../ui/base/Box';
 
 const stripes = [-3, -2, -1, 0, 1, 2, 3]
   .map((index) => `M${300 + index * 92} 168h46l${index * 96 + 48} 132h-94z`)
@@ -16,7 +16,7 @@ export function LawnScene({ height }: { height: number }) {
     strokeLinejoin: 'round',
   } as const;
   return (
-    <Box
+    <View
       aria-hidden
       style={{ height, borderRadius: 22, overflow: 'hidden', backgroundColor: colors.primaryTint }}
     >
@@ -50,6 +50,6 @@ export function LawnScene({ height }: { height: number }) {
           <Circle cx={400} cy={263} r={10} fill={colors.onForest} />
         </G>
       </Svg>
-    </Box>
+    </View>
   );
 }

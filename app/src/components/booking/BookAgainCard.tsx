@@ -3,10 +3,10 @@ import type { Order } from '@lawn/domain/types/order';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
 import { useFormats } from '../../providers/language/useFormats';
+import { useServiceNames } from '../../providers/language/useServiceNames';
 import { useNav } from '../../providers/navigation/useNav';
 import { ListItem } from '../ui/ListItem';
 import { startBooking } from './startBooking';
-import { useServiceNames } from './useServiceNames';
 
 type Props = { order: Order; menu: MenuItem[]; rateBasisPoints: number };
 

@@ -1,8 +1,8 @@
 import { useImperativeHandle, useRef } from 'react';
+import { View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { isOnCardPageOrigin } from '../../services/cardPage';
 import type { CardPageProps } from '../../types/cardPage';
-import { Box } from '../ui/base/Box';
 
 // The library hands any address outside this list to the browser. Ours are refused instead, below.
 const everyOrigin = ['*'];
@@ -11,7 +11,7 @@ export function CardPage({ ref, url, label, height, onMessage }: CardPageProps) 
   const webView = useRef<WebView<object>>(null);
   useImperativeHandle(ref, () => ({ send: (message) => webView.current?.postMessage(message) }));
   return (
-    <Box style={{ height }}>
+    <View style={{ height }}>
       <WebView<object>
         ref={webView}
         aria-label={label}
@@ -28,6 +28,6 @@ export function CardPage({ ref, url, label, height, onMessage }: CardPageProps) 
         textZoom={100}
         style={{ backgroundColor: 'transparent' }}
       />
-    </Box>
+    </View>
   );
 }

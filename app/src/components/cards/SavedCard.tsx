@@ -1,7 +1,7 @@
 import type { PaymentMethod } from '@lawn/domain/types/payment';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Trash from 'lucide-react-native/icons/trash';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../providers/connectivity/useIsOnline';
 import { useConfirm } from '../../providers/feedback/useConfirm';
 import { useCardsText } from '../../providers/language/translations/useCardsText';
@@ -11,7 +11,6 @@ import {
 } from '../../providers/queries/usePaymentMethods';
 import { space } from '../../providers/theme/tokens';
 import { Banner } from '../ui/Banner';
-import { Box } from '../ui/base/Box';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
@@ -61,7 +60,7 @@ export function SavedCard({ card, isOnly }: { card: PaymentMethod; isOnly: boole
         }
       >
         {!card.isDefault && !isExpired && (
-          <Box style={styles.underWords}>
+          <View style={styles.underWords}>
             <Button
               size="small"
               variant="quiet"
@@ -70,7 +69,7 @@ export function SavedCard({ card, isOnly }: { card: PaymentMethod; isOnly: boole
               disabled={!isOnline || makeDefault.isPending}
               onPress={() => makeDefault.mutate(card.id)}
             />
-          </Box>
+          </View>
         )}
       </ListItem>
       {removal.error && <Banner tone="danger" message={removal.error.message} />}

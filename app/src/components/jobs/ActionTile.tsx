@@ -6,12 +6,12 @@ import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space } from '../../providers/theme/tokens';
 import { useColors } from '../../providers/theme/useColors';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Touchable } from '../ui/base/Touchable';
 import type { ButtonProps } from '../ui/Button';
 import { Icon, type IconSource } from '../ui/Icon';
 import { Note } from '../ui/Note';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { useFocusReturn } from '../ui/useFocusReturn';
 
 type Props = Pick<ButtonProps, 'label' | 'onPress' | 'busy' | 'disabled' | 'writes'> & { icon: IconSource };

@@ -1,7 +1,7 @@
+import { View } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from '../ui/base/Box';
 import { Text } from '../ui/Text';
 
 /** Drawn like its pin on the map, so that it is not read as part of the house number. */
@@ -9,11 +9,11 @@ export function StopNumber({ value }: { value: number }) {
   const styles = useStyles();
   const side = 26 * useLayout().fontScale;
   return (
-    <Box testID="stop-number" style={[styles.disc, { minWidth: side, minHeight: side }]}>
+    <View testID="stop-number" style={[styles.disc, { minWidth: side, minHeight: side }]}>
       <Text variant="label" tone="onPrimary">
         {value}
       </Text>
-    </Box>
+    </View>
   );
 }
 

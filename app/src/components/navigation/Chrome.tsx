@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreensContext } from '../../providers/navigation/useNav';
 import { useSession } from '../../providers/session/useSession';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from '../ui/base/Box';
 import { OfficeMenu } from './OfficeMenu';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
@@ -25,7 +24,7 @@ export function Chrome({ state, children }: { state: NavigationState; children: 
   const hasSidebar = user?.role === 'agent' && isWide;
   const Bar = user?.role === 'agent' ? OfficeMenu : TabBar;
   return (
-    <Box style={[styles.filling, hasSidebar && styles.row]}>
+    <View style={[styles.filling, hasSidebar && styles.row]}>
       {hasSidebar && <Sidebar tabs={tabs} current={current} />}
       <View
         role="main"
@@ -34,11 +33,11 @@ export function Chrome({ state, children }: { state: NavigationState; children: 
         {children}
       </View>
       {user && !hasSidebar && (
-        <Box style={isKeyboardUp && styles.hidden}>
+        <View style={isKeyboardUp && styles.hidden}>
           <Bar tabs={tabs} current={current} />
-        </Box>
+        </View>
       )}
-    </Box>
+    </View>
   );
 }
 

@@ -1,9 +1,9 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { View } from 'react-native';
 import { useIsOnline } from '../../providers/connectivity/useIsOnline';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { space } from '../../providers/theme/tokens';
-import { Box } from '../ui/base/Box';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -12,12 +12,12 @@ export function OfflineBanner() {
   const styles = useStyles();
   if (useIsOnline()) return null;
   return (
-    <Box role="alert" style={styles.banner}>
+    <View role="alert" style={styles.banner}>
       <Icon icon={WifiOff} tone="warning" size={16} />
       <Text variant="label" tone="warning">
         {t('offline')}
       </Text>
-    </Box>
+    </View>
   );
 }
 

@@ -1,5 +1,8 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { tabBackBehavior } from '../../providers/navigation/toTab';
 import { ScreensContext, tabsRoute } from '../../providers/navigation/useNav';
 import { useSession } from '../../providers/session/useSession';
@@ -7,13 +10,18 @@ import { useColors } from '../../providers/theme/useColors';
 import { isTab, type ScreenEntry } from '../../types/screens';
 import { Chrome } from './Chrome';
 import { linkingFor } from './linkingFor';
-import { Stack, Tab } from './navigators';
 import { screenComponentFor } from './screenComponentFor';
 import { SignedInEffects } from './SignedInEffects';
 import { tabsOf } from './tabsOf';
 import { withDetailHistory } from './withDetailHistory';
 
+const Stack = createStackNavigator();
+const Tab = createBottomTabNavigator();
+
 const noTabBar = () => null;
+
+// A browser detaches a screen with `display: none`, which costs a list its place.
+const detachInactiveScreens = Platform.OS !== 'web';
 
 /** One stack for the role, with the tabs at its bottom. The tab bar is drawn around the stack, so it never leaves. */
 function navigatorFor(screens: ScreenEntry[]) {
@@ -22,6 +30,7 @@ function navigatorFor(screens: ScreenEntry[]) {
   ));
   const Tabs = () => (
     <Tab.Navigator
+      detachInactiveScreens={detachInactiveScreens}
       tabBar={noTabBar}
       backBehavior={tabBackBehavior}
       UNSTABLE_router={withDetailHistory}
@@ -32,6 +41,7 @@ function navigatorFor(screens: ScreenEntry[]) {
   );
   return (
     <Stack.Navigator
+      detachInactiveScreens={detachInactiveScreens}
       layout={({ state, children }) => <Chrome state={state}>{children}</Chrome>}
       screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
     >

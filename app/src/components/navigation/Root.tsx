@@ -1,12 +1,12 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../../providers/session/useSession';
 import { useColors } from '../../providers/theme/useColors';
 import { DemoSlot } from '../demo/DemoSlot';
 import { AboveKeyboard } from '../ui/AboveKeyboard';
-import { Box } from '../ui/base/Box';
 import { FailedScreen } from './CrashBoundary';
 import { OfflineBanner } from './OfflineBanner';
 import { RoleNavigator } from './RoleNavigator';
@@ -24,13 +24,13 @@ export function Root() {
 
   return (
     <AboveKeyboard>
-      <Box style={{ flex: 1, backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right }}>
+      <View style={{ flex: 1, backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right }}>
         <StatusBar style="auto" />
         <DemoSlot>
           <OfflineBanner />
           {screens ? <RoleNavigator screens={screens} /> : hasFailed && <FailedScreen onRetry={retry} />}
         </DemoSlot>
-      </Box>
+      </View>
     </AboveKeyboard>
   );
 }

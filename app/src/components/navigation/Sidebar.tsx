@@ -7,12 +7,11 @@ import { makeStyles } from '../../providers/theme/makeStyles';
 import { sidebarWidth, space, touchTarget } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
 import type { ScreenEntry } from '../../types/screens';
-import { Box } from '../ui/base/Box';
-import { Touchable } from '../ui/base/Touchable';
 import { Icon } from '../ui/Icon';
 import { Logo } from '../ui/Logo';
 import { ringOnForest } from '../ui/ringOnForest';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import type { TabsProps } from './TabBar';
 import { TabCount, useNoCount } from './TabCount';
 import { tabIcons } from './tabIcons';
@@ -56,17 +55,17 @@ export function Sidebar({ tabs, current }: TabsProps) {
       style={[styles.sidebar, { width: sidebarWidth * useLayout().fontScale }]}
     >
       <ScrollView contentContainerStyle={styles.content}>
-        <Box style={styles.brand}>
+        <View style={styles.brand}>
           <Logo size={36} />
           <Text variant="strong" tone="onForest">
             {common('appName')}
           </Text>
-        </Box>
-        <Box role="tablist" {...{ 'aria-orientation': 'vertical' }} style={styles.label}>
+        </View>
+        <View role="tablist" {...{ 'aria-orientation': 'vertical' }} style={styles.label}>
           {tabs.map((screen) => (
             <SidebarItem key={screen.name} screen={screen} selected={screen.name === current} />
           ))}
-        </Box>
+        </View>
       </ScrollView>
     </View>
   );

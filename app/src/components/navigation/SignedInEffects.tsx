@@ -1,4 +1,3 @@
-import { useCalendarData } from '../../providers/language/useCalendarData';
 import { usePushes } from '../../providers/push/usePushes';
 import { useFreshUser } from '../../providers/session/useFreshUser';
 import { useUser } from '../../providers/session/useUser';
@@ -7,7 +6,6 @@ import { OfflineCopy } from './OfflineCopy';
 
 /** Runs for as long as someone is signed in. `useNav` works here. */
 export function SignedInEffects() {
-  useCalendarData();
   useFreshUser();
   usePushes();
   const { role } = useUser();

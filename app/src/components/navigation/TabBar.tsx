@@ -6,7 +6,6 @@ import { useNav } from '../../providers/navigation/useNav';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { contentWidths } from '../../providers/theme/tokens';
 import type { ScreenEntry } from '../../types/screens';
-import { Box } from '../ui/base/Box';
 import { TabButton } from './TabButton';
 import { useNoCount } from './TabCount';
 import { tabIcons } from './tabIcons';
@@ -41,12 +40,12 @@ export function TabBar({ tabs, current, children }: TabsProps & { children?: Rea
   const { bottom } = useSafeAreaInsets();
   return (
     <View role="navigation" aria-label={t('sections')} style={[styles.bar, { paddingBottom: bottom }]}>
-      <Box role="tablist" style={styles.tabs}>
+      <View role="tablist" style={styles.tabs}>
         {tabs.map((screen) => (
           <Tab key={screen.name} screen={screen} selected={screen.name === current} />
         ))}
         {children}
-      </Box>
+      </View>
     </View>
   );
 }

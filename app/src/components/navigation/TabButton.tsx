@@ -1,11 +1,11 @@
+import { View } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space } from '../../providers/theme/tokens';
 import { font } from '../../providers/theme/typography';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from '../ui/base/Box';
-import { Touchable } from '../ui/base/Touchable';
 import { Icon, type IconSource } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { TabCount } from './TabCount';
 
 type Props = { icon: IconSource; label: string; count?: number; selected: boolean; onPress: () => void };
@@ -27,10 +27,10 @@ export function TabButton({ icon, label, count = 0, selected, onPress }: Props) 
       <Text tone={tone} align="center" style={font(size, size * 1.34, selected ? '700' : '500')}>
         {label}
       </Text>
-      <Box style={[styles.pill, isCountBeside && styles.shared, selected && styles.chosen]}>
+      <View style={[styles.pill, isCountBeside && styles.shared, selected && styles.chosen]}>
         <Icon icon={icon} tone={tone} size={22} strokeWidth={selected ? 2.4 : 2} />
         <TabCount count={count} scale={size / labelSize} style={!isCountBeside && styles.corner} />
-      </Box>
+      </View>
     </Touchable>
   );
 }

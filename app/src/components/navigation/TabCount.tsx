@@ -1,9 +1,8 @@
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius } from '../../providers/theme/tokens';
 import { font } from '../../providers/theme/typography';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from '../ui/base/Box';
 import { Text } from '../ui/Text';
 
 export const useNoCount = () => undefined;
@@ -20,9 +19,9 @@ export function TabCount({ count, scale = 1, style }: Props) {
   const minWidth = 20 * scale * useLayout().fontScale;
   if (!count) return null;
   return (
-    <Box style={[styles.badge, { minWidth }, style]}>
+    <View style={[styles.badge, { minWidth }, style]}>
       <Text style={[styles.number, font(12 * scale, 20 * scale, '700')]}>{count > 99 ? '99+' : count}</Text>
-    </Box>
+    </View>
   );
 }
 

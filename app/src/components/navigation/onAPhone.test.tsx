@@ -4,9 +4,9 @@ import { BackHandler, Platform } from 'react-native';
 import { api } from '../../../test/api';
 import { renderApp, renderPart } from '../../../test/renderApp';
 import { addTranslations } from '../../services/i18n';
-import { isStrayTap } from '../ui/base/isStrayTap';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { isStrayTap } from '../ui/isStrayTap';
 import { scrollToReveal } from '../ui/scrollToReveal';
 
 const button = (name) => screen.findByRole('button', { name });

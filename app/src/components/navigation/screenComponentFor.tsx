@@ -1,10 +1,12 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
 import { memo, useDeferredValue, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { InViewContext } from '../../providers/navigation/useIsInView';
 import { RouteHolder } from '../../providers/navigation/RouteHolder';
 import { useNav } from '../../providers/navigation/useNav';
 import { ActingForContext } from '../../providers/session/useActingFor';
 import { isTab, type ScreenEntry } from '../../types/screens';
+import { lyingBehind } from '../ui/lyingBehind';
 import { ScreenContext } from '../ui/ScreenContext';
 import { useFocusReturn } from '../ui/useFocusReturn';
 import { CrashBoundary } from './CrashBoundary';
@@ -29,14 +31,18 @@ export function screenComponentFor(screen: ScreenEntry) {
       <InViewContext value={isInView}>
         <ActingForContext value={customerId}>
           <ScreenContext value={surroundings}>
-            <CrashBoundary>
-              <RouteHolder>
-                <Content />
-              </RouteHolder>
-            </CrashBoundary>
+            <View style={[styles.screen, !isFocused && styles.covered]}>
+              <CrashBoundary>
+                <RouteHolder>
+                  <Content />
+                </RouteHolder>
+              </CrashBoundary>
+            </View>
           </ScreenContext>
         </ActingForContext>
       </InViewContext>
     );
   };
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 }, covered: lyingBehind });

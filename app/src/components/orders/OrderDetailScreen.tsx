@@ -9,6 +9,7 @@ import { useOrderMoneyText } from '../../providers/language/translations/useOrde
 import { useOrdersText } from '../../providers/language/translations/useOrdersText';
 import { useNav } from '../../providers/navigation/useNav';
 import { useUser } from '../../providers/session/useUser';
+import { PriceLines } from '../booking/PriceLines';
 import { PhotoGallery } from '../photos/PhotoGallery';
 import { AfterFirstFrame } from '../ui/AfterFirstFrame';
 import { dotted } from '../ui/dotted';
@@ -23,7 +24,6 @@ import { OrderHistory } from './OrderHistory';
 import { canTip } from './orderMoney';
 import { OrderNotices } from './OrderNotices';
 import { OrderPayments } from './OrderPayments';
-import { PriceLines } from './PriceLines';
 import { RatingCard } from './RatingCard';
 import { useHeadline } from './useHeadline';
 import { VisitProgress } from './VisitProgress';

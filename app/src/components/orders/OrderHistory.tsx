@@ -1,10 +1,10 @@
 import type { OrderDetail, StatusEvent } from '@lawn/domain/types/order';
+import { View } from 'react-native';
 import { useOrdersText } from '../../providers/language/translations/useOrdersText';
 import { useFormats } from '../../providers/language/useFormats';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { space } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from '../ui/base/Box';
 import { capitalized } from '../ui/capitalized';
 import { Card } from '../ui/Card';
 import { Note } from '../ui/Note';
@@ -32,10 +32,10 @@ export function OrderHistory({ order }: { order: OrderDetail }) {
         const isLast = index === events.length - 1;
         return (
           <Row key={id} role="listitem" align="stretch">
-            <Box style={[styles.rail, { top: 11 * fontScale - dotSize / 2 }]}>
-              <Box style={[styles.dot, setbacks.includes(action) && styles.setback]} />
-              {!isLast && <Box style={styles.line} />}
-            </Box>
+            <View style={[styles.rail, { top: 11 * fontScale - dotSize / 2 }]}>
+              <View style={[styles.dot, setbacks.includes(action) && styles.setback]} />
+              {!isLast && <View style={styles.line} />}
+            </View>
             <Stack grow gap={0} style={!isLast && styles.spaced}>
               <Text variant="strong">
                 {day && isRescheduled ? t('dateChanged', { day }) : t(`event.${action}`)}

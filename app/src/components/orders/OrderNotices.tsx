@@ -6,13 +6,13 @@ import { useOrdersText } from '../../providers/language/translations/useOrdersTe
 import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { SaleProblem } from '../booking/SaleProblem';
+import { useSaleVerdict } from '../booking/useSaleVerdict';
 import { Banner } from '../ui/Banner';
 import { CardDeclinedNotice } from './CardDeclinedNotice';
 import { delayNoteOf } from './delayNoteOf';
 import { LateNotice } from './LateNotice';
 import { lastSaleOf } from './orderMoney';
 import { useIsOnTheWay } from './useIsOnTheWay';
-import { useSaleVerdict } from './useSaleVerdict';
 
 function DelayNotice({ order }: { order: OrderDetail }) {
   const t = useOrdersText();

@@ -15,9 +15,11 @@ import { usePrices } from '../../providers/queries/usePrices';
 import { useYard } from '../../providers/queries/useYards';
 import { useUser } from '../../providers/session/useUser';
 import { NearbyVisitNotice } from '../booking/NearbyVisitNotice';
+import { PriceLines } from '../booking/PriceLines';
 import { SaleProblem } from '../booking/SaleProblem';
 import { TotalBar } from '../booking/TotalBar';
 import { useAgreedTotal } from '../booking/useAgreedTotal';
+import { hasOtherCard, useSaleVerdict } from '../booking/useSaleVerdict';
 import { cardName } from '../cards/cardName';
 import { CardPicker } from '../cards/CardPicker';
 import { useCardChoice } from '../cards/useCardChoice';
@@ -29,8 +31,6 @@ import { Screen } from '../ui/Screen';
 import { isBookable } from '../yards/yardFacts';
 import { ChangeDateDialog } from './ChangeDateDialog';
 import { canPay, lastSaleOf } from './orderMoney';
-import { PriceLines } from './PriceLines';
-import { hasOtherCard, useSaleVerdict } from './useSaleVerdict';
 import { WithOrder } from './WithOrder';
 
 /** After a decline nothing was promised, so the order is priced as a new booking would be. A plan's total stands. */

@@ -12,7 +12,6 @@ import { useOrderAction } from '../../providers/queries/useOrders';
 import { touchTarget } from '../../providers/theme/tokens';
 import { useColors } from '../../providers/theme/useColors';
 import { Banner } from '../ui/Banner';
-import { Touchable } from '../ui/base/Touchable';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';
@@ -22,6 +21,7 @@ import { SubmitButton } from '../ui/form/SubmitButton';
 import { Note } from '../ui/Note';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 function Stars({ value, onChange }: { value: number; onChange: (stars: number) => void }) {
   const t = useOrdersText();

@@ -1,10 +1,10 @@
 import { jobStatuses } from '@lawn/domain/services/orderTransitions';
 import type { OrderDetail } from '@lawn/domain/types/order';
+import { View } from 'react-native';
 import { useOrdersText } from '../../providers/language/translations/useOrdersText';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from '../ui/base/Box';
 import { Text } from '../ui/Text';
 import { useIsOnTheWay } from './useIsOnTheWay';
 
@@ -20,15 +20,15 @@ export function VisitProgress({ order }: { order: OrderDetail }) {
   const current = order.status === 'in_progress' ? 'working' : isOnTheWay ? 'coming' : 'booked';
   const reached = steps.indexOf(current);
   return (
-    <Box
+    <View
       accessible
       role="img"
       aria-label={t('progress', { number: reached + 1, total: steps.length, step: t(`step.${current}`) })}
       style={styles.steps}
     >
       {steps.map((step, index) => (
-        <Box key={step} style={styles.step}>
-          <Box style={[styles.bar, index <= reached && styles.reached]} />
+        <View key={step} style={styles.step}>
+          <View style={[styles.bar, index <= reached && styles.reached]} />
           {!isLargeText && (
             <Text
               variant={step === current ? 'label' : 'caption'}
@@ -37,9 +37,9 @@ export function VisitProgress({ order }: { order: OrderDetail }) {
               {t(`step.${step}`)}
             </Text>
           )}
-        </Box>
+        </View>
       ))}
-    </Box>
+    </View>
   );
 }
 

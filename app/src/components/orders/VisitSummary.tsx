@@ -7,7 +7,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useToday } from '../../providers/clock/useToday';
 import { useOrdersText } from '../../providers/language/translations/useOrdersText';
 import { useFormats } from '../../providers/language/useFormats';
-import { useServiceNames } from '../booking/useServiceNames';
+import { useServiceNames } from '../../providers/language/useServiceNames';
 import { ListGroup } from '../ui/ListGroup';
 import { ListItem } from '../ui/ListItem';
 import { useIsOnTheWay } from './useIsOnTheWay';

@@ -1,17 +1,16 @@
 import type { PhotoKind } from '@lawn/domain/types/photo';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
-import { Image, StyleSheet, useWindowDimensions, type ImageURISource } from 'react-native';
+import { Image, StyleSheet, View, useWindowDimensions, type ImageURISource } from 'react-native';
 import { usePhotosText } from '../../providers/language/translations/usePhotosText';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from '../ui/base/Box';
-import { Touchable } from '../ui/base/Touchable';
 import { Chip } from '../ui/Chip';
 import { Dialog } from '../ui/Dialog';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 type Props = {
   kind: PhotoKind;
@@ -39,17 +38,17 @@ export function PhotoTile({ kind, source, badge, children }: Props) {
         style={[styles.tile, isLargeText && styles.alone]}
         testID={`photo-${kind}`}
       >
-        <Box style={styles.shape} />
-        <Box aria-hidden style={[StyleSheet.absoluteFill, styles.centred]}>
+        <View style={styles.shape} />
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.centred]}>
           {source && (
             <Image source={source} alt="" onError={() => setBrokenSource(source)} style={styles.whole} />
           )}
           {isMissing && <Icon icon={ImageOff} tone="muted" size={28} />}
-        </Box>
-        <Box style={styles.chips}>
+        </View>
+        <View style={styles.chips}>
           <Chip label={t(`kind.${kind}`)} tone={kind === 'after' ? 'primary' : 'muted'} />
           {badge}
-        </Box>
+        </View>
       </Touchable>
       {isOpen && (
         <Dialog dismissable title={name} onClose={() => setIsOpen(false)}>

@@ -1,14 +1,13 @@
 import { checkFields } from '@lawn/domain/services/fieldErrors';
 import { newMessageSchema } from '@lawn/domain/types/ticket';
 import { useRef, useState } from 'react';
-import { Platform, type TextInputInstance } from 'react-native';
+import { Platform, View, type TextInputInstance } from 'react-native';
 import { useMessageDraft } from '../../providers/chat/useMessageDraft';
 import { useIsOnline } from '../../providers/connectivity/useIsOnline';
 import { useSupportText } from '../../providers/language/translations/useSupportText';
 import { useLanguage } from '../../providers/language/useLanguage';
 import type { OutgoingMessage } from '../../providers/queries/useTickets';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from '../ui/base/Box';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
 import { TextField } from '../ui/TextField';
@@ -48,7 +47,7 @@ export function Composer({ draftKey, onSend }: Props) {
 
   return (
     <Row stacks gap="sm" align="end">
-      <Box style={!isLargeText && { flex: 1 }}>
+      <View style={!isLargeText && { flex: 1 }}>
         <TextField
           ref={field}
           hideLabel
@@ -62,7 +61,7 @@ export function Composer({ draftKey, onSend }: Props) {
           onKeyPress={Platform.OS === 'web' && isWide ? sendOnEnter : undefined}
           style={{ maxHeight: 160 * fontScale }}
         />
-      </Box>
+      </View>
       <Button
         writes
         label={t('send')}

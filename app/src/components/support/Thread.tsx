@@ -1,4 +1,5 @@
 import type { TicketDetail } from '@lawn/domain/types/ticket';
+import { View } from 'react-native';
 import { useSupportText } from '../../providers/language/translations/useSupportText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useCompany } from '../../providers/queries/useCompany';
@@ -6,7 +7,6 @@ import { useUser } from '../../providers/session/useUser';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from '../ui/base/Box';
 import { Note } from '../ui/Note';
 import { Text } from '../ui/Text';
 
@@ -22,7 +22,7 @@ export function Thread({ ticket: { messages, userId: customerId, customerName } 
   const companyZone = useCompany().data?.timeZone;
   const timeZone = me.role === 'agent' ? companyZone : undefined;
   return (
-    <Box role="log" aria-label={t('messages')} aria-live="polite" style={styles.thread}>
+    <View role="log" aria-label={t('messages')} aria-live="polite" style={styles.thread}>
       {messages.map(({ id, authorId, authorFirstName, body, at }, index) => {
         const before = messages[index - 1];
         const startsBurst = before?.authorId !== authorId || Date.parse(at) - Date.parse(before.at) > burstMs;
@@ -32,20 +32,20 @@ export function Thread({ ticket: { messages, userId: customerId, customerName } 
             ? t('you')
             : authorFirstName || (authorId === customerId ? customerName : t('team'));
         return (
-          <Box
+          <View
             key={id}
             style={[styles.message, isMySide && styles.mySide, startsBurst && index > 0 && styles.apart]}
           >
             {startsBurst && <Note>{`${author} · ${formats.instant(at, timeZone)}`}</Note>}
-            <Box style={[styles.bubble, isMySide ? styles.mine : styles.theirs, isLargeText && styles.full]}>
+            <View style={[styles.bubble, isMySide ? styles.mine : styles.theirs, isLargeText && styles.full]}>
               <Text selectable tone={isMySide ? 'onPrimary' : 'text'}>
                 {body}
               </Text>
-            </Box>
-          </Box>
+            </View>
+          </View>
         );
       })}
-    </Box>
+    </View>
   );
 }
 

@@ -1,9 +1,9 @@
 import type { Ticket } from '@lawn/domain/types/ticket';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSupportText } from '../../providers/language/translations/useSupportText';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius } from '../../providers/theme/tokens';
-import { Box } from '../ui/base/Box';
 import { Card } from '../ui/Card';
 import { Note } from '../ui/Note';
 import { Row } from '../ui/Row';
@@ -35,7 +35,7 @@ export function TicketCard({ ticket, title, summary, note, chip, selected, onPre
     <Card onPress={onPress} selected={selected} gap="xs" {...(selected && { 'aria-current': true })}>
       <Row gap="sm" justify="between">
         <Text variant="strong">{title}</Text>
-        {ticket.unread && <Box role="img" aria-label={t('unread')} style={styles.unread} />}
+        {ticket.unread && <View role="img" aria-label={t('unread')} style={styles.unread} />}
       </Row>
       <Text variant="caption" tone={ticket.unread ? 'text' : 'muted'}>
         {shortened(summary)}

@@ -1,7 +1,7 @@
+import { View } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from './base/Box';
 import { Text } from './Text';
 
 /** A couple, "John & Mary Smith", gets both of theirs. */
@@ -15,11 +15,11 @@ const initialsOf = (name: string) =>
 export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
   const side = size * useLayout().fontScale;
   return (
-    <Box aria-hidden style={[useStyles().disc, { width: side, height: side }]}>
+    <View aria-hidden style={[useStyles().disc, { width: side, height: side }]}>
       <Text variant={size > 48 ? 'large' : 'label'} tone="primary">
         {initialsOf(name)}
       </Text>
-    </Box>
+    </View>
   );
 }
 

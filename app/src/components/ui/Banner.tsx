@@ -3,10 +3,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, space, type Tone } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from './base/Box';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
@@ -27,9 +26,9 @@ export function Banner({ tone = 'info', title, message, icon = icons[tone], acti
   const tints = useTints();
   const { isLargeText } = useLayout();
   return (
-    <Box role={tone === 'danger' ? 'alert' : undefined} style={[styles.banner, tints[tone]]}>
+    <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.banner, tints[tone]]}>
       {!isLargeText && <Icon icon={icon} tone={tone} size={22} />}
-      <Box style={styles.words}>
+      <View style={styles.words}>
         {title ? (
           <Text variant="strong" tone={tone}>
             {title}
@@ -38,12 +37,12 @@ export function Banner({ tone = 'info', title, message, icon = icons[tone], acti
         {message ? <Text tone={tone}>{message}</Text> : null}
         {children}
         {action && (
-          <Box style={styles.action}>
+          <View style={styles.action}>
             <Button variant="secondary" size="small" {...action} />
-          </Box>
+          </View>
         )}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

@@ -1,16 +1,15 @@
 import { createContext, use } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useIsOnline } from '../../providers/connectivity/useIsOnline';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space, touchTarget } from '../../providers/theme/tokens';
 import { useColors } from '../../providers/theme/useColors';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from './base/Box';
-import { Touchable } from './base/Touchable';
 import { Icon, type IconSource } from './Icon';
 import { Note } from './Note';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { useFocusReturn } from './useFocusReturn';
 
 export type ButtonProps = {
@@ -57,7 +56,7 @@ export function Button({
   useFocusReturn(busy === true);
   const note = needsConnection ? t('needsConnection') : hint;
   return (
-    <Box style={[styles.frame, use(InButtonRowContext) && styles.sharing]}>
+    <View style={[styles.frame, use(InButtonRowContext) && styles.sharing]}>
       <Touchable
         isOnce
         disabled={isOff || busy}
@@ -79,7 +78,7 @@ export function Button({
         </Text>
       </Touchable>
       <Note align="center">{note}</Note>
-    </Box>
+    </View>
   );
 }
 

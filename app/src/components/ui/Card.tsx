@@ -1,12 +1,11 @@
+import { View, type ViewProps } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space, type Tone } from '../../providers/theme/tokens';
-import type { BoxProps } from './base/baseProps';
-import { Box } from './base/Box';
-import { Touchable } from './base/Touchable';
 import { gaps, type Gap } from './gaps';
+import { Touchable } from './Touchable';
 import { useTints } from './useTints';
 
-type Props = BoxProps & {
+type Props = ViewProps & {
   onPress?: () => void;
   disabled?: boolean;
   selected?: boolean;
@@ -29,7 +28,7 @@ export function Card({ onPress, disabled, selected, tone, gap = 'sm', flush, sty
   return onPress ? (
     <Touchable onPress={onPress} disabled={disabled} style={look} {...props} />
   ) : (
-    <Box style={look} {...props} />
+    <View style={look} {...props} />
   );
 }
 

@@ -1,6 +1,6 @@
+import { View } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space, type Tone } from '../../providers/theme/tokens';
-import { Box } from './base/Box';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import { useTints } from './useTints';
@@ -12,14 +12,14 @@ export function Chip({ label, tone = 'muted', icon }: Props) {
   const tints = useTints();
   // The frame keeps the chip to its own width in a column, and centred in a row.
   return (
-    <Box style={styles.frame}>
-      <Box style={[styles.chip, tints[tone]]}>
+    <View style={styles.frame}>
+      <View style={[styles.chip, tints[tone]]}>
         {icon && <Icon icon={icon} tone={tone} size={14} strokeWidth={2.5} />}
         <Text variant="label" tone={tone}>
           {label}
         </Text>
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

@@ -1,14 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import { memo, use, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space, touchTarget } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from './base/Box';
-import { Touchable } from './base/Touchable';
 import { Icon } from './Icon';
 import { InListGroupContext } from './ListGroup';
 import { Note } from './Note';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export type ChoiceProps = {
   label: string;
@@ -26,21 +26,21 @@ function Mark({ role, checked }: Pick<Props, 'role' | 'checked'>) {
   const styles = useStyles();
   if (role === 'switch')
     return (
-      <Box style={[styles.track, checked && styles.trackOn]}>
-        <Box style={[styles.thumb, checked && styles.thumbOn]} />
-      </Box>
+      <View style={[styles.track, checked && styles.trackOn]}>
+        <View style={[styles.thumb, checked && styles.thumbOn]} />
+      </View>
     );
   return (
-    <Box style={[styles.mark, role === 'radio' && styles.round, checked && styles.markOn]}>
+    <View style={[styles.mark, role === 'radio' && styles.round, checked && styles.markOn]}>
       {role === 'radio' ? (
-        checked && <Box style={styles.dot} />
+        checked && <View style={styles.dot} />
       ) : (
         // Always there, so that a tap need not make it.
-        <Box style={!checked && styles.unseen}>
+        <View style={!checked && styles.unseen}>
           <Icon icon={Check} tone="onPrimary" size={16} strokeWidth={3} />
-        </Box>
+        </View>
       )}
-    </Box>
+    </View>
   );
 }
 
@@ -60,11 +60,11 @@ const Words = memo(function Words({ label, description, trailing, isStrong }: Wo
     );
   return (
     <>
-      <Box style={styles.words}>
+      <View style={styles.words}>
         <Text variant={isStrong ? 'strong' : 'body'}>{label}</Text>
         <Note>{description}</Note>
         {isLargeText && end}
-      </Box>
+      </View>
       {!isLargeText && end}
     </>
   );

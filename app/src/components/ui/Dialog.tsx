@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { useHeldRoute } from '../../providers/navigation/RouteHolder';
@@ -8,12 +8,11 @@ import { InViewContext } from '../../providers/navigation/useIsInView';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { space } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from './base/Box';
-import { isStrayTap } from './base/isStrayTap';
 import { InButtonRowContext } from './Button';
 import { ChangeChecksContext, useDiscardQuestion } from './form/unsavedChanges';
 import { IconButton } from './IconButton';
 import { AboveKeyboard } from './AboveKeyboard';
+import { isStrayTap } from './isStrayTap';
 import { InListGroupContext } from './ListGroup';
 import { QuestionBody } from './QuestionBody';
 import { Scroll } from './Scroll';
@@ -90,7 +89,7 @@ export function Dialog({ title, onClose, dismissable, children }: Props) {
       aria-label={title}
     >
       <AboveKeyboard>
-        <Box
+        <View
           style={[
             styles.scrim,
             isSheet ? styles.bottom : styles.high,
@@ -106,15 +105,15 @@ export function Dialog({ title, onClose, dismissable, children }: Props) {
               style={StyleSheet.absoluteFill}
             />
           )}
-          <Box style={[styles.panel, isSheet ? { paddingBottom: insets.bottom } : styles.box]}>
+          <View style={[styles.panel, isSheet ? { paddingBottom: insets.bottom } : styles.box]}>
             <Scroll {...unfocusable} contentContainerStyle={[styles.content, !isSheet && styles.roomy]}>
-              <Box style={styles.header}>
+              <View style={styles.header}>
                 {/* It is in view even when its screen has been left. */}
                 <InViewContext value>
                   <DialogTitle key={String(isAsking)} title={isAsking ? question.title : title} />
                 </InViewContext>
                 <IconButton icon={X} label={t('close')} tone="muted" onPress={requestClose} />
-              </Box>
+              </View>
               <InListGroupContext value={false}>
                 <InButtonRowContext value={false}>
                   <ChangeChecksContext value={changeChecks}>
@@ -129,8 +128,8 @@ export function Dialog({ title, onClose, dismissable, children }: Props) {
                 </InButtonRowContext>
               </InListGroupContext>
             </Scroll>
-          </Box>
-        </Box>
+          </View>
+        </View>
       </AboveKeyboard>
       <ToastLayer over="dialog" />
     </Modal>

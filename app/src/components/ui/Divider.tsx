@@ -1,8 +1,8 @@
+import { View } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
-import { Box } from './base/Box';
 
 export function Divider() {
-  return <Box style={useStyles().line} />;
+  return <View style={useStyles().line} />;
 }
 
 const useStyles = makeStyles((colors) => ({ line: { height: 1, backgroundColor: colors.divider } }));

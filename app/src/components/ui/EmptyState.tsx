@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from './base/Box';
 import { Button, type ButtonProps } from './Button';
 import { Illustration, type Art } from './Illustration';
 import { Text } from './Text';
@@ -19,9 +18,9 @@ type Props = {
 export function EmptyState({ art, title, message, action, children, testID }: Props) {
   const { isLargeText } = useLayout();
   return (
-    <Box style={styles.frame} testID={testID}>
+    <View style={styles.frame} testID={testID}>
       <Illustration art={art} size={isLargeText ? 96 : 152} />
-      <Box style={styles.words}>
+      <View style={styles.words}>
         <Text variant="heading" align="center">
           {title}
         </Text>
@@ -30,10 +29,10 @@ export function EmptyState({ art, title, message, action, children, testID }: Pr
             {message}
           </Text>
         ) : null}
-      </Box>
+      </View>
       {action && <Button {...action} />}
       {children}
-    </Box>
+    </View>
   );
 }
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import type { Role } from 'react-native';
+import { View, type Role } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space } from '../../providers/theme/tokens';
-import { Box } from './base/Box';
 import { gaps } from './gaps';
 import { Text } from './Text';
 
@@ -21,12 +20,12 @@ export function Field({ label, hideLabel, hint, error, noteId, role, children }:
   // A group of choices may be taller than the window.
   const isNoteAbove = role !== undefined && error !== undefined;
   return (
-    <Box role={role} aria-label={role && label} style={gaps[6]}>
+    <View role={role} aria-label={role && label} style={gaps[6]}>
       {!hideLabel && <Text variant="label">{label}</Text>}
       {isNoteAbove && note}
       {children}
       {!isNoteAbove && note}
-    </Box>
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from './base/Box';
 import { Row } from './Row';
 import type { Gap } from './gaps';
 
@@ -12,9 +12,9 @@ export function Grid({ minWidth = 150, gap = 'md', children }: Props) {
   return (
     <Row wrap gap={gap} align="stretch">
       {Children.toArray(children).map((child, index) => (
-        <Box key={index} style={cell}>
+        <View key={index} style={cell}>
           {child}
-        </Box>
+        </View>
       ))}
     </Row>
   );

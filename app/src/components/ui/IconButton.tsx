@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../providers/connectivity/useIsOnline';
 import { radius, touchTarget } from '../../providers/theme/tokens';
-import { Touchable } from './base/Touchable';
 import { Icon, type IconSource } from './Icon';
 import type { TextTone } from './Text';
+import { Touchable } from './Touchable';
 
 type Props = {
   icon: IconSource;

@@ -1,8 +1,8 @@
 import { useId, type ReactNode } from 'react';
+import { View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import type { Colors } from '../../providers/theme/tokens';
 import { useColors } from '../../providers/theme/useColors';
-import { Box } from './base/Box';
 
 /** Each subject stands on the same lawn, in one line weight. */
 const subjects = {
@@ -83,7 +83,7 @@ export function Illustration({ art, size = 152 }: { art: Art; size?: number }) {
   const colors = useColors();
   const clipId = `disc${useId().replace(/\W/g, '')}`;
   return (
-    <Box aria-hidden>
+    <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 160 160">
         <Defs>
           <ClipPath id={clipId}>
@@ -108,6 +108,6 @@ export function Illustration({ art, size = 152 }: { art: Art; size?: number }) {
           {subjects[art](colors)}
         </G>
       </Svg>
-    </Box>
+    </View>
   );
 }

@@ -1,14 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { use, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space, type Tone } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from './base/Box';
-import { Touchable } from './base/Touchable';
 import { Icon, type IconSource } from './Icon';
 import { InListGroupContext } from './ListGroup';
 import { Note } from './Note';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 type Props = {
   title: string;
@@ -44,15 +44,15 @@ export function ListItem({
   const content = (
     <>
       {!isLargeText && (icon ? <Icon icon={icon} tone={tone ?? 'primary'} size={22} /> : leading)}
-      <Box style={styles.words}>
+      <View style={styles.words}>
         <Text variant="strong" tone={tone}>
           {title}
         </Text>
         <Note>{subtitle}</Note>
         {children}
-        {isLargeText && end ? <Box style={styles.beneath}>{end}</Box> : null}
-      </Box>
-      {!isLargeText && end ? <Box style={styles.beside}>{end}</Box> : null}
+        {isLargeText && end ? <View style={styles.beneath}>{end}</View> : null}
+      </View>
+      {!isLargeText && end ? <View style={styles.beside}>{end}</View> : null}
       {onPress && !end && <Icon icon={ChevronRight} tone="muted" size={18} />}
     </>
   );
@@ -61,9 +61,9 @@ export function ListItem({
       {content}
     </Touchable>
   ) : (
-    <Box style={look} testID={testID}>
+    <View style={look} testID={testID}>
       {content}
-    </Box>
+    </View>
   );
 }
 

@@ -1,9 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { use, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../providers/connectivity/useIsOnline';
 import { space } from '../../providers/theme/tokens';
-import { Box } from './base/Box';
 import { ChosenKeyContext } from './ChosenKeyContext';
 import { focusableScroll } from './focusableScroll';
 import { ListCell } from './ListCell';
@@ -41,7 +40,7 @@ type CellProps<T> = Pick<Props<T>, 'renderItem'> & { item: T; itemKey: string };
 function Cell<T>({ item, itemKey, renderItem }: CellProps<T>) {
   const isChosen = use(ChosenKeyContext) === itemKey;
   return useMemo(
-    () => <Box style={styles.item}>{renderItem(item, isChosen)}</Box>,
+    () => <View style={styles.item}>{renderItem(item, isChosen)}</View>,
     [renderItem, item, isChosen],
   );
 }

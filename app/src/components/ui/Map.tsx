@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
+import { View } from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius } from '../../providers/theme/tokens';
 import { useColors } from '../../providers/theme/useColors';
-import { Box } from './base/Box';
 import { MapCanvas } from './map/MapCanvas';
 import { sceneOf, type MapProps } from './map/mapScene';
 
@@ -14,9 +14,9 @@ export function Map({ routes, selectedStopId, height = 240, ...props }: MapProps
     [routes, series, selectedStopId],
   );
   return (
-    <Box style={useStyles().frame}>
+    <View style={useStyles().frame}>
       <MapCanvas scene={scene} height={height} {...props} />
-    </Box>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
+import { View } from 'react-native';
 import { useColors } from '../../providers/theme/useColors';
-import { Box } from './base/Box';
 
 type Props = { /** From 0 to 1. */ value: number; label: string; color?: string };
 
@@ -8,7 +8,7 @@ export function ProgressBar({ value, label, color }: Props) {
   const percent = Math.round(100 * Math.min(1, Math.max(0, value || 0)));
   const bar = { height: 8, borderRadius: 4 };
   return (
-    <Box
+    <View
       accessible
       role="progressbar"
       aria-label={label}
@@ -17,7 +17,7 @@ export function ProgressBar({ value, label, color }: Props) {
       aria-valuenow={percent}
       style={[bar, { backgroundColor: colors.divider }]}
     >
-      <Box style={[bar, { width: `${percent}%`, backgroundColor: color ?? colors.primary }]} />
-    </Box>
+      <View style={[bar, { width: `${percent}%`, backgroundColor: color ?? colors.primary }]} />
+    </View>
   );
 }

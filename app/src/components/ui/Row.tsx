@@ -1,10 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useLayout } from '../../providers/theme/useLayout';
-import type { BoxProps } from './base/baseProps';
-import { Box } from './base/Box';
 import { gaps, type Gap } from './gaps';
 
-type Props = BoxProps & {
+type Props = ViewProps & {
   gap?: Gap;
   justify?: 'between';
   align?: 'start' | 'center' | 'end' | 'stretch';
@@ -21,7 +19,7 @@ export function Row({ gap = 'md', justify, align = 'center', wrap, stacks, style
     stacks && isLargeText
       ? gaps[wideGaps.includes(gap) ? 'sm' : gap]
       : [styles.row, gaps[gap], styles[align], justify && styles[justify], wrap && styles.wrapping];
-  return <Box style={[layout, style]} {...props} />;
+  return <View style={[layout, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,6 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
+import { StyleSheet, View, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
 import { space } from '../../providers/theme/tokens';
-import { Box } from './base/Box';
 import { ScreenFrame, useScreenFrame, type FrameProps } from './ScreenFrame';
 import { ScreenHeader } from './ScreenHeader';
 import { Scroll } from './Scroll';
@@ -19,13 +18,13 @@ type Props = FrameProps & {
 export function Screen({ scroll = true, scrollRef, onContentSizeChange, hero, children, ...props }: Props) {
   const frame = useScreenFrame(props);
   const content = (
-    <Box style={[frame.column, styles.content, { paddingTop: frame.paddingTop }, !scroll && styles.filling]}>
+    <View style={[frame.column, styles.content, { paddingTop: frame.paddingTop }, !scroll && styles.filling]}>
       {frame.inline.backLink}
       {hero}
       <ScreenHeader {...props} />
       {children}
-      {frame.inline.footer ? <Box style={styles.inlineFooter}>{frame.inline.footer}</Box> : null}
-    </Box>
+      {frame.inline.footer ? <View style={styles.inlineFooter}>{frame.inline.footer}</View> : null}
+    </View>
   );
   return (
     <ScreenFrame frame={frame}>

@@ -1,12 +1,11 @@
 import { use, useEffect, useState, type ReactNode } from 'react';
-import { RefreshControl, Platform, type ViewStyle } from 'react-native';
+import { Platform, RefreshControl, View, type ViewStyle } from 'react-native';
 import { useIsInView } from '../../providers/navigation/useIsInView';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { contentWidths, space } from '../../providers/theme/tokens';
 import { useColors } from '../../providers/theme/useColors';
 import { useLayout } from '../../providers/theme/useLayout';
 import { page } from '../../services/page';
-import { Box } from './base/Box';
 import { ScreenContext } from './ScreenContext';
 import { BackLink, type HeaderProps } from './ScreenHeader';
 import { ToastLayer } from './ToastLayer';
@@ -72,16 +71,16 @@ export function ScreenFrame({
   const isInView = useIsInView();
   const { backLink, footer } = frame.pinned;
   return (
-    <Box style={styles.screen}>
-      {backLink && <Box style={[frame.column, isWide && styles.roomy]}>{backLink}</Box>}
+    <View style={styles.screen}>
+      {backLink && <View style={[frame.column, isWide && styles.roomy]}>{backLink}</View>}
       {children}
-      <Box>{isInView && <ToastLayer over="screen" />}</Box>
+      <View>{isInView && <ToastLayer over="screen" />}</View>
       {footer ? (
-        <Box style={styles.footer}>
-          <Box style={[frame.column, styles.footerContent]}>{footer}</Box>
-        </Box>
+        <View style={styles.footer}>
+          <View style={[frame.column, styles.footerContent]}>{footer}</View>
+        </View>
       ) : null}
-    </Box>
+    </View>
   );
 }
 

@@ -1,15 +1,14 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { use, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { space, touchTarget } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from './base/Box';
-import { Touchable } from './base/Touchable';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { ScreenContext } from './ScreenContext';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { useTitleFocus } from './useTitleFocus';
 
 export type HeaderProps = {
@@ -38,15 +37,17 @@ export function ScreenHeader({ title, subtitle, accessory }: HeaderProps) {
   return (
     <>
       {notice}
-      <Box style={[styles.header, isWide && Boolean(accessory) && styles.roomy]}>
+      <View style={[styles.header, isWide && Boolean(accessory) && styles.roomy]}>
         <Row wrap justify="between" gap="sm" style={isWide && styles.spacedLines}>
           <Text variant="title" {...titleFocus} {...(pane === 'detail' && { 'aria-level': 2 })}>
             {title}
           </Text>
-          {accessory ? <Box style={[styles.accessory, isWide && styles.overhanging]}>{accessory}</Box> : null}
+          {accessory ? (
+            <View style={[styles.accessory, isWide && styles.overhanging]}>{accessory}</View>
+          ) : null}
         </Row>
         {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
-      </Box>
+      </View>
     </>
   );
 }

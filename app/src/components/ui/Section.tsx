@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from './base/Box';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -15,7 +14,7 @@ export function Section({ title, action, children }: Props) {
     <Stack style={styles.section}>
       <Row wrap gap="sm" justify="between" style={styles.header}>
         <Text variant="heading">{title}</Text>
-        {action ? <Box style={[styles.action, !isLargeText && styles.overhanging]}>{action}</Box> : null}
+        {action ? <View style={[styles.action, !isLargeText && styles.overhanging]}>{action}</View> : null}
       </Row>
       {children}
     </Stack>

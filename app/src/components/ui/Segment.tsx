@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space, touchTarget } from '../../providers/theme/tokens';
-import { Touchable } from './base/Touchable';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 type Props = Omit<ComponentProps<typeof Touchable>, 'children'> & { label: string; checked: boolean };
 

@@ -2,13 +2,13 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { space } from '../../providers/theme/tokens';
-import { Touchable } from './base/Touchable';
 import { Dialog } from './Dialog';
 import { Field, useBoxStyles } from './Field';
 import { Icon } from './Icon';
 import { RadioCards, type OneOfProps } from './RadioCards';
 import { Text } from './Text';
 import { TextField } from './TextField';
+import { Touchable } from './Touchable';
 
 type Props<T> = OneOfProps<T> & { placeholder?: string; disabled?: boolean };
 

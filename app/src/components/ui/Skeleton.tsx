@@ -1,7 +1,7 @@
+import { View } from 'react-native';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { space } from '../../providers/theme/tokens';
-import { Box } from './base/Box';
 import { Card } from './Card';
 
 /** The shape of what is loading. */
@@ -9,14 +9,14 @@ export function Skeleton({ rows = 3, testID }: { rows?: number; testID?: string 
   const t = useCommonText();
   const styles = useStyles();
   return (
-    <Box accessible role="progressbar" aria-label={t('loading')} testID={testID} style={styles.list}>
+    <View accessible role="progressbar" aria-label={t('loading')} testID={testID} style={styles.list}>
       {Array.from({ length: rows }, (_, index) => (
         <Card key={index} gap="md" style={{ opacity: 1 - index / (rows + 1) }}>
-          <Box style={[styles.line, { width: '55%' }]} />
-          <Box style={[styles.line, { width: '80%', height: 10 }]} />
+          <View style={[styles.line, { width: '55%' }]} />
+          <View style={[styles.line, { width: '80%', height: 10 }]} />
         </Card>
       ))}
-    </Box>
+    </View>
   );
 }
 

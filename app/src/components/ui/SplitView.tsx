@@ -1,9 +1,8 @@
 import { use, useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { InViewContext } from '../../providers/navigation/useIsInView';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from './base/Box';
 import { ChosenKeyContext } from './ChosenKeyContext';
 import { lyingBehind } from './lyingBehind';
 import { ScreenContext } from './ScreenContext';
@@ -31,8 +30,8 @@ export function SplitView({ list, detail, placeholder, onClose, listWidth = 380 
   useFocusReturn(detail?.key ?? false);
   const besideDetail = useMemo(() => ({ ...surroundings, pane: 'list' as const }), [surroundings]);
   return (
-    <Box style={styles.frame}>
-      <Box
+    <View style={styles.frame}>
+      <View
         aria-hidden={isCovered}
         style={
           isSplit
@@ -45,15 +44,15 @@ export function SplitView({ list, detail, placeholder, onClose, listWidth = 380 
             <ChosenKeyContext value={detail?.key ?? null}>{list}</ChosenKeyContext>
           </ScreenContext>
         </InViewContext>
-      </Box>
+      </View>
       {detail ? (
-        <Box style={isSplit ? styles.filling : StyleSheet.absoluteFill}>
+        <View style={isSplit ? styles.filling : StyleSheet.absoluteFill}>
           <ScreenContext value={isSplit ? { pane: 'detail' } : { onBack: onClose }}>{detail}</ScreenContext>
-        </Box>
+        </View>
       ) : (
-        isSplit && <Box style={[styles.filling, styles.centred]}>{placeholder}</Box>
+        isSplit && <View style={[styles.filling, styles.centred]}>{placeholder}</View>
       )}
-    </Box>
+    </View>
   );
 }
 

@@ -1,9 +1,7 @@
-import { StyleSheet } from 'react-native';
-import type { BoxProps } from './base/baseProps';
-import { Box } from './base/Box';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { gaps, type Gap } from './gaps';
 
-type Props = BoxProps & {
+type Props = ViewProps & {
   gap?: Gap;
   align?: 'start';
   /** Takes the rest of its Row. */
@@ -11,7 +9,7 @@ type Props = BoxProps & {
 };
 
 export function Stack({ gap = 'md', align, grow, style, ...props }: Props) {
-  return <Box style={[gaps[gap], align && styles[align], grow && styles.growing, style]} {...props} />;
+  return <View style={[gaps[gap], align && styles[align], grow && styles.growing, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

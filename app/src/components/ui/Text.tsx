@@ -1,15 +1,21 @@
-import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { memo, useEffect, useRef, type ReactNode, type Ref } from 'react';
+import {
+  AccessibilityInfo,
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextInstance,
+  type TextProps,
+} from 'react-native';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import type { Tone } from '../../providers/theme/tokens';
 import { restrainedTypography, typography, type TextVariant } from '../../providers/theme/typography';
 import { useLayout } from '../../providers/theme/useLayout';
-import { BareText } from './base/BareText';
-import type { BareTextProps } from './base/baseProps';
 
 export type TextTone = Tone | 'text' | 'onPrimary' | 'onForest';
 
-type Props = BareTextProps & {
+type Props = TextProps & {
+  ref?: Ref<TextInstance>;
   variant?: TextVariant;
   tone?: TextTone;
   align?: 'left' | 'center' | 'right';
@@ -32,7 +38,7 @@ export const Text = memo(function Text({
   const level = headingLevels[variant];
   return (
     <>
-      <BareText
+      <NativeText
         {...(level && { role: 'heading', 'aria-level': level })}
         aria-live={live ? 'polite' : undefined}
         style={[variants[variant], styles.base, tones[tone], align && styles[align], style]}

@@ -2,14 +2,13 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Search from 'lucide-react-native/icons/search';
 import { use, useId, useState, type Ref } from 'react';
-import { Platform, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { space } from '../../providers/theme/tokens';
 import { typography } from '../../providers/theme/typography';
 import { useColors } from '../../providers/theme/useColors';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from './base/Box';
 import { Field, useBoxStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -70,7 +69,7 @@ export function TextField({
   const isSecret = kind === 'password' || kind === 'newPassword';
   return (
     <Field {...{ label, hideLabel, hint, error, noteId }}>
-      <Box
+      <View
         style={[
           box.box,
           isFocused && box.focused,
@@ -119,7 +118,7 @@ export function TextField({
             onPress={() => setIsRevealed(!isRevealed)}
           />
         )}
-      </Box>
+      </View>
     </Field>
   );
 }

@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { createContext, use, useEffect, useId } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { radius, space, type Tone } from '../../providers/theme/tokens';
-import { Box } from './base/Box';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -29,16 +29,16 @@ export function ToastLayer({ over }: Pick<Layer, 'over'>) {
   const tone = isBad ? 'danger' : 'onForest';
   const place = over === 'dialog' ? { top: insets.top + space.sm } : { bottom: space.md };
   return (
-    <Box role="status" style={[styles.layer, place]}>
+    <View role="status" style={[styles.layer, place]}>
       {toast && (
-        <Box style={[styles.toast, isBad && styles.bad]}>
+        <View style={[styles.toast, isBad && styles.bad]}>
           <Icon icon={isBad ? CircleAlert : CircleCheck} tone={tone} />
           <Text variant="strong" tone={tone}>
             {toast.message}
           </Text>
-        </Box>
+        </View>
       )}
-    </Box>
+    </View>
   );
 }
 

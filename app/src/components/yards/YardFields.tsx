@@ -1,14 +1,13 @@
 import { mostSquareFeet } from '@lawn/domain/services/lawnSizes';
 import { sizeTierSchema } from '@lawn/domain/types/price';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDomainText } from '../../providers/language/translations/useDomainText';
 import { useYardsText } from '../../providers/language/translations/useYardsText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useParams } from '../../providers/navigation/useParams';
 import { useActingFor } from '../../providers/session/useActingFor';
 import { useLayout } from '../../providers/theme/useLayout';
-import { Box } from '../ui/base/Box';
 import { Checkbox } from '../ui/Checkbox';
 import { FormField } from '../ui/form/FormField';
 import { FormText } from '../ui/form/FormText';
@@ -54,10 +53,10 @@ export function YardFields({ children }: { children?: ReactNode }) {
         {...filling}
       />
       <Row stacks align="start">
-        <Box style={half}>
+        <View style={half}>
           <ZipField label={t('postalCode')} {...filling} />
-        </Box>
-        <Box style={half}>
+        </View>
+        <View style={half}>
           <FormText
             name="region"
             label={t('region')}
@@ -66,7 +65,7 @@ export function YardFields({ children }: { children?: ReactNode }) {
             autoCorrect={false}
             {...filling}
           />
-        </Box>
+        </View>
       </Row>
       {children}
       <Section title={t('size')}>

@@ -1,10 +1,10 @@
 import type { Job } from '@lawn/domain/types/order';
 import { useRouteText } from '../../../providers/language/translations/useRouteText';
 import { useNav } from '../../../providers/navigation/useNav';
-import { Touchable } from '../../ui/base/Touchable';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
+import { Touchable } from '../../ui/Touchable';
 import { ArrivalActions } from '../ArrivalActions';
 import { GateNotes } from '../GateNotes';
 import { JobHeading } from '../JobHeading';

@@ -1,9 +1,9 @@
 import RouteIcon from 'lucide-react-native/icons/route';
+import { View } from 'react-native';
 import { useBoardText } from '../../../providers/language/translations/useBoardText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { space } from '../../../providers/theme/tokens';
 import { Banner } from '../../ui/Banner';
-import { Box } from '../../ui/base/Box';
 import { ProgressBar } from '../../ui/ProgressBar';
 import type { useWatchedReplan } from './useWatchedReplan';
 
@@ -15,9 +15,9 @@ export function ReplanNews({ replan }: { replan: ReturnType<typeof useWatchedRep
   if (isBusy) {
     return (
       <Banner icon={RouteIcon} title={t('replanning')}>
-        <Box style={{ marginVertical: space.sm }}>
+        <View style={{ marginVertical: space.sm }}>
           <ProgressBar label={t('replanning')} value={progressPercent / 100} />
-        </Box>
+        </View>
       </Banner>
     );
   }
@@ -26,12 +26,12 @@ export function ReplanNews({ replan }: { replan: ReturnType<typeof useWatchedRep
   const saved = result.driveMinutesBefore - result.driveMinutesAfter;
   const time = formats.minutes(Math.abs(saved));
   return (
-    <Box role="status">
+    <View role="status">
       <Banner
         tone="primary"
         title={saved === 0 ? t('savedNothing') : t(saved > 0 ? 'saved' : 'addedDriving', { time })}
         message={t('movedJobs', { moved: result.movedCount, total: result.jobCount })}
       />
-    </Box>
+    </View>
   );
 }

@@ -2,12 +2,10 @@ import type { BoardRoute } from '@lawn/domain/types/dispatch';
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import ChevronUpIcon from 'lucide-react-native/icons/chevron-up';
 import { Fragment } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useBoardText } from '../../../providers/language/translations/useBoardText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { space } from '../../../providers/theme/tokens';
-import { Box } from '../../ui/base/Box';
-import { Touchable } from '../../ui/base/Touchable';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { Divider } from '../../ui/Divider';
@@ -18,6 +16,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { dotted } from '../../ui/dotted';
+import { Touchable } from '../../ui/Touchable';
 import { StopRow } from './StopRow';
 
 type Props = {
@@ -41,7 +40,7 @@ export function RouteCard({ route, color, hasBegun, isOpen, onToggle, onStopPres
 
   const heading = (
     <Row gap="sm">
-      <Box style={[styles.dot, { backgroundColor: color }]} />
+      <View style={[styles.dot, { backgroundColor: color }]} />
       <Row wrap gap="sm" style={styles.name}>
         <Text variant="strong">{name}</Text>
         {isOff && <Chip tone={count > done ? 'warning' : 'muted'} label={t('dayOff')} />}
@@ -76,13 +75,13 @@ export function RouteCard({ route, color, hasBegun, isOpen, onToggle, onStopPres
             {t('load', { time: formats.minutes(minutes), available: formats.minutes(availableMinutes) })}
           </Note>
         )}
-        <Box style={styles.bar}>
+        <View style={styles.bar}>
           <ProgressBar
             color={color}
             label={t(hasBegun ? 'progressOf' : 'loadOf', { name })}
             value={hasBegun ? done / count : minutes / availableMinutes}
           />
-        </Box>
+        </View>
       </Touchable>
       <InListGroupContext value>
         {isOpen &&

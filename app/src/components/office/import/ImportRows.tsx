@@ -3,7 +3,7 @@ import type { ImportRow } from '@lawn/domain/types/customerImport';
 import { useDomainText } from '../../../providers/language/translations/useDomainText';
 import { useImportText } from '../../../providers/language/translations/useImportText';
 import { useFormats } from '../../../providers/language/useFormats';
-import { useServiceNames } from '../../booking/useServiceNames';
+import { useServiceNames } from '../../../providers/language/useServiceNames';
 import { ListItem } from '../../ui/ListItem';
 import { Note } from '../../ui/Note';
 import { Section } from '../../ui/Section';

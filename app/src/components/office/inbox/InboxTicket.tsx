@@ -1,6 +1,7 @@
 import type { Ticket } from '@lawn/domain/types/ticket';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useLiveTicket } from '../../../providers/chat/useLiveTicket';
 import { useToast } from '../../../providers/feedback/useToast';
 import { useInboxText } from '../../../providers/language/translations/useInboxText';
@@ -13,7 +14,6 @@ import { space } from '../../../providers/theme/tokens';
 import { Composer } from '../../support/Composer';
 import { Conversation } from '../../support/Conversation';
 import { Avatar } from '../../ui/Avatar';
-import { Box } from '../../ui/base/Box';
 import { Button } from '../../ui/Button';
 import { ListItem } from '../../ui/ListItem';
 import { QueryView } from '../../ui/QueryView';
@@ -88,8 +88,8 @@ export function InboxTicket({ ticketId, width, onClosed }: Props) {
   );
 
   return (
-    <Box style={styles.frame}>
-      <Box style={styles.thread}>
+    <View style={styles.frame}>
+      <View style={styles.thread}>
         {ticket && showsCustomer && !hasRoom ? (
           <Screen title={aboutTitle} onBack={() => setShowsCustomer(false)}>
             <CustomerAndOrder ticket={ticket} />
@@ -106,15 +106,15 @@ export function InboxTicket({ ticketId, width, onClosed }: Props) {
             )}
           </Conversation>
         )}
-      </Box>
+      </View>
       {ticket && hasRoom && (
-        <Box style={styles.side}>
+        <View style={styles.side}>
           <Scroll contentContainerStyle={styles.sideContent}>
             <CustomerAndOrder ticket={ticket} />
           </Scroll>
-        </Box>
+        </View>
       )}
-    </Box>
+    </View>
   );
 }
 

@@ -4,7 +4,7 @@ import { useToday } from '../../../providers/clock/useToday';
 import { useDomainText } from '../../../providers/language/translations/useDomainText';
 import { useOrderToolsText } from '../../../providers/language/translations/useOrderToolsText';
 import { useFormats } from '../../../providers/language/useFormats';
-import { useServiceNames } from '../../booking/useServiceNames';
+import { useServiceNames } from '../../../providers/language/useServiceNames';
 import { capitalized } from '../../ui/capitalized';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';

@@ -1,12 +1,12 @@
 import type { Day } from '@lawn/domain/types/fields';
+import { View } from 'react-native';
 import { useCalendarText } from '../../../providers/language/translations/useCalendarText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { makeStyles } from '../../../providers/theme/makeStyles';
 import { radius, space } from '../../../providers/theme/tokens';
-import { Box } from '../base/Box';
-import { Touchable } from '../base/Touchable';
 import { capitalized } from '../capitalized';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 type Props = {
   day: Day;
@@ -29,7 +29,7 @@ export function DayCell({ day, isOffered, isChosen, tint, rainChance, isTile, on
   const monthName = number === 1 && !isTile && formats.day(day, 'month').slice(0, 3);
   const note = rainChance === undefined ? monthName : `${rainChance}%`;
   return (
-    <Box
+    <View
       style={[
         isTile ? styles.tile : styles.cell,
         tint && styles.tinted,
@@ -63,7 +63,7 @@ export function DayCell({ day, isOffered, isChosen, tint, rainChance, isTile, on
           </Text>
         ) : null}
       </Touchable>
-    </Box>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
+import { View } from 'react-native';
 import { makeStyles } from '../../../providers/theme/makeStyles';
-import { Box } from '../base/Box';
 import { Note } from '../Note';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
@@ -29,9 +29,9 @@ export function BarList({ bars, series }: { bars: Bar[]; series: Series[] }) {
               <Text>{label}</Text>
               <Text variant="strong">{figure}</Text>
             </Row>
-            <Box aria-hidden style={styles.track}>
+            <View aria-hidden style={styles.track}>
               {values.map((value, index) => (
-                <Box
+                <View
                   key={index}
                   style={{
                     width: `${(100 * Math.max(0, value)) / fullValue}%`,
@@ -39,7 +39,7 @@ export function BarList({ bars, series }: { bars: Bar[]; series: Series[] }) {
                   }}
                 />
               ))}
-            </Box>
+            </View>
             <Note>{note}</Note>
           </Stack>
         ))}

@@ -1,7 +1,6 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
 import { useLayout } from '../../../providers/theme/useLayout';
-import { Box } from '../base/Box';
 import { Note } from '../Note';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
@@ -47,13 +46,13 @@ export function ColumnChart({ label, formatTick, ...plot }: Props) {
   return (
     <Stack gap="xs">
       <Row accessible role="img" aria-label={label} gap="sm" align="start">
-        <Box style={[styles.scale, { height: plotHeight + 2 * overhang }]}>
+        <View style={[styles.scale, { height: plotHeight + 2 * overhang }]}>
           {namedTicks.map((tick) => (
             <Note key={tick} style={styles.tick}>
               {formatTick(tick)}
             </Note>
           ))}
-        </Box>
+        </View>
         <Plot ticks={ticks} paddingTop={overhang} {...plot} />
       </Row>
       <Legend series={plot.series} />

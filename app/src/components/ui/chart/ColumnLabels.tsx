@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../../providers/theme/tokens';
 import { useLayout } from '../../../providers/theme/useLayout';
-import { Box } from '../base/Box';
 import { Note } from '../Note';
 import type { Column } from './Columns';
 
@@ -18,13 +17,13 @@ export function ColumnLabels({ columns, width }: { columns: Column[]; width: num
     paddingLeft: perLabel === 1 ? 0 : slot * 0.15,
   } as const;
   return (
-    <Box style={styles.labels}>
+    <View style={styles.labels}>
       {labelled.map(({ key, label }) => (
         <Note key={key} align={perLabel === 1 ? 'center' : 'left'} style={place}>
           {label}
         </Note>
       ))}
-    </Box>
+    </View>
   );
 }
 

@@ -1,9 +1,8 @@
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { makeStyles } from '../../../providers/theme/makeStyles';
 import { useColors } from '../../../providers/theme/useColors';
 import { AfterFirstFrame } from '../AfterFirstFrame';
-import { Box } from '../base/Box';
 import { barsOf, plotHeight, topOf } from './columnShapes';
 import type { Series } from './Legend';
 
@@ -35,9 +34,9 @@ export function Columns({ columns, series, ticks, width, selectedKey, onPress, o
       <Path key={label} d={some.map((paths) => paths[part]).join('')} fill={color} opacity={opacity} />
     ));
   return (
-    <Box aria-hidden style={styles.plot}>
+    <View aria-hidden style={styles.plot}>
       {ticks.map((tick) => (
-        <Box key={tick} style={[styles.rule, tick === 0 && styles.zero, { top: topOf(tick, ticks) }]} />
+        <View key={tick} style={[styles.rule, tick === 0 && styles.zero, { top: topOf(tick, ticks) }]} />
       ))}
       {width > 0 && (
         <Svg width={width} height={plotHeight + overhang} style={styles.bars}>
@@ -57,7 +56,7 @@ export function Columns({ columns, series, ticks, width, selectedKey, onPress, o
         </Svg>
       )}
       <AfterFirstFrame>
-        <Box style={styles.targets}>
+        <View style={styles.targets}>
           {columns.map(({ key }) => (
             <Pressable
               key={key}
@@ -69,9 +68,9 @@ export function Columns({ columns, series, ticks, width, selectedKey, onPress, o
               onHoverOut={() => onHover?.(undefined)}
             />
           ))}
-        </Box>
+        </View>
       </AfterFirstFrame>
-    </Box>
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { Box } from '../base/Box';
+import { View } from 'react-native';
 import { Note } from '../Note';
 import { Row } from '../Row';
 
@@ -10,7 +10,7 @@ export function Legend({ series }: { series: Series[] }) {
     <Row wrap gap="lg" style={{ rowGap: 0 }}>
       {series.map(({ label, color }) => (
         <Row key={label} gap="sm" style={{ maxWidth: '100%' }}>
-          <Box style={{ width: 12, height: 12, borderRadius: 3, backgroundColor: color }} />
+          <View style={{ width: 12, height: 12, borderRadius: 3, backgroundColor: color }} />
           <Note>{label}</Note>
         </Row>
       ))}

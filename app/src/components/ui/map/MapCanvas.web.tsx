@@ -1,6 +1,6 @@
 import { useEffect, useState, type ComponentType } from 'react';
+import { View } from 'react-native';
 import { useIsInView } from '../../../providers/navigation/useIsInView';
-import { Box } from '../base/Box';
 import type { CanvasProps } from './mapScene';
 import { PlainCanvas } from './PlainCanvas';
 
@@ -15,5 +15,5 @@ export function MapCanvas(props: CanvasProps) {
       () => setCanvas(() => PlainCanvas),
     );
   }, [isInView]);
-  return Canvas ? <Canvas {...props} /> : <Box style={{ height: props.height }} />;
+  return Canvas ? <Canvas {...props} /> : <View style={{ height: props.height }} />;
 }

@@ -2,7 +2,6 @@ import type { Point } from '@lawn/domain/types/address';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
-import { Box } from '../base/Box';
 import { MarkArt, PinArt } from './MarkArt';
 import { markSize, pinShape, type CanvasProps } from './mapScene';
 import { useFraming } from './useFraming';
@@ -69,7 +68,7 @@ export function PlainCanvas(props: CanvasProps) {
         </Pressable>
       ))}
       {pin && (
-        <Box
+        <View
           style={{
             position: 'absolute',
             pointerEvents: 'none',
@@ -78,7 +77,7 @@ export function PlainCanvas(props: CanvasProps) {
           }}
         >
           <PinArt />
-        </Box>
+        </View>
       )}
       <ZoomButtons
         onZoom={(more) =>

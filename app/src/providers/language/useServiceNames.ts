@@ -1,6 +1,6 @@
 import type { ServiceCode } from '@lawn/domain/types/price';
-import { useDomainText } from '../../providers/language/translations/useDomainText';
-import { useFormats } from '../../providers/language/useFormats';
+import { useDomainText } from './translations/useDomainText';
+import { useFormats } from './useFormats';
 
 /** "Mowing, edging and blowing" */
 export function useServiceNames() {
