@@ -111,7 +111,7 @@ test('an agent moves a job, replans, and rains its day out', async ({ page, api,
 test('a flag offers what resolves it, and several can be cleared at once', async ({ page, api, signIn }) => {
   const [agent, mower] = [await api.signIn('agent'), await api.signIn('mower')];
   const debtor = await api.aHomeowner();
-  const unpaid = await api.anOrder(debtor);
+  const unpaid = await api.anOrder(debtor, { serviceByDate: await api.dayAhead(debtor.yard, 25) });
   await api.advanceClock(8 * 24);
   await api.setProcessor('decline');
   for (const action of ['start', 'complete']) await api.post(mower, `/orders/${unpaid.id}/${action}`);
