@@ -20,6 +20,7 @@ test("the processor's mode is stored, and decides a booking", async () => {
 });
 
 test('the outbox holds what was asked for a moment ago, newest first', async () => {
+  await t.aMower();
   const customer = await t.aCustomer();
   const read = async () =>
     (await ok(demo.get(`/demo/outbox?email=${customer.email.toUpperCase()}`))).items.filter(
