@@ -66,6 +66,16 @@ export default {
     only('app/src', 'types', []),
     only('app/src/components', 'ui', []),
     forbid(
+      'booking imports neither plans nor orders',
+      { path: '^app/src/components/booking/', pathNot: TEST },
+      { path: '^app/src/components/(plans|orders)/' },
+    ),
+    forbid(
+      'plans does not import orders',
+      { path: '^app/src/components/plans/', pathNot: TEST },
+      { path: '^app/src/components/orders/' },
+    ),
+    forbid(
       "the app's services do without React",
       { path: '^app/src/services/', pathNot: TEST },
       { path: 'node_modules/(@types/)?react/' },

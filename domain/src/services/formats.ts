@@ -39,7 +39,6 @@ const dayStyles = {
   weekdayLetter: dates({ weekday: 'narrow' }),
 };
 export type DayStyle = keyof typeof dayStyles;
-export const dayStyleNames = Object.keys(dayStyles) as DayStyle[];
 
 const dayAndTime = { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' } as const;
 
@@ -56,6 +55,13 @@ export const formatMoney = (cents: number, language: Language) => dollars(langua
 
 export const formatNumber = (value: number, language: Language, mostPlaces: Places = 1) =>
   numberStyles[mostPlaces](language).format(value);
+
+/** "Mon, Wed and Sat". Hermes has no Intl.ListFormat. */
+export function formatList(items: readonly string[], language: Language) {
+  if (items.length < 2) return items.join('');
+  const and = { en: 'and', es: 'y' }[language];
+  return `${items.slice(0, -1).join(', ')} ${and} ${items.at(-1)}`;
+}
 
 export const formatDay = (day: Day, language: Language, style: DayStyle = 'short') =>
   dayStyles[style](language, 'UTC').format(new Date(day));

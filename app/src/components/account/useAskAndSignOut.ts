@@ -5,7 +5,7 @@ import { useUser } from '../../providers/session/useUser';
 
 const nothing = { photos: 0, jobs: 0 };
 
-/** Only a Mower's app loads this code. Where it could not be loaded, nothing was noted. */
+/** The Mower's code is a separate download. If it cannot be loaded, it has saved no work to count. */
 const countUnsent = () =>
   import('../../services/work/countUnsentWork').then(
     ({ countUnsentWork }) => countUnsentWork(),

@@ -63,7 +63,7 @@ function Review({ yard, services, priced, progress, params }: Booking & { params
   const { date, lostDate } = isChecking ? { date: order.serviceByDate, lostDate: undefined } : offered;
   const confirm = () => {
     if (!card) return;
-    // Or a decline would move the choice to another card unasked.
+    // Fixes the choice on this card, so that a decline does not switch to another without asking.
     cardChoice.choose(card.id);
     void place({
       yardId: yard.id,

@@ -11,7 +11,7 @@ type Props = {
   isChecking?: boolean;
   /** What the order says went wrong, where the call that failed could not yet tell. */
   verdict?: string;
-  /** A decline is old news once another card is chosen. */
+  /** Once another card is chosen, the earlier decline is no longer shown. */
   hasOtherCard?: boolean;
 };
 

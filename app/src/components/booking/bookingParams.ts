@@ -12,7 +12,7 @@ export const servicesIn = (params: Partial<BookingParams>) =>
 export const rhythmIn = ({ every }: Partial<BookingParams>): Rhythm =>
   every === '1' ? 1 : every === '2' ? 2 : 0;
 
-/** Book again comes with no date, and one chosen yesterday may have left the window. */
+/** "Book again" brings no date, and a date chosen yesterday may no longer be on offer. */
 export function dateIn(params: BookingParams, window: Parameters<typeof isInWindow>[1]) {
   const date = daySchema.safeParse(params.date).data;
   return date && isInWindow(date, window) ? date : undefined;

@@ -89,7 +89,7 @@ export function usePlaceBooking(
   const payAgain = async ({ paymentMethodId, expectedTotalCents }: ConfirmOrder) =>
     (await pay.mutateAsync({ paymentMethodId, expectedTotalCents })).id;
 
-  /** What this booking first asked for would go on waiting for another card. A new plan takes up the old one. */
+  /** Cancels the declined order or plan, which would otherwise go on waiting for a card. A new plan replaces an old one by itself. */
   const dropDeclined = async ({ planId }: OrderDetail) => {
     if (!planId) await cancel.mutateAsync({});
     else if (rhythm === 0) await endPlan.mutateAsync({});

@@ -1,6 +1,6 @@
 import type { OrderDetail } from '@lawn/domain/types/order';
 import { useOrderMoneyText } from '../../providers/language/translations/useOrderMoneyText';
-import { lastSaleOf } from '../orders/orderMoney';
+import { lastSaleOf } from './lastSaleOf';
 
 /** Why an order's payment failed, or undefined if it has not. */
 export function useSaleVerdict(order: OrderDetail | undefined) {

@@ -3,6 +3,7 @@ import { useToday } from '../../providers/clock/useToday';
 import { useDomainText } from '../../providers/language/translations/useDomainText';
 import { useJobsText } from '../../providers/language/translations/useJobsText';
 import { useFormats } from '../../providers/language/useFormats';
+import { useServiceNames } from '../../providers/language/useServiceNames';
 import { delayNoteOf } from '../orders/delayNoteOf';
 import { Banner } from '../ui/Banner';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -28,6 +29,7 @@ export function JobAhead({ job, detail }: Props) {
   const t = useJobsText();
   const domain = useDomainText();
   const formats = useFormats();
+  const namesOf = useServiceNames();
   const today = useToday(job.timeZone);
   const delayCause = job.status === 'rescheduled' && detail?.delayCause;
   // Whoever has just put a job off wants the next stop.
@@ -47,7 +49,7 @@ export function JobAhead({ job, detail }: Props) {
       <GateNotes yard={job.yard} />
       <ArrivalActions job={job} />
       <Card role="group" aria-label={t('services')}>
-        <Text variant="large">{job.services.map((code) => domain(`service.${code}`)).join(' · ')}</Text>
+        <Text variant="large">{namesOf(job.services)}</Text>
         <Divider />
         <ValueRow label={t('lawn')} value={domain(`size.${job.sizeTier}`)} />
         <ValueRow label={t('usualTime')} value={formats.minutes(job.workMinutes)} />

@@ -24,7 +24,7 @@ export function linkingFor(screens: ScreenEntry[], isSignedIn: boolean): Linking
         routes: [{ name: tabsRoute, state: { routes: [{ name: opened.tab }] } }, ...state.routes],
       };
     },
-    // Without an action, a link resets the stack to that state, where the default would navigate to it and drop the tab.
+    // With no action, React Navigation resets the stack to the link's state. Its default action would drop the tab beneath.
     getActionFromState: () => undefined,
   };
 }

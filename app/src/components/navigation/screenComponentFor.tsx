@@ -24,7 +24,7 @@ export function screenComponentFor(screen: ScreenEntry) {
     );
     const isFocused = useIsFocused();
     useFocusReturn(!isFocused);
-    // Deferred here as well as in its readers, which would otherwise all be drawn again in the frame that shows the change.
+    // Deferred, so that the new screen is drawn before the old and new ones stop and start their polling.
     const isInView = useDeferredValue(isFocused, false);
     const customerId = screen.path.includes(':customerId') ? params?.customerId : undefined;
     return (

@@ -1,9 +1,9 @@
 import type { OrderDetail } from '@lawn/domain/types/order';
 import { useOrderMoneyText } from '../../providers/language/translations/useOrderMoneyText';
 import { useFormats } from '../../providers/language/useFormats';
+import { lastSaleOf } from '../booking/lastSaleOf';
 import { cardName } from '../cards/cardName';
 import { Banner } from '../ui/Banner';
-import { lastSaleOf } from './orderMoney';
 
 /** For a job whose evening hold was declined: by when to pay, or that it has lost its day. */
 export function CardDeclinedNotice({ order }: { order: OrderDetail }) {

@@ -5,13 +5,13 @@ import { useOrderMoneyText } from '../../providers/language/translations/useOrde
 import { useOrdersText } from '../../providers/language/translations/useOrdersText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
+import { lastSaleOf } from '../booking/lastSaleOf';
 import { SaleProblem } from '../booking/SaleProblem';
 import { useSaleVerdict } from '../booking/useSaleVerdict';
 import { Banner } from '../ui/Banner';
 import { CardDeclinedNotice } from './CardDeclinedNotice';
 import { delayNoteOf } from './delayNoteOf';
 import { LateNotice } from './LateNotice';
-import { lastSaleOf } from './orderMoney';
 import { useIsOnTheWay } from './useIsOnTheWay';
 
 function DelayNotice({ order }: { order: OrderDetail }) {
@@ -24,7 +24,7 @@ function DelayNotice({ order }: { order: OrderDetail }) {
     title: t(`delay.${cause}`),
     message: [note && `“${note}”`, t(`advice.${cause}`)].filter(Boolean).join('\n'),
   };
-  // With the Mower on the way the rain is old news, while a gate or a dog matters more than ever.
+  // Once the Mower is on the way, a rain delay is no longer shown. A locked gate or a loose dog still is.
   if (cause === 'weather') return isOnTheWay ? null : <Banner tone="info" icon={CloudRain} {...words} />;
   return (
     <Banner

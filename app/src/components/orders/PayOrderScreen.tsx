@@ -14,6 +14,7 @@ import { useOrderAction } from '../../providers/queries/useOrders';
 import { usePrices } from '../../providers/queries/usePrices';
 import { useYard } from '../../providers/queries/useYards';
 import { useUser } from '../../providers/session/useUser';
+import { lastSaleOf } from '../booking/lastSaleOf';
 import { NearbyVisitNotice } from '../booking/NearbyVisitNotice';
 import { PriceLines } from '../booking/PriceLines';
 import { SaleProblem } from '../booking/SaleProblem';
@@ -30,7 +31,7 @@ import { Note } from '../ui/Note';
 import { Screen } from '../ui/Screen';
 import { isBookable } from '../yards/yardFacts';
 import { ChangeDateDialog } from './ChangeDateDialog';
-import { canPay, lastSaleOf } from './orderMoney';
+import { canPay } from './orderMoney';
 import { WithOrder } from './WithOrder';
 
 /** After a decline nothing was promised, so the order is priced as a new booking would be. A plan's total stands. */
@@ -69,7 +70,7 @@ function Pay({ order }: { order: OrderDetail }) {
   };
   const send = () => {
     if (!card) return;
-    // Or a decline would move the choice to another card unasked.
+    // Fixes the choice on this card, so that a decline does not switch to another without asking.
     cardChoice.choose(card.id);
     pay.mutate(
       { paymentMethodId: card.id, expectedTotalCents: totalCents },

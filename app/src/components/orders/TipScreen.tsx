@@ -13,6 +13,7 @@ import { useNav } from '../../providers/navigation/useNav';
 import { useOrderAction } from '../../providers/queries/useOrders';
 import { useUser } from '../../providers/session/useUser';
 import { codeOf } from '../../services/apiFailures';
+import { lastSaleOf } from '../booking/lastSaleOf';
 import { cardName } from '../cards/cardName';
 import { CardPicker } from '../cards/CardPicker';
 import { useCardChoice } from '../cards/useCardChoice';
@@ -24,7 +25,7 @@ import { FormMoney } from '../ui/form/FormMoney';
 import { SubmitButton } from '../ui/form/SubmitButton';
 import { Screen } from '../ui/Screen';
 import { Segmented } from '../ui/Segmented';
-import { canTip, lastSaleOf } from './orderMoney';
+import { canTip } from './orderMoney';
 import { WithOrder } from './WithOrder';
 
 const usualCents = [300, 500, 1000];

@@ -3,10 +3,6 @@ import { canDo } from '@lawn/domain/services/orderTransitions';
 import type { OrderDetail } from '@lawn/domain/types/order';
 import type { Role } from '@lawn/domain/types/user';
 
-/** The latest attempt to pay for the work itself. */
-export const lastSaleOf = (order: OrderDetail) =>
-  order.payments.filter(({ kind }) => kind === 'service').at(-1);
-
 export const canPay = (order: OrderDetail, role: Role) =>
   canDo(order.status, 'pay', role) && awaitsPayment(order);
 

@@ -74,7 +74,7 @@ function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: 
   const isSent = useRef(false);
   useLeaveGuard(() => isChanged && !isSent.current);
 
-  /** Naming the total agrees to it. */
+  /** Sending the total tells the server that the customer has agreed to it. */
   const save = async (expectedTotalCents?: number) => {
     setFailure(undefined);
     isSent.current = true;

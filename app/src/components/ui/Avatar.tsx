@@ -4,7 +4,7 @@ import { radius } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
 import { Text } from './Text';
 
-/** A couple, "John & Mary Smith", gets both of theirs. */
+/** A name's initials. A couple, "John & Mary Smith", gets one for each first name. */
 const initialsOf = (name: string) =>
   name
     .trim()

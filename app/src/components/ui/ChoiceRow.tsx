@@ -35,7 +35,7 @@ function Mark({ role, checked }: Pick<Props, 'role' | 'checked'>) {
       {role === 'radio' ? (
         checked && <View style={styles.dot} />
       ) : (
-        // Always there, so that a tap need not make it.
+        // The mark is always drawn and only hidden, so that a tap mounts nothing.
         <View style={!checked && styles.unseen}>
           <Icon icon={Check} tone="onPrimary" size={16} strokeWidth={3} />
         </View>
@@ -46,7 +46,7 @@ function Mark({ role, checked }: Pick<Props, 'role' | 'checked'>) {
 
 type WordsProps = Pick<Props, 'label' | 'description' | 'trailing'> & { isStrong: boolean };
 
-// A tap changes none of these.
+// Memoised, since a tap does not change the row's words.
 const Words = memo(function Words({ label, description, trailing, isStrong }: WordsProps) {
   const styles = useStyles();
   const { isLargeText } = useLayout();

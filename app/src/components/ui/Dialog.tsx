@@ -32,7 +32,7 @@ type Props = {
 };
 
 const sheetBelowWidth = 600;
-// Without them, a dialog turns an iPhone upright.
+// Without this list, opening a dialog forces an iPhone into portrait.
 const orientations: ('portrait' | 'landscape')[] = ['portrait', 'landscape'];
 // On the web, Tab wraps round to the first or last thing that can take the focus at all, even with an index of -1.
 // Were that the backdrop or the scrolling box, Shift+Tab would never get past it.

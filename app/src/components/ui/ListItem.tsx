@@ -15,7 +15,7 @@ type Props = {
   subtitle?: string | null;
   icon?: IconSource;
   leading?: ReactNode;
-  /** A pressable row with none shows a chevron. */
+  /** Shown at the row's end. Without it, a pressable row shows a chevron. */
   trailing?: ReactNode;
   tone?: Tone;
   onPress?: () => void;

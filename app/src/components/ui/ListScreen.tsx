@@ -20,7 +20,7 @@ type Paging<T> = {
 
 type Props<T> = FrameProps & {
   query: QueryState & Paging<T>;
-  /** Where they are not the query's own `items`. */
+  /** The rows to show, if they differ from the query's own `items`. */
   items?: T[];
   /** Rows are recycled, so they should keep no state of their own. All are drawn again when this changes. */
   renderItem: (item: T, isChosen: boolean) => ReactElement | null;

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../providers/theme/tokens';
 
-// The kit's styles are sheets because the web draws a sheet as a class, and anything else property by property.
+// Made with StyleSheet, which the web turns into classes. A plain object would become a slower inline style.
 export const gaps = StyleSheet.create({
   0: { gap: 0 },
   2: { gap: 2 },

@@ -79,7 +79,7 @@ function EditYard({ id }: { id: string }) {
   const common = useCommonText();
   const query = useYards();
   const changeYard = useChangeYard(id);
-  // Held from the first sight, so that the form does not vanish under the user.
+  // Keeps the yard as it first loaded, so that the form stays if a refresh no longer finds it.
   const [yard, setYard] = useState<Yard>();
   const listed = query.data?.items.find((item) => item.id === id);
   if (listed && !yard) setYard(listed);

@@ -2,6 +2,7 @@ import { dayAt } from '@lawn/domain/services/days';
 import {
   formatDay,
   formatInstant,
+  formatList,
   formatMoney,
   formatNumber,
   type DayStyle,
@@ -17,7 +18,6 @@ const translators = addTranslations('formats', {
   minutes: { en: '{{minutes}} min', es: '{{minutes}} min' },
   hours: { en: '{{hours}} h', es: '{{hours}} h' },
   hoursAndMinutes: { en: '{{hours}} h {{minutes}} min', es: '{{hours}} h {{minutes}} min' },
-  lastOfList: { en: '{{others}} and {{last}}', es: '{{others}} y {{last}}' },
 });
 
 const stylesWithYear: Partial<Record<DayStyle, DayStyle>> = { short: 'withYear', long: 'longWithYear' };
@@ -55,11 +55,7 @@ function formatsIn(language: Language) {
       if (hours === 0) return t('minutes', { minutes });
       return minutes === 0 ? t('hours', { hours }) : t('hoursAndMinutes', { hours, minutes });
     },
-    // Hermes has no Intl.ListFormat.
-    list: (items: readonly string[]) =>
-      items.length < 2
-        ? items.join('')
-        : t('lastOfList', { others: items.slice(0, -1).join(', '), last: items.at(-1) }),
+    list: (items: readonly string[]) => formatList(items, language),
   };
 }
 

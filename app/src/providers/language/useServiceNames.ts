@@ -1,15 +1,9 @@
+import { formatServices } from '@lawn/domain/services/serviceNames';
 import type { ServiceCode } from '@lawn/domain/types/price';
-import { useDomainText } from './translations/useDomainText';
-import { useFormats } from './useFormats';
+import { useLanguage } from './useLanguage';
 
-/** "Mowing, edging and blowing" */
+/** Words a list of services in the user's language: "Mowing, edging and blowing". */
 export function useServiceNames() {
-  const names = useDomainText();
-  const formats = useFormats();
-  return (services: ServiceCode[]) =>
-    formats.list(
-      services.map((code, index) =>
-        index === 0 ? names(`service.${code}`) : names(`service.${code}`).toLowerCase(),
-      ),
-    );
+  const { language } = useLanguage();
+  return (services: ServiceCode[], style?: 'short') => formatServices(services, language, style);
 }

@@ -21,7 +21,7 @@ import { useIsBoardWide } from './useIsBoardWide';
 
 type Props = { board: Board; mowerId: string | undefined; onMowerChange: (id: string | undefined) => void };
 
-/** What the title, the days and the note beneath take of a wide window. */
+/** The height that the title, the row of days and the note take up in a wide window. */
 const heightAroundMap = 290;
 
 const toMapRoute = ({ mowerId, name, base, stops, color }: BoardRoute & { color?: string }): MapRoute => ({

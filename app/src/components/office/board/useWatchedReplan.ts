@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useReplan, useStartReplan } from '../../../providers/queries/useBoard';
 
-/** The server also replans by itself. Only a replan that was asked for here has news to show. */
+/** The server also replans by itself. The result is shown only for a replan that was asked for on this screen. */
 export function useWatchedReplan(onFinished: () => unknown) {
   const start = useStartReplan();
   const [isWatched, setIsWatched] = useState(false);

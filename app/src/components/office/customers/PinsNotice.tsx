@@ -4,7 +4,7 @@ import { useNav } from '../../../providers/navigation/useNav';
 import { useOfficeCounts } from '../../../providers/queries/useOffice';
 import { Banner } from '../../ui/Banner';
 
-/** While the count goes down, it is worth asking for more often. */
+/** The count is polled more often while the server is still placing pins. */
 function FindingPins() {
   const t = useCustomersText();
   const count = useOfficeCounts(1500).data?.pinsBeingFound ?? 0;

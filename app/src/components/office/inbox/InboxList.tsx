@@ -54,7 +54,7 @@ const renderTicket = (ticket: Ticket, isChosen: boolean) => <InboxRow ticket={ti
 
 type Props = { status: TicketStatus; onStatus: (status: TicketStatus) => void };
 
-// Opening a ticket leaves it alone.
+// Memoised, so that opening a ticket does not draw the list again.
 export const InboxList = memo(function InboxList({ status, onStatus }: Props) {
   const t = useInboxText();
   const tickets = useTickets({ status });

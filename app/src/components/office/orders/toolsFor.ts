@@ -22,7 +22,7 @@ export const refundablePayments = ({ payments, refunds, disputes }: OrderDetail)
     .map((payment) => ({ ...payment, leftCents: refundableCents(payment, refunds, disputes) }))
     .filter(({ leftCents }) => leftCents > 0);
 
-/** The table of transitions goes by status alone. These also need money to act on. */
+/** An order's status may allow these tools while it has no payment for them to act on. */
 function hasMoneyFor(order: OrderDetail, tool: Tool) {
   if (tool === 'pay')
     return order.status === 'payment_failed' || order.paymentDueCents > 0 || Boolean(order.payBy);

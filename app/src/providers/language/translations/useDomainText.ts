@@ -1,3 +1,4 @@
+import { serviceNames } from '@lawn/domain/services/serviceNames';
 import { defineText } from '../defineText';
 
 /** The domain's codes, as people say them. */
@@ -9,10 +10,10 @@ export const useDomainText = defineText('domain', {
   'status.completed': { en: 'Completed', es: 'Completado' },
   'status.cancelled': { en: 'Cancelled', es: 'Cancelado' },
   'status.payment_failed': { en: 'Payment failed', es: 'Pago rechazado' },
-  'service.mow': { en: 'Mowing', es: 'Corte' },
-  'service.weed_eat': { en: 'Weed eating', es: 'Desbroce' },
-  'service.edge': { en: 'Edging', es: 'Orillado' },
-  'service.blow': { en: 'Blowing', es: 'Soplado' },
+  'service.mow': serviceNames.mow,
+  'service.weed_eat': serviceNames.weed_eat,
+  'service.edge': serviceNames.edge,
+  'service.blow': serviceNames.blow,
   'size.small': { en: 'Small', es: 'Pequeño' },
   'size.medium': { en: 'Medium', es: 'Mediano' },
   'size.large': { en: 'Large', es: 'Grande' },
