@@ -1,6 +1,5 @@
 /** A sentence that sends its reader to the app has a `_phone` twin, which an agent says to a customer with no email. */
 export const en = {
-  service: { mow: 'Mowing', weed_eat: 'Weed eating', edge: 'Edging', blow: 'Blowing' },
   mail: {
     greeting: 'Hi {{name}},',
     greetingUnnamed: 'Hello,',

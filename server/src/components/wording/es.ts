@@ -1,7 +1,6 @@
 import type { en } from './en.ts';
 
 export const es: typeof en = {
-  service: { mow: 'Corte', weed_eat: 'Desbroce', edge: 'Orillado', blow: 'Soplado' },
   mail: {
     greeting: 'Hola, {{name}}:',
     greetingUnnamed: 'Hola:',

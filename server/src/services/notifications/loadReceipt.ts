@@ -1,5 +1,6 @@
 import { formatDay } from '@lawn/domain/services/formats';
 import { dayAt } from '@lawn/domain/services/days';
+import { serviceNames } from '@lawn/domain/services/serviceNames';
 import type { Receipt, ReceiptRow } from '@lawn/domain/types/receipt';
 import type { Language } from '@lawn/domain/types/wording';
 import { and, eq, isNotNull, ne } from 'drizzle-orm';
@@ -19,7 +20,7 @@ const dayOf = (instant: Date, order: OrderRow, language: Language) =>
 function workSections(order: OrderRow, language: Language): ReceiptRow[][] {
   const t = translator(language);
   const lines = order.lines.map(({ serviceCode, priceCents }) => {
-    const label = t(`service.${serviceCode}`);
+    const label = serviceNames[serviceCode][language];
     return order.undone.some((undone) => undone.serviceCode === serviceCode)
       ? { label, note: t('receipt.notDone'), amountCents: 0 }
       : { label, amountCents: priceCents };

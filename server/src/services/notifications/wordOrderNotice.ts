@@ -1,5 +1,5 @@
 import { firstNameOf, formatDay, formatMoney } from '@lawn/domain/services/formats';
-import type { ServiceCode } from '@lawn/domain/types/price';
+import { formatServices } from '@lawn/domain/services/serviceNames';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { receiptBlock } from '../../components/receipt/receiptBlock.ts';
 import type { Notice } from '../../types/notices.ts';
@@ -69,7 +69,6 @@ export async function wordOrderNotice(context: Context, notice: OrderNotice): Pr
 
   const { language, emailConfirmed } = context.recipient;
   const t = translatorFor(context.recipient);
-  const listOf = (codes: ServiceCode[]) => codes.map((code) => t(`service.${code}`)).join(', ');
   const cause =
     order.delayCause === 'locked_gate' || order.delayCause === 'loose_dog' ? order.delayCause : 'other';
   const facts = {
@@ -81,9 +80,14 @@ export async function wordOrderNotice(context: Context, notice: OrderNotice): Pr
     mower: mowerName ? firstNameOf(mowerName) : t('mail.yourMower'),
     cause: kind === 'noAccess' ? t(`noAccess.${cause}`) : '',
     when: kind === 'visitLate' ? await wordLateDay(context, order) : '',
-    undone: listOf(order.undone.map(({ serviceCode }) => serviceCode)),
+    undone: formatServices(
+      order.undone.map(({ serviceCode }) => serviceCode),
+      language,
+    ),
   };
-  const summary = [t('mail.order', { number: order.number, services: listOf(order.services) })];
+  const summary = [
+    t('mail.order', { number: order.number, services: formatServices(order.services, language) }),
+  ];
   if (emailConfirmed && order.address) summary.push(t('mail.yard', { street: order.address.line1 }));
 
   const message = {

@@ -1,17 +1,11 @@
 import { menuFor } from '@lawn/domain/services/pricing';
+import { serviceNames } from '@lawn/domain/services/serviceNames';
 import type { ImportRow } from '@lawn/domain/types/customerImport';
-import type { PriceLine, ServiceCode, ServicePrice } from '@lawn/domain/types/price';
+import type { PriceLine, ServicePrice } from '@lawn/domain/types/price';
 import type { Wording } from '@lawn/domain/types/wording';
 
 const listedFor = ({ sizeTier, services }: ImportRow, prices: ServicePrice[]) =>
   menuFor({ sizeTier, ownPrices: [] }, prices).filter(({ serviceCode }) => services?.includes(serviceCode));
-
-const serviceNames: Record<ServiceCode, Wording> = {
-  mow: { en: 'mowing', es: 'corte' },
-  weed_eat: { en: 'weed eating', es: 'desbroce' },
-  edge: { en: 'edging', es: 'orillado' },
-  blow: { en: 'blowing', es: 'soplado' },
-};
 
 /** A plan or an own price needs its services to be on offer. */
 export function objectionToWork(row: ImportRow, prices: ServicePrice[]): Wording | undefined {
@@ -22,8 +16,8 @@ export function objectionToWork(row: ImportRow, prices: ServicePrice[]): Wording
   );
   if (unlisted) {
     return {
-      en: `You have no price for ${serviceNames[unlisted].en} on a lawn of this size. Set one in Prices and area`,
-      es: `No tienes precio de ${serviceNames[unlisted].es} para un césped de este tamaño. Ponlo en Precios y zona`,
+      en: `You have no price for ${serviceNames[unlisted].en.toLowerCase()} on a lawn of this size. Set one in Prices and area`,
+      es: `No tienes precio de ${serviceNames[unlisted].es.toLowerCase()} para un césped de este tamaño. Ponlo en Precios y zona`,
     };
   }
   if (row.priceCents === null || row.priceCents >= listed.length) return undefined;
