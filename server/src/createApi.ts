@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { checkAccess } from './services/auth/checkAccess.ts';
 import { notFound } from './services/http/failures.ts';
-import { intentOf } from './services/http/intents.ts';
+import { requestKeyOf } from './services/http/idempotency.ts';
 import { languageOf } from './services/http/languageOf.ts';
 import { openApiOptions } from './services/http/openApi.ts';
 import { sendFailure } from './services/http/sendFailure.ts';
@@ -21,8 +21,9 @@ function guard(deps: Deps, route: RouteOptions) {
     route.onRequest ?? [],
   ].flat();
   if (route.method !== 'POST') return;
-  const noteIntent = async (request: FastifyRequest) => void (request.caller.intent = intentOf(request));
-  route.preHandler = [noteIntent, route.preHandler ?? []].flat();
+  const noteRequestKey = async (request: FastifyRequest) =>
+    void (request.caller.requestKey = requestKeyOf(request));
+  route.preHandler = [noteRequestKey, route.preHandler ?? []].flat();
 }
 
 /** Clients often send a JSON content type with no body, on DELETE above all. */

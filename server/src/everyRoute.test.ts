@@ -1,3 +1,4 @@
+import { routes } from '@lawn/domain/types/routes/table';
 import { constantFrom, oneof, record, sample, string, tuple } from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test, vi } from 'vitest';
@@ -16,6 +17,11 @@ beforeAll(async () => void (operations = operationsIn(await ok(t.anonymous.get('
 const roles = ['homeowner', 'mower', 'agent'];
 const rolesFor = ({ access }: Operation) =>
   access === 'customer' ? ['homeowner'] : Array.isArray(access) ? access : roles;
+
+test('the server serves the table of routes, no more and no less', () => {
+  const served = operations.map(({ name }) => name.replace(/\{(\w+)\}/g, ':$1'));
+  expect(served.sort()).toEqual(Object.keys(routes).sort());
+});
 
 test('every route has decided who may call it, and only these are open to anyone', () => {
   expect(operations.filter(({ access }) => !access)).toEqual([]);

@@ -1,4 +1,4 @@
-import type { Access } from '../src/types/area.ts';
+import type { Access } from '@lawn/domain/types/routes/route';
 
 export type JsonSchema = Record<string, any>;
 

@@ -1,4 +1,4 @@
-import type { Role } from '@lawn/domain/types/user';
+import type { Access } from '@lawn/domain/types/routes/route';
 import type { Language } from '@lawn/domain/types/wording';
 import type { FastifyBaseLogger, FastifyInstance, RawServerDefault } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -6,9 +6,6 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { Caller } from './caller.ts';
 import type { Deps } from './deps.ts';
 import type { JobName, JobPayloads } from './jobs.ts';
-
-/** Who may call a route. `customer` is a homeowner, or an agent who names one in `X-Customer-Id`. */
-export type Access = 'public' | 'signedIn' | 'customer' | Role[];
 
 declare module 'fastify' {
   interface FastifyContextConfig {

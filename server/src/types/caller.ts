@@ -1,7 +1,7 @@
 import type { Role } from '@lawn/domain/types/user';
 
 /** A request's Idempotency-Key. The id is the same on every repeat, and is random without a key. */
-export type Intent = { id: string; fingerprint: string | null };
+export type RequestKey = { id: string; fingerprint: string | null };
 
 /** Whoever asks for a use case. */
 export type Caller = {
@@ -11,5 +11,5 @@ export type Caller = {
   customerId: string;
   /** Where the request came from, as limits count it. */
   network: string;
-  intent: Intent;
+  requestKey: RequestKey;
 };

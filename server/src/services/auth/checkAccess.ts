@@ -1,12 +1,12 @@
 import { idSchema } from '@lawn/domain/types/fields';
+import type { Access } from '@lawn/domain/types/routes/route';
 import type { Role } from '@lawn/domain/types/user';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import type { Access } from '../../types/area.ts';
 import type { Deps } from '../../types/deps.ts';
 import { users } from '../../types/tables/auth.ts';
 import { found, notFound, notSignedIn, wrongRole } from '../http/failures.ts';
-import { freshIntent } from '../http/intents.ts';
+import { freshRequestKey } from '../http/idempotency.ts';
 import { networkOf } from '../http/networkOf.ts';
 import { isLiveCustomer } from './lockCustomer.ts';
 import { findSession, hashToken } from './sessions.ts';
@@ -38,5 +38,11 @@ export async function checkAccess(deps: Deps, request: FastifyRequest, access: A
   const named = role === 'agent' ? request.headers['x-customer-id'] : undefined;
   if (!admits(access, role, named !== undefined)) throw wrongRole();
   const customerId = named === undefined ? userId : await findCustomerId(deps, named);
-  request.caller = { userId, role, customerId, network: networkOf(request.ip), intent: freshIntent() };
+  request.caller = {
+    userId,
+    role,
+    customerId,
+    network: networkOf(request.ip),
+    requestKey: freshRequestKey(),
+  };
 }

@@ -6,7 +6,7 @@ import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { sessions, users, type UserRow } from '../../types/tables/auth.ts';
 import { countAttempt, forgiveAttempt } from '../http/attemptLimits.ts';
-import { isRepeat, wasDone } from '../http/intents.ts';
+import { isRepeat, wasDone } from '../http/idempotency.ts';
 import { changeUser } from './changeUser.ts';
 import { checkCode, endCodes, forgiveTry, spendCode, type RightCode } from './checkCode.ts';
 import { currentPasswordRequired, wrongCode, wrongPassword } from './failures.ts';

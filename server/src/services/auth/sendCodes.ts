@@ -5,7 +5,7 @@ import type { Caller } from '../../types/caller.ts';
 import type { Deps } from '../../types/deps.ts';
 import { oneTimeCodes, users } from '../../types/tables/auth.ts';
 import { clearAttempts, countAttempts } from '../http/attemptLimits.ts';
-import { isRepeat } from '../http/intents.ts';
+import { isRepeat } from '../http/idempotency.ts';
 import { readCompany } from '../http/readCompany.ts';
 import { codeRequests, codeTries, countsFor, visitorOf, type Attempter } from './limits.ts';
 import { hashPassword } from './passwords.ts';

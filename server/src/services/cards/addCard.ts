@@ -9,7 +9,7 @@ import { lockCustomer } from '../auth/lockCustomer.ts';
 import { countAttempt, forgiveAttempt, noteAttempt, type AttemptLimit } from '../http/attemptLimits.ts';
 import { audit } from '../http/audit.ts';
 import { found } from '../http/failures.ts';
-import { isRepeat, pointIntentAt, recordIdOf, wasDone } from '../http/intents.ts';
+import { isRepeat, pointKeyAt, recordIdOf, wasDone } from '../http/idempotency.ts';
 import { failedCards } from './failedCards.ts';
 import { noteSave, noteUntriedSave } from './failingSaves.ts';
 import {
@@ -39,17 +39,17 @@ const cardSaves: AttemptLimit = {
 const readCard = async (tx: Tx, id: string) =>
   found((await selectCards(tx).where(eq(paymentMethods.id, id)))[0]);
 
-const cardOfIntent = async (tx: Tx, caller: Caller) => readCard(tx, await recordIdOf(tx, caller));
+const cardOfRequest = async (tx: Tx, caller: Caller) => readCard(tx, await recordIdOf(tx, caller));
 
-async function vault(deps: Deps, { customerId, intent }: Caller, nonce: string) {
+async function vault(deps: Deps, { customerId, requestKey }: Caller, nonce: string) {
   await countAttempt(deps, cardSaves, customerId);
-  const token = hash('sha256', `${intent.id} ${customerId} ${nonce}`).slice(0, 32);
+  const token = hash('sha256', `${requestKey.id} ${customerId} ${nonce}`).slice(0, 32);
   // Owed until the card is ours, so that a crash or a lost reply leaves no stray card in the vault.
   const dueAt = new Date(deps.clock.now().getTime() + dayMs);
   await deps.db.transaction(async (tx) => {
     // Another send of this request may have saved this very card by now.
     await lockCustomer(tx, customerId);
-    const isSaved = (await tx.$count(paymentMethods, eq(paymentMethods.id, intent.id))) > 0;
+    const isSaved = (await tx.$count(paymentMethods, eq(paymentMethods.id, requestKey.id))) > 0;
     if (!isSaved) await oweVaultDeletion(tx, { kind: 'card', key: token, dueAt });
   });
 
@@ -76,12 +76,12 @@ async function keepCard(tx: Tx, caller: Caller, vaulted: VaultedCard, now: Date)
   const others = await savedCards(tx, caller.customerId);
   const same = others.find((saved) => isSameCard(saved, vaulted));
   if (same) {
-    await pointIntentAt(tx, caller, same.id);
+    await pointKeyAt(tx, caller, same.id);
     await oweVaultDeletion(tx, { kind: 'card', key: token, dueAt: now });
     return same.id;
   }
   if (others.length >= mostCards) throw tooManyCards();
-  const { id } = caller.intent;
+  const { id } = caller.requestKey;
   await tx.insert(paymentMethods).values({
     ...details,
     id,
@@ -98,13 +98,13 @@ async function keepCard(tx: Tx, caller: Caller, vaulted: VaultedCard, now: Date)
 /** Verifies and saves a card. It becomes the default unless there is a good one. */
 export async function addCard(deps: Deps, caller: Caller, { nonce }: { nonce: string }): Promise<SavedCard> {
   const { db, clock } = deps;
-  if (await wasDone(db, caller)) return db.transaction((tx) => cardOfIntent(tx, caller));
+  if (await wasDone(db, caller)) return db.transaction((tx) => cardOfRequest(tx, caller));
   if ((await savedCards(db, caller.customerId)).length >= mostCards) throw tooManyCards();
   const vaulted = await vault(deps, caller, nonce);
 
   return db.transaction(async (tx) => {
     await lockCustomer(tx, caller.customerId);
-    if (await isRepeat(tx, caller)) return cardOfIntent(tx, caller);
+    if (await isRepeat(tx, caller)) return cardOfRequest(tx, caller);
     const id = await keepCard(tx, caller, vaulted, clock.now());
     await replaceBadDefault(tx, caller.customerId, id, clock.now());
     return readCard(tx, id);

@@ -9,7 +9,7 @@ import {
 } from '../http/attemptLimits.ts';
 import { inTurn } from '../http/attemptTurns.ts';
 import { Failure } from '../http/Failure.ts';
-import { wasDone } from '../http/intents.ts';
+import { wasDone } from '../http/idempotency.ts';
 import { failedCards } from './failedCards.ts';
 
 const failedCardsByNetwork: AttemptLimit = {
@@ -28,8 +28,8 @@ const oncePerRequest: Allowance = { name: 'card-request', most: 1, minutes: 24 *
 const failedWith = (error: unknown, ...codes: string[]) =>
   error instanceof Failure && codes.includes(error.code);
 
-async function noteFailure({ db, clock }: Deps, { intent }: Caller, counts: Count[]) {
-  if (counts.length === 0 || !(await noteAttempt(db, clock.now(), oncePerRequest, intent.id))) return;
+async function noteFailure({ db, clock }: Deps, { requestKey }: Caller, counts: Count[]) {
+  if (counts.length === 0 || !(await noteAttempt(db, clock.now(), oncePerRequest, requestKey.id))) return;
   for (const count of counts) await noteAttempt(db, clock.now(), ...count);
 }
 

@@ -58,8 +58,8 @@ describe('adding a card', () => {
 
   test('stays in the vault when a repeat, overtaken by the first try, meets an outage', async () => {
     const pat = await t.aHomeowner();
-    const intent = { id: randomUUID(), fingerprint: 'same' };
-    const caller = { userId: pat.id, customerId: pat.id, role: 'homeowner', intent } as const;
+    const requestKey = { id: randomUUID(), fingerprint: 'same' };
+    const caller = { userId: pat.id, customerId: pat.id, role: 'homeowner', requestKey } as const;
     const send = (deps) => addCard(deps, caller, { nonce: 'fake-valid-nonce' });
     const overtaken = Object.create(t.deps.db);
     overtaken.transaction = async (work) => {

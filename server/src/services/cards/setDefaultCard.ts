@@ -3,7 +3,7 @@ import type { Deps } from '../../types/deps.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
 import { audit } from '../http/audit.ts';
 import { found } from '../http/failures.ts';
-import { isRepeat } from '../http/intents.ts';
+import { isRepeat } from '../http/idempotency.ts';
 import { expiredDefault } from './failures.ts';
 import { makeDefault, savedCards, unexpired } from './savedCards.ts';
 

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { afterEach, expect, it, vi } from 'vitest';
 import { austinYard, ok, useTestServer } from '../../../test/useTestServer.ts';
-import { intents } from '../../types/tables/http.ts';
+import { requestKeys } from '../../types/tables/http.ts';
 
 const t = useTestServer();
 afterEach(() => vi.restoreAllMocks());
@@ -51,7 +51,7 @@ it('honours a key for 90 days and then forgets it, but still makes no second ord
   async function ageKeys(days: number) {
     await t.deps.db.execute(sql`update intents set claimed_at = now() - make_interval(days => ${days})`);
     await t.settle();
-    return t.deps.db.$count(intents);
+    return t.deps.db.$count(requestKeys);
   }
   const { id } = await ok(confirm());
 

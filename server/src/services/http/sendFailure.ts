@@ -2,7 +2,7 @@ import { problemsIn } from '@lawn/domain/services/fieldErrors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Failure } from './Failure.ts';
 import { databaseDown, uniqueViolation } from './failures.ts';
-import { keyReused } from './intents.ts';
+import { keyReused } from './idempotency.ts';
 import { languageOf } from './languageOf.ts';
 
 const bodyTooLarge = (limitBytes: number) =>
@@ -41,7 +41,11 @@ function asFailure(error: FastifyError, request: FastifyRequest): Failure {
     detail,
   } = (error.cause ?? error) as NodeJS.ErrnoException & { detail?: string };
   // The key is old enough to have been forgotten, but the record that it made is still there.
-  if (code === uniqueViolation && request.caller && detail?.includes(`(id)=(${request.caller.intent.id})`))
+  if (
+    code === uniqueViolation &&
+    request.caller &&
+    detail?.includes(`(id)=(${request.caller.requestKey.id})`)
+  )
     return keyReused();
   if (unstorableTextCodes.includes(code)) return unstorableText;
   return lostDatabase.test(`${code} ${message}`) ? databaseDown() : ourFault;

@@ -1,11 +1,6 @@
-import { pageQuerySchema, type Page, type PageQuery } from '@lawn/domain/types/fields';
+import { type Page, type PageQuery } from '@lawn/domain/types/fields';
 import { z } from 'zod';
 import { readCursor, toPage } from './paging.ts';
-
-/** A list that callers want whole takes the largest page unless told otherwise. */
-export const shortListQuery = pageQuerySchema.extend({
-  limit: pageQuerySchema.shape.limit.unwrap().default(100),
-});
 
 /** Pages a list that has a small cap, and so is read whole. */
 export function pageOfShortList<T>(all: T[], query: PageQuery): Page<T> {

@@ -1,10 +1,7 @@
 import { checkFields } from '@lawn/domain/services/fieldErrors';
-import { idSchema } from '@lawn/domain/types/fields';
 import type { FastifySchemaCompiler } from 'fastify';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { badInput, notFound } from './failures.ts';
-
-export const idParams = z.object({ id: idSchema });
 
 /** `?cursor=&limit=` asks for the defaults. */
 const withoutBlanks = (query: object) =>

@@ -10,7 +10,7 @@ import { leaveEmail } from '../auth/leaveEmail.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
 import { lockUser } from '../auth/lockUser.ts';
 import { audit } from '../http/audit.ts';
-import { isRepeat } from '../http/intents.ts';
+import { isRepeat } from '../http/idempotency.ts';
 import { alreadyUsesApp, emailNeededToSignIn, noEmailToInvite } from './failures.ts';
 import { readCustomer } from './readCustomer.ts';
 import { sendInvitation } from './sendInvitation.ts';
@@ -22,7 +22,7 @@ async function invite(tx: Tx, deps: Deps, caller: Caller, customerId: string) {
 
 export const addCustomer = (deps: Deps, caller: Caller, { invite: isInvited, ...details }: NewCustomer) =>
   deps.db.transaction(async (tx) => {
-    const { id } = caller.intent;
+    const { id } = caller.requestKey;
     if (await isRepeat(tx, caller)) return readCustomer(tx, id);
     await createUser(tx, deps, { ...details, id, role: 'homeowner', email: details.email ?? null });
     await audit(tx, caller, deps.clock.now(), { action: 'customer_added', subjectId: id });

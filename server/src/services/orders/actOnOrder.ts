@@ -7,7 +7,7 @@ import { lockCustomer } from '../auth/lockCustomer.ts';
 import { failedCards } from '../cards/failedCards.ts';
 import { isAtLimit, tooManyAttempts } from '../http/attemptLimits.ts';
 import { found } from '../http/failures.ts';
-import { isRepeat } from '../http/intents.ts';
+import { isRepeat } from '../http/idempotency.ts';
 import { lockOrder } from './changeOrder.ts';
 import { readOrder } from './orderViews.ts';
 import { settleMoney } from './settleMoney.ts';

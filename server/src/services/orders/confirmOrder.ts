@@ -9,7 +9,7 @@ import { lockCustomer } from '../auth/lockCustomer.ts';
 import { replaceBadDefault } from '../cards/savedCards.ts';
 import { audit } from '../http/audit.ts';
 import { found } from '../http/failures.ts';
-import { isRepeat, pointIntentAt, recordIdOf } from '../http/intents.ts';
+import { isRepeat, pointKeyAt, recordIdOf } from '../http/idempotency.ts';
 import { together } from '../http/together.ts';
 import { beginSale } from '../payments/calls.ts';
 import { readMoney } from '../payments/money.ts';
@@ -135,12 +135,12 @@ export async function confirmOrder(deps: Deps, caller: Caller, input: ConfirmOrd
     const resumed = await resumePending(tx, deps, facts, input);
     if (resumed) {
       await leaveNewPlan(tx, deps, resumed);
-      await pointIntentAt(tx, caller, resumed.id);
+      await pointKeyAt(tx, caller, resumed.id);
       return { orderId: resumed.id };
     }
     const placed = await placeOrder(tx, deps, facts, {
       ...input,
-      id: caller.intent.id,
+      id: caller.requestKey.id,
       byUserId: caller.userId,
     });
     const details = { totalCents: input.expectedTotalCents };

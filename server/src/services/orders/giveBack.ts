@@ -24,7 +24,7 @@ export async function refundOrder(tx: Tx, deps: Deps, order: OrderRow, by: Calle
   const { amountCents, reason, paymentId } = input;
   const money = await readMoney(tx, order.id);
   // A restore forgets the request's key, but the refund that it made comes back from the processor under its id.
-  if (money.refunds.some(({ id }) => id === by.intent.id)) return;
+  if (money.refunds.some(({ id }) => id === by.requestKey.id)) return;
   const payment = money.payments
     .filter(wasCaptured)
     .find(({ id, kind }) => (paymentId ? id === paymentId : kind === 'service'));
@@ -34,7 +34,7 @@ export async function refundOrder(tx: Tx, deps: Deps, order: OrderRow, by: Calle
   if (amountCents > leftCents) throw refundTooLarge(leftCents);
 
   const refund = {
-    id: by.intent.id,
+    id: by.requestKey.id,
     orderId: order.id,
     paymentId: payment.id,
     agentId: by.userId,

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import type { Area } from '../../types/area.ts';
+import { serve } from '../http/serve.ts';
 import { receiveWebhook } from './receiveWebhook.ts';
 import { sweepReconciliation } from './sweepReconciliation.ts';
 
@@ -11,22 +11,10 @@ export const processorArea: Area = {
       { parseAs: 'string' },
       (_request, body, done) => done(null, Object.fromEntries(new URLSearchParams(body))),
     );
-    api.post(
-      '/webhooks/braintree',
-      {
-        config: { access: 'public' },
-        schema: {
-          summary: "Braintree's signed news of a dispute",
-          consumes: ['application/x-www-form-urlencoded'],
-          body: z.object({ bt_signature: z.string(), bt_payload: z.string() }),
-          response: { 200: z.object({}) },
-        },
-      },
-      async ({ body }) => {
-        await receiveWebhook(deps, body.bt_signature, body.bt_payload);
-        return {};
-      },
-    );
+    serve(api, 'POST /webhooks/braintree', async ({ body }) => {
+      await receiveWebhook(deps, body.bt_signature, body.bt_payload);
+      return {};
+    });
   },
   sweeps: [sweepReconciliation],
 };

@@ -8,7 +8,7 @@ import { orders } from '../../types/tables/orders.ts';
 import { plans } from '../../types/tables/plans.ts';
 import { audit } from '../http/audit.ts';
 import { found } from '../http/failures.ts';
-import { pointIntentAt } from '../http/intents.ts';
+import { pointKeyAt } from '../http/idempotency.ts';
 import { termsFor, timeZoneOf } from '../orders/booking.ts';
 import { saveOrder } from '../orders/changeOrder.ts';
 import { beginBooking, placeOrder, resumePending, type Placed } from '../orders/confirmOrder.ts';
@@ -49,7 +49,7 @@ async function writePlan(tx: Tx, deps: Deps, caller: Caller, input: CreatePlan):
   const { madeId, facts } = await beginBooking(tx, deps, caller, input);
   if (!facts) return { orderId: madeId };
   const resumed = await resumePending(tx, deps, facts, input);
-  if (resumed) await pointIntentAt(tx, caller, resumed.id);
+  if (resumed) await pointKeyAt(tx, caller, resumed.id);
   const nextDate = dateAfter(serviceByDate, input);
   const choices = { paymentMethodId, everyWeeks, nextDate, dueAt: bookingTime(nextDate, timeZoneOf(facts)) };
   if (resumed?.planId) {
@@ -71,7 +71,7 @@ async function writePlan(tx: Tx, deps: Deps, caller: Caller, input: CreatePlan):
     return { orderId: resumed.id };
   }
   const plan = { id: planId, source: 'recurring_first' } as const;
-  return placeOrder(tx, deps, facts, { ...input, id: caller.intent.id, byUserId: caller.userId, plan });
+  return placeOrder(tx, deps, facts, { ...input, id: caller.requestKey.id, byUserId: caller.userId, plan });
 }
 
 /** Makes a plan with its first visit, and fails as a confirm does where that visit's card cannot be held. */

@@ -11,7 +11,7 @@ import { orders } from '../../types/tables/orders.ts';
 import { plans, type PlanRow } from '../../types/tables/plans.ts';
 import { audit } from '../http/audit.ts';
 import { notFound } from '../http/failures.ts';
-import { isRepeat } from '../http/intents.ts';
+import { isRepeat } from '../http/idempotency.ts';
 import { checkTotal, termsFor, timeZoneOf, usableCard } from '../orders/booking.ts';
 import { settleMoney } from '../orders/settleMoney.ts';
 import { endPlans } from './endPlans.ts';

@@ -26,7 +26,7 @@ export async function addMessage(
   if (ticket.messageCount >= mostMessages) throw threadFull();
   const at = clock.now();
   const ticketId = ticket.id;
-  const messageId = caller.intent.id;
+  const messageId = caller.requestKey.id;
   const position = ticket.messageCount + 1;
   const answers = caller.role === 'agent';
 

@@ -4,7 +4,7 @@ import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { ticketMessages, tickets } from '../../types/tables/support.ts';
 import { found } from '../http/failures.ts';
-import { isRepeat } from '../http/intents.ts';
+import { isRepeat } from '../http/idempotency.ts';
 import { addMessage } from './addMessage.ts';
 import { unseenMessage } from './failures.ts';
 import { readCountOf, readTicket, selectMessages, visibleTo } from './ticketViews.ts';
@@ -22,7 +22,7 @@ export const replyToTicket = (deps: Deps, caller: Caller, id: string, body: stri
   deps.db.transaction(async (tx) => {
     const ticket = await lockTicket(tx, caller, id);
     if (!(await isRepeat(tx, caller))) await addMessage(tx, deps, caller, ticket, body);
-    return found((await selectMessages(tx, eq(ticketMessages.id, caller.intent.id)))[0]);
+    return found((await selectMessages(tx, eq(ticketMessages.id, caller.requestKey.id)))[0]);
   });
 
 export const closeTicket = (deps: Deps, caller: Caller, id: string, seenCount = Infinity) =>

@@ -8,7 +8,7 @@ import { ticketMessages, tickets } from '../../types/tables/support.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
 import { noteAttempt, tooManyAttempts, type AttemptLimit } from '../http/attemptLimits.ts';
 import { found } from '../http/failures.ts';
-import { isRepeat } from '../http/intents.ts';
+import { isRepeat } from '../http/idempotency.ts';
 import { addMessage, mostMessages } from './addMessage.ts';
 import { readTicket } from './ticketViews.ts';
 
@@ -24,12 +24,12 @@ const newTickets: AttemptLimit = {
   },
 };
 
-async function insertTicket(tx: Tx, { clock }: Deps, { userId, intent }: Caller, topic: Topic) {
+async function insertTicket(tx: Tx, { clock }: Deps, { userId, requestKey }: Caller, topic: Topic) {
   const now = clock.now();
   if (!(await noteAttempt(tx, now, newTickets, userId))) throw tooManyAttempts(newTickets);
   const [ticket] = await tx
     .insert(tickets)
-    .values({ ...topic, id: intent.id, userId, status: 'open', lastMessageAt: now, createdAt: now })
+    .values({ ...topic, id: requestKey.id, userId, status: 'open', lastMessageAt: now, createdAt: now })
     .returning();
   return found(ticket);
 }
@@ -45,7 +45,7 @@ export const openTicket = (deps: Deps, caller: Caller, { message, ...topic }: Ne
       const ticket = await insertTicket(tx, deps, caller, { ...topic, kind: 'ticket' });
       await addMessage(tx, deps, caller, ticket, message);
     }
-    return readTicket(tx, caller, caller.intent.id);
+    return readTicket(tx, caller, caller.requestKey.id);
   });
 
 function firstWordsOf(body: string) {
@@ -77,6 +77,9 @@ export const writeInChat = (deps: Deps, caller: Caller, body: string) =>
       const topic = { kind: 'chat', subject: firstWordsOf(body), category: 'other' } as const;
       await addMessage(tx, deps, caller, current ?? (await insertTicket(tx, deps, caller, topic)), body);
     }
-    const [message] = await tx.select().from(ticketMessages).where(eq(ticketMessages.id, caller.intent.id));
+    const [message] = await tx
+      .select()
+      .from(ticketMessages)
+      .where(eq(ticketMessages.id, caller.requestKey.id));
     return readTicket(tx, caller, found(message).ticketId);
   });

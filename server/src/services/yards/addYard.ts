@@ -3,14 +3,14 @@ import type { Caller } from '../../types/caller.ts';
 import type { Deps } from '../../types/deps.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
 import { audit } from '../http/audit.ts';
-import { isRepeat } from '../http/intents.ts';
+import { isRepeat } from '../http/idempotency.ts';
 import { checkMayOverrule } from './checkZip.ts';
 import { insertYard } from './insertYard.ts';
 import { readYard } from './yardViews.ts';
 
 export const addYard = (deps: Deps, caller: Caller, input: YardInput) =>
   deps.db.transaction(async (tx) => {
-    const { id } = caller.intent;
+    const { id } = caller.requestKey;
     checkMayOverrule(caller, input);
     await lockCustomer(tx, caller.customerId);
     if (!(await isRepeat(tx, caller))) {

@@ -3,7 +3,7 @@ import { userRef } from './auth.ts';
 import { instant } from './columns.ts';
 
 /** Idempotency keys whose work has committed. No reply is stored: a repeat reads the record afresh. */
-export const intents = pgTable(
+export const requestKeys = pgTable(
   'intents',
   {
     id: uuid().primaryKey(),

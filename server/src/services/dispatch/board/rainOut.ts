@@ -14,7 +14,7 @@ import { rainedOutDays } from '../../../types/tables/dispatch.ts';
 import { orders } from '../../../types/tables/orders.ts';
 import { yards } from '../../../types/tables/yards.ts';
 import { audit } from '../../http/audit.ts';
-import { isRepeat } from '../../http/intents.ts';
+import { isRepeat } from '../../http/idempotency.ts';
 import { columnsOf } from '../../http/sqlJson.ts';
 import { together } from '../../http/together.ts';
 import { lockOrder } from '../../orders/changeOrder.ts';

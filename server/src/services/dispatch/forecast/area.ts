@@ -1,7 +1,6 @@
-import { forecastSchema } from '@lawn/domain/types/dispatch';
 import type { Area } from '../../../types/area.ts';
 import { found } from '../../http/failures.ts';
-import { idParams } from '../../http/validation.ts';
+import { serve } from '../../http/serve.ts';
 import { listYards } from '../../yards/yardViews.ts';
 import { rainChancesAt } from './readRainChances.ts';
 import { refreshForecasts } from './refreshForecasts.ts';
@@ -10,25 +9,12 @@ import { wantForecasts } from './wantForecasts.ts';
 /** Apart from the rest of dispatch, so that a slow weather service holds nothing else up. */
 export const forecastArea: Area = {
   routes(api, { db, clock }) {
-    api.get(
-      '/yards/:id/forecast',
-      {
-        config: { access: 'customer' },
-        schema: {
-          summary: 'The chance of rain at a yard, as last fetched',
-          params: idParams,
-          response: { 200: forecastSchema },
-        },
-      },
-      async ({ caller, params }) => {
-        const { lat, lng } = found(
-          (await listYards(db, caller.customerId)).find(({ id }) => id === params.id),
-        );
-        if (lat === null || lng === null) return { rainChances: {} };
-        await wantForecasts(db, [{ lat, lng }], clock.now());
-        return { rainChances: await rainChancesAt(db, { lat, lng }) };
-      },
-    );
+    serve(api, 'GET /yards/:id/forecast', async ({ caller, params }) => {
+      const { lat, lng } = found((await listYards(db, caller.customerId)).find(({ id }) => id === params.id));
+      if (lat === null || lng === null) return { rainChances: {} };
+      await wantForecasts(db, [{ lat, lng }], clock.now());
+      return { rainChances: await rainChancesAt(db, { lat, lng }) };
+    });
   },
   sweeps: [refreshForecasts],
 };

@@ -9,7 +9,7 @@ import type { Deps } from '../../../types/deps.ts';
 import { users } from '../../../types/tables/auth.ts';
 import { orders } from '../../../types/tables/orders.ts';
 import { found } from '../../http/failures.ts';
-import { isRepeat } from '../../http/intents.ts';
+import { isRepeat } from '../../http/idempotency.ts';
 import { changeOrder, lockOrder } from '../../orders/changeOrder.ts';
 import { awaitsCard } from '../../orders/failures.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';

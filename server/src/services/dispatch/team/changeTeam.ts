@@ -10,7 +10,7 @@ import { changeUser, correctEmail, setDeactivated } from '../../auth/changeUser.
 import { createUser } from '../../auth/createUser.ts';
 import { audit } from '../../http/audit.ts';
 import { found } from '../../http/failures.ts';
-import { isRepeat } from '../../http/intents.ts';
+import { isRepeat } from '../../http/idempotency.ts';
 import { releaseJobs } from '../../orders/assignments.ts';
 import { clearFlags, raiseFlag } from '../../orders/flags.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
@@ -47,7 +47,7 @@ const sendInvitation = (tx: Tx, deps: Deps, userId: string) =>
 export const inviteMower = (deps: Deps, caller: Caller, input: InviteMower) =>
   deps.db.transaction(async (tx) => {
     const now = deps.clock.now();
-    const { id } = caller.intent;
+    const { id } = caller.requestKey;
     if (await isRepeat(tx, caller)) return readMower(tx, now, id);
     const { name, email, phone, language, ...profile } = input;
     await createUser(tx, deps, { id, role: 'mower', name, email, phone, language });

@@ -1,19 +1,11 @@
 import { dayAt } from '@lawn/domain/services/days';
-import {
-  importBatchSchema,
-  importEncodingSchema,
-  importPreviewSchema,
-  importResultSchema,
-  mostImportBytes,
-  type ImportEncoding,
-} from '@lawn/domain/types/customerImport';
+import { mostImportBytes, type ImportEncoding } from '@lawn/domain/types/customerImport';
 import type { Language } from '@lawn/domain/types/wording';
-import { z } from 'zod';
 import type { Api } from '../../../types/area.ts';
 import type { Remark } from '../../../types/customerImport.ts';
 import type { Deps } from '../../../types/deps.ts';
 import { readCompany } from '../../http/readCompany.ts';
-import { agentsOnly as config } from '../agentsOnly.ts';
+import { serve } from '../../http/serve.ts';
 import { importRows, previewRows } from './importRows.ts';
 import { readCustomerFile } from './readCustomerFile.ts';
 
@@ -30,39 +22,21 @@ async function previewFile({ db, clock }: Deps, bytes: Buffer, encoding: ImportE
 }
 
 export function importRoutes(api: Api, deps: Deps) {
-  api.post(
-    '/office/import',
-    {
-      config,
-      schema: {
-        summary: "Save some of a preview's rows",
-        body: importBatchSchema,
-        response: { 200: importResultSchema },
-      },
-    },
-    async ({ caller, body, language }) => {
-      const { counts, remarks } = await importRows(deps, caller, body);
-      return { counts, remarks: worded(remarks, language) };
-    },
-  );
+  serve(api, 'POST /office/import', async ({ caller, body, language }) => {
+    const { counts, remarks } = await importRows(deps, caller, body);
+    return { counts, remarks: worded(remarks, language) };
+  });
 
   void api.register(async (uploads: Api) => {
     // Browsers label a CSV file in many ways, so the body is taken as it comes.
     uploads.removeAllContentTypeParsers();
     uploads.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
-    uploads.post(
-      '/office/import/preview',
-      {
-        config,
-        bodyLimit: mostImportBytes,
-        schema: {
-          summary: 'Read the CSV file that is the body, and save nothing',
-          querystring: z.object({ encoding: importEncodingSchema.default('utf-8') }),
-          response: { 200: importPreviewSchema },
-        },
-      },
+    serve(
+      uploads,
+      'POST /office/import/preview',
       ({ body, query, language }) =>
         previewFile(deps, Buffer.isBuffer(body) ? body : Buffer.alloc(0), query.encoding, language),
+      { bodyLimit: mostImportBytes },
     );
   });
 }

@@ -9,7 +9,7 @@ import { photos } from '../../../types/tables/photos.ts';
 import { workReports } from '../../../types/tables/workReports.ts';
 import { lockCustomer } from '../../auth/lockCustomer.ts';
 import { found } from '../../http/failures.ts';
-import { isRepeat, wasDone } from '../../http/intents.ts';
+import { isRepeat, wasDone } from '../../http/idempotency.ts';
 import { everHadJob } from '../everHadJob.ts';
 import { cleanPhoto } from './cleanPhoto.ts';
 import { orderTakesNoPhotos, photoIsProof, tooManyPhotos } from './failures.ts';
@@ -45,7 +45,7 @@ export async function addPhoto(
   caller: Caller,
   { orderId, kind, file }: { orderId: string; kind: PhotoKind; file: Buffer },
 ): Promise<Photo> {
-  const photo = { id: caller.intent.id, kind };
+  const photo = { id: caller.requestKey.id, kind };
   if (await wasDone(db, caller)) return photo;
   const { customerId } = await findOrderWithRoom(db, caller, orderId);
   const jpeg = await cleanPhoto(file);

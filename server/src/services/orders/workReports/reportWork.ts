@@ -10,7 +10,7 @@ import { orders, statusEvents, type OrderRow } from '../../../types/tables/order
 import { workReports, type WorkReportRow } from '../../../types/tables/workReports.ts';
 import { lockCustomer } from '../../auth/lockCustomer.ts';
 import { found } from '../../http/failures.ts';
-import { isRepeat } from '../../http/intents.ts';
+import { isRepeat } from '../../http/idempotency.ts';
 import { lockOrder, saveOrder } from '../changeOrder.ts';
 import { everHadJob } from '../everHadJob.ts';
 import { raiseFlag } from '../flags.ts';
@@ -40,7 +40,7 @@ async function toReport(tx: Tx, deps: Deps, order: OrderRow, by: Caller, input: 
   const now = deps.clock.now();
   const markedAt = input.done ? new Date(input.done.at) : null;
   return {
-    id: by.intent.id,
+    id: by.requestKey.id,
     orderId: order.id,
     mowerId: by.userId,
     markedAt,
@@ -107,7 +107,7 @@ export async function reportWork(
 ): Promise<WorkReceipt> {
   const outcome = await deps.db.transaction(async (tx) => {
     if (await isRepeat(tx, caller)) {
-      const [earlier] = await tx.select().from(workReports).where(eq(workReports.id, caller.intent.id));
+      const [earlier] = await tx.select().from(workReports).where(eq(workReports.id, caller.requestKey.id));
       return earlier?.outcome ?? 'added';
     }
     const [job] = await tx

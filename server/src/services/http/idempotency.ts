@@ -1,10 +1,10 @@
 import { eq, lt, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { hash, randomUUID } from 'node:crypto';
-import type { Caller, Intent } from '../../types/caller.ts';
+import type { Caller, RequestKey } from '../../types/caller.ts';
 import type { Queryable, Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
-import { intents } from '../../types/tables/http.ts';
+import { requestKeys } from '../../types/tables/http.ts';
 import { Failure } from './Failure.ts';
 import { badField } from './failures.ts';
 import { prepared } from './prepared.ts';
@@ -27,36 +27,36 @@ function uuidFrom(name: string) {
   return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(13, 16)}-8${hex.slice(17, 20)}-${hex.slice(20, 32)}`;
 }
 
-const intentIdOf = (userId: string, key: string) => uuidFrom(`${userId} ${key}`);
+const idOfKey = (userId: string, key: string) => uuidFrom(`${userId} ${key}`);
 
-export const freshIntent = (): Intent => ({ id: randomUUID(), fingerprint: null });
+export const freshRequestKey = (): RequestKey => ({ id: randomUUID(), fingerprint: null });
 
-export function intentOf(request: FastifyRequest): Intent {
+export function requestKeyOf(request: FastifyRequest): RequestKey {
   const key = request.headers['idempotency-key'];
-  if (key === undefined) return freshIntent();
+  if (key === undefined) return freshRequestKey();
   if (key.length < 1 || key.length > 255) throw badKey();
   const { userId, customerId } = request.caller;
   // The body may hold a password, which a bare hash would open to guessing. The token is stored nowhere.
   const secret = request.routeOptions.url?.startsWith('/api/auth/') ? request.headers.authorization : null;
   return {
-    id: intentIdOf(userId, String(key)),
+    id: idOfKey(userId, String(key)),
     fingerprint: hash('sha256', JSON.stringify([request.url, customerId, request.body, secret]), 'base64url'),
   };
 }
 
-const claim = prepared('claim_intent', (db) =>
+const claim = prepared('claim_request_key', (db) =>
   db
-    .insert(intents)
+    .insert(requestKeys)
     .values({ id: sql.placeholder('id'), fingerprint: sql.placeholder('fingerprint') })
     .onConflictDoNothing()
-    .returning({ id: intents.id }),
+    .returning({ id: requestKeys.id }),
 );
 
 /** Whether this request's work has committed, without claiming it: for a check before a call to a vendor. */
-export async function wasDone(db: Queryable, { intent }: Caller) {
-  if (!intent.fingerprint) return false;
-  const [earlier] = await db.select().from(intents).where(eq(intents.id, intent.id));
-  if (earlier && earlier.fingerprint !== intent.fingerprint) throw keyReused();
+export async function wasDone(db: Queryable, { requestKey }: Caller) {
+  if (!requestKey.fingerprint) return false;
+  const [earlier] = await db.select().from(requestKeys).where(eq(requestKeys.id, requestKey.id));
+  if (earlier && earlier.fingerprint !== requestKey.fingerprint) throw keyReused();
   return earlier !== undefined;
 }
 
@@ -65,33 +65,33 @@ export async function wasDone(db: Queryable, { intent }: Caller) {
  * with the work, so a crash cannot part them, and a simultaneous repeat waits here for the first to finish.
  */
 export async function isRepeat(tx: Tx, caller: Caller) {
-  if (!caller.intent.fingerprint) return false;
-  const claimed = await claim(tx, caller.intent);
+  if (!caller.requestKey.fingerprint) return false;
+  const claimed = await claim(tx, caller.requestKey);
   return claimed.length === 0 && wasDone(tx, caller);
 }
 
 /** Notes that the request took up an existing record, so that its repeats answer with that one. */
-export async function pointIntentAt(tx: Tx, { intent }: Caller, recordId: string) {
-  await tx.update(intents).set({ recordId }).where(eq(intents.id, intent.id));
+export async function pointKeyAt(tx: Tx, { requestKey }: Caller, recordId: string) {
+  await tx.update(requestKeys).set({ recordId }).where(eq(requestKeys.id, requestKey.id));
 }
 
 /** The record that a repeated request made or took up. */
-export async function recordIdOf(tx: Tx, { intent }: Caller) {
-  const [earlier] = await tx.select().from(intents).where(eq(intents.id, intent.id));
-  return earlier?.recordId ?? intent.id;
+export async function recordIdOf(tx: Tx, { requestKey }: Caller) {
+  const [earlier] = await tx.select().from(requestKeys).where(eq(requestKeys.id, requestKey.id));
+  return earlier?.recordId ?? requestKey.id;
 }
 
 /** The record that a user's request with this key made or took up, or null where none has committed. */
 export async function recordIdOfKey(db: Queryable, userId: string, key: string) {
   const [earlier] = await db
     .select()
-    .from(intents)
-    .where(eq(intents.id, intentIdOf(userId, key)));
+    .from(requestKeys)
+    .where(eq(requestKeys.id, idOfKey(userId, key)));
   return earlier ? (earlier.recordId ?? earlier.id) : null;
 }
 
 /** A key is honoured for 90 days. The sweep counts nothing as done, since forgetting one sets nothing in motion. */
-export async function sweepOldIntents({ db }: Deps) {
-  await db.delete(intents).where(lt(intents.claimedAt, sql`now() - interval '90 days'`));
+export async function sweepOldRequestKeys({ db }: Deps) {
+  await db.delete(requestKeys).where(lt(requestKeys.claimedAt, sql`now() - interval '90 days'`));
   return 0;
 }

@@ -1,3 +1,0 @@
-import type { Access } from '../../types/area.ts';
-
-export const agentsOnly: { access: Access } = { access: ['agent'] };
