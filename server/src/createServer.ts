@@ -27,7 +27,7 @@ type Options = {
 };
 
 export async function createServer(
-  { deps, areas, beforeWork }: Wiring,
+  { deps, areas, beforeWork, pageHead }: Wiring,
   environment: ServerEnvironment,
   { trustedProxies, onlyOrigins, onReply }: Options = {},
 ) {
@@ -69,7 +69,7 @@ export async function createServer(
   closeConnectionsAsTheyFinish(server);
 
   await server.register(createApi(deps, areas));
-  await server.register(serveWebApp(environment.WEB_DIR));
+  await server.register(serveWebApp(environment.WEB_DIR, pageHead));
   return server;
 }
 

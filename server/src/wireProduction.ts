@@ -66,7 +66,6 @@ export async function wireProduction({ database, log, environment }: Options): P
     settings: {
       publicUrl,
       signUpsPerHour: environment.SIGN_UPS_PER_HOUR,
-      soleMowerEmail: null,
       mapTiles: mapTilesOf(environment),
     },
     log,

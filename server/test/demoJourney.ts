@@ -34,10 +34,14 @@ export const aPhoto = (width = 64, height = 48) =>
     .jpeg()
     .toBuffer();
 
+/** Resolves once a demo's queue is empty, so that a new order has its Mower. */
+export const finishQueuedWork = (client: HttpClient) => client.ok('POST', '/demo/clock', { advanceHours: 0 });
+
 /** Books an order on a running demo and takes it, with a photo, through to its capture. */
 export async function bookAndMow(url: string) {
   const [homeowner, mower] = [await signInToDemo(url, 'homeowner'), await signInToDemo(url, 'mower')];
   const { id } = await homeowner.ok('POST', '/orders/confirm', await prepareBooking(homeowner));
+  await finishQueuedWork(homeowner);
   await mower.ok('POST', `/orders/${id}/start`, {});
   await mower.ok('POST', `/orders/${id}/photos?kind=after`, await aPhoto());
   await mower.ok('POST', `/orders/${id}/complete`, {});

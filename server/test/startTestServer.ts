@@ -14,7 +14,7 @@ export async function startTestServer({ now }: { now?: Date | string } = {}) {
   const log = createLog(environment.LOG_LEVEL);
   const wiring = await wireDemo({ database, log, environment, startAt: now ? new Date(now) : undefined });
   const { deps, areas, controls } = wiring;
-  deps.settings.soleMowerEmail = null;
+  deps.takesNewOrders = undefined;
   const server = await createServer(wiring, environment);
 
   async function stop() {

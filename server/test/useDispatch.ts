@@ -54,7 +54,7 @@ export function useDispatch() {
   beforeEach(async () => {
     d.rainChances = {};
     t.deps.weather.rainChances = async () => d.rainChances;
-    t.deps.settings.soleMowerEmail = null;
+    t.deps.takesNewOrders = undefined;
     await d.advanceTo(addDays(t.day(), 7 - ((weekdayOf(t.day()) + 6) % 7)), 10);
     d.agent = await t.anAgent();
   });

@@ -17,7 +17,7 @@ export const timeZone = 'America/Chicago';
 
 /** The office's sweeps only keep its search up to date. */
 const areas = [notificationsArea, ...moneyAreas, forecastArea, dispatchArea, { routes: officeArea.routes }];
-const settings = { publicUrl: 'http://localhost', soleMowerEmail: null } as Settings;
+const settings = { publicUrl: 'http://localhost' } as Settings;
 const mostPasses = 100;
 
 /** One server and its database, on a clock that moves only when told, with a queue that runs only when told. */

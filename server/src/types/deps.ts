@@ -20,4 +20,6 @@ export type Deps = Messaging & {
   geocoder: Geocoder;
   timeZones: TimeZones;
   weather: Weather;
+  /** Picks a Mower who gets every new order, wherever the yard is. Without it, dispatch chooses. */
+  takesNewOrders?: (mower: { email: string | null }) => boolean;
 };

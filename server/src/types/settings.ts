@@ -8,8 +8,6 @@ export type Settings = {
   signUpsPerHour: number | null;
   /** The demo's own machine, from which one person or a benchmark plays a whole town. No limit counts it as a network. */
   unlimitedNetwork?: string;
-  /** When set, new orders go to this Mower wherever the yard is, so that a visitor to the demo can follow one. */
-  soleMowerEmail: string | null;
   /** Where the web app's map gets its pictures. With none, it shows a plain grid. */
   mapTiles: { url: string; attribution: string } | null;
 };

@@ -5,6 +5,8 @@ import type { Deps } from './deps.ts';
 export type Wiring = {
   deps: Deps;
   areas: Area[];
+  /** HTML to add to the `<head>` of the web app's page. */
+  pageHead?: string;
   /** Runs before each request, job and round of sweeps. */
   beforeWork?: () => Promise<void>;
   /** Stops the providers. The database stays open for whoever opened it. */

@@ -11,7 +11,7 @@ const web = join(folder.path, 'web');
 const script = 'index-0123456789abcdef0123456789abcdef.js';
 mkdirSync(web);
 const files = {
-  'index.html': 'the app',
+  'index.html': '<head></head>the app',
   [script]: 'plain',
   [`${script}.br`]: 'brotli',
   'sw.js': 'worker',
@@ -25,11 +25,19 @@ test.each(['/', '/orders/12', '/office/customers?search=pat@example.com'])(
   async (path) => {
     expect(await site.inject(path)).toMatchObject({
       statusCode: 200,
-      body: 'the app',
+      body: '<head></head>the app',
       headers: { 'cache-control': 'no-cache' },
     });
   },
 );
+
+test("the demo's page says that it is the demo's", async () => {
+  const demo = Fastify().register(serveWebApp(web, '<meta name="lawn-demo">'));
+  expect(await demo.inject('/orders/12')).toMatchObject({
+    body: '<head><meta name="lawn-demo"></head>the app',
+    headers: { 'content-type': 'text/html; charset=utf-8', 'cache-control': 'no-cache' },
+  });
+});
 
 test('a file named by its content is sent compressed and kept for good, and no other is kept', async () => {
   expect(await site.inject({ url: `/${script}`, headers: { 'accept-encoding': 'gzip, br' } })).toMatchObject({

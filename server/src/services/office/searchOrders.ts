@@ -5,6 +5,7 @@ import type { Queryable } from '../../types/database.ts';
 import { searchEntries } from '../../types/tables/office.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { readCursor, toPage } from '../http/paging.ts';
+import { isUnfinishedJob } from '../orders/openOrders.ts';
 import { matchWords } from './matchWords.ts';
 import { orderListColumns } from './orderListColumns.ts';
 import { orderNumberIn } from './typedSearch.ts';
@@ -12,7 +13,7 @@ import { orderNumberIn } from './typedSearch.ts';
 /** Spelled out as the partial indexes on `orders` are, so that the database can use those. */
 const filters: Record<OrderFilter, SQL | undefined> = {
   all: undefined,
-  upcoming: sql`${orders.status} in ('scheduled', 'rescheduled', 'in_progress')`,
+  upcoming: isUnfinishedJob,
   unpaid: sql`(${orders.status} = 'payment_failed' or ${orders.paymentDueCents} > 0)`,
   completed: sql`${orders.status} = 'completed'`,
   cancelled: sql`${orders.status} = 'cancelled'`,

@@ -10,6 +10,7 @@ import { prepared } from '../http/prepared.ts';
 import { jsonListOf, jsonOf } from '../http/sqlJson.ts';
 import { cancelOrder } from './cancelOrder.ts';
 import { lockOrder } from './changeOrder.ts';
+import { isUnfinishedJob } from './openOrders.ts';
 
 type Twin = { id: string; services: ServiceCode[] };
 type PlanTwin = Twin & { hasBegun: boolean };
@@ -25,7 +26,7 @@ const selectDeclined = prepared('select_declined_at_yard', (db) =>
         // As the partial indexes by yard have it.
         where: sql`orders.yard_id = yards.id and (
           orders.status = 'payment_failed'
-          or (orders.status in ('scheduled', 'rescheduled', 'in_progress') and orders.pay_by is not null)
+          or (${isUnfinishedJob} and orders.pay_by is not null)
         )`,
         orderBy: sql`orders.number`,
       }),

@@ -1,11 +1,10 @@
-import { jobStatuses, openStatuses } from '@lawn/domain/services/orderTransitions';
+import { openStatuses } from '@lawn/domain/services/orderTransitions';
 import { and, eq, gt, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Queryable, Tx } from '../../types/database.ts';
-import { orders } from '../../types/tables/orders.ts';
+import { isJobStatus, orders } from '../../types/tables/orders.ts';
 import { refunds } from '../../types/tables/payments.ts';
 
-/** Written without parameters, so that the partial index on unfinished jobs is seen to apply. */
-export const isUnfinishedJob = sql`${inArray(orders.status, jobStatuses)}`.inlineParams();
+export const isUnfinishedJob = isJobStatus(orders.status);
 
 /** Work is still to be done, or money is still owed either way. */
 const isOpen = or(

@@ -1,7 +1,7 @@
 import { addDays, instantOf } from '@lawn/domain/services/days';
 import type { Day } from '@lawn/domain/types/fields';
 import type { PaymentRow } from '../../types/tables/payments.ts';
-import { isAttended } from './sale.ts';
+import { isAttended } from './isAttended.ts';
 
 const hourMs = 3_600_000;
 

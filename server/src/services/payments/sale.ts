@@ -2,6 +2,7 @@ import type { Deps } from '../../types/deps.ts';
 import type { Transaction } from '../../types/processor.ts';
 import type { PaymentMethodRow } from '../../types/tables/cards.ts';
 import type { PaymentRow } from '../../types/tables/payments.ts';
+import { isAttended } from './isAttended.ts';
 import { referenceOf } from './money.ts';
 import type { StepResult } from './steps.ts';
 import { answerAmong, followSale, watchFrom } from './transactions.ts';
@@ -23,9 +24,6 @@ export type SaleTry = {
 };
 
 const patienceMs = 30 * 60_000;
-
-/** A sale that the customer asked for is resent only when they ask again. Any other is resent until answered. */
-export const isAttended = ({ source }: PaymentRow) => source === null || source === 'recurring_first';
 
 /** When an attended sale that the processor has no record of is taken to have failed. */
 export const giveUpAt = (payment: PaymentRow) =>

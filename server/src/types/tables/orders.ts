@@ -1,3 +1,4 @@
+import { jobStatuses } from '@lawn/domain/services/orderTransitions';
 import type { Address } from '@lawn/domain/types/address';
 import {
   delayCauseSchema,
@@ -7,7 +8,7 @@ import {
   type UndoneService,
 } from '@lawn/domain/types/order';
 import { serviceCodeSchema, sizeTierSchema, type PriceLine } from '@lawn/domain/types/price';
-import { sql } from 'drizzle-orm';
+import { inArray, sql, type Column } from 'drizzle-orm';
 import {
   bigserial,
   boolean,
@@ -25,6 +26,9 @@ import { databaseLife } from './databaseLife.ts';
 import { cents, day, instant, oneOf } from './columns.ts';
 import { basisPoints } from './pricing.ts';
 import { yards } from './yards.ts';
+
+/** The statuses are inlined, because PostgreSQL matches a partial index only against constants. */
+export const isJobStatus = (status: Column) => sql`${inArray(status, jobStatuses)}`.inlineParams();
 
 export const orders = pgTable(
   'orders',
@@ -129,12 +133,8 @@ export const orders = pgTable(
     index('orders_cancelled')
       .on(t.number)
       .where(sql`${t.status} = 'cancelled'`),
-    index('orders_upcoming')
-      .on(t.number)
-      .where(sql`${t.status} in ('scheduled', 'rescheduled', 'in_progress')`),
-    index('orders_unfinished_jobs')
-      .on(t.mowerId, t.serviceByDate)
-      .where(sql`${t.status} in ('scheduled', 'rescheduled', 'in_progress')`),
+    index('orders_upcoming').on(t.number).where(isJobStatus(t.status)),
+    index('orders_unfinished_jobs').on(t.mowerId, t.serviceByDate).where(isJobStatus(t.status)),
     index()
       .on(t.plannedDate, t.mowerId)
       .where(sql`${t.plannedDate} is not null`),

@@ -11,9 +11,11 @@ import { ok, useTestServer } from '../../../../test/useTestServer.ts';
 import { users } from '../../../types/tables/auth.ts';
 import { orders } from '../../../types/tables/orders.ts';
 import { photos } from '../../../types/tables/photos.ts';
+import { standInTransactions } from '../../../types/tables/standIn.ts';
 import { openJobQueue } from '../../jobs/openJobQueue.ts';
 import { readUnfinishedJobs } from '../../jobs/readBacklog.ts';
 import { createLog } from '../../log/createLog.ts';
+import { claimDatabase } from '../claimDatabase.ts';
 import { migrationsFolder } from '../migrationsFolder.ts';
 import { readTables } from './format.ts';
 import { restoreBackup } from './restoreBackup.ts';
@@ -100,6 +102,21 @@ describe('into one empty database', () => {
   });
 });
 
+test('production has no stand-in tables, when new or when restored', async () => {
+  const standInTables = async (db) =>
+    (await readTables(db)).filter(({ name }) => name.startsWith('stand_in'));
+  expect(await standInTables(t.deps.db)).toHaveLength(4);
+  await using production = await emptyTarget();
+  await claimDatabase(production.db, 'production');
+  expect(await standInTables(production.db)).toEqual([]);
+
+  const real = join(folder.path, 'production.backup');
+  await writeBackup(production.db, real, quiet);
+  await using target = await emptyTarget();
+  await restoreBackup(target, real, quiet);
+  expect(await standInTables(target.db)).toEqual([]);
+});
+
 test("a demo's backup does not replace production's", async () => {
   const real = join(folder.path, 'real.backup');
   const contents = gzipSync('{"lawnBackup":1,"kind":"production","migrations":[]}\n');
@@ -131,6 +148,9 @@ test("each release's backup still restores", async () => {
     await restoreBackup(target, fixture, quiet);
     expect(await target.db.select().from(orders)).toContainEqual(
       expect.objectContaining({ status: 'completed', totalCents: 4330 }),
+    );
+    expect(await target.db.select().from(standInTransactions)).toContainEqual(
+      expect.objectContaining({ type: 'sale', amountCents: 4330 }),
     );
     const [{ jpeg }] = await target.db.select().from(photos);
     expect([...jpeg.subarray(0, 2)]).toEqual([0xff, 0xd8]);

@@ -5,6 +5,7 @@ import type { Db, Tx } from '../../../types/database.ts';
 import type { Job, JobQueue } from '../../../types/jobs.ts';
 import { users } from '../../../types/tables/auth.ts';
 import { claimDatabase } from '../claimDatabase.ts';
+import { createStandInTables } from '../createStandInTables.ts';
 import { migrationsFolder } from '../migrationsFolder.ts';
 import { columnList, readTables, type Header, type Progress } from './format.ts';
 import { parseHeader, readLines } from './readLines.ts';
@@ -89,10 +90,12 @@ export async function restoreBackup(target: Target, file: string, progress: Prog
     }
     await claimDatabase(tx, header.kind);
 
-    const load = () =>
-      withoutChecks(tx, async () => {
+    const load = async () => {
+      if (header.kind === 'demo') await createStandInTables(tx);
+      await withoutChecks(tx, async () => {
         for (const job of await loadRows(tx, lines, progress)) await jobs.enqueue(tx, job);
       });
+    };
     const applied = header.migrations.length;
     await (applied < migrations.length ? inOlderSchema(tx, migrations, applied, load) : load());
   });

@@ -59,7 +59,7 @@ test('with no Mower a job is flagged, and assigned when there is one', async () 
 test("the demo's Mower gets every new order, and keeps it through a replan and a delay", async () => {
   await t.aMower();
   const sole = await t.aMower({ base: north });
-  t.deps.settings.soleMowerEmail = sole.email;
+  t.deps.takesNewOrders = ({ email }) => email === sole.email;
   const job = await d.aJob();
   await d.replan();
   await ok(sole.post(`/orders/${job.id}/weather-delay`, {}));

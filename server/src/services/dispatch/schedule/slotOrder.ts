@@ -38,7 +38,7 @@ export const slotOrder = (deps: Deps, { orderId }: { orderId: string }) =>
     const { today } = outlook.daysAt(job);
     const crew = nearestFirst(await readCrew(tx, today, isActiveMower), job);
     const isNew = job.mowerId === null && job.plannedDate === null;
-    const own = crew.find((mower) => (isNew ? isSole(deps, mower) : mower.id === job.mowerId));
+    const own = crew.find((mower) => (isNew ? deps.takesNewOrders?.(mower) : mower.id === job.mowerId));
     if (!mayMove(outlook, job, own)) return;
 
     if (crew.length === 0) {
@@ -64,9 +64,6 @@ export const slotOrder = (deps: Deps, { orderId }: { orderId: string }) =>
       : await choosePlace(tx, outlook, job, crew, preferred);
     await placeJob(tx, deps, job, outcome, { mowerPinned: keepsPin, dayPinned: false });
   });
-
-const isSole = ({ settings }: Deps, mower: CrewMember) =>
-  settings.soleMowerEmail !== null && mower.email === settings.soleMowerEmail;
 
 const nearestFirst = (crew: CrewMember[], job: JobRow) =>
   crew
