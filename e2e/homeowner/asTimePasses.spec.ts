@@ -131,7 +131,9 @@ test('an order says what is held, and paying after an evening decline keeps its 
   await expect(shown(mowersPage, "Don't go yet")).toBeVisible();
   await expect(button(mowersPage, /^Start/)).toBeDisabled();
 
-  await page.reload();
+  await page.goto('/');
+  await expect(shown(page, `Card declined for order ${order.number}`)).toBeVisible();
+  await page.goto(`/orders/${order.id}`);
   await expect(shown(page, /7:00\sAM keeps the visit on its day/)).toBeVisible();
   await button(page, 'Choose another card').click();
   await button(page, 'Confirm').click();

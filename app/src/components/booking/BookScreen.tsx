@@ -13,6 +13,7 @@ import { NoYards } from '../yards/NoYards';
 import { isBookable } from '../yards/yardFacts';
 import { BookAgainCard } from './BookAgainCard';
 import { BookingObstacle } from './BookingObstacle';
+import { DeclinedJobNotice } from './DeclinedJobNotice';
 import { ServicesStep } from './ServicesStep';
 import { YardChooser } from './YardChooser';
 
@@ -56,8 +57,10 @@ export function BookScreen() {
     );
 
   const lastJob = orders.find((order) => order.yardId === yard.id && order.status === 'completed');
+  const declined = orders.find((order) => order.payBy);
   return (
     <ServicesStep yard={yard} menu={menu}>
+      {declined && <DeclinedJobNotice order={declined} />}
       {chooser}
       {lastJob && <BookAgainCard order={lastJob} menu={menu} rateBasisPoints={yard.rateBasisPoints} />}
     </ServicesStep>

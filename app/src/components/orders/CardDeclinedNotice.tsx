@@ -1,6 +1,5 @@
 import type { OrderDetail } from '@lawn/domain/types/order';
 import { useOrderMoneyText } from '../../providers/language/translations/useOrderMoneyText';
-import { useFormats } from '../../providers/language/useFormats';
 import { lastSaleOf } from '../booking/lastSaleOf';
 import { cardName } from '../cards/cardName';
 import { Banner } from '../ui/Banner';
@@ -8,7 +7,7 @@ import { Banner } from '../ui/Banner';
 /** For a job whose evening hold was declined: by when to pay, or that it has lost its day. */
 export function CardDeclinedNotice({ order }: { order: OrderDetail }) {
   const t = useOrderMoneyText();
-  const formats = useFormats();
+  const advice = useDeclineAdvice(order);
   const sale = lastSaleOf(order);
   if (!order.payBy || sale?.status !== 'failed') return null;
   const state = sale.problem === 'declined' ? 'declined' : 'unanswered';
@@ -16,11 +15,7 @@ export function CardDeclinedNotice({ order }: { order: OrderDetail }) {
     <Banner
       tone="danger"
       title={t(`payment.${state}`, { card: sale.card ? cardName(sale.card) : t('someCard') })}
-      message={
-        order.plannedDate
-          ? t('payToKeepDay', { when: formats.instant(order.payBy, order.timeZone) })
-          : t('payForNewDay')
-      }
+      message={advice}
     />
   );
 }

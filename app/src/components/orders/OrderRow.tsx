@@ -14,6 +14,7 @@ import { Note } from '../ui/Note';
 import { Row } from '../ui/Row';
 import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
+import { hasLostDay } from './orderMoney';
 
 export const OrderRow = memo(function OrderRow({ order }: { order: Order }) {
   const t = useOrdersText();
@@ -25,7 +26,7 @@ export const OrderRow = memo(function OrderRow({ order }: { order: Order }) {
 
   function when() {
     if (completedAt) return capitalized(formats.dayOf(completedAt, order.timeZone));
-    if (order.payBy && !plannedDate) return t('awaitsPayment');
+    if (hasLostDay(order)) return t('awaitsPayment');
     if (order.hasNoDay) return t('noDay');
     const isUnstarted = unstartedStatuses.includes(status);
     if (isUnstarted && plannedDate && plannedDate >= today)

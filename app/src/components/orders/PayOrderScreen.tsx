@@ -94,7 +94,7 @@ function Pay({ order }: { order: OrderDetail }) {
   return (
     <Screen
       title={t('payTitle')}
-      subtitle={`${orderText('number', { number: order.number })} · ${orderText('serviceBy', { day: formats.day(order.serviceByDate) })}`}
+      subtitle={`${orderText('number', { number: order.number })} · ${orderText(hasLostDay(order) ? 'askedBy' : 'serviceBy', { day: formats.day(order.serviceByDate) })}`}
       footer={
         <>
           {!pay.isPending && (

@@ -10,6 +10,7 @@ import { useFormats } from '../../providers/language/useFormats';
 import { useServiceNames } from '../../providers/language/useServiceNames';
 import { ListGroup } from '../ui/ListGroup';
 import { ListItem } from '../ui/ListItem';
+import { hasLostDay } from './orderMoney';
 import { useIsOnTheWay } from './useIsOnTheWay';
 
 /** Who is coming and when, or who came, above the date that was promised. */
@@ -33,7 +34,7 @@ export function VisitSummary({ order }: { order: OrderDetail }) {
       return { title: t('mowerDone', { mower, day }), subtitle: notes.filter(Boolean).join('\n') };
     }
     if (status === 'in_progress') return { title: t('mowerWorking', { mower }) };
-    if (order.payBy && !plannedDate) return { title: t('awaitsPayment') };
+    if (hasLostDay(order)) return { title: t('awaitsPayment') };
     if (isOnTheWay) return { title: t('mowerOnTheWay', { mower }) };
     if (order.hasNoDay) return { title: t('noDay') };
     if (!plannedDate || plannedDate < today)
@@ -54,7 +55,9 @@ export function VisitSummary({ order }: { order: OrderDetail }) {
       )}
       <ListItem
         icon={CalendarDays}
-        title={t(isMissed ? 'askedBy' : 'serviceBy', { day: formats.day(order.serviceByDate) })}
+        title={t(isMissed || hasLostDay(order) ? 'askedBy' : 'serviceBy', {
+          day: formats.day(order.serviceByDate),
+        })}
         subtitle={namesOf(order.services)}
       />
     </ListGroup>

@@ -12,7 +12,8 @@ const flagIfLate = ({ db, clock }: Deps, id: string) =>
     const now = clock.now();
     if (!order.overdueAt || order.overdueAt > now) return;
     await saveOrder(tx, order, { overdueAt: null });
-    if (jobStatuses.includes(order.status)) await raiseFlag(tx, id, 'overdue', now);
+    // A job that waits for its customer's card is not the company's to be late with.
+    if (jobStatuses.includes(order.status) && !order.payBy) await raiseFlag(tx, id, 'overdue', now);
   });
 
 /** An order that still waits for its hold may yet become a job. */

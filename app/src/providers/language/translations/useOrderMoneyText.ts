@@ -44,6 +44,10 @@ export const useOrderMoneyText = defineText('orderMoney', {
     en: '{{card}} is charged when the work is done.',
     es: 'Se cobra a {{card}} al terminar el trabajo.',
   },
+  declinedFor: {
+    en: 'Card declined for order {{number}}',
+    es: 'Tarjeta rechazada para el pedido {{number}}',
+  },
   payToKeepDay: {
     en: 'Paying with any card by {{when}} keeps the visit on its day. It is only a hold until the work is done.',
     es: 'Si se paga con cualquier tarjeta antes del {{when}}, la visita conserva su día. Solo es una retención hasta terminar el trabajo.',
