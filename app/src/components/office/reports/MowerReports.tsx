@@ -1,6 +1,6 @@
 import { driveMinutesPerJob } from '@lawn/domain/services/reportFigures';
 import type { Report, WorkFigures } from '@lawn/domain/types/reports';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useReportsText } from '../../../providers/language/translations/useReportsText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { useColors } from '../../../providers/theme/useColors';
@@ -22,9 +22,7 @@ function MowerBars({ mowers, series, barOf }: BarsProps) {
   const bars = mowers
     .map((mower) => ({ key: mower.mowerId ?? '', label: mower.name ?? t('noMower'), ...barOf(mower) }))
     .sort((a, b) => lengthOf(b) - lengthOf(a));
-  // These cards open at the foot of the window, so all but the longest bar follow a frame later.
-  const shownCount = useDeferredValue(shownAtFirst, 1);
-  const shown = showsAll ? bars : bars.slice(0, shownCount);
+  const shown = showsAll ? bars : bars.slice(0, shownAtFirst);
   return (
     <>
       <BarList series={series} bars={shown} />
