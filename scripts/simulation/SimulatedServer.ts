@@ -3,9 +3,10 @@ import { createApi } from '../../server/src/createApi.ts';
 import { createLog } from '../../server/src/providers/log/createLog.ts';
 import { accountArea } from '../../server/src/services/account/area.ts';
 import { cardsArea } from '../../server/src/services/cards/area.ts';
+import { catalogArea } from '../../server/src/services/catalog/area.ts';
+import { companyArea } from '../../server/src/services/company/area.ts';
 import { ordersArea } from '../../server/src/services/orders/area.ts';
 import { plansArea } from '../../server/src/services/plans/area.ts';
-import { pricingArea } from '../../server/src/services/pricing/area.ts';
 import { yardsArea } from '../../server/src/services/yards/area.ts';
 import type { Area } from '../../server/src/types/area.ts';
 import type { Db, Tx } from '../../server/src/types/database.ts';
@@ -17,7 +18,15 @@ import { assertAlive, type Life, type Turns } from './Turns.ts';
 import type { ApiReply, ApiRequest } from './types.ts';
 
 /** Every area that can move money. Notices and route planning move none, and are left out for speed. */
-export const moneyAreas = [pricingArea, yardsArea, cardsArea, ordersArea, plansArea, accountArea];
+export const moneyAreas = [
+  companyArea,
+  catalogArea,
+  yardsArea,
+  cardsArea,
+  ordersArea,
+  plansArea,
+  accountArea,
+];
 
 export type Surroundings = {
   deps: Pick<Deps, 'db' | 'clock' | 'processor' | 'timeZones' | 'weather'> & Partial<Deps>;

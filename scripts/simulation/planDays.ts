@@ -1,7 +1,7 @@
 import { addDays, dayAt, laterDay } from '@lawn/domain/services/days';
 import { writeAssignments } from '../../server/src/services/orders/assignments.ts';
 import { isUnfinishedJob } from '../../server/src/services/orders/openOrders.ts';
-import { columnsOf } from '../../server/src/services/http/sqlJson.ts';
+import { columnsOf } from '../../server/src/services/sql/sqlJson.ts';
 import { orders } from '../../server/src/types/tables/orders.ts';
 import type { Dice } from './Dice.ts';
 import type { World } from './openWorld.ts';

@@ -1,4 +1,4 @@
-import { sweepReconciliation } from '../../server/src/services/orders/sweepReconciliation.ts';
+import { sweepReconciliation } from '../../server/src/services/reconciliation/sweepReconciliation.ts';
 import type { StandInRequest } from '../../server/src/types/standIn.ts';
 import { takeSnapshot } from '../../server/test/rewindDatabase.ts';
 import type { Dice } from './Dice.ts';

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import { jobRunner, runSweeps } from '../../server/src/services/http/background.ts';
-import { reconcile } from '../../server/src/services/orders/reconcile.ts';
+import { jobRunner, runSweeps } from '../../server/src/services/background/runWork.ts';
+import { reconcile } from '../../server/src/services/reconciliation/reconcile.ts';
 import type { StandInRequest } from '../../server/src/types/standIn.ts';
 import { blindResendAlarm } from './blindResendAlarm.ts';
 import { Dice } from './Dice.ts';

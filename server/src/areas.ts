@@ -1,37 +1,47 @@
+import { accountArea } from './services/account/area.ts';
+import { authArea } from './services/auth/area.ts';
 import { cardsArea } from './services/cards/area.ts';
+import { catalogArea } from './services/catalog/area.ts';
+import { companyArea } from './services/company/area.ts';
 import { dispatchArea } from './services/dispatch/area.ts';
 import { forecastArea } from './services/dispatch/forecast/area.ts';
 import { httpArea } from './services/http/area.ts';
-import { ordersArea } from './services/orders/area.ts';
-import { processorArea } from './services/orders/processorArea.ts';
-import { plansArea } from './services/plans/area.ts';
-import { pricingArea } from './services/pricing/area.ts';
-import { yardsArea } from './services/yards/area.ts';
-import { photosArea } from './services/orders/photos/area.ts';
-import { reportsArea } from './services/reports/area.ts';
-import { accountArea } from './services/account/area.ts';
-import { authArea } from './services/auth/area.ts';
-import { officeArea } from './services/office/area.ts';
-import { supportArea } from './services/support/area.ts';
+import { importsArea } from './services/imports/area.ts';
 import { notificationsArea } from './services/notifications/area.ts';
+import { officeArea } from './services/office/area.ts';
+import { ordersArea } from './services/orders/area.ts';
+import { photosArea } from './services/photos/area.ts';
+import { plansArea } from './services/plans/area.ts';
+import { rateLimitsArea } from './services/rateLimits/area.ts';
+import { receiptsArea } from './services/receipts/area.ts';
+import { reconciliationArea } from './services/reconciliation/area.ts';
+import { reportsArea } from './services/reports/area.ts';
+import { supportArea } from './services/support/area.ts';
+import { webhooksArea } from './services/webhooks/area.ts';
+import { yardsArea } from './services/yards/area.ts';
 import type { Area } from './types/area.ts';
 
 /** Everything that the server offers, but for the demo's own calls. */
 export const areas: Area[] = [
   httpArea,
+  rateLimitsArea,
   notificationsArea,
+  receiptsArea,
   supportArea,
   authArea,
   accountArea,
-  pricingArea,
+  companyArea,
+  catalogArea,
   yardsArea,
   cardsArea,
   ordersArea,
   forecastArea,
   dispatchArea,
-  processorArea,
+  reconciliationArea,
+  webhooksArea,
   plansArea,
   photosArea,
   officeArea,
+  importsArea,
   reportsArea,
 ];

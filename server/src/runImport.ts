@@ -10,9 +10,9 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { systemClock } from './providers/clock/systemClock.ts';
 import { Failure } from './services/http/Failure.ts';
-import { countSteps, planImport } from './services/office/import/planImport.ts';
-import { joinOutcomes, printImport, type ImportOutcome } from './services/office/import/printImport.ts';
-import { readCustomerFile } from './services/office/import/readCustomerFile.ts';
+import { countSteps, planImport } from './services/imports/planImport.ts';
+import { joinOutcomes, printImport, type ImportOutcome } from './services/imports/printImport.ts';
+import { readCustomerFile } from './services/imports/readCustomerFile.ts';
 import { CommandError } from './types/commandError.ts';
 
 async function readRows(path: string, typedEncoding: string) {
@@ -41,8 +41,8 @@ function tryRows(rows: ImportRow[]): ImportOutcome {
 
 async function saveRows(rows: ImportRow[], invite: boolean) {
   const { withDeps } = await import('./withDeps.ts');
-  const { importRows } = await import('./services/office/import/importRows.ts');
-  const { unservedRemarks } = await import('./services/office/import/unservedRemarks.ts');
+  const { importRows } = await import('./services/imports/importRows.ts');
+  const { unservedRemarks } = await import('./services/imports/unservedRemarks.ts');
   return withDeps(async (deps) => {
     const outcomes: ImportOutcome[] = [];
     for (let done = 0; done < rows.length; done += importBatchRows) {

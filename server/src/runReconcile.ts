@@ -1,4 +1,4 @@
-import { reconcile } from './services/orders/reconcile.ts';
+import { reconcile } from './services/reconciliation/reconcile.ts';
 import { CommandError } from './types/commandError.ts';
 import { withDeps } from './withDeps.ts';
 

@@ -1,6 +1,6 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { jobRunner, runSweep, sweepsOf } from './services/http/background.ts';
+import { jobRunner, runSweep, sweepsOf } from './services/background/runWork.ts';
 import type { Sweep } from './types/area.ts';
 import type { Wiring } from './types/wiring.ts';
 

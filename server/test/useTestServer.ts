@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
 import { createUser } from '../src/services/auth/createUser.ts';
 import { createSession } from '../src/services/auth/sessions.ts';
+import { runDueWork } from '../src/services/background/runWork.ts';
 import { createMower } from '../src/services/dispatch/team/createMower.ts';
-import { runDueWork } from '../src/services/http/background.ts';
 import { servicePrices, taxRates } from '../src/types/tables/pricing.ts';
 import { startTestServer } from './startTestServer.ts';
 

@@ -1,8 +1,8 @@
 import { addDays, instantOf } from '@lawn/domain/services/days';
 import type { Day } from '@lawn/domain/types/fields';
 import { gte, sql } from 'drizzle-orm';
-import { prepared } from '../../../server/src/services/http/prepared.ts';
-import { columnsOf } from '../../../server/src/services/http/sqlJson.ts';
+import { prepared } from '../../../server/src/services/sql/prepared.ts';
+import { columnsOf } from '../../../server/src/services/sql/sqlJson.ts';
 import { orders } from '../../../server/src/types/tables/orders.ts';
 import type { Dice } from '../Dice.ts';
 import { count } from '../tally.ts';

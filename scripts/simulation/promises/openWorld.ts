@@ -1,7 +1,7 @@
 import { madeUpWeather } from '../../../server/src/providers/weather/madeUpWeather.ts';
+import { jobRunner, runSweeps } from '../../../server/src/services/background/runWork.ts';
 import { dispatchArea } from '../../../server/src/services/dispatch/area.ts';
 import { forecastArea } from '../../../server/src/services/dispatch/forecast/area.ts';
-import { jobRunner, runSweeps } from '../../../server/src/services/http/background.ts';
 import { notificationsArea } from '../../../server/src/services/notifications/area.ts';
 import { officeArea } from '../../../server/src/services/office/area.ts';
 import type { Database } from '../../../server/src/types/database.ts';

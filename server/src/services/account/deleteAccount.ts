@@ -13,6 +13,7 @@ import { erase as eraseNotifications } from '../notifications/erase.ts';
 import { erase as eraseOrders } from '../orders/erase.ts';
 import { hasOpenOrders, isUnfinishedJob } from '../orders/openOrders.ts';
 import { erase as erasePayments } from '../payments/erase.ts';
+import { erase as erasePhotos } from '../photos/erase.ts';
 import { erase as erasePlans } from '../plans/erase.ts';
 import { erase as eraseSupport } from '../support/erase.ts';
 import { erase as eraseYards } from '../yards/erase.ts';
@@ -46,7 +47,7 @@ async function checkNothingDependsOn(tx: Tx, { userId, role }: Caller) {
   if ((await tx.$count(users, others)) === 0) throw lastAgent();
 }
 
-const customerErasers = [erasePlans, eraseOrders, erasePayments, eraseCards, eraseYards];
+const customerErasers = [erasePlans, eraseOrders, erasePhotos, erasePayments, eraseCards, eraseYards];
 const everyoneErasers = [eraseSupport, eraseNotifications, eraseSignIn];
 
 /** All of it goes in one transaction. What Braintree and Firebase hold is then owed until they confirm. */

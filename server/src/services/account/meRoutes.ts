@@ -4,7 +4,7 @@ import { deletionPage } from '../../components/pages/deletionPage.ts';
 import type { Api } from '../../types/area.ts';
 import type { Deps } from '../../types/deps.ts';
 import { readMe } from '../auth/userView.ts';
-import { readCompany } from '../http/readCompany.ts';
+import { readCompany } from '../company/readCompany.ts';
 import { serve } from '../http/serve.ts';
 import { deleteAccount } from './deleteAccount.ts';
 import { updateMe } from './updateMe.ts';

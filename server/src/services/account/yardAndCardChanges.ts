@@ -1,9 +1,9 @@
 import type { YardChange } from '@lawn/domain/types/yard';
 import type { Caller } from '../../types/caller.ts';
 import type { Deps } from '../../types/deps.ts';
+import { audit } from '../audit/audit.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
 import { removeCard } from '../cards/removeCard.ts';
-import { audit } from '../http/audit.ts';
 import { Failure } from '../http/Failure.ts';
 import { slotYardAgain } from '../orders/assignments.ts';
 import { cancelFailedOrders } from '../orders/cancelOrder.ts';

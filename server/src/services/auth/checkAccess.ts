@@ -7,7 +7,7 @@ import type { Deps } from '../../types/deps.ts';
 import { users } from '../../types/tables/auth.ts';
 import { found, notFound, notSignedIn, wrongRole } from '../http/failures.ts';
 import { freshRequestKey } from '../http/idempotency.ts';
-import { networkOf } from '../http/networkOf.ts';
+import { networkOf } from '../rateLimits/networkOf.ts';
 import { isLiveCustomer } from './lockCustomer.ts';
 import { findSession, hashToken } from './sessions.ts';
 

@@ -2,7 +2,7 @@ import { and, desc, eq, gt } from 'drizzle-orm';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { oneTimeCodes, users } from '../../types/tables/auth.ts';
-import { countAttempts, forgiveAttempt, forgiveAttempts, noteAttempt } from '../http/attemptLimits.ts';
+import { countAttempts, forgiveAttempt, forgiveAttempts, noteAttempt } from '../rateLimits/attemptLimits.ts';
 import { codeTries, countsFor, visitorOf, wrongCodes, type Attempter } from './limits.ts';
 import { matchesHash } from './passwords.ts';
 

@@ -1,5 +1,5 @@
 import type { Deps } from '../../types/deps.ts';
-import { perNetwork, type Allowance, type AttemptLimit, type Count } from '../http/attemptLimits.ts';
+import { perNetwork, type Allowance, type AttemptLimit, type Count } from '../rateLimits/attemptLimits.ts';
 
 /**
  * `visitor` counts one email from one network, `network` all emails from it, and `account` one email from everywhere.

@@ -2,7 +2,7 @@ import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Tx } from '../../types/database.ts';
 import { users } from '../../types/tables/auth.ts';
 import { found } from '../http/failures.ts';
-import { prepared } from '../http/prepared.ts';
+import { prepared } from '../sql/prepared.ts';
 
 export const isLiveCustomer = (which: SQL) =>
   and(which, eq(users.role, 'homeowner'), isNull(users.deletedAt));

@@ -4,9 +4,9 @@ import { codeEmail } from '../../components/emails/codeEmail.ts';
 import type { Caller } from '../../types/caller.ts';
 import type { Deps } from '../../types/deps.ts';
 import { oneTimeCodes, users } from '../../types/tables/auth.ts';
-import { clearAttempts, countAttempts } from '../http/attemptLimits.ts';
+import { readCompany } from '../company/readCompany.ts';
 import { isRepeat } from '../http/idempotency.ts';
-import { readCompany } from '../http/readCompany.ts';
+import { clearAttempts, countAttempts } from '../rateLimits/attemptLimits.ts';
 import { codeRequests, codeTries, countsFor, visitorOf, type Attempter } from './limits.ts';
 import { hashPassword } from './passwords.ts';
 

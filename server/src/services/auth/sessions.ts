@@ -4,7 +4,7 @@ import { hash, randomBytes } from 'node:crypto';
 import type { Db, Queryable, Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { sessions, users, type UserRow } from '../../types/tables/auth.ts';
-import { prepared } from '../http/prepared.ts';
+import { prepared } from '../sql/prepared.ts';
 
 const idleLimitMs = 60 * 86_400_000;
 /** Noting every use would turn each read into a write. */

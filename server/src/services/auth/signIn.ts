@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Deps } from '../../types/deps.ts';
 import { users } from '../../types/tables/auth.ts';
-import { countAttempt, countAttempts, forgiveAttempts } from '../http/attemptLimits.ts';
+import { countAttempt, countAttempts, forgiveAttempts } from '../rateLimits/attemptLimits.ts';
 import { createUser } from './createUser.ts';
 import { deactivated, wrongCredentials } from './failures.ts';
 import { countsFor, signUps, wrongPasswords } from './limits.ts';

@@ -5,11 +5,11 @@ import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import type { VaultedCard } from '../../types/processor.ts';
 import { paymentMethods } from '../../types/tables/cards.ts';
+import { audit } from '../audit/audit.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
-import { countAttempt, forgiveAttempt, noteAttempt, type AttemptLimit } from '../http/attemptLimits.ts';
-import { audit } from '../http/audit.ts';
 import { found } from '../http/failures.ts';
 import { isRepeat, pointKeyAt, recordIdOf, wasDone } from '../http/idempotency.ts';
+import { countAttempt, forgiveAttempt, noteAttempt, type AttemptLimit } from '../rateLimits/attemptLimits.ts';
 import { failedCards } from './failedCards.ts';
 import { noteSave, noteUntriedSave } from './failingSaves.ts';
 import {

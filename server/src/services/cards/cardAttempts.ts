@@ -1,15 +1,15 @@
 import type { Caller } from '../../types/caller.ts';
 import type { Deps } from '../../types/deps.ts';
+import { Failure } from '../http/Failure.ts';
+import { wasDone } from '../http/idempotency.ts';
 import {
   noteAttempt,
   perNetwork,
   type Allowance,
   type AttemptLimit,
   type Count,
-} from '../http/attemptLimits.ts';
-import { inTurn } from '../http/attemptTurns.ts';
-import { Failure } from '../http/Failure.ts';
-import { wasDone } from '../http/idempotency.ts';
+} from '../rateLimits/attemptLimits.ts';
+import { inTurn } from '../rateLimits/attemptTurns.ts';
 import { failedCards } from './failedCards.ts';
 
 const failedCardsByNetwork: AttemptLimit = {

@@ -1,4 +1,4 @@
-import type { AttemptLimit } from '../http/attemptLimits.ts';
+import type { AttemptLimit } from '../rateLimits/attemptLimits.ts';
 
 /** Keeps an account from being used to try out stolen cards, whether by saving them or by paying with them. */
 export const failedCards: AttemptLimit = {

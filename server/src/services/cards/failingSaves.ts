@@ -1,7 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Deps } from '../../types/deps.ts';
 import { users } from '../../types/tables/auth.ts';
-import { clearAttempts, noteAttempt, type Allowance } from '../http/attemptLimits.ts';
+import { clearAttempts, noteAttempt, type Allowance } from '../rateLimits/attemptLimits.ts';
 
 const untriedSaves: Allowance = { name: 'untried-card-saves', most: 2, minutes: 24 * 60 };
 const warnings: Allowance = { name: 'untried-card-warning', most: 1, minutes: 24 * 60 };

@@ -3,7 +3,7 @@ import { dayAt } from '@lawn/domain/services/days';
 import { and, desc, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import type { Queryable, Tx } from '../../types/database.ts';
 import { paymentMethods, type PaymentMethodRow } from '../../types/tables/cards.ts';
-import { readCompany } from '../http/readCompany.ts';
+import { readCompany } from '../company/readCompany.ts';
 
 export type SavedCard = PaymentMethodRow & { wasDeclined: boolean };
 

@@ -3,7 +3,7 @@ import { dayAt } from '@lawn/domain/services/days';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { cardFormPage } from '../../components/cardForm/cardFormPage.ts';
 import type { Deps } from '../../types/deps.ts';
-import { readCompany } from '../http/readCompany.ts';
+import { readCompany } from '../company/readCompany.ts';
 
 /**
  * The page is public, so that no session token need travel in an address. Its client token names no customer:

@@ -1,7 +1,7 @@
 import type { Caller } from '../../types/caller.ts';
 import type { Deps } from '../../types/deps.ts';
+import { audit } from '../audit/audit.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
-import { audit } from '../http/audit.ts';
 import { found } from '../http/failures.ts';
 import { isRepeat } from '../http/idempotency.ts';
 import { expiredDefault } from './failures.ts';

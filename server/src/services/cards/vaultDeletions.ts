@@ -3,7 +3,7 @@ import type { Queryable } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { paymentMethods, vaultDeletions } from '../../types/tables/cards.ts';
 import { payments } from '../../types/tables/payments.ts';
-import { claimDue } from '../http/dueRows.ts';
+import { claimDue } from '../background/dueRows.ts';
 
 const retryMs = 10 * 60_000;
 

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { ok, useTestServer } from '../../../test/useTestServer.ts';
-import { runSweeps } from '../http/background.ts';
+import { runSweeps } from '../background/runWork.ts';
 
 const t = useTestServer();
 const demo = t.anonymous;

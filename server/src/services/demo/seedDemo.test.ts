@@ -6,7 +6,7 @@ import { users } from '../../types/tables/auth.ts';
 import { outbox } from '../../types/tables/notifications.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { servicePrices, taxRates } from '../../types/tables/pricing.ts';
-import { reconcile } from '../orders/reconcile.ts';
+import { reconcile } from '../reconciliation/reconcile.ts';
 import { seedDemo } from './seedDemo.ts';
 
 const signIn = async (t, role) => {

@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
 import type { Area } from '../../types/area.ts';
-import { sweepAttemptCounts } from './attemptLimits.ts';
 import { databaseDown } from './failures.ts';
 import { sweepOldRequestKeys } from './idempotency.ts';
 import { serve } from './serve.ts';
@@ -17,5 +16,5 @@ export const httpArea: Area = {
     serve(api, 'GET /health/live', async () => ok);
     serve(api, 'GET /openapi.json', async () => api.swagger());
   },
-  sweeps: [sweepAttemptCounts, sweepOldRequestKeys],
+  sweeps: [sweepOldRequestKeys],
 };

@@ -5,9 +5,9 @@ import type { Caller, RequestKey } from '../../types/caller.ts';
 import type { Queryable, Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { requestKeys } from '../../types/tables/http.ts';
+import { prepared } from '../sql/prepared.ts';
 import { Failure } from './Failure.ts';
 import { badField } from './failures.ts';
-import { prepared } from './prepared.ts';
 
 const badKey = () =>
   badField('bad_input', 'Idempotency-Key', {

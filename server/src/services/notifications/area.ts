@@ -2,13 +2,9 @@ import type { Area } from '../../types/area.ts';
 import { serve } from '../http/serve.ts';
 import { notify, retryDeliveries } from './notify.ts';
 import { countPhoneCalls, finishPhoneCall, listPhoneCalls } from './phoneCalls.ts';
-import { printableReceipt } from './printableReceipt.ts';
 
 export const notificationsArea: Area = {
   routes(api, deps) {
-    serve(api, 'GET /orders/:id/receipt', ({ caller, params, language }) =>
-      printableReceipt(deps, caller, params.id, language),
-    );
     serve(api, 'GET /phone-calls', ({ query }) => listPhoneCalls(deps, query));
     serve(api, 'GET /phone-calls/count', () => countPhoneCalls(deps));
     serve(api, 'POST /phone-calls/:id/done', ({ params }) => finishPhoneCall(deps, params.id));

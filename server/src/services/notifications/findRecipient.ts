@@ -2,7 +2,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 import { formerEmails, users } from '../../types/tables/auth.ts';
 import { devices } from '../../types/tables/notifications.ts';
-import { prepared } from '../http/prepared.ts';
+import { prepared } from '../sql/prepared.ts';
 
 const selectRecipient = prepared('select_recipient', (db) =>
   db

@@ -3,7 +3,6 @@ import type { Deps } from '../../types/deps.ts';
 import { serve } from '../http/serve.ts';
 import { clearFlags, countFlags, listFlaggedOrders } from './attention.ts';
 import { customerRoutes } from './customerRoutes.ts';
-import { importRoutes } from './import/importRoutes.ts';
 import { listAuditEntries } from './listAuditEntries.ts';
 import { readSetup } from './readSetup.ts';
 import { searchOrders } from './searchOrders.ts';
@@ -33,6 +32,5 @@ export const officeArea: Area = {
     orderRoutes(api, deps);
     customerRoutes(api, deps);
     waitingPlanRoutes(api, deps);
-    importRoutes(api, deps);
   },
 };

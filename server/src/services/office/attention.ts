@@ -8,7 +8,7 @@ import type { Caller } from '../../types/caller.ts';
 import type { Queryable } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { orderFlags, orders } from '../../types/tables/orders.ts';
-import { audit } from '../http/audit.ts';
+import { audit } from '../audit/audit.ts';
 import { isRepeat } from '../http/idempotency.ts';
 import { readCursor, toPage } from '../http/paging.ts';
 import { dismissFlags } from '../orders/flags.ts';

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { orders } from '../../types/tables/orders.ts';
-import { columnsOf, isoInstant } from '../http/sqlJson.ts';
 import { customerName } from '../orders/orderViews.ts';
+import { columnsOf, isoInstant } from '../sql/sqlJson.ts';
 
 /** An order as the office's lists show it. */
 export const orderListColumns = {

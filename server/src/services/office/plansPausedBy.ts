@@ -3,7 +3,7 @@ import { and, count, eq, isNull, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 import { plans } from '../../types/tables/plans.ts';
 import { yards } from '../../types/tables/yards.ts';
-import { yardRate } from '../pricing/yardRate.ts';
+import { yardRate } from '../catalog/yardRate.ts';
 
 /** How many active plans an edit would pause. It changes nothing. */
 export async function countPlansPausedBy(

@@ -7,8 +7,8 @@ import { users } from '../../types/tables/auth.ts';
 import { plans } from '../../types/tables/plans.ts';
 import { yards } from '../../types/tables/yards.ts';
 import { readCursor, toPage } from '../http/paging.ts';
-import { columnsOf } from '../http/sqlJson.ts';
 import { owingOrderId } from '../plans/planViews.ts';
+import { columnsOf } from '../sql/sqlJson.ts';
 
 const isImported = eq(plans.pauseReason, 'imported');
 

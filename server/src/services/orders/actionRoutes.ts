@@ -9,11 +9,13 @@ import { serve } from '../http/serve.ts';
 import { actOnOrder } from './actOnOrder.ts';
 import { cancelOrder } from './cancelOrder.ts';
 import { delayOrder, rescheduleOrder } from './delayOrder.ts';
-import { refundOrder, writeOffOrder } from './giveBack.ts';
 import { announceOnMyWay, startOrder } from './mowerWork.ts';
 import { payOrder } from './payOrder.ts';
-import { rateOrder, tipOrder } from './thanks.ts';
+import { rateOrder } from './rateOrder.ts';
+import { refundOrder } from './refundOrder.ts';
+import { tipOrder } from './tipOrder.ts';
 import { completeOrAdd } from './workReports/reportWork.ts';
+import { writeOffOrder } from './writeOffOrder.ts';
 
 type UseCase<Body> = (deps: Deps, caller: Caller, orderId: string, body: Body) => Promise<OrderDetail>;
 

@@ -2,7 +2,7 @@ import type { Area } from '../../types/area.ts';
 import { actionRoutes } from './actionRoutes.ts';
 import { orderRoutes } from './orderRoutes.ts';
 import { sweepMoney } from './settleMoney.ts';
-import { sweepHolds } from './sweepHolds.ts';
+import { sweepHolds } from './settling/sweepHolds.ts';
 import { sweepOverdue } from './sweepOverdue.ts';
 import { workReportRoutes } from './workReports/workReportRoutes.ts';
 

@@ -10,10 +10,10 @@ import { paymentMethods, type PaymentMethodRow } from '../../types/tables/cards.
 import { orders, type OrderRow } from '../../types/tables/orders.ts';
 import { servicePrices } from '../../types/tables/pricing.ts';
 import { yards, type YardRow } from '../../types/tables/yards.ts';
+import { yardRate } from '../catalog/yardRate.ts';
 import { found } from '../http/failures.ts';
-import { prepared } from '../http/prepared.ts';
-import { columnsOf, jsonListOf, jsonOf } from '../http/sqlJson.ts';
-import { yardRate } from '../pricing/yardRate.ts';
+import { prepared } from '../sql/prepared.ts';
+import { columnsOf, jsonListOf, jsonOf } from '../sql/sqlJson.ts';
 import {
   cardExpired,
   notServed,

@@ -4,7 +4,7 @@ import type { Deps } from '../../types/deps.ts';
 import { orders, type OrderRow } from '../../types/tables/orders.ts';
 import { changeOrder, lockOrder, type OrderChange } from './changeOrder.ts';
 import { clearFlags, jobFlags } from './flags.ts';
-import { moneyOwed } from './moneyTurn.ts';
+import { moneyOwed } from './settling/moneyTurn.ts';
 
 /** Cancels a locked order. Its hold is voided by `settleMoney`, or else by the sweep. */
 export async function cancelOrder(

@@ -8,11 +8,12 @@ import type { Deps } from '../../types/deps.ts';
 import type { Job } from '../../types/jobs.ts';
 import type { OrderNoticeKind } from '../../types/notices.ts';
 import { orders, statusEvents, type OrderRow } from '../../types/tables/orders.ts';
-import { audit } from '../http/audit.ts';
+import { audit } from '../audit/audit.ts';
+import { maySeeOrder } from '../auth/maySeeOrder.ts';
 import { found } from '../http/failures.ts';
-import { placeholdersFor, prepared } from '../http/prepared.ts';
-import { preparedWrite } from '../http/preparedWrite.ts';
-import { together } from '../http/together.ts';
+import { placeholdersFor, prepared } from '../sql/prepared.ts';
+import { preparedWrite } from '../sql/preparedWrite.ts';
+import { together } from '../sql/together.ts';
 import { notInThisStatus } from './failures.ts';
 
 const orderId = sql.placeholder('id');
@@ -56,13 +57,10 @@ type EventValues = Pick<StatusEvent, 'action' | 'from' | 'byUserId' | 'reason'> 
   newDate: StatusEvent['serviceByDate'];
 };
 
-export const mayRead = (caller: Caller, order: Pick<OrderRow, 'customerId' | 'mowerId'>) =>
-  caller.role === 'agent' || order[caller.role === 'mower' ? 'mowerId' : 'customerId'] === caller.userId;
-
 /** Locks an order until the transaction ends. With a caller, someone else's order is not found. */
 export async function lockOrder(tx: Tx, id: string, caller?: Caller): Promise<OrderRow> {
   const rows = await selectForUpdate(tx, { id });
-  return found(rows.find((order) => !caller || mayRead(caller, order)));
+  return found(rows.find((order) => !caller || maySeeOrder(caller, order)));
 }
 
 type NewOrder = typeof orders.$inferInsert & { id: string };

@@ -5,14 +5,14 @@ import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import type { SaleSource } from '../../types/processor.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
+import { audit } from '../audit/audit.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
 import { replaceBadDefault } from '../cards/savedCards.ts';
-import { audit } from '../http/audit.ts';
 import { found } from '../http/failures.ts';
 import { isRepeat, pointKeyAt, recordIdOf } from '../http/idempotency.ts';
-import { together } from '../http/together.ts';
 import { beginSale } from '../payments/calls.ts';
 import { readMoney } from '../payments/money.ts';
+import { together } from '../sql/together.ts';
 import { slotAgain } from './assignments.ts';
 import {
   checkNothingIsDue,
@@ -26,9 +26,9 @@ import {
 } from './booking.ts';
 import { insertOrder, lockOrder, saveOrder } from './changeOrder.ts';
 import { dropDeclinedTwins, readDeclined } from './declinedTwins.ts';
-import { leaseFrom, type Lease } from './moneyTurn.ts';
 import { answerForSale } from './payOrder.ts';
 import { settleMoney } from './settleMoney.ts';
+import { leaseFrom, type Lease } from './settling/moneyTurn.ts';
 
 type Booking = Pick<ConfirmOrder, 'services' | 'serviceByDate' | 'expectedTotalCents'> & {
   id: string;

@@ -1,6 +1,5 @@
 import { addDays, dayAt, laterDay } from '@lawn/domain/services/days';
-import { forecastCell } from '@lawn/domain/services/forecastCell';
-import { dayAfterDelay, type RainChances } from '@lawn/domain/services/serviceWindow';
+import { dayAfterDelay } from '@lawn/domain/services/serviceWindow';
 import type { Day } from '@lawn/domain/types/fields';
 import type { DelayCause, Flag } from '@lawn/domain/types/order';
 import { eq } from 'drizzle-orm';
@@ -8,9 +7,9 @@ import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import type { Job } from '../../types/jobs.ts';
-import { forecasts } from '../../types/tables/dispatch.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
 import { yards } from '../../types/tables/yards.ts';
+import { rainChancesAt } from '../workdays/readRainChances.ts';
 import { readWorkdays } from '../workdays/readWorkdays.ts';
 import { datesFor, endOfDay } from './booking.ts';
 import { assertAllowed, changeOrder } from './changeOrder.ts';
@@ -29,14 +28,9 @@ const unplanned = {
 };
 const slotJob = (order: OrderRow): Job => ({ name: 'slotOrder', payload: { orderId: order.id } });
 
-async function rainChancesAt(tx: Tx, yardId: string): Promise<RainChances> {
+async function rainChancesAtYard(tx: Tx, yardId: string) {
   const [{ lat = null, lng = null } = {}] = await tx.select().from(yards).where(eq(yards.id, yardId));
-  if (lat === null || lng === null) return {};
-  const days = await tx
-    .select()
-    .from(forecasts)
-    .where(eq(forecasts.cell, forecastCell({ lat, lng })));
-  return Object.fromEntries(days.map(({ day, rainChance }) => [day, rainChance]));
+  return lat === null || lng === null ? {} : rainChancesAt(tx, { lat, lng });
 }
 
 type Delay = {
@@ -59,7 +53,7 @@ async function newServiceByDate(tx: Tx, { yardId, serviceByDate }: OrderRow, tod
     serviceByDate,
     today,
     isWorked: (day) => day >= earliest && isWorked(day),
-    rainChances: await rainChancesAt(tx, yardId),
+    rainChances: await rainChancesAtYard(tx, yardId),
   });
 }
 

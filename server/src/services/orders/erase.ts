@@ -4,7 +4,6 @@ import type { Deps } from '../../types/deps.ts';
 import { orders, statusEvents } from '../../types/tables/orders.ts';
 import { workReports } from '../../types/tables/workReports.ts';
 import { cancelFailedOrders } from './cancelOrder.ts';
-import { erasePhotos } from './photos/erasePhotos.ts';
 
 const withoutReasons = (undone: Column) => sql`(
   select coalesce(jsonb_agg(service || '{"reason": ""}'), '[]') from jsonb_array_elements(${undone}) service
@@ -13,7 +12,6 @@ const withoutReasons = (undone: Column) => sql`(
 /** Erases the address and all that people wrote. Totals, tax and the state stay for the books. */
 export async function erase(tx: Tx, deps: Deps, userId: string) {
   await cancelFailedOrders(tx, deps, userId);
-  await erasePhotos(tx, userId);
   const theirs = eq(orders.customerId, userId);
   await tx
     .update(orders)

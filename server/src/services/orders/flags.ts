@@ -3,7 +3,7 @@ import type { NoFitCause } from '@lawn/domain/types/workdays';
 import { and, arrayContains, eq, inArray, isNull, not, sql } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 import { orderFlags } from '../../types/tables/orders.ts';
-import { prepared } from '../http/prepared.ts';
+import { prepared } from '../sql/prepared.ts';
 
 /** These mark something that happened, so each new one is news. The rest mark a state, which an agent may accept. */
 const happenings: Flag[] = [

@@ -9,7 +9,7 @@ import type { OrderRow } from '../../types/tables/orders.ts';
 import { changeOrder } from './changeOrder.ts';
 import { awaitsCard, notBooked } from './failures.ts';
 import { clearFlags, jobFlags } from './flags.ts';
-import { moneyOwed } from './moneyTurn.ts';
+import { moneyOwed } from './settling/moneyTurn.ts';
 
 const secondTapMs = 10 * 60_000;
 

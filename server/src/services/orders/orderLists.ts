@@ -5,7 +5,7 @@ import type { Caller } from '../../types/caller.ts';
 import type { Queryable } from '../../types/database.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { readCursor, toPage, writeCursor } from '../http/paging.ts';
-import { prepared } from '../http/prepared.ts';
+import { prepared } from '../sql/prepared.ts';
 import { isUnfinishedJob } from './openOrders.ts';
 import { jobJson, orderColumns } from './orderViews.ts';
 

@@ -2,10 +2,10 @@ import type { Reply } from '@lawn/domain/types/routes/table';
 import type { FastifyReply } from 'fastify';
 import type { Api } from '../../types/area.ts';
 import type { Deps } from '../../types/deps.ts';
+import { maySeeOrder } from '../auth/maySeeOrder.ts';
 import { asCardAttempt } from '../cards/cardAttempts.ts';
 import { notFound } from '../http/failures.ts';
 import { serve } from '../http/serve.ts';
-import { mayRead } from './changeOrder.ts';
 import { confirmOrder } from './confirmOrder.ts';
 import { listJobs, listOrdersAsJson } from './orderLists.ts';
 import { readOrder } from './orderViews.ts';
@@ -27,7 +27,7 @@ export function orderRoutes(api: Api, deps: Deps) {
 
   serve(api, 'GET /orders/:id', async ({ caller, params }) => {
     const order = await readOrder(deps.db, caller, params.id);
-    if (!mayRead(caller, order)) throw notFound();
+    if (!maySeeOrder(caller, order)) throw notFound();
     return order;
   });
 

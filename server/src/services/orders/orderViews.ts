@@ -17,8 +17,8 @@ import { photos } from '../../types/tables/photos.ts';
 import { workReports } from '../../types/tables/workReports.ts';
 import { yards } from '../../types/tables/yards.ts';
 import { found } from '../http/failures.ts';
-import { prepared } from '../http/prepared.ts';
-import { columnsOf, isoInstant, jsonListOf, jsonOf, type JsonFields } from '../http/sqlJson.ts';
+import { prepared } from '../sql/prepared.ts';
+import { columnsOf, isoInstant, jsonListOf, jsonOf, type JsonFields } from '../sql/sqlJson.ts';
 import { isUnfinishedJob } from './openOrders.ts';
 
 const byId = (value: SQLWrapper, table: SQLWrapper & { id: SQLWrapper }, id: SQLWrapper) =>

@@ -26,9 +26,9 @@ import {
   paymentNotMade,
   processorUnavailable,
 } from './failures.ts';
-import { moneyOwed } from './moneyTurn.ts';
 import { readOrder } from './orderViews.ts';
 import { settleMoney } from './settleMoney.ts';
+import { moneyOwed } from './settling/moneyTurn.ts';
 
 /** The order, where its latest sale of that kind went through. Otherwise the failure, with the order beside it. */
 export async function answerForSale(

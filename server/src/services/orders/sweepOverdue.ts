@@ -2,7 +2,7 @@ import { jobStatuses } from '@lawn/domain/services/orderTransitions';
 import { ne } from 'drizzle-orm';
 import type { Deps } from '../../types/deps.ts';
 import { orders } from '../../types/tables/orders.ts';
-import { tryEachDue } from '../http/dueRows.ts';
+import { tryEachDue } from '../background/dueRows.ts';
 import { lockOrder, saveOrder } from './changeOrder.ts';
 import { raiseFlag } from './flags.ts';
 

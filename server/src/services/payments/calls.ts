@@ -2,7 +2,7 @@ import { eq, inArray } from 'drizzle-orm';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { paymentMethods } from '../../types/tables/cards.ts';
-import { nextTryAt } from '../http/backoff.ts';
+import { nextTryAt } from '../background/backoff.ts';
 import { isHardDeclined } from './hardDeclines.ts';
 import { captureHold, voidHold } from './hold.ts';
 import { isAttended } from './isAttended.ts';

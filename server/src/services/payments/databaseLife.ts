@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 import { databaseLife } from '../../types/tables/databaseLife.ts';
-import { prepared } from '../http/prepared.ts';
+import { prepared } from '../sql/prepared.ts';
 
 const selectLife = prepared('select_database_life', (db) =>
   db.select({ life: databaseLife }).from(sql`(select) as one_row`),

@@ -4,8 +4,8 @@ import { randomUUID } from 'node:crypto';
 import type { Queryable, Tx } from '../../types/database.ts';
 import type { Transaction } from '../../types/processor.ts';
 import { payments, refunds, type PaymentRow, type RefundRow } from '../../types/tables/payments.ts';
-import { prepared } from '../http/prepared.ts';
-import { preparedWrite } from '../http/preparedWrite.ts';
+import { prepared } from '../sql/prepared.ts';
+import { preparedWrite } from '../sql/preparedWrite.ts';
 
 /** One order's payments and refunds, oldest first. They change only while that order is locked. */
 export type Money = { payments: PaymentRow[]; refunds: RefundRow[] };

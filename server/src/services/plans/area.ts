@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Area } from '../../types/area.ts';
 import type { Deps } from '../../types/deps.ts';
 import { plans } from '../../types/tables/plans.ts';
-import { tryEachDue } from '../http/dueRows.ts';
+import { tryEachDue } from '../background/dueRows.ts';
 import { headStartMs } from '../orders/settleMoney.ts';
 import { endPlans, isLivePlan } from './endPlans.ts';
 import { lockPlan } from './lockPlan.ts';

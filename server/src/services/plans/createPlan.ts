@@ -6,7 +6,7 @@ import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { plans } from '../../types/tables/plans.ts';
-import { audit } from '../http/audit.ts';
+import { audit } from '../audit/audit.ts';
 import { found } from '../http/failures.ts';
 import { pointKeyAt } from '../http/idempotency.ts';
 import { termsFor, timeZoneOf } from '../orders/booking.ts';

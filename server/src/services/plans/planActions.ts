@@ -9,7 +9,7 @@ import type { Deps } from '../../types/deps.ts';
 import type { PlanNoticeKind } from '../../types/notices.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { plans, type PlanRow } from '../../types/tables/plans.ts';
-import { audit } from '../http/audit.ts';
+import { audit } from '../audit/audit.ts';
 import { notFound } from '../http/failures.ts';
 import { isRepeat } from '../http/idempotency.ts';
 import { checkTotal, termsFor, timeZoneOf, usableCard } from '../orders/booking.ts';

@@ -9,8 +9,8 @@ import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { users } from '../../types/tables/auth.ts';
 import { reportMoney, reportWork } from '../../types/tables/reports.ts';
+import { readCompany } from '../company/readCompany.ts';
 import { badInput } from '../http/failures.ts';
-import { readCompany } from '../http/readCompany.ts';
 import { withFreshSums } from './refreshSums.ts';
 import { sumOf } from './sums.ts';
 

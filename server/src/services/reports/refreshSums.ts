@@ -5,7 +5,7 @@ import type { Db, Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { reportChanges, reportDays, reportMoney, reportWork } from '../../types/tables/reports.ts';
-import { readCompany } from '../http/readCompany.ts';
+import { readCompany } from '../company/readCompany.ts';
 import { sumDays } from './sumDays.ts';
 
 const daysAtOnce = 31;

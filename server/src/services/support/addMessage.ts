@@ -3,7 +3,7 @@ import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { ticketMessages, tickets, type TicketRow } from '../../types/tables/support.ts';
-import { nextTryAt } from '../http/backoff.ts';
+import { nextTryAt } from '../background/backoff.ts';
 import { Failure } from '../http/Failure.ts';
 import { readCountOf } from './ticketViews.ts';
 

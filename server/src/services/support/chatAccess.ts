@@ -6,7 +6,7 @@ import type { Deps } from '../../types/deps.ts';
 import type { ChatMirror } from '../../types/messaging.ts';
 import { sessions, users } from '../../types/tables/auth.ts';
 import { chatAccessChanges } from '../../types/tables/support.ts';
-import { claimDue } from '../http/dueRows.ts';
+import { claimDue } from '../background/dueRows.ts';
 
 type AccessChange = typeof chatAccessChanges.$inferSelect;
 

@@ -1,7 +1,7 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Deps } from '../../types/deps.ts';
 import { ticketMessages, tickets } from '../../types/tables/support.ts';
-import { claimDue } from '../http/dueRows.ts';
+import { claimDue } from '../background/dueRows.ts';
 import { oweAccessChange } from './chatAccess.ts';
 
 const retryAfterMs = 60_000;

@@ -6,9 +6,9 @@ import type { Deps } from '../../types/deps.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { ticketMessages, tickets } from '../../types/tables/support.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
-import { noteAttempt, tooManyAttempts, type AttemptLimit } from '../http/attemptLimits.ts';
 import { found } from '../http/failures.ts';
 import { isRepeat } from '../http/idempotency.ts';
+import { noteAttempt, tooManyAttempts, type AttemptLimit } from '../rateLimits/attemptLimits.ts';
 import { addMessage, mostMessages } from './addMessage.ts';
 import { readTicket } from './ticketViews.ts';
 

@@ -3,7 +3,7 @@ import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 import { users } from '../../types/tables/auth.ts';
 import { mowers, timeOff } from '../../types/tables/dispatch.ts';
-import { columnsOf, jsonListOf, jsonOf } from '../http/sqlJson.ts';
+import { columnsOf, jsonListOf, jsonOf } from '../sql/sqlJson.ts';
 
 type TimeOff = { id: string; firstDay: Day; lastDay: Day };
 

@@ -1,8 +1,8 @@
 import type { YardInput } from '@lawn/domain/types/yard';
 import type { Caller } from '../../types/caller.ts';
 import type { Deps } from '../../types/deps.ts';
+import { audit } from '../audit/audit.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
-import { audit } from '../http/audit.ts';
 import { isRepeat } from '../http/idempotency.ts';
 import { checkMayOverrule } from './checkZip.ts';
 import { insertYard } from './insertYard.ts';

@@ -2,7 +2,7 @@ import type { Address } from '@lawn/domain/types/address';
 import type { Geocoded } from '@lawn/domain/types/yard';
 import type { Caller } from '../../types/caller.ts';
 import type { Deps } from '../../types/deps.ts';
-import { countAttempt, type AttemptLimit } from '../http/attemptLimits.ts';
+import { countAttempt, type AttemptLimit } from '../rateLimits/attemptLimits.ts';
 import { geocoderUnavailable } from './failures.ts';
 
 /** The geocoder is a free public service, and we must not become an open door to it. */

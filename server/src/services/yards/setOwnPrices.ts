@@ -4,8 +4,8 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Caller } from '../../types/caller.ts';
 import type { Deps } from '../../types/deps.ts';
 import { yards } from '../../types/tables/yards.ts';
+import { recordPriceChange } from '../catalog/recordPriceChange.ts';
 import { found } from '../http/failures.ts';
-import { recordPriceChange } from '../pricing/recordPriceChange.ts';
 import { readYard } from './yardViews.ts';
 
 const byService = (lines: PriceLine[]) =>

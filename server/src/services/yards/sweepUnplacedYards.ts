@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import type { Deps } from '../../types/deps.ts';
 import { yards, type YardRow } from '../../types/tables/yards.ts';
-import { nextTryAt } from '../http/backoff.ts';
-import { claimDue } from '../http/dueRows.ts';
+import { nextTryAt } from '../background/backoff.ts';
+import { claimDue } from '../background/dueRows.ts';
 import { placeAt } from './placeAt.ts';
 
 const lookUpsAtOnce = 8;

@@ -2,9 +2,9 @@ import type { Yard } from '@lawn/domain/types/yard';
 import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 import { yards, type YardRow } from '../../types/tables/yards.ts';
+import { yardRate } from '../catalog/yardRate.ts';
 import { found } from '../http/failures.ts';
-import { prepared } from '../http/prepared.ts';
-import { yardRate } from '../pricing/yardRate.ts';
+import { prepared } from '../sql/prepared.ts';
 
 const selectYards = (db: Queryable) =>
   db.select({ ...getTableColumns(yards), rateBasisPoints: yardRate }).from(yards);

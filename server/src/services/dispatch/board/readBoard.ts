@@ -7,13 +7,13 @@ import { and, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../../types/database.ts';
 import type { Deps } from '../../../types/deps.ts';
 import { orderFlags, orders } from '../../../types/tables/orders.ts';
-import { columnsOf, jsonListOf } from '../../http/sqlJson.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { customerName } from '../../orders/orderViews.ts';
+import { columnsOf, jsonListOf } from '../../sql/sqlJson.ts';
 import { readCrew } from '../../workdays/readCrew.ts';
+import { rainChancesAt } from '../../workdays/readRainChances.ts';
 import { readRainOuts } from '../../workdays/readWorkdays.ts';
 import { companyDay } from '../companyDay.ts';
-import { rainChancesAt } from '../forecast/readRainChances.ts';
 import { countStops, drivingOrder, minutesOf, stopPoint, stopsOn } from './stopsOn.ts';
 
 const selectStops = (db: Queryable, which: SQL | undefined) =>

@@ -8,9 +8,9 @@ import { users } from '../../../types/tables/auth.ts';
 import { orders } from '../../../types/tables/orders.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { jobJson } from '../../orders/orderViews.ts';
-import { companyDay } from '../companyDay.ts';
-import { rainChancesAt } from '../forecast/readRainChances.ts';
 import { readCrew } from '../../workdays/readCrew.ts';
+import { rainChancesAt } from '../../workdays/readRainChances.ts';
+import { companyDay } from '../companyDay.ts';
 import { drivingOrder, minutesOf, stopPoint, stopsOn } from './stopsOn.ts';
 
 export async function readRoute({ db, clock }: Deps, caller: Caller, askedDay?: Day): Promise<MowerRoute> {

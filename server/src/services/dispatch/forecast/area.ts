@@ -1,8 +1,8 @@
 import type { Area } from '../../../types/area.ts';
 import { found } from '../../http/failures.ts';
 import { serve } from '../../http/serve.ts';
+import { rainChancesAt } from '../../workdays/readRainChances.ts';
 import { listYards } from '../../yards/yardViews.ts';
-import { rainChancesAt } from './readRainChances.ts';
 import { refreshForecasts } from './refreshForecasts.ts';
 import { wantForecasts } from './wantForecasts.ts';
 

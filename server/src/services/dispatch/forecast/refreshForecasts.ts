@@ -5,7 +5,7 @@ import { and, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
 import type { Deps } from '../../../types/deps.ts';
 import { forecastCells, forecasts } from '../../../types/tables/dispatch.ts';
 import { orders } from '../../../types/tables/orders.ts';
-import { claimDue } from '../../http/dueRows.ts';
+import { claimDue } from '../../background/dueRows.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { requestReplan } from '../replan/requestReplan.ts';
 import { readJobs } from '../schedule/readJobs.ts';

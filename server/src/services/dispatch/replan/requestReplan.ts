@@ -5,7 +5,7 @@ import type { Caller } from '../../../types/caller.ts';
 import type { Queryable, Tx } from '../../../types/database.ts';
 import type { Deps } from '../../../types/deps.ts';
 import { dispatchState } from '../../../types/tables/dispatch.ts';
-import { audit } from '../../http/audit.ts';
+import { audit } from '../../audit/audit.ts';
 import { isRepeat } from '../../http/idempotency.ts';
 import { companyDay } from '../companyDay.ts';
 import { lockDispatch } from '../lockDispatch.ts';

@@ -7,8 +7,8 @@ import type { Day } from '@lawn/domain/types/fields';
 import type { Closures } from '@lawn/domain/types/workdays';
 import type { Queryable } from '../../../types/database.ts';
 import type { CrewMember } from '../../workdays/readCrew.ts';
+import { readRainChances } from '../../workdays/readRainChances.ts';
 import { readRainOuts } from '../../workdays/readWorkdays.ts';
-import { readRainChances } from '../forecast/readRainChances.ts';
 import type { PlanJob, PlanMower, Route } from '../planner/problem.ts';
 import type { JobRow } from './readJobs.ts';
 

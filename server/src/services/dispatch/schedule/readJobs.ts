@@ -4,7 +4,7 @@ import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../../../types/database.ts';
 import { orderFlags, orders } from '../../../types/tables/orders.ts';
 import { yards } from '../../../types/tables/yards.ts';
-import { columnsOf } from '../../http/sqlJson.ts';
+import { columnsOf } from '../../sql/sqlJson.ts';
 
 /** Also true once an agent has dismissed the flag. */
 export const hasFlag = (flag: Flag) =>

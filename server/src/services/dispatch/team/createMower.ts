@@ -1,7 +1,7 @@
 import type { MowerProfile } from '@lawn/domain/types/team';
 import type { Tx } from '../../../types/database.ts';
 import { mowers } from '../../../types/tables/dispatch.ts';
-import { readCompany } from '../../http/readCompany.ts';
+import { readCompany } from '../../company/readCompany.ts';
 
 export const profileColumns = ({ base, weekdays, minutesPerDay, payShareBasisPoints }: MowerProfile) => ({
   weekdays,

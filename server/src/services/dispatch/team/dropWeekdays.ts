@@ -2,7 +2,7 @@ import { eq, inArray, sql } from 'drizzle-orm';
 import type { Deps } from '../../../types/deps.ts';
 import { mowers } from '../../../types/tables/dispatch.ts';
 import { orders } from '../../../types/tables/orders.ts';
-import { readCompany } from '../../http/readCompany.ts';
+import { readCompany } from '../../company/readCompany.ts';
 import { releaseJobs } from '../../orders/assignments.ts';
 import { lockDispatch } from '../lockDispatch.ts';
 import { requestReplan } from '../replan/requestReplan.ts';

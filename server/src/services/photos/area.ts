@@ -1,0 +1,45 @@
+import { photoLimits } from '@lawn/domain/types/photo';
+import { hash } from 'node:crypto';
+import type { Api, Area } from '../../types/area.ts';
+import { serve } from '../http/serve.ts';
+import { admitUpload } from './admitUpload.ts';
+import { notAPhoto, photoTooHeavy } from './failures.ts';
+import { addPhoto, readPhoto, removePhoto } from './orderPhotos.ts';
+
+/** A file's stated type is often wrong, so any body is taken and its bytes decide. */
+function acceptAnyFile(api: Api) {
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (_request, file, done) =>
+    // A request's fingerprint is made from its body as JSON, for which the hash stands in.
+    done(null, { file, toJSON: () => hash('sha256', file) }),
+  );
+  api.setErrorHandler((error: { code?: string }) => {
+    throw error.code === 'FST_ERR_CTP_BODY_TOO_LARGE' ? photoTooHeavy() : error;
+  });
+}
+
+export const photosArea: Area = {
+  routes(api, deps) {
+    acceptAnyFile(api);
+
+    serve(
+      api,
+      'POST /orders/:id/photos',
+      async ({ caller, params, query, body }) => {
+        if (!body) throw notAPhoto();
+        const { file } = body as { file: Buffer };
+        return addPhoto(deps, caller, { orderId: params.id, ...query, file });
+      },
+      { onRequest: admitUpload, bodyLimit: photoLimits.megabytes * 1_000_000 },
+    );
+
+    serve(api, 'GET /orders/:id/photos/:photoId', async ({ caller, params }, reply) => {
+      const jpeg = await readPhoto(deps, caller, params);
+      return reply.type('image/jpeg').send(jpeg);
+    });
+
+    serve(api, 'DELETE /orders/:id/photos/:photoId', ({ caller, params }) =>
+      removePhoto(deps, caller, params),
+    );
+  },
+};
