@@ -1,6 +1,7 @@
 import type { OrderDetail } from '@lawn/domain/types/order';
 import { useOrderMoneyText } from '../../providers/language/translations/useOrderMoneyText';
 import { lastSaleOf } from '../booking/lastSaleOf';
+import { useDeclineAdvice } from '../booking/useDeclineAdvice';
 import { cardName } from '../cards/cardName';
 import { Banner } from '../ui/Banner';
 

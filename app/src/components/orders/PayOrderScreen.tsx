@@ -31,7 +31,7 @@ import { Note } from '../ui/Note';
 import { Screen } from '../ui/Screen';
 import { isBookable } from '../yards/yardFacts';
 import { ChangeDateDialog } from './ChangeDateDialog';
-import { canPay } from './orderMoney';
+import { canPay, hasLostDay } from './orderMoney';
 import { WithOrder } from './WithOrder';
 
 /** After a decline nothing was promised, so the order is priced as a new booking would be. A plan's total stands. */
