@@ -1,26 +1,20 @@
 import type { FailureBody } from '@lawn/domain/types/fields';
+import type { Method } from '@lawn/domain/types/routes/route';
+import type { Reply, RouteKey } from '@lawn/domain/types/routes/table';
 import { isApiFailure } from '../types/apiFailure';
+import type { AnyCall, Call, CallOptions, LastArgument } from '../types/calls';
 import { offlineFailure, refusal } from './apiFailures';
 import { apiRoot } from './apiRoot';
 import { currentLanguage } from './i18n';
 import { markUnreachable } from './reachability';
 import { serverClock } from './serverClock';
 
-export type Query = Record<string, string | number | boolean | null | undefined>;
-
-export type ApiRequest = {
-  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+export type ApiRequest = CallOptions & {
+  method?: Method;
   path: string;
-  query?: Query;
+  query?: object;
   /** Sent as JSON, or as an upload if it is FormData, a Blob or bytes. */
   body?: unknown;
-  /** For a Blob, in place of its own type. */
-  contentType?: string;
-  customerId?: string;
-  idempotencyKey?: string;
-  timeoutMs?: number;
-  /** In place of the signed-in user's. */
-  token?: string;
 };
 
 const defaultTimeoutMs = 10_000;
@@ -34,7 +28,7 @@ export function setCredentials(next: Credentials | null) {
   credentials = next;
 }
 
-export function apiUrl(path: string, query: Query = {}) {
+export function apiUrl(path: string, query: object = {}) {
   const pairs = Object.entries(query)
     .filter(([, value]) => value !== undefined && value !== null && value !== '')
     .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`);
@@ -59,7 +53,7 @@ function fetchOptions({
 }: ApiRequest): RequestInit {
   const isJson = body !== undefined && !isUpload(body);
   return {
-    method: method ?? (body === undefined ? 'GET' : 'POST'),
+    method,
     headers: {
       ...authHeaders(token),
       ...(isJson && { 'Content-Type': 'application/json' }),
@@ -105,8 +99,27 @@ export async function callApi<T>(request: ApiRequest, read: (response: Response)
   }
 }
 
-export const api = <T = void>(request: ApiRequest) =>
-  callApi(request, async (response) => {
-    const text = await response.text();
-    return (text ? JSON.parse(text) : null) as T;
-  });
+/** A route's path, with its parameters filled in. */
+export const pathOf = (key: RouteKey, params?: unknown) =>
+  key.slice(key.indexOf('/')).replace(/:(\w+)/g, (_, name: string) => `${Object(params)[name]}`);
+
+export function requestOf(key: RouteKey, { params, query, body, ...options }: AnyCall = {}): ApiRequest {
+  const method = key.slice(0, key.indexOf(' ')) as Method;
+  const hasBody = method !== 'GET' && method !== 'DELETE';
+  return {
+    ...options,
+    method,
+    path: pathOf(key, params),
+    query: query ?? {},
+    body: hasBody ? (body ?? {}) : undefined,
+  };
+}
+
+/** For the hooks, whose own types have checked the call. */
+export const sendCall = <Key extends RouteKey>(key: Key, call?: AnyCall) =>
+  callApi<Reply<Key>>(requestOf(key, call), async (response) =>
+    JSON.parse((await response.text()) || 'null'),
+  );
+
+export const api = <Key extends RouteKey>(key: Key, ...[call]: LastArgument<Call<Key>>) =>
+  sendCall(key, call as AnyCall);

@@ -1,5 +1,4 @@
 import type { Address, Point } from '@lawn/domain/types/address';
-import type { Geocoded } from '@lawn/domain/types/yard';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import { api } from './api';
@@ -35,7 +34,7 @@ async function locateOnDevice({ line1, city, region, postalCode }: Omit<Address,
 /** Null where the address is not known or no geocoder is in reach: either way, the pin is placed by hand. */
 export const locateAddress = async (address: Omit<Address, 'line2'>): Promise<Point | null> =>
   (await locateOnDevice(address)) ??
-  api<Geocoded>({ path: '/geocode', body: address }).then(
+  api('POST /geocode', { body: address }).then(
     ({ pin }) => pin,
     () => null,
   );

@@ -15,7 +15,7 @@ export async function shareLanguage(userId: string, choice: LanguageChoice, lang
   if (shared === setting) return false;
   // English is only the default, so on a device that is new to the account it says nothing about her.
   const isNews = language !== 'en' || shared?.startsWith(userId) === true;
-  if (isNews) await api({ method: 'PATCH', path: '/me', body: { language } });
+  if (isNews) await api('PATCH /me', { body: { language } });
   await deviceStorage.write(name, setting);
   return isNews;
 }

@@ -39,7 +39,7 @@ async function changeEnding(change: (tokens: string[]) => string[]) {
 }
 
 async function finishSignOut(token: string) {
-  const isOver = await api({ path: '/auth/signout', body: {}, token }).then(
+  const isOver = await api('POST /auth/signout', { token }).then(
     () => true,
     (error) => isApiFailure(error) && error.kind === 'refused' && error.status === 401,
   );

@@ -78,7 +78,7 @@ export function usePlaceBooking(
   };
 
   const send = async (booking: ConfirmOrder, idempotencyKey: string) => {
-    const made = await book.mutateAsync({
+    const made = await book({
       ...booking,
       idempotencyKey,
       ...(rhythm !== 0 && { everyWeeks: rhythm }),

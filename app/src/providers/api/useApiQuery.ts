@@ -1,9 +1,16 @@
+import type { ReadKey, Reply } from '@lawn/domain/types/routes/table';
 import { useQuery } from '@tanstack/react-query';
-import { api } from '../../services/api';
+import { sendCall } from '../../services/api';
+import type { LastArgument } from '../../types/calls';
 import { useQueryBasics, type QueryOptions } from './useQueryBasics';
 
-/** A GET, cached on the device and kept fresh while its screen is in view. A null path waits. */
-export function useApiQuery<T>(path: string | null, options: QueryOptions = {}) {
-  const { request, queryKey, pollMs, shared } = useQueryBasics(path, options);
-  return useQuery<T>({ ...shared, queryKey, queryFn: () => api<T>(request), refetchInterval: pollMs });
+/** A GET, cached on the device and kept fresh while its screen is in view. */
+export function useApiQuery<Key extends ReadKey>(key: Key, ...[options]: LastArgument<QueryOptions<Key>>) {
+  const { call, queryKey, pollMs, shared } = useQueryBasics(key, options);
+  return useQuery<Reply<Key>>({
+    ...shared,
+    queryKey,
+    queryFn: () => sendCall(key, call),
+    refetchInterval: pollMs,
+  });
 }

@@ -1,21 +1,28 @@
 import type { Page } from '@lawn/domain/types/fields';
+import type { ReadKey, Reply } from '@lawn/domain/types/routes/table';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { api } from '../../services/api';
+import { sendCall } from '../../services/api';
+import type { LastArgument } from '../../types/calls';
 import { useQueryBasics, type QueryOptions } from './useQueryBasics';
+
+type PagedKey = { [Key in ReadKey]: Reply<Key> extends Page<unknown> ? Key : never }[ReadKey];
+type Item<Key extends PagedKey> = Reply<Key> extends Page<infer T> ? T : never;
 
 const pageSize = 40;
 // A refresh fetches every loaded page in turn, which is wasted on someone reading far down a list.
 const maxPagesPolled = 3;
 
 /** A list that loads page by page. `items` joins the pages, and is undefined until the first has come. */
-export function usePagedQuery<T>(path: string | null, options: QueryOptions = {}) {
-  const { request, queryKey, pollMs, shared } = useQueryBasics(path, options);
+export function usePagedQuery<Key extends PagedKey>(key: Key, ...[options]: LastArgument<QueryOptions<Key>>) {
+  const { call, queryKey, pollMs, shared } = useQueryBasics(key, options);
   const result = useInfiniteQuery({
     ...shared,
     queryKey: [...queryKey, 'pages'],
     queryFn: ({ pageParam }) =>
-      api<Page<T>>({ ...request, query: { limit: pageSize, ...request.query, cursor: pageParam } }),
+      sendCall(key, { ...call, query: { limit: pageSize, ...call.query, cursor: pageParam } }) as Promise<
+        Page<Item<Key>>
+      >,
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     refetchInterval: ({ state }) => (state.data?.pages.length ?? 0) <= maxPagesPolled && pollMs,

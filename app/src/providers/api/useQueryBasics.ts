@@ -1,10 +1,12 @@
+import type { ReadKey, Sent } from '@lawn/domain/types/routes/table';
 import { keepPreviousData } from '@tanstack/react-query';
-import type { Query } from '../../services/api';
+import { pathOf } from '../../services/api';
+import { topicsShown } from '../../services/topics';
+import type { Part } from '../../types/calls';
 import { useIsInView } from '../navigation/useIsInView';
 import { useActingFor } from '../session/useActingFor';
 
-export type QueryOptions = {
-  query?: Query;
+type Freshness = {
   /** How often to ask again while the screen is in view. */
   pollMs?: number | false;
   staleMs?: number;
@@ -14,19 +16,30 @@ export type QueryOptions = {
   persist?: boolean;
 };
 
-export const queryKeyOf = (path: string | null, customerId?: string, query: Query = {}) => [
+type OrNull<Parts> = { [Name in keyof Parts]: Parts[Name] | null };
+
+/** A null for `params` or `query` waits until they are known. */
+export type QueryOptions<Key extends ReadKey> = Freshness &
+  OrNull<Part<'params', Sent<Key, 'params'>> & Part<'query', Sent<Key, 'query'>>>;
+
+/** Phones store their copies under these keys. */
+export const queryKeyOf = (path: string | null, customerId?: string, query: object = {}) => [
   path,
   customerId ?? null,
   query,
 ];
 
 /** What plain and paged queries have in common. */
-export function useQueryBasics(path: string | null, options: QueryOptions) {
-  const { query, pollMs = 30_000, staleMs = 2000, keepPrevious, persist = true } = options;
+export function useQueryBasics(
+  key: ReadKey,
+  options: Freshness & { params?: unknown; query?: unknown } = {},
+) {
+  const { params, query, pollMs = 30_000, staleMs = 2000, keepPrevious, persist = true } = options;
   const customerId = useActingFor();
+  const path = params === null || query === null ? null : pathOf(key, params);
   return {
-    request: { path: path ?? '', query, customerId },
-    queryKey: queryKeyOf(path, customerId, query),
+    call: { params, query: query ?? {}, customerId },
+    queryKey: queryKeyOf(path, customerId, query ?? {}),
     pollMs,
     shared: {
       enabled: path !== null,
@@ -35,7 +48,7 @@ export function useQueryBasics(path: string | null, options: QueryOptions) {
       staleTime: ({ state }: { state: { dataUpdatedAt: number } }) =>
         state.dataUpdatedAt > Date.now() ? -Infinity : staleMs,
       placeholderData: keepPrevious ? keepPreviousData : undefined,
-      meta: { persist },
+      meta: { persist, topics: topicsShown[key] },
     },
   };
 }

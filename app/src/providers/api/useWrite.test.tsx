@@ -18,7 +18,7 @@ const send = async (user) => user.press(await screen.findByRole('button', { name
 afterEach(() => jest.restoreAllMocks());
 
 function TicketForm() {
-  const open = useWrite((body) => ({ path: '/tickets', body }));
+  const open = useWrite('POST /tickets', {});
   return (
     <Form
       schema={z.looseObject({})}
@@ -52,6 +52,30 @@ test('a write whose reply was lost is done once when sent again, and anew after 
   await waitFor(async () => expect(await ticketCount()).toBe(2));
 });
 
+test('a write refreshes the list and the count that it changes, and nothing else', async () => {
+  function Support() {
+    const tickets = useApiQuery('GET /tickets').data;
+    const isLoaded = [useApiQuery('GET /tickets/count').data, useApiQuery('GET /yards').data, tickets].every(
+      Boolean,
+    );
+    return (
+      isLoaded && (
+        <>
+          <Text>{tickets.items.length} open</Text>
+          <TicketForm />
+        </>
+      )
+    );
+  }
+  const user = await renderPart(<Support />, { as: await api.signUp() });
+  await screen.findByText('0 open');
+  const fetches = jest.spyOn(globalThis, 'fetch');
+  await send(user);
+  expect(await screen.findByText('1 open')).toBeOnTheScreen();
+  const calls = fetches.mock.calls.map(([url, { method }]) => `${method} ${url.split('/api')[1]}`);
+  expect(calls.sort()).toEqual(['GET /tickets', 'GET /tickets/count', 'POST /tickets']);
+});
+
 test("the server's complaint about a field shows once, and goes when the field is changed", async () => {
   const user = await renderPart(<TicketForm />, { as: await api.signUp() });
   await user.paste(await screen.findByLabelText('Subject'), 'x'.repeat(81));
@@ -68,7 +92,8 @@ test.each(['write', 'form'])(
     const reported = jest.spyOn(console, 'error').mockImplementation(() => {});
     const fail = () => Promise.reject(new Error('ENOSPC'));
     function Failing() {
-      const write = useWrite(() => ({ path: '/demo/clock', body: { advanceHours: 0 } }), {
+      const write = useWrite('POST /demo/clock', {
+        request: () => ({ body: { advanceHours: 0 } }),
         onSuccess: fail,
         quiet: true,
       });
@@ -103,7 +128,7 @@ test('money is read as people type it, and a third decimal is refused with the r
 
 test('today follows the server when the phone is a year behind', async () => {
   function Today() {
-    useApiQuery('/prices');
+    useApiQuery('GET /prices');
     return <Text>{useToday('UTC')}</Text>;
   }
   const { now } = await api.get(null, '/demo/clock');
@@ -116,7 +141,7 @@ test('today follows the server when the phone is a year behind', async () => {
 test('a clock set back a year leaves no reply fresh, stops no storing and overflows no timer', async () => {
   const owner = await api.aHomeowner();
   function Yards() {
-    return <Text>{useApiQuery('/yards', { staleMs: 60_000 }).isStale ? 'Stale' : 'Fresh'}</Text>;
+    return <Text>{useApiQuery('GET /yards', { staleMs: 60_000 }).isStale ? 'Stale' : 'Fresh'}</Text>;
   }
   const stored = () => userStorage(owner.user.id).getText('queries');
   await renderPart(<Yards />, { as: owner });

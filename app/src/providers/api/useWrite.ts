@@ -1,21 +1,35 @@
+import type { ReadKey, Reply, Sent, WriteKey } from '@lawn/domain/types/routes/table';
 import { useQueryClient, type MutateOptions } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { api, isUpload, type ApiRequest } from '../../services/api';
+import { isUpload, pathOf, sendCall } from '../../services/api';
 import { randomId } from '../../services/randomId';
+import { isChangedBy, type Topics } from '../../services/topics';
 import { isApiFailure, type ApiFailure } from '../../types/apiFailure';
+import type { AnyCall, Body, Call, CallOptions, Part } from '../../types/calls';
 import { useToast } from '../feedback/useToast';
 import { useActingFor } from '../session/useActingFor';
 import { queryKeyOf } from './useQueryBasics';
 import { useTask } from './useTask';
 
-type WriteOptions<Input, Reply> = {
-  /** The path that would answer with this reply, so that its screen needs no second call. */
-  store?: string | ((reply: Reply) => string);
-  /** Paths that are fetched again before the write resolves, in view or not. */
-  refresh?: string[];
+type BodyInput<Key extends WriteKey> = Body<Key> extends undefined ? void : Body<Key>;
+
+/** The input is the body, unless `request` makes the whole call from it. */
+type Target<Key extends WriteKey, Input> =
+  | (CallOptions & Part<'params', Sent<Key, 'params'>> & { request?: undefined })
+  | { request: (input: Input) => Call<Key> };
+
+type ReadOf<Value> = {
+  [Key in ReadKey]: unknown extends Reply<Key> ? never : [Value] extends [Reply<Key>] ? Key : never;
+}[ReadKey];
+
+type WriteOptions<Key extends WriteKey, Input> = {
+  /** The read that would answer with this reply, by the reply's id, so that its screen needs no second call. */
+  store?: ReadOf<Reply<Key>>;
+  /** Reads that are fetched again before the write resolves, in view or not. They take the write's `params`. */
+  refresh?: readonly ReadKey[];
   /** The screen shows `error` itself, so `mutate` raises no toast. */
   quiet?: boolean;
-  onSuccess?: (reply: Reply, input: Input) => unknown;
+  onSuccess?: (reply: Reply<Key>, input: Input) => unknown;
 };
 
 const mayHaveWorked = (error: unknown) =>
@@ -24,14 +38,14 @@ const mayHaveWorked = (error: unknown) =>
 /** Unless a request brings its own Idempotency-Key, it gets one that stays the same until its outcome is known. */
 function useSendOnce() {
   const unsettledKeys = useRef(new Map<string, string>());
-  return async <Reply>(request: ApiRequest) => {
-    if (isUpload(request.body)) return api<Reply>({ idempotencyKey: randomId(), ...request });
+  return async <Key extends WriteKey>(key: Key, call: AnyCall) => {
+    if (isUpload(call.body)) return sendCall(key, { idempotencyKey: randomId(), ...call });
     const keys = unsettledKeys.current;
-    const fingerprint = JSON.stringify(request);
+    const fingerprint = JSON.stringify([key, call]);
     const idempotencyKey = keys.get(fingerprint) ?? randomId();
     keys.set(fingerprint, idempotencyKey);
     try {
-      const reply = await api<Reply>({ idempotencyKey, ...request });
+      const reply = await sendCall(key, { idempotencyKey, ...call });
       keys.clear();
       return reply;
     } catch (error) {
@@ -61,29 +75,32 @@ function useFailureToast() {
   };
 }
 
-/** A change on the server: a POST unless `toRequest` says otherwise. Whatever is in view is fetched again after it. */
-export function useWrite<Input = void, Reply = unknown>(
-  toRequest: (input: Input) => ApiRequest,
-  { store, refresh = [], quiet, onSuccess }: WriteOptions<Input, Reply> = {},
+/** A change on the server. Whatever shows what it changes is fetched again after it. */
+export function useWrite<Key extends WriteKey, Input = BodyInput<Key>>(
+  key: Key,
+  writeOptions: Target<Key, Input> & NoInfer<WriteOptions<Key, Input>>,
 ) {
+  const { request, store, refresh = [], quiet, onSuccess, ...fixed } = writeOptions;
   const client = useQueryClient();
   const customerId = useActingFor();
   const toastFailure = useFailureToast();
   const sendOnce = useSendOnce();
 
-  const mutation = useTask<Input, Reply>({
-    async run(input) {
-      const { method = 'POST', body = method === 'DELETE' ? undefined : {}, ...rest } = toRequest(input);
-      return sendOnce<Reply>({ customerId, method, body, ...rest });
-    },
+  const callOf = (input: Input) => (request ? request(input) : { ...fixed, body: input }) as AnyCall;
+  const storeKeyOf = (read: ReadKey, params: unknown) => queryKeyOf(pathOf(read, params), customerId);
+
+  const mutation = useTask<Input, Reply<Key>>({
+    run: async (input) => sendOnce(key, { customerId, ...callOf(input) }),
     async onSuccess(reply, input) {
-      if (store)
-        client.setQueryData(queryKeyOf(typeof store === 'string' ? store : store(reply), customerId), reply);
-      void client.invalidateQueries();
+      if (store) client.setQueryData<unknown>(storeKeyOf(store, reply), reply);
+      void client.invalidateQueries({
+        predicate: ({ meta }) => isChangedBy(key, meta?.topics as Topics | undefined),
+      });
+      const paths = refresh.map((read) => pathOf(read, callOf(input).params));
       await client.refetchQueries(
         {
           predicate: ({ queryKey }) =>
-            queryKey[1] === (customerId ?? null) && refresh.includes(String(queryKey[0])),
+            queryKey[1] === (customerId ?? null) && paths.includes(String(queryKey[0])),
         },
         { cancelRefetch: false },
       );
@@ -93,8 +110,8 @@ export function useWrite<Input = void, Reply = unknown>(
     onError: () => void client.invalidateQueries(),
   });
 
-  const stored = () => typeof store === 'string' && client.getQueryData(queryKeyOf(store, customerId));
-  const mutate = (input: Input, options?: MutateOptions<Reply, ApiFailure, Input>) => {
+  const mutate = (input: Input, options?: MutateOptions<Reply<Key>, ApiFailure, Input>) => {
+    const stored = () => store && client.getQueryData(storeKeyOf(store, callOf(input).params));
     const before = stored();
     mutation.mutateAsync(input, options).catch((failure: ApiFailure) => {
       if (!quiet && !options?.onError) toastFailure(failure, stored() !== before);

@@ -41,6 +41,6 @@ export function usePushes() {
 
   useEffect(() => {
     // A failure shows nothing: the next launch or reconnection registers again.
-    if (device && isOnline) api({ method: 'PATCH', path: '/me', body: device }).catch(() => undefined);
+    if (device && isOnline) api('PATCH /me', { body: device }).catch(() => undefined);
   }, [device, isOnline]);
 }

@@ -1,22 +1,22 @@
-import type { UpdateMe, User } from '@lawn/domain/types/user';
-import type { ApiRequest } from '../../services/api';
 import { useWrite } from '../api/useWrite';
 import { useSession } from '../session/useSession';
 
-const useUserWrite = <Body extends object>(request: ApiRequest) =>
-  useWrite<Body, User>((body) => ({ ...request, body }), { store: '/me', onSuccess: useSession().setUser });
+/** Each of these answers with the user, whom the session then adopts. */
+const useAdoptUser = () => ({ store: 'GET /me', onSuccess: useSession().setUser }) as const;
 
-export const useUpdateMe = () => useUserWrite<UpdateMe>({ method: 'PATCH', path: '/me' });
+export const useUpdateMe = () => useWrite('PATCH /me', useAdoptUser());
 
-export const useAskForOwnCode = () => useWrite(() => ({ path: '/auth/confirm-email' }));
+export const useAskForOwnCode = () => useWrite('POST /auth/confirm-email', { request: (_: void) => ({}) });
 
-export const useConfirmEmail = () => useUserWrite<{ code: string }>({ path: '/auth/confirm-email' });
+export const useConfirmEmail = () =>
+  useWrite('POST /auth/confirm-email', {
+    request: (body: { code: string }) => ({ body }),
+    ...useAdoptUser(),
+  });
 
-export const useChangeEmail = () =>
-  useUserWrite<{ email: string; currentPassword: string }>({ path: '/auth/email' });
+export const useChangeEmail = () => useWrite('POST /auth/email', useAdoptUser());
 
-export const useSetPassword = () =>
-  useUserWrite<{ password: string; currentPassword?: string; code?: string }>({ path: '/auth/password' });
+export const useSetPassword = () => useWrite('POST /auth/password', useAdoptUser());
 
 export const useDeleteAccount = (onSuccess: () => unknown) =>
-  useWrite(() => ({ method: 'DELETE', path: '/me' }), { quiet: true, onSuccess });
+  useWrite('DELETE /me', { quiet: true, onSuccess });

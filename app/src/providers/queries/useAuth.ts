@@ -1,37 +1,26 @@
-import type { Session, User } from '@lawn/domain/types/user';
+import type { Session } from '@lawn/domain/types/user';
+import type { Body } from '../../types/calls';
 import { useWrite } from '../api/useWrite';
 import { useLanguage } from '../language/useLanguage';
 import { useSession } from '../session/useSession';
 
-type Credentials = { email: string; password: string };
-
 export function useSignUp() {
   const { language } = useLanguage();
-  return useWrite<Credentials & { name: string }, Session>(
-    (body) => ({ path: '/auth/signup', body: { ...body, language } }),
-    {
-      onSuccess: useSession().signIn,
-    },
-  );
-}
-
-export const useSignIn = () =>
-  useWrite<Credentials, Session>((body) => ({ path: '/auth/signin', body }), {
+  return useWrite('POST /auth/signup', {
+    request: (body: Body<'POST /auth/signup'>) => ({ body: { ...body, language } }),
     onSuccess: useSession().signIn,
   });
+}
 
-export const useAskForCode = () => useWrite<{ email: string }>((body) => ({ path: '/auth/otp', body }));
+export const useSignIn = () => useWrite('POST /auth/signin', { onSuccess: useSession().signIn });
+
+export const useAskForCode = () => useWrite('POST /auth/otp', {});
 
 /** Answers a session without adopting it, since a password may have to be chosen first. */
 export const useRedeemCode = () =>
-  useWrite<{ email: string; code: string; postalCode?: string | null }, Session>((body) => ({
-    path: '/auth/otp',
-    body,
-  }));
+  useWrite('POST /auth/otp', { request: (body: Body<'POST /auth/otp'> & { code: string }) => ({ body }) });
 
 export function useChoosePassword({ token }: Session) {
   const { signIn } = useSession();
-  return useWrite<{ password: string }, User>((body) => ({ path: '/auth/password', body, token }), {
-    onSuccess: (user) => signIn({ token, user }),
-  });
+  return useWrite('POST /auth/password', { token, onSuccess: (user) => signIn({ token, user }) });
 }

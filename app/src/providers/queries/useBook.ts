@@ -1,15 +1,19 @@
-import type { OrderDetail } from '@lawn/domain/types/order';
 import type { ConfirmOrder } from '@lawn/domain/types/orderRequests';
-import type { CreatePlan, Plan } from '@lawn/domain/types/plan';
+import type { CreatePlan } from '@lawn/domain/types/plan';
 import { useWrite } from '../api/useWrite';
 
+type Keyed<Body> = Body & { idempotencyKey: string };
+
 /** Books one visit or, with `everyWeeks`, a plan and its first visit. */
-export const useBook = () =>
-  useWrite<(ConfirmOrder | CreatePlan) & { idempotencyKey: string }, OrderDetail | Plan>(
-    ({ idempotencyKey, ...body }) => ({
-      path: 'everyWeeks' in body ? '/plans' : '/orders/confirm',
-      body,
-      idempotencyKey,
-    }),
-    { store: (made) => ('visits' in made ? `/plans/${made.id}` : `/orders/${made.id}`) },
-  );
+export function useBook() {
+  const order = useWrite('POST /orders/confirm', {
+    request: ({ idempotencyKey, ...body }: Keyed<ConfirmOrder>) => ({ body, idempotencyKey }),
+    store: 'GET /orders/:id',
+  });
+  const plan = useWrite('POST /plans', {
+    request: ({ idempotencyKey, ...body }: Keyed<CreatePlan>) => ({ body, idempotencyKey }),
+    store: 'GET /plans/:id',
+  });
+  return (booking: Keyed<ConfirmOrder | CreatePlan>) =>
+    'everyWeeks' in booking ? plan.mutateAsync(booking) : order.mutateAsync(booking);
+}

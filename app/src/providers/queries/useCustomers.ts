@@ -1,45 +1,30 @@
-import type {
-  Customer,
-  CustomerChange,
-  CustomerListItem,
-  CustomerSearch,
-  NewCustomer,
-  UnplacedYard,
-} from '@lawn/domain/types/office';
-import type { OwnPricesChange } from '@lawn/domain/types/yard';
+import type { CustomerSearch } from '@lawn/domain/types/office';
 import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useWrite } from '../api/useWrite';
 
-const pathOf = ({ id }: { id: string }) => `/office/customers/${id}`;
-
 export const useCustomerSearch = (q: string, show?: CustomerSearch['show']) =>
-  usePagedQuery<CustomerListItem>('/office/customers', {
+  usePagedQuery('GET /office/customers', {
     query: { q, show },
     keepPrevious: true,
     persist: !q,
   });
 
-export const useCustomer = (id: string | undefined) => useApiQuery<Customer>(id ? pathOf({ id }) : null);
+export const useCustomer = (id: string | undefined) =>
+  useApiQuery('GET /office/customers/:id', { params: id ? { id } : null });
 
 export const useAddCustomer = () =>
-  useWrite<NewCustomer, Customer>((body) => ({ path: '/office/customers', body }), { store: pathOf });
+  useWrite('POST /office/customers', { store: 'GET /office/customers/:id' });
 
 export const useChangeCustomer = (id: string) =>
-  useWrite<CustomerChange, Customer>((body) => ({ method: 'PATCH', path: pathOf({ id }), body }), {
-    store: pathOf,
-  });
+  useWrite('PATCH /office/customers/:id', { params: { id }, store: 'GET /office/customers/:id' });
 
 export const useInviteCustomer = (id: string) =>
-  useWrite<void, Customer>(() => ({ path: `${pathOf({ id })}/invite` }), { store: pathOf });
+  useWrite('POST /office/customers/:id/invite', { params: { id }, store: 'GET /office/customers/:id' });
 
 export const useChangeOwnPrices = (yardId: string) =>
-  useWrite<OwnPricesChange>((body) => ({ method: 'PATCH', path: `/yards/${yardId}/prices`, body }), {
-    refresh: ['/yards'],
-  });
+  useWrite('PATCH /yards/:id/prices', { params: { id: yardId }, refresh: ['GET /yards'] });
 
-export const useUnplacedYards = () =>
-  usePagedQuery<UnplacedYard>('/office/unplaced-yards', { pollMs: 10_000 });
+export const useUnplacedYards = () => usePagedQuery('GET /office/unplaced-yards', { pollMs: 10_000 });
 
-export const useStatesToCheck = () =>
-  usePagedQuery<UnplacedYard>('/office/states-to-check', { pollMs: 10_000 });
+export const useStatesToCheck = () => usePagedQuery('GET /office/states-to-check', { pollMs: 10_000 });

@@ -2,7 +2,6 @@ import { addImportCounts, noImportCounts } from '@lawn/domain/services/importCou
 import {
   importBatchRows,
   type ImportEncoding,
-  type ImportPreview,
   type ImportResult,
   type ImportRow,
 } from '@lawn/domain/types/customerImport';
@@ -12,9 +11,9 @@ import { api } from '../../services/api';
 import { useTask } from '../api/useTask';
 
 export const usePreviewImport = () =>
-  useTask<{ name: string; content: Blob; encoding?: ImportEncoding }, ImportPreview>({
-    run: ({ content, encoding }) =>
-      api({ path: '/office/import/preview', query: { encoding }, body: content, contentType: 'text/csv' }),
+  useTask({
+    run: ({ content, encoding }: { name: string; content: Blob; encoding?: ImportEncoding }) =>
+      api('POST /office/import/preview', { query: { encoding }, body: content, contentType: 'text/csv' }),
   });
 
 /** Saves the rows batch by batch. After a failure, running it again goes on from where it stopped. */
@@ -31,7 +30,7 @@ export function useRunImport(rows: ImportRow[]) {
     async run({ invite }) {
       for (let first = progress.savedRows; first < rows.length; first += importBatchRows) {
         const batch = rows.slice(first, first + importBatchRows);
-        const saved = await api<ImportResult>({ path: '/office/import', body: { rows: batch, invite } });
+        const saved = await api('POST /office/import', { body: { rows: batch, invite } });
         setProgress(({ counts, remarks }) => ({
           savedRows: first + batch.length,
           counts: addImportCounts(counts, saved.counts),

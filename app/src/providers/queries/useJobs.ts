@@ -7,11 +7,11 @@ import { usePagedQuery } from '../api/usePagedQuery';
 
 const inViewPollMs = 10_000;
 
-export const useJobs = (pollMs = inViewPollMs) => usePagedQuery<Job>('/jobs', { pollMs });
+export const useJobs = (pollMs = inViewPollMs) => usePagedQuery('GET /jobs', { pollMs });
 
 /** Today's, unless a day is named. */
 export const useMowerRoute = (day?: Day, pollMs = inViewPollMs) =>
-  useApiQuery<MowerRoute>('/route', { query: { day }, pollMs });
+  useApiQuery('GET /route', { query: { day }, pollMs });
 
 /**
  * A job as a list has shown it since `sinceMs`, by the newest such list. Offline, that is all there is of a job never

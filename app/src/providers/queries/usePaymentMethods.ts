@@ -1,19 +1,24 @@
-import type { Page } from '@lawn/domain/types/fields';
-import type { PaymentMethod } from '@lawn/domain/types/payment';
 import { useApiQuery } from '../api/useApiQuery';
 import { useWrite } from '../api/useWrite';
 
-const path = '/payment-methods';
-const refresh = [path];
+const refresh = ['GET /payment-methods'] as const;
 
 /** All of them: an account's cards fit on one page. */
-export const usePaymentMethods = () => useApiQuery<Page<PaymentMethod>>(path);
+export const usePaymentMethods = () => useApiQuery('GET /payment-methods');
 
 export const useAddPaymentMethod = () =>
-  useWrite<string, PaymentMethod>((nonce) => ({ path, body: { nonce } }), { refresh, quiet: true });
+  useWrite('POST /payment-methods', {
+    request: (nonce: string) => ({ body: { nonce } }),
+    refresh,
+    quiet: true,
+  });
 
 export const useRemovePaymentMethod = () =>
-  useWrite<string>((id) => ({ method: 'DELETE', path: `${path}/${id}` }), { refresh, quiet: true });
+  useWrite('DELETE /payment-methods/:id', {
+    request: (id: string) => ({ params: { id } }),
+    refresh,
+    quiet: true,
+  });
 
 export const useSetDefaultPaymentMethod = () =>
-  useWrite<string>((id) => ({ path: `${path}/${id}/default` }), { refresh });
+  useWrite('POST /payment-methods/:id/default', { request: (id: string) => ({ params: { id } }), refresh });

@@ -1,13 +1,14 @@
-import type { PhoneCall } from '@lawn/domain/types/phoneCall';
 import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useWrite } from '../api/useWrite';
 
 export const usePhoneCalls = () =>
-  usePagedQuery<PhoneCall>('/phone-calls', { query: { limit: 100 }, pollMs: 10_000 });
+  usePagedQuery('GET /phone-calls', { query: { limit: 100 }, pollMs: 10_000 });
 
-export const usePhoneCallCount = () =>
-  useApiQuery<{ count: number }>('/phone-calls/count', { pollMs: 10_000 }).data?.count;
+export const usePhoneCallCount = () => useApiQuery('GET /phone-calls/count', { pollMs: 10_000 }).data?.count;
 
 export const useFinishPhoneCall = () =>
-  useWrite<string>((id) => ({ path: `/phone-calls/${id}/done` }), { refresh: ['/phone-calls'] });
+  useWrite('POST /phone-calls/:id/done', {
+    request: (id: string) => ({ params: { id } }),
+    refresh: ['GET /phone-calls'],
+  });

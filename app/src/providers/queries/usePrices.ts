@@ -1,11 +1,6 @@
-import type { Page } from '@lawn/domain/types/fields';
-import type { PriceChange, ServicePrice } from '@lawn/domain/types/price';
 import { useApiQuery } from '../api/useApiQuery';
 import { useWrite } from '../api/useWrite';
 
-export const usePrices = () => useApiQuery<Page<ServicePrice>>('/prices', { pollMs: 60_000 });
+export const usePrices = () => useApiQuery('GET /prices', { pollMs: 60_000 });
 
-export const useChangePrice = () =>
-  useWrite<PriceChange, ServicePrice>((body) => ({ method: 'PATCH', path: '/prices', body }), {
-    refresh: ['/prices'],
-  });
+export const useChangePrice = () => useWrite('PATCH /prices', { refresh: ['GET /prices'] });

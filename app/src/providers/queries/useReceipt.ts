@@ -1,4 +1,4 @@
-import type { PrintableReceipt } from '@lawn/domain/types/receipt';
 import { useApiQuery } from '../api/useApiQuery';
 
-export const useReceipt = (orderId: string) => useApiQuery<PrintableReceipt>(`/orders/${orderId}/receipt`);
+export const useReceipt = (orderId: string) =>
+  useApiQuery('GET /orders/:id/receipt', { params: { id: orderId } });

@@ -1,16 +1,14 @@
-import type { CompanyChange } from '@lawn/domain/types/company';
-import type { ServedZips, ServedZipsEdit, TaxPlace, TaxRate } from '@lawn/domain/types/price';
+import type { TaxPlace } from '@lawn/domain/types/price';
 import { useEffect } from 'react';
 import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useWrite } from '../api/useWrite';
 
-export const useChangeCompany = () =>
-  useWrite<CompanyChange>((body) => ({ method: 'PATCH', path: '/company', body }), { store: '/company' });
+export const useChangeCompany = () => useWrite('PATCH /company', { store: 'GET /company' });
 
 /** Loads every page, since the rates are sorted and searched by names that the server does not go by. */
 export function useTaxRates() {
-  const rates = usePagedQuery<TaxRate>('/tax-rates', { query: { limit: 100 } });
+  const rates = usePagedQuery('GET /tax-rates', { query: { limit: 100 } });
   const { hasNextPage, fetchNextPage, data } = rates;
   useEffect(() => {
     if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
@@ -18,20 +16,14 @@ export function useTaxRates() {
   return rates;
 }
 
-export const useSetTaxRate = () =>
-  useWrite<TaxRate>((body) => ({ method: 'PUT', path: '/tax-rates', body }), { refresh: ['/tax-rates'] });
+export const useSetTaxRate = () => useWrite('PUT /tax-rates', { refresh: ['GET /tax-rates'] });
 
 export const useRemoveTaxRate = () =>
-  useWrite<TaxPlace>(
-    ({ region, postalCode }) => ({ method: 'DELETE', path: '/tax-rates', query: { region, postalCode } }),
-    {
-      refresh: ['/tax-rates'],
-    },
-  );
-
-export const useServedZips = () => useApiQuery<ServedZips>('/served-zips');
-
-export const useSetServedZips = () =>
-  useWrite<ServedZipsEdit>((body) => ({ method: 'PUT', path: '/served-zips', body }), {
-    store: '/served-zips',
+  useWrite('DELETE /tax-rates', {
+    request: ({ region, postalCode }: TaxPlace) => ({ query: { region, postalCode } }),
+    refresh: ['GET /tax-rates'],
   });
+
+export const useServedZips = () => useApiQuery('GET /served-zips');
+
+export const useSetServedZips = () => useWrite('PUT /served-zips', { store: 'GET /served-zips' });

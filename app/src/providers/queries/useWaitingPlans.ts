@@ -1,12 +1,10 @@
-import type { OfferCut, PausedPlans, WaitingPlan, WaitReason } from '@lawn/domain/types/waitingPlan';
+import type { WaitingPlan, WaitReason } from '@lawn/domain/types/waitingPlan';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useWrite } from '../api/useWrite';
 import { useOfficeCounts } from './useOffice';
 
-const path = '/office/plans';
-
 export const useWaitingPlans = (reason: WaitReason | undefined) =>
-  usePagedQuery<WaitingPlan>(path, { query: { reason }, pollMs: 10_000, keepPrevious: true });
+  usePagedQuery('GET /office/plans', { query: { reason }, pollMs: 10_000, keepPrevious: true });
 
 /** A plan that its customer paused is listed, but is no work for the office. */
 export function useWaitingPlanCount() {
@@ -15,20 +13,19 @@ export function useWaitingPlanCount() {
 }
 
 export const useRecordYes = () =>
-  useWrite<WaitingPlan>(
-    ({ id, customer, proposedTotalCents }) => ({
-      method: 'PATCH',
-      path: `/plans/${id}`,
+  useWrite('PATCH /plans/:id', {
+    request: ({ id, customer, proposedTotalCents }: WaitingPlan) => ({
+      params: { id },
       customerId: customer.id,
-      body: { expectedTotalCents: proposedTotalCents },
+      body: { expectedTotalCents: proposedTotalCents ?? undefined },
     }),
-    { refresh: [path] },
-  );
-
-export const useEndWaitingPlan = () =>
-  useWrite<WaitingPlan>(({ id, customer }) => ({ path: `/plans/${id}/end`, customerId: customer.id }), {
-    refresh: [path],
+    refresh: ['GET /office/plans'],
   });
 
-export const useCountPausedPlans = () =>
-  useWrite<OfferCut, PausedPlans>((body) => ({ path: `${path}/paused-by`, body }));
+export const useEndWaitingPlan = () =>
+  useWrite('POST /plans/:id/end', {
+    request: ({ id, customer }: WaitingPlan) => ({ params: { id }, customerId: customer.id, body: {} }),
+    refresh: ['GET /office/plans'],
+  });
+
+export const useCountPausedPlans = () => useWrite('POST /office/plans/paused-by', {});

@@ -1,4 +1,3 @@
-import type { User } from '@lawn/domain/types/user';
 import { useEffect } from 'react';
 import { shareLanguage } from '../../services/shareLanguage';
 import { useApiQuery } from '../api/useApiQuery';
@@ -9,7 +8,7 @@ import { useSession } from './useSession';
 export function useFreshUser() {
   const { setUser } = useSession();
   const { choice, language } = useLanguage();
-  const { data: user, refetch } = useApiQuery<User>('/me', { pollMs: false, persist: false });
+  const { data: user, refetch } = useApiQuery('GET /me', { pollMs: false, persist: false });
   const userId = user?.id;
 
   useEffect(() => {
@@ -20,7 +19,7 @@ export function useFreshUser() {
     if (!userId) return;
     // If this fails, the next launch tries again.
     shareLanguage(userId, choice, language).then(
-      (wasSent) => wasSent && refetch(),
+      (wasSent) => void (wasSent && refetch()),
       () => undefined,
     );
   }, [userId, choice, language, refetch]);

@@ -1,4 +1,4 @@
-import type { Photo, PhotoKind } from '@lawn/domain/types/photo';
+import type { PhotoKind } from '@lawn/domain/types/photo';
 import { onlineManager } from '@tanstack/react-query';
 import { isApiFailure } from '../../types/apiFailure';
 import { api } from '../api';
@@ -50,7 +50,12 @@ async function send({ id, orderId, kind }: UnsentPhoto) {
   mark(id, 'sending');
   try {
     const body = await photoFiles.bytes(id);
-    await api<Photo>({ path: `/orders/${orderId}/photos`, query: { kind }, body, idempotencyKey: id });
+    await api('POST /orders/:id/photos', {
+      params: { id: orderId },
+      query: { kind },
+      body,
+      idempotencyKey: id,
+    });
   } catch (error) {
     if (!isApiFailure(error)) return mark(id, 'lost');
     return mayPassLater(error) ? mark(id, 'waiting') : mark(id, 'refused', error.message);

@@ -1,7 +1,7 @@
 import { jobStatuses } from '@lawn/domain/services/orderTransitions';
 import type { OrderDetail } from '@lawn/domain/types/order';
 import type { ServiceCode } from '@lawn/domain/types/price';
-import { reportTextLength, type ReportWork, type WorkReceipt } from '@lawn/domain/types/workReport';
+import { reportTextLength, type ReportWork } from '@lawn/domain/types/workReport';
 import { onlineManager, type QueryClient } from '@tanstack/react-query';
 import { api } from '../api';
 import { failureOf, isNotFound, mayPassLater } from '../apiFailures';
@@ -18,7 +18,7 @@ const isCurrent = (draft: WorkDraft) => drafts().includes(draft);
 
 /** Null where the job has passed to someone else. */
 const readOrder = (id: string) =>
-  api<OrderDetail>({ path: `/orders/${id}` }).catch((error: unknown) => {
+  api('GET /orders/:id', { params: { id } }).catch((error: unknown) => {
     if (isNotFound(error)) return null;
     throw error;
   });
@@ -53,8 +53,11 @@ async function send(client: QueryClient, unsent: WorkDraft) {
   const { orderId, done, sendKey } = draft;
   await workDrafts.save(draft);
   try {
-    const path = `/orders/${orderId}/work-reports`;
-    const { outcome } = await api<WorkReceipt>({ path, body: reportOf(draft), idempotencyKey: sendKey });
+    const { outcome } = await api('POST /orders/:id/work-reports', {
+      params: { id: orderId },
+      body: reportOf(draft),
+      idempotencyKey: sendKey,
+    });
     // Before the draft goes, or a signal that drops now would leave the stop looking undone.
     const order = await readOrder(orderId);
     if (!isCurrent(draft)) return null;
