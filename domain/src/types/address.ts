@@ -62,4 +62,3 @@ export type Point = z.infer<typeof pointSchema>;
 export const mapTilesSchema = z.object({
   tiles: z.object({ url: z.string(), attribution: z.string() }).nullable(),
 });
-export type MapTiles = z.infer<typeof mapTilesSchema>;

@@ -9,7 +9,6 @@ export const dayQuerySchema = z.object({ day: daySchema.optional() });
 
 /** Percent chance of rain by day, for about a week ahead. A day with no forecast is absent. */
 export const forecastSchema = z.object({ rainChances: z.record(z.string(), z.int()) });
-export type Forecast = z.infer<typeof forecastSchema>;
 
 /** One day of a Mower's work, as that Mower sees it. */
 export const mowerRouteSchema = z.object({

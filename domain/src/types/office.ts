@@ -138,7 +138,6 @@ export const customerChangeSchema = customerFieldsSchema.partial();
 export type CustomerChange = z.infer<typeof customerChangeSchema>;
 
 export const unplacedYardSchema = addressSchema.extend({ id: idSchema, customer: personSchema });
-export type UnplacedYard = z.infer<typeof unplacedYardSchema>;
 
 export const auditTopicSchema = z.enum(['prices', 'money', 'orders', 'customers', 'team']);
 export type AuditTopic = z.infer<typeof auditTopicSchema>;

@@ -40,4 +40,3 @@ export const offerCutSchema = z
 export type OfferCut = z.infer<typeof offerCutSchema>;
 
 export const pausedPlansSchema = z.object({ planCount: z.int() });
-export type PausedPlans = z.infer<typeof pausedPlansSchema>;

@@ -56,7 +56,6 @@ export type YardChange = z.infer<typeof yardChangeSchema>;
 
 /** While an order is open, a yard cannot move or be deleted. */
 export const yardUseSchema = z.object({ hasOpenOrder: z.boolean() });
-export type YardUse = z.infer<typeof yardUseSchema>;
 
 export const ownPricesSchema = z.object({
   ownPrices: listOf(mostServices, z.array(priceLineSchema)).refine(
