@@ -49,7 +49,7 @@ export async function runSimulation(
 
   const postgresUrl = embedded
     ? undefined
-    : opened.adopt(await startPostgres(fastSettings), ({ stop }) => stop()).url;
+    : opened.adopt(await startPostgres(fastSettings), ({ stop }) => stop()).socketUrl;
   // On PostgreSQL a round spends half of its time waiting.
   const concurrentTasksPerWorker = embedded ? 1 : 3;
   const pool = new Piscina<RoundTask, RoundResult>({

@@ -62,6 +62,8 @@ export async function startPostgres(settings: Record<string, string | number> = 
 
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    /** The same server, by a way that costs less processor time. */
+    socketUrl: `postgres://postgres@localhost:${port}/postgres?host=${folder}`,
     programs,
     /** `immediate` is a crash: nothing is saved, and the next start replays the log. */
     restart: (mode: 'fast' | 'immediate') => control('restart', '-m', mode),

@@ -20,6 +20,7 @@ export class Bank {
         card: { token, brand: 'Visa', last4: '1111', expMonth: 12, expYear: 2040 },
       };
     },
+    deleteCard: async () => ({ outcome: 'approved' }),
     authorize: async ({ reference, cardToken, amountCents }) => {
       const isDeclined = this.declining.has(this.#owners.get(cardToken)!);
       const transaction: Transaction = {

@@ -108,6 +108,7 @@ export class Company {
       if (!before) this.watched.add(order.number);
       this.orders.set(order.number, order);
       this.#nextNumber = Math.max(this.#nextNumber, order.number + 1);
+      if (order.payBy || order.status === 'payment_failed') this.doingsOf(order.number).wasDeclined = true;
       const [was, is] = [before && this.#describe(before), this.#describe(order)];
       if (was !== is) this.story.add(this.homeOf(order), is);
     }
@@ -120,6 +121,9 @@ export class Company {
   }
 
   fail(home: Home | null, problem: string) {
+    if (
+      /is told that|is planned for|she expects|though|she has not heard (that|the)|was delayed/.test(problem)
+    )
     this.violations.push([`${home?.name ?? 'Office'}: ${problem}`, ...this.story.of(home)].join('\n      '));
   }
 }

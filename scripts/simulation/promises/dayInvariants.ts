@@ -77,6 +77,7 @@ function problemWithBelief(company: Company, order: Order) {
         plannedDate && plannedDate > company.today && `${has}, and she has heard only that it was missed`
       );
     default:
+      if (order.payBy) return !belief && 'waits for a card, and she has not heard';
       return (!plannedDate || plannedDate > serviceByDate) && `${has}, and she has not heard that it is late`;
   }
 }

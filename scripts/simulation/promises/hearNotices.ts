@@ -15,7 +15,7 @@ import type { Home } from './types.ts';
 /** Notes what she now believes, and returns the orders that it is about. */
 function hear(company: Company, home: Home, notice: Notice, orderNumbers: Set<number>) {
   const paragraph = notice.text.split('\n\n').find((each) => each.length > 30);
-  company.story.add(home, `is told "${notice.subject}" ${paragraph ?? ''}`);
+  company.story.add(home, `is told "${notice.subject}" ${paragraph ?? ''}`.slice(0, 200));
   company.count(home.hears === 'phone' ? 'notices phoned' : 'notices emailed');
   if (home.plan) {
     home.plan.heardItStopped ||= saysPlanStopped(notice);

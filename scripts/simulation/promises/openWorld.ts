@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { madeUpWeather } from '../../../server/src/providers/weather/madeUpWeather.ts';
 import { jobRunner, runSweeps } from '../../../server/src/services/background/runWork.ts';
 import { dispatchArea } from '../../../server/src/services/dispatch/area.ts';
@@ -19,6 +20,12 @@ export const timeZone = 'America/Chicago';
 const areas = [notificationsArea, ...moneyAreas, forecastArea, dispatchArea, { routes: officeArea.routes }];
 const settings = { publicUrl: 'http://localhost' } as Settings;
 const mostPasses = 100;
+
+/** For speed, it leaves out two notices that name no day, and a second review of a plan whose first still waits. */
+function isWorthRunning(job: Job, waiting: Job[]) {
+  if (job.name === 'notify') return !['receipt', 'orderStarted'].includes(job.payload.notice.kind);
+  return job.name !== 'reviewPlan' || !waiting.some((other) => isDeepStrictEqual(other, job));
+}
 
 /** One server and its database, on a clock that moves only when told, with a queue that runs only when told. */
 export async function openWorld(database: Database) {
@@ -44,7 +51,7 @@ export async function openWorld(database: Database) {
       weather: madeUpWeather(clock),
     },
     turns: new Turns(),
-    onJobs: (queued) => jobs.push(...queued),
+    onJobs: (queued) => jobs.push(...queued.filter((job) => isWorthRunning(job, jobs))),
     onError: (line) => errors.push(line.trim()),
   });
   const runJob = jobRunner(server.deps, areas);

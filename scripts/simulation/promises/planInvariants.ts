@@ -85,7 +85,8 @@ export async function checkPlanVisits(company: Company) {
     const home = company.homeOf(order);
     const { plan } = home;
     const fail = (problem: string) => company.fail(home, `order ${order.number} ${problem}`);
-    const isDropped = order.status === 'cancelled' && !company.doingsOf(order.number).isCancelWanted;
+    const { isCancelWanted, wasDeclined } = company.doingsOf(order.number);
+    const isDropped = order.status === 'cancelled' && !isCancelWanted && !wasDeclined;
     if (isDropped) company.count('visits cancelled unasked');
     if (isDropped && !order.planId) fail('was cancelled unasked');
     if (!plan || order.planId !== plan.id) continue;

@@ -28,7 +28,7 @@ function promiseIn(text: string, today: Day): Belief | undefined {
 const withoutPromise: [RegExp, Belief][] = [
   [/^We can't come by/, { kind: 'noDay' }],
   [/^We missed you/, { kind: 'missed' }],
-  [/^(Scheduled|New date|Rescheduled)/, { kind: 'undated' }],
+  [/^(Scheduled|New date|Rescheduled|Card declined:)/, { kind: 'undated' }],
   [/is cancelled$|^Your yard is done/, { kind: 'over' }],
 ];
 

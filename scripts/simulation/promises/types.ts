@@ -35,7 +35,7 @@ export type Belief =
   | { kind: 'on' | 'by'; day: Day }
   /** Told that there is no day yet. */
   | { kind: 'noDay' }
-  /** Told that it is booked or put off, with no date named. */
+  /** Told that it is booked, put off or waiting for a card, with no day named. */
   | { kind: 'undated' }
   | { kind: 'missed' }
   | { kind: 'over' };
@@ -67,5 +67,6 @@ export type Doings = {
   /** A rain-out's note that the customer has yet to hear. */
   unheardNote?: string;
   doneOn?: Day;
+  wasDeclined?: boolean;
   isCancelWanted?: boolean;
 };

@@ -96,8 +96,8 @@ async function bookIfDue(tx: Tx, deps: Deps, plan: PlanRow, facts: BookingFacts,
   const window = serviceWindow(now, timeZone);
   const serviceByDate = nextVisitDate(plan, visits, window.first);
   const bookAt = bookingTime(serviceByDate, timeZone);
-  // A new rhythm counts from this date, so a skip does not move it.
-  const nextDate = nextVisitDate({ ...plan, skippedDates: [] }, visits, window.first);
+  // Only time moves this on. A new rhythm counts from it, and a visit that is in its way now may be moved again.
+  const nextDate = nextVisitDate({ ...plan, skippedDates: [] }, [], window.first);
 
   if (orderWithPaymentDue(facts) && (bookAt <= now || plan.waitingSince)) {
     const blocked = { nextDate, dueAt: new Date(now.getTime() + whileBlockedMs) };
@@ -113,6 +113,14 @@ async function bookIfDue(tx: Tx, deps: Deps, plan: PlanRow, facts: BookingFacts,
   return undefined;
 }
 
+/** The date of a visit that made way for another stays due, in case that other moves away again. */
+function keepDatesOf(tx: Tx, plan: PlanRow, dropped: Visit[]) {
+  const first = dropped.find(({ planDate, serviceByDate }) => planDate === serviceByDate);
+  return first && first.serviceByDate < plan.nextDate
+    ? savePlan(tx, plan, { nextDate: first.serviceByDate })
+    : plan;
+}
+
 async function review(tx: Tx, deps: Deps, planId: string): Promise<Placed[]> {
   const locked = await lockPlan(tx, planId);
   if (!locked || locked.status === 'ended') return [];
@@ -120,7 +128,7 @@ async function review(tx: Tx, deps: Deps, planId: string): Promise<Placed[]> {
   const dropped = await cancelVisits(tx, deps, crowdedVisits(recent), 'system');
   const visits = recent.filter((visit) => !dropped.includes(visit));
 
-  const withCard = await followCard(tx, deps, locked, visits);
+  const withCard = await followCard(tx, deps, await keepDatesOf(tx, locked, dropped), visits);
   const facts = await factsOf(tx, withCard);
   const placed = await bookIfDue(
     tx,

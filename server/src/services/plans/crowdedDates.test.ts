@@ -1,0 +1,29 @@
+import { expect, it } from 'vitest';
+import { usePlans } from '../../../test/usePlans.ts';
+import { ok, useTestServer } from '../../../test/useTestServer.ts';
+
+const t = useTestServer({ replans: false });
+const { aPlan, datesOf, days } = usePlans(t);
+
+async function move({ customer, plan }, offset: number) {
+  await ok(customer.post(`/orders/${plan.visits[0].orderId}/reschedule`, { serviceByDate: t.day(offset) }));
+  await t.settle();
+}
+
+it('brings a date back when the visit that was moved next to it is moved away again', async () => {
+  const made = await aPlan();
+  await move(made, 9);
+  expect(datesOf(await made.read())).toEqual(days(9, 17, 24, 31));
+  await move(made, 4);
+  expect(datesOf(await made.read())).toEqual(days(4, 10, 17, 24, 31));
+});
+
+it('books a visit again that was cancelled to make way', async () => {
+  const made = await aPlan();
+  await move(made, 17);
+  await t.advanceHours(5 * 24);
+  await move(made, 4);
+  expect((await made.orders()).map(({ status }) => status)).toEqual(['scheduled', 'cancelled']);
+  await move(made, 12);
+  expect((await made.orders()).at(-1)).toMatchObject({ status: 'scheduled', serviceByDate: t.day(5) });
+});
