@@ -121,9 +121,6 @@ export class Company {
   }
 
   fail(home: Home | null, problem: string) {
-    if (
-      /is told that|is planned for|she expects|though|she has not heard (that|the)|was delayed/.test(problem)
-    )
     this.violations.push([`${home?.name ?? 'Office'}: ${problem}`, ...this.story.of(home)].join('\n      '));
   }
 }

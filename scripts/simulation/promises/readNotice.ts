@@ -22,21 +22,21 @@ function promiseIn(text: string, today: Day): Belief | undefined {
   const on = dayAfter("We're coming on|we can come is", text, today);
   if (on) return { kind: 'on', day: on };
   const by = dayAfter('done by|back by|and by', text, today);
-  return by ? { kind: 'by', day: by } : undefined;
+  if (by) return { kind: 'by', day: by };
+  return text.includes('We have no day for it yet') ? { kind: 'noDay' } : undefined;
 }
 
 const withoutPromise: [RegExp, Belief][] = [
-  [/^We can't come by/, { kind: 'noDay' }],
   [/^We missed you/, { kind: 'missed' }],
-  [/^(Scheduled|New date|Rescheduled|Card declined:)/, { kind: 'undated' }],
+  [/^(Scheduled|Rescheduled|Card declined:|Order \d+ (is booked|has a new date))/, { kind: 'undated' }],
   [/is cancelled$|^Your yard is done/, { kind: 'over' }],
 ];
 
 /** What a reader of the English would now expect of a visit. Undefined if it says nothing about when. */
 export function beliefFrom({ subject, text }: Notice, orderNumber: number, today: Day) {
-  // A rain-out has a sentence for each of her orders.
+  // A rain-out has a sentence or two for each of her orders.
   const about = subject.endsWith('is rained out')
-    ? (new RegExp(`Order ${orderNumber}[^.]*`).exec(text)?.[0] ?? '')
+    ? (text.split('Order ').find((part) => part.startsWith(`${orderNumber} `)) ?? '')
     : `${subject}. ${text}`;
   return promiseIn(about, today) ?? withoutPromise.find(([pattern]) => pattern.test(subject))?.[1];
 }
@@ -46,8 +46,8 @@ export const namesADay = ({ subject }: Notice) => new RegExp(date).test(subject)
 export const orderNumbersIn = ({ subject, text }: Notice) =>
   new Set([...`${subject} ${text}`.matchAll(/order (\d+)/gi)].map(([, number]) => Number(number)));
 
-export const saysPlanStopped = ({ subject }: Notice) =>
-  /^Your plan is (paused|waiting|on hold)/.test(subject);
+export const saysPlanStopped = ({ subject, text }: Notice) =>
+  /Your plan is (paused|waiting)/.test(subject + text);
 
 /** The new total that a notice asks her to agree to. */
 export function askedCentsIn({ subject, text }: Notice) {
