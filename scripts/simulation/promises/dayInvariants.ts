@@ -25,7 +25,6 @@ export async function checkPromise(company: Company, home: Home, number: number)
 
 /** A delay moves the service-by date by three days at most, counted from today for a job that is long overdue. */
 export function checkDelay(company: Company, order: Order, newServiceByDate: Day) {
-  Object.assign(company.doingsOf(order.number), { delayedFrom: order.plannedDate });
   if (newServiceByDate > addDays(laterDay(order.serviceByDate, company.today), 3)) {
     company.fail(company.homeOf(order), `a delay took order ${order.number} on to ${newServiceByDate}`);
   }

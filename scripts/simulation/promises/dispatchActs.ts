@@ -79,7 +79,9 @@ async function delay(company: Company, mower: Mower, order: Order) {
   const delayed = company.dice.chance(0.7)
     ? await tap(company, mower, order, 'weather-delay')
     : await tap(company, mower, order, 'no-access', { cause: 'locked_gate' });
-  if (delayed) checkDelay(company, order, delayed.serviceByDate);
+  if (!delayed) return;
+  company.doingsOf(order.number).delayedFrom = order.plannedDate!;
+  checkDelay(company, order, delayed.serviceByDate);
 }
 
 async function visit(company: Company, mower: Mower, order: Order) {

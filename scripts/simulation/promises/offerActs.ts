@@ -45,10 +45,11 @@ export function putServedZips(company: Company) {
   });
 }
 
-export function changePrice(company: Company) {
+export async function changePrice(company: Company) {
   const { dice, offer } = company;
   if (dice.chance(0.3)) {
     const postalCode = dice.pick(postalCodes);
+    if (offer.blankRates.has(postalCode)) return;
     offer.rateBasisPoints[postalCode] = dice.pick([675, 825, 887.5]);
     return putRate(company, postalCode);
   }

@@ -62,7 +62,7 @@ export type Doings = {
   belief?: Belief;
   /** The office's own choice, with Move job. */
   moved?: { mowerId: string; day?: Day };
-  /** The day that a delay took it off. */
+  /** The day that its Mower put it off from. */
   delayedFrom?: Day;
   /** A rain-out's note that the customer has yet to hear. */
   unheardNote?: string;

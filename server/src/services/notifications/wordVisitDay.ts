@@ -2,11 +2,13 @@ import { dayAt, daysFrom, laterDay } from '@lawn/domain/services/days';
 import { formatDay } from '@lawn/domain/services/formats';
 import { jobStatuses, unstartedStatuses } from '@lawn/domain/services/orderTransitions';
 import { isPlannedLate } from '@lawn/domain/services/workdays';
-import { inArray } from 'drizzle-orm';
+import { and, inArray, ne } from 'drizzle-orm';
 import type { Notice, OrderNoticeKind } from '../../types/notices.ts';
 import { orders, type OrderRow } from '../../types/tables/orders.ts';
 import { readWorkdays } from '../workdays/readWorkdays.ts';
 import { translatorFor, type Context, type Message } from './message.ts';
+
+const promisingKinds = ['orderScheduled', 'orderDateChanged', 'weatherDelay', 'noAccess'] as const;
 
 const todayAt = ({ now }: Context, order: OrderRow) => dayAt(now, order.timeZone);
 
@@ -24,6 +26,7 @@ async function hasFirmDay(context: Context, order: OrderRow) {
 
 /** Whether a notice about the day of a visit has been overtaken. */
 export async function isStaleDayNotice(context: Context, order: OrderRow, kind: Notice['kind']) {
+  if (order.status === 'cancelled' && promisingKinds.some((each) => each === kind)) return true;
   const isWaiting = unstartedStatuses.includes(order.status);
   if (kind === 'dayAnnounced') return !isWaiting || !(await hasFirmDay(context, order));
   if (kind === 'dayMissed')
@@ -51,8 +54,6 @@ export async function wordLateDay(context: Context, order: OrderRow) {
   return t('undated.day', { day: formatDay(order.plannedDate, context.recipient.language, 'long') });
 }
 
-const promisingKinds = ['orderScheduled', 'orderDateChanged', 'weatherDelay', 'noAccess'] as const;
-
 /** Other words for a notice that would promise a service-by date which can't be kept. */
 export async function withoutFalsePromise(
   context: Context,
@@ -78,7 +79,7 @@ export async function wordRainOut(
   for (const order of await db
     .select()
     .from(orders)
-    .where(inArray(orders.id, orderIds))
+    .where(and(inArray(orders.id, orderIds), ne(orders.status, 'cancelled')))
     .orderBy(orders.number)) {
     const { number } = order;
     sentences.push(
