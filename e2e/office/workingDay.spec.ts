@@ -102,10 +102,8 @@ test('an agent moves a job, replans, and rains its day out', async ({ page, api,
 
   await expect(button(page, 'Rain out this day')).toBeHidden();
   const mowerId = (await api.signIn('mower')).user.id;
-  await api.post(agent, `/orders/${order.id}/assign`, { mowerId, plannedDate: serviceByDate });
-  await page.reload();
-  await expect(page.getByText('1 job is still on this day.')).toBeVisible();
-  await expect(button(page, 'Rain out this day')).toBeVisible();
+  const moveBack = api.post(agent, `/orders/${order.id}/assign`, { mowerId, plannedDate: serviceByDate });
+  await expect(moveBack).rejects.toThrow('day_rained_out');
 });
 
 test('a flag offers what resolves it, and several can be cleared at once', async ({ page, api, signIn }) => {

@@ -26,25 +26,36 @@ import { Outlook } from './Outlook.ts';
 import { placeJob } from './placeJob.ts';
 import { readJobs, type JobRow } from './readJobs.ts';
 
-const daysOfferedPastSpan = 7;
-const daysAllowedPastSpan = 30;
+const daysAllowedLate = 30;
 
 /** Whether its service-by date is out of reach, or within reach only on an overfilled day. */
 const isInTrouble = (job: JobRow, today: Day) =>
   job.fitsNowhere || isPlannedLate(job) || job.serviceByDate < today;
 
 /** A job keeps to its service-by date, unless it is in trouble already. */
-function lastDayFor(job: JobRow, today: Day, daysPastSpan: number) {
+function lastDayFor(job: JobRow, today: Day) {
   if (job.status === 'in_progress') return today;
   if (!isInTrouble(job, today)) return job.serviceByDate;
-  return addDays(laterDay(job.serviceByDate, today), daysPastSpan);
+  return addDays([job.serviceByDate, job.plannedDate ?? today].reduce(laterDay, today), daysAllowedLate);
+}
+
+/** A job in trouble is also offered the week after its date, and the week from its day, which may be months on. */
+function daysOffered(job: JobRow, today: Day) {
+  const weekFrom = (day: Day) => daysFrom(day, addDays(day, 6));
+  const dueDay = laterDay(job.serviceByDate, today);
+  const days = [
+    daysFrom(today, dueDay),
+    weekFrom(addDays(dueDay, 1)),
+    weekFrom(laterDay(job.plannedDate ?? today, today)),
+  ];
+  const lastDay = lastDayFor(job, today);
+  return [...new Set(days.flat())].filter((day) => day <= lastDay);
 }
 
 function checkDay(outlook: Outlook, job: JobRow, mower: CrewMember, day: Day) {
   const { today } = outlook.daysAt(job);
-  const lastDay = lastDayFor(job, today, daysAllowedPastSpan);
-  const isOwnDay = day === job.plannedDate && job.status !== 'in_progress';
-  if (day < today || (day > lastDay && !isOwnDay)) throw dayOutsideSpan(today, lastDay);
+  const lastDay = lastDayFor(job, today);
+  if (day < today || day > lastDay) throw dayOutsideSpan(today, lastDay);
   // Whoever finishes a job that is under way can see the sky.
   const obstacle = obstacleOn(mower, day, job.status === 'in_progress' ? {} : outlook.closuresAt(job));
   if (isFirm(obstacle)) throw obstacle === 'rained_out' ? dayIsRainedOut(day) : mowerIsAway(day);
@@ -97,10 +108,7 @@ export async function assignOrder(deps: Deps, caller: Caller, orderId: string, i
 export async function readMoveOptions({ db, clock }: Deps, orderId: string): Promise<MoveOptions> {
   const job = found((await readJobs(db, eq(orders.id, orderId)))[0]);
   const today = dayAt(clock.now(), job.timeZone);
-  const days = daysFrom(today, lastDayFor(job, today, daysOfferedPastSpan));
-  if (job.status !== 'in_progress' && job.plannedDate && job.plannedDate > days.at(-1)!) {
-    days.push(job.plannedDate);
-  }
+  const days = daysOffered(job, today);
   const lastDay = days.at(-1)!;
   const chances = await rainChancesAt(db, job);
   const rainOuts = await readRainOuts(db, today);
