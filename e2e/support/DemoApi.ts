@@ -126,9 +126,9 @@ export class DemoApi {
     return this.get<OrderDetail>(owner, `/orders/${id}`);
   }
 
-  /** A weekly mow at a Small yard with no tax, first due in four days. */
+  /** A weekly mow at a Small yard with no tax, first due in four days, once that visit has its Mower. */
   async aPlan(owner: Homeowner) {
-    return this.post<Plan>(owner, '/plans', {
+    const plan = await this.post<Plan>(owner, '/plans', {
       yardId: owner.yard.id,
       paymentMethodId: owner.card.id,
       services: ['mow'],
@@ -136,6 +136,8 @@ export class DemoApi {
       expectedTotalCents: 3000,
       everyWeeks: 1,
     });
+    await this.advanceClock(0);
+    return plan;
   }
 
   setProcessor(mode: ProcessorMode) {

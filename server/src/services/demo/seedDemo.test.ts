@@ -6,6 +6,9 @@ import { users } from '../../types/tables/auth.ts';
 import { outbox } from '../../types/tables/notifications.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { servicePrices, taxRates } from '../../types/tables/pricing.ts';
+import { billOf } from '../orders/settling/moneyTurn.ts';
+import { readMoney } from '../payments/money.ts';
+import { needsEveningHold, needsLateCharge, stepsOwed } from '../payments/steps.ts';
 import { reconcile } from '../reconciliation/reconcile.ts';
 import { seedDemo } from './seedDemo.ts';
 
@@ -56,6 +59,17 @@ describe('the made-up town, seeded on a Sunday', () => {
     const report = await reconcile(t.deps, new Date('2027-03-01'));
     expect(report.compared).toBeGreaterThan(400);
     expect(report).toMatchObject({ differences: [], inProgress: 0 });
+  });
+
+  test('by the real rules, no order owes the processor a call, and one has a payment due', async () => {
+    const now = t.deps.clock.now();
+    const all = await t.deps.db.select().from(orders);
+    for (const order of all) {
+      const [bill, money] = [billOf(order), await readMoney(t.deps.db, order.id)];
+      expect(stepsOwed(bill, money, now)).toEqual([]);
+      expect(needsEveningHold(bill, money, now) || needsLateCharge(bill, money)).toBe(false);
+    }
+    expect(all.filter((order) => order.paymentDueCents > 0)).toHaveLength(1);
   });
 
   test("its reports add up to the processor's own ledger", async () => {

@@ -40,10 +40,18 @@ export function startOrder(tx: Tx, deps: Deps, order: OrderRow, by: Caller) {
   });
 }
 
-async function mowerPayFor(tx: Tx, mowerId: string | null, subtotalCents: number) {
+async function payShareOf(tx: Tx, mowerId: string | null) {
   const [mower] = mowerId ? await tx.select().from(mowers).where(eq(mowers.userId, mowerId)) : [];
-  return mower ? shareOf(subtotalCents, mower.payShareBasisPoints) : null;
+  return mower?.payShareBasisPoints ?? null;
 }
+
+/** What a finished order keeps of its bill. With no Mower there is no pay. */
+export const billedColumns = (bill: ReturnType<typeof billFor>, payShareBasisPoints: number | null) => ({
+  billedSubtotalCents: bill.subtotalCents,
+  billedTaxCents: bill.taxCents,
+  billedTotalCents: bill.totalCents,
+  mowerPayCents: payShareBasisPoints === null ? null : shareOf(bill.subtotalCents, payShareBasisPoints),
+});
 
 /** Fixes what the customer and the Mower are owed. The card is charged afterwards, so it cannot fail this. */
 export async function completeOrder(
@@ -70,10 +78,7 @@ export async function completeOrder(
       completionNote: input.note ?? null,
       gateClosed: input.gateClosed ?? null,
       undone,
-      billedSubtotalCents: bill.subtotalCents,
-      billedTaxCents: bill.taxCents,
-      billedTotalCents: bill.totalCents,
-      mowerPayCents: await mowerPayFor(tx, order.mowerId, bill.subtotalCents),
+      ...billedColumns(bill, await payShareOf(tx, order.mowerId)),
       overdueAt: null,
       ...moneyOwed(order, now),
     },

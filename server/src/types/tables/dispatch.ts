@@ -15,6 +15,8 @@ import {
 import { userRef } from './auth.ts';
 import { day, instant } from './columns.ts';
 
+export const defaultPayShareBasisPoints = 7000;
+
 /** Every Mower has a row. */
 export const mowers = pgTable('mowers', {
   userId: userRef().primaryKey(),
@@ -22,7 +24,7 @@ export const mowers = pgTable('mowers', {
   baseLng: doublePrecision(),
   weekdays: integer().array().notNull().default([1, 2, 3, 4, 5, 6]),
   minutesPerDay: integer().notNull().default(480),
-  payShareBasisPoints: integer().notNull().default(7000),
+  payShareBasisPoints: integer().notNull().default(defaultPayShareBasisPoints),
 });
 
 export const timeOff = pgTable(

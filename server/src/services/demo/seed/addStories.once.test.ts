@@ -34,7 +34,9 @@ test.each(moments)(
     ).toHaveLength(6);
     for (const visit of visits) {
       const times = eventRows(visit).map(({ at }) => at.getTime());
-      const moneyTimes = moneyRows(visit, 'agent').ledger.map(({ statusSetAt }) => statusSetAt.getTime());
+      const moneyTimes = moneyRows(visit, 'agent', now).ledger.map(({ statusSetAt }) =>
+        statusSetAt.getTime(),
+      );
       expect(times).toEqual(times.toSorted((a, b) => a - b));
       expect(Math.max(...times, ...moneyTimes)).toBeLessThanOrEqual(now.getTime());
     }
