@@ -76,7 +76,10 @@ export const formatInstant = (
 
 export const formatPhone = (phone: string) => phone.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3');
 
-/** Its group is "Pat" in "Pat Lee" and "Lee, Pat", and keeps a title with its name. PostgreSQL reads it too. */
+/**
+ * A pattern that captures the first name: "Pat" in "Pat Lee" and "Lee, Pat". A title stays with its name. It is also
+ * used in SQL.
+ */
 export const firstNamePattern =
   /^(?:\S+,\s+(?!Inc|LLC))?((?:(?:Mrs?|Ms|Miss|Dra?|Sra?|and|&)\.?\s+)*[^\s,]*)/;
 

@@ -25,7 +25,7 @@ const schemaWith = (mostDecimals: 0 | 2 | 4) =>
   });
 
 /**
- * Numbers as people type them, by the decimals that a field takes. A comma or a point may mark decimals or
- * thousands, so that is what tells `1,200` minutes from `8,875` percent. Where it cannot tell, it refuses.
+ * Parses numbers as people type them. A comma or a point may mark decimals or thousands, so the number of decimals
+ * that a field allows decides: `1,200` minutes, but `8,875` percent. An ambiguous number is refused.
  */
 export const typedNumberSchemas = { 0: schemaWith(0), 2: schemaWith(2), 4: schemaWith(4) };

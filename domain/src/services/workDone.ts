@@ -36,7 +36,7 @@ const minuteMs = 60_000;
 const oldestMarkMs = 72 * 60 * minuteMs;
 const clockErrorMs = 5 * minuteMs;
 
-/** The time that counts for a stop marked done on a phone. One that can't be right gives way to `now`. */
+/** The completion time to record for a stop marked done offline: the phone's, or `now` if the phone's is implausible. */
 export function countedDoneAt(markedAt: Date, notBefore: Date, now: Date) {
   const [markedMs, earliestMs, nowMs] = [markedAt.getTime(), notBefore.getTime(), now.getTime()];
   if (markedMs < earliestMs - clockErrorMs || markedMs < nowMs - oldestMarkMs) return now;

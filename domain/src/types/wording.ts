@@ -8,7 +8,7 @@ export type Wording = Record<Language, string>;
 
 const problems = new Map<string, Wording>();
 
-/** A schema's own error message. Zod carries one string, so the English stands for its translations. */
+/** A schema's error message. Zod carries only one string, so the English text is the key to its translations. */
 export function problem(wording: Wording): string {
   problems.set(wording.en, wording);
   return wording.en;

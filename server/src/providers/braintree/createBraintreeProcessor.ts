@@ -61,7 +61,7 @@ export function createBraintreeProcessor(
   let connecting: Promise<BraintreeGateway> | undefined;
   const connect = () => (connecting ??= connectGateway(account, timeoutMs));
 
-  /** The SDK's own time-out counts only silence, and for each of a call's requests apart. */
+  /** The SDK's time-out measures only idle time, and for each HTTP request separately. This one bounds the whole call. */
   async function call<T>(
     name: keyof Processor,
     work: (gateway: BraintreeGateway) => Promise<T>,

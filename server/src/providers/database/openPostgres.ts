@@ -30,7 +30,7 @@ export async function openPostgres({ url, poolSize, log }: Options): Promise<Dat
     // Compiling a query costs more than any of ours takes to run.
     options: '-c timezone=UTC -c jit=off',
   });
-  // A lost connection fails its own query and is replaced. Unheard, its event would end the process.
+  // A lost connection fails its own query and is replaced. With no listener, its error event would end the process.
   pool.on('error', ({ message }) => log.warn({ reason: message }, 'Lost an idle database connection'));
   pool.on('connect', (client) => client.on('error', () => {}));
   freeze.watch(pool);

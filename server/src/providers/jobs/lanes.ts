@@ -5,7 +5,7 @@ export type Lane = {
   pollingIntervalSeconds: number;
   batchSize: number;
   localConcurrency: number;
-  /** One run answers for every job of a batch. */
+  /** The handler runs once for a whole batch, and its result applies to every job in it. */
   coalesces?: true;
 };
 

@@ -34,7 +34,7 @@ async function checkOwnCode(deps: Deps, { network }: Caller, { id, email }: User
 type Asker = { caller: Caller; tokenHash: string };
 type Proven = { code?: RightCode; change?: (tx: Tx) => Promise<unknown> };
 
-/** `prove` is slow, so it comes before the lock. A repeat skips it, since the first try used its proof up. */
+/** `prove` is slow, so it runs before the lock is taken. A repeated request skips it, since its code is already used. */
 async function changeCredentials(
   deps: Deps,
   { caller, tokenHash }: Asker,

@@ -3,7 +3,7 @@ import { perNetwork, type Allowance, type AttemptLimit, type Count } from '../ra
 
 /**
  * `visitor` counts one email from one network, `network` all emails from it, and `account` one email from everywhere.
- * The last is more than two of a visitor's periods can fill, so a stranger at one address cannot shut the owner out.
+ * The account's limit is higher than a visitor can reach in two windows, so one stranger cannot lock the owner out.
  */
 type SignInLimits = Record<'visitor' | 'network' | 'account', AttemptLimit>;
 

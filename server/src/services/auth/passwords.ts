@@ -1,6 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
 
-/** Argon2id at the library's defaults. Keyboards write "ñ" in two ways, so both are made one first. */
+/** Argon2id at the library's defaults. Passwords are Unicode-normalised first, since keyboards encode "ñ" in two ways. */
 export const hashPassword = (password: string) => hash(password.normalize('NFKC'));
 
 /** Takes as long with no hash as with one, so that the delay does not show whether an account exists. */

@@ -7,7 +7,7 @@ import { sessions, users, type UserRow } from '../../types/tables/auth.ts';
 import { prepared } from '../sql/prepared.ts';
 
 const idleLimitMs = 60 * 86_400_000;
-/** Noting every use would turn each read into a write. */
+/** A session's last use is saved only this often, so that most reads need no write. */
 const noteUseEveryMs = 3_600_000;
 
 export const hashToken = (token: string) => hash('sha256', token, 'base64url');

@@ -69,8 +69,8 @@ export async function tryEachDue<Table extends PgTable>(
 }
 
 /**
- * Takes a batch of due rows by moving their deadline on. That keeps other processes off them without holding a lock
- * while a vendor thinks, and is also the retry if the work fails or its process dies.
+ * Claims a batch of due rows by postponing their deadline. Other processes then skip them with no lock held during a
+ * vendor's call, and the new deadline is the retry if the work fails or its process dies.
  */
 export async function claimDue<Table extends PgTable>(
   deps: Deps,

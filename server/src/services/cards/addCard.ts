@@ -25,7 +25,7 @@ import { dropVaultDeletion, oweVaultDeletion } from './vaultDeletions.ts';
 
 const dayMs = 86_400_000;
 
-/** Each save is a check at the card's bank, which is as useful to a thief when it passes as when it fails. */
+/** Successful saves are limited too: each one is verified by the bank, which tells a thief that a stolen card works. */
 const cardSaves: AttemptLimit = {
   name: 'card-save',
   most: 25,
@@ -44,7 +44,8 @@ const cardOfRequest = async (tx: Tx, caller: Caller) => readCard(tx, await recor
 async function vault(deps: Deps, { customerId, requestKey }: Caller, nonce: string) {
   await countAttempt(deps, cardSaves, customerId);
   const token = hash('sha256', `${requestKey.id} ${customerId} ${nonce}`).slice(0, 32);
-  // Owed until the card is ours, so that a crash or a lost reply leaves no stray card in the vault.
+  // The card's deletion is scheduled first and cancelled once it is saved, so a crash leaves no stray card in the
+  // vault.
   const dueAt = new Date(deps.clock.now().getTime() + dayMs);
   await deps.db.transaction(async (tx) => {
     // Another send of this request may have saved this very card by now.

@@ -8,7 +8,7 @@ import { oweVaultDeletion } from './vaultDeletions.ts';
 
 /**
  * Removes one of a locked customer's cards, and returns the card that can pay in its place, if any.
- * The newest good card succeeds a default, and failing that the newest.
+ * If the default is removed, the newest usable card replaces it, or else the newest of any.
  */
 export async function removeCard(
   tx: Tx,

@@ -67,7 +67,7 @@ function fromParts(year: string | undefined, month: number, date: number, today:
 
 export type DateOrder = 'monthFirst' | 'dayFirst' | 'mixed' | 'unknown';
 
-/** What a file's dates show of its habit: 25/05/2027 can only have the day first. */
+/** Whether a file writes the day or the month first, judged from dates such as 25/05/2027 that read only one way. */
 export function dateOrderOf(cells: string[]): DateOrder {
   const pairs = cells.map((cell) => {
     const [, first, , second] = yearLast.exec(bare(cell)) ?? [];

@@ -73,7 +73,7 @@ async function sendPush({ db, pusher }: Deps, { recipient, message }: Prepared, 
 async function trySend(deps: Deps, prepared: Prepared, device: Device | null) {
   const { email, emailConfirmed } = prepared.recipient;
   const rationed = device || emailConfirmed ? null : email;
-  // Past the day's mail, what matters most waits for tomorrow and the rest is left to the app.
+  // Once the address has had its day's limit, important notices wait for tomorrow. The rest are not emailed.
   if (rationed && !(await noteAttempt(deps.db, deps.clock.now(), unconfirmedMail, rationed)))
     return !neverSilenced.includes(prepared.kind);
   try {

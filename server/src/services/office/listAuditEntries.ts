@@ -11,7 +11,7 @@ import { readCursor, toPage } from '../http/paging.ts';
 
 const subjects = alias(users, 'subjects');
 
-/** Takes a page of each action from its own stretch of the index, since a topic may be rare among the entries. */
+/** Reads a page for each action separately and merges them, since scanning all entries for a rare action would be slow. */
 const isAmongNewestOf = (
   actions: AuditAction[],
   before: number,

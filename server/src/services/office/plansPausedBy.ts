@@ -10,7 +10,7 @@ export async function countPlansPausedBy(
   db: Queryable,
   { postalCodes, removedTaxRate, removedPrices = [] }: OfferCut,
 ) {
-  // These hide the tables of the same names, so that `yardRate` reads them as they would be.
+  // These CTEs shadow the tables of the same names, so that `yardRate` sees the data as it would be after the edit.
   const edited = [
     postalCodes &&
       db.$with('served_zips', {}).as(sql`select unnest(${sql.param(postalCodes)}::text[]) as postal_code`),

@@ -25,8 +25,8 @@ const selectOrders = (db: Queryable, where: SQL | undefined, limit: number) =>
 const recentOrders = 3000;
 
 /**
- * A common word fills a page from the newest orders. For any other, the orders of the yards that match are read.
- * Left to choose, PostgreSQL goes through all history for a town that the company has left.
+ * For a common word, the newest orders are scanned until the page is full. For a rare one, the matching yards' orders
+ * are read. PostgreSQL's own choice scans every order when the matches are all old.
  */
 async function findByWords(db: Queryable, typed: string, wanted: SQL | undefined, limit: number) {
   const yardsFound = db

@@ -19,7 +19,7 @@ import { writeOffOrder } from './writeOffOrder.ts';
 
 type UseCase<Body> = (deps: Deps, caller: Caller, orderId: string, body: Body) => Promise<OrderDetail>;
 
-/** Makes a use case of a change to the locked order. */
+/** Turns a change into a use case that locks the order, makes the change once, and settles its money. */
 const locked =
   <Body>(
     work: (tx: Tx, deps: Deps, order: OrderRow, by: Caller, body: Body) => Promise<unknown>,

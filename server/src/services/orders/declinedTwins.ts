@@ -23,7 +23,7 @@ const selectDeclined = prepared('select_declined_at_yard', (db) =>
     .select({
       orders: jsonListOf(jsonOf<Twin>({ id: sql`orders.id`, services: sql`orders.services` }), {
         from: orders,
-        // As the partial indexes by yard have it.
+        // This condition must match the partial indexes on `orders.yard_id`.
         where: sql`orders.yard_id = yards.id and (
           orders.status = 'payment_failed'
           or (${isUnfinishedJob} and orders.pay_by is not null)
@@ -71,7 +71,8 @@ export async function dropDeclinedTwins(tx: Tx, deps: Deps, declined: Declined, 
       await cancelOrder(tx, deps, order, { by: 'system' });
   }
   for (const { id, hasBegun } of declined.plans.filter(isTwin)) {
-    // A new plan takes up one that never began, and replaces one that did. A single visit replaces only the first kind.
+    // A new plan reuses a declined plan that never began, and ends one that did. A single booking ends only a plan
+    // that never began.
     const isReplaced = isNewPlan ? hasBegun : !hasBegun;
     if (isReplaced) await deps.jobs.enqueue(tx, { name: 'endPlan', payload: { planId: id } });
   }

@@ -5,7 +5,10 @@ import type { Queryable } from '../../types/database.ts';
 import { orderFlags } from '../../types/tables/orders.ts';
 import { prepared } from '../sql/prepared.ts';
 
-/** These mark something that happened, so each new one is news. The rest mark a state, which an agent may accept. */
+/**
+ * These flags mark events, so a new event raises one again after a dismissal. The others mark a state, and stay
+ * dismissed.
+ */
 const happenings: Flag[] = [
   'money_recovered',
   'rescheduled_often',
@@ -33,7 +36,10 @@ export async function raiseFlag(db: Queryable, orderId: string, flag: Flag, now:
   await db.insert(orderFlags).values({ orderId, flag, raisedAt: now }).onConflictDoNothing();
 }
 
-/** Flags a difference from the processor's records. One that an agent has dismissed stays so, but any other is news. */
+/**
+ * Flags a difference from the processor's records. A dismissed difference stays dismissed, but another raises the flag
+ * again.
+ */
 export async function raiseMismatch(db: Queryable, orderId: string, cause: string, now: Date) {
   await db
     .insert(orderFlags)
@@ -50,7 +56,10 @@ export async function raiseMismatch(db: Queryable, orderId: string, cause: strin
     });
 }
 
-/** Flags a job that fits no day of its span. A new cause is news, and with none given the last ones stand. */
+/**
+ * Flags a job that fits no day of its span. A new cause undoes a dismissal. With no causes given, the stored ones are
+ * kept.
+ */
 export async function raiseNoFit(db: Queryable, orderId: string, causes: NoFitCause[], now: Date) {
   await db
     .insert(orderFlags)

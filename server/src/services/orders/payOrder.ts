@@ -64,7 +64,7 @@ async function rebook(tx: Tx, order: OrderRow, now: Date) {
   };
 }
 
-/** Records the intent to pay for a locked order with that card. A sale that is still unanswered is taken up again. */
+/** Records a pending sale for a locked order on that card. An earlier sale that is still unanswered is reused. */
 export async function startPaying(tx: Tx, deps: Deps, order: OrderRow, by: Caller, payment: PayOrder) {
   const now = deps.clock.now();
   assertAllowed(order, 'pay', by);

@@ -10,7 +10,10 @@ const requestPatienceMs = 8500;
 /** How long a sweep waits for the processor's answer about one order before it starts on the next as well. */
 export const headStartMs = 500;
 
-/** Commit the intent, call the processor outside any transaction, commit the result: for each step in turn. */
+/**
+ * For each step in turn: commit what is about to be sent, call the processor outside any transaction, commit the
+ * result.
+ */
 async function runPass(deps: Deps, orderId: string, runBy: Pass['runBy'], firstLease?: Lease) {
   const pass: Pass = { runBy, tried: new Map() };
   const begin = () => deps.db.transaction((tx) => firstTurn(tx, deps, orderId, pass));
@@ -41,7 +44,7 @@ export async function settleMoney(
     if (running.get(orderId) === pass) running.delete(orderId);
   });
   running.set(orderId, pass);
-  // A second tap can overtake the first on its way here, and then finds the order leased.
+  // Of two simultaneous requests the later may get here first, and find the order leased by the other.
   const leaseHolder = () => Promise.allSettled([running.get(orderId)]);
   await waitAtMost(requestPatienceMs, pass.then(leaseHolder));
 }

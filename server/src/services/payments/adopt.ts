@@ -8,8 +8,8 @@ import type { SaleCard } from './sale.ts';
 import type { Bill, Step } from './steps.ts';
 import { answerAmong, followSale, isTaken, watchFrom } from './transactions.ts';
 
-// Brings one order's rows up to what the processor has, after a restore has taken some of them back or away.
-// On rows that lack nothing it changes only what the next step would have.
+// Updates one order's payments and refunds from the processor's transactions, after a restore has lost or reverted
+// some. Where nothing was lost, it changes only what the next step would have changed anyway.
 
 export type Adoption = {
   tx: Tx;

@@ -13,7 +13,10 @@ import type { Bill, Step, StepResult } from './steps.ts';
 import { watchFrom, watchMs } from './transactions.ts';
 import { voidLateCopies } from './watch.ts';
 
-/** A step whose intent is recorded. Make the call only after that has committed, and outside any transaction. */
+/**
+ * A step that is recorded as about to be sent. Make the call only after that has committed, and outside any
+ * transaction.
+ */
 export type Call = { step: Step; make(deps: Deps): Promise<StepResult> };
 
 const saleCall = (attempt: SaleTry, isWanted: boolean): Call => ({
@@ -88,7 +91,10 @@ export async function recordResult(tx: Tx, money: Money, step: Step, result: Ste
   if (payment && result.payment) await changePayment(tx, payment, result.payment);
 }
 
-/** For a call that outlived its lease. Someone else has taken the step over, so what this one did is looked for later. */
+/**
+ * Handles the result of a call that outlived its lease. Another process owns the step now, so the result is dropped
+ * and the processor is searched later.
+ */
 export async function disownResult(tx: Tx, money: Money, step: Step, now: Date) {
   if (step.kind !== 'sale' && step.kind !== 'refund') return;
   await recordResult(tx, money, step, {

@@ -39,7 +39,7 @@ export async function readMoney(db: Queryable, orderId: string): Promise<Money> 
 export type NewSale = Pick<PaymentRow, 'orderId' | 'kind' | 'methodId' | 'amountCents' | 'source'> &
   Partial<Pick<PaymentRow, 'id' | 'unansweredSince' | 'heldForDay' | 'status'>>;
 
-/** Records the intent to place a hold. This and the functions below keep `money` in step with the rows. */
+/** Adds a pending sale. This and the functions below update `money` as well as the rows. */
 export async function addSale(tx: Tx, money: Money, sale: NewSale, now: Date) {
   const payment: PaymentRow = {
     id: randomUUID(),

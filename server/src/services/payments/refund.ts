@@ -42,7 +42,8 @@ async function findEarlier({ processor, clock }: Deps, attempt: RefundTry) {
 
 async function sendRefund(deps: Deps, attempt: RefundTry, sale: Transaction): Promise<StepResult> {
   const { refund, sentAt } = attempt;
-  // A surplus credit cannot be taken back once it has settled, so an earlier send gets all the time that it may need.
+  // A duplicate refund cannot be undone once settled, so wait until an unanswered one can no longer arrive before
+  // resending.
   if (sentAt && deps.clock.now().getTime() - sentAt.getTime() < watchMs) return unsent(attempt, 'undecided');
   const result = await deps.processor.refund({
     reference: referenceOf(refund),

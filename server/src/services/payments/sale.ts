@@ -72,7 +72,7 @@ export async function trySale({ processor, clock }: Deps, attempt: SaleTry): Pro
     case 'refused':
       return answered(attempt, { status: 'failed', problem: 'declined' }, clock.now());
     case 'notTried':
-      // This send is in no doubt, so it may be made again unasked.
+      // This attempt certainly had no effect, so it may be retried without the customer asking.
       return {
         progress: 'undecided',
         wasNotTried: true,

@@ -89,7 +89,10 @@ const salesOf = ({ payments }: Money) => payments.filter((payment) => payment.ki
 const isCovered = (money: Money) =>
   salesOf(money).some((sale) => sale.status === 'authorized' || wasCaptured(sale));
 
-/** The last answer was a no, to the card that the order is still on or before a try that is still open. */
+/**
+ * Whether the latest answered sale failed, and either it was on the order's present card or a newer sale is still
+ * pending.
+ */
 export function standsDeclined(bill: Bill, money: Money) {
   const sales = salesOf(money);
   const answered = sales.findLast((sale) => sale.status !== 'pending');

@@ -14,7 +14,10 @@ export const isTaken = (transaction: Transaction) => takenStatuses.includes(tran
 export const isLive = (transaction: Transaction) =>
   transaction.status === 'authorized' || isTaken(transaction);
 
-/** Of the transactions with one reference, the one that answers it. One that never reached the bank answers nothing. */
+/**
+ * Picks the transaction that decides an attempt, among those with its reference. One that never reached the bank does
+ * not count.
+ */
 export const answerAmong = (transactions: Transaction[]) =>
   transactions.find(isLive) ?? transactions.find(({ status }) => status !== 'failed');
 

@@ -24,7 +24,8 @@ export const plansArea: Area = {
       deps.db.transaction(async (tx) => {
         if (await lockPlan(tx, planId)) await endPlans(tx, deps, eq(plans.id, planId), 'system');
       }),
-    // Falling due is quick however many plans there are, and a run of price changes ends in one review each.
+    // A price change only marks plans as due. That is quick for any number, and several changes lead to one review of
+    // each plan.
     async pricesChanged({ db, clock }, { yardId }) {
       const atYard = yardId === undefined ? undefined : eq(plans.yardId, yardId);
       await db.update(plans).set({ dueAt: clock.now() }).where(and(isLivePlan, atYard));

@@ -41,8 +41,8 @@ export async function skipVisit(
 }
 
 /**
- * Takes the rhythm back to the first of the visits that have just been cancelled, so that resuming in time brings them
- * back. A later one that had been cancelled by itself counts as skipped.
+ * Rewinds the plan's next date to the first visit just cancelled, so that resuming in time books those visits again. A
+ * later visit that had been cancelled separately counts as skipped.
  */
 export async function rewind(tx: Tx, plan: PlanRow, cancelled: Visit[]) {
   const nextDate = cancelled.reduce(
@@ -60,7 +60,7 @@ export async function rewind(tx: Tx, plan: PlanRow, cancelled: Visit[]) {
         lt(orders.planDate, plan.nextDate),
       ),
     );
-  // One that made way for a visit which was moved near it was nobody's choice.
+  // A visit cancelled because another was moved close to it is not a skip.
   const isUnwanted = (day: Day) =>
     !cancelled.some((visit) => visit.planDate === day || areTooNear(visit.serviceByDate, day));
   const unwanted = passed.flatMap(({ planDate }) => planDate ?? []).filter(isUnwanted);

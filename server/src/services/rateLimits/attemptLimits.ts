@@ -7,10 +7,13 @@ import { attemptCounts } from '../../types/tables/http.ts';
 import { Failure } from '../http/Failure.ts';
 import { prepared } from '../sql/prepared.ts';
 
-/** So many in a period that starts with the first. Counts live in the database, so they hold across processes. */
+/**
+ * A fixed-window rate limit, whose window starts at the first attempt. Counts are in the database, so processes share
+ * them.
+ */
 export type Allowance = { name: string; most: number; minutes: number };
 
-/** An allowance that refuses aloud. The wording names the limit. */
+/** A rate limit that answers 429, with wording that names it. */
 export type AttemptLimit = Allowance & { wording: Wording };
 
 /** A limit, and whose attempts it counts: an account, an email, a network. */

@@ -7,7 +7,7 @@ import { prepared } from '../sql/prepared.ts';
 import { isAtLimit, keyOf, tooManyAttempts, type Count } from './attemptLimits.ts';
 
 const turnMs = 60_000;
-/** With the work still to come, the app's ten seconds leave room for no more than these. */
+/** Short enough that the wait and the attempt itself fit in the app's ten-second time-out. */
 const waitsMs = [25, 50, 100, ...Array<number>(30).fill(200)];
 
 const stillUnderWay = () =>
@@ -25,7 +25,7 @@ const { key, count, resetsAt, underWay, underWayUntil } = attemptCounts;
 const instant = (name: string) => sql`${sql.placeholder(name)}::timestamptz`;
 const failed = sql`case when ${resetsAt} > ${instant('now')} then ${count} else 0 end`;
 const running = sql`case when ${underWayUntil} > ${instant('now')} then ${underWay} else 0 end`;
-/** A turn means nothing after a crash of the database, so its commit need not wait for the disk. */
+/** The count of running attempts need not survive a database crash, so this commit does not wait for the disk. */
 const withoutWaitingForDisk = { commit: sql`set_config('synchronous_commit', 'off', true)` };
 
 const claim = prepared('claim_attempt_turn', (db) =>
@@ -71,8 +71,8 @@ async function takeTurn({ db, clock }: Deps, [limit, subject]: Count) {
 }
 
 /**
- * For limits on failures, where any number may succeed. Only as many attempts run at once as could all fail within
- * each limit, and the rest wait to see whether they do. `attempt` must `noteAttempt` its failure before it ends.
+ * Enforces limits on failed attempts under concurrency. Only as many attempts run at once as could all fail without
+ * passing a limit, and the rest wait for their outcome. `attempt` must call `noteAttempt` if it fails.
  */
 export async function inTurn<T>(deps: Deps, counts: Count[], attempt: () => Promise<T>) {
   const taken: string[] = [];
@@ -83,7 +83,7 @@ export async function inTurn<T>(deps: Deps, counts: Count[], attempt: () => Prom
     }
     return await attempt();
   } finally {
-    // A turn that cannot be given back lapses, and must not hide the attempt's outcome.
+    // If releasing fails, the slot expires by itself. That error must not replace the attempt's own result.
     await Promise.allSettled(taken.map((held) => release(deps.db, { key: held })));
   }
 }

@@ -5,7 +5,7 @@ import type { PaymentRow, RefundRow } from '../../types/tables/payments.ts';
 import type { Money } from '../payments/money.ts';
 import { isTaken } from '../payments/transactions.ts';
 
-// Each side is put into the same few words, so that comparing them and reporting them are one thing.
+// Our record and the processor's are described in the same few words, which serve both to compare and to report them.
 
 const nothing = 'no money moved';
 const dollars = (cents: number) => formatMoney(cents, 'en');

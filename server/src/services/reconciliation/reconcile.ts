@@ -91,7 +91,7 @@ async function lookAgain({ db, processor, clock }: Deps, { transactionId, orderI
   return { transactionId, orderNumber: order?.number ?? null, ...sides };
 }
 
-/** Has a go at a difference before it is reported. False means that the processor stopped answering. */
+/** Tries to repair a difference before it is reported. False means that the processor stopped answering. */
 type Mend = (deps: Deps, transaction: Transaction) => Promise<boolean>;
 
 /**

@@ -38,7 +38,8 @@ export async function sweepReconciliation(deps: Deps) {
       .onConflictDoNothing();
   if (!state || state.dueAt > now) return 0;
 
-  // Moving the deadline claims the night for this process, and is also the retry if it fails.
+  // Postponing the deadline stops other processes from running tonight's comparison, and is the retry if this one
+  // fails.
   const claimed = await db
     .update(reconciliation)
     .set({ dueAt: new Date(now.getTime() + hourMs) })

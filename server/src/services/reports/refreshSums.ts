@@ -25,7 +25,10 @@ function chunks<T>(items: T[], size: number) {
 
 const lastTurns = new WeakMap<Db, Promise<unknown>>();
 
-/** Summing takes turns across processes. Within one it queues first, so that waiting reports hold no connections. */
+/**
+ * A lock lets one process sum at a time. Within a process callers queue in memory first, so that they hold no
+ * connection while waiting.
+ */
 function inTurn<T>(db: Db, work: (tx: Tx) => Promise<T>) {
   const take = () =>
     db.transaction(async (tx) => {

@@ -113,12 +113,15 @@ export const orders = pgTable(
     holdDueAt: instant(),
     /** Set while a job's evening hold stands declined. Paying by then keeps its day, and it gets no other until paid. */
     payBy: instant(),
-    /** The database's life in which the order was made or last searched for. In any other, its rows may lack something. */
+    /**
+     * The `databaseLife` in which the order was made or last compared with the processor. If that has changed, a
+     * restore may have lost some of its payments.
+     */
     moneyKnownIn: text().default(databaseLife),
   },
   (t) => [
     index().on(t.customerId, t.number),
-    // With the status, a search reads no row of a yard's history but those that it shows.
+    // Includes the status, so that a search by status reads only the matching orders of a yard.
     index().on(t.yardId, t.number, t.status),
 
     index()

@@ -28,7 +28,7 @@ export const plans = pgTable(
     totalCents: cents().notNull(),
     /** Each service's price as agreed. Null where only the total is known. */
     agreedLines: jsonb().$type<PriceLine[]>(),
-    /** The agreed total, while a price cut has yet to reach a visit and so can be taken back. */
+    /** The total before a price cut, kept until a visit is booked at the lower price so that the cut can be undone. */
     totalBeforeCutCents: cents(),
     proposedTotalCents: cents(),
     proposedAt: instant(),

@@ -28,7 +28,7 @@ import { lockDispatch } from '../lockDispatch.ts';
 import { requestReplan } from '../replan/requestReplan.ts';
 import { unfinishedOn } from './stopsOn.ts';
 
-/** A job under way is left to its Mower, who can see the sky. */
+/** A job that is under way is not delayed: its Mower judges the weather on the spot. */
 async function readAffected(db: Queryable, day: Day, now: Date) {
   const { today } = await companyDay(db, now);
   if (day < today) throw dayHasPassed('day');

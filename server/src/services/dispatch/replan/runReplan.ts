@@ -50,7 +50,7 @@ export async function runReplan(deps: Deps) {
       if (state.replanDueAt) await requestReplan(tx, deps);
     });
   } catch (error) {
-    // Dated back, so that tomorrow's customers are told their day even if every try fails.
+    // Backdated, so that tomorrow's customers are still told their day if the replan keeps failing.
     await db
       .update(dispatchState)
       .set({ ...notRunning, replanDueAt: new Date(0) })

@@ -15,7 +15,7 @@ import type { JobRow } from './readJobs.ts';
 /** From this hour at the yard, no more work is put on today. */
 const closingHour = 17;
 
-/** The date and the weather at one moment, and how jobs and Mowers look to the planner in their light. */
+/** A snapshot of the date and the forecast, from which jobs and Mowers are turned into the planner's input. */
 export class Outlook {
   private readonly rainedOut: Day[];
   private readonly now: Date;
@@ -63,7 +63,7 @@ export class Outlook {
     if (job.status === 'in_progress' || job.mowerId === null || job.plannedDate === null) return false;
     if (!mower) return true;
     const { today } = this.daysAt(job);
-    // A missed job is next on its Mower's route, which is worth waiting for over a weekend but not over time off.
+    // A missed job stays first on its Mower's next route, unless that Mower is on time off today.
     if (job.plannedDate < today) return isAway(mower, today);
     const obstacle = obstacleOn(mower, job.plannedDate, this.closuresAt(job));
     return job.dayPinned ? isFirm(obstacle) : obstacle !== null;
@@ -83,7 +83,7 @@ export class Outlook {
     return job.status === 'in_progress' || isTodays || isPromised || job.dayPinned || job.payBy !== null;
   }
 
-  /** From tomorrow, unless today is all that is left. It is empty when not even that is. */
+  /** The days on which a job may be planned: from tomorrow, or today if no later day is allowed. It may be empty. */
   spanOf(job: JobRow) {
     const { today, tomorrow, firstOpenDay } = this.daysAt(job);
     return {

@@ -56,7 +56,7 @@ function checkDay(outlook: Outlook, job: JobRow, mower: CrewMember, day: Day) {
   const { today } = outlook.daysAt(job);
   const lastDay = lastDayFor(job, today);
   if (day < today || day > lastDay) throw dayOutsideSpan(today, lastDay);
-  // Whoever finishes a job that is under way can see the sky.
+  // A rained-out day does not apply to a job that is already under way.
   const obstacle = obstacleOn(mower, day, job.status === 'in_progress' ? {} : outlook.closuresAt(job));
   if (isFirm(obstacle)) throw obstacle === 'rained_out' ? dayIsRainedOut(day) : mowerIsAway(day);
 }

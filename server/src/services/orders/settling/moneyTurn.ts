@@ -79,7 +79,10 @@ function holdDeadlinesFor(order: OrderRow, bill: Bill, money: Money, now: Date) 
   return { payBy, holdDueAt: nextHoldLook(bill, money, payBy, now) };
 }
 
-/** Records the intent of a sale that nobody has to ask for: the charge for finished work, or the evening's hold. */
+/**
+ * Records a pending sale that the system starts by itself: the charge for finished work, or the hold on the evening
+ * before.
+ */
 async function addSaleIfDue(tx: Tx, order: OrderRow, bill: Bill, money: Money, now: Date) {
   if (needsLateCharge(bill, money)) {
     await addSale(tx, money, { ...saleFor(bill), source: 'unscheduled' }, now);
@@ -122,8 +125,9 @@ const saleFor = ({ orderId, methodId, amountCents }: Bill) => ({
 });
 
 /**
- * Leases the order's first owed step, unless someone is already at work on it, who will see to that step too.
- * Rows that may have come out of a backup are `unsearched`, and no call is made on their word.
+ * Leases the order's first owed step, unless another process holds the lease and will do that step too.
+ * An order that may have been restored from a backup is `unsearched`: no call is made until it has been compared with
+ * the processor.
  */
 export async function firstTurn(tx: Tx, deps: Deps, orderId: string, pass: Pass) {
   const order = await lockOrder(tx, orderId);

@@ -2,7 +2,10 @@ import { inArray, lte, sql } from 'drizzle-orm';
 import type { Deps } from '../../../types/deps.ts';
 import { orders } from '../../../types/tables/orders.ts';
 
-/** Hands the orders whose hold is due a look to the money sweep, whose turn does what is owed and sets the next look. */
+/**
+ * Passes each order whose `holdDueAt` has come to the money sweep, which voids or places its hold and sets the next
+ * deadline.
+ */
 export async function sweepHolds({ db, clock }: Deps) {
   const due = db
     .select({ id: orders.id })
