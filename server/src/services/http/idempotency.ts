@@ -22,7 +22,7 @@ export const keyReused = () =>
   });
 
 /** A version 8 UUID that is always the same for the same name. */
-function uuidFrom(name: string) {
+export function uuidFrom(name: string) {
   const hex = hash('sha256', name);
   return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(13, 16)}-8${hex.slice(17, 20)}-${hex.slice(20, 32)}`;
 }

@@ -62,9 +62,10 @@ export async function placeOrder(tx: Tx, deps: Deps, facts: BookingFacts, bookin
     paymentMethodId: card.id,
     createdAt: now,
   };
-  // A plan's later visit is held only on the evening before its day.
+  // A plan's later visit is held only on the evening before its day. It is searched for first, since a plan that
+  // came out of a backup books again what it had booked since.
   if (plan?.source === 'recurring') {
-    await insertOrder(tx, { ...order, status: 'scheduled' }, booking.byUserId);
+    await insertOrder(tx, { ...order, status: 'scheduled', moneyKnownIn: null }, booking.byUserId);
     await slotAgain(tx, deps, [id]);
     return { orderId: id };
   }

@@ -1,7 +1,6 @@
 import { isCardExpired } from '@lawn/domain/services/paymentRules';
 import { serviceWindow } from '@lawn/domain/services/serviceWindow';
 import type { Day } from '@lawn/domain/types/fields';
-import { randomUUID } from 'node:crypto';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import type { PlanRow } from '../../types/tables/plans.ts';
@@ -21,6 +20,7 @@ import { active, agreedAt, paused } from './planStates.ts';
 import { askIfDue, followPrice, nextAskAt } from './priceChanges.ts';
 import { bookingTime, crowdedVisits, dateAfter, nextVisitDate, type Visit } from './rhythm.ts';
 import { saveAndTell } from './tellCustomer.ts';
+import { visitId } from './visitId.ts';
 import { cancelVisits } from './visits.ts';
 
 const whileBlockedMs = 3_600_000;
@@ -76,7 +76,7 @@ async function bookVisit(tx: Tx, deps: Deps, plan: PlanRow, facts: BookingFacts,
     waitingSince: null,
   });
   return placeOrder(tx, deps, facts, {
-    id: randomUUID(),
+    id: await visitId(tx, plan.id, serviceByDate),
     byUserId: null,
     plan: { id: plan.id, source: 'recurring' },
     services: plan.services,

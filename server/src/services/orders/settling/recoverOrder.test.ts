@@ -87,6 +87,35 @@ describe('after a restore', () => {
     expect(await order.moved()).toEqual(['sale 4330', 'credit 1500']);
   });
 
+  it('a lost refund that is sent again with its key is the same refund', async () => {
+    const order = await anOrder();
+    await t.advanceHours(24);
+    const body = { amountCents: 1500, reason: 'Missed a strip' };
+    const send = () => ok(agent.post(`/orders/${order.id}/refunds`, body, { 'idempotency-key': order.id }));
+    await lose(send);
+    await t.settle();
+    expect((await send()).refunds).toMatchObject([{ status: 'succeeded' }]);
+    expect(await order.moved()).toEqual(['sale 4330', 'credit 1500']);
+  });
+
+  it("a plan's lost visit, done early and booked again, is charged once", async () => {
+    const customer = await t.aCustomer();
+    const plan = await ok(customer.post('/plans', customer.booking({ everyWeeks: 1 })));
+    const newest = async () => (await ok(customer.get('/orders'))).items[0].id;
+    const first = await newest();
+    await t.finish(agent, first);
+    let lost;
+    await lose(async () => {
+      while ((lost = await newest()) === first) await t.advanceHours(24);
+      await t.finish(agent, lost);
+    });
+    await t.settle();
+    expect(await newest()).toBe(lost);
+    await t.finish(agent, lost);
+    expect(await actionsOn(customer, lost).moved()).toEqual(['sale 4330']);
+    await ok(customer.post(`/plans/${plan.id}/end`, {}));
+  });
+
   it('a lost tip is not charged again', async () => {
     const order = await anOrder();
     await lose(order.tip);
