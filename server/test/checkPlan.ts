@@ -11,6 +11,20 @@ function minutesBetween(a: Place, b: Place) {
   return ((2 * 6371 * Math.asin(Math.sqrt(h)) * 1.3) / 40) * 60;
 }
 
+/** Minutes from one of the problem's Mowers or jobs to another, by whatever times it gives. */
+function drivingOf({ mowers, jobs, driveSeconds, roadTimes }: Problem) {
+  const tableRows = new Map<Place, number>([...mowers, ...jobs].map((place, row) => [place, row]));
+  const roadRows = new Map(roadTimes?.map(({ lat, lng }, row) => [`${lat},${lng}`, row]));
+  return (a: Place, b: Place) => {
+    if (driveSeconds) return (driveSeconds[tableRows.get(a) ?? -1]?.[tableRows.get(b) ?? -1] ?? NaN) / 60;
+    const straight = minutesBetween(a, b);
+    if (!roadTimes || straight === 0) return straight;
+    const from = roadTimes[roadRows.get(`${a.lat},${a.lng}`) ?? -1];
+    const seconds = from?.seconds[Array.from(from.to).indexOf(roadRows.get(`${b.lat},${b.lng}`) ?? -1)];
+    return seconds === undefined ? straight + 1.5 : seconds / 60;
+  };
+}
+
 /** Throws if the plan breaks any rule of its problem, and otherwise returns each route's driving. */
 export function checkPlan(problem: Problem, plan: Plan): number[] {
   const must = (holds: unknown, fault: string) => {
@@ -26,6 +40,7 @@ export function checkPlan(problem: Problem, plan: Plan): number[] {
   const shifts = new Set(plan.routes.map(({ mowerId, day }) => `${mowerId} ${day}`));
   must(shifts.size === plan.routes.length, 'a Mower has two routes on one day');
 
+  const legMinutes = drivingOf(problem);
   const driving = plan.routes.map(({ mowerId, day, jobIds }) => {
     const mower = problem.mowers.find(({ id }) => id === mowerId);
     if (!mower) throw new Error(`Invalid plan: ${mowerId} is unknown`);
@@ -39,7 +54,7 @@ export function checkPlan(problem: Problem, plan: Plan): number[] {
       must((job.onlyMowerId ?? mowerId) === mowerId, `${job.id} has the wrong Mower`);
     }
     const drive = [...stops, mower].reduce(
-      (sum, place, index) => sum + minutesBetween(stops[index - 1] ?? mower, place),
+      (sum, place, index) => sum + legMinutes(stops[index - 1] ?? mower, place),
       0,
     );
     const work = stops.reduce((sum, job) => sum + job.minutes, 0);

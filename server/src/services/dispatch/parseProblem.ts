@@ -3,6 +3,8 @@ import { CommandError } from '../../types/commandError.ts';
 import type { Problem } from './planner/problem.ts';
 
 const mostProblemsShown = 10;
+/** Far longer than a day, so that a table can mark a leg as impossible. */
+const longestLegSeconds = 10_000_000;
 
 const id = z.string('must be text').min(1, 'must not be empty');
 const day = z.iso.date('must be a date, written YYYY-MM-DD');
@@ -36,6 +38,7 @@ const fileSchema = z
         },
         20_000,
       ),
+      driveSeconds: z.array(z.custom<number[]>(), 'must be a list').optional(),
     },
     'must be an object with days, mowers and jobs',
   )
@@ -48,7 +51,25 @@ const fileSchema = z
         seen.add(entry.id);
       });
     }
+    const fault = file.driveSeconds && faultInTable(file.driveSeconds, file.mowers.length + file.jobs.length);
+    if (fault)
+      context.addIssue({ code: 'custom', path: ['driveSeconds', ...fault.at], message: fault.message });
   });
+
+/** The first fault alone, since a table may have millions of cells. */
+function faultInTable(table: unknown[], size: number) {
+  const needs = (count: number, what: string) =>
+    `must have ${size} ${what}, one for each Mower and then each job, but has ${count}`;
+  if (table.length !== size) return { at: [], message: needs(table.length, 'rows') };
+  for (const [from, row] of table.entries()) {
+    if (!Array.isArray(row)) return { at: [from], message: 'must be a list' };
+    if (row.length !== size) return { at: [from], message: needs(row.length, 'entries') };
+    const to = row.findIndex((cell) => !(typeof cell === 'number' && cell >= 0 && cell <= longestLegSeconds));
+    if (to >= 0)
+      return { at: [from, to], message: `must be a number of seconds from 0 to ${longestLegSeconds}` };
+  }
+  return null;
+}
 
 /** Reads the text of a problem file, or says what is wrong with it. */
 export function parseProblem(text: string, fileName: string): Problem {

@@ -38,6 +38,20 @@ test('lawn plan prints the plan alone on standard output, also for a file that s
   expect(stderr).toContain('1 of 2 jobs');
 });
 
+test('lawn plan drives by the table in the file, from row to column', async () => {
+  const driveSeconds = [
+    [0, 900, 60],
+    [120, 0, 900],
+    [900, 180, 0],
+  ];
+  const { stdout } = await lawnPlan(
+    JSON.stringify({ ...problem, jobs: [job, { ...job, id: 'j2' }], driveSeconds }),
+  );
+  expect(JSON.parse(stdout)).toMatchObject({ routes: [{ jobIds: ['j2', 'j1'] }], driveMinutes: 6 });
+});
+
+const row = [0, 60, 60];
+
 test('a bad option or file exits 1 with the reason', async () => {
   expect(await lawnPlan('{}', '--seconds', 'soon')).toMatchObject({
     exitCode: 1,
@@ -57,6 +71,14 @@ test.each([
   [{ ...problem, jobs: [{ ...job, lat: '35' }] }, 'jobs[0].lat must be a number from -90 to 90'],
   [{ ...problem, jobs: [{ ...job, minutes: -5 }] }, 'jobs[0].minutes must not be negative'],
   [{ ...problem, jobs: [job, job] }, 'jobs[1].id "j1" is used twice'],
+  [
+    { ...problem, driveSeconds: [row, row] },
+    'driveSeconds must have 3 rows, one for each Mower and then each job',
+  ],
+  [{ ...problem, driveSeconds: [row, [0, 60], row] }, 'driveSeconds[1] must have 3 entries'],
+  [{ ...problem, driveSeconds: row }, 'driveSeconds[0] must be a list'],
+  [{ ...problem, driveSeconds: [row, row, [0, null, 0]] }, 'driveSeconds[2][1] must be a number of seconds'],
+  [{ ...problem, driveSeconds: [row, row, [-1, 0, 0]] }, 'driveSeconds[2][0] must be a number of seconds'],
   [{ ...problem, jobs: Array(13).fill(null) }, 'and 3 more'],
 ])('a malformed problem is refused by name: %#', (file, message) => {
   expect(() => parseProblem(JSON.stringify(file), 'town.json')).toThrow(message);

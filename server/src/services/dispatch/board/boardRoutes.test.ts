@@ -20,14 +20,14 @@ test("a Mower's route is in driving order, and a finished stop loses its address
 
   await d.advanceTo(t.day(1), 8);
   const route = await ok(mower.get('/route'));
-  expect(route).toMatchObject({ driveMinutes: 40, workMinutes: 120, nextDay: null });
+  expect(route).toMatchObject({ driveMinutes: 46, workMinutes: 120, nextDay: null });
   expect(route.stops[1].id).toBe(jobs[2].id);
   expect((await ok(stranger.get('/route'))).stops).toEqual([]);
 
   await t.finish(mower, route.stops[0].id);
   const later = await ok(mower.get('/route'));
   expect(later).toMatchObject({
-    driveMinutes: 40,
+    driveMinutes: 46,
     stops: route.stops.slice(1),
     finished: [{ address: null }],
   });
@@ -41,7 +41,7 @@ test("a Mower's route is in driving order, and a finished stop loses its address
   expect(week.slice(0, 3).map(({ jobCount }) => jobCount)).toEqual([4, 0, 0]);
   expect(board.routes.find(({ mowerId }) => mowerId === mower.id)).toMatchObject({
     availableMinutes: 480,
-    driveMinutes: 40,
+    driveMinutes: 46,
     stops: [{ status: 'completed' }, { status: 'scheduled' }, { status: 'scheduled' }],
   });
 });

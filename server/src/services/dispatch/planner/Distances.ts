@@ -23,15 +23,17 @@ export class Distances {
     return this.table === null ? this.measure(from, to) : this.table[from * this.nodeCount + to]!;
   }
 
+  roundTrip(from: number, to: number) {
+    return this.between(from, to) + this.between(to, from);
+  }
+
   /** Worth its cost before a search, but not for placing one job. */
   tabulate() {
     const { nodeCount } = this;
     if (nodeCount > largestTable) return;
     const table = new Float64Array(nodeCount * nodeCount);
     for (let from = 0; from < nodeCount; from++) {
-      for (let to = 0; to < from; to++) {
-        table[from * nodeCount + to] = table[to * nodeCount + from] = this.measure(from, to);
-      }
+      for (let to = 0; to < nodeCount; to++) table[from * nodeCount + to] = this.measure(from, to);
     }
     this.table = table;
   }
@@ -46,7 +48,7 @@ export class Distances {
     const jobs = new Int32Array(count);
     const distances = new Float64Array(count).fill(Infinity);
     for (let other = 0; other < this.jobCount; other++) {
-      const distance = other === job ? -1 : this.between(job, other);
+      const distance = other === job ? -1 : this.roundTrip(job, other);
       let rank = count - 1;
       if (distance >= distances[rank]!) continue;
       for (; rank > 0 && distances[rank - 1]! > distance; rank--) {

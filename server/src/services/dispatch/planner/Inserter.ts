@@ -110,17 +110,14 @@ export class Inserter {
     let shortest = this.bestCost - fixedCost;
     let after = -1;
     let node = base;
-    let toNode = distances.between(job, base);
     do {
       const following = next[node]!;
-      const toFollowing = distances.between(job, following);
-      const detour = toNode + toFollowing - leg[node]!;
+      const detour = distances.between(node, job) + distances.between(job, following) - leg[node]!;
       if (detour < shortest && !this.blinks()) {
         shortest = detour;
         after = node;
       }
       node = following;
-      toNode = toFollowing;
     } while (node !== base);
     if (after < 0) return;
 

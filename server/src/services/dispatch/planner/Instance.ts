@@ -6,6 +6,7 @@ export type Instance = {
   jobCount: number;
   shiftCount: number;
   dayCount: number;
+  /** May differ from the way back. */
   distance(from: number, to: number): number;
   /** How much of a shift's limit each job takes. */
   jobSize: Float64Array;
@@ -23,4 +24,6 @@ export type Instance = {
   otherMowerCost: Float32Array;
   /** 1 for a job that must stay in the shift where it starts. */
   jobPinned: Uint8Array;
+  /** 1 for a pinned job that is never taken out of its route, so that such jobs stay in order. */
+  jobKeepsOrder: Uint8Array;
 };

@@ -29,9 +29,8 @@ export class Reach {
     let count = 0;
     for (let shift = 0; shift < instance.shiftCount; shift++) {
       if (this.routes.preferenceCost(job, shift) === Infinity) continue;
-      const distance = distances.between(job, instance.jobCount + shift);
-      if (instance.jobSize[job]! + 2 * distance * instance.drivingWeight > instance.shiftLimit[shift]!)
-        continue;
+      const distance = distances.roundTrip(job, instance.jobCount + shift);
+      if (instance.jobSize[job]! + distance * instance.drivingWeight > instance.shiftLimit[shift]!) continue;
       if (count++ === 0) this.firstShift[job] = shift;
       this.endShift[job] = shift + 1;
       this.distanceToBase[job] = Math.min(this.distanceToBase[job]!, distance);
@@ -50,7 +49,7 @@ export class Reach {
     for (let shift = this.firstShift[job]!; shift < this.endShift[job]!; shift++) {
       const cost = this.routes.preferenceCost(job, shift);
       if (cost === Infinity) continue;
-      options.push({ shift, cost: cost + 2 * distances.between(job, instance.jobCount + shift) });
+      options.push({ shift, cost: cost + distances.roundTrip(job, instance.jobCount + shift) });
     }
     const cheapest = options.sort((a, b) => a.cost - b.cost).slice(0, homeShiftCount);
     return Int32Array.from(cheapest, (option) => option.shift);

@@ -116,7 +116,7 @@ export class Routes {
     const before = next[after]!;
     const shift = this.shiftOf[after]!;
     const direct = leg[after]!;
-    leg[after] = this.distances.between(job, after);
+    leg[after] = this.distances.between(after, job);
     leg[job] = this.distances.between(job, before);
     next[after] = previous[before] = job;
     next[job] = before;

@@ -17,6 +17,8 @@ export class Shaker {
   private readonly loose: LooseJobs;
   private readonly random: Random;
   private readonly cutAt: Int32Array;
+  /** The shifts with jobs that keep their order. */
+  private readonly orderedShifts: Set<number>;
   private shakeCount = 0;
 
   constructor(routes: Routes, inserter: Inserter, loose: LooseJobs, random: Random) {
@@ -25,6 +27,9 @@ export class Shaker {
     this.loose = loose;
     this.random = random;
     this.cutAt = new Int32Array(routes.instance.shiftCount);
+    this.orderedShifts = new Set(
+      routes.shiftOf.filter((_, node) => routes.instance.jobKeepsOrder[node] === 1),
+    );
   }
 
   shake(job: number) {
@@ -85,9 +90,8 @@ export class Shaker {
     const { shiftDay, shiftMower } = routes.instance;
     const here = routes.shiftOf[job]!;
     const there = inserter.randomShiftFor(job);
-    if (shiftDay[here] === shiftDay[there] && shiftMower[here] === shiftMower[there]) {
-      return this.removeStrings(job);
-    }
+    const areAlike = shiftDay[here] === shiftDay[there] && shiftMower[here] === shiftMower[there];
+    if (areAlike || this.eitherKeepsOrder(here, there)) return this.removeStrings(job);
     this.takeOutRest(routes.next, routes.baseOf(here));
     const fromHere = loose.count;
     this.takeOutRest(routes.next, routes.baseOf(there));
@@ -101,7 +105,8 @@ export class Shaker {
     const other = nearest[pick(random, Math.min(tailSwapNeighbourCount, nearest.length))]!;
     const here = routes.shiftOf[job]!;
     const there = routes.shiftOf[other]!;
-    if (there === unplanned || there === here) return this.removeStrings(job);
+    if (there === unplanned || there === here || this.eitherKeepsOrder(here, there))
+      return this.removeStrings(job);
 
     const forwards = random() < 0.5;
     this.takeOutRest(routes.next, job);
@@ -115,6 +120,10 @@ export class Shaker {
       else routes.append(moved, shift);
       return false;
     });
+  }
+
+  private eitherKeepsOrder(here: number, there: number) {
+    return this.orderedShifts.has(here) || this.orderedShifts.has(there);
   }
 
   private keepLoose(staysLoose: (job: number, index: number) => boolean) {
@@ -132,6 +141,7 @@ export class Shaker {
   }
 
   private takeOut(job: number) {
+    if (this.routes.instance.jobKeepsOrder[job] === 1) return;
     this.routes.remove(job);
     this.loose.add(job);
   }

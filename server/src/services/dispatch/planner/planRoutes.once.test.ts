@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { checkPlan } from '../../../../test/checkPlan.ts';
 import { stepBudget } from './budgets.ts';
-import { routeDriveMinutes } from './driving.ts';
+import { Driving } from './driving.ts';
 import { planRoutes } from './planRoutes.ts';
 import { seededRandom } from './seededRandom.ts';
 
@@ -29,6 +29,12 @@ function scatteredJobs(count, seed) {
   return Array.from({ length: count }, (_, n) =>
     job(`j${n}`, { lat: 34.9 + random() / 5, lng: -90.1 + random() / 5, minutes: 30 }),
   );
+}
+
+/** Times that follow no map: a way round may be quicker than the direct one. */
+function unevenTable(size, seed) {
+  const random = seededRandom(seed);
+  return Array.from({ length: size }, () => Array.from({ length: size }, () => Math.round(1800 * random())));
 }
 
 test('any problem gets a valid plan, however crowded or odd', () => {
@@ -59,23 +65,30 @@ test('any problem gets a valid plan, however crowded or odd', () => {
   fc.assert(
     fc.property(mowers, jobs, (someMowers, someJobs) => {
       const problem = { days, mowers: named('m', someMowers), jobs: named('j', someJobs) };
-      checkPlan(problem, plan(problem, 500));
+      const driveSeconds = unevenTable(someMowers.length + someJobs.length, someJobs.length);
+      for (const each of [problem, { ...problem, driveSeconds }, { ...problem, roadTimes: [] }]) {
+        checkPlan(each, plan(each, 300));
+      }
     }),
     { seed: 5, numRuns: 200 },
   );
 });
 
-test('a small round is the shortest there is', () => {
+test('a small round is the shortest there is, though no leg takes as long as its way back', () => {
   const orders = (stops) =>
     stops.length <= 1
       ? [stops]
       : stops.flatMap((stop, at) => orders(stops.toSpliced(at, 1)).map((rest) => [stop, ...rest]));
   for (const seed of [1, 2, 3]) {
     const jobs = scatteredJobs(7, seed);
-    const shortest = Math.min(
-      ...orders(jobs).map((stops) => routeDriveMinutes({ lat: 35, lng: -90 }, stops)),
+    const driveSeconds = unevenTable(8, seed);
+    const minutesOf = (rows) =>
+      [...rows, 0].reduce((sum, to, at) => sum + driveSeconds[rows[at - 1] ?? 0][to], 0) / 60;
+    const shortest = Math.min(...orders([1, 2, 3, 4, 5, 6, 7]).map(minutesOf));
+    expect(plan({ days: [monday], mowers: [mower('m')], jobs, driveSeconds }).driveMinutes).toBeCloseTo(
+      shortest,
+      6,
     );
-    expect(plan({ mowers: [mower('m')], jobs }).driveMinutes).toBeCloseTo(shortest, 6);
   }
 });
 
@@ -155,4 +168,36 @@ test('pinned jobs stay where they are, even on an overfull day or a day off', ()
     [monday, tuesday, tuesday, wednesday].map((day) => `far ${day}`),
   );
   expect(placeOf(result, 'free')).toMatch(/^near/);
+});
+
+test('a known leg takes its time on the roads, that way only, and any other the estimate', () => {
+  const [base, near, far] = [35, 35.01, 35.02].map((lat) => ({ lat, lng: -90 }));
+  const roadTimes = [
+    { ...base, to: [1], seconds: [1200] },
+    { ...near, to: [], seconds: [] },
+  ];
+  // 0.01 degrees north is 1.112 km, or 2.168 minutes. A second job at one yard takes no driving.
+  expect(new Driving(roadTimes).legMinutes(base, [near, near, far])).toEqual(
+    [20, 0, 2.168 + 1.5, 4.337 + 1.5].map((minutes) => expect.closeTo(minutes, 2)),
+  );
+
+  const problem = { days, mowers: [mower('m')], jobs: [job('near', near), job('far', far)], roadTimes };
+  expect(plan(problem).routes[0].jobIds).toEqual(['far', 'near']);
+  checkPlan(problem, plan(problem));
+});
+
+test('stops keep the order that an agent gave them, and other jobs join them', () => {
+  const jobs = scatteredJobs(30, 4).map((each, n) => ({ ...each, keepsOrder: n < 6 }));
+  const ordered = ['j3', 'j0', 'j5', 'j1', 'j4', 'j2'];
+  const problem = {
+    days,
+    mowers: [mower('a'), mower('b', { lat: 35.1 })],
+    jobs,
+    routes: [{ mowerId: 'a', day: tuesday, jobIds: ordered }],
+  };
+  const result = plan(problem, 5000);
+  checkPlan(problem, result);
+  const { jobIds } = result.routes.find(({ mowerId, day }) => mowerId === 'a' && day === tuesday);
+  expect(jobIds.filter((id) => ordered.includes(id))).toEqual(ordered);
+  expect(jobIds.length).toBeGreaterThan(ordered.length);
 });

@@ -1,13 +1,14 @@
-import { routeDriveMinutes } from './driving.ts';
+import { legsOfRound } from './driving.ts';
+import { drivingIn } from './drivingIn.ts';
 import type { Plan, Problem, Route } from './problem.ts';
 import { search, type SearchOptions } from './search.ts';
-import { baseOf, toInstance } from './toInstance.ts';
+import { isPinned, toInstance } from './toInstance.ts';
 
 const keyOf = (mowerId: string, day: string) => `${day} ${mowerId}`;
 
 /** Chooses each job's day, Mower and place in the route. The same problem, seed and steps give the same plan. */
 export function planRoutes(problem: Problem, options: SearchOptions): Plan {
-  const { jobById, drivingOf } = lookUp(problem);
+  const { jobById, driving, drivingOf } = lookUp(problem);
   const current = problem.routes ?? [];
   const open = new Map(
     [...new Set(problem.days)]
@@ -20,7 +21,7 @@ export function planRoutes(problem: Problem, options: SearchOptions): Plan {
   // A day that its pinned jobs alone overfill is left as it is, and takes no other.
   const closed: Route[] = [];
   for (const route of current) {
-    const pinned = { ...route, jobIds: route.jobIds.filter((id) => jobById.get(id)!.pinned) };
+    const pinned = { ...route, jobIds: route.jobIds.filter((id) => isPinned(jobById.get(id)!)) };
     if (pinned.jobIds.length === 0) continue;
     const key = keyOf(route.mowerId, route.day);
     const minutes = pinned.jobIds.reduce((sum, id) => sum + jobById.get(id)!.minutes, drivingOf(pinned));
@@ -36,7 +37,7 @@ export function planRoutes(problem: Problem, options: SearchOptions): Plan {
   const start = [...open.keys()].map((key) => (currentIds.get(key) ?? []).map((id) => jobIndex.get(id)!));
   const shifts = [...open.values()];
 
-  const routes = search(toInstance(problem, jobs, shifts), start, options)
+  const routes = search(toInstance(problem, jobs, shifts, driving), start, options)
     .map((stops, index) => ({
       mowerId: shifts[index]!.mower.id,
       day: shifts[index]!.day,
@@ -49,7 +50,7 @@ export function planRoutes(problem: Problem, options: SearchOptions): Plan {
   return {
     routes,
     unplanned: problem.jobs.map((job) => job.id).filter((id) => !planned.has(id)),
-    driveMinutes: driveMinutesOf(problem, routes),
+    driveMinutes: routes.reduce((minutes, route) => minutes + drivingOf(route), 0),
   };
 }
 
@@ -58,13 +59,15 @@ export function driveMinutesOf(problem: Problem, routes: Route[]) {
   return routes.reduce((minutes, route) => minutes + drivingOf(route), 0);
 }
 
-function lookUp({ jobs, mowers }: Problem) {
-  const jobById = new Map(jobs.map((job) => [job.id, job]));
-  const baseById = new Map(mowers.map((mower) => [mower.id, baseOf(mower)]));
-  const drivingOf = (route: Route) =>
-    routeDriveMinutes(
-      baseById.get(route.mowerId) ?? null,
-      route.jobIds.map((id) => jobById.get(id)!),
-    );
-  return { jobById, drivingOf };
+function lookUp(problem: Problem) {
+  const jobById = new Map(problem.jobs.map((job) => [job.id, job]));
+  const mowerById = new Map(problem.mowers.map((mower) => [mower.id, mower]));
+  const driving = drivingIn(problem);
+  const drivingOf = ({ mowerId, jobIds }: Route) => {
+    // A pinned job may still be with a Mower who has left, and whose base is not known.
+    const mower = mowerById.get(mowerId) ?? { id: mowerId, minutesPerDay: 0 };
+    const measure = driving([mower, ...jobIds.map((id) => jobById.get(id)!)]);
+    return legsOfRound(measure, jobIds.length).reduce((sum, minutes) => sum + minutes, 0);
+  };
+  return { jobById, driving, drivingOf };
 }

@@ -1,3 +1,4 @@
+import type { Point } from '@lawn/domain/types/address';
 import type { Day } from '@lawn/domain/types/fields';
 
 export type PlanMower = {
@@ -28,9 +29,17 @@ export type PlanJob = {
   onlyMowerId?: string;
   /** Stays with the Mower and day that `routes` gives it, even if that day is overfull or a day off. */
   pinned?: boolean;
+  /** Pinned, and stays in the order that `routes` gives it among other such jobs. The rest may go between them. */
+  keepsOrder?: boolean;
 };
 
 export type Route = { mowerId: string; day: Day; jobIds: string[] };
+
+/**
+ * The legs whose time on the roads is known: usually those to near neighbours and bases. From each place, the
+ * drive to the place at position `to[n]` in this list takes `seconds[n]`. Yards and bases find theirs by exact coordinates.
+ */
+export type RoadTimes = (Point & { to: ArrayLike<number>; seconds: ArrayLike<number> })[];
 
 export type Problem = {
   days: Day[];
@@ -38,6 +47,10 @@ export type Problem = {
   jobs: PlanJob[];
   /** The plan as it stands. */
   routes?: Route[];
+  /** Every leg's time. Rows (from) and columns (to) are the Mowers and then the jobs. */
+  driveSeconds?: number[][];
+  /** Some legs' times. With these, even an empty list, the other legs get the server's estimate. */
+  roadTimes?: RoadTimes;
 };
 
 export type Plan = { routes: Route[]; unplanned: string[]; driveMinutes: number };

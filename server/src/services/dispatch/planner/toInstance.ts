@@ -1,17 +1,20 @@
-import type { Point } from '@lawn/domain/types/address';
 import type { Day } from '@lawn/domain/types/fields';
 import { dayCost, unusualMowerMinutes } from './dayCost.ts';
-import { drivingAmong } from './driving.ts';
+import type { ProblemDriving } from './drivingIn.ts';
 import type { Instance } from './Instance.ts';
 import type { PlanJob, PlanMower, Problem } from './problem.ts';
 
 export type Shift = { mower: PlanMower; day: Day };
 
-export const baseOf = ({ lat, lng }: PlanMower): Point | null =>
-  lat === undefined || lng === undefined ? null : { lat, lng };
+export const isPinned = (job: PlanJob) => job.pinned === true || job.keepsOrder === true;
 
 /** `shifts` are in order of day. */
-export function toInstance(problem: Problem, jobs: PlanJob[], shifts: Shift[]): Instance {
+export function toInstance(
+  problem: Problem,
+  jobs: PlanJob[],
+  shifts: Shift[],
+  driving: ProblemDriving,
+): Instance {
   const days = [...new Set(shifts.map((shift) => shift.day))];
   const dayIndex = new Map(days.map((day, index) => [day, index]));
   const mowerIndex = new Map(problem.mowers.map((mower, index) => [mower.id, index]));
@@ -21,7 +24,7 @@ export function toInstance(problem: Problem, jobs: PlanJob[], shifts: Shift[]): 
     jobCount: jobs.length,
     shiftCount: shifts.length,
     dayCount: days.length,
-    distance: drivingAmong([...jobs, ...shifts.map((shift) => baseOf(shift.mower))]),
+    distance: driving([...jobs, ...shifts.map((shift) => shift.mower)]),
     jobSize: Float64Array.from(jobs, (job) => job.minutes),
     drivingWeight: 1,
     shiftLimit: Float64Array.from(shifts, (shift) => shift.mower.minutesPerDay),
@@ -31,11 +34,12 @@ export function toInstance(problem: Problem, jobs: PlanJob[], shifts: Shift[]): 
     jobMower: new Int32Array(jobs.length).fill(-1),
     otherMowerCost: new Float32Array(jobs.length),
     jobPinned: new Uint8Array(jobs.length),
+    jobKeepsOrder: new Uint8Array(jobs.length),
   };
 
   jobs.forEach((job, index) => {
     const route = routeOf.get(job.id);
-    const pinnedTo = job.pinned ? route : undefined;
+    const pinnedTo = isPinned(job) ? route : undefined;
     const onlyMowerId = pinnedTo?.mowerId ?? job.onlyMowerId;
     const mower = mowerIndex.get(onlyMowerId ?? job.usualMowerId ?? '');
     instance.jobMower[index] = mower ?? -1;
@@ -45,6 +49,7 @@ export function toInstance(problem: Problem, jobs: PlanJob[], shifts: Shift[]): 
     const costs = instance.dayCost.subarray(index * days.length);
     if (pinnedTo) {
       instance.jobPinned[index] = 1;
+      instance.jobKeepsOrder[index] = job.keepsOrder ? 1 : 0;
       costs[dayIndex.get(pinnedTo.day)!] = 0;
       return;
     }

@@ -47,6 +47,7 @@ export async function readProblem(db: Queryable, now: Date) {
     mowers: crew.map((mower) => outlook.toPlanMower(mower, days)),
     jobs: jobs.map((job) => ({ ...outlook.toPlanJob(job, days), usualMowerId: usualMowers.get(job.id) })),
     routes: routesOf(jobs.filter((job) => !overfills(job))),
+    roadTimes: [],
   };
   return { problem, versions: new Map(all.map(({ id, version }) => [id, version])) };
 }

@@ -22,11 +22,11 @@ async function wastefulPlan() {
 test('a replan moves jobs to where they cost less, and says what it saved', async () => {
   const { jobs, northern } = await wastefulPlan();
   expect(await ok(d.agent.post('/replan', {}))).toMatchObject({ status: 'waiting' });
-  // 22.2 km each way, at 1.3 times that by road and 40 km/h.
+  // 22.2 km each way, at 1.3 times that by road and 40 km/h, and 1.5 minutes more.
   expect(await d.replan()).toMatchObject({
     jobCount: 2,
     movedCount: 2,
-    driveMinutesBefore: 87,
+    driveMinutesBefore: 90,
     driveMinutesAfter: 0,
   });
   for (const job of jobs) expect((await d.read(job)).mowerId).toBe(northern.id);
@@ -72,7 +72,7 @@ test('a yard keeps its usual Mower when that costs little', async () => {
   const usual = await t.aMower({ base: { lat: 30.25, lng: -97.765 } });
   const first = await d.aJob();
   await t.finish(usual, first.id);
-  await t.aMower({ base: { lat: 30.245, lng: -97.765 } });
+  await t.aMower({ base: { lat: 30.246, lng: -97.765 } });
   const again = await first.customer.book();
   await d.replan();
   expect((await d.read(again)).mowerId).toBe(usual.id);

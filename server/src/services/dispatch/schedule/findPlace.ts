@@ -62,6 +62,7 @@ export async function findPlace(
         },
       ],
       routes: routesOf(others),
+      roadTimes: [],
     },
     { seed: 1 },
   );
