@@ -41,5 +41,9 @@ export class Bank {
     capture: async (id, amountCents) => this.#change(id, { status: 'submitted_for_settlement', amountCents }),
     void: async (id) => this.#change(id, { status: 'voided' }),
     find: async (id) => ({ outcome: 'found', transactions: [{ ...this.#sales[Number(id)]! }] }),
+    searchOrder: async (orderId) => ({
+      outcome: 'found',
+      transactions: structuredClone(this.#sales.filter(({ reference }) => reference.startsWith(orderId))),
+    }),
   } satisfies Partial<Processor>;
 }

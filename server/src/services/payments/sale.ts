@@ -2,7 +2,6 @@ import type { Deps } from '../../types/deps.ts';
 import type { Transaction } from '../../types/processor.ts';
 import type { PaymentMethodRow } from '../../types/tables/cards.ts';
 import type { PaymentRow } from '../../types/tables/payments.ts';
-import { isAttended } from './isAttended.ts';
 import { referenceOf } from './money.ts';
 import type { StepResult } from './steps.ts';
 import { answerAmong, followSale, watchFrom } from './transactions.ts';
