@@ -26,7 +26,6 @@ test.describe('reloaded with no connection', () => {
     await context.setOffline(true);
     await page.goto(`/orders/${order.id}`);
     await expect(shown(page, 'Held on Visa 1111')).toBeVisible();
-    // The style sheet is a file of its own.
     await expect(page.getByRole('tablist')).toHaveCSS('display', 'flex');
     for (const [tab, row, text] of [
       ['Orders', null, 'Scheduled'],
