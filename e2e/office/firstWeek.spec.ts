@@ -245,7 +245,7 @@ test("an owner's first week, from an empty database", async ({ page, api, demo, 
 
     await openSection('To phone');
     await sees(/is rained out$/);
-    await sees(/^Earlier · /);
+    await expect(shown(page, /^We're coming on/)).toBeHidden();
     await press('I told them: Walter Brandt');
     await sees('Nobody to phone');
   });
