@@ -7,6 +7,11 @@ export class Bank {
   readonly #owners = new Map<string, string>();
   readonly #sales: Transaction[] = [];
 
+  reset() {
+    this.declining.clear();
+    this.#sales.length = 0;
+  }
+
   #change(id: string, change: Partial<Transaction>) {
     const transaction = Object.assign(this.#sales[Number(id)]!, change);
     return { outcome: 'approved', transaction: { ...transaction } } as const;

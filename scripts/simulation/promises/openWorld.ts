@@ -46,7 +46,7 @@ export async function openWorld(database: Database) {
       mailer,
       pusher: { reachable: () => [], send: async () => 'sent' },
       chat: null,
-      processor: bank.processor as Processor,
+      processor: bank.processor as Partial<Processor> as Processor,
       timeZones: { at: async () => timeZone },
       weather: madeUpWeather(clock),
     },
@@ -72,7 +72,7 @@ export async function openWorld(database: Database) {
     const { rows } = await database.executeSql("select tablename from pg_tables where schemaname = 'public'");
     const tables = (rows as { tablename: string }[]).map(({ tablename }) => `"${tablename}"`);
     await database.executeSql(`truncate ${tables.join()} restart identity`);
-    bank.declining.clear();
+    bank.reset();
     jobs.length = errors.length = 0;
   }
 

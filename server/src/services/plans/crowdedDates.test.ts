@@ -27,3 +27,15 @@ it('books a visit again that was cancelled to make way', async () => {
   await move(made, 12);
   expect((await made.orders()).at(-1)).toMatchObject({ status: 'scheduled', serviceByDate: t.day(5) });
 });
+
+it.each([
+  ['cancels it', (made) => made.customer.post(`/orders/${made.plan.visits[0].orderId}/cancel`, {}), 17],
+  ['pauses and resumes', (made) => made.act('pause').then(() => made.act('resume')), 10],
+])('fills the date that a visit was moved to, or not, as she %s', async (_how, act, next) => {
+  const made = await aPlan();
+  await move(made, 10);
+  await t.advanceHours(3 * 24);
+  await ok(act(made));
+  await t.settle();
+  expect((await made.read()).visits[0].serviceByDate).toBe(t.day(next - 3));
+});

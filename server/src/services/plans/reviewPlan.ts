@@ -19,6 +19,7 @@ import { lockPlan, recentVisits, savePlan } from './lockPlan.ts';
 import { active, agreedAt, paused } from './planStates.ts';
 import { askIfDue, followPrice, nextAskAt } from './priceChanges.ts';
 import { bookingTime, crowdedVisits, dateAfter, nextVisitDate, type Visit } from './rhythm.ts';
+import { skipCancelledDates } from './skips.ts';
 import { saveAndTell } from './tellCustomer.ts';
 import { visitId } from './visitId.ts';
 import { cancelVisits } from './visits.ts';
@@ -128,7 +129,8 @@ async function review(tx: Tx, deps: Deps, planId: string): Promise<Placed[]> {
   const dropped = await cancelVisits(tx, deps, crowdedVisits(recent), 'system');
   const visits = recent.filter((visit) => !dropped.includes(visit));
 
-  const withCard = await followCard(tx, deps, await keepDatesOf(tx, locked, dropped), visits);
+  const withDates = await skipCancelledDates(tx, await keepDatesOf(tx, locked, dropped), deps.clock.now());
+  const withCard = await followCard(tx, deps, withDates, visits);
   const facts = await factsOf(tx, withCard);
   const placed = await bookIfDue(
     tx,

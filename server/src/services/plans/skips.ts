@@ -1,7 +1,7 @@
-import { addDays } from '@lawn/domain/services/days';
+import { addDays, dayAt } from '@lawn/domain/services/days';
 import type { ServiceWindow } from '@lawn/domain/services/serviceWindow';
 import type { Day } from '@lawn/domain/types/fields';
-import { and, eq, gt, lt } from 'drizzle-orm';
+import { and, eq, gt, gte, lt, ne } from 'drizzle-orm';
 import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
@@ -38,6 +38,25 @@ export async function skipVisit(
   }
   const stillMatter = plan.skippedDates.filter((day) => day > addDays(window.today, -7));
   await savePlan(tx, plan, { skippedDates: [...new Set([...stillMatter, visit.serviceByDate])].sort() });
+}
+
+/** Cancelling a visit that had been moved skips the date that it was moved to, which the rhythm would otherwise fill. */
+export async function skipCancelledDates(tx: Tx, plan: PlanRow, now: Date) {
+  const cancelled = await tx
+    .select({ day: orders.serviceByDate })
+    .from(orders)
+    .where(
+      and(
+        eq(orders.planId, plan.id),
+        eq(orders.status, 'cancelled'),
+        ne(orders.planDate, orders.serviceByDate),
+        gte(orders.serviceByDate, addDays(dayAt(now, 'UTC'), -2)),
+      ),
+    );
+  const days = new Set([...plan.skippedDates, ...cancelled.map(({ day }) => day)]);
+  return days.size === plan.skippedDates.length
+    ? plan
+    : savePlan(tx, plan, { skippedDates: [...days].sort() });
 }
 
 /**

@@ -1,7 +1,9 @@
 import { unstartedStatuses } from '@lawn/domain/services/orderTransitions';
+import { eq } from 'drizzle-orm';
 import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
+import { orders } from '../../types/tables/orders.ts';
 import { cancelOrder } from '../orders/cancelOrder.ts';
 import { lockOrder, saveOrder, type OrderChange } from '../orders/changeOrder.ts';
 import { startPaying } from '../orders/payOrder.ts';
@@ -14,6 +16,9 @@ export async function cancelVisits(tx: Tx, deps: Deps, visits: Visit[], by: Orde
     const order = await lockOrder(tx, visit.id);
     if (!isUnstarted(order)) continue;
     await cancelOrder(tx, deps, order, { by });
+    // It goes with its plan, so the date that it had been moved to is not one that its customer turned down.
+    if (order.planDate !== order.serviceByDate)
+      await tx.update(orders).set({ planDate: null }).where(eq(orders.id, order.id));
     cancelled.push(visit);
   }
   return cancelled;

@@ -25,7 +25,7 @@ export const readJobs = (db: Queryable, which: SQL | undefined) =>
         'serviceByDate',
       ),
       ...columnsOf(orders, 'mowerId', 'plannedDate', 'stopIndex', 'mowerPinned', 'dayPinned', 'announcedAt'),
-      ...columnsOf(orders, 'onMyWayAt', 'payBy'),
+      ...columnsOf(orders, 'customerId', 'onMyWayAt', 'payBy'),
       lat: sql<number>`${yards.lat}`,
       lng: sql<number>`${yards.lng}`,
       avoidWeekdays: yards.avoidWeekdays,

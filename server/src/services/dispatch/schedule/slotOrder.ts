@@ -11,6 +11,7 @@ import { wantForecasts } from '../forecast/wantForecasts.ts';
 import { lockDispatch } from '../lockDispatch.ts';
 import { routeDriveMinutes } from '../planner/driving.ts';
 import { choosePlace, placeOn } from './choosePlace.ts';
+import { keepUnpaidDay } from './keepUnpaidDay.ts';
 import { Outlook } from './Outlook.ts';
 import { placeJob } from './placeJob.ts';
 import { hasFlag, readJobs, type JobRow } from './readJobs.ts';
@@ -32,13 +33,14 @@ export const slotOrder = (deps: Deps, { orderId }: { orderId: string }) =>
     await lockDispatch(tx);
     await lockOrder(tx, orderId);
     const [job] = await readJobs(tx, and(eq(orders.id, orderId), isUnfinishedJob));
-    if (!job || job.payBy) return;
+    if (!job) return;
     await wantForecasts(tx, [job], now);
     const outlook = await Outlook.read(tx, now, [job]);
     const { today } = outlook.daysAt(job);
     const crew = nearestFirst(await readCrew(tx, today, isActiveMower), job);
     const isNew = job.mowerId === null && job.plannedDate === null;
     const own = crew.find((mower) => (isNew ? deps.takesNewOrders?.(mower) : mower.id === job.mowerId));
+    if (job.payBy) return keepUnpaidDay(tx, deps, outlook, job, crew);
     if (!mayMove(outlook, job, own)) return;
 
     if (crew.length === 0) {
