@@ -1,4 +1,4 @@
-import { headStartMs } from '../../server/src/services/orders/settleMoney.ts';
+import { headStartMs } from '../../server/src/services/orders/settling/settleMoney.ts';
 
 /** Requests and sweeps stop waiting for slow work after some real time, which on a busy machine could change the run. */
 export function waitForever() {

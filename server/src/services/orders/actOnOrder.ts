@@ -10,7 +10,7 @@ import { isRepeat } from '../http/idempotency.ts';
 import { isAtLimit, tooManyAttempts } from '../rateLimits/attemptLimits.ts';
 import { lockOrder } from './changeOrder.ts';
 import { readOrder } from './orderViews.ts';
-import { settleMoney } from './settleMoney.ts';
+import { settleMoney } from './settling/settleMoney.ts';
 
 type Work = (tx: Tx, order: OrderRow) => Promise<unknown>;
 

@@ -1,7 +1,7 @@
 import type { Area } from '../../types/area.ts';
 import { actionRoutes } from './actionRoutes.ts';
 import { orderRoutes } from './orderRoutes.ts';
-import { sweepMoney } from './settleMoney.ts';
+import { sweepMoney } from './settling/settleMoney.ts';
 import { sweepHolds } from './settling/sweepHolds.ts';
 import { sweepOverdue } from './sweepOverdue.ts';
 import { workReportRoutes } from './workReports/workReportRoutes.ts';

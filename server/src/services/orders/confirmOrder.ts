@@ -27,8 +27,8 @@ import {
 import { insertOrder, lockOrder, saveOrder } from './changeOrder.ts';
 import { dropDeclinedTwins, readDeclined } from './declinedTwins.ts';
 import { answerForSale } from './payOrder.ts';
-import { settleMoney } from './settleMoney.ts';
 import { leaseFrom, type Lease } from './settling/moneyTurn.ts';
+import { settleMoney } from './settling/settleMoney.ts';
 
 type Booking = Pick<ConfirmOrder, 'services' | 'serviceByDate' | 'expectedTotalCents'> & {
   id: string;
@@ -37,7 +37,7 @@ type Booking = Pick<ConfirmOrder, 'services' | 'serviceByDate' | 'expectedTotalC
   agreed?: AgreedPrice;
 };
 
-/** An order whose intent to hold the card is written. Pass it to `settleMoney` once the transaction has committed. */
+/** An order saved with its pending hold. Pass it to `settleMoney` once the transaction has committed. */
 export type Placed = { orderId: string; lease?: Lease };
 
 /** Checks a booking and writes its order. The customer must be locked, and `facts` read since. */

@@ -27,8 +27,8 @@ import {
   processorUnavailable,
 } from './failures.ts';
 import { readOrder } from './orderViews.ts';
-import { settleMoney } from './settleMoney.ts';
 import { moneyOwed } from './settling/moneyTurn.ts';
+import { settleMoney } from './settling/settleMoney.ts';
 
 /** The order, where its latest sale of that kind went through. Otherwise the failure, with the order beside it. */
 export async function answerForSale(

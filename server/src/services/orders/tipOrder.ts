@@ -10,8 +10,8 @@ import { findUsableCard } from './booking.ts';
 import { assertAllowed, changeOrder } from './changeOrder.ts';
 import { alreadyTipped, nobodyToTip, paymentInProgress, tooLateToTip } from './failures.ts';
 import { answerForSale } from './payOrder.ts';
-import { settleMoney } from './settleMoney.ts';
 import { moneyOwed } from './settling/moneyTurn.ts';
+import { settleMoney } from './settling/settleMoney.ts';
 
 async function startTip(
   tx: Tx,

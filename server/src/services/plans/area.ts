@@ -3,7 +3,7 @@ import type { Area } from '../../types/area.ts';
 import type { Deps } from '../../types/deps.ts';
 import { plans } from '../../types/tables/plans.ts';
 import { tryEachDue } from '../background/dueRows.ts';
-import { headStartMs } from '../orders/settleMoney.ts';
+import { headStartMs } from '../orders/settling/settleMoney.ts';
 import { endPlans, isLivePlan } from './endPlans.ts';
 import { lockPlan } from './lockPlan.ts';
 import { planRoutes } from './planRoutes.ts';

@@ -13,7 +13,7 @@ import { termsFor, timeZoneOf } from '../orders/booking.ts';
 import { saveOrder } from '../orders/changeOrder.ts';
 import { beginBooking, placeOrder, resumePending, type Placed } from '../orders/confirmOrder.ts';
 import { answerForSale } from '../orders/payOrder.ts';
-import { settleMoney } from '../orders/settleMoney.ts';
+import { settleMoney } from '../orders/settling/settleMoney.ts';
 import { recentVisits } from './lockPlan.ts';
 import { active, agreedAt } from './planStates.ts';
 import { readPlan } from './planViews.ts';

@@ -13,7 +13,7 @@ import { audit } from '../audit/audit.ts';
 import { notFound } from '../http/failures.ts';
 import { isRepeat } from '../http/idempotency.ts';
 import { checkTotal, termsFor, timeZoneOf, usableCard } from '../orders/booking.ts';
-import { settleMoney } from '../orders/settleMoney.ts';
+import { settleMoney } from '../orders/settling/settleMoney.ts';
 import { endPlans } from './endPlans.ts';
 import { cardNeeded, planEnded, planPaused } from './failures.ts';
 import { lockPlan, recentVisits, savePlan } from './lockPlan.ts';

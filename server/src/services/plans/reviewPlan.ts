@@ -14,7 +14,7 @@ import {
 } from '../orders/booking.ts';
 import { noticeJob } from '../orders/changeOrder.ts';
 import { placeOrder, type Placed } from '../orders/confirmOrder.ts';
-import { settleMoney } from '../orders/settleMoney.ts';
+import { settleMoney } from '../orders/settling/settleMoney.ts';
 import { lockPlan, recentVisits, savePlan } from './lockPlan.ts';
 import { active, agreedAt, paused } from './planStates.ts';
 import { askIfDue, followPrice, nextAskAt } from './priceChanges.ts';

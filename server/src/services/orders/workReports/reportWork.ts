@@ -15,7 +15,7 @@ import { lockOrder, saveOrder } from '../changeOrder.ts';
 import { everHadJob } from '../everHadJob.ts';
 import { raiseFlag } from '../flags.ts';
 import { completeOrder } from '../mowerWork.ts';
-import { settleMoney } from '../settleMoney.ts';
+import { settleMoney } from '../settling/settleMoney.ts';
 import { addLateWork } from './addLateWork.ts';
 import { completeAsReported } from './completeAsReported.ts';
 

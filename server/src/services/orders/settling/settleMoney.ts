@@ -1,9 +1,9 @@
-import type { Deps } from '../../types/deps.ts';
-import { orders } from '../../types/tables/orders.ts';
-import { tryEachDue } from '../background/dueRows.ts';
-import { waitAtMost } from '../background/waitAtMost.ts';
-import { firstTurn, nextTurn, type Lease, type Pass } from './settling/moneyTurn.ts';
-import { recoverOrder } from './settling/recoverOrder.ts';
+import type { Deps } from '../../../types/deps.ts';
+import { orders } from '../../../types/tables/orders.ts';
+import { tryEachDue } from '../../background/dueRows.ts';
+import { waitAtMost } from '../../background/waitAtMost.ts';
+import { firstTurn, nextTurn, type Lease, type Pass } from './moneyTurn.ts';
+import { recoverOrder } from './recoverOrder.ts';
 
 /** The app gives up after ten seconds, and a reply that says how things stand is better than none. */
 const requestPatienceMs = 8500;

@@ -1,5 +1,5 @@
 import { beforeAll, describe, expect, it } from 'vitest';
-import { ok, useTestServer } from '../../../test/useTestServer.ts';
+import { ok, useTestServer } from '../../../../test/useTestServer.ts';
 
 const t = useTestServer({ replans: false });
 let mower, agent;
