@@ -9,6 +9,7 @@ export class Bank {
 
   reset() {
     this.declining.clear();
+    this.#owners.clear();
     this.#sales.length = 0;
   }
 
@@ -20,9 +21,11 @@ export class Bank {
   readonly processor = {
     vaultCard: async ({ customerId, token = customerId }) => {
       this.#owners.set(token, customerId);
+      // With the same digits, a new card would be taken for the old one.
+      const last4 = String(1000 + this.#owners.size);
       return {
         outcome: 'approved',
-        card: { token, brand: 'Visa', last4: '1111', expMonth: 12, expYear: 2040 },
+        card: { token, brand: 'Visa', last4, expMonth: 12, expYear: 2040 },
       };
     },
     deleteCard: async () => ({ outcome: 'approved' }),
