@@ -71,11 +71,9 @@ function problemWithBelief(company: Company, order: Order) {
     }
     case 'noDay':
       return plannedDate && `${has}, and she was last told that it has none`;
-    case 'missed':
-      return (
-        plannedDate && plannedDate > company.today && `${has}, and she has heard only that it was missed`
-      );
     default:
+      // A missed job stays on its Mower's route, under the day that has passed.
+      if (belief?.kind === 'missed' && plannedDate && plannedDate <= company.today) return undefined;
       if (order.payBy) return !belief && 'waits for a card, and she has not heard';
       return (!plannedDate || plannedDate > serviceByDate) && `${has}, and she has not heard that it is late`;
   }

@@ -98,7 +98,9 @@ export async function releaseJobs(tx: Tx, deps: Deps, mowerId: string, which?: S
     .where(
       and(eq(orders.mowerId, mowerId), isUnfinishedJob, inArray(orders.status, unstartedStatuses), which),
     )
-    .returning({ id: orders.id });
+    .returning({ id: orders.id, number: orders.number });
+  // Where there is not room for all, the first to book keeps her day.
+  released.sort((a, b) => a.number - b.number);
   await slotAgain(
     tx,
     deps,
@@ -112,7 +114,8 @@ export async function slotYardAgain(tx: Tx, deps: Deps, yardId: string) {
   const jobs = await tx
     .select({ id: orders.id })
     .from(orders)
-    .where(and(eq(orders.yardId, yardId), isUnfinishedJob));
+    .where(and(eq(orders.yardId, yardId), isUnfinishedJob))
+    .orderBy(orders.number);
   await slotAgain(
     tx,
     deps,
