@@ -16,6 +16,8 @@ export const users = pgTable(
     passwordHash: text(),
     language: text(oneOf(languageSchema)).notNull().default('en'),
     notify: boolean().notNull().default(true),
+    /** About a customer, for agents' eyes only. */
+    officeNotes: text().notNull().default(''),
     deactivatedAt: instant(),
     deletedAt: instant(),
     createdAt: instant().notNull(),

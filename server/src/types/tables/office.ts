@@ -1,12 +1,24 @@
-import { boolean, customType, index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, customType, index, integer, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { userRef } from './auth.ts';
 import { instant } from './columns.ts';
 
 /** When a customer was last invited, so that running an import again invites nobody twice. */
-export const invitations = pgTable('invitations', {
-  customerId: userRef().primaryKey(),
-  sentAt: instant().notNull(),
-});
+export const invitations = pgTable(
+  'invitations',
+  {
+    customerId: userRef().primaryKey(),
+    sentAt: instant().notNull(),
+    reminderCount: integer().notNull().default(0),
+    /** When to remind them of a plan that still waits. Null once mail has had its chance, and it is time to phone. */
+    followUpAt: instant(),
+  },
+  (t) => [
+    index()
+      .on(t.followUpAt)
+      .where(sql`${t.followUpAt} is not null`),
+  ],
+);
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 

@@ -20,6 +20,8 @@ export const yards = pgTable(
     lng: doublePrecision(),
     timeZone: text(),
     sizeTier: text(oneOf(sizeTierSchema)).notNull(),
+    /** The size is an import's default, which a Mower has yet to confirm. */
+    isSizeGuessed: boolean().notNull().default(false),
     gateNotes: text().notNull().default(''),
     hasDog: boolean().notNull().default(false),
     avoidWeekdays: integer().array().notNull().default([]),
@@ -31,6 +33,7 @@ export const yards = pgTable(
   },
   (t) => [
     index().on(t.ownerId, t.createdAt),
+    index('yards_by_house').on(sql`(${t.postalCode} || coalesce(substring(${t.line1} from '[0-9]+'), ''))`),
     index('yards_zip_unchecked')
       .on(t.id)
       .where(sql`${t.zipCheck} is null`),
