@@ -7,7 +7,7 @@ const speedKmh = 40;
 const minutesPerRadian = (earthRadiusKm * roadKmPerStraightKm * 60) / speedKmh;
 
 /** Leaving one side street and finding the next takes about this long, however short the leg. */
-const startAndStopMinutes = 1.5;
+export const startAndStopMinutes = 1.5;
 /** Allowed each way for a Mower whose base is not known. */
 const unknownBaseMinutes = 15;
 
