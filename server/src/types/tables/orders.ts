@@ -7,7 +7,8 @@ import {
   statusEventSchema,
   type UndoneService,
 } from '@lawn/domain/types/order';
-import { serviceCodeSchema, sizeTierSchema, type PriceLine } from '@lawn/domain/types/price';
+import { serviceCodeSchema, sizeTierSchema, type PriceLine, type Totals } from '@lawn/domain/types/price';
+import type { OrderPriceChange } from '@lawn/domain/types/priceChange';
 import { inArray, sql, type Column } from 'drizzle-orm';
 import {
   bigserial,
@@ -30,6 +31,18 @@ import { yards } from './yards.ts';
 /** The statuses are inlined, because PostgreSQL matches a partial index only against constants. */
 export const isJobStatus = (status: Column) => sql`${inArray(status, jobStatuses)}`.inlineParams();
 
+/** What an order's price and length are made of. */
+export type Terms = Totals & { lines: PriceLine[]; workMinutes: number };
+
+export type StoredPriceChange = OrderPriceChange & {
+  /** What the order becomes once this is agreed. */
+  terms: Terms;
+  /** An agent reported it or took the answer, which confirms a size. */
+  isFromOffice: boolean;
+  /** The payment that holds the new total. */
+  holdId?: string;
+};
+
 export const orders = pgTable(
   'orders',
   {
@@ -46,6 +59,14 @@ export const orders = pgTable(
     planId: uuid(),
     /** The date that the plan's rhythm gave this visit, whatever delays did to it since. */
     planDate: day(),
+    /** The accepted quote whose own line this order has. */
+    quoteId: uuid(),
+    /** The order that this one does again, free of charge. */
+    redoOfId: uuid(),
+    /** What a redo's services cost the first time. */
+    redoLines: jsonb().$type<PriceLine[]>(),
+    /** Whether the Mower gets a share of that. */
+    isRedoPaid: boolean().notNull().default(false),
     createdAt: instant().notNull(),
 
     // As booked.
@@ -60,6 +81,8 @@ export const orders = pgTable(
     taxCents: cents().notNull(),
     totalCents: cents().notNull(),
     workMinutes: integer().notNull(),
+    /** Oldest first. Only the last can be open. */
+    priceChanges: jsonb().$type<StoredPriceChange[]>().notNull().default([]),
 
     // When, and by whom.
     earliestDate: day().notNull(),
@@ -127,6 +150,12 @@ export const orders = pgTable(
     index()
       .on(t.planId, t.number)
       .where(sql`${t.planId} is not null`),
+    index()
+      .on(t.redoOfId)
+      .where(sql`${t.redoOfId} is not null`),
+    index('redos_by_time')
+      .on(t.createdAt)
+      .where(sql`${t.redoOfId} is not null`),
     index('orders_unpaid')
       .on(t.customerId)
       .where(sql`${t.status} = 'pending_payment' or ${t.paymentDueCents} > 0`),

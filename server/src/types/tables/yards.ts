@@ -22,6 +22,8 @@ export const yards = pgTable(
     sizeTier: text(oneOf(sizeTierSchema)).notNull(),
     /** The size is an import's default, which a Mower has yet to confirm. */
     isSizeGuessed: boolean().notNull().default(false),
+    /** The size that the office has confirmed, below which the customer cannot go. */
+    confirmedSizeTier: text(oneOf(sizeTierSchema)),
     gateNotes: text().notNull().default(''),
     hasDog: boolean().notNull().default(false),
     avoidWeekdays: integer().array().notNull().default([]),
