@@ -39,3 +39,13 @@ it.each([
   await t.settle();
   expect((await made.read()).visits[0].serviceByDate).toBe(t.day(next - 3));
 });
+
+it('keeps a visit that she brings forward to just after the last', async () => {
+  const { customer, orders, plan } = await aPlan();
+  await t.advanceHours(4 * 24);
+  await t.finish(await t.anAgent(), plan.visits[0].orderId);
+  await t.advanceHours(24);
+  await ok(customer.post(`/orders/${(await orders())[1].id}/reschedule`, { serviceByDate: t.day(2) }));
+  await t.settle();
+  expect((await orders())[1]).toMatchObject({ status: 'scheduled', serviceByDate: t.day(2) });
+});

@@ -60,7 +60,10 @@ export function comingVisits(rhythm: Rhythm, recent: Visit[], window: ServiceWin
 export function crowdedVisits(visitsByDate: Visit[]) {
   const kept: Visit[] = [];
   return visitsByDate.filter((visit) => {
-    const isCrowded = isUnstarted(visit) && kept.some((earlier) => isTooNear(earlier, visit.serviceByDate));
+    // Only a person brings a visit forward, and they want it however recent the last one was.
+    const isWanted = visit.serviceByDate < (visit.planDate ?? '');
+    const isCrowded =
+      isUnstarted(visit) && !isWanted && kept.some((earlier) => isTooNear(earlier, visit.serviceByDate));
     if (!isCrowded) kept.push(visit);
     return isCrowded;
   });
