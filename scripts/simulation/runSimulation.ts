@@ -21,6 +21,7 @@ export type SimulationOptions = {
   size: number;
   round?: number;
   trace?: boolean;
+  keepGoing?: boolean;
   threads: number;
   embedded?: boolean;
 };
@@ -65,7 +66,7 @@ export async function runSimulation(
   const fingerprints: string[] = [];
   const violations: string[] = [];
   async function keepRunning() {
-    for (let next; violations.length === 0 && (next = queue.shift());) {
+    for (let next; (options.keepGoing || violations.length === 0) && (next = queue.shift());) {
       const result = await pool.run({ ...next, seed, postgresUrl, isTraced: options.trace === true });
       for (const [name, amount] of Object.entries(result.tally)) count(tally, name, amount);
       fingerprints.push(result.fingerprint);

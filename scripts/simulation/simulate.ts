@@ -51,6 +51,7 @@ const embedded = [
 const inRounds = (command: Command) =>
   seeded(command)
     .option('--round <n>', 'replay only this round of the run', wholeNumber(1))
+    .option('--keep-going', 'run the other rounds after one fails')
     .option('--trace', 'print every step')
     .option('--threads <n>', 'how many cores to use', wholeNumber(1), Math.ceil(availableParallelism() / 2))
     .option(...embedded);
