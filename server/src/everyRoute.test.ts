@@ -16,7 +16,13 @@ beforeAll(async () => void (operations = operationsIn(await ok(t.anonymous.get('
 
 const roles = ['homeowner', 'mower', 'agent'];
 const rolesFor = ({ access }: Operation) =>
-  access === 'customer' ? ['homeowner'] : Array.isArray(access) ? access : roles;
+  access === 'customer'
+    ? ['homeowner']
+    : access === 'owner'
+      ? ['agent']
+      : Array.isArray(access)
+        ? access
+        : roles;
 
 test('the server serves the table of routes, no more and no less', () => {
   const served = operations.map(({ name }) => name.replace(/\{(\w+)\}/g, ':$1'));

@@ -128,7 +128,7 @@ export function useTestServer({ now = monday, prices = true, replans = true } = 
     /** The day in Austin, `offset` days from now. */
     day: (offset = 0) => addDays(dayAt(started.deps.clock.now(), 'America/Chicago'), offset),
 
-    anAgent: (overrides = {}) => person('agent', 'Avery Agent', overrides),
+    anAgent: (overrides = {}) => person('agent', 'Avery Agent', { isOwner: true, ...overrides }),
     async aMower(profile = {}, overrides = {}) {
       const mower = await person('mower', 'Morgan Mower', overrides);
       await started.deps.db.transaction((tx) =>

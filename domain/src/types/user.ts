@@ -10,6 +10,8 @@ export const userSchema = z.object({
   id: idSchema,
   authSubject: z.string(),
   role: roleSchema,
+  /** Only an agent can be one of the company's owners. */
+  isOwner: z.boolean(),
   name: z.string(),
   /** Null only for a customer who books by phone. */
   email: z.string().nullable(),

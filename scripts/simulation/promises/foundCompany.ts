@@ -59,7 +59,7 @@ async function moveIn(company: Company, serial: number) {
 /** One to five Mowers, with anything from time to spare to more work than their weeks hold. */
 export async function foundCompany(company: Company) {
   const { dice } = company;
-  company.agentToken = (await addUser(company, 0, { role: 'agent', name: 'Agent' })).token;
+  company.agentToken = (await addUser(company, 0, { role: 'agent', isOwner: true, name: 'Agent' })).token;
   for (const serviceCode of Object.keys(company.offer.priceCents)) await putPrice(company, serviceCode);
   for (const postalCode of postalCodes) await putRate(company, postalCode);
   await putServedZips(company);

@@ -7,6 +7,7 @@ export type RequestKey = { id: string; fingerprint: string | null };
 export type Caller = {
   userId: string;
   role: Role;
+  isOwner: boolean;
   /** Whose yards, cards and orders are meant: the caller's own, or the customer's for whom an agent acts. */
   customerId: string;
   /** Where the request came from, as limits count it. */

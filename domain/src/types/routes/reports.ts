@@ -12,7 +12,7 @@ export const reportsRoutes = {
     replies: { 200: reportSchema },
   },
   'GET /reports/:name/csv': {
-    access: ['agent'],
+    access: 'owner',
     summary: 'One report as a CSV file',
     params: z.object({ name: reportNameSchema }),
     query: reportQuerySchema,

@@ -2,8 +2,11 @@ import { z } from 'zod';
 import { idSchema, pageQuerySchema } from '../fields.ts';
 import type { Role } from '../user.ts';
 
-/** Who may call a route. `customer` is a homeowner, or an agent who names one in `X-Customer-Id`. */
-export type Access = 'public' | 'signedIn' | 'customer' | readonly Role[];
+/**
+ * Who may call a route. `customer` is a homeowner, or an agent who names one in `X-Customer-Id`. `owner` is an agent
+ * who is one of the company's owners.
+ */
+export type Access = 'public' | 'signedIn' | 'customer' | 'owner' | readonly Role[];
 
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 

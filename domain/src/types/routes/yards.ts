@@ -29,14 +29,14 @@ export const yardsRoutes = {
     replies: { 201: yardSchema },
   },
   'PUT /yards/:id/prices': {
-    access: ['agent'],
+    access: 'owner',
     summary: "Replace a yard's own prices",
     params: idParams,
     body: ownPricesSchema,
     replies: { 200: yardSchema },
   },
   'PATCH /yards/:id/prices': {
-    access: ['agent'],
+    access: 'owner',
     summary: "Change some of a yard's own prices",
     params: idParams,
     body: ownPricesChangeSchema,

@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Deps } from '../../types/deps.ts';
 import { users } from '../../types/tables/auth.ts';
-import { found, notFound, notSignedIn, wrongRole } from '../http/failures.ts';
+import { found, notFound, notSignedIn, ownersOnly, wrongRole } from '../http/failures.ts';
 import { freshRequestKey } from '../http/idempotency.ts';
 import { networkOf } from '../rateLimits/networkOf.ts';
 import { isLiveCustomer } from './lockCustomer.ts';
@@ -13,6 +13,7 @@ import { findSession, hashToken } from './sessions.ts';
 
 function admits(access: Access, role: Role, actsForCustomer: boolean) {
   if (access === 'customer') return role === 'homeowner' || actsForCustomer;
+  if (access === 'owner') return role === 'agent';
   return access === 'signedIn' || access.includes(role);
 }
 
@@ -34,13 +35,15 @@ export async function checkAccess(deps: Deps, request: FastifyRequest, access: A
   const session = await findSession(deps, request.tokenHash);
   if (!session) throw notSignedIn();
 
-  const { userId, role } = session;
+  const { userId, role, isOwner } = session;
   const named = role === 'agent' ? request.headers['x-customer-id'] : undefined;
   if (!admits(access, role, named !== undefined)) throw wrongRole();
+  if (access === 'owner' && !isOwner) throw ownersOnly();
   const customerId = named === undefined ? userId : await findCustomerId(deps, named);
   request.caller = {
     userId,
     role,
+    isOwner,
     customerId,
     network: networkOf(request.ip),
     requestKey: freshRequestKey(),

@@ -9,6 +9,7 @@ import { hashPassword } from './passwords.ts';
 type NewUser = {
   id?: string;
   role: Role;
+  isOwner?: boolean;
   name: string;
   /** As `emailSchema` gives it: trimmed and in lower case. */
   email: string | null;

@@ -27,7 +27,7 @@ export async function createSession(
 
 const selectSessions = prepared('select_sessions', (db) => {
   const session = db
-    .select({ userId: users.id, role: users.role, lastUsedAt: sessions.lastUsedAt })
+    .select({ userId: users.id, role: users.role, isOwner: users.isOwner, lastUsedAt: sessions.lastUsedAt })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(and(eq(sessions.tokenHash, sql`asked`), isNull(users.deactivatedAt), isNull(users.deletedAt)))
@@ -40,6 +40,7 @@ const selectSessions = prepared('select_sessions', (db) => {
         tokenHash: sql<string>`asked`,
         userId: session.userId,
         role: session.role,
+        isOwner: session.isOwner,
         lastUsedMs: sql<number>`date_part('epoch', ${session.lastUsedAt}) * 1000`,
       })
       // The subquery hides the list's length, for which PostgreSQL would make a new plan each time.

@@ -29,6 +29,7 @@ describe('signing up', () => {
       name: "José O'Neil-Nguyễn",
       email: 'pat@example.com',
       phone: '+15125550123',
+      isOwner: false,
       emailConfirmed: false,
       notify: true,
     });

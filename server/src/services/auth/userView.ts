@@ -10,6 +10,7 @@ export const toUser = (row: UserRow, pushToken: string | null = null): User => (
   // Also the person's Firebase uid.
   authSubject: row.id,
   role: row.role,
+  isOwner: row.isOwner,
   name: row.name,
   email: row.email,
   emailConfirmed: row.emailConfirmedAt !== null,

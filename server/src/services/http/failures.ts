@@ -10,6 +10,9 @@ export const notSignedIn = () =>
 export const wrongRole = () =>
   new Failure(403, 'wrong_role', { en: "Your account can't do this", es: 'Tu cuenta no puede hacer esto' });
 
+export const ownersOnly = () =>
+  new Failure(403, 'owners_only', { en: 'Only an owner can do this', es: 'Solo un dueño puede hacer esto' });
+
 /** Also the answer for someone else's record, so that nobody learns that it exists. */
 export const notFound = () =>
   new Failure(404, 'not_found', { en: "We couldn't find that", es: 'No encontramos lo que buscas' });

@@ -10,7 +10,7 @@ import { Failure } from '../http/Failure.ts';
 
 const staffSchema = z.object({ role: z.enum(['mower', 'agent']), name: nameSchema, email: emailSchema });
 
-/** Makes an account with no password, and invites its owner to sign in by code. */
+/** Makes an account with no password, and sends an invitation to sign in by code. An agent made so is an owner. */
 export async function addStaff(deps: Deps, options: unknown) {
   const checked = checkFields(staffSchema, options);
   if (checked.problems) {
@@ -22,7 +22,7 @@ export async function addStaff(deps: Deps, options: unknown) {
   }
   try {
     return await deps.db.transaction(async (tx) => {
-      const user = await createUser(tx, deps, checked.value);
+      const user = await createUser(tx, deps, { ...checked.value, isOwner: checked.value.role === 'agent' });
       if (user.role === 'mower') await createMower(tx, user.id);
       await deps.jobs.enqueue(tx, {
         name: 'notify',

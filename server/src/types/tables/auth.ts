@@ -9,6 +9,7 @@ export const users = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     role: text(oneOf(roleSchema)).notNull(),
+    isOwner: boolean().notNull().default(false),
     name: text().notNull(),
     email: text().unique(),
     emailConfirmedAt: instant(),
@@ -26,6 +27,9 @@ export const users = pgTable(
     index('customers_by_name')
       .on(sql`search_fold(${t.name}) collate "C"`, t.id)
       .where(sql`${t.role} = 'homeowner' and ${t.deletedAt} is null`),
+    index('agents')
+      .on(t.id)
+      .where(sql`${t.role} = 'agent'`),
   ],
 );
 export type UserRow = typeof users.$inferSelect;
