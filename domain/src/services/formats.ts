@@ -74,7 +74,8 @@ export const formatInstant = (
   style: keyof typeof instantStyles = 'short',
 ) => instantStyles[style](language, timeZone).format(new Date(instant));
 
-export const formatPhone = (phone: string) => phone.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3');
+export const formatPhone = (phone: string) =>
+  phone.replace(/^\+1(\d{3})(\d{3})(\d{4})/, '($1) $2-$3').replace(';ext=', ' ext. ');
 
 /**
  * A pattern that captures the first name: "Pat" in "Pat Lee" and "Lee, Pat". A title stays with its name. It is also

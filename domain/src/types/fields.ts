@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parsePhone } from '../services/parsePhone.ts';
 import { asItLooks, withoutInvisibleMarks } from '../services/pastedText.ts';
 import { problem } from './wording.ts';
 
@@ -53,12 +54,12 @@ export const emailSchema = typedSchema
     ),
   );
 
-/** Any way of writing a US number, kept as `+15125550123`. */
+/** Any way of writing a US number, kept as `+15125550123`, or with an extension as `+15125550123;ext=12`. */
 export const phoneSchema = typedSchema
-  .max(30)
-  .overwrite((typed) => `+1${typed.replace(/[\s().+-]/g, '').replace(/^1/, '')}`)
+  .max(40)
+  .overwrite((typed) => parsePhone(typed) ?? typed)
   .regex(
-    /^\+1[2-9]\d{9}$/,
+    /^\+1[2-9]\d{9}(;ext=\d+)?$/,
     problem({ en: 'Enter a 10-digit US phone number', es: 'Escribe un teléfono de EE. UU. de 10 dígitos' }),
   );
 

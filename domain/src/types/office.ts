@@ -13,6 +13,7 @@ import {
   phoneSchema,
   typedSchema,
 } from './fields.ts';
+import { officeNotesSchema } from './officeNotes.ts';
 import { flagSchema, orderSchema } from './order.ts';
 import { nameSchema, roleSchema, userSchema } from './user.ts';
 import { languageSchema, problem } from './wording.ts';
@@ -113,6 +114,8 @@ export const customerSchema = contactSchema.extend({
   /** True once they have signed up or signed in, which makes the email theirs to keep. */
   usesApp: z.boolean(),
   invitedAt: instantSchema.nullable(),
+  /** Only agents see these. */
+  officeNotes: z.string(),
   orderCount: z.int(),
   paymentDueCents: z.int(),
   createdAt: instantSchema,
@@ -134,7 +137,7 @@ export const newCustomerSchema = customerFieldsSchema
   });
 export type NewCustomer = z.infer<typeof newCustomerSchema>;
 
-export const customerChangeSchema = customerFieldsSchema.partial();
+export const customerChangeSchema = customerFieldsSchema.extend({ officeNotes: officeNotesSchema }).partial();
 export type CustomerChange = z.infer<typeof customerChangeSchema>;
 
 export const unplacedYardSchema = addressSchema.extend({ id: idSchema, customer: personSchema });
@@ -152,7 +155,8 @@ export const auditTopics: Record<AuditAction, AuditTopic> = {
   plan_created: 'orders', plan_changed: 'orders', plan_skipped: 'orders', plan_paused: 'orders',
   plan_resumed: 'orders', plan_ended: 'orders', plan_price_agreed: 'orders',
   customer_added: 'customers', customer_changed: 'customers', customer_invited: 'customers',
-  customers_imported: 'customers', yard_added: 'customers', yard_changed: 'customers', yard_deleted: 'customers',
+  customers_imported: 'customers', import_undone: 'customers', customers_invited: 'customers',
+  customers_exported: 'customers', yard_added: 'customers', yard_changed: 'customers', yard_deleted: 'customers',
   card_added: 'customers', card_removed: 'customers', default_card_changed: 'customers',
   mower_invited: 'team', mower_changed: 'team', mower_deactivated: 'team', mower_reactivated: 'team',
   time_off_added: 'team', time_off_removed: 'team', day_rained_out: 'team', replanned: 'team',

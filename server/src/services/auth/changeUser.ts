@@ -8,7 +8,7 @@ import { leaveEmail } from './leaveEmail.ts';
 import { lockUser } from './lockUser.ts';
 import { endSessions } from './sessions.ts';
 
-type Changes = Partial<Pick<UserRow, 'name' | 'phone' | 'email' | 'language' | 'notify'>>;
+type Changes = Partial<Pick<UserRow, 'name' | 'phone' | 'email' | 'language' | 'notify' | 'officeNotes'>>;
 
 /** A new email starts unconfirmed, and a code that went to the old one no longer works. */
 export async function changeUser(tx: Tx, userId: string, changes: Changes): Promise<UserRow> {

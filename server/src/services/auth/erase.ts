@@ -16,6 +16,7 @@ export async function erase(tx: Tx, deps: Deps, userId: string) {
       email: null,
       emailConfirmedAt: null,
       phone: null,
+      officeNotes: '',
       passwordHash: null,
       language: 'en',
       notify: false,

@@ -34,7 +34,7 @@ export const changeCustomer = (deps: Deps, caller: Caller, customerId: string, c
   deps.db.transaction(async (tx) => {
     await lockCustomer(tx, customerId);
     const before = await readCustomer(tx, customerId);
-    const changed = (['name', 'phone', 'email', 'language'] as const).filter(
+    const changed = (['name', 'phone', 'email', 'language', 'officeNotes'] as const).filter(
       (field) => change[field] !== undefined && change[field] !== before[field],
     );
     if (changed.length === 0) return before;

@@ -20,6 +20,7 @@ export async function readCustomer(db: Queryable, customerId: string): Promise<C
       language,
       createdAt,
       usesApp,
+      officeNotes: users.officeNotes,
       invitedAt: invitations.sentAt,
       orderCount: sql<number>`(select count(*)::int from orders where customer_id = users.id)`,
       paymentDueCents: sql<number>`(

@@ -11,7 +11,7 @@ import { dotted } from '../../ui/dotted';
 import { taxPlaceName } from '../prices/taxPlaceName';
 import { useOfficeFormats } from '../useOfficeFormats';
 
-const customerFields = ['name', 'phone', 'email', 'language'] as const;
+const customerFields = ['name', 'phone', 'email', 'language', 'officeNotes'] as const;
 
 /** Words the amounts, codes and dates that an entry holds. */
 export function useAuditDetails() {
@@ -62,6 +62,9 @@ export function useAuditDetails() {
         return t('zips', { count: Number(details.count) });
       case 'customers_imported':
         return t('imported', details as ImportCounts);
+      case 'import_undone':
+      case 'customers_invited':
+        return t('customerCount', { customers: Number(details.customers) });
       case 'customer_changed':
         return dotted(...named('fields', customerFields).map((field) => t(`field.${field}`)));
       case 'flags_cleared':

@@ -25,6 +25,7 @@ import { CustomerPlans } from './CustomerPlans';
 import { CustomerTickets } from './CustomerTickets';
 import { CustomerYards } from './CustomerYards';
 import { EditCustomerDialog } from './EditCustomerDialog';
+import { OfficeNotes } from './OfficeNotes';
 import { PaymentDueNotice } from './PaymentDueNotice';
 
 function reachOf({ usesApp, email, invitedAt }: Customer) {
@@ -89,6 +90,7 @@ function CustomerPage({ id }: { id: string }) {
           <>
             {customer.paymentDueCents > 0 && <PaymentDueNotice customer={customer} />}
             <Contact customer={customer} />
+            <OfficeNotes customer={customer} />
             <CustomerYards />
             <CustomerPlans />
             <CustomerOrders customerId={id} />
