@@ -42,6 +42,7 @@ const homeUrges: Record<HomeTapKind, number> = {
   addCard: 4,
   removeCard: 3,
   setPrice: 0.5,
+  setTaxed: 0.5,
   setTax: 2,
   look: 2,
 };
@@ -156,6 +157,12 @@ export class Town {
     else if (kind === 'setPrice') {
       const { serviceCode, priceCents } = tap.body as ServicePrice;
       this.#view.prices[serviceCode] = priceCents;
+    } else if (kind === 'setTaxed') {
+      const { code, taxable } = body as { code: string; taxable: boolean };
+      this.#view.untaxed = [
+        ...this.#view.untaxed.filter((other) => other !== code),
+        ...(taxable ? [] : [code]),
+      ];
     } else if (kind === 'setTax') {
       for (const other of this.#view.homes)
         if (other.region === home.region) other.rateBasisPoints = tap.body!.rateBasisPoints as number;

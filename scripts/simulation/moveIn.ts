@@ -1,7 +1,8 @@
-import { serviceCodeSchema } from '@lawn/domain/types/price';
 import type { Home, MustSend, People } from './types.ts';
 
-const prices = { mow: 3000, weed_eat: 1200, edge: 1000, blow: 800 };
+/** Mowing alone starts just under it, and price changes take it to both sides. */
+const minimumCents = 3100;
+const prices = { mow: 3000, weed_eat: 1200, edge: 1000, blow: 800, aeration: 2500 };
 
 const places = [
   { city: 'Austin', region: 'TX', postalCode: '78704', lat: 30.245, lng: -97.765, rateBasisPoints: 825 },
@@ -11,15 +12,18 @@ const places = [
 
 type Tokens = Record<'homeowner' | 'mower' | 'agent', string[]>;
 
-/** Sets prices and tax rates, and gives each homeowner a yard and a card, all through the API. */
+/** Sets services, prices and tax rates, and gives each homeowner a yard and a card, all through the API. */
 export async function moveIn(send: MustSend, tokens: Tokens): Promise<People> {
   const put = (path: string, body: Record<string, unknown>) =>
     send({ method: 'PUT', token: tokens.agent[0], path, body });
-  for (const serviceCode of serviceCodeSchema.options) {
+  const body = { name: 'Aeration', taxable: false };
+  await send({ method: 'POST', token: tokens.agent[0], path: '/services', body });
+  await send({ method: 'PATCH', token: tokens.agent[0], path: '/price-rules', body: { minimumCents } });
+  for (const [serviceCode, priceCents] of Object.entries(prices)) {
     await put('/prices', {
       serviceCode,
       sizeTier: 'small',
-      priceCents: prices[serviceCode],
+      priceCents,
       active: true,
       minutes: 10,
     });
@@ -48,5 +52,5 @@ export async function moveIn(send: MustSend, tokens: Tokens): Promise<People> {
       planIds: [],
     });
   }
-  return { homes, agentTokens: tokens.agent, prices: { ...prices } };
+  return { homes, agentTokens: tokens.agent, prices: { ...prices }, minimumCents, untaxed: ['aeration'] };
 }

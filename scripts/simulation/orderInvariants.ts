@@ -1,7 +1,7 @@
 import type { OrderStatus } from '@lawn/domain/types/order';
 import type { LedgerItem } from '../../server/src/types/standIn.ts';
 import type { Account } from './readBooks.ts';
-import { totalWithTax } from './totalWithTax.ts';
+import { totalOfLines } from './totalWithTax.ts';
 
 // What must be true of each order once things have settled. No rule here is imported from the product.
 
@@ -19,13 +19,12 @@ const isFor =
 function billCents({ order }: Account) {
   if (order.status !== 'completed') return 0;
   if (order.undone.length === 0) return order.totalCents;
+  // Not even the minimum is owed for a visit at which nothing was done.
+  if (order.undone.length === order.services.length) return 0;
   const done = order.lines.filter(
     (line) => !order.undone.some(({ serviceCode }) => serviceCode === line.serviceCode),
   );
-  return totalWithTax(
-    done.reduce((subtotal, { priceCents }) => subtotal + priceCents, 0),
-    order.rateBasisPoints,
-  );
+  return totalOfLines(done, order.rateBasisPoints);
 }
 
 /** Tax that was worked out of a plan's agreed total may be a cent from the tax on its subtotal. */
@@ -34,7 +33,7 @@ const priceAddsUp: Invariant = function* ({ order }) {
   const linesCents = lines.reduce((total, { priceCents }) => total + priceCents, 0);
   if (linesCents !== subtotalCents || subtotalCents + taxCents !== totalCents)
     yield 'has lines that do not add up to its total';
-  const offCents = Math.abs(totalWithTax(subtotalCents, order.rateBasisPoints) - totalCents);
+  const offCents = Math.abs(totalOfLines(lines, order.rateBasisPoints) - totalCents);
   if (offCents > (order.planId ? 1 : 0)) yield `has tax that is ${offCents} cents from its rate`;
 };
 

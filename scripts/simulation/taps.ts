@@ -1,5 +1,5 @@
-import { serviceCodeSchema, type ServiceCode } from '@lawn/domain/types/price';
-import { totalWithTax } from './totalWithTax.ts';
+import type { ServiceCode } from '@lawn/domain/types/price';
+import { totalOfLines } from './totalWithTax.ts';
 import type { ApiRequest, Home, HomeTapKind, OrderTapKind, SeenOrder, TownView as Town } from './types.ts';
 
 // What each kind of tap sends. People act on what they last saw, so many of these are refused.
@@ -9,14 +9,17 @@ const dayMs = 86_400_000;
 const dateSoon = ({ dice, now }: Town) =>
   new Date(now().getTime() + dice.pick([3, 3, 4, 6, 9, 20]) * dayMs).toISOString().slice(0, 10);
 
-const someServices = ({ dice }: Town) =>
-  serviceCodeSchema.options.filter((code) => code === 'mow' || dice.chance(0.4));
+function someServices({ dice, prices }: Town) {
+  const services = Object.keys(prices).filter((code) => dice.chance(code === 'mow' ? 0.85 : 0.35));
+  return services.length > 0 ? services : ['aeration'];
+}
 
-const totalOf = ({ prices }: Town, home: Home, services: ServiceCode[]) =>
-  totalWithTax(
-    services.reduce((sum, code) => sum + prices[code], 0),
-    home.rateBasisPoints,
-  );
+function totalOf({ prices, untaxed, minimumCents }: Town, home: Home, services: ServiceCode[]) {
+  const lines = services.map((code) => ({ priceCents: prices[code]!, taxable: !untaxed.includes(code) }));
+  const shortCents = minimumCents - lines.reduce((sum, { priceCents }) => sum + priceCents, 0);
+  const topUp = { priceCents: Math.max(0, shortCents), taxable: lines.some(({ taxable }) => taxable) };
+  return totalOfLines([...lines, topUp], home.rateBasisPoints);
+}
 
 /** The newest card more often than not, since an older one may have expired or been declined. */
 const someCard = ({ dice }: Town, { cardIds }: Home) =>
@@ -68,14 +71,19 @@ export const homeTaps: Record<HomeTapKind, (town: Town, home: Home, key: string)
     path: `/payment-methods/${dice.pick(cardIds)}`,
   }),
   setPrice({ dice, agentTokens, prices }) {
-    const serviceCode = dice.pick(serviceCodeSchema.options);
-    const priceCents = Math.max(100, prices[serviceCode] + dice.between(-300, 300));
+    const serviceCode = dice.pick(Object.keys(prices));
+    const priceCents = Math.max(100, prices[serviceCode]! + dice.between(-300, 300));
     return {
       method: 'PUT',
       token: dice.pick(agentTokens),
       path: '/prices',
       body: { serviceCode, sizeTier: 'small', priceCents },
     };
+  },
+  setTaxed({ dice, agentTokens, untaxed }) {
+    const code = dice.pick(['edge', 'aeration']);
+    const body = { taxable: untaxed.includes(code) };
+    return { method: 'PATCH', token: dice.pick(agentTokens), path: `/services/${code}`, body };
   },
   setTax: ({ dice, agentTokens }, { region, rateBasisPoints }) => ({
     method: 'PUT',

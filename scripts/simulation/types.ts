@@ -32,7 +32,13 @@ export type SeenOrder = Pick<
   'id' | 'yardId' | 'status' | 'services' | 'totalCents' | 'billedTotalCents' | 'paymentDueCents'
 > & { payBy: Date | string | null };
 
-export type People = { homes: Home[]; agentTokens: string[]; prices: Prices };
+export type People = {
+  homes: Home[];
+  agentTokens: string[];
+  prices: Prices;
+  minimumCents: number;
+  untaxed: ServiceCode[];
+};
 
 /** What someone knows when they decide what to send. */
 export type TownView = People & {
@@ -46,7 +52,7 @@ export type OrderTapKind =
   'pay' | 'cancel' | 'start' | 'complete' | 'delay' | 'reschedule' | 'refund' | 'writeOff' | 'tip';
 
 export type HomeTapKind =
-  'confirm' | 'plan' | 'planAction' | 'addCard' | 'removeCard' | 'setPrice' | 'setTax' | 'look';
+  'confirm' | 'plan' | 'planAction' | 'addCard' | 'removeCard' | 'setPrice' | 'setTaxed' | 'setTax' | 'look';
 
 /** One thing that a person asks for. Sent again with the same key, it is the same wish. */
 export type Tap = ApiRequest & {

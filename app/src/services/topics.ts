@@ -31,6 +31,8 @@ export const topicsShown: Record<ReadKey, Topics> = {
   'GET /reports/:name/csv': [],
 
   'GET /company': ['catalog'],
+  'GET /catalog': ['catalog'],
+  'GET /services': ['catalog'],
   'GET /prices': ['catalog'],
   'GET /tax-rates': ['catalog'],
   'GET /served-zips': ['catalog'],
@@ -98,6 +100,10 @@ const topicsChanged: Record<WriteKey, Topics> = {
   'POST /demo/clock': everything,
   'POST /demo/processor': everything,
 
+  'POST /services': ['catalog'],
+  'PATCH /services/:code': ['catalog'],
+  'PUT /services/order': ['catalog'],
+  'PATCH /price-rules': ['catalog'],
   'PUT /prices': ['catalog'],
   'PATCH /prices': ['catalog'],
   'PUT /tax-rates': ['catalog'],
@@ -109,6 +115,7 @@ const topicsChanged: Record<WriteKey, Topics> = {
   'POST /yards': ['yards'],
   'PATCH /yards/:id': ['yards'],
   'DELETE /yards/:id': ['yards'],
+  'PUT /yards/:id/prices/set': ['yards'],
   'PUT /yards/:id/prices': ['yards'],
   'PATCH /yards/:id/prices': ['yards'],
 

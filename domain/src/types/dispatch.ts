@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { pointSchema } from './address.ts';
 import { daySchema, idSchema, instantSchema, optionalText } from './fields.ts';
 import { flagSchema, jobSchema, orderSchema, orderStatusSchema } from './order.ts';
-import { serviceCodeSchema } from './price.ts';
+import { orderLineSchema, serviceCodeSchema } from './price.ts';
 
 /** Without a day, the company's today is meant. */
 export const dayQuerySchema = z.object({ day: daySchema.optional() });
@@ -62,6 +62,7 @@ const boardStopSchema = z.object({
   line1: z.string().nullable(),
   point: pointSchema.nullable(),
   services: z.array(serviceCodeSchema),
+  lines: z.array(orderLineSchema),
   workMinutes: z.int(),
   serviceByDate: daySchema,
   /** An agent chose its Mower. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { daySchema, idSchema } from './fields.ts';
-import { serviceCodeSchema, sizeTierSchema } from './price.ts';
+import { orderLineSchema, serviceCodeSchema, sizeTierSchema } from './price.ts';
 
 export const earningsWeekSchema = z.object({
   /** A Monday, in the company's time zone. */
@@ -21,6 +21,7 @@ const earningsEntrySchema = z.object({
   orderNumber: z.int(),
   /** Those that were done. */
   services: z.array(serviceCodeSchema),
+  lines: z.array(orderLineSchema),
   sizeTier: sizeTierSchema,
   ratingStars: z.int().nullable(),
 });

@@ -54,6 +54,7 @@ export const orderListItemSchema = orderSchema
     status: true,
     address: true,
     services: true,
+    lines: true,
     serviceByDate: true,
     completedAt: true,
     timeZone: true,
@@ -147,7 +148,7 @@ export type AuditTopic = z.infer<typeof auditTopicSchema>;
 
 // prettier-ignore
 export const auditTopics: Record<AuditAction, AuditTopic> = {
-  company_changed: 'prices', price_changed: 'prices', tax_rate_changed: 'prices', tax_rate_removed: 'prices',
+  company_changed: 'prices', price_changed: 'prices', service_added: 'prices', service_changed: 'prices', services_ordered: 'prices', price_rules_changed: 'prices', set_price_changed: 'prices', tax_rate_changed: 'prices', tax_rate_removed: 'prices',
   served_zips_changed: 'prices', own_prices_changed: 'prices',
   order_paid: 'money', order_refunded: 'money', order_written_off: 'money',
   order_booked: 'orders', order_cancelled: 'orders', order_rescheduled: 'orders', order_assigned: 'orders',

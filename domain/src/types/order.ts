@@ -3,7 +3,7 @@ import { addressSchema, pointSchema } from './address.ts';
 import { disputeSchema } from './dispute.ts';
 import { centsSchema, daySchema, idSchema, instantSchema } from './fields.ts';
 import { cardLabelSchema, paymentSchema, refundSchema } from './payment.ts';
-import { priceLineSchema, serviceCodeSchema, sizeTierSchema, totalsSchema } from './price.ts';
+import { orderLineSchema, serviceCodeSchema, sizeTierSchema, totalsSchema } from './price.ts';
 import { noFitCauseSchema } from './workdays.ts';
 import { workReportSchema } from './workReport.ts';
 
@@ -75,7 +75,7 @@ export const orderSchema = z.object({
   sizeTier: sizeTierSchema,
   timeZone: z.string(),
   services: z.array(serviceCodeSchema),
-  lines: z.array(priceLineSchema),
+  lines: z.array(orderLineSchema),
   ...totalsSchema.shape,
   serviceByDate: daySchema,
   plannedDate: daySchema.nullable(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { centsSchema, daySchema, idSchema, listOf, optionalText, text } from './fields.ts';
 import { accessProblemSchema } from './order.ts';
-import { serviceCodeSchema, servicesSchema } from './price.ts';
+import { mostServices, serviceCodeSchema, servicesSchema } from './price.ts';
 import { problem } from './wording.ts';
 
 const aboveZero = problem({ en: 'Enter an amount above zero', es: 'Escribe un importe mayor que cero' });
@@ -26,7 +26,10 @@ const noteSchema = optionalText(500);
 export const completeOrderSchema = z.object({
   note: noteSchema,
   gateClosed: z.boolean().optional(),
-  undone: listOf(4, z.array(z.object({ serviceCode: serviceCodeSchema, reason: text(200) }))).optional(),
+  undone: listOf(
+    mostServices,
+    z.array(z.object({ serviceCode: serviceCodeSchema, reason: text(200) })),
+  ).optional(),
 });
 export type CompleteOrder = z.infer<typeof completeOrderSchema>;
 

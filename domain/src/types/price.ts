@@ -3,22 +3,30 @@ import { postalCodeSchema, regionSchema } from './address.ts';
 import { blankable, centsSchema, listOf } from './fields.ts';
 import { problem } from './wording.ts';
 
-export const serviceCodeSchema = z.enum(['mow', 'weed_eat', 'edge', 'blow']);
+export const unknownService = { en: 'There is no such service', es: 'Ese servicio no existe' };
+
+/** Made from a service's first name, and kept through every rename. */
+export const serviceCodeSchema = z.string().regex(/^[a-z][a-z0-9_]{0,39}$/, problem(unknownService));
 export type ServiceCode = z.infer<typeof serviceCodeSchema>;
+
+/** The line that brings a visit up to the minimum. No service has this code. */
+export const minimumCode = 'minimum';
+/** A line of quoted work that is none of the services. */
+export const quotedCode = 'quote';
 
 export const sizeTierSchema = z.enum(['small', 'medium', 'large']);
 export type SizeTier = z.infer<typeof sizeTierSchema>;
 
-/** In any one list of a request. */
-export const mostServices = 50;
+/** On the menu, retired ones included, and so in any one list of a request. */
+export const mostServices = 100;
 
-/** Each service once, in the menu's order, so that two choices of the same services compare equal. */
+/** Each service once. */
 export const servicesSchema = listOf(
   mostServices,
   z
     .array(serviceCodeSchema)
     .min(1, problem({ en: 'Pick at least one service', es: 'Elige al menos un servicio' }))
-    .overwrite((chosen) => serviceCodeSchema.options.filter((code) => chosen.includes(code))),
+    .overwrite((chosen) => [...new Set(chosen)]),
 );
 
 export const priceCentsSchema = z.int().min(1).max(1_000_000);
@@ -40,6 +48,28 @@ export type PriceChange = z.infer<typeof priceChangeSchema>;
 
 export const priceLineSchema = z.object({ serviceCode: serviceCodeSchema, priceCents: priceCentsSchema });
 export type PriceLine = z.infer<typeof priceLineSchema>;
+
+/** A line as it was booked. Nothing that the office changes later reaches it. */
+export const orderLineSchema = z.object({
+  serviceCode: serviceCodeSchema,
+  name: z.object({ en: z.string(), es: z.string() }),
+  priceCents: centsSchema,
+  taxable: z.boolean(),
+});
+export type OrderLine = z.infer<typeof orderLineSchema>;
+
+/** A yard's own price for exactly these services in one visit. */
+export const setPriceSchema = z
+  .object({ services: servicesSchema, priceCents: priceCentsSchema })
+  .refine(({ services }) => services.length > 1, {
+    path: ['services'],
+    error: problem({ en: 'Pick at least two services', es: 'Elige al menos dos servicios' }),
+  })
+  .refine(({ services, priceCents }) => priceCents >= services.length, {
+    path: ['priceCents'],
+    error: problem({ en: 'That is less than a cent a service', es: 'Es menos de un centavo por servicio' }),
+  });
+export type SetPrice = z.infer<typeof setPriceSchema>;
 
 export const totalsSchema = z.object({
   subtotalCents: centsSchema,

@@ -6,8 +6,10 @@ import {
   priceCentsSchema,
   priceLineSchema,
   serviceCodeSchema,
+  setPriceSchema,
   sizeTierSchema,
 } from './price.ts';
+import { lawnSqFtSchema } from './service.ts';
 import { problem } from './wording.ts';
 
 export const yardSchema = addressSchema.extend({
@@ -27,6 +29,9 @@ export const yardSchema = addressSchema.extend({
   rateBasisPoints: z.number().nullable(),
   /** Prices that the office set for this yard alone. */
   ownPrices: z.array(priceLineSchema),
+  setPrices: z.array(z.object({ services: z.array(serviceCodeSchema), priceCents: priceCentsSchema })),
+  /** The lawn was said to be larger than this, which its tier alone does not tell. */
+  largerThanSqFt: z.int().nullable(),
   deletedAt: instantSchema.nullable(),
 });
 export type Yard = z.infer<typeof yardSchema>;
@@ -41,6 +46,7 @@ export const yardInputSchema = addressInputSchema.extend({
   gateNotes: blankable(text(300))
     .transform((notes) => notes ?? '')
     .optional(),
+  largerThanSqFt: lawnSqFtSchema.nullable().optional(),
   hasDog: z.boolean().optional(),
   avoidWeekdays: weekdaysSchema
     .refine(
@@ -67,6 +73,13 @@ export const ownPricesSchema = z.object({
 /** Cents by service. Null goes back to the list price. */
 export const ownPricesChangeSchema = z.partialRecord(serviceCodeSchema, priceCentsSchema.nullable());
 export type OwnPricesChange = z.infer<typeof ownPricesChangeSchema>;
+
+/** Null takes the set's own price away. */
+export const setPriceChangeSchema = z.union([
+  z.object({ services: setPriceSchema.shape.services, priceCents: z.null() }),
+  setPriceSchema,
+]);
+export type SetPriceChange = z.infer<typeof setPriceChangeSchema>;
 
 /** The pin is null for an address that was not found. */
 export const geocodedSchema = z.object({ pin: pointSchema.nullable() });

@@ -1,4 +1,4 @@
-import { quote, type MenuItem } from '@lawn/domain/services/pricing';
+import { quote, type Menu } from '@lawn/domain/services/pricing';
 import type { Order } from '@lawn/domain/types/order';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
@@ -8,7 +8,7 @@ import { useNav } from '../../providers/navigation/useNav';
 import { ListItem } from '../ui/ListItem';
 import { startBooking } from './startBooking';
 
-type Props = { order: Order; menu: MenuItem[]; rateBasisPoints: number };
+type Props = { order: Order; menu: Menu; rateBasisPoints: number };
 
 /** Straight to the review, with a past order's services at today's price. */
 export function BookAgainCard({ order, menu, rateBasisPoints }: Props) {
@@ -16,13 +16,13 @@ export function BookAgainCard({ order, menu, rateBasisPoints }: Props) {
   const nav = useNav();
   const formats = useFormats();
   const namesOf = useServiceNames();
-  const { lines, totalCents } = quote(menu, order.services, rateBasisPoints);
-  if (lines.length < order.services.length) return null;
+  const priced = quote(menu, order.services, rateBasisPoints);
+  if (priced.services.length < order.services.length) return null;
   return (
     <ListItem
       icon={RotateCcw}
       title={t('again')}
-      subtitle={`${namesOf(order.services)} · ${formats.money(totalCents)}`}
+      subtitle={`${namesOf(priced)} · ${formats.money(priced.totalCents)}`}
       onPress={() => nav.to('BookReview', startBooking(order))}
     />
   );

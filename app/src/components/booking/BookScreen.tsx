@@ -4,7 +4,7 @@ import { useParams } from '../../providers/navigation/useParams';
 import { useOrders } from '../../providers/queries/useOrders';
 import { usePaymentMethods } from '../../providers/queries/usePaymentMethods';
 import { usePlans } from '../../providers/queries/usePlans';
-import { usePrices } from '../../providers/queries/usePrices';
+import { useCatalog } from '../../providers/queries/useCatalog';
 import { useYards } from '../../providers/queries/useYards';
 import { QueryPlaceholder } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
@@ -21,7 +21,7 @@ export function BookScreen() {
   const t = useBookingText();
   const { yardId } = useParams<'BookYard'>();
   const yardsQuery = useYards();
-  const pricesQuery = usePrices();
+  const catalogQuery = useCatalog();
   const orders = useOrders().items ?? [];
   // Fetched ahead, so that the review opens whole.
   usePaymentMethods();
@@ -34,21 +34,21 @@ export function BookScreen() {
     yards.find(isBookable) ??
     yards[0];
 
-  if (!yard || !pricesQuery.data)
+  if (!yard || !catalogQuery.data)
     return (
       <Screen title={t('title')}>
         {yardsQuery.data && !yard ? (
           <NoYards />
         ) : (
-          <QueryPlaceholder query={yard ? pricesQuery : yardsQuery} />
+          <QueryPlaceholder query={yard ? catalogQuery : yardsQuery} />
         )}
       </Screen>
     );
 
   const chooser = <YardChooser yards={yards} value={yard} onChange={choose} onAdding={expectNew} />;
-  const menu = menuFor(yard, pricesQuery.data.items);
+  const menu = menuFor(yard, catalogQuery.data);
   const owing = orders.find((order) => order.paymentDueCents > 0);
-  if (owing || !isBookable(yard) || menu.length === 0)
+  if (owing || !isBookable(yard) || menu.items.length === 0)
     return (
       <Screen title={t('title')}>
         {chooser}

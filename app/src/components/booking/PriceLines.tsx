@@ -1,8 +1,9 @@
+import { billedLines } from '@lawn/domain/services/pricing';
 import type { OrderDetail } from '@lawn/domain/types/order';
 import type { Totals } from '@lawn/domain/types/price';
-import { useDomainText } from '../../providers/language/translations/useDomainText';
 import { useOrderMoneyText } from '../../providers/language/translations/useOrderMoneyText';
 import { useFormats } from '../../providers/language/useFormats';
+import { useLanguage } from '../../providers/language/useLanguage';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { ValueRow } from '../ui/ValueRow';
@@ -14,21 +15,19 @@ type Priced = Totals &
 /** An order's or a quote's lines, tax and total. A finished job shows what was billed, and a cancelled one no amount. */
 export function PriceLines({ order }: { order: Priced }) {
   const t = useOrderMoneyText();
-  const names = useDomainText();
+  const { language } = useLanguage();
   const { money } = useFormats();
   const { taxCents, totalCents } = order.billed ?? order;
   const isCancelled = order.status === 'cancelled';
+  const undone = order.undone?.map(({ serviceCode }) => serviceCode) ?? [];
+  const billed = isCancelled ? [] : billedLines(order, undone);
   return (
     <Card>
-      {order.lines.map(({ serviceCode, priceCents }) => (
+      {order.lines.map((line) => (
         <ValueRow
-          key={serviceCode}
-          label={names(`service.${serviceCode}`)}
-          value={
-            isCancelled || order.undone?.some((undone) => undone.serviceCode === serviceCode)
-              ? t('notDone')
-              : money(priceCents)
-          }
+          key={line.serviceCode}
+          label={line.name[language]}
+          value={billed.includes(line) ? money(line.priceCents) : t('notDone')}
         />
       ))}
       {!isCancelled && (

@@ -7,7 +7,7 @@ import { useBookingText } from '../../providers/language/translations/useBooking
 import { useCardsText } from '../../providers/language/translations/useCardsText';
 import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { useFormats } from '../../providers/language/useFormats';
-import { useServiceNames } from '../../providers/language/useServiceNames';
+import { useMenuNames } from '../../providers/queries/useMenuNames';
 import { useNav } from '../../providers/navigation/useNav';
 import { useParams } from '../../providers/navigation/useParams';
 import { codeOf } from '../../services/apiFailures';
@@ -42,7 +42,7 @@ function Review({ yard, services, priced, progress, params }: Booking & { params
   const formats = useFormats();
   const nav = useNav();
   const summaryOf = useYardSummary();
-  const namesOf = useServiceNames();
+  const namesOf = useMenuNames();
   const rhythm = rhythmIn(params);
   const { window, soonest, spanFor } = useVisitDays({
     ...yard,

@@ -1,28 +1,30 @@
-import type { MenuItem } from '@lawn/domain/services/pricing';
+import type { Menu } from '@lawn/domain/services/pricing';
+import { nameOf } from '@lawn/domain/services/serviceNames';
 import type { ServiceCode } from '@lawn/domain/types/price';
+import type { Service } from '@lawn/domain/types/service';
 import { memo, useMemo, type ReactNode } from 'react';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
-import { useDomainText } from '../../providers/language/translations/useDomainText';
 import { useFormats } from '../../providers/language/useFormats';
+import { useLanguage } from '../../providers/language/useLanguage';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Section } from '../ui/Section';
 import { Stack } from '../ui/Stack';
 
 export type SetServices = (change: (chosen: ServiceCode[]) => ServiceCode[]) => void;
-type RowProps = { code: ServiceCode; priceCents: number; isChosen: boolean; onChange: SetServices };
+type RowProps = { service: Service; priceCents: number; isChosen: boolean; onChange: SetServices };
 
-// A tap draws its own row again and leaves the other three alone.
-const ServiceRow = memo(function ServiceRow({ code, priceCents, isChosen, onChange }: RowProps) {
-  const t = useBookingText();
-  const names = useDomainText();
+// A tap draws its own row again and leaves the others alone.
+const ServiceRow = memo(function ServiceRow({ service, priceCents, isChosen, onChange }: RowProps) {
+  const { code } = service;
+  const { language } = useLanguage();
   const formats = useFormats();
   const words = useMemo(
     () => ({
-      label: names(`service.${code}`),
-      description: t(`about.${code}`),
+      label: nameOf(service)[language],
+      description: (language === 'es' ? service.descriptionEs : null) ?? service.description ?? undefined,
       trailing: formats.money(priceCents),
     }),
-    [code, priceCents, t, names, formats],
+    [service, priceCents, language, formats],
   );
   return (
     <ChoiceRow
@@ -39,13 +41,13 @@ const ServiceRow = memo(function ServiceRow({ code, priceCents, isChosen, onChan
   );
 });
 
-type Props = { menu: MenuItem[]; value: ServiceCode[]; onChange: SetServices };
+type Props = { menu: Menu; value: ServiceCode[]; onChange: SetServices };
 
 export function ServicePicker({ menu, value, onChange }: Props) {
-  return menu.map(({ serviceCode, priceCents }) => (
+  return menu.items.map(({ serviceCode, service, priceCents }) => (
     <ServiceRow
       key={serviceCode}
-      code={serviceCode}
+      service={service}
       priceCents={priceCents}
       isChosen={value.includes(serviceCode)}
       onChange={onChange}

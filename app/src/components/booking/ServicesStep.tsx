@@ -1,4 +1,4 @@
-import { quote, type MenuItem } from '@lawn/domain/services/pricing';
+import { quote, type Menu } from '@lawn/domain/services/pricing';
 import { useCallback, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
@@ -14,7 +14,7 @@ import { startBooking } from './startBooking';
 import { TotalBar } from './TotalBar';
 import { useServiceChoice, type ServiceChoice } from './useServiceChoice';
 
-type Props = { yard: BookableYard; menu: MenuItem[]; children: ReactNode };
+type Props = { yard: BookableYard; menu: Menu; children: ReactNode };
 
 type PartProps = Pick<Props, 'yard' | 'menu'> & { choice: ServiceChoice };
 
@@ -33,9 +33,10 @@ function ChosenTotal({ yard, menu, choice }: PartProps) {
   const formats = useFormats();
   const nav = useNav();
   const { services } = useStore(choice);
-  const { lines, taxCents, totalCents } = quote(menu, services, yard.rateBasisPoints);
+  const priced = quote(menu, services, yard.rateBasisPoints);
+  const { lines, taxCents, totalCents } = priced;
   const proceed = () => {
-    const params = startBooking({ yardId: yard.id, services: lines.map((line) => line.serviceCode) });
+    const params = startBooking({ yardId: yard.id, services: priced.services });
     choice.setState({ bookingId: params.booking });
     nav.to('BookDate', params);
   };

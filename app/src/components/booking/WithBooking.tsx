@@ -5,7 +5,7 @@ import { useToast } from '../../providers/feedback/useToast';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
 import { useIsInView } from '../../providers/navigation/useIsInView';
 import { useNav } from '../../providers/navigation/useNav';
-import { usePrices } from '../../providers/queries/usePrices';
+import { useCatalog } from '../../providers/queries/useCatalog';
 import { useYards } from '../../providers/queries/useYards';
 import type { BookingProgress } from '../../services/recentBookings';
 import type { BookingParams } from '../../types/routes';
@@ -31,7 +31,7 @@ export function WithBooking({ title, params, children }: Props) {
   const nav = useNav();
   const toast = useToast();
   const yards = useYards();
-  const prices = usePrices();
+  const catalog = useCatalog();
   const startAgain = () => (nav.has('Book') ? nav.to('Book') : nav.backTo('BookYard'));
 
   const progress = useBookingProgress(params.booking);
@@ -46,18 +46,17 @@ export function WithBooking({ title, params, children }: Props) {
   }, [isClosed, isInView]);
 
   if (!progress || isClosed) return null;
-  if (!yards.data || !prices.data)
+  if (!yards.data || !catalog.data)
     return (
       <Screen title={title}>
-        <QueryPlaceholder query={yards.data ? prices : yards} />
+        <QueryPlaceholder query={yards.data ? catalog : yards} />
       </Screen>
     );
 
   const yard = yards.data.items.find(({ id }) => id === params.yardId);
   if (yard && isBookable(yard)) {
-    const priced = quote(menuFor(yard, prices.data.items), servicesIn(params), yard.rateBasisPoints);
-    if (priced.lines.length > 0)
-      return children({ progress, yard, priced, services: priced.lines.map((line) => line.serviceCode) });
+    const priced = quote(menuFor(yard, catalog.data), servicesIn(params), yard.rateBasisPoints);
+    if (priced.lines.length > 0) return children({ progress, yard, priced, services: priced.services });
   }
   return (
     <Screen title={title}>

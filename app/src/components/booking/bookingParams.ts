@@ -1,13 +1,11 @@
 import { isInWindow } from '@lawn/domain/services/serviceWindow';
 import { daySchema } from '@lawn/domain/types/fields';
-import { serviceCodeSchema } from '@lawn/domain/types/price';
 import type { BookingParams } from '../../types/routes';
 
 /** Zero weeks is a single visit. */
 export type Rhythm = 0 | 1 | 2;
 
-export const servicesIn = (params: Partial<BookingParams>) =>
-  serviceCodeSchema.options.filter((code) => params.services?.split('-').includes(code));
+export const servicesIn = (params: Partial<BookingParams>) => [...new Set(params.services?.split('-'))];
 
 export const rhythmIn = ({ every }: Partial<BookingParams>): Rhythm =>
   every === '1' ? 1 : every === '2' ? 2 : 0;

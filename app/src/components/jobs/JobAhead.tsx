@@ -49,7 +49,7 @@ export function JobAhead({ job, detail }: Props) {
       <GateNotes yard={job.yard} />
       <ArrivalActions job={job} />
       <Card role="group" aria-label={t('services')}>
-        <Text variant="large">{namesOf(job.services)}</Text>
+        <Text variant="large">{namesOf(job)}</Text>
         <Divider />
         <ValueRow label={t('lawn')} value={domain(`size.${job.sizeTier}`)} />
         <ValueRow label={t('usualTime')} value={formats.minutes(job.workMinutes)} />

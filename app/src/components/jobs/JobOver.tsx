@@ -51,7 +51,7 @@ export function JobOver({ order }: { order: OrderDetail }) {
       <LateWorkNotices orderId={order.id} order={order} />
       <JobEarnings orderId={order.id} completedAt={order.completedAt} />
       <WorkDone
-        services={order.services}
+        job={order}
         reasons={reasonsOf(order)}
         gateClosed={order.gateClosed}
         note={order.completionNote}

@@ -97,7 +97,7 @@ export function JobUnderWay({ job, detail }: Props) {
     <JobFrame job={job} footer={footer}>
       <GateNotes yard={job.yard} />
       <WorkChecklist
-        services={job.services}
+        job={job}
         reasons={draft.reasons}
         errorOf={(code) => errors[`undone.${undone.indexOf(code)}.reason`]}
         onChange={(reasons) => void change({ reasons })}

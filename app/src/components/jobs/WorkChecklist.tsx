@@ -1,6 +1,7 @@
+import type { Booked } from '@lawn/domain/services/serviceNames';
 import type { ServiceCode } from '@lawn/domain/types/price';
-import { useDomainText } from '../../providers/language/translations/useDomainText';
 import { useJobsText } from '../../providers/language/translations/useJobsText';
+import { useLineName } from '../../providers/language/useServiceNames';
 import type { WorkDraft } from '../../services/work/workDrafts';
 import { Checkbox } from '../ui/Checkbox';
 import { Section } from '../ui/Section';
@@ -9,21 +10,21 @@ import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
 type Props = {
-  services: ServiceCode[];
+  job: Booked;
   reasons: WorkDraft['reasons'];
   errorOf: (service: ServiceCode) => string | undefined;
   onChange: (reasons: WorkDraft['reasons']) => void;
 };
 
 /** Every service starts ticked, so that a job done in full needs no taps here. */
-export function WorkChecklist({ services, reasons, errorOf, onChange }: Props) {
+export function WorkChecklist({ job, reasons, errorOf, onChange }: Props) {
   const t = useJobsText();
-  const domain = useDomainText();
+  const nameOf = useLineName();
   return (
     <Section title={t('whatWasDone')}>
       <Text tone="muted">{t('untickHint')}</Text>
-      {services.map((code) => {
-        const service = domain(`service.${code}`);
+      {job.services.map((code) => {
+        const service = nameOf(job, code);
         const setReason = (reason: string | undefined) => onChange({ ...reasons, [code]: reason });
         return (
           <Stack key={code} gap="sm">

@@ -1,7 +1,7 @@
-import type { ServiceCode } from '@lawn/domain/types/price';
-import { useDomainText } from '../../providers/language/translations/useDomainText';
+import type { Booked } from '@lawn/domain/services/serviceNames';
 import { useJobsText } from '../../providers/language/translations/useJobsText';
 import { useFormats } from '../../providers/language/useFormats';
+import { useLineName } from '../../providers/language/useServiceNames';
 import type { WorkDraft } from '../../services/work/workDrafts';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
@@ -10,27 +10,27 @@ import { Text } from '../ui/Text';
 import { ValueRow } from '../ui/ValueRow';
 
 type Props = {
-  services: ServiceCode[];
+  job: Booked;
   reasons: WorkDraft['reasons'];
   gateClosed: boolean | null;
   note: string | null;
   billedCents?: number;
 };
 
-export function WorkDone({ services, reasons, gateClosed, note, billedCents }: Props) {
+export function WorkDone({ job, reasons, gateClosed, note, billedCents }: Props) {
   const t = useJobsText();
-  const domain = useDomainText();
+  const nameOf = useLineName();
   const formats = useFormats();
   const isBilled = billedCents !== undefined;
   return (
     <Card>
-      {services.map((code) => {
+      {job.services.map((code) => {
         const isLeft = reasons[code] !== undefined;
         return (
           <Stack key={code} gap={0}>
             <ValueRow
               strong
-              label={domain(`service.${code}`)}
+              label={nameOf(job, code)}
               value={t(isLeft ? 'serviceLeft' : 'serviceDone')}
               tone={isLeft ? 'warning' : 'primary'}
             />

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useIsOnline } from '../../providers/connectivity/useIsOnline';
 import { useOrder, useOrders } from '../../providers/queries/useOrders';
 import { usePaymentMethods } from '../../providers/queries/usePaymentMethods';
-import { usePrices } from '../../providers/queries/usePrices';
+import { useCatalog } from '../../providers/queries/useCatalog';
 import { useTicket, useTickets } from '../../providers/queries/useTickets';
 import { useYards } from '../../providers/queries/useYards';
 
@@ -22,7 +22,7 @@ function TicketCopy({ id }: { id: string }) {
 
 function Copies() {
   useYards();
-  usePrices();
+  useCatalog();
   usePaymentMethods();
   const orders = useOrders().items?.slice(0, newestCount);
   const tickets = useTickets().items?.slice(0, newestCount);

@@ -1,9 +1,9 @@
 import type { OrderDetail } from '@lawn/domain/types/order';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
-import { useDomainText } from '../../providers/language/translations/useDomainText';
 import { useOrderMoneyText } from '../../providers/language/translations/useOrderMoneyText';
 import { useOrdersText } from '../../providers/language/translations/useOrdersText';
 import { useFormats } from '../../providers/language/useFormats';
+import { useLineName } from '../../providers/language/useServiceNames';
 import { useNav } from '../../providers/navigation/useNav';
 import { lastSaleOf } from '../booking/lastSaleOf';
 import { SaleProblem } from '../booking/SaleProblem';
@@ -42,7 +42,7 @@ function DelayNotice({ order }: { order: OrderDetail }) {
 export function OrderNotices({ order }: { order: OrderDetail }) {
   const t = useOrdersText();
   const moneyText = useOrderMoneyText();
-  const names = useDomainText();
+  const nameOf = useLineName();
   const formats = useFormats();
   const verdict = useSaleVerdict(order);
   const isChecking =
@@ -65,7 +65,7 @@ export function OrderNotices({ order }: { order: OrderDetail }) {
         <Banner
           key={serviceCode}
           tone="info"
-          title={t('undone', { service: names(`service.${serviceCode}`) })}
+          title={t('undone', { service: nameOf(order, serviceCode) })}
           message={reason}
         />
       ))}

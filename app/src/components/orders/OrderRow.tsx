@@ -44,7 +44,7 @@ export const OrderRow = memo(function OrderRow({ order }: { order: Order }) {
           <StatusChip status={status} />
         )}
       </Row>
-      <Text>{namesOf(order.services)}</Text>
+      <Text>{namesOf(order)}</Text>
       <Row stacks justify="between" align="start">
         <Note>{dotted(order.address?.line1, t('number', { number: order.number }))}</Note>
         {status !== 'cancelled' && (

@@ -11,7 +11,7 @@ import { useOrdersText } from '../../providers/language/translations/useOrdersTe
 import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { useOrderAction } from '../../providers/queries/useOrders';
-import { usePrices } from '../../providers/queries/usePrices';
+import { useCatalog } from '../../providers/queries/useCatalog';
 import { useYard } from '../../providers/queries/useYards';
 import { useUser } from '../../providers/session/useUser';
 import { lastSaleOf } from '../booking/lastSaleOf';
@@ -37,9 +37,9 @@ import { WithOrder } from './WithOrder';
 /** After a decline nothing was promised, so the order is priced as a new booking would be. A plan's total stands. */
 function usePriceToday(order: OrderDetail) {
   const yard = useYard(order.yardId);
-  const prices = usePrices().data?.items;
-  if (order.status !== 'payment_failed' || !yard || !prices || !isBookable(yard)) return order;
-  const today = quote(menuFor(yard, prices), order.services, yard.rateBasisPoints);
+  const catalog = useCatalog().data;
+  if (order.status !== 'payment_failed' || !yard || !catalog || !isBookable(yard)) return order;
+  const today = quote(menuFor(yard, catalog), order.services, yard.rateBasisPoints);
   return order.planId ? withinAgreed(today, order, yard.rateBasisPoints) : today;
 }
 

@@ -58,7 +58,7 @@ export function VisitSummary({ order }: { order: OrderDetail }) {
         title={t(isMissed || hasLostDay(order) ? 'askedBy' : 'serviceBy', {
           day: formats.day(order.serviceByDate),
         })}
-        subtitle={namesOf(order.services)}
+        subtitle={namesOf(order)}
       />
     </ListGroup>
   );

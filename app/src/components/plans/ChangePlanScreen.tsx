@@ -1,4 +1,4 @@
-import { menuFor, quote, type MenuItem } from '@lawn/domain/services/pricing';
+import { isSameSet, menuFor, quote, type Menu } from '@lawn/domain/services/pricing';
 import type { EveryWeeks, Plan } from '@lawn/domain/types/plan';
 import { useRef, useState } from 'react';
 import { useToast } from '../../providers/feedback/useToast';
@@ -9,7 +9,7 @@ import { usePlansText } from '../../providers/language/translations/usePlansText
 import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { useChangePlan, usePlanAction } from '../../providers/queries/usePlans';
-import { usePrices } from '../../providers/queries/usePrices';
+import { useCatalog } from '../../providers/queries/useCatalog';
 import { useYards } from '../../providers/queries/useYards';
 import { isApiFailure, type ApiFailure } from '../../types/apiFailure';
 import { BookingObstacle } from '../booking/BookingObstacle';
@@ -33,7 +33,7 @@ import { WithPlan } from './WithPlan';
 
 const rhythms: EveryWeeks[] = [1, 2];
 
-function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: MenuItem[] }) {
+function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: Menu }) {
   const t = usePlansText();
   const bookingText = useBookingText();
   const cardText = useCardsText();
@@ -56,17 +56,14 @@ function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: 
   // A pause that the customer asked for outlasts a change. Saving ends any other.
   const startsIt = plan.pauseReason !== null && plan.pauseReason !== 'requested';
 
-  const offered = priced.lines.map((line) => line.serviceCode);
+  const offered = priced.services;
   const choices = {
-    services: offered.join() === plan.services.join() ? undefined : offered,
+    services: isSameSet(offered, plan.services) ? undefined : offered,
     everyWeeks: chosenRhythm,
     paymentMethodId: startsIt || card?.id !== plan.paymentMethodId ? card?.id : undefined,
   };
   const isOtherCard = cardChoice.isChosen && card?.id !== plan.paymentMethodId;
-  const isChanged =
-    isOtherCard ||
-    everyWeeks !== plan.everyWeeks ||
-    [...services].sort().join() !== [...plan.services].sort().join();
+  const isChanged = isOtherCard || everyWeeks !== plan.everyWeeks || !isSameSet(services, plan.services);
   const isRise =
     plan.pauseReason !== 'imported' &&
     (plan.proposedTotalCents !== null || (!choices.services && totalCents > plan.totalCents));
@@ -156,20 +153,20 @@ function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: 
 function ChangePlan({ plan }: { plan: Plan }) {
   const t = usePlansText();
   const yards = useYards();
-  const prices = usePrices();
+  const catalog = useCatalog();
   const yard = yards.data?.items.find(({ id }) => id === plan.yardId);
-  const menu = yard && prices.data ? menuFor(yard, prices.data.items) : [];
+  const menu = yard && catalog.data && menuFor(yard, catalog.data);
 
   function obstacle() {
     if (plan.status === 'ended') return <EmptyState art="done" title={t('done.end')} />;
-    return yard && prices.data ? (
+    return yard && catalog.data ? (
       <BookingObstacle yard={yard} />
     ) : (
-      <QueryPlaceholder query={yard ? prices : yards} />
+      <QueryPlaceholder query={yard ? catalog : yards} />
     );
   }
 
-  if (plan.status !== 'ended' && yard && isBookable(yard) && menu.length > 0)
+  if (plan.status !== 'ended' && yard && isBookable(yard) && menu && menu.items.length > 0)
     return <PlanForm plan={plan} yard={yard} menu={menu} />;
   return <Screen title={t('change')}>{obstacle()}</Screen>;
 }

@@ -4,7 +4,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import { useOrdersText } from '../../providers/language/translations/useOrdersText';
 import { usePlansText } from '../../providers/language/translations/usePlansText';
 import { useFormats } from '../../providers/language/useFormats';
-import { useServiceNames } from '../../providers/language/useServiceNames';
+import { useMenuNames } from '../../providers/queries/useMenuNames';
 import { useNav } from '../../providers/navigation/useNav';
 import { usePaymentMethods } from '../../providers/queries/usePaymentMethods';
 import { useYard } from '../../providers/queries/useYards';
@@ -63,7 +63,7 @@ function ComingVisits({ plan }: { plan: Plan }) {
 function Detail({ plan }: { plan: Plan }) {
   const t = usePlansText();
   const { money } = useFormats();
-  const namesOf = useServiceNames();
+  const namesOf = useMenuNames();
   const yard = useYard(plan.yardId);
   const card = usePaymentMethods().data?.items.find(({ id }) => id === plan.paymentMethodId);
   const { status, pauseReason, proposedTotalCents, totalCents, owingOrderId } = plan;

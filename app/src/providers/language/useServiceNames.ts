@@ -1,9 +1,15 @@
-import { formatServices } from '@lawn/domain/services/serviceNames';
+import { formatServices, nameOn, namesOn, type Booked } from '@lawn/domain/services/serviceNames';
 import type { ServiceCode } from '@lawn/domain/types/price';
 import { useLanguage } from './useLanguage';
 
-/** Words a list of services in the user's language: "Mowing, edging and blowing". */
+/** Words an order's services as they were booked, in the user's language: "Mowing, edging and blowing". */
 export function useServiceNames() {
   const { language } = useLanguage();
-  return (services: ServiceCode[], style?: 'short') => formatServices(services, language, style);
+  return (order: Booked, style?: 'short') => formatServices(namesOn(order), language, style);
+}
+
+/** Words one of an order's lines as it was booked. */
+export function useLineName() {
+  const { language } = useLanguage();
+  return (order: Pick<Booked, 'lines'>, code: ServiceCode) => nameOn(order, code)[language];
 }

@@ -4,6 +4,8 @@ import { unsentWorkNames, userStorage } from '../cache';
 
 /** It outlives the lists' copy of the job, so it holds no address. */
 export type DoneMark = Pick<Job, 'number' | 'services' | 'timeZone' | 'serviceByDate' | 'plannedDate'> & {
+  /** A mark that 1.0.0 saved has none. */
+  lines?: Job['lines'];
   atMs: number;
   /** The server's time was not known, so the phone's error is taken out when it is. */
   isByPhoneClock: boolean;

@@ -11,6 +11,7 @@ import { ordersRoutes } from './orders.ts';
 import { plansRoutes } from './plans.ts';
 import { pricingRoutes } from './pricing.ts';
 import { reportsRoutes } from './reports.ts';
+import { servicesRoutes } from './services.ts';
 import { supportRoutes } from './support.ts';
 import { systemRoutes } from './system.ts';
 import { teamRoutes } from './team.ts';
@@ -30,6 +31,7 @@ export const routes = {
   ...plansRoutes,
   ...pricingRoutes,
   ...reportsRoutes,
+  ...servicesRoutes,
   ...supportRoutes,
   ...systemRoutes,
   ...teamRoutes,

@@ -205,6 +205,7 @@ export const en = {
     title: 'Receipt',
     heading: 'Order {{number}}, completed {{day}}',
     notDone: 'Not done, no charge',
+    notTaxed: 'not taxed',
     subtotal: 'Subtotal',
     tax: 'Tax ({{rate}}%)',
     total: 'Total',

@@ -207,6 +207,7 @@ export const es: typeof en = {
     title: 'Recibo',
     heading: 'Pedido {{number}}, completado el {{day}}',
     notDone: 'No se hizo, sin cargo',
+    notTaxed: 'sin impuesto',
     subtotal: 'Subtotal',
     tax: 'Impuesto ({{rate}}%)',
     total: 'Total',

@@ -1,13 +1,28 @@
 import type { Area } from '../../types/area.ts';
 import { serve } from '../http/serve.ts';
 import { pageOfShortList } from '../http/shortList.ts';
-import { listPrices, setPrice } from './prices.ts';
+import { addService, changePriceRules, changeService, orderServices } from './changeServices.ts';
+import { setPrice } from './prices.ts';
+import { readCatalog } from './readCatalog.ts';
 import { readServedZips, setServedZips } from './servedZips.ts';
 import { listTaxRates, removeTaxRate, setTaxRate } from './taxRates.ts';
 
 export const catalogArea: Area = {
   routes(api, deps) {
-    serve(api, 'GET /prices', async ({ query }) => pageOfShortList(await listPrices(deps.db), query));
+    serve(api, 'GET /catalog', () => readCatalog(deps.db));
+    serve(api, 'GET /services', async ({ query }) =>
+      pageOfShortList((await readCatalog(deps.db)).services, query),
+    );
+    serve(api, 'POST /services', ({ caller, body }) => addService(deps, caller, body));
+    serve(api, 'PATCH /services/:code', ({ caller, params, body }) =>
+      changeService(deps, caller, params.code, body),
+    );
+    serve(api, 'PUT /services/order', ({ caller, body }) => orderServices(deps, caller, body.codes));
+    serve(api, 'PATCH /price-rules', ({ caller, body }) => changePriceRules(deps, caller, body));
+
+    serve(api, 'GET /prices', async ({ query }) =>
+      pageOfShortList((await readCatalog(deps.db)).prices, query),
+    );
     serve(api, 'PUT /prices', ({ caller, body }) => setPrice(deps, caller, body));
     serve(api, 'PATCH /prices', ({ caller, body }) => setPrice(deps, caller, body));
 

@@ -52,10 +52,7 @@ test("a plan waits for a card and a yes, and then books at the row's price", asy
   const [yard] = (await ok(zoe.get('/yards'))).items;
   expect(yard).toMatchObject({
     timeZone: 'America/Chicago',
-    ownPrices: [
-      { serviceCode: 'mow', priceCents: 4500 },
-      { serviceCode: 'edge', priceCents: 1500 },
-    ],
+    setPrices: [{ services: ['mow', 'edge'], priceCents: 6000 }],
   });
   const [plan] = (await ok(zoe.get('/plans'))).items;
   expect(plan).toMatchObject({ status: 'paused', pauseReason: 'imported', totalCents: 6495 });

@@ -1,5 +1,4 @@
 import type { ImportBatch, ImportRow } from '@lawn/domain/types/customerImport';
-import type { ServicePrice } from '@lawn/domain/types/price';
 import { sql } from 'drizzle-orm';
 import type { Caller } from '../../types/caller.ts';
 import type { ImportStep } from '../../types/customerImport.ts';
@@ -8,7 +7,7 @@ import type { Deps } from '../../types/deps.ts';
 import { audit } from '../audit/audit.ts';
 import { createUser } from '../auth/createUser.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
-import { listPrices } from '../catalog/prices.ts';
+import { readCatalog } from '../catalog/readCatalog.ts';
 import { sendInvitation } from '../office/sendInvitation.ts';
 import { importPlan } from '../plans/importPlan.ts';
 import { together } from '../sql/together.ts';
@@ -19,9 +18,8 @@ import { objectionToWork, ownPricesOf } from './rowPrices.ts';
 import { unservedRemarks } from './unservedRemarks.ts';
 
 async function decide(db: Queryable, rows: ImportRow[]) {
-  const prices = await listPrices(db);
+  const prices = await readCatalog(db);
   return {
-    prices,
     ...planImport(rows, await findKnownAccounts(db, rows), (row) => objectionToWork(row, prices)),
   };
 }
@@ -37,7 +35,7 @@ export async function previewRows(db: Queryable, rows: ImportRow[]) {
   };
 }
 
-async function takeStep(tx: Tx, deps: Deps, step: ImportStep, prices: ServicePrice[]) {
+async function takeStep(tx: Tx, deps: Deps, step: ImportStep) {
   const { row, customerId, yardId } = step;
   const { name, email, phone, address, sizeTier, gateNotes, services, everyWeeks, nextDate } = row;
   if (step.addsCustomer)
@@ -49,7 +47,7 @@ async function takeStep(tx: Tx, deps: Deps, step: ImportStep, prices: ServicePri
       id: yardId,
       sizeTier,
       gateNotes,
-      ownPrices: ownPricesOf(row, prices),
+      ...ownPricesOf(row),
     });
   }
   if (step.addsPlan && services && everyWeeks) {
@@ -62,12 +60,12 @@ export const importRows = (deps: Deps, caller: Caller | null, { rows, invite }: 
   deps.db.transaction(async (tx) => {
     // Two imports at once would each find a customer missing, and both add them.
     await tx.execute(sql`select pg_advisory_xact_lock(hashtext('import'))`);
-    const { steps, remarks, prices } = await decide(tx, rows);
+    const { steps, remarks } = await decide(tx, rows);
     // One customer's rows go in order, and different customers' share their trips to the database.
     await together(
       ...[...Map.groupBy(steps, (step) => step.customerId).values()].map(async (ownSteps) => {
         for (const step of ownSteps) {
-          await takeStep(tx, deps, step, prices);
+          await takeStep(tx, deps, step);
           if (invite && step.canInvite) await sendInvitation(tx, deps, step.customerId);
         }
       }),

@@ -1,7 +1,8 @@
 import { plainText } from '@lawn/domain/services/plainText';
 import { sizeTierOf } from '@lawn/domain/services/lawnSizes';
+import { starterServices } from '@lawn/domain/services/starterServices';
 import type { EveryWeeks } from '@lawn/domain/types/plan';
-import { serviceCodeSchema, type ServiceCode, type SizeTier } from '@lawn/domain/types/price';
+import { type ServiceCode, type SizeTier } from '@lawn/domain/types/price';
 import type { Reading } from '../../types/customerImport.ts';
 import { lookUpBySpelling } from './lookUpBySpelling.ts';
 import { withoutExponent } from './readTypedCells.ts';
@@ -45,7 +46,7 @@ export function readSize(cell: string, unit: 'sq ft' | 'acres' = 'sq ft'): Readi
 }
 
 const serviceWords: [ServiceCode[], RegExp][] = [
-  [serviceCodeSchema.options, /\b(all( four| 4)?( services)?|everything|full( service)?|todos?)\b/g],
+  [Object.keys(starterServices), /\b(all( four| 4)?( services)?|everything|full( service)?|todos?)\b/g],
   [['weed_eat'], /\b(weed ?(eat|wh?ack)(ing|er)?|((string|line) )?trim(ming|mer)?|desbro(ce|zar))\b/g],
   [['mow'], /\b(((lawn|grass) )?(mow(ing)?|cut(ting)?)|cort(e|ar))\b/g],
   [['edge'], /\b(edg(e|es|er|ing)|bordes?|orill(as|ado))\b/g],
@@ -63,7 +64,7 @@ export function readServices(cell: string): Reading<ServiceCode[]> {
   }
   const unknown = plainText(rest.replace(/\b(and|n|plus|with|only|y)\b/g, ''));
   if (chosen.size > 0 && !unknown)
-    return { value: serviceCodeSchema.options.filter((code) => chosen.has(code)) };
+    return { value: Object.keys(starterServices).filter((code) => chosen.has(code)) };
   return {
     fix: {
       en: `We have no service called "${unknown || cell}". Write any of mow, weed eat, edge and blow`,

@@ -1,23 +1,23 @@
 import { menuFor } from '@lawn/domain/services/pricing';
-import { serviceNames } from '@lawn/domain/services/serviceNames';
+import { nameIn } from '@lawn/domain/services/serviceNames';
 import type { ImportRow } from '@lawn/domain/types/customerImport';
-import type { PriceLine, ServicePrice } from '@lawn/domain/types/price';
+import type { Catalog } from '@lawn/domain/types/service';
 import type { Wording } from '@lawn/domain/types/wording';
 
-const listedFor = ({ sizeTier, services }: ImportRow, prices: ServicePrice[]) =>
-  menuFor({ sizeTier, ownPrices: [] }, prices).filter(({ serviceCode }) => services?.includes(serviceCode));
+const listedFor = ({ sizeTier, services }: ImportRow, catalog: Catalog) =>
+  menuFor({ sizeTier }, catalog).items.filter(({ serviceCode }) => services?.includes(serviceCode));
 
 /** A plan or an own price needs its services to be on offer. */
-export function objectionToWork(row: ImportRow, prices: ServicePrice[]): Wording | undefined {
+export function objectionToWork(row: ImportRow, catalog: Catalog): Wording | undefined {
   if (row.everyWeeks === null && row.priceCents === null) return undefined;
-  const listed = listedFor(row, prices);
+  const listed = listedFor(row, catalog);
   const unlisted = (row.services ?? ['mow']).find(
     (code) => !listed.some((item) => item.serviceCode === code),
   );
   if (unlisted) {
     return {
-      en: `You have no price for ${serviceNames[unlisted].en.toLowerCase()} on a lawn of this size. Set one in Prices and area`,
-      es: `No tienes precio de ${serviceNames[unlisted].es.toLowerCase()} para un césped de este tamaño. Ponlo en Precios y zona`,
+      en: `You have no price for ${nameIn(catalog.services, unlisted).en.toLowerCase()} on a lawn of this size. Set one in Prices and area`,
+      es: `No tienes precio de ${nameIn(catalog.services, unlisted).es.toLowerCase()} para un césped de este tamaño. Ponlo en Precios y zona`,
     };
   }
   if (row.priceCents === null || row.priceCents >= listed.length) return undefined;
@@ -27,18 +27,10 @@ export function objectionToWork(row: ImportRow, prices: ServicePrice[]): Wording
   };
 }
 
-/** Shares a visit's price among its services as the list prices are shared. The parts add up to the cent. */
-export function ownPricesOf(row: ImportRow, prices: ServicePrice[]): PriceLine[] {
-  const listed = listedFor(row, prices);
-  let listCentsLeft = listed.reduce((sum, item) => sum + item.priceCents, 0);
-  if (row.priceCents === null) return [];
-  let centsLeft = row.priceCents;
-  return listed.map(({ serviceCode, priceCents: listCents }, index) => {
-    const servicesLeft = listed.length - index - 1;
-    const share = Math.round((centsLeft * listCents) / listCentsLeft);
-    const priceCents = Math.min(Math.max(share, 1), centsLeft - servicesLeft);
-    centsLeft -= priceCents;
-    listCentsLeft -= listCents;
-    return { serviceCode, priceCents };
-  });
+/** A visit's price is for its services as a whole, so any other set costs list prices. */
+export function ownPricesOf({ services, priceCents }: ImportRow) {
+  if (!services || priceCents === null) return {};
+  return services.length > 1
+    ? { setPrices: [{ services, priceCents }] }
+    : { ownPrices: services.map((serviceCode) => ({ serviceCode, priceCents })) };
 }

@@ -1,5 +1,5 @@
 import { firstNameOf, formatDay, formatMoney } from '@lawn/domain/services/formats';
-import { formatServices } from '@lawn/domain/services/serviceNames';
+import { formatServices, namesOn } from '@lawn/domain/services/serviceNames';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { receiptBlock } from '../../components/receipt/receiptBlock.ts';
 import type { Notice } from '../../types/notices.ts';
@@ -81,12 +81,15 @@ export async function wordOrderNotice(context: Context, notice: OrderNotice): Pr
     cause: kind === 'noAccess' ? t(`noAccess.${cause}`) : '',
     when: kind === 'visitLate' ? await wordLateDay(context, order) : '',
     undone: formatServices(
-      order.undone.map(({ serviceCode }) => serviceCode),
+      namesOn(
+        order,
+        order.undone.map(({ serviceCode }) => serviceCode),
+      ),
       language,
     ),
   };
   const summary = [
-    t('mail.order', { number: order.number, services: formatServices(order.services, language) }),
+    t('mail.order', { number: order.number, services: formatServices(namesOn(order), language) }),
   ];
   if (emailConfirmed && order.address) summary.push(t('mail.yard', { street: order.address.line1 }));
 

@@ -1,22 +1,35 @@
 import { addDays, dayAt, instantOf } from '@lawn/domain/services/days';
 import { isCardExpired } from '@lawn/domain/services/paymentRules';
-import { menuFor, quote, withinAgreed, type AgreedPrice } from '@lawn/domain/services/pricing';
+import {
+  menuFor,
+  quote,
+  totalsOf,
+  withinAgreed,
+  type AgreedPrice,
+  type Quote,
+} from '@lawn/domain/services/pricing';
+import { isOfferedOn } from '@lawn/domain/services/serviceMonths';
+import { nameOf } from '@lawn/domain/services/serviceNames';
 import { earliestDay, isInWindow, serviceWindow } from '@lawn/domain/services/serviceWindow';
 import type { Day } from '@lawn/domain/types/fields';
-import type { ServiceCode, ServicePrice } from '@lawn/domain/types/price';
+import { minimumCode, type ServiceCode } from '@lawn/domain/types/price';
+import type { Catalog } from '@lawn/domain/types/service';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 import { paymentMethods, type PaymentMethodRow } from '../../types/tables/cards.ts';
 import { orders, type OrderRow } from '../../types/tables/orders.ts';
 import { servicePrices } from '../../types/tables/pricing.ts';
 import { yards, type YardRow } from '../../types/tables/yards.ts';
+import { catalogWith, checkKnown } from '../catalog/readCatalog.ts';
 import { yardRate } from '../catalog/yardRate.ts';
 import { found } from '../http/failures.ts';
 import { prepared } from '../sql/prepared.ts';
 import { columnsOf, jsonListOf, jsonOf } from '../sql/sqlJson.ts';
 import {
   cardExpired,
+  needsQuote,
   notServed,
+  outOfSeason,
   outsideWindow,
   paymentIsDue,
   priceMismatch,
@@ -44,9 +57,12 @@ export type BookingFacts = {
     | 'timeZone'
     | 'sizeTier'
     | 'ownPrices'
+    | 'setPrices'
+    | 'largerThanSqFt'
   >;
   rateBasisPoints: number | null;
-  prices: ServicePrice[];
+  /** With the prices of this yard's size alone. */
+  catalog: Catalog;
   card: Card | null;
   /** The customer's orders that wait for a hold or have payment due. */
   unpaid: UnpaidOrder[];
@@ -67,19 +83,12 @@ export const selectBookingFacts = prepared('select_booking_facts', (db) =>
         'timeZone',
         'sizeTier',
         'ownPrices',
+        'setPrices',
+        'largerThanSqFt',
       ),
       rateBasisPoints: yardRate,
       card: columnsOf(paymentMethods, 'id', 'processorToken', 'expMonth', 'expYear', 'isDefault'),
-      prices: jsonListOf(
-        jsonOf<ServicePrice>(
-          columnsOf(servicePrices, 'serviceCode', 'sizeTier', 'priceCents', 'active', 'minutes'),
-        ),
-        {
-          from: servicePrices,
-          where: eq(servicePrices.sizeTier, yards.sizeTier),
-          orderBy: servicePrices.serviceCode,
-        },
-      ),
+      catalog: catalogWith(eq(servicePrices.sizeTier, yards.sizeTier)),
       unpaid: jsonListOf(
         jsonOf<UnpaidOrder>(
           columnsOf(orders, 'id', 'status', 'yardId', 'serviceByDate', 'services', 'paymentDueCents'),
@@ -114,32 +123,56 @@ export const readBookingFacts = async (
   of: { customerId: string; yardId: string; cardId: string | null },
 ): Promise<BookingFacts> => found((await selectBookingFacts(db, of))[0]);
 
-function quoteIfOffered({ yard, rateBasisPoints, prices }: BookingFacts, services: ServiceCode[]) {
-  const priced = rateBasisPoints === null ? null : quote(menuFor(yard, prices), services, rateBasisPoints);
-  return priced?.lines.length === services.length ? priced : null;
+function quoteIfOffered({ yard, rateBasisPoints, catalog }: BookingFacts, services: ServiceCode[]) {
+  const priced = rateBasisPoints === null ? null : quote(menuFor(yard, catalog), services, rateBasisPoints);
+  return priced?.services.length === services.length ? priced : null;
 }
 
 export const totalIfOffered = (facts: BookingFacts, services: ServiceCode[]) =>
   quoteIfOffered(facts, services)?.totalCents ?? null;
+
+function whyNotOffered({ yard, catalog }: BookingFacts, services: ServiceCode[]) {
+  const { items, byQuote } = menuFor(yard, catalog);
+  const onMenu = [...items.map(({ service }) => service), ...byQuote].map(({ code }) => code);
+  return services.every((code) => onMenu.includes(code)) ? needsQuote() : serviceUnavailable();
+}
+
+function siteOf({ yard, rateBasisPoints }: BookingFacts) {
+  if (rateBasisPoints === null) throw notServed();
+  const { line1, line2, city, region, postalCode, sizeTier } = yard;
+  return { rateBasisPoints, sizeTier, region, address: { line1, line2, city, region, postalCode } };
+}
 
 /**
  * What an order keeps from the day that it is booked, or the reason why these services cannot be.
  * A plan's visit costs no more than was agreed.
  */
 export function termsFor(facts: BookingFacts, services: ServiceCode[], agreed?: AgreedPrice) {
-  const { yard, rateBasisPoints } = facts;
-  if (rateBasisPoints === null) throw notServed();
+  checkKnown(facts.catalog, services, 'services');
+  const site = siteOf(facts);
   const priced = quoteIfOffered(facts, services);
-  if (!priced) throw serviceUnavailable();
-  const { line1, line2, city, region, postalCode, sizeTier } = yard;
-  return {
-    ...(agreed ? withinAgreed(priced, agreed, rateBasisPoints) : priced),
-    services,
-    rateBasisPoints,
-    sizeTier,
-    region,
-    address: { line1, line2, city, region, postalCode },
-  };
+  if (!priced) throw whyNotOffered(facts, services);
+  return { ...site, ...(agreed ? withinAgreed(priced, agreed, site.rateBasisPoints) : priced) };
+}
+
+/** Work with lines of its own, which the menu has no say in. */
+export type Work = Pick<Quote, 'lines' | 'workMinutes'>;
+
+export function termsOfWork(facts: BookingFacts, { lines, workMinutes }: Work) {
+  const site = siteOf(facts);
+  const services = lines.map(({ serviceCode }) => serviceCode).filter((code) => code !== minimumCode);
+  return { ...site, services, lines, workMinutes, ...totalsOf(lines, site.rateBasisPoints) };
+}
+
+/** Those of the services that are not offered in the month of that service-by date. */
+export const outOfSeasonOn = ({ catalog }: BookingFacts, services: ServiceCode[], serviceByDate: Day) =>
+  catalog.services.filter(
+    (service) => services.includes(service.code) && !isOfferedOn(service, serviceByDate),
+  );
+
+export function checkInSeason(facts: BookingFacts, services: ServiceCode[], serviceByDate: Day) {
+  const [service] = outOfSeasonOn(facts, services, serviceByDate);
+  if (service) throw outOfSeason(nameOf(service));
 }
 
 export function timeZoneOf({ yard }: BookingFacts) {

@@ -1,4 +1,4 @@
-import type { AgreedPrice } from '@lawn/domain/services/pricing';
+import { isSameSet, type AgreedPrice } from '@lawn/domain/services/pricing';
 import type { ConfirmOrder } from '@lawn/domain/types/orderRequests';
 import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
@@ -15,14 +15,17 @@ import { readMoney } from '../payments/money.ts';
 import { together } from '../sql/together.ts';
 import { slotAgain } from './assignments.ts';
 import {
+  checkInSeason,
   checkNothingIsDue,
   checkTotal,
   datesFor,
   selectBookingFacts,
   termsFor,
+  termsOfWork,
   timeZoneOf,
   usableCard,
   type BookingFacts,
+  type Work,
 } from './booking.ts';
 import { insertOrder, lockOrder, saveOrder } from './changeOrder.ts';
 import { dropDeclinedTwins, readDeclined } from './declinedTwins.ts';
@@ -35,6 +38,8 @@ type Booking = Pick<ConfirmOrder, 'services' | 'serviceByDate' | 'expectedTotalC
   byUserId: string | null;
   plan?: { id: string; source: SaleSource };
   agreed?: AgreedPrice;
+  /** Booked in place of the menu's lines for `services`. */
+  work?: Work;
 };
 
 /** An order saved with its pending hold. Pass it to `settleMoney` once the transaction has committed. */
@@ -47,7 +52,10 @@ export async function placeOrder(tx: Tx, deps: Deps, facts: BookingFacts, bookin
   const place = { timeZone: timeZoneOf(facts), planId: plan?.id ?? null };
   const card = usableCard(facts.card, place.timeZone, now);
   const dates = datesFor(serviceByDate, place, now);
-  const terms = termsFor(facts, booking.services, booking.agreed);
+  const terms = booking.work
+    ? termsOfWork(facts, booking.work)
+    : termsFor(facts, booking.services, booking.agreed);
+  if (!booking.work && plan?.source !== 'recurring') checkInSeason(facts, booking.services, serviceByDate);
   checkNothingIsDue(facts);
   checkTotal(booking.expectedTotalCents, terms.totalCents);
 
@@ -93,7 +101,7 @@ export async function resumePending(tx: Tx, deps: Deps, facts: BookingFacts, inp
       order.status === 'pending_payment' &&
       order.yardId === input.yardId &&
       order.serviceByDate === input.serviceByDate &&
-      order.services.join() === input.services.join(),
+      isSameSet(order.services, input.services),
   );
   if (!pending) return undefined;
   const order = await lockOrder(tx, pending.id);

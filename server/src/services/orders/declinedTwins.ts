@@ -1,4 +1,5 @@
 import { unstartedStatuses } from '@lawn/domain/services/orderTransitions';
+import { isSameSet } from '@lawn/domain/services/pricing';
 import type { ServiceCode } from '@lawn/domain/types/price';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Tx } from '../../types/database.ts';
@@ -62,7 +63,7 @@ type Job = { services: ServiceCode[]; isNewPlan?: boolean; paying?: Pick<OrderRo
 export async function dropDeclinedTwins(tx: Tx, deps: Deps, declined: Declined, job: Job) {
   const { paying, isNewPlan = false } = job;
   const isTwin = ({ id, services }: Twin) =>
-    id !== paying?.id && id !== paying?.planId && services.join() === job.services.join();
+    id !== paying?.id && id !== paying?.planId && isSameSet(services, job.services);
 
   for (const { id } of declined.orders.filter(isTwin)) {
     const order = await lockOrder(tx, id);

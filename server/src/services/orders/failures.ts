@@ -40,6 +40,18 @@ export const yardNotPlaced = () =>
     es: 'Coloca el marcador de este jardín en el mapa antes de reservar',
   });
 
+export const needsQuote = () =>
+  new Failure(409, 'needs_quote', {
+    en: 'This job has no list price. Ask us for a quote',
+    es: 'Este trabajo no tiene precio de lista. Pídenos una cotización',
+  });
+
+export const outOfSeason = (name: Wording) =>
+  new Failure(409, 'out_of_season', {
+    en: `${name.en} isn't offered in that month. Pick another date, or leave it out`,
+    es: `${name.es} no se ofrece en ese mes. Elige otra fecha o quita ese servicio`,
+  });
+
 export const serviceUnavailable = () =>
   new Failure(409, 'service_unavailable', {
     en: "One of these services isn't offered for this yard right now",

@@ -57,11 +57,12 @@ async function writePlan(tx: Tx, deps: Deps, caller: Caller, input: CreatePlan):
     return { orderId: resumed.id };
   }
 
+  const terms = resumed ?? termsFor(facts, services);
   const planId = await startPlan(tx, deps, {
     customerId: caller.customerId,
     yardId,
-    services,
-    ...agreedAt({ totalCents, lines: (resumed ?? termsFor(facts, services)).lines }),
+    services: terms.services,
+    ...agreedAt({ totalCents, lines: terms.lines }),
     ...choices,
     createdAt: now,
   });

@@ -1,4 +1,5 @@
 import { addDays } from '@lawn/domain/services/days';
+import { isSameSet } from '@lawn/domain/services/pricing';
 import { serviceWindow } from '@lawn/domain/services/serviceWindow';
 import type { AuditAction } from '@lawn/domain/types/audit';
 import type { ChangePlan, SkipVisit } from '@lawn/domain/types/plan';
@@ -48,7 +49,7 @@ async function withChoices(turn: Turn, input: ChangePlan) {
   const chosen = { ...plan, services, paymentMethodId };
   const facts = await factsOf(tx, chosen);
   if (input.paymentMethodId) usableCard(facts.card, timeZoneOf(facts), deps.clock.now());
-  const hasNewServices = services.join() !== plan.services.join();
+  const hasNewServices = !isSameSet(services, plan.services);
   if (!hasNewServices && expectedTotalCents === undefined) return { chosen, facts };
 
   const terms = termsFor(facts, services);
@@ -56,7 +57,7 @@ async function withChoices(turn: Turn, input: ChangePlan) {
   // A rise is accepted only by naming its total.
   checkTotal(expectedTotalCents ?? (acceptsRise ? plan.totalCents : terms.totalCents), terms.totalCents);
   if (acceptsRise) await recordYes(turn, terms.totalCents);
-  return { chosen: { ...chosen, ...agreedAt(terms) }, facts };
+  return { chosen: { ...chosen, services: terms.services, ...agreedAt(terms) }, facts };
 }
 
 async function resume(turn: Turn, input: ChangePlan) {

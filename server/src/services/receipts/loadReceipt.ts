@@ -1,6 +1,6 @@
 import { formatDay } from '@lawn/domain/services/formats';
 import { dayAt } from '@lawn/domain/services/days';
-import { serviceNames } from '@lawn/domain/services/serviceNames';
+import { billedLines } from '@lawn/domain/services/pricing';
 import type { Receipt, ReceiptRow } from '@lawn/domain/types/receipt';
 import type { Language } from '@lawn/domain/types/wording';
 import { and, eq, isNotNull, ne } from 'drizzle-orm';
@@ -19,11 +19,15 @@ const dayOf = (instant: Date, order: OrderRow, language: Language) =>
 
 function workSections(order: OrderRow, language: Language): ReceiptRow[][] {
   const t = translator(language);
-  const lines = order.lines.map(({ serviceCode, priceCents }) => {
-    const label = serviceNames[serviceCode][language];
-    return order.undone.some((undone) => undone.serviceCode === serviceCode)
-      ? { label, note: t('receipt.notDone'), amountCents: 0 }
-      : { label, amountCents: priceCents };
+  const billed = billedLines(
+    order,
+    order.undone.map(({ serviceCode }) => serviceCode),
+  );
+  const lines = order.lines.map((line) => {
+    const label = line.name[language];
+    if (!billed.includes(line)) return { label, note: t('receipt.notDone'), amountCents: 0 };
+    const isExempt = !line.taxable && order.rateBasisPoints > 0;
+    return { label, ...(isExempt && { note: t('receipt.notTaxed') }), amountCents: line.priceCents };
   });
   const rate = Math.round(order.rateBasisPoints * 100) / 10_000;
   return [

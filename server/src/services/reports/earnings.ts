@@ -58,7 +58,12 @@ export async function listEarnings(
 const jobColumns = {
   orderId: orders.id,
   orderNumber: orders.number,
-  work: { services: orders.services, undone: orders.undone, undoneLater: orders.undoneLater },
+  work: {
+    services: orders.services,
+    lines: orders.lines,
+    undone: orders.undone,
+    undoneLater: orders.undoneLater,
+  },
   sizeTier: orders.sizeTier,
   ratingStars: orders.ratingStars,
 };
@@ -97,6 +102,7 @@ export async function readEarnings(deps: Deps, caller: Caller, day: Day): Promis
         ? {
             ...row,
             services: servicesDone(work),
+            lines: work.lines,
             kind,
             at,
             day: dayAt(at, timeZone),

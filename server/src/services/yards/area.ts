@@ -5,7 +5,7 @@ import { pageOfShortList } from '../http/shortList.ts';
 import { addYard } from './addYard.ts';
 import { sweepUncheckedZips } from './checkZip.ts';
 import { geocode } from './geocode.ts';
-import { changeOwnPrices, setOwnPrices } from './setOwnPrices.ts';
+import { changeOwnPrices, changeSetPrice, setOwnPrices } from './setOwnPrices.ts';
 import { sweepUnplacedYards } from './sweepUnplacedYards.ts';
 import { listYards } from './yardViews.ts';
 
@@ -18,6 +18,9 @@ export const yardsArea: Area = {
       found((await listYards(deps.db, caller.customerId)).find((yard) => yard.id === params.id)),
     );
     serve(api, 'POST /yards', ({ caller, body }) => addYard(deps, caller, body));
+    serve(api, 'PUT /yards/:id/prices/set', ({ caller, params, body }) =>
+      changeSetPrice(deps, caller, params.id, body),
+    );
     serve(api, 'PUT /yards/:id/prices', ({ caller, params, body }) =>
       setOwnPrices(deps, caller, params.id, body.ownPrices),
     );

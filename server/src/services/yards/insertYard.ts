@@ -8,7 +8,8 @@ import { stateColumns } from './checkZip.ts';
 import { mostYards, tooManyYards } from './failures.ts';
 import { pinColumns } from './pinColumns.ts';
 
-type NewYard = Omit<YardInput, 'lat' | 'lng'> & Partial<Pick<Yard, 'id' | 'lat' | 'lng' | 'ownPrices'>>;
+type NewYard = Omit<YardInput, 'lat' | 'lng'> &
+  Partial<Pick<Yard, 'id' | 'lat' | 'lng' | 'ownPrices' | 'setPrices'>>;
 
 /** A yard with no pin is looked up in the background. Lock the owner first, or the cap can be overshot. */
 export async function insertYard(tx: Tx, deps: Deps, ownerId: string, input: NewYard) {

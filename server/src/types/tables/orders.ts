@@ -7,7 +7,7 @@ import {
   statusEventSchema,
   type UndoneService,
 } from '@lawn/domain/types/order';
-import { serviceCodeSchema, sizeTierSchema, type PriceLine, type Totals } from '@lawn/domain/types/price';
+import { sizeTierSchema, type OrderLine, type Totals } from '@lawn/domain/types/price';
 import type { OrderPriceChange } from '@lawn/domain/types/priceChange';
 import { inArray, sql, type Column } from 'drizzle-orm';
 import {
@@ -32,7 +32,7 @@ import { yards } from './yards.ts';
 export const isJobStatus = (status: Column) => sql`${inArray(status, jobStatuses)}`.inlineParams();
 
 /** What an order's price and length are made of. */
-export type Terms = Totals & { lines: PriceLine[]; workMinutes: number };
+export type Terms = Totals & { lines: OrderLine[]; workMinutes: number };
 
 export type StoredPriceChange = OrderPriceChange & {
   /** What the order becomes once this is agreed. */
@@ -64,7 +64,7 @@ export const orders = pgTable(
     /** The order that this one does again, free of charge. */
     redoOfId: uuid(),
     /** What a redo's services cost the first time. */
-    redoLines: jsonb().$type<PriceLine[]>(),
+    redoLines: jsonb().$type<OrderLine[]>(),
     /** Whether the Mower gets a share of that. */
     isRedoPaid: boolean().notNull().default(false),
     createdAt: instant().notNull(),
@@ -74,8 +74,8 @@ export const orders = pgTable(
     region: text().notNull(),
     timeZone: text().notNull(),
     sizeTier: text(oneOf(sizeTierSchema)).notNull(),
-    services: text(oneOf(serviceCodeSchema)).array().notNull(),
-    lines: jsonb().$type<PriceLine[]>().notNull(),
+    services: text().array().notNull(),
+    lines: jsonb().$type<OrderLine[]>().notNull(),
     rateBasisPoints: basisPoints().notNull(),
     subtotalCents: cents().notNull(),
     taxCents: cents().notNull(),
@@ -110,7 +110,7 @@ export const orders = pgTable(
     gateClosed: boolean(),
     undone: jsonb().$type<UndoneService[]>().notNull().default([]),
     /** Billed, and then unticked by the Mower. */
-    undoneLater: text(oneOf(serviceCodeSchema)).array().notNull().default([]),
+    undoneLater: text().array().notNull().default([]),
     billedSubtotalCents: cents(),
     billedTaxCents: cents(),
     billedTotalCents: cents(),

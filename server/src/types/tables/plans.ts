@@ -1,5 +1,5 @@
 import { pauseReasonSchema, planStatusSchema, type EveryWeeks } from '@lawn/domain/types/plan';
-import { serviceCodeSchema, type PriceLine } from '@lawn/domain/types/price';
+import type { PriceLine } from '@lawn/domain/types/price';
 import { sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { userRef } from './auth.ts';
@@ -15,7 +15,7 @@ export const plans = pgTable(
     yardId: uuid()
       .notNull()
       .references(() => yards.id),
-    services: text(oneOf(serviceCodeSchema)).array().notNull(),
+    services: text().array().notNull(),
     everyWeeks: integer().$type<EveryWeeks>().notNull(),
     paymentMethodId: uuid().references(() => paymentMethods.id),
     status: text(oneOf(planStatusSchema)).notNull(),

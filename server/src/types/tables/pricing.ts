@@ -1,4 +1,4 @@
-import { serviceCodeSchema, sizeTierSchema } from '@lawn/domain/types/price';
+import { sizeTierSchema } from '@lawn/domain/types/price';
 import { sql } from 'drizzle-orm';
 import { boolean, check, integer, numeric, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { cents, oneOf } from './columns.ts';
@@ -21,7 +21,7 @@ export const company = pgTable(
 export const servicePrices = pgTable(
   'service_prices',
   {
-    serviceCode: text(oneOf(serviceCodeSchema)).notNull(),
+    serviceCode: text().notNull(),
     sizeTier: text(oneOf(sizeTierSchema)).notNull(),
     priceCents: cents().notNull(),
     active: boolean().notNull(),

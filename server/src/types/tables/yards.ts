@@ -1,4 +1,4 @@
-import { sizeTierSchema, type PriceLine } from '@lawn/domain/types/price';
+import { sizeTierSchema, type PriceLine, type SetPrice } from '@lawn/domain/types/price';
 import { sql } from 'drizzle-orm';
 import { boolean, doublePrecision, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { userRef } from './auth.ts';
@@ -28,6 +28,8 @@ export const yards = pgTable(
     hasDog: boolean().notNull().default(false),
     avoidWeekdays: integer().array().notNull().default([]),
     ownPrices: jsonb().$type<PriceLine[]>().notNull().default([]),
+    setPrices: jsonb().$type<SetPrice[]>().notNull().default([]),
+    largerThanSqFt: integer(),
     /** When to look for the pin of a yard that has none. */
     geocodeDueAt: instant(),
     deletedAt: instant(),

@@ -33,9 +33,9 @@ export function DoneAtButton({ job, hint, isReady }: Props) {
 
   async function markIfMeant() {
     if (!isReady() || !(await isGateSeenTo())) return;
-    const { number, services, timeZone, serviceByDate, plannedDate } = job;
+    const { number, services, lines, timeZone, serviceByDate, plannedDate } = job;
     const when = { atMs: serverClock.nowMs(), isByPhoneClock: !serverClock.isKnown() };
-    const done = { number, services, timeZone, serviceByDate, plannedDate, ...when };
+    const done = { number, services, lines, timeZone, serviceByDate, plannedDate, ...when };
     if (!(await change({ done }))) toast(t('notKept'), 'danger');
   }
 

@@ -1,3 +1,4 @@
+import { starterServices } from '@lawn/domain/services/starterServices';
 import type { Photo } from '@lawn/domain/types/photo';
 import { useJobsText } from '../../../providers/language/translations/useJobsText';
 import { useUnsentWorkText } from '../../../providers/language/translations/useUnsentWorkText';
@@ -14,6 +15,8 @@ import { JobPhotos } from '../photos/JobPhotos';
 import { WorkDone } from '../WorkDone';
 import { UnsentStops } from './UnsentStops';
 import { useMarkTime } from './useMarkTime';
+
+const starterLines = Object.entries(starterServices).map(([serviceCode, name]) => ({ serviceCode, name }));
 
 type Props = { draft: WorkDraft; done: DoneMark; photos: Photo[] | undefined };
 
@@ -45,7 +48,7 @@ export function JobMarked({ draft, done, photos }: Props) {
     >
       <UnsentStops />
       <WorkDone
-        services={done.services}
+        job={{ lines: starterLines, ...done }}
         reasons={draft.reasons}
         gateClosed={draft.gateClosed}
         note={draft.note}

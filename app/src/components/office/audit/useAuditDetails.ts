@@ -1,11 +1,12 @@
 import type { ImportCounts } from '@lawn/domain/types/customerImport';
 import type { AuditEntry } from '@lawn/domain/types/office';
 import { flagSchema } from '@lawn/domain/types/order';
-import { serviceCodeSchema, type ServicePrice, type TaxRate } from '@lawn/domain/types/price';
+import type { ServicePrice, TaxRate } from '@lawn/domain/types/price';
 import { useAuditText } from '../../../providers/language/translations/useAuditText';
 import { useDomainText } from '../../../providers/language/translations/useDomainText';
 import { useFlagsText } from '../../../providers/language/translations/useFlagsText';
 import { useTeamText } from '../../../providers/language/translations/useTeamText';
+import { useMenuNames } from '../../../providers/queries/useMenuNames';
 import { capitalized } from '../../ui/capitalized';
 import { dotted } from '../../ui/dotted';
 import { taxPlaceName } from '../prices/taxPlaceName';
@@ -17,6 +18,7 @@ const customerFields = ['name', 'phone', 'email', 'language', 'officeNotes'] as 
 export function useAuditDetails() {
   const t = useAuditText();
   const names = useDomainText();
+  const namesOf = useMenuNames();
   const flagNames = useFlagsText();
   const formats = useOfficeFormats();
   const team = useTeamText();
@@ -34,7 +36,7 @@ export function useAuditDetails() {
         const [from, to] = [money('previousPriceCents'), money('priceCents')];
         const price = from && from !== to ? t('priceMoved', { from, to }) : to;
         return dotted(
-          `${names(`service.${serviceCode}`)}, ${names(`size.${sizeTier}`)}`,
+          `${namesOf([serviceCode])}, ${names(`size.${sizeTier}`)}`,
           active ? price : t('notOffered'),
           active && formats.minutes(minutes),
         );
@@ -46,12 +48,19 @@ export function useAuditDetails() {
       }
       case 'own_prices_changed':
         return (
-          dotted(
-            ...serviceCodeSchema.options.map(
-              (code) => money(code) && `${names(`service.${code}`)} ${money(code)}`,
-            ),
-          ) || t('listPrices')
+          dotted(...Object.keys(details).map((code) => money(code) && `${namesOf([code])} ${money(code)}`)) ||
+          t('listPrices')
         );
+      case 'set_price_changed':
+        return dotted(namesOf(String(details.services).split(',')), money('priceCents') ?? t('listPrices'));
+      case 'service_added':
+      case 'service_changed':
+        return dotted(
+          [...new Set([details.previousName ?? details.name, details.name])].map(String).join(' → '),
+          details.retired === true && t('notOffered'),
+        );
+      case 'price_rules_changed':
+        return dotted(money('minimumCents'));
       case 'mower_changed':
         return dotted(
           formats.weekdays(String(details.weekdays).split(',').map(Number)),

@@ -52,7 +52,7 @@ export function StopDialog({ stop, mowerName, onClose }: Props) {
       <Card>
         {stop.customerName ? <ValueRow label={t('customer')} value={stop.customerName} /> : null}
         {mowerName ? <ValueRow label={t('mower')} value={mowerName} /> : null}
-        <ValueRow label={t('work')} value={serviceNames(stop.services)} />
+        <ValueRow label={t('work')} value={serviceNames(stop)} />
         <ValueRow label={t('time')} value={formats.minutes(stop.workMinutes)} />
         <ValueRow label={t('serviceBy')} value={capitalized(formats.day(stop.serviceByDate))} />
       </Card>

@@ -2,7 +2,7 @@ import type { Plan } from '@lawn/domain/types/plan';
 import { useCustomersText } from '../../../providers/language/translations/useCustomersText';
 import { useWaitingPlansText } from '../../../providers/language/translations/useWaitingPlansText';
 import { useFormats } from '../../../providers/language/useFormats';
-import { useServiceNames } from '../../../providers/language/useServiceNames';
+import { useMenuNames } from '../../../providers/queries/useMenuNames';
 import { useNav } from '../../../providers/navigation/useNav';
 import { usePlans } from '../../../providers/queries/usePlans';
 import { useYards } from '../../../providers/queries/useYards';
@@ -31,7 +31,7 @@ function PlanChip({ plan }: { plan: Plan }) {
 
 export function CustomerPlans() {
   const t = useCustomersText();
-  const serviceNames = useServiceNames();
+  const serviceNames = useMenuNames();
   const formats = useFormats();
   const nav = useNav();
   const plans = usePlans().items ?? [];

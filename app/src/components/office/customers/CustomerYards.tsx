@@ -5,6 +5,7 @@ import { useCustomersText } from '../../../providers/language/translations/useCu
 import { useDomainText } from '../../../providers/language/translations/useDomainText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { useNav } from '../../../providers/navigation/useNav';
+import { useMenuNames } from '../../../providers/queries/useMenuNames';
 import { useYards } from '../../../providers/queries/useYards';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -22,13 +23,17 @@ function YardCard({ yard }: { yard: Yard }) {
   const t = useCustomersText();
   const common = useCommonText();
   const names = useDomainText();
+  const namesOf = useMenuNames();
   const formats = useFormats();
   const nav = useNav();
 
   const address = yard.line1;
-  const ownPrices = yard.ownPrices.map(
-    (line) => `${names(`service.${line.serviceCode}`)} ${formats.money(line.priceCents)}`,
-  );
+  const ownPrices = [
+    ...yard.setPrices.map(({ services, priceCents }) => `${namesOf(services)} ${formats.money(priceCents)}`),
+    ...yard.ownPrices.map(
+      ({ serviceCode, priceCents }) => `${namesOf([serviceCode])} ${formats.money(priceCents)}`,
+    ),
+  ];
   return (
     <Card>
       <Text variant="strong">{addressLine(yard)}</Text>

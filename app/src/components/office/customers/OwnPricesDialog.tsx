@@ -4,10 +4,10 @@ import type { Yard } from '@lawn/domain/types/yard';
 import { z } from 'zod';
 import { useCommonText } from '../../../providers/language/translations/useCommonText';
 import { useCustomersText } from '../../../providers/language/translations/useCustomersText';
-import { useDomainText } from '../../../providers/language/translations/useDomainText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { useChangeOwnPrices } from '../../../providers/queries/useCustomers';
-import { usePrices } from '../../../providers/queries/usePrices';
+import { useCatalog } from '../../../providers/queries/useCatalog';
+import { useMenuNames } from '../../../providers/queries/useMenuNames';
 import { Dialog } from '../../ui/Dialog';
 import { Form } from '../../ui/form/Form';
 import { FormMoney } from '../../ui/form/FormMoney';
@@ -23,13 +23,13 @@ const formSchema = z.record(serviceCodeSchema, typedPriceSchema.default(null));
 export function OwnPricesDialog({ yard, onClose }: { yard: Yard; onClose: () => void }) {
   const t = useCustomersText();
   const common = useCommonText();
-  const names = useDomainText();
+  const namesOf = useMenuNames();
   const formats = useFormats();
   const change = useChangeOwnPrices(yard.id);
   return (
     <Dialog title={t('ownPricesOf', { address: yard.line1 })} onClose={onClose}>
-      <QueryView query={usePrices()}>
-        {({ items }) => (
+      <QueryView query={useCatalog()}>
+        {(catalog) => (
           <Form
             schema={formSchema}
             initialValues={Object.fromEntries(
@@ -38,11 +38,11 @@ export function OwnPricesDialog({ yard, onClose }: { yard: Yard; onClose: () => 
             onSubmit={(input, form) => change.mutateAsync(onlyEdited(input, form)).then(onClose)}
           >
             <Text tone="muted">{t('ownPricesHelp')}</Text>
-            {menuFor({ sizeTier: yard.sizeTier, ownPrices: [] }, items).map(({ serviceCode, priceCents }) => (
+            {menuFor({ sizeTier: yard.sizeTier }, catalog).items.map(({ serviceCode, priceCents }) => (
               <FormMoney
                 key={serviceCode}
                 name={serviceCode}
-                label={names(`service.${serviceCode}`)}
+                label={namesOf([serviceCode])}
                 hint={t('listPrice', { amount: formats.money(priceCents) })}
               />
             ))}

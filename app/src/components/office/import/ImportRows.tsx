@@ -3,7 +3,7 @@ import type { ImportRow } from '@lawn/domain/types/customerImport';
 import { useDomainText } from '../../../providers/language/translations/useDomainText';
 import { useImportText } from '../../../providers/language/translations/useImportText';
 import { useFormats } from '../../../providers/language/useFormats';
-import { useServiceNames } from '../../../providers/language/useServiceNames';
+import { useMenuNames } from '../../../providers/queries/useMenuNames';
 import { ListItem } from '../../ui/ListItem';
 import { Note } from '../../ui/Note';
 import { Section } from '../../ui/Section';
@@ -15,7 +15,7 @@ import { ShortList } from '../ShortList';
 function RowAsRead({ row }: { row: ImportRow }) {
   const t = useImportText();
   const names = useDomainText();
-  const serviceNames = useServiceNames();
+  const serviceNames = useMenuNames();
   const formats = useFormats();
   const work = dotted(
     names(`size.${row.sizeTier}`),

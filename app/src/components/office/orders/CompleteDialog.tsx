@@ -2,9 +2,9 @@ import { billFor } from '@lawn/domain/services/pricing';
 import type { OrderDetail, UndoneService } from '@lawn/domain/types/order';
 import { completeOrderSchema, type CompleteOrder } from '@lawn/domain/types/orderRequests';
 import { useToast } from '../../../providers/feedback/useToast';
-import { useDomainText } from '../../../providers/language/translations/useDomainText';
 import { useOrderToolsText } from '../../../providers/language/translations/useOrderToolsText';
 import { useFormats } from '../../../providers/language/useFormats';
+import { useLineName } from '../../../providers/language/useServiceNames';
 import { useOrderAction } from '../../../providers/queries/useOrders';
 import { Checkbox } from '../../ui/Checkbox';
 import { Dialog } from '../../ui/Dialog';
@@ -18,7 +18,7 @@ import { TextField } from '../../ui/TextField';
 
 function CompleteFields({ order }: { order: OrderDetail }) {
   const t = useOrderToolsText();
-  const names = useDomainText();
+  const nameOf = useLineName();
   const formats = useFormats();
   const { value: undone = [], onChange, error } = useFormField<UndoneService[] | undefined>('undone');
   const { totalCents } = billFor(
@@ -28,30 +28,32 @@ function CompleteFields({ order }: { order: OrderDetail }) {
   return (
     <>
       <Text tone="muted">{t('whatWasDone')}</Text>
-      {order.lines.map(({ serviceCode, priceCents }) => {
-        const left = undone.find((service) => service.serviceCode === serviceCode);
-        const others = undone.filter((service) => service !== left);
-        return (
-          <Stack key={serviceCode} gap="sm">
-            <Checkbox
-              card
-              label={names(`service.${serviceCode}`)}
-              trailing={<Text>{formats.money(priceCents)}</Text>}
-              value={!left}
-              onChange={(isDone) => onChange(isDone ? others : [...others, { serviceCode, reason: '' }])}
-            />
-            {left && (
-              <TextField
-                label={t('whyUndone')}
-                maxLength={200}
-                value={left.reason}
-                error={left.reason.trim() ? undefined : error}
-                onChange={(reason) => onChange([...others, { serviceCode, reason }])}
+      {order.lines
+        .filter(({ serviceCode }) => order.services.includes(serviceCode))
+        .map(({ serviceCode, priceCents }) => {
+          const left = undone.find((service) => service.serviceCode === serviceCode);
+          const others = undone.filter((service) => service !== left);
+          return (
+            <Stack key={serviceCode} gap="sm">
+              <Checkbox
+                card
+                label={nameOf(order, serviceCode)}
+                trailing={<Text>{formats.money(priceCents)}</Text>}
+                value={!left}
+                onChange={(isDone) => onChange(isDone ? others : [...others, { serviceCode, reason: '' }])}
               />
-            )}
-          </Stack>
-        );
-      })}
+              {left && (
+                <TextField
+                  label={t('whyUndone')}
+                  maxLength={200}
+                  value={left.reason}
+                  error={left.reason.trim() ? undefined : error}
+                  onChange={(reason) => onChange([...others, { serviceCode, reason }])}
+                />
+              )}
+            </Stack>
+          );
+        })}
       <FormText name="note" label={t('optionalNote')} hint={t('seenByCustomer')} />
       <SubmitButton
         label={

@@ -42,7 +42,7 @@ export function OrderFacts({ order }: { order: OrderDetail }) {
         {address && <Text variant="strong">{addressLine(address)}</Text>}
         <Note>
           {dotted(
-            serviceNames(order.services),
+            serviceNames(order),
             names(`size.${order.sizeTier}`),
             order.planId && t('planVisit'),
             yard?.hasDog && t('hasDog'),

@@ -36,7 +36,7 @@ export const OrderRow = memo(function OrderRow({ order, isNameKnown, selected, o
   );
   return (
     <ListItem
-      title={isNameKnown ? serviceNames(order.services) : name}
+      title={isNameKnown ? serviceNames(order) : name}
       subtitle={dotted(`#${order.number}`, address?.line1)}
       trailing={order.status === 'cancelled' ? undefined : formats.money(order.totalCents)}
       selected={selected}

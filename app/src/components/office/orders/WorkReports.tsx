@@ -4,10 +4,10 @@ import type { OrderDetail } from '@lawn/domain/types/order';
 import type { WorkReport } from '@lawn/domain/types/workReport';
 import { useConfirm } from '../../../providers/feedback/useConfirm';
 import { useToast } from '../../../providers/feedback/useToast';
-import { useDomainText } from '../../../providers/language/translations/useDomainText';
 import { useOrderToolsText } from '../../../providers/language/translations/useOrderToolsText';
 import { useWorkReportsText } from '../../../providers/language/translations/useWorkReportsText';
 import { useFormats } from '../../../providers/language/useFormats';
+import { useLineName } from '../../../providers/language/useServiceNames';
 import { useOrderAction } from '../../../providers/queries/useOrders';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -49,7 +49,7 @@ function CountAsDoneButton({ order, report }: Props) {
 
 function ReportCard({ order, report }: Props) {
   const t = useWorkReportsText();
-  const names = useDomainText();
+  const nameOf = useLineName();
   const formats = useFormats();
   const { mowerName: name, doneAt, note } = report;
   const when = (instant: string) => formats.instant(instant, order.timeZone);
@@ -66,7 +66,7 @@ function ReportCard({ order, report }: Props) {
       </Stack>
       {report.undone.map(({ serviceCode, reason }) => (
         <Text key={serviceCode} tone="warning">
-          {dotted(t('notDone', { service: names(`service.${serviceCode}`) }), reason)}
+          {dotted(t('notDone', { service: nameOf(order, serviceCode) }), reason)}
         </Text>
       ))}
       {note && !order.completionNote?.includes(note) ? <Text>{note}</Text> : null}

@@ -4,7 +4,7 @@ import { useNow } from '../../../providers/clock/useNow';
 import { usePlansText } from '../../../providers/language/translations/usePlansText';
 import { useWaitingPlansText } from '../../../providers/language/translations/useWaitingPlansText';
 import { useFormats } from '../../../providers/language/useFormats';
-import { useServiceNames } from '../../../providers/language/useServiceNames';
+import { useMenuNames } from '../../../providers/queries/useMenuNames';
 import { useCompany } from '../../../providers/queries/useCompany';
 import type { Tone } from '../../../providers/theme/tokens';
 import { Card } from '../../ui/Card';
@@ -23,7 +23,7 @@ export function WaitingPlanCard({ plan }: { plan: WaitingPlan }) {
   const t = useWaitingPlansText();
   const planText = usePlansText();
   const { money } = useFormats();
-  const namesOf = useServiceNames();
+  const namesOf = useMenuNames();
   const timeZone = useCompany().data?.timeZone ?? 'UTC';
   const { customer, reason, askedCount, totalCents, proposedTotalCents } = plan;
   const days = daysBetween(dayAt(new Date(plan.since), timeZone), dayAt(useNow(), timeZone));

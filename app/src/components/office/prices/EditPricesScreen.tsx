@@ -1,15 +1,12 @@
-import {
-  serviceCodeSchema,
-  sizeTierSchema,
-  type ServiceCode,
-  type ServicePrice,
-} from '@lawn/domain/types/price';
+import { sizeTierSchema, type ServiceCode } from '@lawn/domain/types/price';
+import type { Catalog } from '@lawn/domain/types/service';
 import { useState } from 'react';
 import { useToast } from '../../../providers/feedback/useToast';
 import { useDomainText } from '../../../providers/language/translations/useDomainText';
 import { usePriceSettingsText } from '../../../providers/language/translations/usePriceSettingsText';
 import { useNav } from '../../../providers/navigation/useNav';
-import { useChangePrice, usePrices } from '../../../providers/queries/usePrices';
+import { useChangePrice, useCatalog } from '../../../providers/queries/useCatalog';
+import { useMenuNames } from '../../../providers/queries/useMenuNames';
 import { Card } from '../../ui/Card';
 import { Form, notSent } from '../../ui/form/Form';
 import { FormMoney } from '../../ui/form/FormMoney';
@@ -28,7 +25,7 @@ import { useConfirmPausing } from './useConfirmPausing';
 function ServiceFields({ serviceCode }: { serviceCode: ServiceCode }) {
   const t = usePriceSettingsText();
   const names = useDomainText();
-  const service = names(`service.${serviceCode}`);
+  const service = useMenuNames()([serviceCode]);
   return (
     <Card gap="md">
       <Text variant="heading">{service}</Text>
@@ -61,13 +58,13 @@ function ServiceFields({ serviceCode }: { serviceCode: ServiceCode }) {
   );
 }
 
-function PricesForm({ prices }: { prices: ServicePrice[] }) {
+function PricesForm({ catalog }: { catalog: Catalog }) {
   const t = usePriceSettingsText();
   const nav = useNav();
   const toast = useToast();
   const changePrice = useChangePrice();
   const confirmPausing = useConfirmPausing();
-  const [before] = useState(prices);
+  const [before] = useState(catalog.prices);
   return (
     <Form
       schema={priceGridSchema}
@@ -83,9 +80,11 @@ function PricesForm({ prices }: { prices: ServicePrice[] }) {
     >
       <Screen title={t('prices')} width="wide" footer={<SubmitButton label={t('savePrices')} />}>
         <Text tone="muted">{t('pricesHelp')}</Text>
-        {serviceCodeSchema.options.map((serviceCode) => (
-          <ServiceFields key={serviceCode} serviceCode={serviceCode} />
-        ))}
+        {catalog.services
+          .filter(({ retired, byQuote }) => !retired && !byQuote)
+          .map(({ code }) => (
+            <ServiceFields key={code} serviceCode={code} />
+          ))}
         <Note>{t('pricesEffect')}</Note>
       </Screen>
     </Form>
@@ -94,11 +93,11 @@ function PricesForm({ prices }: { prices: ServicePrice[] }) {
 
 export function EditPricesScreen() {
   const t = usePriceSettingsText();
-  const prices = usePrices();
-  if (prices.data) return <PricesForm prices={prices.data.items} />;
+  const catalog = useCatalog();
+  if (catalog.data) return <PricesForm catalog={catalog.data} />;
   return (
     <Screen title={t('prices')} width="wide">
-      <QueryPlaceholder query={prices} />
+      <QueryPlaceholder query={catalog} />
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
-import { serviceCodeSchema, sizeTierSchema } from '@lawn/domain/types/price';
+import { sizeTierSchema } from '@lawn/domain/types/price';
 import { useCommonText } from '../../../providers/language/translations/useCommonText';
 import { useDomainText } from '../../../providers/language/translations/useDomainText';
 import { usePriceSettingsText } from '../../../providers/language/translations/usePriceSettingsText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { useNav } from '../../../providers/navigation/useNav';
-import { usePrices } from '../../../providers/queries/usePrices';
+import { useCatalog } from '../../../providers/queries/useCatalog';
+import { useMenuNames } from '../../../providers/queries/useMenuNames';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Grid } from '../../ui/Grid';
@@ -18,6 +19,7 @@ export function PriceList() {
   const t = usePriceSettingsText();
   const common = useCommonText();
   const names = useDomainText();
+  const namesOf = useMenuNames();
   const formats = useFormats();
   const nav = useNav();
   return (
@@ -33,14 +35,14 @@ export function PriceList() {
         />
       }
     >
-      <QueryView query={usePrices()}>
-        {({ items }) => (
+      <QueryView query={useCatalog()}>
+        {({ services, prices }) => (
           <Grid minWidth={220}>
-            {serviceCodeSchema.options.map((serviceCode) => (
+            {services.map(({ code: serviceCode }) => (
               <Card key={serviceCode} style={{ flexGrow: 1 }}>
-                <Text variant="strong">{names(`service.${serviceCode}`)}</Text>
+                <Text variant="strong">{namesOf([serviceCode])}</Text>
                 {sizeTierSchema.options.map((sizeTier) => {
-                  const price = findPrice(items, serviceCode, sizeTier);
+                  const price = findPrice(prices, serviceCode, sizeTier);
                   const size = names(`size.${sizeTier}`);
                   return price?.active ? (
                     <ValueRow

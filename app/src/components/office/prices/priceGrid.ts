@@ -15,10 +15,7 @@ const cellSchema = z
   .optional();
 
 /** The form's values: `mow.small.priceCents`. An empty price means "not offered". */
-export const priceGridSchema = z.partialRecord(
-  serviceCodeSchema,
-  z.partialRecord(sizeTierSchema, cellSchema),
-);
+export const priceGridSchema = z.record(serviceCodeSchema, z.partialRecord(sizeTierSchema, cellSchema));
 type PriceGrid = z.infer<typeof priceGridSchema>;
 
 export const findPrice = (prices: ServicePrice[], serviceCode: ServiceCode, sizeTier: SizeTier) =>
@@ -34,7 +31,7 @@ export function gridOf(prices: ServicePrice[]) {
 
 /** Only what was edited is sent, so the audit trail stays true and another agent's change is not undone. */
 export const changedPrices = (before: ServicePrice[], grid: PriceGrid): PriceChange[] =>
-  serviceCodeSchema.options.flatMap((serviceCode) =>
+  Object.keys(grid).flatMap((serviceCode) =>
     sizeTierSchema.options.flatMap((sizeTier) => {
       const old = findPrice(before, serviceCode, sizeTier);
       const { priceCents, minutes } = grid[serviceCode]?.[sizeTier] ?? {};

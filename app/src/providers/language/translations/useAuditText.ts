@@ -34,6 +34,20 @@ export const useAuditText = defineText('audit', {
   'field.language': { en: 'Language', es: 'Idioma' },
 
   'action.company_changed': { en: "Changed the company's details", es: 'Cambió los datos de la empresa' },
+  'action.service_added': { en: 'Added a service', es: 'Agregó un servicio' },
+  'action.service_changed': { en: 'Changed a service', es: 'Cambió un servicio' },
+  'action.services_ordered': {
+    en: 'Put the services in a new order',
+    es: 'Cambió el orden de los servicios',
+  },
+  'action.price_rules_changed': {
+    en: 'Changed the minimum or the largest lawn',
+    es: 'Cambió el mínimo o el césped más grande',
+  },
+  'action.set_price_changed': {
+    en: 'Changed a price for a set of services',
+    es: 'Cambió el precio de un conjunto de servicios',
+  },
   'action.price_changed': { en: 'Set a price', es: 'Puso un precio' },
   'action.tax_rate_changed': { en: 'Set a tax rate', es: 'Puso un impuesto' },
   'action.tax_rate_removed': { en: 'Removed a tax rate', es: 'Quitó un impuesto' },

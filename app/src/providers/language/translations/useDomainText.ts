@@ -1,4 +1,3 @@
-import { serviceNames } from '@lawn/domain/services/serviceNames';
 import { defineText } from '../defineText';
 
 /** The domain's codes, as people say them. */
@@ -10,10 +9,6 @@ export const useDomainText = defineText('domain', {
   'status.completed': { en: 'Completed', es: 'Completado' },
   'status.cancelled': { en: 'Cancelled', es: 'Cancelado' },
   'status.payment_failed': { en: 'Payment failed', es: 'Pago rechazado' },
-  'service.mow': serviceNames.mow,
-  'service.weed_eat': serviceNames.weed_eat,
-  'service.edge': serviceNames.edge,
-  'service.blow': serviceNames.blow,
   'size.small': { en: 'Small', es: 'Pequeño' },
   'size.medium': { en: 'Medium', es: 'Mediano' },
   'size.large': { en: 'Large', es: 'Grande' },

@@ -10,7 +10,6 @@ export const useJobsText = defineText('jobs', {
   },
   job: { en: 'Job', es: 'Trabajo' },
   orderNumber: { en: 'Order {{number}}', es: 'Pedido {{number}}' },
-  allServices: { en: 'All four', es: 'Los cuatro' },
   dontGo: { en: "Don't go yet", es: 'No vayas aún' },
   dontGoWhy: {
     en: "This job is waiting for the customer's payment. If that doesn't come by 7 am, it leaves your list.",

@@ -20,7 +20,16 @@ const selectStops = (db: Queryable, which: SQL | undefined) =>
   db
     .select({
       orderId: orders.id,
-      ...columnsOf(orders, 'number', 'status', 'services', 'workMinutes', 'serviceByDate', 'mowerId'),
+      ...columnsOf(
+        orders,
+        'number',
+        'status',
+        'services',
+        'lines',
+        'workMinutes',
+        'serviceByDate',
+        'mowerId',
+      ),
       customerName,
       point: stopPoint,
       line1: sql<string | null>`${orders.address}->>'line1'`,
