@@ -18,9 +18,11 @@ const shortestShare = 0.3;
 const longestShare = 3;
 /** A visit counts as no further than this factor from the yard's median. */
 const furthestFromMedian = 1.25;
+/** A day that is filled by average times overruns half of the time. So a yard gets this many standard deviations more. */
+const marginDeviations = 0.5;
 
 /**
- * How long a yard takes, as a multiple of the price list's minutes, so that one figure serves any choice of
+ * How long to allow for a yard, as a multiple of the price list's minutes, so that one figure serves any choice of
  * services. Null until a visit has been timed believably.
  */
 export function learnTimeFactor(visits: TimedVisit[]): { factor: number; visitCount: number } | null {
@@ -37,9 +39,12 @@ export function learnTimeFactor(visits: TimedVisit[]): { factor: number; visitCo
   const trimmed = shares.map((share) =>
     Math.min(median * furthestFromMedian, Math.max(median / furthestFromMedian, share)),
   );
-  const factor = trimmed.reduce((sum, share) => sum + share, 0) / trimmed.length;
-  return { factor, visitCount: shares.length };
+  const mean = sumOf(trimmed) / trimmed.length;
+  const variance = sumOf(trimmed.map((share) => (share - mean) ** 2)) / Math.max(1, trimmed.length - 1);
+  return { factor: mean + marginDeviations * Math.sqrt(variance), visitCount: shares.length };
 }
+
+const sumOf = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
 
 /** The whole minutes to plan for a job at a yard with this factor. */
 export const learnedMinutes = (listedMinutes: number, factor: number | null | undefined) =>
