@@ -44,11 +44,12 @@ export class Company {
   readonly world: World;
   readonly dice: Dice;
   agentToken = '';
+  /** No order from this number on has been seen yet. */
+  nextNumber = 0;
   today: Day;
   readonly #doings = new Map<number, Doings>();
   readonly #later: { day: Day; act: () => Promise<unknown> }[] = [];
   #requests = 0;
-  #nextNumber = 0;
 
   constructor(world: World, dice: Dice, firstDay: Day) {
     this.world = world;
@@ -103,11 +104,11 @@ export class Company {
   }
 
   async readOrders(numbers = [...this.watched]) {
-    for (const order of await selectOrders(this.world.db, { numbers, from: this.#nextNumber })) {
+    for (const order of await selectOrders(this.world.db, { numbers, from: this.nextNumber })) {
       const before = this.orders.get(order.number);
       if (!before) this.watched.add(order.number);
       this.orders.set(order.number, order);
-      this.#nextNumber = Math.max(this.#nextNumber, order.number + 1);
+      this.nextNumber = Math.max(this.nextNumber, order.number + 1);
       if (order.payBy || order.status === 'payment_failed') this.doingsOf(order.number).wasDeclined = true;
       const [was, is] = [before && this.#describe(before), this.#describe(order)];
       if (was !== is) this.story.add(this.homeOf(order), is);

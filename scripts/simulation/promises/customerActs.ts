@@ -41,7 +41,7 @@ export async function startPlan(company: Company, home: Home) {
     everyWeeks,
     nextDue: booking.serviceByDate,
     isPaused: false,
-    skipped: new Set(),
+    skipped: new Map(),
     mostAgreedCents: booking.expectedTotalCents,
     askedCents: null,
     heardItStopped: false,
@@ -57,10 +57,10 @@ async function openOrdersOf(company: Company, home: Home) {
 const planVisitsOf = async (company: Company, home: Home) =>
   (await openOrdersOf(company, home)).filter((order) => order.planId === home.plan?.id && !isOver(order));
 
-function giveUp(company: Company, home: Home, order: Order) {
+function giveUp(company: Company, home: Home, order: Order, nextNumber = company.nextNumber) {
   company.doingsOf(order.number).isCancelWanted = true;
   if (order.planId !== home.plan?.id) return;
-  home.plan.skipped.add(order.serviceByDate).add(order.planDate!);
+  home.plan.skipped.set(order.serviceByDate, nextNumber).set(order.planDate!, nextNumber);
 }
 
 /** The date is the one on her screen, which may no longer be true. */
@@ -68,6 +68,7 @@ export async function skip(company: Company, home: Home, serviceByDate: Day) {
   const { plan } = home;
   if (!plan) return;
   const before = await planVisitsOf(company, home);
+  const numberAtSkip = company.nextNumber;
   if (!(await post(company, home, 'skip', `/plans/${plan.id}/skip`, { serviceByDate }))) return;
   if (plan.skipped.has(serviceByDate) && !before.some((order) => order.serviceByDate === serviceByDate))
     return;
@@ -77,8 +78,8 @@ export async function skip(company: Company, home: Home, serviceByDate: Day) {
   const named = before.find((order) => order.serviceByDate === serviceByDate);
   if (named && !gone.includes(named))
     company.fail(home, `skipped ${serviceByDate}, but order ${named.number} stands`);
-  plan.skipped.add(serviceByDate);
-  if (named) giveUp(company, home, named);
+  if (named) giveUp(company, home, named, numberAtSkip);
+  else plan.skipped.set(serviceByDate, numberAtSkip);
 }
 
 /** She opens her plan, and skips one of its next visits at once or some hours later. */

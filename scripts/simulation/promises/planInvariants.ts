@@ -45,7 +45,7 @@ function fateOf(company: Company, home: Home, plan: PlanWish, due: Day, listed: 
     company.doingsOf(order.number).doneOn,
   ];
   if (visits.flatMap(daysOf).some(isNear)) return 'replaced by a visit within three days';
-  return [...plan.skipped].some(isNear) ? 'skipped' : undefined;
+  return [...plan.skipped.keys()].some(isNear) ? 'skipped' : undefined;
 }
 
 function checkToldOf(company: Company, home: Home, plan: PlanWish, listed: Listed) {
@@ -91,7 +91,7 @@ export async function checkPlanVisits(company: Company) {
     if (isDropped && !order.planId) fail('was cancelled unasked');
     if (!plan || order.planId !== plan.id) continue;
 
-    if (order.status !== 'cancelled' && plan.skipped.has(order.planDate!))
+    if (order.status !== 'cancelled' && order.number >= (plan.skipped.get(order.planDate!) ?? Infinity))
       fail(`brings back ${order.planDate}, which she skipped`);
     if (order.totalCents > plan.mostAgreedCents) fail(`costs ${order.totalCents}, which she never agreed to`);
     if (isDropped && !fateOf(company, home, plan, order.serviceByDate, await readListed(company)))

@@ -101,6 +101,8 @@ export async function runRound(world: World, { seed, round, size, isTraced }: Ro
   try {
     await settleAndCheck(company);
     for (let day = 1; company.violations.length === 0 && (company.tally.visits ?? 0) < size; day++) {
+      // Prices change seldom, so in every fourth company they are made to change weekly as well.
+      if (round % 4 === 0 && day % 7 === 0) company.later(0, () => changePrice(company));
       await liveADay(company);
       company.count('days');
       company.today = company.day(1);

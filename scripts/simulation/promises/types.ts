@@ -24,7 +24,8 @@ export type PlanWish = {
   /** The first date of its rhythm that is still to be accounted for. */
   nextDue: Day;
   isPaused: boolean;
-  skipped: Set<Day>;
+  /** Each date that she skipped, with the number that the company's next order was then to have. */
+  skipped: Map<Day, number>;
   mostAgreedCents: number;
   askedCents: number | null;
   heardItStopped: boolean;
