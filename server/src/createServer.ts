@@ -15,9 +15,9 @@ const firebaseOrigins = ['firestore', 'identitytoolkit', 'securetoken'].map(
   (name) => `https://${name}.googleapis.com`,
 );
 
-/** A template may spread its tiles over subdomains, as `{s}`. */
+/** A template may spread its tiles over subdomains, as `{s}`, or be a path on this server. */
 const tileOrigins = ({ mapTiles }: Settings) =>
-  mapTiles ? [new URL(mapTiles.url).origin.replace('{s}', '*')] : [];
+  mapTiles && URL.canParse(mapTiles.url) ? [new URL(mapTiles.url).origin.replace('{s}', '*')] : [];
 
 type Options = {
   trustedProxies?: string[];

@@ -58,7 +58,15 @@ export type Address = z.infer<typeof addressSchema>;
 export const pointSchema = z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) });
 export type Point = z.infer<typeof pointSchema>;
 
-/** Where the web map gets its pictures. With none, it draws pins and routes on a plain ground. */
-export const mapTilesSchema = z.object({
-  tiles: z.object({ url: z.string(), attribution: z.string() }).nullable(),
+const tilesSchema = z.object({
+  /** A template with {z}, {x} and {y}. One that starts with a slash is on this server. */
+  url: z.string(),
+  /** For dark mode. Without it, the app darkens the tiles itself. */
+  darkUrl: z.string().optional(),
+  attribution: z.string(),
+  attributionUrl: z.string().optional(),
 });
+export type MapTiles = z.infer<typeof tilesSchema>;
+
+/** Where the web map gets its pictures. With none, it draws pins and routes on a plain ground. */
+export const mapTilesSchema = z.object({ tiles: tilesSchema.nullable() });

@@ -1,3 +1,5 @@
+import type { MapTiles } from '@lawn/domain/types/address';
+
 /** What services need to know of the installation. Vendors' keys stay with the wiring. */
 export type Settings = {
   /** Where people reach the web app, with no trailing slash. */
@@ -9,5 +11,5 @@ export type Settings = {
   /** The demo's own machine, from which one person or a benchmark plays a whole town. No limit counts it as a network. */
   unlimitedNetwork?: string;
   /** Where the web app's map gets its pictures. With none, it shows a plain grid. */
-  mapTiles: { url: string; attribution: string } | null;
+  mapTiles: MapTiles | null;
 };

@@ -1,15 +1,14 @@
 import * as L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { useIsInView } from '../../../providers/navigation/useIsInView';
 import { useMapTiles } from '../../../providers/queries/useMapTiles';
-import { space } from '../../../providers/theme/tokens';
 import { useColors } from '../../../providers/theme/useColors';
-import { Note } from '../Note';
-import { gridLayer, pinLayer, sceneLayer } from './leafletLayers';
-import type { CanvasProps } from './mapScene';
+import { gridLayer, pinLayer, sceneLayer, streetLayer } from './leafletLayers';
+import { heightWithoutStreets, type CanvasProps } from './mapScene';
 import type { MapView } from './mapView';
+import { TileCredit } from './TileCredit';
 import { useFraming } from './useFraming';
 import { ZoomButtons } from './ZoomButtons';
 
@@ -42,7 +41,7 @@ const added = (map: L.Map | null, layer: L.Layer) => {
 };
 
 export function LeafletCanvas(props: CanvasProps) {
-  const { scene, pin, label, height, onPinChange, onStopPress } = props;
+  const { scene, pin, label, onPinChange, onStopPress } = props;
   const { view, placePin } = useFraming(props);
   const colors = useColors();
   const tiles = useMapTiles();
@@ -50,6 +49,11 @@ export function LeafletCanvas(props: CanvasProps) {
   const [map, setMap] = useState<L.Map | null>(null);
   const [width, setWidth] = useState(0);
   const isPlacing = onPinChange !== undefined;
+  const isDark = useColorScheme() === 'dark';
+  // Once a tile has come the map keeps its height, so that a patchy signal does not make the page jump.
+  const [streets, setStreets] = useState<'awaited' | 'shown' | 'failed'>('awaited');
+  const height = tiles === null || streets === 'failed' ? heightWithoutStreets(props) : props.height;
+  const isLaidOut = width > 0;
 
   const attach = useCallback((element: HTMLDivElement) => {
     const made = L.map(element, options).setView([0, 0], 2);
@@ -69,10 +73,13 @@ export function LeafletCanvas(props: CanvasProps) {
     if (map && isInView && width > 0) show(map, view);
   }, [map, view, width, height, isInView]);
   useEffect(() => added(map, gridLayer(colors)), [map, colors]);
-  useEffect(
-    () => (tiles && width > 0 ? added(map, L.tileLayer(tiles.url, { maxZoom: 19 })) : undefined),
-    [map, tiles, width],
-  );
+  useEffect(() => {
+    if (!tiles || !isLaidOut) return;
+    const layer = streetLayer(tiles, isDark)
+      .on('tileload', () => setStreets('shown'))
+      .on('load', () => setStreets((soFar) => (soFar === 'shown' ? soFar : 'failed')));
+    return added(map, layer);
+  }, [map, tiles, isDark, isLaidOut]);
   useEffect(
     () =>
       added(
@@ -98,11 +105,7 @@ export function LeafletCanvas(props: CanvasProps) {
         style={{ height, zIndex: 0, background: colors.sunken, outlineOffset: -3 }}
       />
       <ZoomButtons onZoom={(steps) => map?.setView(pin ?? map.getCenter(), map.getZoom() + steps)} />
-      {tiles && (
-        <Note align="right" style={{ paddingHorizontal: space.md, paddingVertical: space.xs }}>
-          {tiles.attribution}
-        </Note>
-      )}
+      {tiles && <TileCredit tiles={tiles} hasFailed={streets === 'failed'} />}
     </View>
   );
 }

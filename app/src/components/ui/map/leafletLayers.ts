@@ -1,4 +1,4 @@
-import type { Point } from '@lawn/domain/types/address';
+import type { MapTiles, Point } from '@lawn/domain/types/address';
 import * as L from 'leaflet';
 import type { Colors } from '../../../providers/theme/tokens';
 import { fontFamily } from '../../../providers/theme/typography';
@@ -24,9 +24,11 @@ function markIcon(mark: Mark, { surface, onPrimary }: Colors) {
 }
 
 export function sceneLayer(scene: Scene, colors: Colors, onStopPress: (stopId: string) => void) {
-  const lines = scene.lines.map(({ points, color }) =>
-    L.polyline(points, { color, weight: 3, interactive: false }),
-  );
+  const drawn = (points: Point[], color: string, weight: number) =>
+    L.polyline(points, { color, weight, interactive: false });
+  // An edge sets a route off from the streets under it.
+  const edges = scene.lines.map(({ points }) => drawn(points, colors.surface, 6.5));
+  const lines = scene.lines.map(({ points, color }) => drawn(points, color, 3.5));
   const marks = scene.marks.map((mark) =>
     L.marker(mark, {
       icon: markIcon(mark, colors),
@@ -35,7 +37,7 @@ export function sceneLayer(scene: Scene, colors: Colors, onStopPress: (stopId: s
       zIndexOffset: mark.stop?.isSelected ? 1000 : 0,
     }).on('click', () => mark.stop && onStopPress(mark.stop.id)),
   );
-  return L.layerGroup([...lines, ...marks]);
+  return L.layerGroup([...edges, ...lines, ...marks]);
 }
 
 export function pinLayer(pin: Point, { primary, surface }: Colors, draggable: boolean) {
@@ -45,6 +47,15 @@ export function pinLayer(pin: Point, { primary, surface }: Colors, draggable: bo
   const icon = svgIcon([width, height], `0 0 ${width} ${height}`, shapes, [width / 2, height]);
   icon.options.className = 'map-pin';
   return L.marker(pin, { icon, draggable, autoPan: true, keyboard: false, interactive: draggable });
+}
+
+/** Tiles with no dark twin are inverted in dark mode, and their hues turned back. */
+export function streetLayer({ url, darkUrl }: MapTiles, isDark: boolean) {
+  const layer = L.tileLayer((isDark && darkUrl) || url, { maxZoom: 19 });
+  return layer.on('add', () => {
+    if (isDark && !darkUrl)
+      layer.getContainer()!.style.filter = 'invert(1) hue-rotate(180deg) saturate(0.5) contrast(0.85)';
+  });
 }
 
 /** Squares that move with the map, so that panning and zooming can be seen where there are no tiles. */

@@ -2,7 +2,15 @@ import type { Point } from '@lawn/domain/types/address';
 
 type MapStop = Point & { id: string; number?: number; label?: string; done?: boolean };
 
-export type MapRoute = { id: string; label?: string; color?: string; base?: Point | null; stops: MapStop[] };
+export type MapRoute = {
+  id: string;
+  label?: string;
+  color?: string;
+  base?: Point | null;
+  stops: MapStop[];
+  /** The whole drive, along the streets. Without it, straight lines join the stops. */
+  line?: Point[] | null;
+};
 
 export type MapProps = {
   /** What the map shows, for screen readers. */
@@ -36,18 +44,22 @@ export type CanvasProps = Pick<MapProps, 'label' | 'pin' | 'onPinChange' | 'onSt
 
 export function sceneOf(routes: MapRoute[], palette: string[], selectedStopId?: string | null): Scene {
   const scene: Scene = { marks: [], lines: [] };
-  routes.forEach(({ id, label, base, stops, color: ownColor }, index) => {
+  routes.forEach(({ id, label, base, stops, line, color: ownColor }, index) => {
     const color = ownColor ?? palette[index % palette.length] ?? '';
     if (base) scene.marks.push({ ...base, key: `base ${id}`, color, label, stop: null });
     for (const stop of stops) {
       const isSelected = stop.id === selectedStopId;
       scene.marks.push({ ...stop, key: stop.id, color, stop: { ...stop, isSelected } });
     }
-    const points = base ? [base, ...stops, base] : stops;
+    const points = line ?? (base ? [base, ...stops, base] : stops);
     if (stops.length > 0 && points.length > 1) scene.lines.push({ key: id, color, points });
   });
   return scene;
 }
+
+/** A bare ground needs little room, except where a pin is to be placed on it. */
+export const heightWithoutStreets = ({ height, scene, onPinChange }: CanvasProps) =>
+  onPinChange ? height : Math.min(height, scene.marks.length > 0 ? 220 : 116);
 
 export const markSize = ({ stop }: Mark) => (stop ? (stop.isSelected ? 36 : 26) : 18);
 

@@ -4,8 +4,8 @@ import type { Point } from '@lawn/domain/types/address';
 export type MapView = Point & { latSpan: number; lngSpan: number };
 
 const wholeCountry: MapView = { lat: 38.5, lng: -96.5, latSpan: 25, lngSpan: 58 };
-const fewHouses = 0.0025;
-const town = 0.12;
+const fewHouses = 0.0015;
+const town = 0.06;
 
 const around = (point: Point, span: number): MapView => ({
   lat: point.lat,
