@@ -29,6 +29,18 @@ services:
       test: [CMD, pg_isready, --host, 127.0.0.1, --username, lawn]
       interval: 5s
 
+  # Road times and lines. It runs only with COMPOSE_PROFILES=roads: see "Roads" in docs/deploying.md.
+  osrm:
+    profiles: [roads]
+    image: ghcr.io/project-osrm/osrm-backend:v5.27.1
+    init: true
+    restart: unless-stopped
+    # Its log of requests would hold every customer's coordinates.
+    environment: { DISABLE_ACCESS_LOGGING: '1' }
+    command: [osrm-routed, --algorithm, mld, /data/map.osrm]
+    volumes:
+      - ./roads:/data
+
   proxy:
     image: caddy:2
     restart: unless-stopped

@@ -140,6 +140,7 @@ export const productionEnvironment = serverEnvironment
     METRICS_HOST: text('an address to listen on').default('127.0.0.1'),
     SIGN_UPS_PER_HOUR: whole(1, 1_000_000).default(10),
     WEATHER_URL: address(/^https?$/, 'a web address').optional(),
+    OSRM_URL: address(/^https?$/, "an OSRM server's address, such as http://osrm:5000").optional(),
     GEOCODER_URL: address(/^https?$/, 'a web address').optional(),
   })
   .check(

@@ -8,6 +8,7 @@ import { censusGeocoder } from './providers/geocoder/censusGeocoder.ts';
 import { geoTimeZones } from './providers/geocoder/geoTimeZones.ts';
 import { openJobQueue } from './providers/jobs/openJobQueue.ts';
 import { liveMessaging } from './providers/liveMessaging.ts';
+import { osrmRoads } from './providers/osrm/osrmRoads.ts';
 import { nationalWeatherService } from './providers/weather/nationalWeatherService.ts';
 import { createAppLinksArea } from './services/http/createAppLinksArea.ts';
 import type { Database } from './types/database.ts';
@@ -77,6 +78,7 @@ export async function wireProduction({ database, log, environment }: Options): P
     geocoder: censusGeocoder({ baseUrl: environment.GEOCODER_URL }),
     timeZones: geoTimeZones,
     weather: nationalWeatherService({ clock, contact: publicUrl, url: environment.WEATHER_URL }),
+    roads: environment.OSRM_URL ? osrmRoads({ url: environment.OSRM_URL }) : null,
   };
 
   return {

@@ -15,6 +15,7 @@ export async function startTestServer({ now }: { now?: Date | string } = {}) {
   const wiring = await wireDemo({ database, log, environment, startAt: now ? new Date(now) : undefined });
   const { deps, areas, controls } = wiring;
   deps.takesNewOrders = undefined;
+  deps.roads = null;
   const server = await createServer(wiring, environment);
 
   async function stop() {

@@ -5,6 +5,7 @@ import type { JobQueue } from './jobs.ts';
 import type { Messaging } from './messaging.ts';
 import type { Geocoder, TimeZones } from './places.ts';
 import type { Processor } from './processor.ts';
+import type { Roads } from './roads.ts';
 import type { Settings } from './settings.ts';
 
 export type Clock = { now(): Date };
@@ -20,6 +21,8 @@ export type Deps = Messaging & {
   geocoder: Geocoder;
   timeZones: TimeZones;
   weather: Weather;
+  /** Without it, driving is estimated from distance. */
+  roads: Roads | null;
   /** Picks a Mower who gets every new order, wherever the yard is. Without it, dispatch chooses. */
   takesNewOrders?: (mower: { email: string | null }) => boolean;
 };
