@@ -12,6 +12,7 @@ import { officeArea } from './services/office/area.ts';
 import { ordersArea } from './services/orders/area.ts';
 import { photosArea } from './services/photos/area.ts';
 import { plansArea } from './services/plans/area.ts';
+import { quotesArea } from './services/quotes/area.ts';
 import { rateLimitsArea } from './services/rateLimits/area.ts';
 import { receiptsArea } from './services/receipts/area.ts';
 import { reconciliationArea } from './services/reconciliation/area.ts';
@@ -40,6 +41,7 @@ export const areas: Area[] = [
   reconciliationArea,
   webhooksArea,
   plansArea,
+  quotesArea,
   photosArea,
   officeArea,
   importsArea,

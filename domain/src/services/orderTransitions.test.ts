@@ -4,15 +4,22 @@ import { nextStatus, rolesFor } from './orderTransitions.ts';
 
 /** Written out by status and doer, the other way round from the table. Whatever is absent must be refused. */
 const unstarted = (status) => {
-  const crew = { start: 'in_progress', weather_delay: 'rescheduled', no_access: 'rescheduled' };
+  const pricing = { change_price: status };
+  const crew = { ...pricing, start: 'in_progress', weather_delay: 'rescheduled', no_access: 'rescheduled' };
   return {
-    homeowner: { cancel: 'cancelled', reschedule: status, pay: status },
-    mower: { ...crew, on_my_way: status },
+    homeowner: { ...pricing, cancel: 'cancelled', reschedule: status, pay: status },
+    mower: { ...crew, on_my_way: status, leave_for_office: 'rescheduled' },
     agent: { ...crew, cancel: 'cancelled', reschedule: status, assign: status, pay: status },
-    system: { cancel: 'cancelled', decline: status, reschedule: status },
+    system: { ...pricing, cancel: 'cancelled', decline: status, reschedule: status },
   };
 };
-const finishing = { complete: 'completed', weather_delay: 'rescheduled', no_access: 'rescheduled' };
+const repricing = { change_price: 'in_progress' };
+const finishing = {
+  ...repricing,
+  complete: 'completed',
+  weather_delay: 'rescheduled',
+  no_access: 'rescheduled',
+};
 const paying = { pay: 'pending_payment', cancel: 'cancelled' };
 
 const allowed = {
@@ -28,10 +35,15 @@ const allowed = {
   },
   scheduled: unstarted('scheduled'),
   rescheduled: unstarted('rescheduled'),
-  in_progress: { mower: finishing, agent: { ...finishing, cancel: 'cancelled', assign: 'in_progress' } },
+  in_progress: {
+    homeowner: repricing,
+    system: repricing,
+    mower: { ...finishing, leave_for_office: 'rescheduled' },
+    agent: { ...finishing, cancel: 'cancelled', assign: 'in_progress' },
+  },
   completed: {
     homeowner: { pay: 'completed', rate: 'completed', tip: 'completed' },
-    agent: { pay: 'completed', refund: 'completed', write_off: 'completed' },
+    agent: { pay: 'completed', refund: 'completed', write_off: 'completed', redo: 'completed' },
   },
   cancelled: { agent: { refund: 'cancelled' } },
 };

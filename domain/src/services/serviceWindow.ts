@@ -3,17 +3,23 @@ import { addDays, dayAt, daysFrom, laterDay } from './days.ts';
 
 export type ServiceWindow = { today: Day; first: Day; last: Day };
 
+/** How many days ahead the earliest service-by date is. */
+export const usualLeadDays = 2;
+export const redoLeadDays = 1;
+
 /** The service-by dates on offer, counted from the yard's own today. */
-export function serviceWindow(now: Date, timeZone: string): ServiceWindow {
+export function serviceWindow(now: Date, timeZone: string, leadDays = usualLeadDays): ServiceWindow {
   const today = dayAt(now, timeZone);
-  return { today, first: addDays(today, 2), last: addDays(today, 30) };
+  return { today, first: addDays(today, leadDays), last: addDays(today, 30) };
 }
 
 export const isInWindow = (day: Day, window: ServiceWindow) => day >= window.first && day <= window.last;
 
 /** The first day on which a Mower may be planned to come. */
 export const earliestDay = (serviceByDate: Day, today: Day, isPlanVisit: boolean) =>
-  laterDay(addDays(today, 1), addDays(serviceByDate, isPlanVisit ? -2 : -7));
+  serviceByDate === today
+    ? today
+    : laterDay(addDays(today, 1), addDays(serviceByDate, isPlanVisit ? -2 : -7));
 
 /** Percent chance of rain by day. A day with no forecast is absent. */
 export type RainChances = Record<Day, number>;

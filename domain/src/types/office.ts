@@ -148,11 +148,13 @@ export type AuditTopic = z.infer<typeof auditTopicSchema>;
 
 // prettier-ignore
 export const auditTopics: Record<AuditAction, AuditTopic> = {
-  company_changed: 'prices', price_changed: 'prices', service_added: 'prices', service_changed: 'prices', services_ordered: 'prices', price_rules_changed: 'prices', set_price_changed: 'prices', tax_rate_changed: 'prices', tax_rate_removed: 'prices',
+  company_changed: 'prices', rules_changed: 'prices', price_changed: 'prices', service_added: 'prices', service_changed: 'prices', services_ordered: 'prices', price_rules_changed: 'prices', set_price_changed: 'prices', tax_rate_changed: 'prices', tax_rate_removed: 'prices',
   served_zips_changed: 'prices', own_prices_changed: 'prices',
   order_paid: 'money', order_refunded: 'money', order_written_off: 'money',
   order_booked: 'orders', order_cancelled: 'orders', order_rescheduled: 'orders', order_assigned: 'orders',
   order_started: 'orders', order_completed: 'orders', order_delayed: 'orders', flags_cleared: 'orders',
+  redo_booked: 'orders', quote_offered: 'orders', quote_closed: 'orders',
+  price_change_asked: 'orders', price_change_accepted: 'orders', price_change_closed: 'orders',
   plan_created: 'orders', plan_changed: 'orders', plan_skipped: 'orders', plan_paused: 'orders',
   plan_resumed: 'orders', plan_ended: 'orders', plan_price_agreed: 'orders',
   customer_added: 'customers', customer_changed: 'customers', customer_invited: 'customers',

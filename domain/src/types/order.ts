@@ -4,6 +4,7 @@ import { disputeSchema } from './dispute.ts';
 import { centsSchema, daySchema, idSchema, instantSchema } from './fields.ts';
 import { cardLabelSchema, paymentSchema, refundSchema } from './payment.ts';
 import { orderLineSchema, serviceCodeSchema, sizeTierSchema, totalsSchema } from './price.ts';
+import { orderPriceChangeSchema } from './priceChange.ts';
 import { noFitCauseSchema } from './workdays.ts';
 import { workReportSchema } from './workReport.ts';
 
@@ -34,6 +35,9 @@ export const orderActionSchema = z.enum([
   'tip',
   'refund',
   'write_off',
+  'change_price',
+  'leave_for_office',
+  'redo',
 ]);
 export type OrderAction = z.infer<typeof orderActionSchema>;
 
@@ -54,11 +58,14 @@ export const flagSchema = z.enum([
   'low_rating',
   'late_untick',
   'work_reported',
+  'price_change',
+  'larger_lawn',
+  'left_for_office',
 ]);
 export type Flag = z.infer<typeof flagSchema>;
 
 export const accessProblemSchema = z.enum(['locked_gate', 'loose_dog', 'other']);
-export const delayCauseSchema = z.enum(['weather', ...accessProblemSchema.options]);
+export const delayCauseSchema = z.enum(['weather', 'not_as_booked', ...accessProblemSchema.options]);
 export type DelayCause = z.infer<typeof delayCauseSchema>;
 
 export const photoKindSchema = z.enum(['before', 'after']);
@@ -70,6 +77,9 @@ export const orderSchema = z.object({
   yardId: idSchema,
   customerId: idSchema,
   planId: idSchema.nullable(),
+  quoteId: idSchema.nullable(),
+  /** The order that this one does again, free of charge. */
+  redoOfId: idSchema.nullable(),
   /** As booked. Null for a Mower once the job is over, and after the customer's account is deleted. */
   address: addressSchema.nullable(),
   sizeTier: sizeTierSchema,
@@ -86,6 +96,8 @@ export const orderSchema = z.object({
   weatherNote: z.string().nullable(),
   rescheduleCount: z.int(),
   paymentDueCents: centsSchema,
+  /** A higher total that waits for the customer's yes, or for its hold. */
+  proposedTotalCents: centsSchema.nullable(),
   /** Set while a job's card stands declined: paying by then keeps its day, and no Mower sets out until it is paid. */
   payBy: instantSchema.nullable(),
   /** The total for the work that was done. Null until the order is completed. */
@@ -149,6 +161,9 @@ export const orderDetailSchema = jobSchema.extend({
   writtenOffCents: centsSchema,
   rating: z.object({ stars: z.int(), comment: z.string().nullable() }).nullable(),
   events: z.array(statusEventSchema),
+  priceChanges: z.array(orderPriceChangeSchema),
+  /** Its return visit that is booked or done, if it has one. */
+  redoId: idSchema.nullable(),
   /** The card for any hold or charge still to come. Null for a Mower. */
   card: cardLabelSchema.nullable(),
   payments: z.array(paymentSchema),

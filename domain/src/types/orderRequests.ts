@@ -46,6 +46,14 @@ export const refundOrderSchema = z.object({
 });
 export type RefundOrder = z.infer<typeof refundOrderSchema>;
 
+export const redoSchema = rescheduleOrderSchema.extend({
+  /** Left out, all of the order's. */
+  services: servicesSchema.optional(),
+  /** The Mower gets the usual share of what those services cost the first time. */
+  paysMower: z.boolean().optional(),
+});
+export type Redo = z.infer<typeof redoSchema>;
+
 export const writeOffSchema = z.object({ reason: text(300) });
 
 export const ratingSchema = z.object({ stars: z.int().min(1).max(5), comment: optionalText(1000) });

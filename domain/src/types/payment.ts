@@ -29,7 +29,8 @@ export const paymentStatusSchema = z.enum([
   'failed',
 ]);
 
-export const paymentKindSchema = z.enum(['service', 'tip']);
+/** `price_change` is the hold for a higher total. It becomes `service` when that total becomes the order's. */
+export const paymentKindSchema = z.enum(['service', 'tip', 'price_change']);
 
 /** Why a payment ended with nothing taken, where nobody asked for that. */
 export const paymentProblemSchema = z.enum(['declined', 'unanswered', 'hold_lapsed']);

@@ -11,6 +11,8 @@ export const photoLimits = {
   megapixels: 50,
   longestSidePixels: 20_000,
   perOrder: 6,
+  /** On one ticket or quote. */
+  attached: 12,
   /** The longer side of a photo as it is sent and stored. */
   sidePixels: 1600,
 };

@@ -44,7 +44,10 @@ export const ticketMessageSchema = z.object({
 });
 export type TicketMessage = z.infer<typeof ticketMessageSchema>;
 
-export const ticketDetailSchema = ticketSchema.extend({ messages: z.array(ticketMessageSchema) });
+export const ticketDetailSchema = ticketSchema.extend({
+  messages: z.array(ticketMessageSchema),
+  photoIds: z.array(idSchema),
+});
 export type TicketDetail = z.infer<typeof ticketDetailSchema>;
 
 export const newTicketSchema = z.object({

@@ -22,6 +22,8 @@ export const yardSchema = addressSchema.extend({
   lng: z.number().nullable(),
   timeZone: z.string().nullable(),
   sizeTier: sizeTierSchema,
+  /** The size that the office has confirmed, below which the customer cannot go. */
+  confirmedSizeTier: sizeTierSchema.nullable(),
   gateNotes: z.string(),
   hasDog: z.boolean(),
   avoidWeekdays: z.array(z.int()),

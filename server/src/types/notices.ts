@@ -1,6 +1,20 @@
 import type { Day } from '@lawn/domain/types/fields';
 
+export const priceNoticeKinds = [
+  'priceAsked',
+  'priceAgreed',
+  'priceNotHeld',
+  /** For the Mower. */
+  'priceAnswered',
+] as const;
+export type PriceNoticeKind = (typeof priceNoticeKinds)[number];
+
+export type QuoteNoticeKind = 'quoteOffered' | 'quoteReminder' | 'quoteWithdrawn';
+
 export type OrderNoticeKind =
+  | PriceNoticeKind
+  | 'redoBooked'
+  | 'leftForOffice'
   | 'orderScheduled'
   | 'paymentFailed'
   /** The hold on the evening before a job was declined. It is said again if the job then loses its day. */
@@ -40,6 +54,7 @@ export type Notice =
   /** Its note is the office's word to everyone, and so about nobody. */
   | { kind: 'rainOut'; day: Day; orderIds: string[]; note?: string | null }
   | { kind: PlanNoticeKind; planId: string }
+  | { kind: QuoteNoticeKind; quoteId: string }
   | { kind: 'ticketReply'; ticketId: string; messageId: string }
   | { kind: 'emailChanged'; formerEmailId: string }
   /** For agents. */

@@ -5,7 +5,7 @@ import { useWrite } from '../api/useWrite';
 
 type ActionKey = Exclude<
   Extract<WriteKey, `POST /orders/:id/${string}`>,
-  `${string}/${'photos' | 'work-reports'}`
+  `${string}/${'photos' | 'work-reports' | 'suggest-work'}`
 >;
 type ActionOf<Key> = Key extends `POST /orders/:id/${infer Action}` ? Action : never;
 

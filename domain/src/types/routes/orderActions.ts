@@ -7,6 +7,7 @@ import {
   noAccessSchema,
   payOrderSchema,
   ratingSchema,
+  redoSchema,
   refundOrderSchema,
   rescheduleOrderSchema,
   tipSchema,
@@ -57,6 +58,13 @@ export const orderActionsRoutes = {
   ),
   'POST /orders/:id/refunds': orderAction('refund', 'Refund all or part of a charge', refundOrderSchema),
   'POST /orders/:id/write-off': orderAction('write_off', 'Let go of what is due', writeOffSchema),
+  'POST /orders/:id/redo': {
+    access: rolesFor('redo'),
+    summary: 'Book a free return visit, which is an order of its own',
+    params: idParams,
+    body: redoSchema,
+    replies: { 201: orderDetailSchema },
+  },
   'POST /orders/:id/rating': orderAction('rate', 'Rate the job', ratingSchema),
   'POST /orders/:id/tip': orderAction('tip', 'Tip the Mower', tipSchema),
 } as const satisfies Routes;

@@ -1,4 +1,5 @@
 import { companyChangeSchema, companyInputSchema, companySchema } from '../company.ts';
+import { companyRulesSchema } from '../companyRules.ts';
 import { pageOf } from '../fields.ts';
 import {
   priceChangeSchema,
@@ -61,6 +62,17 @@ export const pricingRoutes = {
     replies: { 200: savedZipsSchema },
   },
   'GET /company': { access: 'signedIn', summary: "The company's details", replies: { 200: companySchema } },
+  'GET /company/rules': {
+    access: ['mower', 'agent'],
+    summary: 'The rules for overgrown grass, quotes and short notice',
+    replies: { 200: companyRulesSchema },
+  },
+  'PATCH /company/rules': {
+    access: 'owner',
+    summary: 'Change some of those rules',
+    body: companyRulesSchema.partial(),
+    replies: { 200: companyRulesSchema },
+  },
   'PUT /company': {
     access: 'owner',
     summary: "Set the company's details",

@@ -1,4 +1,4 @@
-import { pageOf } from '../fields.ts';
+import { idSchema, pageOf } from '../fields.ts';
 import {
   chatPassSchema,
   closeTicketSchema,
@@ -49,6 +49,19 @@ export const supportRoutes = {
     params: idParams,
     body: newMessageSchema,
     replies: { 201: ticketMessageSchema },
+  },
+  'POST /tickets/:id/photos': {
+    access: ['homeowner', 'agent'],
+    summary: 'Add a photo to a ticket. The body is a JPEG, PNG or WebP file',
+    params: idParams,
+    takesFile: true,
+    replies: { 201: idParams },
+  },
+  'GET /tickets/:id/photos/:photoId': {
+    access: ['homeowner', 'agent'],
+    summary: "One of a ticket's photos, as a JPEG",
+    params: idParams.extend({ photoId: idSchema }),
+    replies: {},
   },
   'POST /tickets/:id/close': {
     access: ['agent'],

@@ -9,7 +9,9 @@ import { officeRoutes } from './office.ts';
 import { orderActionsRoutes } from './orderActions.ts';
 import { ordersRoutes } from './orders.ts';
 import { plansRoutes } from './plans.ts';
+import { priceChangesRoutes } from './priceChanges.ts';
 import { pricingRoutes } from './pricing.ts';
+import { quotesRoutes } from './quotes.ts';
 import { reportsRoutes } from './reports.ts';
 import { servicesRoutes } from './services.ts';
 import { supportRoutes } from './support.ts';
@@ -30,6 +32,8 @@ export const routes = {
   ...ordersRoutes,
   ...plansRoutes,
   ...pricingRoutes,
+  ...priceChangesRoutes,
+  ...quotesRoutes,
   ...reportsRoutes,
   ...servicesRoutes,
   ...supportRoutes,

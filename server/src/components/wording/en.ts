@@ -16,6 +16,9 @@ export const en = {
     ticket: 'Read and reply',
     receipt: 'Open your receipt',
     signIn: 'Sign in',
+    answer: 'Say yes or no',
+    job: 'Open the job',
+    quote: 'See your quote',
     changeOrCancel: 'Change date or cancel',
   },
   code: {
@@ -101,6 +104,56 @@ export const en = {
     body: "{{cause}} We'll be back by {{serviceBy}}. Nothing was charged.",
     undatedSubject: "Rescheduled: we couldn't get into your yard",
     undated: '{{cause}} {{when}} Nothing was charged.',
+  },
+  priceAsked: {
+    subject: 'Is {{proposed}} OK for your yard?',
+    overgrown: 'Your grass is overgrown',
+    larger_lawn: 'Your lawn is larger than the size that was booked',
+    body: '{{finding}}, so order {{number}} would cost {{proposed}} in place of {{total}}. Unless you say yes, you pay no more than {{total}}.',
+  },
+  priceAgreed: {
+    subject: 'Order {{number}} is now {{total}}',
+    body: "Thank you for your yes. We've put a hold of {{total}} on your card, and release any earlier one. You are charged only when the work is done.",
+  },
+  priceNotHeld: {
+    subject: 'Order {{number}} stays at {{total}}',
+    body: "We couldn't place a hold of {{proposed}} on your card, so the job stays as you booked it.",
+  },
+  priceAnswered: {
+    yesSubject: 'Order {{number}}: the customer said yes',
+    yes: 'Go ahead with the extra work. The job is now {{total}}.',
+    noSubject: 'Order {{number}} stays as booked',
+    no: 'The price stays at {{total}}. Do the job as booked, or leave it for the office.',
+  },
+  leftForOffice: {
+    subject: 'Rescheduled: your yard needs more work than was booked',
+    body: "Our office will be in touch about order {{number}}. We'll be back by {{serviceBy}}. Nothing was charged.",
+    undatedSubject: 'Rescheduled: your yard needs more work than was booked',
+    undated: 'Our office will be in touch about order {{number}}. {{when}} Nothing was charged.',
+  },
+  redoBooked: {
+    subject: 'Scheduled: a free return visit, done by {{serviceBy}}',
+    body: "We're coming back to put it right. Order {{number}} costs you nothing, and your card is not used.",
+    undatedSubject: 'Order {{number}} is booked: a free return visit',
+    undated: "We're coming back to put it right, at no charge. {{when}}",
+    cancelled: 'It was a free return visit, so your card was never used.',
+  },
+  quoteOffered: {
+    subject: 'Your quote: {{price}}',
+    plusTax: '{{amount}} plus tax',
+    body: 'We can do this for {{price}}: “{{description}}”. Open your quote to pick a date, or to say no. It is good through {{goodThrough}}.',
+    body_phone:
+      'We can do this for {{price}}: “{{description}}”. Shall we book it? Quote {{number}} is good through {{goodThrough}}.',
+  },
+  quoteReminder: {
+    subject: 'Your quote ends soon',
+    body: 'Our quote of {{price}} for “{{description}}” is good through {{goodThrough}}. Open it to pick a date, or to say no.',
+    body_phone:
+      'Our quote of {{price}} for “{{description}}” is good through {{goodThrough}}. Shall we book it?',
+  },
+  quoteWithdrawn: {
+    subject: "We can't offer the work in quote {{number}}",
+    body: "We're sorry. Nothing was booked, and nothing was charged.",
   },
   orderCancelled: {
     subject: 'Order {{number}} is cancelled',

@@ -10,6 +10,9 @@ export const es: typeof en = {
     yourMower: 'Tu jardinero',
   },
   open: {
+    answer: 'Responder sí o no',
+    job: 'Abrir el trabajo',
+    quote: 'Ver tu cotización',
     order: 'Ver tu pedido',
     orders: 'Ver tus pedidos',
     pay: 'Elegir una tarjeta',
@@ -102,6 +105,56 @@ export const es: typeof en = {
     body: '{{cause}} Volveremos a más tardar el {{serviceBy}}. No se cobró nada.',
     undatedSubject: 'Reprogramado: no pudimos entrar a tu jardín',
     undated: '{{cause}} {{when}} No se cobró nada.',
+  },
+  priceAsked: {
+    subject: '¿Aceptas {{proposed}} por tu jardín?',
+    overgrown: 'Tu césped está muy crecido',
+    larger_lawn: 'Tu césped es más grande que el tamaño reservado',
+    body: '{{finding}}, así que el pedido {{number}} costaría {{proposed}} en vez de {{total}}. Si no aceptas, no pagas más de {{total}}.',
+  },
+  priceAgreed: {
+    subject: 'El pedido {{number}} ahora cuesta {{total}}',
+    body: 'Gracias por aceptar. Retuvimos {{total}} en tu tarjeta y liberamos cualquier retención anterior. Solo cobramos cuando el trabajo está hecho.',
+  },
+  priceNotHeld: {
+    subject: 'El pedido {{number}} se queda en {{total}}',
+    body: 'No pudimos retener {{proposed}} en tu tarjeta, así que el trabajo queda como lo reservaste.',
+  },
+  priceAnswered: {
+    yesSubject: 'Pedido {{number}}: el cliente dijo que sí',
+    yes: 'Adelante con el trabajo extra. El total ahora es {{total}}.',
+    noSubject: 'El pedido {{number}} queda como se reservó',
+    no: 'El precio se queda en {{total}}. Haz el trabajo como se reservó o déjalo para la oficina.',
+  },
+  leftForOffice: {
+    subject: 'Reprogramado: tu jardín necesita más trabajo del reservado',
+    body: 'Nuestra oficina te contactará por el pedido {{number}}. Volveremos a más tardar el {{serviceBy}}. No se cobró nada.',
+    undatedSubject: 'Reprogramado: tu jardín necesita más trabajo del reservado',
+    undated: 'Nuestra oficina te contactará por el pedido {{number}}. {{when}} No se cobró nada.',
+  },
+  redoBooked: {
+    subject: 'Programado: una visita de repaso gratis, a más tardar el {{serviceBy}}',
+    body: 'Volveremos para dejarlo bien. El pedido {{number}} no te cuesta nada y no se usa tu tarjeta.',
+    undatedSubject: 'El pedido {{number}} está reservado: una visita de repaso gratis',
+    undated: 'Volveremos para dejarlo bien, sin costo. {{when}}',
+    cancelled: 'Era una visita de repaso gratis, así que nunca se usó tu tarjeta.',
+  },
+  quoteOffered: {
+    subject: 'Tu cotización: {{price}}',
+    plusTax: '{{amount}} más impuestos',
+    body: 'Podemos hacer esto por {{price}}: “{{description}}”. Abre tu cotización para elegir una fecha o rechazarla. Es válida hasta el {{goodThrough}}.',
+    body_phone:
+      'Podemos hacer esto por {{price}}: “{{description}}”. ¿Lo reservamos? La cotización {{number}} es válida hasta el {{goodThrough}}.',
+  },
+  quoteReminder: {
+    subject: 'Tu cotización vence pronto',
+    body: 'Nuestra cotización de {{price}} por “{{description}}” es válida hasta el {{goodThrough}}. Ábrela para elegir una fecha o rechazarla.',
+    body_phone:
+      'Nuestra cotización de {{price}} por “{{description}}” es válida hasta el {{goodThrough}}. ¿Lo reservamos?',
+  },
+  quoteWithdrawn: {
+    subject: 'No podemos ofrecer el trabajo de la cotización {{number}}',
+    body: 'Lo sentimos. No se reservó ni se cobró nada.',
   },
   orderCancelled: {
     subject: 'El pedido {{number}} está cancelado',

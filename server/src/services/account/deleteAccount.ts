@@ -15,6 +15,7 @@ import { hasOpenOrders, isUnfinishedJob } from '../orders/openOrders.ts';
 import { erase as erasePayments } from '../payments/erase.ts';
 import { erase as erasePhotos } from '../photos/erase.ts';
 import { erase as erasePlans } from '../plans/erase.ts';
+import { erase as eraseQuotes } from '../quotes/erase.ts';
 import { erase as eraseSupport } from '../support/erase.ts';
 import { erase as eraseYards } from '../yards/erase.ts';
 
@@ -47,7 +48,15 @@ async function checkNothingDependsOn(tx: Tx, { userId, role }: Caller) {
   if ((await tx.$count(users, others)) === 0) throw lastAgent();
 }
 
-const customerErasers = [erasePlans, eraseOrders, erasePhotos, erasePayments, eraseCards, eraseYards];
+const customerErasers = [
+  erasePlans,
+  eraseOrders,
+  erasePhotos,
+  eraseQuotes,
+  erasePayments,
+  eraseCards,
+  eraseYards,
+];
 const everyoneErasers = [eraseSupport, eraseNotifications, eraseSignIn];
 
 /** All of it goes in one transaction. What Braintree and Firebase hold is then owed until they confirm. */

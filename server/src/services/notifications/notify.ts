@@ -21,6 +21,8 @@ const neverSilenced: Notice['kind'][] = [
   'paymentFailed',
   'holdDeclined',
   'paymentDue',
+  'priceAsked',
+  'priceNotHeld',
   ...planNoticeKinds,
 ];
 

@@ -3,7 +3,7 @@ import type { PhoneCall } from '@lawn/domain/types/phoneCall';
 import { and, eq, gt, inArray, isNull, notInArray } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Deps } from '../../types/deps.ts';
-import type { Notice } from '../../types/notices.ts';
+import { priceNoticeKinds, type Notice } from '../../types/notices.ts';
 import { users } from '../../types/tables/auth.ts';
 import { phoneCalls } from '../../types/tables/notifications.ts';
 import { readCursor, toPage } from '../http/paging.ts';
@@ -16,6 +16,8 @@ const notWorthACall: Notice['kind'][] = [
   'invitation',
   'planPriceAgreed',
   'planPaused',
+  // The order's flag asks the office to phone, and goes once there is an answer.
+  ...priceNoticeKinds,
 ];
 const aboutMoney: Notice['kind'][] = ['paymentDue', 'refundIssued'];
 

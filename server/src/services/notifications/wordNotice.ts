@@ -6,6 +6,7 @@ import { ticketMessages, tickets } from '../../types/tables/support.ts';
 import { translatorFor, type Context, type Message } from './message.ts';
 import { wordOrderNotice } from './wordOrderNotice.ts';
 import { wordPlanNotice } from './wordPlanNotice.ts';
+import { wordQuoteNotice } from './wordQuoteNotice.ts';
 import { wordRainOut } from './wordVisitDay.ts';
 
 type NoticeWith<Field extends string> = Extract<Notice, Record<Field, unknown>>;
@@ -68,6 +69,7 @@ function wordCardsNotSaving({ recipient }: Context) {
 /** Null where there is no longer anything to say. */
 export async function wordNotice(context: Context, notice: Notice): Promise<Message | null> {
   if ('orderId' in notice) return wordOrderNotice(context, notice);
+  if ('quoteId' in notice) return wordQuoteNotice(context, notice);
   if ('planId' in notice) return wordPlanNotice(context, notice);
   switch (notice.kind) {
     case 'rainOut':

@@ -2,7 +2,7 @@ import { firstNameOf, formatDay, formatMoney } from '@lawn/domain/services/forma
 import { formatServices, namesOn } from '@lawn/domain/services/serviceNames';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { receiptBlock } from '../../components/receipt/receiptBlock.ts';
-import type { Notice } from '../../types/notices.ts';
+import { priceNoticeKinds, type Notice, type PriceNoticeKind } from '../../types/notices.ts';
 import { users } from '../../types/tables/auth.ts';
 import { orders, type OrderRow } from '../../types/tables/orders.ts';
 import { payments } from '../../types/tables/payments.ts';
@@ -10,6 +10,7 @@ import { loadReceipt } from '../receipts/loadReceipt.ts';
 import { prepared } from '../sql/prepared.ts';
 import { translatorFor, type Context, type Message } from './message.ts';
 import { wordHoldDeclined } from './wordHoldDeclined.ts';
+import { wordPriceChange } from './wordPriceChange.ts';
 import { isStaleDayNotice, withoutFalsePromise, wordLateDay } from './wordVisitDay.ts';
 
 type OrderNotice = Extract<Notice, { orderId: string }>;
@@ -20,6 +21,9 @@ const actions: Partial<Record<OrderNotice['kind'], 'pay' | 'changeOrCancel'>> = 
   visitLate: 'changeOrCancel',
   dayMissed: 'changeOrCancel',
 };
+
+const isAboutPrice = (kind: Notice['kind']): kind is PriceNoticeKind =>
+  priceNoticeKinds.some((each) => each === kind);
 
 const selectOrder = prepared('select_order_to_word', (db) =>
   db
@@ -61,6 +65,7 @@ export async function wordOrderNotice(context: Context, notice: OrderNotice): Pr
   if (!row) return null;
   const { order, mowerName } = row;
   const { kind } = notice;
+  if (isAboutPrice(kind)) return wordPriceChange(context, order, kind);
   if (kind === 'receipt') return wordReceipt(context, order);
   if (kind === 'holdDeclined') return wordHoldDeclined(context, order);
   // The order was paid, or taken off its day, before this could be said.
@@ -103,6 +108,7 @@ export async function wordOrderNotice(context: Context, notice: OrderNotice): Pr
   if (kind === 'paymentFailed' && (await wentUnanswered(context, order.id))) {
     return { ...message, subject: t('paymentFailed.unansweredSubject') };
   }
+  if (kind === 'orderCancelled' && order.redoOfId) return { ...message, body: t('redoBooked.cancelled') };
   if (kind !== 'orderCompleted' || order.undone.length === 0) return message;
   return order.undone.length < order.services.length
     ? { ...message, body: t('orderCompleted.partlyDone', facts) }

@@ -8,7 +8,14 @@ import { orders, type OrderRow } from '../../types/tables/orders.ts';
 import { readWorkdays } from '../workdays/readWorkdays.ts';
 import { translatorFor, type Context, type Message } from './message.ts';
 
-const promisingKinds = ['orderScheduled', 'orderDateChanged', 'weatherDelay', 'noAccess'] as const;
+const promisingKinds = [
+  'orderScheduled',
+  'orderDateChanged',
+  'weatherDelay',
+  'noAccess',
+  'redoBooked',
+  'leftForOffice',
+] as const;
 
 const todayAt = ({ now }: Context, order: OrderRow) => dayAt(now, order.timeZone);
 

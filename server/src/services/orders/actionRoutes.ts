@@ -12,6 +12,7 @@ import { delayOrder, rescheduleOrder } from './delayOrder.ts';
 import { announceOnMyWay, startOrder } from './mowerWork.ts';
 import { payOrder } from './payOrder.ts';
 import { rateOrder } from './rateOrder.ts';
+import { redoOrder } from './redoOrder.ts';
 import { refundOrder } from './refundOrder.ts';
 import { tipOrder } from './tipOrder.ts';
 import { completeOrAdd } from './workReports/reportWork.ts';
@@ -72,6 +73,7 @@ export function actionRoutes(api: Api, apiDeps: Deps) {
     'POST /orders/:id/write-off',
     handle(locked((tx, deps, order, by, { reason }) => writeOffOrder(tx, deps, order, by, reason))),
   );
+  serve(api, 'POST /orders/:id/redo', handle(redoOrder));
   serve(api, 'POST /orders/:id/rating', handle(locked(rateOrder)));
   serve(api, 'POST /orders/:id/tip', handle(tryingCard(tipOrder)));
 }

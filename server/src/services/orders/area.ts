@@ -1,6 +1,7 @@
 import type { Area } from '../../types/area.ts';
 import { actionRoutes } from './actionRoutes.ts';
 import { orderRoutes } from './orderRoutes.ts';
+import { priceChangeRoutes } from './priceChanges/priceChangeRoutes.ts';
 import { sweepMoney } from './settling/settleMoney.ts';
 import { sweepHolds } from './settling/sweepHolds.ts';
 import { sweepOverdue } from './sweepOverdue.ts';
@@ -11,6 +12,7 @@ export const ordersArea: Area = {
     orderRoutes(api, deps);
     actionRoutes(api, deps);
     workReportRoutes(api, deps);
+    priceChangeRoutes(api, deps);
   },
   sweeps: [sweepHolds, sweepMoney, sweepOverdue],
 };

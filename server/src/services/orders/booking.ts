@@ -215,8 +215,13 @@ export function checkTotal(expectedTotalCents: number, totalCents: number) {
 export const endOfDay = (day: Day, timeZone: string) => instantOf(addDays(day, 1), timeZone);
 
 /** An order's dates for a service-by date that someone chose, which must lie in the window. */
-export function datesFor(serviceByDate: Day, order: Pick<OrderRow, 'timeZone' | 'planId'>, now: Date) {
-  const window = serviceWindow(now, order.timeZone);
+export function datesFor(
+  serviceByDate: Day,
+  order: Pick<OrderRow, 'timeZone' | 'planId'>,
+  now: Date,
+  leadDays?: number,
+) {
+  const window = serviceWindow(now, order.timeZone, order.planId ? undefined : leadDays);
   if (!isInWindow(serviceByDate, window)) throw outsideWindow(window);
   return {
     serviceByDate,

@@ -8,6 +8,7 @@ import type { OrderRow } from '../../types/tables/orders.ts';
 import { audit } from '../audit/audit.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
 import { replaceBadDefault } from '../cards/savedCards.ts';
+import { leadDaysFor } from '../company/companyRules.ts';
 import { found } from '../http/failures.ts';
 import { isRepeat, pointKeyAt, recordIdOf } from '../http/idempotency.ts';
 import { beginSale } from '../payments/calls.ts';
@@ -38,6 +39,8 @@ type Booking = Pick<ConfirmOrder, 'services' | 'serviceByDate' | 'expectedTotalC
   byUserId: string | null;
   plan?: { id: string; source: SaleSource };
   agreed?: AgreedPrice;
+  quoteId?: string;
+  leadDays?: number;
   /** Booked in place of the menu's lines for `services`. */
   work?: Work;
 };
@@ -51,7 +54,7 @@ export async function placeOrder(tx: Tx, deps: Deps, facts: BookingFacts, bookin
   const now = deps.clock.now();
   const place = { timeZone: timeZoneOf(facts), planId: plan?.id ?? null };
   const card = usableCard(facts.card, place.timeZone, now);
-  const dates = datesFor(serviceByDate, place, now);
+  const dates = datesFor(serviceByDate, place, now, booking.leadDays);
   const terms = booking.work
     ? termsOfWork(facts, booking.work)
     : termsFor(facts, booking.services, booking.agreed);
@@ -66,6 +69,7 @@ export async function placeOrder(tx: Tx, deps: Deps, facts: BookingFacts, bookin
     id,
     customerId: facts.yard.ownerId,
     yardId: facts.yard.id,
+    quoteId: booking.quoteId ?? null,
     planDate: plan ? serviceByDate : null,
     paymentMethodId: card.id,
     createdAt: now,
@@ -151,6 +155,7 @@ export async function confirmOrder(deps: Deps, caller: Caller, input: ConfirmOrd
       ...input,
       id: caller.requestKey.id,
       byUserId: caller.userId,
+      leadDays: await leadDaysFor(tx, caller),
     });
     const details = { totalCents: input.expectedTotalCents };
     await audit(tx, caller, deps.clock.now(), { action: 'order_booked', orderId: placed.orderId, details });

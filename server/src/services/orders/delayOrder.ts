@@ -1,5 +1,5 @@
 import { addDays, dayAt, laterDay } from '@lawn/domain/services/days';
-import { dayAfterDelay } from '@lawn/domain/services/serviceWindow';
+import { dayAfterDelay, redoLeadDays, usualLeadDays } from '@lawn/domain/services/serviceWindow';
 import type { Day } from '@lawn/domain/types/fields';
 import type { DelayCause, Flag } from '@lawn/domain/types/order';
 import { eq } from 'drizzle-orm';
@@ -9,10 +9,11 @@ import type { Deps } from '../../types/deps.ts';
 import type { Job } from '../../types/jobs.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
 import { yards } from '../../types/tables/yards.ts';
+import { leadDaysFor } from '../company/companyRules.ts';
 import { rainChancesAt } from '../workdays/readRainChances.ts';
 import { readWorkdays } from '../workdays/readWorkdays.ts';
 import { datesFor, endOfDay } from './booking.ts';
-import { assertAllowed, changeOrder } from './changeOrder.ts';
+import { assertAllowed, changeOrder, type OrderChange } from './changeOrder.ts';
 import { clearFlags, raiseFlag } from './flags.ts';
 
 const delaysWorthAFlag = 3;
@@ -41,6 +42,13 @@ type Delay = {
   rainOut?: { newServiceByDate: Day };
 };
 
+type DelayKind = Required<Pick<OrderChange, 'action' | 'notice'>>;
+const noAccess: DelayKind = { action: 'no_access', notice: 'noAccess' };
+const delayKinds: Partial<Record<DelayCause, DelayKind>> = {
+  weather: { action: 'weather_delay', notice: 'weatherDelay' },
+  not_as_booked: { action: 'leave_for_office', notice: 'leftForOffice' },
+};
+
 /** The visit must move. A rained-out day is closed, so its jobs may also go ahead of the rain. */
 function earliestAfter(delay: Delay, { plannedDate, earliestDate }: OrderRow, today: Day) {
   const first = delay.rainOut ? earliestDate : addDays(plannedDate ?? earliestDate, 1);
@@ -57,7 +65,7 @@ async function newServiceByDate(tx: Tx, { yardId, serviceByDate }: OrderRow, tod
   });
 }
 
-/** Puts off a locked order for the weather, or because the Mower could not get in. */
+/** Puts off a locked order for the weather, or because the Mower could not get in or found more work than was booked. */
 export async function delayOrder(tx: Tx, deps: Deps, order: OrderRow, delay: Delay) {
   const now = deps.clock.now();
   const today = dayAt(now, order.timeZone);
@@ -65,9 +73,9 @@ export async function delayOrder(tx: Tx, deps: Deps, order: OrderRow, delay: Del
   const earliestDate = earliestAfter(delay, order, today);
   const serviceByDate =
     delay.rainOut?.newServiceByDate ?? (await newServiceByDate(tx, order, today, earliestDate));
-  const notice = isWeather ? 'weatherDelay' : 'noAccess';
+  const { action, notice } = delayKinds[delay.cause] ?? noAccess;
   const delayed = await changeOrder(tx, deps, order, {
-    action: isWeather ? 'weather_delay' : 'no_access',
+    action,
     by: delay.by,
     reason: delay.note,
     set: {
@@ -91,7 +99,8 @@ export async function delayOrder(tx: Tx, deps: Deps, order: OrderRow, delay: Del
 /** Moves a locked order to a service-by date that the customer or an agent chose. */
 export async function rescheduleOrder(tx: Tx, deps: Deps, order: OrderRow, by: Caller, serviceByDate: Day) {
   assertAllowed(order, 'reschedule', by);
-  const dates = datesFor(serviceByDate, order, deps.clock.now());
+  const leadDays = Math.min(await leadDaysFor(tx, by), order.redoOfId ? redoLeadDays : usualLeadDays);
+  const dates = datesFor(serviceByDate, order, deps.clock.now(), leadDays);
   if (serviceByDate === order.serviceByDate) return;
   await changeOrder(tx, deps, order, {
     action: 'reschedule',

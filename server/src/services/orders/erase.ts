@@ -9,6 +9,12 @@ const withoutReasons = (undone: Column) => sql`(
   select coalesce(jsonb_agg(service || '{"reason": ""}'), '[]') from jsonb_array_elements(${undone}) service
 )`;
 
+/** A quote's description is its line's name, and may say whose yard it was. A redo may have copied one. */
+const isDescribed = sql`${orders.quoteId} is not null or ${orders.redoOfId} is not null`;
+const withoutNames = (lines: Column) => sql`(
+  select jsonb_agg(line || '{"name": {"en": "Other work", "es": "Otro trabajo"}}') from jsonb_array_elements(${lines}) line
+)`;
+
 /** Erases the address and all that people wrote. Totals, tax and the state stay for the books. */
 export async function erase(tx: Tx, deps: Deps, userId: string) {
   await cancelFailedOrders(tx, deps, userId);
@@ -22,6 +28,9 @@ export async function erase(tx: Tx, deps: Deps, userId: string) {
       ratingComment: null,
       writeOffReason: null,
       undone: withoutReasons(orders.undone),
+      lines: sql`case when ${isDescribed} then ${withoutNames(orders.lines)} else ${orders.lines} end`,
+      redoLines: null,
+      priceChanges: [],
     })
     .where(theirs);
   const theirOrders = tx.select({ id: orders.id }).from(orders).where(theirs);

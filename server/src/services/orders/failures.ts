@@ -174,3 +174,9 @@ export const nobodyToTip = () =>
     en: 'This job has no Mower to tip',
     es: 'Este trabajo no tiene un jardinero a quien dar propina',
   });
+
+export const redoIsFree = () =>
+  new Failure(409, 'redo_is_free', {
+    en: 'A return visit is free, and takes no tip',
+    es: 'Una visita de repaso es gratis y no admite propina',
+  });

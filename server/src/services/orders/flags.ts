@@ -89,4 +89,12 @@ export async function dismissFlags(db: Queryable, orderId: string, flags: Flag[]
 }
 
 /** The flags that are about getting the job done, and so end with it. */
-export const jobFlags: Flag[] = ['rescheduled_often', 'overdue', 'at_risk', 'no_fit', 'no_mower'];
+export const jobFlags: Flag[] = [
+  'rescheduled_often',
+  'overdue',
+  'at_risk',
+  'no_fit',
+  'no_mower',
+  'price_change',
+  'left_for_office',
+];

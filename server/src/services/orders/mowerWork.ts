@@ -45,12 +45,23 @@ async function payShareOf(tx: Tx, mowerId: string | null) {
   return mower?.payShareBasisPoints ?? null;
 }
 
+/** What a Mower's pay is a share of: the bill before tax, or for a paid redo what its services cost the first time. */
+export function paidWorkCents(order: OrderRow, undone: OrderRow['services']) {
+  if (!order.isRedoPaid || !order.redoLines) return billFor(order, undone).subtotalCents;
+  const done = order.redoLines.filter(({ serviceCode }) => !undone.includes(serviceCode));
+  return done.reduce((sum, { priceCents }) => sum + priceCents, 0);
+}
+
 /** What a finished order keeps of its bill. With no Mower there is no pay. */
-export const billedColumns = (bill: ReturnType<typeof billFor>, payShareBasisPoints: number | null) => ({
+export const billedColumns = (
+  bill: ReturnType<typeof billFor>,
+  payShareBasisPoints: number | null,
+  paidCents = bill.subtotalCents,
+) => ({
   billedSubtotalCents: bill.subtotalCents,
   billedTaxCents: bill.taxCents,
   billedTotalCents: bill.totalCents,
-  mowerPayCents: payShareBasisPoints === null ? null : shareOf(bill.subtotalCents, payShareBasisPoints),
+  mowerPayCents: payShareBasisPoints === null ? null : shareOf(paidCents, payShareBasisPoints),
 });
 
 /** Fixes what the customer and the Mower are owed. The card is charged afterwards, so it cannot fail this. */
@@ -78,7 +89,7 @@ export async function completeOrder(
       completionNote: input.note ?? null,
       gateClosed: input.gateClosed ?? null,
       undone,
-      ...billedColumns(bill, await payShareOf(tx, order.mowerId)),
+      ...billedColumns(bill, await payShareOf(tx, order.mowerId), paidWorkCents(order, undoneCodes)),
       overdueAt: null,
       ...moneyOwed(order, now),
     },

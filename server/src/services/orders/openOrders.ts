@@ -1,5 +1,5 @@
 import { openStatuses } from '@lawn/domain/services/orderTransitions';
-import { and, eq, gt, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Queryable, Tx } from '../../types/database.ts';
 import { isJobStatus, orders } from '../../types/tables/orders.ts';
 import { refunds } from '../../types/tables/payments.ts';
@@ -24,7 +24,7 @@ export const hasOpenOrders = (db: Queryable, customerId: string, yardId?: string
   anyOpen(db, customerId, yardId === undefined ? undefined : eq(orders.yardId, yardId));
 
 export const isCardNeededByOrders = (db: Queryable, customerId: string, cardId: string) =>
-  anyOpen(db, customerId, eq(orders.paymentMethodId, cardId));
+  anyOpen(db, customerId, and(eq(orders.paymentMethodId, cardId), isNull(orders.redoOfId)));
 
 export async function moveOrdersToCard(tx: Tx, customerId: string, fromCardId: string, toCardId: string) {
   await tx

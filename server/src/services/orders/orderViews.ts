@@ -41,6 +41,9 @@ const orderFields: JsonFields<Order> = {
   ...columnsOf(orders, 'services', 'lines', 'subtotalCents', 'taxCents', 'totalCents'),
   ...columnsOf(orders, 'serviceByDate', 'plannedDate', 'status', 'mowerId', 'weatherNote', 'rescheduleCount'),
   ...columnsOf(orders, 'paymentDueCents', 'billedTotalCents'),
+  ...columnsOf(orders, 'quoteId', 'redoOfId'),
+  proposedTotalCents: sql`case when ${isUnfinishedJob} and ${orders.priceChanges} -> -1 ->> 'status' in ('asked', 'holding')
+    then (${orders.priceChanges} -> -1 ->> 'toCents')::int end`,
   payBy: isoInstant(orders.payBy),
   hasNoDay: sql`(${isUnfinishedJob} and ${orders.plannedDate} is null and ${orders.announcedAt} is not null)`,
   completedAt: isoInstant(orders.completedAt),
@@ -122,7 +125,10 @@ const detailJson = jsonOf<Omit<OrderDetail, 'impliedRefundCents'>>({
     jsonOf({ stars: orders.ratingStars, comment: orders.ratingComment }),
   ),
   events: ofOrder(eventJson, statusEvents, statusEvents.version),
-  card: byId(cardJson, paymentMethods, orders.paymentMethodId),
+  priceChanges: orders.priceChanges,
+  redoId: sql`(select redo.id from orders redo
+    where redo.redo_of_id = orders.id and redo.status <> 'cancelled' order by redo.number desc limit 1)`,
+  card: sql`case when ${orders.redoOfId} is null then ${byId(cardJson, paymentMethods, orders.paymentMethodId)} end`,
   payments: ofOrder(paymentJson, payments, payments.position),
   refunds: ofOrder(refundJson, refunds, refunds.position),
   disputes: ofOrder(disputeJson, disputes, disputes.reportedAt),

@@ -7,6 +7,7 @@ import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
 import { replaceBadDefault } from '../cards/savedCards.ts';
+import { leadDaysFor } from '../company/companyRules.ts';
 import { addSale, hasUnansweredAttempt, readMoney } from '../payments/money.ts';
 import { actWithCard } from './actOnOrder.ts';
 import {
@@ -16,6 +17,7 @@ import {
   findUsableCard,
   readBookingFacts,
   termsFor,
+  termsOfWork,
 } from './booking.ts';
 import { assertAllowed, changeOrder } from './changeOrder.ts';
 import { dropDeclinedTwins, readDeclined } from './declinedTwins.ts';
@@ -49,9 +51,9 @@ export async function answerForSale(
 
 /**
  * After a decline nothing was promised, so the date and the price are checked as for a new booking.
- * A plan's visit keeps its agreed total through a rise.
+ * A plan's visit keeps its agreed total through a rise, and quoted work keeps its price.
  */
-async function rebook(tx: Tx, order: OrderRow, now: Date) {
+async function rebook(tx: Tx, order: OrderRow, by: Caller, now: Date) {
   const facts = await readBookingFacts(tx, {
     customerId: order.customerId,
     yardId: order.yardId,
@@ -59,8 +61,10 @@ async function rebook(tx: Tx, order: OrderRow, now: Date) {
   });
   checkNothingIsDue(facts);
   return {
-    ...datesFor(order.serviceByDate, order, now),
-    ...termsFor(facts, order.services, order.planId ? order : undefined),
+    ...datesFor(order.serviceByDate, order, now, await leadDaysFor(tx, by)),
+    ...(order.quoteId
+      ? termsOfWork(facts, order)
+      : termsFor(facts, order.services, order.planId ? order : undefined)),
   };
 }
 
@@ -70,10 +74,10 @@ export async function startPaying(tx: Tx, deps: Deps, order: OrderRow, by: Calle
   assertAllowed(order, 'pay', by);
   if (!awaitsPayment(order)) throw nothingDue();
   const card = await findUsableCard(tx, order, payment.paymentMethodId, now);
-  const newTerms = order.status === 'payment_failed' ? await rebook(tx, order, now) : undefined;
+  const newTerms = order.status === 'payment_failed' ? await rebook(tx, order, by, now) : undefined;
   const amountCents = order.status === 'completed' ? order.paymentDueCents : (newTerms ?? order).totalCents;
   checkTotal(payment.expectedTotalCents, amountCents);
-  if (order.status === 'payment_failed') {
+  if (order.status === 'payment_failed' && !order.quoteId) {
     await dropDeclinedTwins(tx, deps, await readDeclined(tx, order), {
       services: order.services,
       paying: order,

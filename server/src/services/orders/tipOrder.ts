@@ -8,7 +8,7 @@ import { addSale, changePayment, hasUnansweredAttempt, readMoney } from '../paym
 import { actWithCard } from './actOnOrder.ts';
 import { findUsableCard } from './booking.ts';
 import { assertAllowed, changeOrder } from './changeOrder.ts';
-import { alreadyTipped, nobodyToTip, paymentInProgress, tooLateToTip } from './failures.ts';
+import { alreadyTipped, nobodyToTip, paymentInProgress, redoIsFree, tooLateToTip } from './failures.ts';
 import { answerForSale } from './payOrder.ts';
 import { moneyOwed } from './settling/moneyTurn.ts';
 import { settleMoney } from './settling/settleMoney.ts';
@@ -23,6 +23,7 @@ async function startTip(
   const now = deps.clock.now();
   assertAllowed(order, 'tip', by);
   if (!order.completedAt || !isInTipPeriod(order.completedAt, now)) throw tooLateToTip();
+  if (order.redoOfId) throw redoIsFree();
   if (!order.mowerId) throw nobodyToTip();
   const { id: methodId } = await findUsableCard(tx, order, paymentMethodId, now);
 

@@ -61,7 +61,9 @@ async function* followKnownSales(adoption: Adoption, transactions: Transaction[]
 
     const owed = steps.find((step) => step.payment === payment)?.kind;
     const sent = isPending && { methodId: cardOf(adoption, sale) ?? payment.methodId, ...watchFrom(now) };
-    await changePayment(tx, payment, { ...row, ...sent, unansweredSince: null });
+    // The hold for a higher total is captured only once it has become the job's own.
+    const kind = payment.kind === 'price_change' && row.status === 'captured' ? 'service' : payment.kind;
+    await changePayment(tx, payment, { ...row, ...sent, kind, unansweredSince: null });
     if (row.status === 'captured') yield owed === 'capture' ? 'capture' : 'lostAction';
     // Nothing of ours called for this void, so the job was probably cancelled.
     if (sale.status === 'voided' && adoption.bill.wants === 'hold' && owed !== 'void') yield 'lostAction';

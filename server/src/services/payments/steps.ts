@@ -9,6 +9,8 @@ export type Bill = {
   methodId: string;
   wants: 'hold' | 'charge' | 'nothing';
   amountCents: number;
+  /** The payment that is to hold a higher total, to which the customer has said yes. */
+  newHoldId?: string;
   /** Null unless the job has a day and has not been started. */
   jobDay: JobDay | null;
 };
@@ -39,12 +41,26 @@ export const stepKey = (step: Step) =>
 const isUnusable = (bill: Bill, hold: PaymentRow) =>
   hold.unansweredSince !== null || (hold.kind === 'service' && hold.amountCents < bill.amountCents);
 
-function paymentStep(bill: Bill, payment: PaymentRow, now: Date): Step | [] {
+/** A hold that stands and is still of this kind came too late to change the total, and is of no use. */
+function priceChangeStep(bill: Bill, money: Money, payment: PaymentRow): Step | [] {
+  if (payment.status === 'authorized') return { kind: 'void', payment };
+  const isWanted = payment.id === bill.newHoldId && !salesOf(money).some(wasCaptured);
+  return payment.status === 'pending' ? { kind: 'sale', payment, isWanted } : [];
+}
+
+/** Capturing only after the older hold is gone lets a restore tell that charge from a tip. */
+const hasOlderHold = (money: Money, { kind, position }: PaymentRow) =>
+  kind === 'service' &&
+  salesOf(money).some((sale) => sale.status === 'authorized' && sale.position < position);
+
+function paymentStep(bill: Bill, money: Money, payment: PaymentRow, now: Date): Step | [] {
+  if (payment.kind === 'price_change') return priceChangeStep(bill, money, payment);
   const wants = payment.kind === 'tip' ? 'charge' : bill.wants;
   if (payment.status === 'pending') return { kind: 'sale', payment, isWanted: wants !== 'nothing' };
   if (payment.status !== 'authorized') return [];
   if (wants === 'nothing' || isUnusable(bill, payment)) return { kind: 'void', payment };
   if (wants === 'hold') return isRunningOut(payment, bill.jobDay, now) ? { kind: 'void', payment } : [];
+  if (hasOlderHold(money, payment)) return [];
   return {
     kind: 'capture',
     payment,
@@ -78,7 +94,7 @@ export function stepsOwed(bill: Bill, money: Money, now: Date): Step[] {
       },
     );
   return [
-    ...money.payments.flatMap((payment) => paymentStep(bill, payment, now)),
+    ...money.payments.flatMap((payment) => paymentStep(bill, money, payment, now)),
     ...money.payments.flatMap(refundSteps),
     ...money.payments.flatMap(watchSteps),
   ];
@@ -99,12 +115,17 @@ export function standsDeclined(bill: Bill, money: Money) {
   return answered?.status === 'failed' && (answered !== sales.at(-1) || answered.methodId === bill.methodId);
 }
 
+const isSpareHold = ({ kind, status }: PaymentRow) => kind === 'price_change' && status === 'authorized';
+
 /** Nothing is held or in doubt, and a card that has said no is not tried again unasked. */
 const mayStartSale = (bill: Bill, money: Money) =>
-  !isCovered(money) && !hasUnansweredAttempt(money) && !standsDeclined(bill, money);
+  !isCovered(money) &&
+  !hasUnansweredAttempt(money) &&
+  !money.payments.some(isSpareHold) &&
+  !standsDeclined(bill, money);
 
 export const needsEveningHold = (bill: Bill, money: Money, now: Date) =>
-  isHoldTime(bill.jobDay, now) && mayStartSale(bill, money);
+  bill.wants === 'hold' && isHoldTime(bill.jobDay, now) && mayStartSale(bill, money);
 
 const lateCharge = (money: Money) =>
   salesOf(money).find((sale) => sale.source === 'unscheduled' && sale.heldForDay === null);

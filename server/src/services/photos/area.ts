@@ -1,8 +1,10 @@
 import { photoLimits } from '@lawn/domain/types/photo';
 import { hash } from 'node:crypto';
 import type { Api, Area } from '../../types/area.ts';
+import type { Deps } from '../../types/deps.ts';
 import { serve } from '../http/serve.ts';
 import { admitUpload } from './admitUpload.ts';
+import { attachPhoto, readAttachedPhoto } from './attachedPhotos.ts';
 import { notAPhoto, photoTooHeavy } from './failures.ts';
 import { addPhoto, readPhoto, removePhoto } from './orderPhotos.ts';
 
@@ -18,19 +20,42 @@ function acceptAnyFile(api: Api) {
   });
 }
 
+const uploadOptions = { onRequest: admitUpload, bodyLimit: photoLimits.megabytes * 1_000_000 };
+
+function fileIn(body: unknown) {
+  if (!body) throw notAPhoto();
+  return (body as { file: Buffer }).file;
+}
+
+function attachedRoutes(api: Api, deps: Deps) {
+  for (const [path, column] of [
+    ['tickets', 'ticketId'],
+    ['quotes', 'quoteId'],
+  ] as const) {
+    serve(
+      api,
+      `POST /${path}/:id/photos`,
+      async ({ caller, params, body }) => attachPhoto(deps, caller, { column, id: params.id }, fileIn(body)),
+      uploadOptions,
+    );
+    serve(api, `GET /${path}/:id/photos/:photoId`, async ({ caller, params }, reply) => {
+      const jpeg = await readAttachedPhoto(deps, caller, { column, id: params.id }, params.photoId);
+      return reply.type('image/jpeg').send(jpeg);
+    });
+  }
+}
+
 export const photosArea: Area = {
   routes(api, deps) {
     acceptAnyFile(api);
+    attachedRoutes(api, deps);
 
     serve(
       api,
       'POST /orders/:id/photos',
-      async ({ caller, params, query, body }) => {
-        if (!body) throw notAPhoto();
-        const { file } = body as { file: Buffer };
-        return addPhoto(deps, caller, { orderId: params.id, ...query, file });
-      },
-      { onRequest: admitUpload, bodyLimit: photoLimits.megabytes * 1_000_000 },
+      async ({ caller, params, query, body }) =>
+        addPhoto(deps, caller, { orderId: params.id, ...query, file: fileIn(body) }),
+      uploadOptions,
     );
 
     serve(api, 'GET /orders/:id/photos/:photoId', async ({ caller, params }, reply) => {

@@ -64,3 +64,9 @@ export const photoIsProof = () =>
     en: "A finished job's photos can't be removed",
     es: 'Las fotos de un trabajo terminado no se pueden quitar',
   });
+
+export const tooManyAttached = () =>
+  new Failure(409, 'too_many_photos', {
+    en: `A ticket or a quote holds ${photoLimits.attached} photos at most`,
+    es: `Un caso o una cotización admite ${photoLimits.attached} fotos como máximo`,
+  });

@@ -7,6 +7,7 @@ import type { Caller } from '../../types/caller.ts';
 import type { Queryable } from '../../types/database.ts';
 import { users } from '../../types/tables/auth.ts';
 import { orders } from '../../types/tables/orders.ts';
+import { photos } from '../../types/tables/photos.ts';
 import { ticketMessages, tickets } from '../../types/tables/support.ts';
 import { found } from '../http/failures.ts';
 import { readCursor, toPage } from '../http/paging.ts';
@@ -90,7 +91,16 @@ export async function selectMessages(db: Queryable, which: SQL): Promise<TicketM
 
 export async function readTicket(db: Queryable, caller: Caller, id: string): Promise<TicketDetail> {
   const [ticket] = await selectTickets(db, caller, eq(tickets.id, id), [], 1);
-  return { ...found(ticket), messages: await selectMessages(db, eq(ticketMessages.ticketId, id)) };
+  const attached = db
+    .select({ id: photos.id })
+    .from(photos)
+    .where(eq(photos.ticketId, id))
+    .orderBy(photos.createdAt);
+  return {
+    ...found(ticket),
+    messages: await selectMessages(db, eq(ticketMessages.ticketId, id)),
+    photoIds: (await attached).map((photo) => photo.id),
+  };
 }
 
 export async function countTickets(db: Queryable, caller: Caller) {

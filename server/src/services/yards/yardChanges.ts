@@ -1,4 +1,5 @@
 import { isOtherAddress } from '@lawn/domain/services/addresses';
+import type { SizeTier } from '@lawn/domain/types/price';
 import type { YardChange } from '@lawn/domain/types/yard';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Queryable, Tx } from '../../types/database.ts';
@@ -47,4 +48,8 @@ export async function markYardDeleted(tx: Tx, { clock }: Deps, yard: Pick<YardRo
     .update(yards)
     .set({ deletedAt: clock.now(), gateNotes: '', geocodeDueAt: null })
     .where(eq(yards.id, yard.id));
+}
+
+export async function confirmYardSize(tx: Tx, yardId: string, confirmedSizeTier: SizeTier | null) {
+  await tx.update(yards).set({ confirmedSizeTier }).where(eq(yards.id, yardId));
 }

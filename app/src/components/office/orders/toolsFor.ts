@@ -52,4 +52,7 @@ export const toolsByFlag: Record<Flag, Tool[]> = {
   low_rating: ['refund'],
   late_untick: ['refund'],
   work_reported: [],
+  price_change: [],
+  larger_lawn: [],
+  left_for_office: ['reschedule', 'cancel'],
 };

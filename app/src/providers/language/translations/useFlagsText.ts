@@ -118,6 +118,21 @@ export const useFlagsText = defineText('flags', {
     en: 'A Mower with no signal marked this job done, but it had been cancelled or moved. Nothing was charged or paid for that work.',
     es: 'Un jardinero sin señal marcó este trabajo como hecho, pero se había cancelado o movido. No se cobró ni se pagó nada por ese trabajo.',
   },
+  'name.price_change': { en: 'New price unanswered', es: 'Precio nuevo sin respuesta' },
+  'why.price_change': {
+    en: 'The yard is not as booked, and the customer has been asked about a higher total. A call may be quicker.',
+    es: 'El jardín no es como se reservó y se le propuso al cliente un total más alto. Una llamada puede ser más rápida.',
+  },
+  'name.larger_lawn': { en: 'Size to confirm', es: 'Tamaño por confirmar' },
+  'why.larger_lawn': {
+    en: "The lawn was reported as larger than booked. Once you confirm its size the customer can't lower it, and any plan is asked about its new price.",
+    es: 'Se informó que el césped es más grande que lo reservado. Si confirmas el tamaño, el cliente no podrá bajarlo y se le propondrá el precio nuevo en su plan.',
+  },
+  'name.left_for_office': { en: 'Left for the office', es: 'Dejado para la oficina' },
+  'why.left_for_office': {
+    en: 'The Mower found more work than was booked, and put the job off. Agree on a price with the customer before its new day, or cancel.',
+    es: 'El jardinero encontró más trabajo del reservado y lo aplazó. Acuerda un precio con el cliente antes del nuevo día, o cancela.',
+  },
   'name.low_rating': { en: 'Low rating', es: 'Calificación baja' },
   'why.low_rating': {
     en: 'The customer gave two stars or fewer. Get in touch, and put it right.',

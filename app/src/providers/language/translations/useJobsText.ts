@@ -105,6 +105,7 @@ export const useJobsText = defineText('jobs', {
   'delayed.weather': { en: 'Delayed by weather', es: 'Aplazado por el clima' },
   'delayed.locked_gate': { en: 'Delayed: the gate was locked', es: 'Aplazado: el portón tenía llave' },
   'delayed.loose_dog': { en: 'Delayed: a dog was loose', es: 'Aplazado: había un perro suelto' },
+  'delayed.not_as_booked': { en: 'Left for the office', es: 'Dejado para la oficina' },
   'delayed.other': { en: 'Delayed: no way in', es: 'Aplazado: no se pudo entrar' },
 
   jobDone: { en: 'Job done', es: 'Trabajo terminado' },

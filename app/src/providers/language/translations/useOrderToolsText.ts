@@ -95,6 +95,7 @@ export const useOrderToolsText = defineText('orderTools', {
   refundTitle: { en: 'Refund order {{number}}', es: 'Reembolsar el pedido {{number}}' },
   refundOf: { en: 'What to refund', es: 'Qué reembolsar' },
   'kind.service': { en: 'The work', es: 'El trabajo' },
+  'kind.price_change': { en: 'The higher total', es: 'El total más alto' },
   'kind.tip': { en: 'The tip', es: 'La propina' },
   amount: { en: 'Amount', es: 'Importe' },
   upTo: { en: 'Up to {{amount}}', es: 'Hasta {{amount}}' },

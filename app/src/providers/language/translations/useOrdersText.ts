@@ -63,6 +63,14 @@ export const useOrdersText = defineText('orders', {
   undone: { en: '{{service}} was not done, and is not charged', es: '{{service}}: no se hizo y no se cobra' },
 
   'delay.weather': { en: 'Delayed by the weather', es: 'Retrasado por el clima' },
+  'delay.not_as_booked': {
+    en: 'Your yard needs more work than was booked',
+    es: 'Tu jardín necesita más trabajo del reservado',
+  },
+  'advice.not_as_booked': {
+    en: 'Our office will be in touch. Nothing was charged.',
+    es: 'Nuestra oficina te contactará. No se cobró nada.',
+  },
   'delay.locked_gate': { en: 'The gate was locked', es: 'El portón estaba cerrado con llave' },
   'delay.loose_dog': { en: 'A dog was loose', es: 'Había un perro suelto' },
   'delay.other': { en: "The Mower couldn't get in", es: 'El jardinero no pudo entrar' },
@@ -98,6 +106,9 @@ export const useOrdersText = defineText('orders', {
   'event.start': { en: 'Work started', es: 'Trabajo iniciado' },
   'event.complete': { en: 'Finished', es: 'Terminado' },
   'event.weather_delay': { en: 'Weather delay', es: 'Retraso por el clima' },
+  'event.leave_for_office': { en: 'Put off: not as booked', es: 'Aplazado: no era como se reservó' },
+  'event.change_price': { en: 'Price changed', es: 'Cambio de precio' },
+  'event.redo': { en: 'Return visit booked', es: 'Visita de repaso reservada' },
   'event.no_access': { en: "Couldn't get in", es: 'No se pudo entrar' },
   'event.rate': { en: 'Rated', es: 'Calificado' },
   'event.tip': { en: 'Tip sent', es: 'Propina enviada' },

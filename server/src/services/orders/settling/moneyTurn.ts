@@ -20,6 +20,8 @@ import {
   type StepResult,
 } from '../../payments/steps.ts';
 import { lockOrder, saveOrder } from '../changeOrder.ts';
+import { followNewHold } from '../priceChanges/followNewHold.ts';
+import { lastChangeOf } from '../priceChanges/lastChange.ts';
 import { followResult, followStanding } from './followMoney.ts';
 
 /** Several times the processor's time-out, since one step may make a few calls. */
@@ -51,9 +53,13 @@ const isUnstarted = (order: OrderRow) => unstartedStatuses.includes(order.status
 export function billOf(order: OrderRow): Bill {
   const jobDay = isUnstarted(order) && order.plannedDate ? jobDayOf(order.plannedDate, order.timeZone) : null;
   const bill = { orderId: order.id, methodId: order.paymentMethodId, jobDay };
-  if (order.status === 'cancelled' || order.status === 'payment_failed')
+  if (order.redoOfId || order.status === 'cancelled' || order.status === 'payment_failed')
     return { ...bill, wants: 'nothing', amountCents: 0 };
-  if (order.billedTotalCents === null) return { ...bill, wants: 'hold', amountCents: order.totalCents };
+  if (order.billedTotalCents === null) {
+    const change = lastChangeOf(order);
+    const newHoldId = change?.status === 'holding' ? change.holdId : undefined;
+    return { ...bill, wants: 'hold', amountCents: order.totalCents, newHoldId };
+  }
   const amountCents = order.billedTotalCents - order.writtenOffCents;
   return { ...bill, wants: amountCents > 0 ? 'charge' : 'nothing', amountCents };
 }
@@ -95,10 +101,11 @@ async function addSaleIfDue(tx: Tx, order: OrderRow, bill: Bill, money: Money, n
 async function leaseNext(
   tx: Tx,
   deps: Deps,
-  order: OrderRow,
+  locked: OrderRow,
   money: Money,
   pass: Pass,
 ): Promise<Lease | undefined> {
+  const order = await followNewHold(tx, deps, locked, money);
   const now = deps.clock.now();
   const bill = billOf(order);
   await addSaleIfDue(tx, order, bill, money, now);
@@ -138,7 +145,8 @@ export async function firstTurn(tx: Tx, deps: Deps, orderId: string, pass: Pass)
     return undefined;
   }
   if (!moneyDueAt || (pass.runBy === 'sweep' && moneyDueAt > now)) return undefined;
-  if (order.moneyKnownIn !== (await readDatabaseLife(tx))) return 'unsearched' as const;
+  // A redo has never had a payment, so a restore can have lost none.
+  if (!order.redoOfId && order.moneyKnownIn !== (await readDatabaseLife(tx))) return 'unsearched' as const;
   return leaseNext(tx, deps, order, await readMoney(tx, orderId), pass);
 }
 

@@ -1,4 +1,3 @@
-import { billFor } from '@lawn/domain/services/pricing';
 import { servicesDone } from '@lawn/domain/services/workDone';
 import type { Tx } from '../../../types/database.ts';
 import type { Deps } from '../../../types/deps.ts';
@@ -6,12 +5,13 @@ import type { OrderRow } from '../../../types/tables/orders.ts';
 import type { WorkReportRow } from '../../../types/tables/workReports.ts';
 import { saveOrder } from '../changeOrder.ts';
 import { raiseFlag } from '../flags.ts';
+import { paidWorkCents } from '../mowerWork.ts';
 
 type Work = Pick<WorkReportRow, 'doneAt' | 'note' | 'gateClosed' | 'undone'>;
 
 function payFor(order: OrderRow, undoneLater: OrderRow['undoneLater']) {
   const subtotalWithout = (codes: OrderRow['undoneLater']) =>
-    billFor(order, [...order.undone.map(({ serviceCode }) => serviceCode), ...codes]).subtotalCents;
+    paidWorkCents(order, [...order.undone.map(({ serviceCode }) => serviceCode), ...codes]);
   const paidForCents = subtotalWithout(order.undoneLater);
   if (order.mowerPayCents === null || paidForCents === 0) return order.mowerPayCents;
   // In proportion, since the Mower's share may have changed since the pay was fixed.
@@ -43,6 +43,6 @@ export async function addLateWork(tx: Tx, deps: Deps, order: OrderRow, work: Wor
     }),
     ...(isGateNews && { gateClosed: true }),
   });
-  if (unticked.length > 0) await raiseFlag(tx, order.id, 'late_untick', deps.clock.now());
+  if (unticked.length > 0 && !order.redoOfId) await raiseFlag(tx, order.id, 'late_untick', deps.clock.now());
   return { payChangeCents: (mowerPayCents ?? 0) - (order.mowerPayCents ?? 0) };
 }
