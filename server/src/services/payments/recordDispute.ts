@@ -13,7 +13,8 @@ export async function recordDispute(tx: Tx, payment: PaymentRow, report: Dispute
     known && (status === 'open' ? reportedAt <= known.reportedAt : reportedAt < known.reportedAt);
   if (isStale) return false;
 
-  const latest = { status, amountCents, reason, replyByDate, reportedAt };
+  const statusAt = known?.status === status ? known.statusAt : reportedAt;
+  const latest = { status, amountCents, reason, replyByDate, reportedAt, statusAt };
   await tx
     .insert(disputes)
     .values({ ...latest, id, orderId: payment.orderId, paymentId: payment.id })

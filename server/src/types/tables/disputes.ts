@@ -18,6 +18,8 @@ export const disputes = pgTable(
     reason: text().notNull(),
     replyByDate: day(),
     reportedAt: instant().notNull(),
+    /** When its status was first reported, which is its date in the books. */
+    statusAt: instant().notNull(),
   },
-  (t) => [index().on(t.orderId)],
+  (t) => [index().on(t.orderId), index().on(t.statusAt)],
 );

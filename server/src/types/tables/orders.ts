@@ -72,6 +72,8 @@ export const orders = pgTable(
     // As booked.
     address: jsonb().$type<Address>(),
     region: text().notNull(),
+    /** Set when the address is erased, since tax is filed by ZIP. */
+    keptPostalCode: text(),
     timeZone: text().notNull(),
     sizeTier: text(oneOf(sizeTierSchema)).notNull(),
     services: text().array().notNull(),
@@ -162,6 +164,12 @@ export const orders = pgTable(
     index('orders_owing')
       .on(t.number)
       .where(sql`${t.status} = 'payment_failed' or ${t.paymentDueCents} > 0`),
+    index('orders_written_off')
+      .on(t.number)
+      .where(sql`${t.writtenOffCents} > 0`),
+    index()
+      .on(t.completionLearnedAt)
+      .where(sql`${t.completionLearnedAt} is not null`),
     index('orders_cancelled')
       .on(t.number)
       .where(sql`${t.status} = 'cancelled'`),

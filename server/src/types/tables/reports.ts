@@ -1,9 +1,9 @@
 import { bigint, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { day, instant } from './columns.ts';
 
-// These tables are a cache of sums over orders, payments and refunds, and may be emptied at any time.
+// These tables are a cache of sums over orders, payments, refunds and disputes, and may be emptied at any time.
 
-/** Written by triggers: the moment that a changed job, charge or refund is counted at. */
+/** Written by triggers: the moment that a changed job, charge, refund or dispute is counted at. */
 export const reportChanges = pgTable('report_changes', { at: instant().notNull() });
 
 /** The days that have been summed, and the zone that said where each began and ended. */
@@ -24,6 +24,7 @@ export const reportMoney = pgTable(
   {
     day: summedDay(),
     region: text().notNull(),
+    postalCode: text().notNull().default(''),
     workCents: centsSum(),
     taxCents: centsSum(),
     tipCents: centsSum(),
@@ -31,8 +32,12 @@ export const reportMoney = pgTable(
     refundedTaxCents: centsSum(),
     refundedTipCents: centsSum(),
     refunds: count(),
+    disputedWorkCents: centsSum(),
+    disputedTaxCents: centsSum(),
+    disputedTipCents: centsSum(),
+    taxableCents: centsSum(),
   },
-  (t) => [primaryKey({ columns: [t.day, t.region] })],
+  (t) => [primaryKey({ columns: [t.day, t.region, t.postalCode] })],
 );
 
 export const reportWork = pgTable(

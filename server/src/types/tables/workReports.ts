@@ -1,5 +1,6 @@
 import type { UndoneService } from '@lawn/domain/types/order';
 import { workOutcomeSchema } from '@lawn/domain/types/workReport';
+import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { userRef } from './auth.ts';
 import { cents, instant, oneOf } from './columns.ts';
@@ -23,7 +24,12 @@ export const workReports = pgTable(
     payChangeCents: cents().notNull().default(0),
     receivedAt: instant().notNull(),
   },
-  (t) => [index().on(t.orderId, t.receivedAt)],
+  (t) => [
+    index().on(t.orderId, t.receivedAt),
+    index('pay_changes')
+      .on(t.receivedAt)
+      .where(sql`${t.payChangeCents} <> 0`),
+  ],
 );
 export type WorkReportRow = typeof workReports.$inferSelect;
 
