@@ -1,6 +1,12 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { demoEnvironment, productionEnvironment, readEnvironment, trustedProxiesOf } from './environment.ts';
+import {
+  demoEnvironment,
+  mapTilesOf,
+  productionEnvironment,
+  readEnvironment,
+  trustedProxiesOf,
+} from './environment.ts';
 
 const required = {
   DATABASE_URL: 'postgres://lawn:hunter2@db/lawn',
@@ -65,6 +71,19 @@ test.each([
   const variables = { ...required, [name]: value };
   expect(named(variables)).toEqual([name]);
   expect(complaint(variables)).not.toContain('hunter2');
+});
+
+test("production shows OpenStreetMap's streets, unless it is given other tiles or none", () => {
+  const tilesWith = (variables) =>
+    mapTilesOf(readEnvironment(productionEnvironment, { ...required, ...variables }));
+  expect(tilesWith({})).toMatchObject({
+    url: 'https://tile.openstreetmap.org/{z}/{x}/{y}.png',
+    attribution: '© OpenStreetMap contributors',
+  });
+  const url = 'https://tiles.example.com/{z}/{x}/{y}.png';
+  expect(tilesWith({ MAP_TILE_URL: url, MAP_ATTRIBUTION: 'Ours' })).toEqual({ url, attribution: 'Ours' });
+  expect(tilesWith({ MAP_TILE_URL: 'none' })).toBeNull();
+  expect(named({ ...required, MAP_TILE_URL: 'off', MAP_ATTRIBUTION: 'Ours' })).toEqual(['MAP_TILE_URL']);
 });
 
 test('half of a vendor is refused, along with whatever else is wrong', () => {

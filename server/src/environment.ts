@@ -1,3 +1,4 @@
+import type { MapTiles } from '@lawn/domain/types/address';
 import { createPrivateKey } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
@@ -29,10 +30,11 @@ const logLevel = z.enum(
   needed('debug, info, warn, error or silent'),
 );
 
-/** Once any setting with the prefix is given, all of the named ones must be. */
+/** Once any setting with the prefix is given, all of the named ones must be, unless the first is `none`. */
 const together = (prefix: string, names: string[]) =>
   z.superRefine<Record<string, unknown>>(
     (given, context) => {
+      if (given[prefix + names[0]] === 'none') return;
       const first = Object.keys(given).find((name) => name.startsWith(prefix) && given[name] !== undefined);
       for (const name of names.map((ending) => prefix + ending)) {
         if (!first || given[name] !== undefined) continue;
@@ -41,6 +43,8 @@ const together = (prefix: string, names: string[]) =>
     },
     { when: () => true },
   );
+
+const tileTemplate = z.url({ protocol: /^https?$/ }).includes('{z}');
 
 export const storageEnvironment = z.object({
   DATABASE_URL: databaseUrl.optional(),
@@ -54,8 +58,12 @@ const serverEnvironment = storageEnvironment
     HOST: text('an address to listen on').default('127.0.0.1'),
     // This file and its bundle are both two folders below the package's root.
     WEB_DIR: text('a folder').default(fileURLToPath(new URL('../../dist/web', import.meta.url))),
-    MAP_TILE_URL: address(/^https?$/, 'a template such as https://tiles.example.com/{z}/{x}/{y}.png')
-      .includes('{z}', 'must hold {z}, {x} and {y}')
+    MAP_TILE_URL: z
+      .string()
+      .refine(
+        (url) => url === 'none' || tileTemplate.safeParse(url).success,
+        needed('a template such as https://tiles.example.com/{z}/{x}/{y}.png, or none'),
+      )
       .optional(),
     MAP_ATTRIBUTION: z.string().optional(),
   })
@@ -158,8 +166,19 @@ export type ProductionEnvironment = z.infer<typeof productionEnvironment>;
 export const trustedProxiesOf = ({ TRUSTED_PROXIES }: ProductionEnvironment) =>
   TRUSTED_PROXIES ?? ['127.0.0.0/8', '::1'];
 
-export const mapTilesOf = ({ MAP_TILE_URL: url, MAP_ATTRIBUTION: attribution }: ServerEnvironment) =>
-  url && attribution ? { url, attribution } : null;
+const openStreetMap: MapTiles = {
+  url: 'https://tile.openstreetmap.org/{z}/{x}/{y}.png',
+  attribution: '© OpenStreetMap contributors',
+  attributionUrl: 'https://www.openstreetmap.org/copyright',
+};
+
+export function mapTilesOf(
+  { MAP_TILE_URL: url, MAP_ATTRIBUTION: attribution }: ServerEnvironment,
+  usual = openStreetMap,
+) {
+  if (url === 'none') return null;
+  return url && attribution ? { url, attribution } : usual;
+}
 
 /** Names every setting that is missing or bad, and never repeats a value. An empty one counts as unset. */
 export function readEnvironment<T>(schema: z.ZodType<T>, variables: NodeJS.ProcessEnv = process.env): T {

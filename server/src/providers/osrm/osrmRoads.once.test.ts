@@ -2,7 +2,7 @@ import { decodeLine } from '@lawn/domain/services/lines';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import { osrmRoads } from './osrmRoads.ts';
 import { startOsrmStandIn } from './startOsrmStandIn.ts';
-import { straightRoads } from './straightRoads.ts';
+import { straightRoads } from '../../../test/straightRoads.ts';
 
 const home = { lat: 30, lng: -97 };
 const north = { lat: 30.01, lng: -97 };

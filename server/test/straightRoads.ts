@@ -1,4 +1,4 @@
-import type { RoadNetwork } from '../../types/roads.ts';
+import type { RoadNetwork } from '../src/types/roads.ts';
 
 const metresPerDegree = 111_195;
 const metresPerSecond = 8;
