@@ -97,8 +97,12 @@ export const orders = pgTable(
     /** Set by an agent's own assignment, which replanning leaves alone. */
     mowerPinned: boolean().notNull().default(false),
     dayPinned: boolean().notNull().default(false),
+    /** An agent put its route's stops in order. It holds only while the job keeps its Mower and day. */
+    orderPinned: boolean().notNull().default(false),
     announcedAt: instant(),
     onMyWayAt: instant(),
+    /** How far away the Mower then was, if that was known. */
+    onMyWayMinutes: integer(),
     rescheduleCount: integer().notNull().default(0),
     delayCause: text(oneOf(delayCauseSchema)),
     weatherNote: text(),
