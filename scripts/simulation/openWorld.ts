@@ -7,6 +7,7 @@ import { createMower } from '../../server/src/services/dispatch/team/createMower
 import type { Database } from '../../server/src/types/database.ts';
 import type { Job } from '../../server/src/types/jobs.ts';
 import { users } from '../../server/src/types/tables/auth.ts';
+import { emptyTables } from './emptyTables.ts';
 import { moveIn } from './moveIn.ts';
 import { SimulatedServer } from './SimulatedServer.ts';
 import { Turns } from './Turns.ts';
@@ -60,9 +61,7 @@ export async function openWorld(database: Database) {
 
   /** Empties everything, and moves new people in. */
   async function reset(startAt: Date) {
-    const { rows } = await database.executeSql("select tablename from pg_tables where schemaname = 'public'");
-    const tables = (rows as { tablename: string }[]).map(({ tablename }) => `"${tablename}"`);
-    await database.executeSql(`truncate ${tables.join()} restart identity`);
+    await emptyTables(database);
     time.ms = startAt.getTime();
     standIn.setFaultHook(() => null);
 

@@ -10,6 +10,7 @@ import type { Job } from '../../../server/src/types/jobs.ts';
 import type { Mailer } from '../../../server/src/types/messaging.ts';
 import type { Processor } from '../../../server/src/types/processor.ts';
 import type { Settings } from '../../../server/src/types/settings.ts';
+import { emptyTables } from '../emptyTables.ts';
 import { moneyAreas, SimulatedServer } from '../SimulatedServer.ts';
 import { Turns } from '../Turns.ts';
 import { Bank } from './Bank.ts';
@@ -69,9 +70,7 @@ export async function openWorld(database: Database) {
   }
 
   async function reset() {
-    const { rows } = await database.executeSql("select tablename from pg_tables where schemaname = 'public'");
-    const tables = (rows as { tablename: string }[]).map(({ tablename }) => `"${tablename}"`);
-    await database.executeSql(`truncate ${tables.join()} restart identity`);
+    await emptyTables(database);
     bank.reset();
     jobs.length = errors.length = 0;
   }
