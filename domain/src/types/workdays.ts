@@ -17,6 +17,11 @@ export type NoFitCause = z.infer<typeof noFitCauseSchema>;
 export const availabilityQuerySchema = z.object({
   /** How long the job takes. */
   minutes: z.coerce.number().int().min(0).max(1440).default(0),
+  /** Its services' codes, with commas between. Only the Mowers who can do them all count. */
+  services: z
+    .string()
+    .regex(/^[a-z0-9_,]{0,4100}$/)
+    .optional(),
 });
 
 /** Each day from tomorrow to the last service-by date on offer. Nobody can come on one that is `off`. */

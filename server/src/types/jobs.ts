@@ -9,6 +9,8 @@ export type JobPayloads = {
   replan: Record<string, never>;
   /** The company no longer works on these. */
   dropWeekdays: { weekdays: number[] };
+  /** The Mowers who can do it have changed. */
+  followSkills: { serviceCode: string };
   reviewPlan: { planId: string };
   /** Its first visit was confirmed again as a single order. */
   endPlan: { planId: string };

@@ -89,6 +89,8 @@ export const changeService = (deps: Deps, caller: Caller, code: ServiceCode, cha
       throw nameTaken();
     await checkMowers(tx, change);
     await tx.update(services).set(change).where(eq(services.code, code));
+    if (change.mowerIds !== undefined)
+      await deps.jobs.enqueue(tx, { name: 'followSkills', payload: { serviceCode: code } });
     const details = { code, name: after.name, previousName: before.name, retired: after.retired, fields };
     await recordPriceChange(tx, deps, caller, { action: 'service_changed', details });
     return after;

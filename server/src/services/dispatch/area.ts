@@ -5,6 +5,7 @@ import { runReplan } from './replan/runReplan.ts';
 import { reviewJobs } from './schedule/reviewJobs.ts';
 import { slotOrder, sweepMowerless } from './schedule/slotOrder.ts';
 import { dropWeekdays } from './team/dropWeekdays.ts';
+import { followSkills } from './team/followSkills.ts';
 import { teamRoutes } from './team/teamRoutes.ts';
 
 export const dispatchArea: Area = {
@@ -12,6 +13,6 @@ export const dispatchArea: Area = {
     boardRoutes(api, deps);
     teamRoutes(api, deps);
   },
-  jobs: { slotOrder, replan: runReplan, dropWeekdays },
+  jobs: { slotOrder, replan: runReplan, dropWeekdays, followSkills },
   sweeps: [sweepMowerless, sweepReplans, reviewJobs],
 };

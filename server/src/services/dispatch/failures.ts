@@ -9,6 +9,12 @@ export const mowerDeactivated = () =>
     es: 'Ese jardinero está desactivado. Reactívalo primero',
   });
 
+export const mowerCannotDoIt = () =>
+  new Failure(409, 'mower_cannot_do_service', {
+    en: "That Mower isn't one of those who can do this job's services. Pick another, or add them in Prices and area",
+    es: 'Ese jardinero no está entre quienes pueden hacer estos servicios. Elige otro o agrégalo en Precios y zona',
+  });
+
 export const mowerIsAway = (day: Day) =>
   new Failure(409, 'mower_is_away', {
     en: `That Mower has time off on ${formatDay(day, 'en')}`,

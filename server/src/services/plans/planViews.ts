@@ -7,10 +7,12 @@ import type { Caller } from '../../types/caller.ts';
 import type { Deps } from '../../types/deps.ts';
 import { plans, type PlanRow } from '../../types/tables/plans.ts';
 import { yards } from '../../types/tables/yards.ts';
+import { readCatalog } from '../catalog/readCatalog.ts';
 import { found } from '../http/failures.ts';
 import { readCursor, toPage } from '../http/paging.ts';
 import { recentVisits } from './lockPlan.ts';
 import { comingVisits } from './rhythm.ts';
+import { hasWorkOn } from './visitInSeason.ts';
 
 /** To select beside `plans`: the order that must be paid before an active plan books again. */
 export const owingOrderId = sql<string | null>`(
@@ -23,8 +25,11 @@ export const owingOrderId = sql<string | null>`(
 async function datesOf({ db, clock }: Deps, plan: PlanRow, timeZone: string | null) {
   const window = timeZone === null ? null : serviceWindow(clock.now(), timeZone);
   const willBook = plan.status === 'active' || plan.pauseReason === 'imported';
+  const catalog = await readCatalog(db);
   return {
-    visits: comingVisits(plan, await recentVisits(db, plan.id), willBook ? window : null),
+    visits: comingVisits(plan, await recentVisits(db, plan.id), willBook ? window : null).filter(
+      ({ orderId, serviceByDate }) => orderId !== null || hasWorkOn(catalog, plan, serviceByDate),
+    ),
     skippedDates:
       window && plan.status !== 'ended' ? plan.skippedDates.filter((day) => day >= window.today) : [],
   };

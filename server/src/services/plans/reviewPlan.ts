@@ -22,6 +22,7 @@ import { bookingTime, crowdedVisits, dateAfter, nextVisitDate, type Visit } from
 import { skipCancelledDates } from './skips.ts';
 import { saveAndTell } from './tellCustomer.ts';
 import { visitId } from './visitId.ts';
+import { hasWorkOn, visitInSeason } from './visitInSeason.ts';
 import { cancelVisits } from './visits.ts';
 
 const whileBlockedMs = 3_600_000;
@@ -80,10 +81,8 @@ async function bookVisit(tx: Tx, deps: Deps, plan: PlanRow, facts: BookingFacts,
     id: await visitId(tx, plan.id, serviceByDate),
     byUserId: null,
     plan: { id: plan.id, source: 'recurring' },
-    services: plan.services,
     serviceByDate,
-    expectedTotalCents: plan.totalCents,
-    agreed: { totalCents: plan.totalCents, lines: plan.agreedLines ?? [] },
+    ...visitInSeason(facts, plan, serviceByDate),
   });
 }
 
@@ -106,6 +105,9 @@ async function bookIfDue(tx: Tx, deps: Deps, plan: PlanRow, facts: BookingFacts,
     else await saveAndTell(tx, deps, plan, { ...blocked, waitingSince: now }, 'planPaymentDue');
   } else if (bookAt > now) {
     await savePlan(tx, plan, { nextDate, waitingSince: null, ...reviewAt(plan, bookAt, now) });
+  } else if (!hasWorkOn(facts.catalog, plan, serviceByDate)) {
+    const after = dateAfter(serviceByDate, plan);
+    await savePlan(tx, plan, { nextDate: after, ...reviewAt(plan, bookingTime(after, timeZone), now) });
   } else if (!facts.card || isCardExpired(facts.card, window.today)) {
     await saveAndTell(tx, deps, plan, { nextDate, ...paused('card_declined', now) }, 'planCardDeclined');
   } else {

@@ -1,9 +1,11 @@
 import { anyoneCanCome } from '@lawn/domain/services/workdays';
 import type { Day } from '@lawn/domain/types/fields';
-import { eq, gte } from 'drizzle-orm';
+import type { ServiceCode } from '@lawn/domain/types/price';
+import { and, eq, gte } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 import { rainedOutDays } from '../../types/tables/dispatch.ts';
 import { yards } from '../../types/tables/yards.ts';
+import { canDoAll } from './ableMowers.ts';
 import { isActiveMower, readCrew } from './readCrew.ts';
 
 export async function readRainOuts(db: Queryable, from: Day) {
@@ -11,9 +13,9 @@ export async function readRainOuts(db: Queryable, from: Day) {
   return rows.map(({ day }) => day);
 }
 
-/** Who could come to a yard, and which days are closed there, from a day on. */
-export async function readWorkdays(db: Queryable, yardId: string, from: Day) {
-  const crew = await readCrew(db, from, isActiveMower);
+/** Who could come to a yard for these services, and which days are closed there, from a day on. */
+export async function readWorkdays(db: Queryable, yardId: string, from: Day, services: ServiceCode[] = []) {
+  const crew = await readCrew(db, from, and(isActiveMower, canDoAll(services)));
   const [yard] = await db
     .select({ avoidWeekdays: yards.avoidWeekdays })
     .from(yards)

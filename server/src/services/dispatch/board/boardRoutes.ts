@@ -12,7 +12,7 @@ import { readRoute } from './readRoute.ts';
 export function boardRoutes(api: Api, deps: Deps) {
   serve(api, 'GET /route', ({ caller, query }) => readRoute(deps, caller, query.day));
   serve(api, 'GET /yards/:id/availability', async ({ caller, params, query }) =>
-    readAvailability(deps, await findYard(deps.db, caller.customerId, params.id), query.minutes),
+    readAvailability(deps, await findYard(deps.db, caller.customerId, params.id), query),
   );
   serve(api, 'GET /board', ({ query }) => readBoard(deps, query.day));
   serve(api, 'GET /orders/:id/move-options', ({ params }) => readMoveOptions(deps, params.id));

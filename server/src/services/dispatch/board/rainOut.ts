@@ -19,6 +19,7 @@ import { lockOrder } from '../../orders/changeOrder.ts';
 import { delayOrder } from '../../orders/delayOrder.ts';
 import { columnsOf } from '../../sql/sqlJson.ts';
 import { together } from '../../sql/together.ts';
+import { ableMowerIds, isAble } from '../../workdays/ableMowers.ts';
 import { isActiveMower, readCrew } from '../../workdays/readCrew.ts';
 import { readRainChances } from '../../workdays/readRainChances.ts';
 import { readRainOuts } from '../../workdays/readWorkdays.ts';
@@ -38,6 +39,7 @@ async function readAffected(db: Queryable, day: Day, now: Date) {
       ...columnsOf(orders, 'number', 'customerId', 'serviceByDate', 'timeZone'),
       customerName: users.name,
       avoidWeekdays: yards.avoidWeekdays,
+      ableMowerIds,
       lat: sql<number>`${yards.lat}`,
       lng: sql<number>`${yards.lng}`,
     })
@@ -54,7 +56,12 @@ async function readAffected(db: Queryable, day: Day, now: Date) {
     newServiceByDate: dayAfterDelay({
       serviceByDate: job.serviceByDate,
       today: dayAt(now, job.timeZone),
-      isWorked: (each) => anyoneCanCome(crew, each, { rainedOut, avoidWeekdays: job.avoidWeekdays }),
+      isWorked: (each) =>
+        anyoneCanCome(
+          crew.filter(({ id }) => isAble(id, job)),
+          each,
+          { rainedOut, avoidWeekdays: job.avoidWeekdays },
+        ),
       rainChances: chances.get(forecastCell(job)) ?? {},
     }),
   }));

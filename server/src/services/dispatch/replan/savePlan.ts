@@ -7,6 +7,7 @@ import type { Deps } from '../../../types/deps.ts';
 import { slotAgain, writeAssignments, type Assignment } from '../../orders/assignments.ts';
 import { clearFlags } from '../../orders/flags.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
+import { isAble } from '../../workdays/ableMowers.ts';
 import { driveMinutesOf } from '../planner/planRoutes.ts';
 import type { Plan, Problem } from '../planner/problem.ts';
 import { stopGap } from '../schedule/findPlace.ts';
@@ -37,6 +38,7 @@ export async function savePlan(
       if (day <= today || (job.plannedDate ?? '') <= today) continue;
       // The yard may have closed that weekday meanwhile.
       if (day !== job.plannedDate && job.avoidWeekdays.includes(weekdayOf(day))) continue;
+      if (!isAble(mowerId, job)) continue;
       placed.add(id);
       if (job.mowerId !== mowerId || job.plannedDate !== day) moved.add(id);
       const stopIndex = position * stopGap;

@@ -6,6 +6,7 @@ import type { Point } from '@lawn/domain/types/address';
 import type { Day } from '@lawn/domain/types/fields';
 import type { Closures } from '@lawn/domain/types/workdays';
 import type { Queryable } from '../../../types/database.ts';
+import { isAble } from '../../workdays/ableMowers.ts';
 import type { CrewMember } from '../../workdays/readCrew.ts';
 import { readRainChances } from '../../workdays/readRainChances.ts';
 import { readRainOuts } from '../../workdays/readWorkdays.ts';
@@ -61,7 +62,7 @@ export class Outlook {
   /** Whether an unstarted job waits for a Mower who won't come. `mower` is missing if they are no longer active. */
   isStranded(job: JobRow, mower: CrewMember | undefined) {
     if (job.status === 'in_progress' || job.mowerId === null || job.plannedDate === null) return false;
-    if (!mower) return true;
+    if (!mower || !isAble(mower.id, job)) return true;
     const { today } = this.daysAt(job);
     // A missed job stays first on its Mower's next route, unless that Mower is on time off today.
     if (job.plannedDate < today) return isAway(mower, today);
@@ -103,7 +104,8 @@ export class Outlook {
       avoidDays: avoidWeekdays.length > 0 ? days.filter((day) => avoidWeekdays.includes(weekdayOf(day))) : [],
       wetDays: this.wetDaysAt(job),
       urgent: job.status === 'rescheduled',
-      onlyMowerId: (job.mowerPinned && job.mowerId) || undefined,
+      // Slotting chose among the Mowers who can do the job, and a replan may change only its day.
+      onlyMowerId: ((job.mowerPinned || job.ableMowerIds) && job.mowerId) || undefined,
       pinned: this.isSettled(job),
     };
   }

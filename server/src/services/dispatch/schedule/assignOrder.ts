@@ -14,10 +14,18 @@ import { changeOrder, lockOrder } from '../../orders/changeOrder.ts';
 import { awaitsCard } from '../../orders/failures.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { readOrder } from '../../orders/orderViews.ts';
+import { isAble } from '../../workdays/ableMowers.ts';
 import { isActiveMower, readCrew, type CrewMember } from '../../workdays/readCrew.ts';
 import { rainChancesAt } from '../../workdays/readRainChances.ts';
 import { readRainOuts } from '../../workdays/readWorkdays.ts';
-import { dayIsRainedOut, dayOutsideSpan, mowerDeactivated, mowerHasNoDay, mowerIsAway } from '../failures.ts';
+import {
+  dayIsRainedOut,
+  dayOutsideSpan,
+  mowerCannotDoIt,
+  mowerDeactivated,
+  mowerHasNoDay,
+  mowerIsAway,
+} from '../failures.ts';
 import { lockDispatch } from '../lockDispatch.ts';
 import { routeDriveMinutes } from '../planner/driving.ts';
 import { choosePlace, placeOn, type Outcome } from './choosePlace.ts';
@@ -94,6 +102,7 @@ export async function assignOrder(deps: Deps, caller: Caller, orderId: string, i
     const mower = found((await readCrew(tx, today, eq(users.id, mowerId)))[0]);
     if (mower.deactivatedAt) throw mowerDeactivated();
     const job = found((await readJobs(tx, eq(orders.id, orderId)))[0]);
+    if (!isAble(mowerId, job)) throw mowerCannotDoIt();
     const outlook = await Outlook.read(tx, now, [job]);
     const fixedDay = plannedDate ?? (job.status === 'in_progress' ? today : null);
     if (fixedDay) checkDay(outlook, job, mower, fixedDay);
@@ -128,19 +137,21 @@ export async function readMoveOptions({ db, clock }: Deps, orderId: string): Pro
       rainedOut: rainOuts.includes(day),
       avoided: job.avoidWeekdays.includes(weekdayOf(day)),
     })),
-    mowers: (await readCrew(db, today, isActiveMower)).map((mower) => ({
-      id: mower.id,
-      name: mower.name,
-      timeOffDays: days.filter((day) => isAway(mower, day)),
-      freeMinutes: days.map((day) => {
-        if (!canCome(mower, day)) return null;
-        const stops = routes.get(`${mower.id} ${day}`) ?? [];
-        const busy = stops.reduce(
-          (sum, stop) => sum + stop.workMinutes,
-          routeDriveMinutes(mower.base, stops),
-        );
-        return Math.round(mower.minutesPerDay - busy);
-      }),
-    })),
+    mowers: (await readCrew(db, today, isActiveMower))
+      .filter(({ id }) => isAble(id, job))
+      .map((mower) => ({
+        id: mower.id,
+        name: mower.name,
+        timeOffDays: days.filter((day) => isAway(mower, day)),
+        freeMinutes: days.map((day) => {
+          if (!canCome(mower, day)) return null;
+          const stops = routes.get(`${mower.id} ${day}`) ?? [];
+          const busy = stops.reduce(
+            (sum, stop) => sum + stop.workMinutes,
+            routeDriveMinutes(mower.base, stops),
+          );
+          return Math.round(mower.minutesPerDay - busy);
+        }),
+      })),
   };
 }

@@ -17,12 +17,12 @@ const minutesPerDrive = 5;
 export async function readAvailability(
   { db, clock }: Deps,
   yard: Pick<YardRow, 'id' | 'timeZone'>,
-  minutes: number,
+  { minutes, services }: { minutes: number; services?: string },
 ): Promise<Availability> {
   if (!yard.timeZone) return { days: {} };
   const { today, last } = serviceWindow(clock.now(), yard.timeZone);
   const first = addDays(today, 1);
-  const { crew, closures } = await readWorkdays(db, yard.id, first);
+  const { crew, closures } = await readWorkdays(db, yard.id, first, services?.split(','));
   const loads = await db
     .select({
       mowerId: orders.mowerId,

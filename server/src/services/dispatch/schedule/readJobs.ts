@@ -5,6 +5,7 @@ import type { Queryable } from '../../../types/database.ts';
 import { orderFlags, orders } from '../../../types/tables/orders.ts';
 import { yards } from '../../../types/tables/yards.ts';
 import { columnsOf } from '../../sql/sqlJson.ts';
+import { ableMowerIds } from '../../workdays/ableMowers.ts';
 
 /** Also true once an agent has dismissed the flag. */
 export const hasFlag = (flag: Flag) =>
@@ -29,6 +30,7 @@ export const readJobs = (db: Queryable, which: SQL | undefined) =>
       lat: sql<number>`${yards.lat}`,
       lng: sql<number>`${yards.lng}`,
       avoidWeekdays: yards.avoidWeekdays,
+      ableMowerIds,
       fitsNowhere: hasFlag('no_fit'),
     })
     .from(orders)

@@ -1,11 +1,12 @@
-import { dayAt, daysFrom } from '@lawn/domain/services/days';
+import { daysFrom } from '@lawn/domain/services/days';
 import { canCome } from '@lawn/domain/services/workdays';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Deps } from '../../../types/deps.ts';
 import { orders } from '../../../types/tables/orders.ts';
 import { lockOrder } from '../../orders/changeOrder.ts';
 import { raiseFlag } from '../../orders/flags.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
+import { canDoAll, isAble } from '../../workdays/ableMowers.ts';
 import { isActiveMower, readCrew, type CrewMember } from '../../workdays/readCrew.ts';
 import { wantForecasts } from '../forecast/wantForecasts.ts';
 import { lockDispatch } from '../lockDispatch.ts';
@@ -37,7 +38,9 @@ export const slotOrder = (deps: Deps, { orderId }: { orderId: string }) =>
     await wantForecasts(tx, [job], now);
     const outlook = await Outlook.read(tx, now, [job]);
     const { today } = outlook.daysAt(job);
-    const crew = nearestFirst(await readCrew(tx, today, isActiveMower), job);
+    const mayHaveIt = ({ id }: CrewMember) =>
+      isAble(id, job) || (job.status === 'in_progress' && id === job.mowerId);
+    const crew = nearestFirst((await readCrew(tx, today, isActiveMower)).filter(mayHaveIt), job);
     const isNew = job.mowerId === null && job.plannedDate === null;
     const own = crew.find((mower) => (isNew ? deps.takesNewOrders?.(mower) : mower.id === job.mowerId));
     if (job.payBy) return keepUnpaidDay(tx, deps, outlook, job, crew);
@@ -73,17 +76,19 @@ const nearestFirst = (crew: CrewMember[], job: JobRow) =>
     .sort((a, b) => a.minutes - b.minutes)
     .map(({ mower }) => mower);
 
-/** Hands out the jobs that were booked while there was no Mower, once there is one. */
+const hasAbleMower = sql`exists (
+  select from mowers join users on users.id = mowers.user_id where ${isActiveMower} and ${canDoAll(orders.services)}
+)`;
+
+/** Hands out the jobs that were booked while no Mower could do them, once one can. */
 export async function sweepMowerless(deps: Deps) {
   const waiting = await deps.db
     .select({ orderId: orders.id })
     .from(orders)
-    .where(and(isNull(orders.mowerId), isUnfinishedJob, hasFlag('no_mower')))
+    .where(and(isNull(orders.mowerId), isUnfinishedJob, hasFlag('no_mower'), hasAbleMower))
     .orderBy(orders.serviceByDate)
     .limit(50);
   if (waiting.length === 0) return 0;
-  const crew = await readCrew(deps.db, dayAt(deps.clock.now(), 'UTC'), isActiveMower);
-  if (crew.length === 0) return 0;
   let slotted = 0;
   for (const job of waiting) {
     try {
