@@ -52,7 +52,9 @@ export async function openWorld(database: Database) {
     for (let index = 0; index < headcount[role]; index++) {
       // Fixed, since ids that come from an Idempotency-Key are made from these.
       const id = `00000000-0000-4000-8000-${Buffer.from(role).toString('hex', 0, 5)}${10 + index}`;
-      await db.insert(users).values({ id, role, name: `${role} ${index}`, createdAt: clock.now() });
+      await db
+        .insert(users)
+        .values({ id, role, isOwner: role === 'agent', name: `${role} ${index}`, createdAt: clock.now() });
       if (role === 'mower') await db.transaction((tx) => createMower(tx, id));
       people.push({ id, token: await createSession(db, { id, role }, clock.now()) });
     }
