@@ -33,6 +33,8 @@ test('every route has decided who may call it, and only these are open to anyone
   expect(operations.filter(({ access }) => !access)).toEqual([]);
   const open = operations.filter(({ access, path }) => access === 'public' && !path.startsWith('/demo'));
   expect(open.map(({ name }) => name).sort()).toEqual([
+    'GET /brand',
+    'GET /brand/logo',
     'GET /card-form',
     'GET /health',
     'GET /health/live',
@@ -96,6 +98,7 @@ async function populate() {
     yards: [homeowner.yard.id, spareYard.id],
     'payment-methods': [homeowner.card.id, spareCard.id],
     customers: [homeowner.id, (await t.aHomeowner()).id],
+    agents: [(await t.anAgent({ isOwner: false })).id],
     mowers: [(await t.aMower()).id],
   };
   const days = [-1, 0, 1, 2, 3, 10, 30].map(t.day);

@@ -4,7 +4,7 @@ import type { ReadKey, WriteKey } from '@lawn/domain/types/routes/table';
 
 /** Orders, plans and the schedule follow from all of these. `account` is anyone's details, and `orders` includes plans. */
 const work = ['orders', 'account', 'yards', 'cards', 'catalog', 'team'] as const;
-const everything = [...work, 'tickets', 'calls'] as const;
+const everything = [...work, 'tickets', 'calls', 'books'] as const;
 
 export type Topics = readonly (typeof everything)[number][];
 
@@ -31,6 +31,17 @@ export const topicsShown: Record<ReadKey, Topics> = {
   'GET /tickets/:id/photos/:photoId': [],
   'GET /quotes/:id/photos/:photoId': [],
   'GET /reports/:name/csv': [],
+  'GET /reports/transactions/csv': [],
+  'GET /reports/journal/csv': [],
+  'GET /pay-statements/csv': [],
+  'GET /office/export/orders': [],
+  'GET /brand/logo': [],
+
+  'GET /brand': ['catalog'],
+  'GET /agents': ['team', 'account'],
+  'GET /refund-limit': ['team'],
+  'GET /account-names': ['books'],
+  'GET /pay-statements': ['books', 'orders', 'team'],
 
   'GET /company': ['catalog'],
   'GET /company/rules': ['catalog'],
@@ -117,6 +128,18 @@ const topicsChanged: Record<WriteKey, Topics> = {
   'PUT /served-zips': ['catalog'],
   'PUT /company': ['catalog'],
   'PATCH /company': ['catalog'],
+  'PUT /brand/logo': ['catalog'],
+  'DELETE /brand/logo': ['catalog'],
+
+  'POST /agents': ['team'],
+  'PATCH /agents/:id': ['team'],
+  'POST /agents/:id/invite': ['team'],
+  'POST /agents/:id/deactivate': ['team'],
+  'POST /agents/:id/reactivate': ['team'],
+  'PUT /refund-limit': ['team'],
+
+  'PATCH /account-names': ['books'],
+  'POST /pay-statements': ['books'],
   'PATCH /company/rules': ['catalog'],
 
   'POST /yards': ['yards'],

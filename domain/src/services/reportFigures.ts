@@ -12,10 +12,18 @@ export const chargedCents = (money: MoneyFigures) => money.workCents + money.tax
 export const refundedCents = (money: MoneyFigures) =>
   money.refundedWorkCents + money.refundedTaxCents + money.refundedTipCents;
 
-/** What the company keeps before paying Mowers: tax is the state's and tips are the Mowers'. */
-export const revenueCents = (money: MoneyFigures) => money.workCents - money.refundedWorkCents;
+export const disputedCents = (money: MoneyFigures) =>
+  money.disputedWorkCents + money.disputedTaxCents + money.disputedTipCents;
 
-export const netTaxCents = (money: MoneyFigures) => money.taxCents - money.refundedTaxCents;
+export const netTakenCents = (money: MoneyFigures) =>
+  chargedCents(money) - refundedCents(money) - disputedCents(money);
+
+/** What the company keeps before paying Mowers: tax is the state's and tips are the Mowers'. */
+export const revenueCents = (money: MoneyFigures) =>
+  money.workCents - money.refundedWorkCents - money.disputedWorkCents;
+
+export const netTaxCents = (money: MoneyFigures) =>
+  money.taxCents - money.refundedTaxCents - money.disputedTaxCents;
 
 export const ratedJobs = ({ ratings }: WorkFigures) => ratings.reduce((sum, count) => sum + count, 0);
 

@@ -164,6 +164,12 @@ export const auditTopics: Record<AuditAction, AuditTopic> = {
   mower_invited: 'team', mower_changed: 'team', mower_deactivated: 'team', mower_reactivated: 'team',
   time_off_added: 'team', time_off_removed: 'team', day_rained_out: 'team', replanned: 'team',
   day_reopened: 'team',
+  logo_changed: 'prices', refund_limit_set: 'money', refund_limit_removed: 'money',
+  accounts_renamed: 'money', report_exported: 'money', transactions_exported: 'money',
+  journal_exported: 'money', orders_exported: 'orders', pay_exported: 'team',
+  statement_paid: 'team', agent_invited: 'team', owner_invited: 'team',
+  owner_added: 'team', owner_removed: 'team', agent_deactivated: 'team',
+  agent_reactivated: 'team',
 };
 
 export const auditQuerySchema = pageQuerySchema.extend({

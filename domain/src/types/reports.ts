@@ -13,6 +13,12 @@ const moneyFiguresSchema = z.object({
   refundedTaxCents: sum,
   refundedTipCents: sum,
   refunds: sum,
+  /** Taken back by banks in lost disputes. */
+  disputedWorkCents: sum,
+  disputedTaxCents: sum,
+  disputedTipCents: sum,
+  /** The part of revenue that came from taxable services. */
+  taxableCents: sum,
 });
 export type MoneyFigures = z.infer<typeof moneyFiguresSchema>;
 
@@ -24,9 +30,10 @@ const workFiguresSchema = z.object({
   /** How many jobs were rated one star, two stars and so on. */
   ratings: z.array(sum).length(5),
   driveSeconds: sum,
-  payCents: sum,
-  /** Less their refunds. */
-  netTipCents: sum,
+  /** Only owners are sent pay and tips. */
+  payCents: sum.optional(),
+  /** Less those refunded or lost in a dispute. */
+  netTipCents: sum.optional(),
 });
 export type WorkFigures = z.infer<typeof workFiguresSchema>;
 
@@ -48,10 +55,21 @@ export const reportSchema = z.object({
   grain: z.enum(['day', 'week', 'month']),
   periods: z.array(figuresSchema.extend({ from: daySchema, to: daySchema })),
   regions: z.array(moneyFiguresSchema.extend({ region: z.string() })),
+  /** The ZIP is empty for an account that was deleted before ZIPs were kept. */
+  postalCodes: z.array(moneyFiguresSchema.extend({ region: z.string(), postalCode: z.string() })),
   /** The Mower is null for jobs that an agent completed with nobody assigned. */
   mowers: z.array(workFiguresSchema.extend({ mowerId: idSchema.nullable(), name: z.string().nullable() })),
 });
 export type Report = z.infer<typeof reportSchema>;
 
-export const reportNameSchema = z.enum(['revenue', 'refunds', 'tax', 'on-time', 'ratings', 'driving', 'pay']);
+export const reportNameSchema = z.enum([
+  'revenue',
+  'refunds',
+  'tax',
+  'tax-by-zip',
+  'on-time',
+  'ratings',
+  'driving',
+  'pay',
+]);
 export type ReportName = z.infer<typeof reportNameSchema>;

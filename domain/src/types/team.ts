@@ -52,7 +52,8 @@ export const mowerSchema = z.object({
   base: pointSchema.nullable(),
   weekdays: z.array(z.int()),
   minutesPerDay: z.int(),
-  payShareBasisPoints: z.int(),
+  /** Only owners are sent it. */
+  payShareBasisPoints: z.int().optional(),
   /** Current and coming, soonest first. */
   timeOff: z.array(z.object({ id: idSchema, firstDay: daySchema, lastDay: daySchema })),
   unfinishedJobCount: z.int(),

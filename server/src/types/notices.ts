@@ -1,4 +1,5 @@
 import type { Day } from '@lawn/domain/types/fields';
+import type { SummaryItem } from './summary.ts';
 
 export const priceNoticeKinds = [
   'priceAsked',
@@ -55,6 +56,7 @@ export type Notice =
   | { kind: 'rainOut'; day: Day; orderIds: string[]; note?: string | null }
   | { kind: PlanNoticeKind; planId: string }
   | { kind: QuoteNoticeKind; quoteId: string }
+  | { kind: 'dailySummary'; items: SummaryItem[] }
   | { kind: 'ticketReply'; ticketId: string; messageId: string }
   | { kind: 'emailChanged'; formerEmailId: string }
   /** For agents. */

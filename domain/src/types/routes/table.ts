@@ -1,6 +1,9 @@
 import type { z } from 'zod';
 import { accountRoutes } from './account.ts';
+import { agentsRoutes } from './agents.ts';
 import { authRoutes } from './auth.ts';
+import { booksRoutes } from './books.ts';
+import { brandRoutes } from './brand.ts';
 import { cardsRoutes } from './cards.ts';
 import { demoRoutes } from './demo.ts';
 import { dispatchRoutes } from './dispatch.ts';
@@ -22,7 +25,10 @@ import { yardsRoutes } from './yards.ts';
 /** Every route under `/api`. The app imports only the types below, which keeps these schemas out of its bundle. */
 export const routes = {
   ...accountRoutes,
+  ...agentsRoutes,
   ...authRoutes,
+  ...booksRoutes,
+  ...brandRoutes,
   ...cardsRoutes,
   ...demoRoutes,
   ...dispatchRoutes,

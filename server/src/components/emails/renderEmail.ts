@@ -1,11 +1,16 @@
 import { formatPhone } from '@lawn/domain/services/formats';
-import type { Company } from '@lawn/domain/types/company';
 import type { Language } from '@lawn/domain/types/wording';
 import { html, type Html } from '../html.ts';
 import { translator } from '../wording/translator.ts';
 
 /** A paragraph, or something laid out, with its plain-text twin. */
 export type Block = string | { text: string; html: Html };
+
+export type Letterhead = {
+  name: string;
+  phone: string | null;
+  logo?: { url: string; width: number; height: number } | null;
+};
 
 type Email = { subject: string; blocks: Block[]; action?: { label: string; url: string } };
 
@@ -20,8 +25,18 @@ const button = ({ label, url }: { label: string; url: string }) =>
     >
   </p>`;
 
+/** At half its size, so that it is sharp on a phone. The name is written beside it, so it needs no text of its own. */
+const logoImage = ({ url, width, height }: NonNullable<Letterhead['logo']>) =>
+  html`<img
+    src="${url}"
+    alt=""
+    width="${Math.ceil(width / 2)}"
+    height="${Math.ceil(height / 2)}"
+    style="display:block;margin:0 0 8px"
+  />`;
+
 /** Styles are inline because many mail programs drop a style sheet. */
-export function renderEmail({ subject, blocks, action }: Email, language: Language, company: Company) {
+export function renderEmail({ subject, blocks, action }: Email, language: Language, company: Letterhead) {
   const callUs = company.phone && translator(language)('mail.callUs', { phone: formatPhone(company.phone) });
   const text = [
     ...blocks.map((block) => (typeof block === 'string' ? block : block.text)),
@@ -39,6 +54,7 @@ export function renderEmail({ subject, blocks, action }: Email, language: Langua
         style="margin:0;padding:24px 16px;background:#f7f8f3;color:#16211a;font:16px/1.5 system-ui,sans-serif"
       >
         <div style="max-width:520px;margin:0 auto;overflow-wrap:anywhere">
+          ${company.logo && logoImage(company.logo)}
           <p style="margin:0 0 12px;color:#1f6b3a;font-weight:700">${company.name}</p>
           <div style="padding:24px;border:1px solid #dde3d8;border-radius:14px;background:#fff">
             <h1 style="margin:0 0 16px;font-size:22px;line-height:1.25">${subject}</h1>

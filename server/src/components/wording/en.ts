@@ -178,6 +178,12 @@ export const en = {
     subject: "We've refunded {{amount}}",
     body: 'The refund for order {{number}} goes back to your card. It can take a few days to show.',
   },
+  dailySummary: {
+    subject: "Today's summary of your yards",
+    body: 'Here is what was done and what is coming. Receipts are with your orders. Anything that needs your answer comes in its own email, at once.',
+    yard: '{{street}}, order {{number}}',
+    order: 'Order {{number}}',
+  },
   rainOut: {
     subject: 'Rescheduled for weather: {{day}} is rained out',
     body: "We'll come as soon as we can. Nothing was charged.",

@@ -179,6 +179,12 @@ export const es: typeof en = {
     subject: 'Te reembolsamos {{amount}}',
     body: 'El reembolso del pedido {{number}} vuelve a tu tarjeta. Puede tardar unos días en aparecer.',
   },
+  dailySummary: {
+    subject: 'El resumen de hoy de tus jardines',
+    body: 'Esto es lo que se hizo y lo que viene. Los recibos están con tus pedidos. Lo que necesita tu respuesta llega de inmediato en su propio correo.',
+    yard: '{{street}}, pedido {{number}}',
+    order: 'Pedido {{number}}',
+  },
   rainOut: {
     subject: 'Reprogramado por el clima: el {{day}} se suspende por lluvia',
     body: 'Iremos cuanto antes. No se cobró nada.',

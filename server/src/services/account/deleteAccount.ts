@@ -1,11 +1,11 @@
-import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
-import { users } from '../../types/tables/auth.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { erase as eraseSignIn } from '../auth/erase.ts';
 import { lockUser } from '../auth/lockUser.ts';
+import { lockOwners } from '../auth/owners.ts';
 import { erase as eraseCards } from '../cards/erase.ts';
 import { erase as eraseMower } from '../dispatch/team/erase.ts';
 import { Failure } from '../http/Failure.ts';
@@ -31,21 +31,16 @@ const openJobs = () =>
     es: 'Aún tienes trabajos. Termínalos o pide a la oficina que los reasigne, y luego elimina tu cuenta',
   });
 
-const lastAgent = () =>
+const lastOwner = () =>
   new Failure(409, 'last_agent', {
-    en: 'You are the only agent. Add another before you delete your account',
-    es: 'No hay ningún otro agente. Agrega uno antes de eliminar tu cuenta',
+    en: 'You are the only owner. Make another agent an owner before you delete your account',
+    es: 'No hay ningún otro dueño. Haz dueño a otro agente antes de eliminar tu cuenta',
   });
 
 async function checkNothingDependsOn(tx: Tx, { userId, role }: Caller) {
   if (role === 'homeowner' && (await hasOpenOrders(tx, userId))) throw openOrders();
   if (role === 'mower' && (await tx.$count(orders, and(eq(orders.mowerId, userId), isUnfinishedJob))) > 0)
     throw openJobs();
-  if (role !== 'agent') return;
-  // Two agents leaving at once must not each count on the other.
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('an agent leaves'))`);
-  const others = and(eq(users.role, 'agent'), ne(users.id, userId), isNull(users.deactivatedAt));
-  if ((await tx.$count(users, others)) === 0) throw lastAgent();
 }
 
 const customerErasers = [
@@ -62,6 +57,8 @@ const everyoneErasers = [eraseSupport, eraseNotifications, eraseSignIn];
 /** All of it goes in one transaction. What Braintree and Firebase hold is then owed until they confirm. */
 export const deleteAccount = (deps: Deps, caller: Caller) =>
   deps.db.transaction(async (tx) => {
+    const owners = caller.role === 'agent' ? await lockOwners(tx) : [];
+    if (owners.length === 1 && owners[0] === caller.userId) throw lastOwner();
     await lockUser(tx, caller.userId);
     await checkNothingDependsOn(tx, caller);
     const erasers = { homeowner: customerErasers, mower: [eraseMower], agent: [] }[caller.role];

@@ -4,7 +4,7 @@ import { codeEmail } from '../../components/emails/codeEmail.ts';
 import type { Caller } from '../../types/caller.ts';
 import type { Deps } from '../../types/deps.ts';
 import { oneTimeCodes, users } from '../../types/tables/auth.ts';
-import { readCompany } from '../company/readCompany.ts';
+import { readLetterhead } from '../company/logo.ts';
 import { isRepeat } from '../http/idempotency.ts';
 import { clearAttempts, countAttempts } from '../rateLimits/attemptLimits.ts';
 import { codeRequests, codeTries, countsFor, visitorOf, type Attempter } from './limits.ts';
@@ -66,7 +66,7 @@ async function sendCodes(deps: Deps, which: SQL) {
         .set({ codeHash: await hashPassword(code) })
         .where(request);
       try {
-        await mailer.send({ userId, to, ...codeEmail(code, language, await readCompany(db)) });
+        await mailer.send({ userId, to, ...codeEmail(code, language, await readLetterhead(deps)) });
         await db.update(oneTimeCodes).set({ sendDueAt: null }).where(request);
       } catch (err) {
         log.warn({ err, userId }, 'A one-time code was not sent, and will be tried again');

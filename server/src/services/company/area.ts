@@ -1,5 +1,7 @@
 import type { Area } from '../../types/area.ts';
+import { found } from '../http/failures.ts';
 import { serve } from '../http/serve.ts';
+import { readBrand, readLogo, setLogo } from './logo.ts';
 import { changeCompanyRules, readCompanyRules } from './companyRules.ts';
 import { readCompany } from './readCompany.ts';
 import { setCompany } from './setCompany.ts';
@@ -11,5 +13,14 @@ export const companyArea: Area = {
     serve(api, 'PATCH /company/rules', ({ caller, body }) => changeCompanyRules(deps, caller, body));
     serve(api, 'PUT /company', ({ caller, body }) => setCompany(deps, caller, body));
     serve(api, 'PATCH /company', ({ caller, body }) => setCompany(deps, caller, body));
+
+    serve(api, 'GET /brand', () => readBrand(deps.db));
+    serve(api, 'DELETE /brand/logo', ({ caller }) => setLogo(deps, caller, null));
+    serve(api, 'GET /brand/logo', async ({ query }, reply) => {
+      const { png, version } = found(await readLogo(deps.db));
+      if (query.version === version) reply.header('cache-control', 'public, max-age=31536000, immutable');
+      // Mail is read on other sites.
+      return reply.header('cross-origin-resource-policy', 'cross-origin').type('image/png').send(png);
+    });
   },
 };

@@ -1,5 +1,6 @@
 import type { Area } from '../../types/area.ts';
 import { serve } from '../http/serve.ts';
+import { sweepSummaries } from './dailySummary.ts';
 import { notify, retryDeliveries } from './notify.ts';
 import { countPhoneCalls, finishPhoneCall, listPhoneCalls } from './phoneCalls.ts';
 
@@ -10,5 +11,5 @@ export const notificationsArea: Area = {
     serve(api, 'POST /phone-calls/:id/done', ({ params }) => finishPhoneCall(deps, params.id));
   },
   jobs: { notify },
-  sweeps: [retryDeliveries],
+  sweeps: [retryDeliveries, sweepSummaries],
 };

@@ -8,8 +8,10 @@ import { planNoticeKinds, type Notice } from '../../types/notices.ts';
 import { deliveries, type DeliveryRow } from '../../types/tables/notifications.ts';
 import { nextTryAt } from '../background/backoff.ts';
 import { claimDue } from '../background/dueRows.ts';
+import { readLetterhead } from '../company/logo.ts';
 import { readCompany } from '../company/readCompany.ts';
 import { forgiveAttempt, noteAttempt, type Allowance } from '../rateLimits/attemptLimits.ts';
+import { holdForSummary } from './dailySummary.ts';
 import { dropDevice } from './devices.ts';
 import { atFormerEmail, findRecipient } from './findRecipient.ts';
 import { addPhoneCall } from './phoneCalls.ts';
@@ -26,7 +28,7 @@ const neverSilenced: Notice['kind'][] = [
   ...planNoticeKinds,
 ];
 
-const mailOnly: Notice['kind'][] = ['invitation', 'emailChanged'];
+const mailOnly: Notice['kind'][] = ['dailySummary', 'invitation', 'emailChanged'];
 
 /** "On the way" is wrong the next day, so such notices are given up sooner. */
 const retryHours: Partial<Record<Notice['kind'], number>> = { onMyWay: 1, orderStarted: 1, dayAnnounced: 12 };
@@ -50,7 +52,8 @@ async function prepare({ db, clock, pusher }: Deps, userId: string, notice: Noti
 }
 type Prepared = NonNullable<Awaited<ReturnType<typeof prepare>>>;
 
-async function sendEmail({ mailer, settings }: Deps, { recipient, company, message }: Prepared) {
+async function sendEmail(deps: Deps, { recipient, company, message }: Prepared) {
+  const { mailer, settings } = deps;
   const { id, email, name, language } = recipient;
   if (!email) return;
   const { subject, body, details = [], action } = message;
@@ -61,7 +64,7 @@ async function sendEmail({ mailer, settings }: Deps, { recipient, company, messa
   await mailer.send({
     userId: id,
     to: email,
-    ...renderEmail({ subject, blocks, action: link }, language, company),
+    ...renderEmail({ subject, blocks, action: link }, language, await readLetterhead(deps, company)),
   });
 }
 
@@ -100,8 +103,9 @@ export async function notify(deps: Deps, { userId, notice }: { userId: string; n
 
   const createdAt = deps.clock.now();
   const dueAt = nextTryAt(createdAt, createdAt);
+  const byEmail = (await holdForSummary(deps, userId, notice)) ? [] : [null];
   await Promise.all(
-    [null, ...prepared.devices].map(async (device) => {
+    [...byEmail, ...prepared.devices].map(async (device) => {
       if (await trySend(deps, prepared, device)) return;
       await deps.db.insert(deliveries).values({ userId, notice, device, createdAt, dueAt });
     }),

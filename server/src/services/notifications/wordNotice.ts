@@ -4,6 +4,7 @@ import type { Notice } from '../../types/notices.ts';
 import { users } from '../../types/tables/auth.ts';
 import { ticketMessages, tickets } from '../../types/tables/support.ts';
 import { translatorFor, type Context, type Message } from './message.ts';
+import { wordDailySummary } from './wordDailySummary.ts';
 import { wordOrderNotice } from './wordOrderNotice.ts';
 import { wordPlanNotice } from './wordPlanNotice.ts';
 import { wordQuoteNotice } from './wordQuoteNotice.ts';
@@ -74,6 +75,8 @@ export async function wordNotice(context: Context, notice: Notice): Promise<Mess
   switch (notice.kind) {
     case 'rainOut':
       return wordRainOut(context, notice);
+    case 'dailySummary':
+      return wordDailySummary(context, notice.items);
     case 'ticketReply':
       return wordReply(context, notice);
     case 'emailChanged':

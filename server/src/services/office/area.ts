@@ -1,6 +1,7 @@
 import type { Api, Area } from '../../types/area.ts';
 import type { Deps } from '../../types/deps.ts';
 import { serve } from '../http/serve.ts';
+import { agentRoutes } from './agentRoutes.ts';
 import { clearFlags, countFlags, listFlaggedOrders } from './attention.ts';
 import { customerRoutes } from './customerRoutes.ts';
 import { listAuditEntries } from './listAuditEntries.ts';
@@ -17,7 +18,7 @@ function overviewRoutes(api: Api, { db }: Deps) {
     ...(await countUnplacedYards(db)),
     ...(await countWaitingPlans(db)),
   }));
-  serve(api, 'GET /office/audit', ({ query }) => listAuditEntries(db, query));
+  serve(api, 'GET /office/audit', ({ caller, query }) => listAuditEntries(db, caller, query));
 }
 
 function orderRoutes(api: Api, deps: Deps) {
@@ -31,6 +32,7 @@ export const officeArea: Area = {
     overviewRoutes(api, deps);
     orderRoutes(api, deps);
     customerRoutes(api, deps);
+    agentRoutes(api, deps);
     waitingPlanRoutes(api, deps);
   },
 };

@@ -3,6 +3,7 @@ import { auditTopics, type AuditEntry, type AuditQuery } from '@lawn/domain/type
 import { and, desc, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
+import type { Caller } from '../../types/caller.ts';
 import type { Queryable } from '../../types/database.ts';
 import { users } from '../../types/tables/auth.ts';
 import { auditEntries } from '../../types/tables/http.ts';
@@ -23,8 +24,10 @@ const isAmongNewestOf = (
   ) as newest
   order by id desc limit ${limit}))`;
 
+const withoutPay = ({ payShareBasisPoints: _, ...details }: AuditEntry['details']) => details;
+
 /** Newest first. */
-export async function listAuditEntries(db: Queryable, query: AuditQuery) {
+export async function listAuditEntries(db: Queryable, caller: Caller, query: AuditQuery) {
   const before = readCursor(query, z.int()) ?? Number.MAX_SAFE_INTEGER;
   const limit = query.limit + 1;
   const actions = auditActionSchema.options.filter((action) => auditTopics[action] === query.topic);
@@ -55,6 +58,7 @@ export async function listAuditEntries(db: Queryable, query: AuditQuery) {
   const entries = rows.map((row): AuditEntry => ({
     ...row,
     action: row.action as AuditAction,
+    details: caller.isOwner ? row.details : withoutPay(row.details),
     at: row.at.toISOString(),
   }));
   return toPage(entries, query, (entry) => entry.id);

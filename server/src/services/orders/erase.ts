@@ -15,7 +15,7 @@ const withoutNames = (lines: Column) => sql`(
   select jsonb_agg(line || '{"name": {"en": "Other work", "es": "Otro trabajo"}}') from jsonb_array_elements(${lines}) line
 )`;
 
-/** Erases the address and all that people wrote. Totals, tax and the state stay for the books. */
+/** Erases the address and all that people wrote. Totals, tax, the state and the ZIP stay for the books. */
 export async function erase(tx: Tx, deps: Deps, userId: string) {
   await cancelFailedOrders(tx, deps, userId);
   const theirs = eq(orders.customerId, userId);
@@ -23,6 +23,7 @@ export async function erase(tx: Tx, deps: Deps, userId: string) {
     .update(orders)
     .set({
       address: null,
+      keptPostalCode: sql`${orders.address} ->> 'postalCode'`,
       weatherNote: null,
       completionNote: null,
       ratingComment: null,

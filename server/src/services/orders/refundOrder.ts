@@ -1,4 +1,6 @@
+import { formatMoney } from '@lawn/domain/services/formats';
 import { refundableCents, wasCaptured } from '@lawn/domain/services/paymentRules';
+import { centsLeftUnderLimit } from '@lawn/domain/services/refundLimit';
 import type { RefundOrder } from '@lawn/domain/types/orderRequests';
 import { eq } from 'drizzle-orm';
 import type { Caller } from '../../types/caller.ts';
@@ -6,6 +8,9 @@ import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { disputes } from '../../types/tables/disputes.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
+import type { RefundRow } from '../../types/tables/payments.ts';
+import { readRefundLimit } from '../company/refundLimit.ts';
+import { Failure } from '../http/Failure.ts';
 import { addRefund, readMoney } from '../payments/money.ts';
 import { changeOrder } from './changeOrder.ts';
 import { notCaptured, refundTooLarge } from './failures.ts';
@@ -16,6 +21,15 @@ import { moneyOwed } from './settling/moneyTurn.ts';
 export async function clearUntickIfRepaid(tx: Tx, agent: Caller, { id, undoneLater }: OrderRow) {
   if (undoneLater.length > 0 && (await readOrder(tx, agent, id)).impliedRefundCents === 0)
     await clearFlags(tx, id, ['late_untick']);
+}
+
+async function checkRefundLimit(tx: Tx, earlier: RefundRow[], amountCents: number) {
+  const { limitCents } = await readRefundLimit(tx);
+  if (limitCents === null || amountCents <= centsLeftUnderLimit(limitCents, earlier)) return;
+  throw new Failure(403, 'refund_limit', {
+    en: `Only an owner can refund more than ${formatMoney(limitCents, 'en')} of one order`,
+    es: `Solo un dueño puede reembolsar más de ${formatMoney(limitCents, 'es')} de un pedido`,
+  });
 }
 
 /** Records a refund on a locked order, for the processor to be told of afterwards. */
@@ -29,6 +43,7 @@ export async function refundOrder(tx: Tx, deps: Deps, order: OrderRow, by: Calle
     .filter(wasCaptured)
     .find(({ id, kind }) => (paymentId ? id === paymentId : kind === 'service'));
   if (!payment) throw notCaptured();
+  if (!by.isOwner) await checkRefundLimit(tx, money.refunds, amountCents);
   const disputed = await tx.select().from(disputes).where(eq(disputes.orderId, order.id));
   const leftCents = refundableCents(payment, money.refunds, disputed);
   if (amountCents > leftCents) throw refundTooLarge(leftCents);

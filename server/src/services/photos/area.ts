@@ -2,9 +2,11 @@ import { photoLimits } from '@lawn/domain/types/photo';
 import { hash } from 'node:crypto';
 import type { Api, Area } from '../../types/area.ts';
 import type { Deps } from '../../types/deps.ts';
+import { setLogo } from '../company/logo.ts';
 import { serve } from '../http/serve.ts';
 import { admitUpload } from './admitUpload.ts';
 import { attachPhoto, readAttachedPhoto } from './attachedPhotos.ts';
+import { cleanLogo } from './cleanPhoto.ts';
 import { notAPhoto, photoTooHeavy } from './failures.ts';
 import { addPhoto, readPhoto, removePhoto } from './orderPhotos.ts';
 
@@ -49,6 +51,13 @@ export const photosArea: Area = {
   routes(api, deps) {
     acceptAnyFile(api);
     attachedRoutes(api, deps);
+
+    serve(
+      api,
+      'PUT /brand/logo',
+      async ({ caller, body }) => setLogo(deps, caller, await cleanLogo(fileIn(body))),
+      uploadOptions,
+    );
 
     serve(
       api,

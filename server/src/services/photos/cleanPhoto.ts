@@ -1,3 +1,4 @@
+import { logoBox } from '@lawn/domain/types/brand';
 import { photoLimits } from '@lawn/domain/types/photo';
 import pLimit from 'p-limit';
 import type { Metadata } from 'sharp';
@@ -60,15 +61,30 @@ function checkSize(metadata: Metadata) {
   if (unpackedBytes(metadata) > mostUnpackedBytes) throw tooLargeToUnpack();
 }
 
-/** The photo as it is kept: upright, shrunk, in JPEG, and with no metadata, since that may say where someone lives. */
-export async function cleanPhoto(file: Buffer) {
+async function openPicture(file: Buffer) {
   if (file.length === 0) throw notAPhoto();
   if (isHeic(file)) throw heicPhoto();
   const sharp = await (loading ??= loadSharp());
   // Many phones write JPEGs that draw a harmless warning. The pixel limit is checked below, to name it.
   const image = sharp(file, { autoOrient: true, failOn: 'truncated', limitInputPixels: false });
   checkSize(await image.metadata().catch(() => Promise.reject(notAPhoto())));
-  const shrunk = image
+  return image;
+}
+
+/** The logo as it is kept: shrunk, with no metadata, and in PNG, which keeps a clear background. */
+export async function cleanLogo(file: Buffer) {
+  const shrunk = (await openPicture(file))
+    .resize({ ...logoBox, fit: 'inside', withoutEnlargement: true })
+    .png();
+  const { data, info } = await inTurn(() => shrunk.toBuffer({ resolveWithObject: true })).catch(() =>
+    Promise.reject(damagedPhoto()),
+  );
+  return { png: data, width: info.width, height: info.height };
+}
+
+/** The photo as it is kept: upright, shrunk, in JPEG, and with no metadata, since that may say where someone lives. */
+export async function cleanPhoto(file: Buffer) {
+  const shrunk = (await openPicture(file))
     .resize(photoLimits.sidePixels, photoLimits.sidePixels, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 80 });

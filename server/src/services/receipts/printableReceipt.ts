@@ -9,6 +9,7 @@ import type { Deps } from '../../types/deps.ts';
 import { users } from '../../types/tables/auth.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { maySeeOrder } from '../auth/maySeeOrder.ts';
+import { readLogo } from '../company/logo.ts';
 import { readCompany } from '../company/readCompany.ts';
 import { Failure } from '../http/Failure.ts';
 import { found } from '../http/failures.ts';
@@ -41,10 +42,12 @@ export async function printableReceipt(
   });
   if (!receipt) throw noReceiptYet();
   const subject = translator(language)('receipt.title');
+  const logo = await readLogo(db);
   const { html, text } = renderEmail(
     { subject, blocks: [receiptBlock(receipt, language)] },
     language,
-    company,
+    // The picture is in the page, since printing does not wait for a download.
+    { ...company, logo: logo && { ...logo, url: `data:image/png;base64,${logo.png.toString('base64')}` } },
   );
   return { ...receipt, html, text };
 }

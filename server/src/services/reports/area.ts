@@ -1,21 +1,29 @@
 import type { Area } from '../../types/area.ts';
+import { sendCsv } from '../http/csv.ts';
 import { serve } from '../http/serve.ts';
+import { auditExport } from './auditExport.ts';
+import { booksRoutes } from './books/booksRoutes.ts';
 import { listEarnings, readEarnings } from './earnings.ts';
-import { readReport } from './readReport.ts';
+import { payRoutes } from './pay/payRoutes.ts';
+import { readReport, withoutPay } from './readReport.ts';
 import { sweepReportSums } from './refreshSums.ts';
 import { reportCsv } from './reportCsv.ts';
 
 export const reportsArea: Area = {
   routes(api, deps) {
-    serve(api, 'GET /reports', ({ query }) => readReport(deps, query));
-
-    serve(api, 'GET /reports/:name/csv', async ({ params: { name }, query, language }, reply) => {
-      const report = await readReport(deps, query, 'day');
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', `attachment; filename="${name}-${report.from}-${report.to}.csv"`)
-        .send(reportCsv(report, name, language));
+    serve(api, 'GET /reports', async ({ caller, query }) => {
+      const report = await readReport(deps, query);
+      return caller.isOwner ? report : withoutPay(report);
     });
+
+    serve(api, 'GET /reports/:name/csv', async ({ caller, params: { name }, query, language }, reply) => {
+      const report = await readReport(deps, query, 'day');
+      await auditExport(deps, caller, 'report_exported', report);
+      return sendCsv(reply, `${name}-${report.from}-${report.to}`, reportCsv(report, name, language));
+    });
+
+    booksRoutes(api, deps);
+    payRoutes(api, deps);
 
     serve(api, 'GET /earnings', ({ caller, query }) => listEarnings(deps, caller, query));
 

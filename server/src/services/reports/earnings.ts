@@ -3,16 +3,17 @@ import { weekStartOf } from '@lawn/domain/services/reportFigures';
 import { servicesDone } from '@lawn/domain/services/workDone';
 import type { EarningsDetail, EarningsEntry, EarningsWeek } from '@lawn/domain/types/earnings';
 import { daySchema, type Day, type Page, type PageQuery } from '@lawn/domain/types/fields';
-import { and, between, eq, gte, isNotNull, lt, sql, type Column } from 'drizzle-orm';
+import { and, between, eq, gt, gte, isNotNull, lt, sql, type Column } from 'drizzle-orm';
 import type { Caller } from '../../types/caller.ts';
 import type { Deps } from '../../types/deps.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { payments, refunds } from '../../types/tables/payments.ts';
 import { reportWork } from '../../types/tables/reports.ts';
 import { readCompany } from '../company/readCompany.ts';
+import { uuidFrom } from '../http/idempotency.ts';
 import { readCursor, writeCursor } from '../http/paging.ts';
+import { disputesIn, isTaken, isTip } from './movements.ts';
 import { withFreshSums } from './refreshSums.ts';
-import { isTaken, isTip } from './sumDays.ts';
 import { sumOf } from './sums.ts';
 
 const total = <Row>(rows: Row[], pick: (row: Row) => number) => rows.reduce((sum, row) => sum + pick(row), 0);
@@ -68,7 +69,7 @@ const jobColumns = {
   ratingStars: orders.ratingStars,
 };
 
-/** The jobs, tips and refunded tips of the week that holds that day, newest first. */
+/** The jobs, tips and returned tips of the week that holds that day, newest first. */
 export async function readEarnings(deps: Deps, caller: Caller, day: Day): Promise<EarningsDetail> {
   const { db } = deps;
   const { timeZone } = await readCompany(deps.db);
@@ -95,6 +96,13 @@ export async function readEarnings(deps: Deps, caller: Caller, day: Day): Promis
     .innerJoin(payments, eq(payments.id, refunds.paymentId))
     .innerJoin(orders, eq(orders.id, refunds.orderId))
     .where(and(isTip, eq(refunds.status, 'succeeded'), theirsThatWeek(refunds.succeededAt)));
+  const disputed = disputesIn(db, theirsThatWeek);
+  const lostTips = await db
+    .select({ ...jobColumns, id: disputed.sourceId, at: disputed.at, cents: disputed.tipCents })
+    .from(disputed)
+    .innerJoin(orders, eq(orders.number, disputed.orderNumber))
+    .where(gt(disputed.tipCents, 0));
+  const returnedTips = [...tipRefunds, ...lostTips.map((tip) => ({ ...tip, id: uuidFrom(tip.id) }))];
 
   const asEntries = (rows: typeof jobs, kind: EarningsEntry['kind'], sign = 1) =>
     rows.flatMap(({ at, cents, work, ...row }) =>
@@ -111,7 +119,7 @@ export async function readEarnings(deps: Deps, caller: Caller, day: Day): Promis
         : [],
     );
   const jobEntries = asEntries(jobs, 'job');
-  const tipEntries = [...asEntries(tipRefunds, 'tip_refund', -1), ...asEntries(tips, 'tip')];
+  const tipEntries = [...asEntries(returnedTips, 'tip_refund', -1), ...asEntries(tips, 'tip')];
   return {
     weekStart,
     jobs: jobs.length,

@@ -1,7 +1,5 @@
-import { dayAt, daysFrom } from '@lawn/domain/services/days';
-import { checkFields } from '@lawn/domain/services/fieldErrors';
+import { daysFrom } from '@lawn/domain/services/days';
 import { monthStartOf, weekStartOf } from '@lawn/domain/services/reportFigures';
-import { reportPeriods, reportRangeSchema } from '@lawn/domain/services/reportPeriods';
 import type { Day } from '@lawn/domain/types/fields';
 import type { MoneyFigures, Report, ReportQuery, WorkFigures } from '@lawn/domain/types/reports';
 import { between, inArray, sql } from 'drizzle-orm';
@@ -9,9 +7,8 @@ import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { users } from '../../types/tables/auth.ts';
 import { reportMoney, reportWork } from '../../types/tables/reports.ts';
-import { readCompany } from '../company/readCompany.ts';
-import { badInput } from '../http/failures.ts';
 import { withFreshSums } from './refreshSums.ts';
+import { readSpan } from './reportSpan.ts';
 import { sumOf } from './sums.ts';
 
 type Figures = MoneyFigures & WorkFigures;
@@ -25,6 +22,10 @@ const moneySums = {
   refundedTaxCents: sumOf(reportMoney.refundedTaxCents),
   refundedTipCents: sumOf(reportMoney.refundedTipCents),
   refunds: sumOf(reportMoney.refunds),
+  disputedWorkCents: sumOf(reportMoney.disputedWorkCents),
+  disputedTaxCents: sumOf(reportMoney.disputedTaxCents),
+  disputedTipCents: sumOf(reportMoney.disputedTipCents),
+  taxableCents: sumOf(reportMoney.taxableCents),
 };
 
 const { oneStar, twoStars, threeStars, fourStars, fiveStars } = reportWork;
@@ -73,6 +74,12 @@ async function readSums(tx: Tx, from: Day, to: Day) {
     .where(moneyDays)
     .groupBy(reportMoney.region)
     .orderBy(reportMoney.region);
+  const postalCodes = await tx
+    .select({ region: reportMoney.region, postalCode: reportMoney.postalCode, ...moneySums })
+    .from(reportMoney)
+    .where(moneyDays)
+    .groupBy(reportMoney.region, reportMoney.postalCode)
+    .orderBy(reportMoney.region, reportMoney.postalCode);
   const byMower = await tx
     .select({ mowerId: reportWork.mowerId, ...workSums })
     .from(reportWork)
@@ -90,7 +97,7 @@ async function readSums(tx: Tx, from: Day, to: Day) {
   const mowers = byMower
     .map((sums) => ({ ...sums, name: names.find(({ id }) => id === sums.mowerId)?.name ?? null }))
     .sort((a, b) => (a.name ?? '').localeCompare(b.name ?? ''));
-  return { byDay: Map.groupBy([...money, ...work], ({ day }) => day), regions, mowers };
+  return { byDay: Map.groupBy([...money, ...work], ({ day }) => day), regions, postalCodes, mowers };
 }
 
 const periodStarts: Record<Grain, (day: Day) => Day> = {
@@ -106,12 +113,7 @@ function grainFor(dayCount: number): Grain {
 }
 
 export async function readReport(deps: Deps, query: ReportQuery, wantedGrain?: Grain): Promise<Report> {
-  const { timeZone } = await readCompany(deps.db);
-  const today = dayAt(deps.clock.now(), timeZone);
-  const range = checkFields(reportRangeSchema, { ...reportPeriods(query.to ?? today).last30Days, ...query });
-  if (range.problems) throw badInput(range.problems);
-  const { from, to } = range.value;
-
+  const { from, to, today, timeZone } = await readSpan(deps, query);
   const { byDay, ...breakdowns } = await withFreshSums(deps.db, { from, to, timeZone }, (tx) =>
     readSums(tx, from, to),
   );
@@ -123,4 +125,18 @@ export async function readReport(deps: Deps, query: ReportQuery, wantedGrain?: G
     ...addUp(periodDays.flatMap((day) => byDay.get(day) ?? [])),
   }));
   return { from, to, today, timeZone, grain, totals: addUp(periods), periods, ...breakdowns };
+}
+
+export function withoutPay(report: Report): Report {
+  const hidden = <Work extends WorkFigures>(work: Work) => ({
+    ...work,
+    payCents: undefined,
+    netTipCents: undefined,
+  });
+  return {
+    ...report,
+    totals: hidden(report.totals),
+    periods: report.periods.map(hidden),
+    mowers: report.mowers.map(hidden),
+  };
 }

@@ -6,6 +6,7 @@ import type { Deps } from '../../types/deps.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { reportChanges, reportDays, reportMoney, reportWork } from '../../types/tables/reports.ts';
 import { readCompany } from '../company/readCompany.ts';
+import type { Span } from './reportSpan.ts';
 import { sumDays } from './sumDays.ts';
 
 const daysAtOnce = 31;
@@ -14,8 +15,6 @@ const rowsAtOnce = 1000;
 const daysInOneSweep = 7;
 /** This year and all of the last. */
 const daysKeptReady = 731;
-
-type Span = { from: Day; to: Day; timeZone: string };
 
 function chunks<T>(items: T[], size: number) {
   return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>

@@ -1,7 +1,9 @@
 import {
   averageStars,
   chargedCents,
+  disputedCents,
   driveMinutesPerJob,
+  netTakenCents,
   netTaxCents,
   onTimeRate,
   ratedJobs,
@@ -10,13 +12,9 @@ import {
 } from '@lawn/domain/services/reportFigures';
 import type { MoneyFigures, Report, ReportName, WorkFigures } from '@lawn/domain/types/reports';
 import type { Language } from '@lawn/domain/types/wording';
-import Papa from 'papaparse';
-
-type Cell = string | number | null;
-type Column<Row> = [en: string, es: string, value: (row: Row) => Cell];
+import { csvOf, dollars, type CsvColumn as Column } from '../http/csv.ts';
 
 const fixed = (value: number | null, decimals: number) => value?.toFixed(decimals) ?? null;
-const dollars = (cents: number) => fixed(cents / 100, 2);
 const percent = (rate: number | null) => fixed(rate === null ? null : rate * 100, 1);
 
 const date: Column<{ from: string }> = ['Date', 'Fecha', (row) => row.from];
@@ -24,17 +22,28 @@ const mower: Column<{ name: string | null }> = ['Mower', 'Jardinero', (row) => r
 const jobs: Column<WorkFigures> = ['Jobs', 'Trabajos', (row) => row.jobs];
 const refunded: Column<MoneyFigures> = ['Refunded', 'Reembolsado', (row) => dollars(refundedCents(row))];
 
+const state: Column<{ region: string }> = ['State', 'Estado', (row) => row.region];
+
+const taxColumns: Column<MoneyFigures>[] = [
+  ['Sales after refunds', 'Ventas tras reembolsos', (row) => dollars(revenueCents(row))],
+  ['Tax charged', 'Impuesto cobrado', (row) => dollars(row.taxCents)],
+  ['Tax refunded', 'Impuesto reembolsado', (row) => dollars(row.refundedTaxCents)],
+  ['Tax collected', 'Impuesto recaudado', (row) => dollars(netTaxCents(row))],
+  ['Tax lost in disputes', 'Impuesto perdido en disputas', (row) => dollars(row.disputedTaxCents)],
+  ['Taxable sales', 'Ventas gravables', (row) => dollars(row.taxableCents)],
+];
+
 const table =
   <Row>(rowsOf: (report: Report) => Row[], columns: Column<NoInfer<Row>>[]) =>
-  (report: Report, language: Language): Cell[][] => [
-    columns.map(([en, es]) => ({ en, es })[language]),
-    ...rowsOf(report).map((row) => columns.map(([, , value]) => value(row))),
-  ];
+  (report: Report, language: Language) =>
+    csvOf(columns, [rowsOf(report)], language);
 
 const byDay = (report: Report) => report.periods;
+const byState = (report: Report) => report.regions;
+const byZip = (report: Report) => report.postalCodes;
 const byMower = (report: Report) => report.mowers;
 
-const tables: Record<ReportName, (report: Report, language: Language) => Cell[][]> = {
+const tables: Record<ReportName, (report: Report, language: Language) => AsyncIterable<string>> = {
   revenue: table(byDay, [
     date,
     ['Work', 'Trabajo', (row) => dollars(row.workCents)],
@@ -42,8 +51,9 @@ const tables: Record<ReportName, (report: Report, language: Language) => Cell[][
     ['Tips', 'Propinas', (row) => dollars(row.tipCents)],
     ['Charged', 'Cobrado', (row) => dollars(chargedCents(row))],
     refunded,
-    ['Net taken', 'Cobro neto', (row) => dollars(chargedCents(row) - refundedCents(row))],
+    ['Net taken', 'Cobro neto', (row) => dollars(netTakenCents(row))],
     ['Revenue', 'Ingresos', (row) => dollars(revenueCents(row))],
+    ['Lost in disputes', 'Perdido en disputas', (row) => dollars(disputedCents(row))],
   ]),
   refunds: table(byDay, [
     date,
@@ -53,16 +63,8 @@ const tables: Record<ReportName, (report: Report, language: Language) => Cell[][
     ['Tips', 'Propinas', (row) => dollars(row.refundedTipCents)],
     refunded,
   ]),
-  tax: table(
-    (report) => report.regions,
-    [
-      ['State', 'Estado', (row) => row.region],
-      ['Sales after refunds', 'Ventas tras reembolsos', (row) => dollars(revenueCents(row))],
-      ['Tax charged', 'Impuesto cobrado', (row) => dollars(row.taxCents)],
-      ['Tax refunded', 'Impuesto reembolsado', (row) => dollars(row.refundedTaxCents)],
-      ['Tax collected', 'Impuesto recaudado', (row) => dollars(netTaxCents(row))],
-    ],
-  ),
+  tax: table(byState, [state, ...taxColumns]),
+  'tax-by-zip': table(byZip, [state, ['ZIP', 'Código postal', (row) => row.postalCode], ...taxColumns]),
   'on-time': table(byDay, [
     date,
     jobs,
@@ -89,17 +91,11 @@ const tables: Record<ReportName, (report: Report, language: Language) => Cell[][
   pay: table(byMower, [
     mower,
     jobs,
-    ['Pay', 'Pago', (row) => dollars(row.payCents)],
-    ['Tips', 'Propinas', (row) => dollars(row.netTipCents)],
-    ['Total', 'Total', (row) => dollars(row.payCents + row.netTipCents)],
+    ['Pay', 'Pago', ({ payCents = 0 }) => dollars(payCents)],
+    ['Tips', 'Propinas', ({ netTipCents = 0 }) => dollars(netTipCents)],
+    ['Total', 'Total', ({ payCents = 0, netTipCents = 0 }) => dollars(payCents + netTipCents)],
   ]),
 };
 
-/** Without this mark Excel reads the file as Windows text, and garbles accents. */
-const byteOrderMark = '\uFEFF';
-
-/** Papa's own pattern misses a cell of several lines, and would turn a loss into text. */
-const startsAFormula = /^(?!-\d+\.\d+$)[=+\-@\t\r]/;
-
 export const reportCsv = (report: Report, name: ReportName, language: Language) =>
-  `${byteOrderMark}${Papa.unparse(tables[name](report, language), { escapeFormulae: startsAFormula })}\r\n`;
+  tables[name](report, language);

@@ -1,15 +1,14 @@
 import { addDays, instantOf } from '@lawn/domain/services/days';
 import type { Point } from '@lawn/domain/types/address';
 import type { Day } from '@lawn/domain/types/fields';
-import { and, eq, gte, inArray, lt, or, sql, type Column, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, eq, gte, lt, or, sql, type Column, type SQLWrapper } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 import { mowers } from '../../types/tables/dispatch.ts';
 import { orders } from '../../types/tables/orders.ts';
-import { payments, refunds } from '../../types/tables/payments.ts';
 import type { reportMoney, reportWork } from '../../types/tables/reports.ts';
 import { yards } from '../../types/tables/yards.ts';
 import { routeDriveMinutes } from '../dispatch/planner/driving.ts';
+import { chargesIn, disputesIn, refundsIn, type Movements } from './movements.ts';
 import { countWhere, sumOf } from './sums.ts';
 
 /** Picks the rows whose instant falls on one of some days, which are in order, and names each row's day. */
@@ -19,21 +18,13 @@ function daysIn(days: Day[], timeZone: string) {
     and(gte(at, instantOf(day, timeZone)), lt(at, instantOf(addDays(day, 1), timeZone)));
   return {
     cover: (at: Column) => or(...days.map((day) => covers(at, day))),
-    dayOf: (at: Column) =>
+    dayOf: (at: SQLWrapper) =>
       sql<Day>`(${sql.param(days)}::text[])[width_bucket(${at}, ${sql.param(starts)}::timestamptz[])]`,
   };
 }
 type Days = ReturnType<typeof daysIn>;
 
 const firstColumn = sql`1`;
-
-export const isTaken = inArray(payments.status, ['captured', 'refunded']);
-export const isTip = eq(payments.kind, 'tip');
-const isForWork = eq(payments.kind, 'service');
-
-/** The tax within some part of an order's bill. */
-const taxIn = (cents: SQL | Column) =>
-  sql`coalesce(round((${cents})::numeric * ${orders.billedTaxCents} / nullif(${orders.billedTotalCents}, 0)), 0)`;
 
 function sumJobs(db: Queryable, days: Days) {
   const stars = (count: number) => countWhere(eq(orders.ratingStars, count));
@@ -64,54 +55,21 @@ function sumJobs(db: Queryable, days: Days) {
     .groupBy(firstColumn, orders.mowerId, mowers.userId);
 }
 
-function sumCharges(db: Queryable, days: Days) {
-  const tax = taxIn(payments.amountCents);
-  return db
+const sumMoney = (db: Queryable, days: Days, moved: Movements) =>
+  db
     .select({
-      day: days.dayOf(payments.capturedAt),
-      region: orders.region,
-      mowerId: orders.mowerId,
-      workCents: sumOf(sql`${payments.amountCents} - ${tax}`, isForWork),
-      taxCents: sumOf(tax, isForWork),
-      tipCents: sumOf(payments.amountCents, isTip),
+      day: days.dayOf(moved.at),
+      region: moved.region,
+      postalCode: moved.postalCode,
+      mowerId: moved.mowerId,
+      work: sumOf(moved.workCents),
+      taxable: sumOf(moved.taxableCents),
+      tax: sumOf(moved.taxCents),
+      tip: sumOf(moved.tipCents),
+      count: countWhere(sql`true`),
     })
-    .from(payments)
-    .innerJoin(orders, eq(orders.id, payments.orderId))
-    .where(and(isTaken, days.cover(payments.capturedAt)))
-    .groupBy(firstColumn, orders.region, orders.mowerId);
-}
-
-function sumRefunds(db: Queryable, days: Days) {
-  const earlier = alias(refunds, 'earlier');
-  const refundedBefore = db
-    .select({ cents: sumOf(earlier.amountCents) })
-    .from(earlier)
-    .where(
-      and(
-        eq(earlier.orderId, refunds.orderId),
-        eq(earlier.paymentId, refunds.paymentId),
-        eq(earlier.status, 'succeeded'),
-        sql`(${earlier.succeededAt}, ${earlier.position}) < (${refunds.succeededAt}, ${refunds.position})`,
-      ),
-    );
-  // Rounding the running total, not each refund, makes a charge refunded in parts give back exactly its tax.
-  const tax = sql`(${taxIn(sql`${refundedBefore} + ${refunds.amountCents}`)} - ${taxIn(sql`${refundedBefore}`)})`;
-  return db
-    .select({
-      day: days.dayOf(refunds.succeededAt),
-      region: orders.region,
-      mowerId: orders.mowerId,
-      refundedWorkCents: sumOf(sql`${refunds.amountCents} - ${tax}`, isForWork),
-      refundedTaxCents: sumOf(tax, isForWork),
-      refundedTipCents: sumOf(refunds.amountCents, isTip),
-      refunds: countWhere(sql`true`),
-    })
-    .from(refunds)
-    .innerJoin(payments, eq(payments.id, refunds.paymentId))
-    .innerJoin(orders, eq(orders.id, refunds.orderId))
-    .where(and(eq(refunds.status, 'succeeded'), days.cover(refunds.succeededAt)))
-    .groupBy(firstColumn, orders.region, orders.mowerId);
-}
+    .from(moved)
+    .groupBy(sql`1, 2, 3, 4`);
 
 /** Adds up the numbers of rows that agree on the key. */
 function merge<Row extends object>(rows: Row[], keyOf: (row: Row) => string): Row[] {
@@ -124,14 +82,40 @@ function merge<Row extends object>(rows: Row[], keyOf: (row: Row) => string): Ro
   });
 }
 
-/** Sums those days, which are in order, from the orders, payments and refunds themselves. */
+/** Sums those days, which are in order, from the orders, payments, refunds and disputes themselves. */
 export async function sumDays(db: Queryable, wanted: Day[], timeZone: string) {
   const days = daysIn(wanted, timeZone);
   const jobs = await sumJobs(db, days);
-  const charges = await sumCharges(db, days);
-  const refunded = await sumRefunds(db, days);
+  const charges = await sumMoney(db, days, chargesIn(db, days.cover));
+  const refunded = await sumMoney(db, days, refundsIn(db, days.cover));
+  const lost = (await sumMoney(db, days, disputesIn(db, days.cover))).filter(
+    (row) => row.work || row.tax || row.tip,
+  );
 
-  const money: (typeof reportMoney.$inferInsert)[] = [...charges, ...refunded];
+  const money: (typeof reportMoney.$inferInsert)[] = [
+    ...charges.map(({ work, tax, tip, taxable, ...place }) => ({
+      ...place,
+      workCents: work,
+      taxCents: tax,
+      tipCents: tip,
+      taxableCents: taxable,
+    })),
+    ...refunded.map(({ work, tax, tip, taxable, count, ...place }) => ({
+      ...place,
+      refundedWorkCents: work,
+      refundedTaxCents: tax,
+      refundedTipCents: tip,
+      taxableCents: -taxable,
+      refunds: count,
+    })),
+    ...lost.map(({ work, tax, tip, taxable, ...place }) => ({
+      ...place,
+      disputedWorkCents: work,
+      disputedTaxCents: tax,
+      disputedTipCents: tip,
+      taxableCents: -taxable,
+    })),
+  ];
   const work: (typeof reportWork.$inferInsert)[] = [
     ...jobs.map(({ lat, lng, stops, ...sums }) => ({
       ...sums,
@@ -139,15 +123,11 @@ export async function sumDays(db: Queryable, wanted: Day[], timeZone: string) {
         60 * routeDriveMinutes(lat === null || lng === null ? null : { lat, lng }, stops ?? []),
       ),
     })),
-    ...charges.map(({ day, mowerId, tipCents }) => ({ day, mowerId, netTipCents: tipCents })),
-    ...refunded.map(({ day, mowerId, refundedTipCents }) => ({
-      day,
-      mowerId,
-      netTipCents: -refundedTipCents,
-    })),
+    ...charges.map(({ day, mowerId, tip }) => ({ day, mowerId, netTipCents: tip })),
+    ...[...refunded, ...lost].map(({ day, mowerId, tip }) => ({ day, mowerId, netTipCents: -tip })),
   ];
   return {
-    money: merge(money, (row) => `${row.day} ${row.region}`),
+    money: merge(money, (row) => `${row.day} ${row.region} ${row.postalCode}`),
     work: merge(
       work.filter((row) => row.netTipCents !== 0),
       (row) => `${row.day} ${row.mowerId}`,

@@ -42,7 +42,7 @@ export function PayByMower({ report }: { report: Report }) {
   const t = useReportsText();
   const formats = useFormats();
   const colors = useColors();
-  const owed = ({ payCents, netTipCents }: WorkFigures) => formats.money(payCents + netTipCents);
+  const owed = ({ payCents = 0, netTipCents = 0 }: WorkFigures) => formats.money(payCents + netTipCents);
   return (
     <ReportCard name="pay" report={report} figure={report.mowers.length > 0 ? owed(report.totals) : null}>
       <MowerBars
@@ -51,13 +51,13 @@ export function PayByMower({ report }: { report: Report }) {
           { label: t('pay'), color: colors.primary },
           { label: t('tips'), color: colors.info },
         ]}
-        barOf={(work) => ({
-          figure: owed(work),
+        barOf={({ jobs, payCents = 0, netTipCents = 0 }) => ({
+          figure: formats.money(payCents + netTipCents),
           note: dotted(
-            t('jobs', { count: work.jobs }),
-            t('payAndTips', { pay: formats.money(work.payCents), tips: formats.money(work.netTipCents) }),
+            t('jobs', { count: jobs }),
+            t('payAndTips', { pay: formats.money(payCents), tips: formats.money(netTipCents) }),
           ),
-          values: [work.payCents, work.netTipCents],
+          values: [payCents, netTipCents],
         })}
       />
     </ReportCard>

@@ -3,6 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useReportsText } from '../../../providers/language/translations/useReportsText';
 import { useReportDownload } from '../../../providers/queries/useReport';
+import { useIsOwner } from '../../../providers/session/useIsOwner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Note } from '../../ui/Note';
@@ -21,6 +22,7 @@ type Props = {
 export function ReportCard({ name, report, figure, children }: Props) {
   const t = useReportsText();
   const download = useReportDownload(name, report);
+  const isOwner = useIsOwner();
   const title = t(`name.${name}`);
   return (
     <Card gap="md" role="region" aria-label={title} style={{ flexGrow: 1 }}>
@@ -30,16 +32,18 @@ export function ReportCard({ name, report, figure, children }: Props) {
           <Note>{t(`meaning.${name}`)}</Note>
           {figure !== null && <Text variant="figure">{figure}</Text>}
         </Stack>
-        <Button
-          writes
-          size="small"
-          variant="secondary"
-          icon={Download}
-          label={t('csv')}
-          aria-label={t('download', { report: title })}
-          busy={download.isPending}
-          onPress={() => download.mutate()}
-        />
+        {isOwner && (
+          <Button
+            writes
+            size="small"
+            variant="secondary"
+            icon={Download}
+            label={t('csv')}
+            aria-label={t('download', { report: title })}
+            busy={download.isPending}
+            onPress={() => download.mutate()}
+          />
+        )}
       </Row>
       {figure === null ? <Text tone="muted">{t('nothing')}</Text> : children}
     </Card>

@@ -1,4 +1,4 @@
-import { chargedCents, refundedCents, revenueCents } from '@lawn/domain/services/reportFigures';
+import { disputedCents, netTakenCents, revenueCents } from '@lawn/domain/services/reportFigures';
 import { reportRangeSchema } from '@lawn/domain/services/reportPeriods';
 import type { Report } from '@lawn/domain/types/reports';
 import { useReportsText } from '../../../providers/language/translations/useReportsText';
@@ -12,7 +12,7 @@ import { Grid } from '../../ui/Grid';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Stat } from '../../ui/Stat';
-import { MoneyOverTime, TaxByState } from './MoneyReports';
+import { MoneyOverTime, TaxByState, TaxByZip } from './MoneyReports';
 import { DrivingPerJob, PayByMower } from './MowerReports';
 import { PeriodPicker } from './PeriodPicker';
 import { OnTimeRate, Ratings } from './ServiceReports';
@@ -21,6 +21,7 @@ function Reports({ report }: { report: Report }) {
   const t = useReportsText();
   const formats = useFormats();
   const { totals, regions, mowers } = report;
+  const lostCents = disputedCents(totals);
   if (regions.length + mowers.length === 0)
     return <EmptyState art="chart" title={t('none')} message={t('noneHint')} />;
   return (
@@ -28,14 +29,16 @@ function Reports({ report }: { report: Report }) {
       <Grid minWidth={220}>
         <Stat
           label={t('netTaken')}
-          value={formats.money(chargedCents(totals) - refundedCents(totals))}
-          note={t('withTaxAndTips')}
+          value={formats.money(netTakenCents(totals))}
+          note={lostCents > 0 ? t('lessDisputes', { amount: formats.money(lostCents) }) : t('withTaxAndTips')}
         />
-        <Stat
-          label={t('afterPay')}
-          value={formats.money(revenueCents(totals) - totals.payCents)}
-          note={t('revenueLessPay', { amount: formats.money(totals.payCents) })}
-        />
+        {totals.payCents !== undefined && (
+          <Stat
+            label={t('afterPay')}
+            value={formats.money(revenueCents(totals) - totals.payCents)}
+            note={t('revenueLessPay', { amount: formats.money(totals.payCents) })}
+          />
+        )}
         <Stat
           label={t('jobsDone')}
           value={formats.number(totals.jobs)}
@@ -44,7 +47,7 @@ function Reports({ report }: { report: Report }) {
       </Grid>
       <MoneyOverTime name="revenue" report={report} />
       <Grid minWidth={400}>
-        <PayByMower report={report} />
+        {totals.payCents !== undefined && <PayByMower report={report} />}
         <DrivingPerJob report={report} />
       </Grid>
       <AfterFirstFrame>
@@ -53,6 +56,7 @@ function Reports({ report }: { report: Report }) {
           <Ratings report={report} />
           <MoneyOverTime name="refunds" report={report} />
           <TaxByState report={report} />
+          <TaxByZip report={report} />
         </Grid>
       </AfterFirstFrame>
     </>

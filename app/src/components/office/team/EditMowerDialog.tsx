@@ -36,7 +36,7 @@ export function EditMowerDialog({ mower, onClose }: { mower: Mower; onClose: () 
     phone: mower.phone && formatPhone(mower.phone),
     weekdays: mower.weekdays,
     minutesPerDay: Number((mower.minutesPerDay / 60).toFixed(2)),
-    payShareBasisPoints: mower.payShareBasisPoints / 100,
+    payShareBasisPoints: (mower.payShareBasisPoints ?? 0) / 100,
   };
   return (
     <Dialog title={t('editTitle')} onClose={onClose}>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useCommonText } from '../../../providers/language/translations/useCommonText';
 import { useTeamText } from '../../../providers/language/translations/useTeamText';
 import { useChangeMower, useTeam } from '../../../providers/queries/useTeam';
+import { useIsOwner } from '../../../providers/session/useIsOwner';
 import { locateAddress } from '../../../services/location';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -72,11 +73,13 @@ export function MowerBase({ mower }: { mower: Mower }) {
   const t = useTeamText();
   const common = useCommonText();
   const [isEditing, setIsEditing] = useState(false);
+  const isOwner = useIsOwner();
   const edit = { writes: true, onPress: () => setIsEditing(true) };
   return (
     <Section
       title={t('base')}
       action={
+        isOwner &&
         mower.base && (
           <Button
             {...edit}
@@ -95,7 +98,7 @@ export function MowerBase({ mower }: { mower: Mower }) {
           tone="warning"
           title={t('noBase')}
           message={t('noBaseMessage')}
-          action={{ ...edit, label: t('setBase') }}
+          action={isOwner ? { ...edit, label: t('setBase') } : undefined}
         />
       )}
       {isEditing && <BaseDialog mower={mower} onClose={() => setIsEditing(false)} />}

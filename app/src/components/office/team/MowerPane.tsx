@@ -5,6 +5,7 @@ import { useCommonText } from '../../../providers/language/translations/useCommo
 import { useTeamText } from '../../../providers/language/translations/useTeamText';
 import { useNav } from '../../../providers/navigation/useNav';
 import { useMower, useMowerAction } from '../../../providers/queries/useTeam';
+import { useIsOwner } from '../../../providers/session/useIsOwner';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -25,6 +26,7 @@ function Shortcuts({ mower }: { mower: Mower }) {
   const t = useTeamText();
   const nav = useNav();
   const toast = useToast();
+  const isOwner = useIsOwner();
   const invite = useMowerAction(mower.id, 'invite');
   const inviteAgain = () =>
     invite.mutate(undefined, { onSuccess: () => toast(t('invited', { email: mower.email })) });
@@ -37,7 +39,7 @@ function Shortcuts({ mower }: { mower: Mower }) {
         label={t('onBoard')}
         onPress={() => nav.to('Board', { mower: mower.id })}
       />
-      {mower.status === 'invited' && (
+      {isOwner && mower.status === 'invited' && (
         <Button
           writes
           variant="secondary"
@@ -55,7 +57,7 @@ function WorkAndPay({ mower }: { mower: Mower }) {
   const t = useTeamText();
   const common = useCommonText();
   const formats = useOfficeFormats();
-  const edit = (
+  const edit = useIsOwner() && (
     <DialogButton writes label={common('edit')} aria-label={t('editTitle')}>
       {(close) => <EditMowerDialog mower={mower} onClose={close} />}
     </DialogButton>
@@ -65,10 +67,12 @@ function WorkAndPay({ mower }: { mower: Mower }) {
       <Card>
         <ValueRow label={t('weekdays')} value={formats.weekdays(mower.weekdays)} />
         <ValueRow label={t('hours')} value={formats.minutes(mower.minutesPerDay)} />
-        <ValueRow
-          label={t('pay')}
-          value={t('payOf', { percent: formats.percent(mower.payShareBasisPoints) })}
-        />
+        {mower.payShareBasisPoints !== undefined && (
+          <ValueRow
+            label={t('pay')}
+            value={t('payOf', { percent: formats.percent(mower.payShareBasisPoints) })}
+          />
+        )}
       </Card>
     </Section>
   );
@@ -76,6 +80,7 @@ function WorkAndPay({ mower }: { mower: Mower }) {
 
 function MowerDetails({ mower }: { mower: Mower }) {
   const t = useTeamText();
+  const isOwner = useIsOwner();
   const confirm = useConfirm();
   const deactivate = useMowerAction(mower.id, 'deactivate');
   const reactivate = useMowerAction(mower.id, 'reactivate');
@@ -93,7 +98,7 @@ function MowerDetails({ mower }: { mower: Mower }) {
     };
     return (
       <>
-        <Banner tone="muted" message={t('deactivatedMessage')} action={action} />
+        <Banner tone="muted" message={t('deactivatedMessage')} action={isOwner ? action : undefined} />
         <WorkAndPay mower={mower} />
       </>
     );
@@ -104,13 +109,15 @@ function MowerDetails({ mower }: { mower: Mower }) {
       <WorkAndPay mower={mower} />
       <MowerTimeOff mower={mower} />
       <MowerBase mower={mower} />
-      <Button
-        writes
-        variant="danger"
-        label={t('deactivate')}
-        busy={deactivate.isPending}
-        onPress={() => void askToDeactivate()}
-      />
+      {isOwner && (
+        <Button
+          writes
+          variant="danger"
+          label={t('deactivate')}
+          busy={deactivate.isPending}
+          onPress={() => void askToDeactivate()}
+        />
+      )}
     </>
   );
 }

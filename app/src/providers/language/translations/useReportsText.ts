@@ -35,19 +35,24 @@ export const useReportsText = defineText('reports', {
   'name.revenue': { en: 'Revenue', es: 'Ingresos' },
   'name.refunds': { en: 'Refunds', es: 'Reembolsos' },
   'name.tax': { en: 'Tax collected', es: 'Impuesto recaudado' },
+  'name.tax-by-zip': { en: 'Tax by ZIP', es: 'Impuesto por código postal' },
   'name.on-time': { en: 'On time', es: 'A tiempo' },
   'name.ratings': { en: 'Ratings', es: 'Calificaciones' },
   'name.driving': { en: 'Driving a job', es: 'Traslado por trabajo' },
   'name.pay': { en: 'Pay by Mower', es: 'Pago por jardinero' },
   'meaning.revenue': {
-    en: 'Charged for work, less refunds, without tax or tips',
-    es: 'Lo cobrado por trabajo, menos reembolsos, sin impuesto ni propinas',
+    en: 'Charged for work, less refunds and lost disputes, without tax or tips',
+    es: 'Lo cobrado por trabajo, menos reembolsos y disputas perdidas, sin impuesto ni propinas',
   },
   'meaning.refunds': {
     en: 'Given back to cards, tax and tips included',
     es: 'Lo devuelto a tarjetas, con impuesto y propinas',
   },
-  'meaning.tax': { en: 'By state, less the tax in refunds', es: 'Por estado, menos el impuesto reembolsado' },
+  'meaning.tax': {
+    en: 'By state, less the tax that went back',
+    es: 'Por estado, menos el impuesto devuelto',
+  },
+  'meaning.tax-by-zip': { en: 'For city and county returns', es: 'Para declaraciones de ciudad y condado' },
   'meaning.on-time': {
     en: 'Jobs done by their service-by date',
     es: 'Trabajos hechos antes de vencer su fecha límite',
@@ -65,6 +70,10 @@ export const useReportsText = defineText('reports', {
   jobsDone: { en: 'Jobs done', es: 'Trabajos hechos' },
   netTaken: { en: 'Net taken', es: 'Cobro neto' },
   withTaxAndTips: { en: 'With tax and tips, less refunds', es: 'Con impuesto y propinas, menos reembolsos' },
+  lessDisputes: {
+    en: 'With tax and tips, less refunds and {{amount}} of lost disputes',
+    es: 'Con impuesto y propinas, menos reembolsos y {{amount}} en disputas perdidas',
+  },
   afterPay: { en: 'After Mower pay', es: 'Tras pagar a jardineros' },
   revenueLessPay: { en: 'Revenue less {{amount}} of pay', es: 'Ingresos menos {{amount}} en pagos' },
   delayed_one: { en: '{{count}} was delayed first', es: '{{count}} se aplazó antes' },
@@ -82,6 +91,8 @@ export const useReportsText = defineText('reports', {
   tips: { en: 'Tips', es: 'Propinas' },
   payAndTips: { en: '{{pay}} pay · {{tips}} tips', es: '{{pay}} de pago · {{tips}} de propinas' },
   onSales: { en: 'On {{amount}} of sales', es: 'Sobre {{amount}} de ventas' },
+  ofWhichTaxable: { en: '{{amount}} taxable', es: '{{amount}} gravables' },
+  noZip: { en: 'ZIP not kept', es: 'Sin código postal' },
   noMower: { en: 'No Mower', es: 'Sin jardinero' },
   showAll: { en: 'Show all {{count}}', es: 'Ver los {{count}}' },
 });

@@ -21,7 +21,11 @@ import { requestReplan } from '../replan/requestReplan.ts';
 import { createMower, profileColumns } from './createMower.ts';
 import { readMower } from './readTeam.ts';
 
-type Outcome = { action: AuditAction; details?: Record<string, string | number>; replans: boolean } | null;
+type Outcome = {
+  action: AuditAction;
+  details?: Record<string, string | number | null>;
+  replans: boolean;
+} | null;
 
 /** Does `work` once, while no job is being handed out. It returns null if there was nothing to do. */
 const actOnMower = (
@@ -81,7 +85,7 @@ export const changeMower = (
       .set({ userId: id, ...profileColumns(profile) })
       .where(eq(mowers.userId, id));
     const after = await readMower(tx, deps.clock.now(), id);
-    const { weekdays, minutesPerDay, payShareBasisPoints } = after;
+    const { weekdays, minutesPerDay, payShareBasisPoints = null } = after;
 
     const dropped = before.weekdays.filter((weekday) => !weekdays.includes(weekday));
     if (dropped.length > 0) {

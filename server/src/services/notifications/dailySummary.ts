@@ -1,0 +1,62 @@
+import { addDays, dayAt, instantOf } from '@lawn/domain/services/days';
+import { and, eq, inArray, isNull, lte } from 'drizzle-orm';
+import type { Deps } from '../../types/deps.ts';
+import type { Notice } from '../../types/notices.ts';
+import { summaryKinds, type SummaryItem } from '../../types/summary.ts';
+import { orders } from '../../types/tables/orders.ts';
+import { summaryItems } from '../../types/tables/summaries.ts';
+import { yards } from '../../types/tables/yards.ts';
+
+const fewestYards = 5;
+/** At the yard: after the day's work, and after tomorrow's visits are announced. */
+const summaryHour = 20;
+/** Long enough for the other notices of one replan to join the first. */
+const gatheringMs = 15 * 60_000;
+const customersAtOnce = 50;
+
+const isRoutine = (notice: Notice): notice is SummaryItem =>
+  summaryKinds.some((kind) => kind === notice.kind);
+
+/** Keeps routine news from a customer with many yards for her daily summary, and says whether it did. */
+export async function holdForSummary({ db, clock }: Deps, userId: string, notice: Notice) {
+  if (!isRoutine(notice)) return false;
+  if ((await db.$count(yards, and(eq(yards.ownerId, userId), isNull(yards.deletedAt)))) < fewestYards)
+    return false;
+  const [order] = await db
+    .select({ timeZone: orders.timeZone, plannedDate: orders.plannedDate })
+    .from(orders)
+    .where(eq(orders.id, notice.orderId));
+  if (!order) return false;
+
+  const now = clock.now();
+  const today = dayAt(now, order.timeZone);
+  const day = now < instantOf(today, order.timeZone, summaryHour) ? today : addDays(today, 1);
+  // She must hear of a visit before it happens, even at the cost of a second summary.
+  const cannotWait = notice.kind === 'dayAnnounced' && order.plannedDate !== null && order.plannedDate <= day;
+  const dueAt = cannotWait
+    ? new Date(now.getTime() + gatheringMs)
+    : instantOf(day, order.timeZone, summaryHour);
+  await db.insert(summaryItems).values({ userId, notice, dueAt });
+  return true;
+}
+
+/** Once any of a customer's news is due, all of it goes in one notice. */
+export function sweepSummaries({ db, clock, jobs }: Deps) {
+  return db.transaction(async (tx) => {
+    const due = tx
+      .selectDistinct({ userId: summaryItems.userId })
+      .from(summaryItems)
+      .where(lte(summaryItems.dueAt, clock.now()))
+      .limit(customersAtOnce);
+    const taken = await tx.delete(summaryItems).where(inArray(summaryItems.userId, due)).returning();
+    const byCustomer = Map.groupBy(
+      taken.toSorted((a, b) => a.id - b.id),
+      ({ userId }) => userId,
+    );
+    for (const [userId, rows] of byCustomer) {
+      const notice = { kind: 'dailySummary' as const, items: rows.map((row) => row.notice) };
+      await jobs.enqueue(tx, { name: 'notify', payload: { userId, notice } });
+    }
+    return byCustomer.size;
+  });
+}
