@@ -57,17 +57,30 @@ async function makeWorld(api: DemoApi) {
     body: 'Of course. We will be there tomorrow morning.',
   });
 
+  await api.post(mower, `/orders/${started.id}/price-change`, { reason: 'larger_lawn', sizeTier: 'medium' });
+  const requested = await api.post<{ id: string }>(owner, '/quote-requests', {
+    yardId: owner.yard.id,
+    request: 'The hedge along the back fence has grown over the neighbour’s side',
+  });
+  const offered = await api.post<{ id: string }>(agent, '/quotes', {
+    yardId: owner.yard.id,
+    description: 'Trim the back hedge to six feet, and haul away the cuttings',
+    priceCents: 124_000,
+    minutes: 150,
+  });
+
   await api.setProcessor('decline');
   await orderOn(6).catch(() => 'declined, as meant');
   await api.setProcessor('approve');
 
   const parameters: Parameters = {
-    orders: [completed.id, delayed.id],
+    orders: [completed.id, delayed.id, started.id],
     jobs: [delayed.id, started.id, completed.id],
     yards: [owner.yard.id],
     book: [owner.yard.id],
     [owner.yard.id]: [services.join('-')],
     plans: [plan.id],
+    quotes: [offered.id, requested.id],
     ticketId: [ticket.id],
     yardId: [owner.yard.id],
     services: [services.join('-')],

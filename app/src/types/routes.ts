@@ -31,6 +31,10 @@ export type Routes = {
   Plans: undefined;
   PlanDetail: { id: string };
   ChangePlan: { id: string };
+  Quotes: { id?: string; show?: string } | undefined;
+  NewQuote: { yardId?: string; about?: string } | undefined;
+  Quote: { id: string };
+  AcceptQuote: { id: string };
   Orders: { id?: string; show?: string } | undefined;
 
   // Support and account

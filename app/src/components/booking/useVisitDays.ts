@@ -1,11 +1,12 @@
-import { daysFrom } from '@lawn/domain/services/days';
-import { earliestDay, serviceWindow } from '@lawn/domain/services/serviceWindow';
+import { addDays, daysFrom } from '@lawn/domain/services/days';
+import { earliestDay, serviceWindow, usualLeadDays } from '@lawn/domain/services/serviceWindow';
 import { canCome } from '@lawn/domain/services/workdays';
 import type { Day } from '@lawn/domain/types/fields';
 import { useNow } from '../../providers/clock/useNow';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useCompany } from '../../providers/queries/useCompany';
+import { useLeadDays } from '../../providers/queries/useCompanyRules';
 import { useAvailability } from '../../providers/queries/useYards';
 
 export type VisitTerms = {
@@ -13,14 +14,22 @@ export type VisitTerms = {
   timeZone: string;
   avoidWeekdays?: number[];
   isPlanVisit: boolean;
+  isRedo?: boolean;
   workMinutes: number;
 };
 
 /** The service-by dates on offer at a yard, and the days on which a Mower could come for each. */
-export function useVisitDays({ yardId, timeZone, avoidWeekdays, isPlanVisit, workMinutes }: VisitTerms) {
+export function useVisitDays({
+  yardId,
+  timeZone,
+  avoidWeekdays,
+  isPlanVisit,
+  isRedo,
+  workMinutes,
+}: VisitTerms) {
   const t = useBookingText();
   const formats = useFormats();
-  const window = serviceWindow(useNow(), timeZone);
+  const window = serviceWindow(useNow(), timeZone, useLeadDays({ isPlanVisit, isRedo }));
   const availability = useAvailability(yardId, workMinutes);
   const weekdays = useCompany().data?.workingWeekdays;
   const isUsualDay = (day: Day) => !weekdays || canCome({ weekdays, timeOff: [] }, day, { avoidWeekdays });
@@ -51,6 +60,6 @@ export function useVisitDays({ yardId, timeZone, avoidWeekdays, isPlanVisit, wor
     window,
     spanFor,
     // It doesn't wait for the server, so that a date on Review never changes by itself.
-    soonest: daysFrom(window.first, window.last).find(isUsualDay) ?? window.first,
+    soonest: daysFrom(addDays(window.today, usualLeadDays), window.last).find(isUsualDay) ?? window.first,
   };
 }

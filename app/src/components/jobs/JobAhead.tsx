@@ -18,6 +18,8 @@ import { DelayButtons } from './DelayButtons';
 import { GateNotes } from './GateNotes';
 import { JobFrame } from './JobFrame';
 import { JobMap } from './JobMap';
+import { PriceAnswer } from './notAsBooked/PriceAnswer';
+import { YardTiles } from './notAsBooked/YardTiles';
 import { JobPhotos } from './photos/JobPhotos';
 import { StartButton } from './StartButton';
 import { LateWorkNotices } from './unsent/LateWorkNotices';
@@ -44,6 +46,7 @@ export function JobAhead({ job, detail }: Props) {
   return (
     <JobFrame job={job} footer={footer}>
       {delayCause && <Banner title={t(`delayed.${delayCause}`)} message={delayNoteOf(detail)} />}
+      {detail && <PriceAnswer job={job} detail={detail} />}
       {detail && <LateWorkNotices orderId={job.id} order={detail} />}
       <JobMap yard={job.yard} />
       <GateNotes yard={job.yard} />
@@ -61,6 +64,7 @@ export function JobAhead({ job, detail }: Props) {
         <ValueRow label={t('customer')} value={job.customer.firstName} />
       </Card>
       <JobPhotos order={job} saved={detail?.photos} />
+      <YardTiles job={job} detail={detail} />
       <DelayButtons job={job} />
     </JobFrame>
   );

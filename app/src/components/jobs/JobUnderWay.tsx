@@ -20,6 +20,8 @@ import { DelayButtons } from './DelayButtons';
 import { GateNotes, hasGate } from './GateNotes';
 import { JobFrame } from './JobFrame';
 import { JobMap } from './JobMap';
+import { PriceAnswer } from './notAsBooked/PriceAnswer';
+import { YardTiles } from './notAsBooked/YardTiles';
 import { JobPhotos } from './photos/JobPhotos';
 import { StartButton } from './StartButton';
 import { DoneAtButton } from './unsent/DoneAtButton';
@@ -48,7 +50,7 @@ export function JobUnderWay({ job, detail }: Props) {
 
   function consequences() {
     const name = job.customer.firstName;
-    const amount = detail && formats.money(billFor(detail, undone).totalCents);
+    const amount = detail && !job.redoOfId && formats.money(billFor(detail, undone).totalCents);
     const charge =
       undone.length === job.services.length
         ? t('completeNothing', { name })
@@ -95,6 +97,7 @@ export function JobUnderWay({ job, detail }: Props) {
 
   return (
     <JobFrame job={job} footer={footer}>
+      {detail && <PriceAnswer job={job} detail={detail} />}
       <GateNotes yard={job.yard} />
       <WorkChecklist
         job={job}
@@ -119,6 +122,7 @@ export function JobUnderWay({ job, detail }: Props) {
         value={draft.note}
         onChange={(note) => void change({ note })}
       />
+      <YardTiles job={job} detail={detail} />
       <DelayButtons job={job} />
       <Section title={t('yardOf', { name: job.customer.firstName })}>
         <JobMap yard={job.yard} />

@@ -1,5 +1,6 @@
 import { useFlaggedOrderCount } from '../../providers/queries/useOffice';
 import { usePhoneCallCount } from '../../providers/queries/usePhoneCalls';
+import { useQuoteCounts } from '../../providers/queries/useQuotes';
 import { useTicketCount } from '../../providers/queries/useTickets';
 import { useWaitingPlanCount } from '../../providers/queries/useWaitingPlans';
 import type { ScreenEntry } from '../../types/screens';
@@ -18,6 +19,7 @@ import { ToPhoneScreen } from '../office/phone/ToPhoneScreen';
 import { WaitingPlansScreen } from '../office/plans/WaitingPlansScreen';
 import { EditPricesScreen } from '../office/prices/EditPricesScreen';
 import { PricesScreen } from '../office/prices/PricesScreen';
+import { OfficeQuotesScreen } from '../office/quotes/OfficeQuotesScreen';
 import { ReportsScreen } from '../office/reports/ReportsScreen';
 import { SetupNotice } from '../office/setup/SetupNotice';
 import { SetupScreen } from '../office/setup/SetupScreen';
@@ -25,6 +27,9 @@ import { TeamScreen } from '../office/team/TeamScreen';
 import { ReceiptScreen } from '../orders/receipt/ReceiptScreen';
 import { accountScreens } from './accountScreens';
 import { customerScreens } from './customerScreens';
+
+/** Open tickets, and requests for a price. */
+const useInboxCount = () => (useTicketCount() ?? 0) + (useQuoteCounts()?.requested ?? 0);
 
 export const agentScreens: ScreenEntry[] = [
   { name: 'Reports', path: 'office/reports', tab: 'Reports', component: ReportsScreen },
@@ -63,13 +68,14 @@ export const agentScreens: ScreenEntry[] = [
   { name: 'Prices', path: 'office/prices', tab: 'Prices', component: PricesScreen },
   { name: 'EditPrices', path: 'office/prices/edit', tab: 'Prices', component: EditPricesScreen },
   { name: 'Setup', path: 'office/setup', tab: 'Prices', component: SetupScreen },
+  { name: 'Quotes', path: 'office/quotes/:id?', tab: 'Inbox', component: OfficeQuotesScreen },
   { name: 'Audit', path: 'office/audit', tab: 'Audit', component: AuditScreen },
   {
     name: 'Inbox',
     path: 'office/inbox/:ticketId?',
     tab: 'Inbox',
     component: InboxScreen,
-    useCount: useTicketCount,
+    useCount: useInboxCount,
     notice: SetupNotice,
   },
 ];

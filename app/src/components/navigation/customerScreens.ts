@@ -7,6 +7,8 @@ import { PayOrderScreen } from '../orders/PayOrderScreen';
 import { ChangePlanScreen } from '../plans/ChangePlanScreen';
 import { PlanDetailScreen } from '../plans/PlanDetailScreen';
 import { PlansScreen } from '../plans/PlansScreen';
+import { AcceptQuoteScreen } from '../quotes/AcceptQuoteScreen';
+import { NewQuoteScreen } from '../quotes/NewQuoteScreen';
 import { AddYardScreen } from '../yards/AddYardScreen';
 import { EditYardScreen } from '../yards/EditYardScreen';
 import { YardsScreen } from '../yards/YardsScreen';
@@ -22,6 +24,8 @@ export const ownScreens: ScreenEntry[] = [
   { name: 'Cards', path: 'cards', tab: 'Account', component: CardsScreen },
   { name: 'AddCard', path: 'cards/new', tab: 'Account', component: AddCardScreen },
   { name: 'PayOrder', path: 'orders/:id/pay', tab: 'Orders', component: PayOrderScreen },
+  { name: 'NewQuote', path: 'quotes/new', tab: 'Orders', component: NewQuoteScreen },
+  { name: 'AcceptQuote', path: 'quotes/:id/accept', tab: 'Orders', component: AcceptQuoteScreen },
   { name: 'Plans', path: 'plans', tab: 'Orders', component: PlansScreen },
   { name: 'PlanDetail', path: 'plans/:id', tab: 'Orders', component: PlanDetailScreen },
   { name: 'ChangePlan', path: 'plans/:id/change', tab: 'Orders', component: ChangePlanScreen },

@@ -3,6 +3,8 @@ import { BookScreen } from '../booking/BookScreen';
 import { OrderDetailScreen } from '../orders/OrderDetailScreen';
 import { OrdersScreen } from '../orders/OrdersScreen';
 import { TipScreen } from '../orders/TipScreen';
+import { QuoteScreen } from '../quotes/QuoteScreen';
+import { QuotesScreen } from '../quotes/QuotesScreen';
 import { ownScreens } from './customerScreens';
 import { useTicketCount } from '../../providers/queries/useTickets';
 import { ReceiptScreen } from '../orders/receipt/ReceiptScreen';
@@ -18,6 +20,8 @@ export const homeownerScreens: ScreenEntry[] = [
   { name: 'OrderDetail', path: 'orders/:id', tab: 'Orders', component: OrderDetailScreen },
   { name: 'Tip', path: 'orders/:id/tip', tab: 'Orders', component: TipScreen },
   ...ownScreens,
+  { name: 'Quotes', path: 'quotes', tab: 'Orders', component: QuotesScreen },
+  { name: 'Quote', path: 'quotes/:id', tab: 'Orders', component: QuoteScreen },
   { name: 'Receipt', path: 'orders/:id/receipt', tab: 'Orders', component: ReceiptScreen },
   { name: 'Support', path: 'support', tab: 'Support', component: SupportScreen, useCount: useTicketCount },
   { name: 'NewTicket', path: 'support/new', tab: 'Support', component: NewTicketScreen },

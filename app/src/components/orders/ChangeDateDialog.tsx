@@ -18,7 +18,7 @@ import { Dialog } from '../ui/Dialog';
 type Props = { order: OrderDetail; onClose: () => void };
 type PickerProps = { order: OrderDetail; value: Day | undefined; onChange: (day: Day) => void };
 
-function OrderDatePicker({ order, ...props }: PickerProps) {
+export function OrderDatePicker({ order, ...props }: PickerProps) {
   const yard = useYard(order.yardId);
   return (
     <ServiceDatePicker
@@ -26,6 +26,7 @@ function OrderDatePicker({ order, ...props }: PickerProps) {
       timeZone={order.timeZone}
       avoidWeekdays={yard?.avoidWeekdays}
       isPlanVisit={order.planId !== null}
+      isRedo={Boolean(order.redoOfId)}
       workMinutes={order.workMinutes}
       {...props}
     />

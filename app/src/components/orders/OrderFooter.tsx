@@ -31,7 +31,7 @@ export function OrderFooter({ order }: { order: OrderDetail }) {
           : unbooked;
       return <Button label={label} onPress={() => nav.to('PayOrder', { id: order.id })} />;
     }
-    if (openStatuses.includes(order.status)) return null;
+    if (openStatuses.includes(order.status) || order.quoteId || order.redoOfId) return null;
     return <Button label={bookingText('again')} onPress={() => nav.to('BookReview', startBooking(order))} />;
   }
 

@@ -12,7 +12,13 @@ import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-const setbacks: StatusEvent['action'][] = ['decline', 'cancel', 'weather_delay', 'no_access'];
+const setbacks: StatusEvent['action'][] = [
+  'decline',
+  'cancel',
+  'weather_delay',
+  'no_access',
+  'leave_for_office',
+];
 
 /** What has happened to an order, oldest first, on the yard's clock. */
 export function OrderHistory({ order }: { order: OrderDetail }) {

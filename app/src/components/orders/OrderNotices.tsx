@@ -12,6 +12,8 @@ import { Banner } from '../ui/Banner';
 import { CardDeclinedNotice } from './CardDeclinedNotice';
 import { delayNoteOf } from './delayNoteOf';
 import { LateNotice } from './LateNotice';
+import { PriceQuestion } from './PriceQuestion';
+import { RedoNotice } from './RedoNotice';
 import { useIsOnTheWay } from './useIsOnTheWay';
 
 function DelayNotice({ order }: { order: OrderDetail }) {
@@ -26,6 +28,7 @@ function DelayNotice({ order }: { order: OrderDetail }) {
   };
   // Once the Mower is on the way, a rain delay is no longer shown. A locked gate or a loose dog still is.
   if (cause === 'weather') return isOnTheWay ? null : <Banner tone="info" icon={CloudRain} {...words} />;
+  if (cause === 'not_as_booked') return <Banner tone="info" {...words} />;
   return (
     <Banner
       tone="warning"
@@ -52,6 +55,8 @@ export function OrderNotices({ order }: { order: OrderDetail }) {
     <>
       <SaleProblem failure={null} isChecking={isChecking} verdict={verdict} />
       <CardDeclinedNotice order={order} />
+      <PriceQuestion order={order} />
+      <RedoNotice order={order} />
       {order.paymentDueCents > 0 && !isChecking && (
         <Banner
           tone="danger"

@@ -19,7 +19,7 @@ function stateOf(payment: Payment, orderStatus: OrderStatus, now: Date) {
   if (payment.status === 'pending') return isTip ? 'checkingTip' : 'checking';
   if (payment.status === 'authorized') {
     if (payment.holdExpiresAt && new Date(payment.holdExpiresAt) <= now) return 'hold_lapsed';
-    if (orderStatus === 'cancelled') return 'releasing';
+    if (orderStatus === 'cancelled' || payment.kind === 'price_change') return 'releasing';
     return orderStatus === 'completed' ? 'charging' : 'held';
   }
   if (isTip) return payment.problem === 'declined' ? 'declinedTip' : 'unansweredTip';
@@ -42,6 +42,7 @@ export function OrderPayments({ order }: { order: OrderDetail }) {
   const awaitsHold =
     jobStatuses.includes(order.status) &&
     !order.payBy &&
+    !order.redoOfId &&
     !states.includes('held') &&
     !states.includes('checking');
   const notes: Partial<Record<ReturnType<typeof stateOf>, string>> = {

@@ -3,6 +3,7 @@ import type { Order } from '@lawn/domain/types/order';
 import { memo } from 'react';
 import { useToday } from '../../providers/clock/useToday';
 import { useOrdersText } from '../../providers/language/translations/useOrdersText';
+import { usePriceChangeText } from '../../providers/language/translations/usePriceChangeText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useServiceNames } from '../../providers/language/useServiceNames';
 import { useNav } from '../../providers/navigation/useNav';
@@ -18,6 +19,7 @@ import { hasLostDay } from './orderMoney';
 
 export const OrderRow = memo(function OrderRow({ order }: { order: Order }) {
   const t = useOrdersText();
+  const priceText = usePriceChangeText();
   const formats = useFormats();
   const nav = useNav();
   const namesOf = useServiceNames();
@@ -40,6 +42,8 @@ export const OrderRow = memo(function OrderRow({ order }: { order: Order }) {
         <Text variant="strong">{when()}</Text>
         {order.paymentDueCents > 0 || order.payBy ? (
           <Chip tone="danger" label={t(order.payBy ? 'cardDeclined' : 'paymentDue')} />
+        ) : order.proposedTotalCents ? (
+          <Chip tone="warning" label={priceText('needsAnswer')} />
         ) : (
           <StatusChip status={status} />
         )}

@@ -3,6 +3,7 @@ import { useNav } from '../../providers/navigation/useNav';
 import { useOrders } from '../../providers/queries/useOrders';
 import { ConfirmEmailBanner } from '../account/ConfirmEmailBanner';
 import { LivePlans } from '../plans/LivePlans';
+import { OpenQuotes } from '../quotes/OpenQuotes';
 import { EmptyState } from '../ui/EmptyState';
 import { ListScreen } from '../ui/ListScreen';
 import { OrderRow } from './OrderRow';
@@ -18,6 +19,7 @@ export function OrdersScreen() {
       header={
         <>
           <ConfirmEmailBanner />
+          <OpenQuotes />
           <LivePlans />
         </>
       }

@@ -10,6 +10,7 @@ import { useOrderMoneyText } from '../../providers/language/translations/useOrde
 import { useOrdersText } from '../../providers/language/translations/useOrdersText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
+import { useLeadDays } from '../../providers/queries/useCompanyRules';
 import { useOrderAction } from '../../providers/queries/useOrders';
 import { useCatalog } from '../../providers/queries/useCatalog';
 import { useYard } from '../../providers/queries/useYards';
@@ -34,11 +35,12 @@ import { ChangeDateDialog } from './ChangeDateDialog';
 import { canPay, hasLostDay } from './orderMoney';
 import { WithOrder } from './WithOrder';
 
-/** After a decline nothing was promised, so the order is priced as a new booking would be. A plan's total stands. */
+/** After a decline nothing was promised, so the order is priced as a new booking would be. A plan's or a quote's stands. */
 function usePriceToday(order: OrderDetail) {
   const yard = useYard(order.yardId);
   const catalog = useCatalog().data;
-  if (order.status !== 'payment_failed' || !yard || !catalog || !isBookable(yard)) return order;
+  if (order.status !== 'payment_failed' || order.quoteId || !yard || !catalog || !isBookable(yard))
+    return order;
   const today = quote(menuFor(yard, catalog), order.services, yard.rateBasisPoints);
   return order.planId ? withinAgreed(today, order, yard.rateBasisPoints) : today;
 }
@@ -61,8 +63,10 @@ function Pay({ order }: { order: OrderDetail }) {
   const pay = useOrderAction(order.id, 'pay');
   const verdict = useSaleVerdict(order);
   const [isChangingDate, setIsChangingDate] = useState(false);
+  const leadDays = useLeadDays({ isPlanVisit: order.planId !== null });
   const needsNewDate =
-    order.status === 'payment_failed' && !isInWindow(order.serviceByDate, serviceWindow(now, order.timeZone));
+    order.status === 'payment_failed' &&
+    !isInWindow(order.serviceByDate, serviceWindow(now, order.timeZone, leadDays));
 
   const onSuccess = () => {
     toast(isDue ? t('paid') : bookingText('booked'));

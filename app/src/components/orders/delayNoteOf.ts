@@ -4,4 +4,5 @@ import type { OrderDetail } from '@lawn/domain/types/order';
 export const delayNoteOf = ({ delayCause, weatherNote, events }: OrderDetail) =>
   (delayCause === 'weather'
     ? weatherNote
-    : events.filter(({ action }) => action === 'no_access').at(-1)?.reason) ?? undefined;
+    : events.filter(({ action }) => action === 'no_access' || action === 'leave_for_office').at(-1)
+        ?.reason) ?? undefined;

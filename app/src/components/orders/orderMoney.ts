@@ -12,6 +12,7 @@ export const hasLostDay = (order: Order) => Boolean(order.payBy) && !order.plann
 export const canTip = (order: OrderDetail, role: Role, now: Date) =>
   canDo(order.status, 'tip', role) &&
   order.mowerId !== null &&
+  !order.redoOfId &&
   order.completedAt !== null &&
   isInTipPeriod(new Date(order.completedAt), now) &&
   !tipOf(order.payments);

@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 type Props = {
-  kind: PhotoKind;
+  kind: PhotoKind | 'attached';
   /** Undefined while it loads, and null if it could not. */
   source: ImageURISource | null | undefined;
   /** Beside the kind, on the tile. */

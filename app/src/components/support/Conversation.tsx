@@ -11,6 +11,7 @@ import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { Thread } from './Thread';
+import { TicketPhotos } from './TicketPhotos';
 import { TicketStatusChip } from './TicketStatusChip';
 import { useTopicOf } from './useTopicOf';
 
@@ -72,6 +73,7 @@ export function Conversation({ live, footer, title: knownTitle, opening, childre
               </Row>
               {children}
               <Thread ticket={shown} />
+              <TicketPhotos key={shown.id} ticket={shown} />
               {isCustomer && shown.status !== 'answered' && (
                 <Note align="center">{t(shown.status === 'open' ? 'waitingNote' : 'closedNote')}</Note>
               )}

@@ -1,10 +1,13 @@
 import { newTicketSchema, type NewTicket } from '@lawn/domain/types/ticket';
+import { useRef } from 'react';
 import { useSupportText } from '../../providers/language/translations/useSupportText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
 import { useParams } from '../../providers/navigation/useParams';
+import { usePhotoDrafts } from '../../providers/photos/usePhotoDrafts';
 import { useOrder, useOrders } from '../../providers/queries/useOrders';
 import { useOpenTicket } from '../../providers/queries/useTickets';
+import { DraftPhotos } from '../photos/DraftPhotos';
 import { Form } from '../ui/form/Form';
 import { FormField } from '../ui/form/FormField';
 import { FormText } from '../ui/form/FormText';
@@ -34,8 +37,16 @@ export function NewTicketScreen() {
   const openTicket = useOpenTicket();
   const orders = useOrderOptions(orderId);
 
-  const send = async (ticket: NewTicket) =>
-    nav.replace('Ticket', { ticketId: (await openTicket.mutateAsync(ticket)).id });
+  const photos = usePhotoDrafts('tickets');
+  // If a photo fails, sending again adds it to the same ticket.
+  const madeId = useRef<string>(undefined);
+
+  async function send(ticket: NewTicket) {
+    const ticketId = madeId.current ?? (await openTicket.mutateAsync(ticket)).id;
+    madeId.current = ticketId;
+    await photos.sendTo(ticketId);
+    nav.replace('Ticket', { ticketId });
+  }
 
   return (
     <Form schema={newTicketSchema} initialValues={{ orderId, category }} onSubmit={send}>
@@ -56,6 +67,7 @@ export function NewTicketScreen() {
             </FormField>
           )}
           <FormText name="message" kind="multiline" label={t('message')} />
+          <DraftPhotos photos={photos} />
         </Stack>
       </Screen>
     </Form>

@@ -1,6 +1,8 @@
 import { formatPhone } from '@lawn/domain/services/formats';
+import FileText from 'lucide-react-native/icons/file-text';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
+import { useQuotesText } from '../../providers/language/translations/useQuotesText';
 import { useSupportText } from '../../providers/language/translations/useSupportText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useNav } from '../../providers/navigation/useNav';
@@ -20,6 +22,7 @@ import { useCall } from './useCall';
 function ContactOptions() {
   const t = useSupportText();
   const nav = useNav();
+  const quoteText = useQuotesText();
   const call = useCall();
   const phone = useCompany().data?.phone;
   return (
@@ -29,6 +32,12 @@ function ContactOptions() {
         title={t('liveChat')}
         subtitle={t('liveChatHint')}
         onPress={() => nav.to('LiveChat')}
+      />
+      <ListItem
+        icon={FileText}
+        title={quoteText('ask')}
+        subtitle={quoteText('askHint')}
+        onPress={() => nav.to('NewQuote')}
       />
       {phone ? (
         <ListItem icon={Phone} title={t('call')} subtitle={formatPhone(phone)} onPress={() => call(phone)} />

@@ -3,18 +3,23 @@ import { pathOf } from '../../services/api';
 import { imageSource } from '../../services/files';
 import { useWrite } from '../api/useWrite';
 import { useIsInView } from '../navigation/useIsInView';
-
-const photoPath = (id: string, photoId: string) => pathOf('GET /orders/:id/photos/:photoId', { id, photoId });
+import type { PhotoHolder } from '../photos/usePhotoDrafts';
 
 /** A photo never changes, so not even a write fetches it again. Its source means nothing after a restart. */
-export const usePhotoSource = (orderId: string, photoId: string) =>
+const useSourceAt = (path: string) =>
   useQuery({
-    queryKey: [photoPath(orderId, photoId)],
-    queryFn: () => imageSource(photoPath(orderId, photoId)),
+    queryKey: [path],
+    queryFn: () => imageSource(path),
     staleTime: 'static',
     subscribed: useIsInView(),
     meta: { persist: false },
   });
+
+export const usePhotoSource = (id: string, photoId: string) =>
+  useSourceAt(pathOf('GET /orders/:id/photos/:photoId', { id, photoId }));
+
+export const useAttachedPhotoSource = ({ of, id }: PhotoHolder, photoId: string) =>
+  useSourceAt(pathOf(`GET /${of}/:id/photos/:photoId`, { id, photoId }));
 
 export const useRemovePhoto = (orderId: string, onSuccess: () => void) =>
   useWrite('DELETE /orders/:id/photos/:photoId', {

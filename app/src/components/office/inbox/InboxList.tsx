@@ -12,6 +12,7 @@ import { Chip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListScreen } from '../../ui/ListScreen';
 import { Segmented } from '../../ui/Segmented';
+import { QuotesLink } from '../quotes/QuotesLink';
 
 const dayMinutes = 24 * 60;
 const longWaitMinutes = 4 * 60;
@@ -63,7 +64,12 @@ export const InboxList = memo(function InboxList({ status, onStatus }: Props) {
     <ListScreen
       title={t('title')}
       query={tickets}
-      header={<Segmented hideLabel label={t('show')} options={filters} value={status} onChange={onStatus} />}
+      header={
+        <>
+          <QuotesLink />
+          <Segmented hideLabel label={t('show')} options={filters} value={status} onChange={onStatus} />
+        </>
+      }
       renderItem={renderTicket}
       empty={
         <EmptyState

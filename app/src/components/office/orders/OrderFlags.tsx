@@ -8,6 +8,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Row';
 import { ClearFlagsButton } from './ClearFlagsButton';
+import { ConfirmSizeButton } from './ConfirmSizeButton';
 import { flagTone } from './flagTone';
 import { ImpliedRefund } from './ImpliedRefund';
 import { toolsByFlag, toolsFor, type Tool } from './toolsFor';
@@ -39,6 +40,7 @@ function FlagBanner({ order, flag, onTool }: Props & { flag: Flag }) {
               onPress={() => onTool(tool)}
             />
           ))}
+        {flag === 'larger_lawn' && <ConfirmSizeButton order={order} />}
         {flag === 'no_mower' && (
           <Button
             size="small"

@@ -5,6 +5,8 @@ import { useNav } from '../../../providers/navigation/useNav';
 import { PriceLines } from '../../booking/PriceLines';
 import { OrderHistory } from '../../orders/OrderHistory';
 import { OrderPayments } from '../../orders/OrderPayments';
+import { PriceQuestion } from '../../orders/PriceQuestion';
+import { RedoNotice } from '../../orders/RedoNotice';
 import { PhotoGallery } from '../../photos/PhotoGallery';
 import { AfterFirstFrame } from '../../ui/AfterFirstFrame';
 import { Button } from '../../ui/Button';
@@ -63,6 +65,8 @@ export function OrderWorkbench({ order, customer, isNarrow }: Props) {
 
   return (
     <>
+      <PriceQuestion order={order} />
+      <RedoNotice order={order} />
       <OrderFlags order={order} onTool={onTool} />
       <WorkReports order={order} />
       {customer}

@@ -3,6 +3,7 @@ import { ChangeDateDialog } from '../../orders/ChangeDateDialog';
 import { MoveJobDialog } from '../board/MoveJobDialog';
 import { CompleteDialog } from './CompleteDialog';
 import { QuestionDialog } from './QuestionDialog';
+import { RedoDialog } from './RedoDialog';
 import { RefundDialog } from './RefundDialog';
 import type { Tool } from './toolsFor';
 
@@ -16,6 +17,8 @@ export function ToolDialog({ tool, ...props }: Props) {
       return <ChangeDateDialog {...props} />;
     case 'assign':
       return <MoveJobDialog orderId={props.order.id} onClose={props.onClose} />;
+    case 'redo':
+      return <RedoDialog {...props} />;
     case 'refund':
       return <RefundDialog {...props} />;
     default:

@@ -48,6 +48,7 @@ export const useOrderToolsText = defineText('orderTools', {
   'tool.complete': { en: 'Complete for Mower', es: 'Completar trabajo' },
   'tool.weather_delay': { en: 'Weather delay', es: 'Aplazar por clima' },
   'tool.pay': { en: 'Take payment', es: 'Cobrar' },
+  'tool.redo': { en: 'Book a free return visit', es: 'Reservar un repaso gratis' },
   'tool.refund': { en: 'Refund', es: 'Reembolsar' },
   'tool.write_off': { en: 'Write off', es: 'Condonar' },
   'tool.cancel': { en: 'Cancel order', es: 'Cancelar pedido' },
