@@ -92,6 +92,9 @@ export const states: Record<Audience, State[]> = {
       path: '/office/customers/:id?',
       reach: press(/^(Own prices for|Precios propios de)/),
     },
+    { name: 'service', path: '/office/prices', reach: press(/^(Edit Mowing|Editar Corte)$/) },
+    { name: 'menu order', path: '/office/prices', reach: press(/^(Change the order|Cambiar el orden)$/) },
+    { name: 'minimum', path: '/office/prices', reach: press(/^(Edit the minimum|Editar el mínimo)/) },
     { name: 'company', path: '/office/prices', reach: press(/^(Edit the company|Editar la empresa)$/) },
     { name: 'tax rate', path: '/office/prices', reach: press(/^(Add a tax rate|Agregar un impuesto)$/) },
     {

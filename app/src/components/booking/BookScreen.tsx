@@ -14,6 +14,7 @@ import { isBookable } from '../yards/yardFacts';
 import { BookAgainCard } from './BookAgainCard';
 import { BookingObstacle } from './BookingObstacle';
 import { DeclinedJobNotice } from './DeclinedJobNotice';
+import { QuoteOffer } from './QuoteOffer';
 import { ServicesStep } from './ServicesStep';
 import { YardChooser } from './YardChooser';
 
@@ -48,11 +49,17 @@ export function BookScreen() {
   const chooser = <YardChooser yards={yards} value={yard} onChange={choose} onAdding={expectNew} />;
   const menu = menuFor(yard, catalogQuery.data);
   const owing = orders.find((order) => order.paymentDueCents > 0);
-  if (owing || !isBookable(yard) || menu.items.length === 0)
+  const hasOwnPrices = menu.setPrices.length > 0 || menu.items.some(({ isOwnPrice }) => isOwnPrice);
+  const isOnlyByQuote = menu.needsQuote && !hasOwnPrices;
+  if (owing || !isBookable(yard) || isOnlyByQuote || menu.items.length + menu.byQuote.length === 0)
     return (
       <Screen title={t('title')}>
         {chooser}
-        <BookingObstacle yard={yard} owing={owing} />
+        {isOnlyByQuote && !owing && isBookable(yard) ? (
+          <QuoteOffer yard={yard} />
+        ) : (
+          <BookingObstacle yard={yard} owing={owing} />
+        )}
       </Screen>
     );
 

@@ -1,6 +1,7 @@
 import { billedLines } from '@lawn/domain/services/pricing';
 import type { OrderDetail } from '@lawn/domain/types/order';
 import type { Totals } from '@lawn/domain/types/price';
+import { useMenuText } from '../../providers/language/translations/useMenuText';
 import { useOrderMoneyText } from '../../providers/language/translations/useOrderMoneyText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useLanguage } from '../../providers/language/useLanguage';
@@ -16,6 +17,7 @@ type Priced = Totals &
 export function PriceLines({ order }: { order: Priced }) {
   const t = useOrderMoneyText();
   const { language } = useLanguage();
+  const menuText = useMenuText();
   const { money } = useFormats();
   const { taxCents, totalCents } = order.billed ?? order;
   const isCancelled = order.status === 'cancelled';
@@ -26,7 +28,11 @@ export function PriceLines({ order }: { order: Priced }) {
       {order.lines.map((line) => (
         <ValueRow
           key={line.serviceCode}
-          label={line.name[language]}
+          label={
+            line.taxable || taxCents === 0
+              ? line.name[language]
+              : menuText('notTaxed', { service: line.name[language] })
+          }
           value={billed.includes(line) ? money(line.priceCents) : t('notDone')}
         />
       ))}

@@ -15,6 +15,7 @@ import { RadioCards } from '../ui/RadioCards';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { WeekdayPicker } from '../ui/WeekdayPicker';
+import { LargerLawnField } from './LargerLawnField';
 import { ZipField } from './ZipField';
 
 /** `children` go beneath the address. */
@@ -80,6 +81,7 @@ export function YardFields({ children }: { children?: ReactNode }) {
             />
           )}
         </FormField>
+        <LargerLawnField />
       </Section>
       <Section title={t('forMower')}>
         <FormText

@@ -27,7 +27,7 @@ async function hasFirmDay(context: Context, order: OrderRow) {
   // A job that has just lost its Mower keeps its day only if another can come.
   return (
     order.mowerId !== null ||
-    (await readWorkdays(context.db, order.yardId, plannedDate)).isWorked(plannedDate)
+    (await readWorkdays(context.db, order.yardId, plannedDate, order.services)).isWorked(plannedDate)
   );
 }
 
@@ -49,7 +49,7 @@ async function canKeepDate(context: Context, order: OrderRow) {
   if (order.payBy || isPlannedLate(order)) return false;
   if (order.mowerId !== null && order.plannedDate !== null) return true;
   const first = laterDay(order.earliestDate, todayAt(context, order));
-  const { isWorked } = await readWorkdays(context.db, order.yardId, first);
+  const { isWorked } = await readWorkdays(context.db, order.yardId, first, order.services);
   return daysFrom(first, order.serviceByDate).some(isWorked);
 }
 

@@ -55,8 +55,13 @@ function earliestAfter(delay: Delay, { plannedDate, earliestDate }: OrderRow, to
   return laterDay(first, addDays(today, 1));
 }
 
-async function newServiceByDate(tx: Tx, { yardId, serviceByDate }: OrderRow, today: Day, earliest: Day) {
-  const { isWorked } = await readWorkdays(tx, yardId, earliest);
+async function newServiceByDate(
+  tx: Tx,
+  { yardId, services, serviceByDate }: OrderRow,
+  today: Day,
+  earliest: Day,
+) {
+  const { isWorked } = await readWorkdays(tx, yardId, earliest, services);
   return dayAfterDelay({
     serviceByDate,
     today,

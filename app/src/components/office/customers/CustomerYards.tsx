@@ -1,10 +1,13 @@
+import { menuFor } from '@lawn/domain/services/pricing';
 import type { Yard } from '@lawn/domain/types/yard';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { useCommonText } from '../../../providers/language/translations/useCommonText';
 import { useCustomersText } from '../../../providers/language/translations/useCustomersText';
 import { useDomainText } from '../../../providers/language/translations/useDomainText';
+import { useServicesText } from '../../../providers/language/translations/useServicesText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { useNav } from '../../../providers/navigation/useNav';
+import { useCatalog } from '../../../providers/queries/useCatalog';
 import { useMenuNames } from '../../../providers/queries/useMenuNames';
 import { useYards } from '../../../providers/queries/useYards';
 import { Button } from '../../ui/Button';
@@ -24,6 +27,8 @@ function YardCard({ yard }: { yard: Yard }) {
   const common = useCommonText();
   const names = useDomainText();
   const namesOf = useMenuNames();
+  const servicesText = useServicesText();
+  const catalog = useCatalog().data;
   const formats = useFormats();
   const nav = useNav();
 
@@ -39,6 +44,9 @@ function YardCard({ yard }: { yard: Yard }) {
       <Text variant="strong">{addressLine(yard)}</Text>
       <Row wrap gap="sm">
         <Chip label={names(`size.${yard.sizeTier}`)} />
+        {catalog && menuFor(yard, catalog).needsQuote && (
+          <Chip tone="warning" label={servicesText('needsQuote')} />
+        )}
         {yard.hasDog && <Chip label={t('hasDog')} />}
         {yard.lat === null && <Chip tone="warning" label={t('noPin')} />}
         {yard.rateBasisPoints === null && <Chip tone="warning" label={t('notServed')} />}

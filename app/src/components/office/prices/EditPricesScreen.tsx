@@ -1,59 +1,28 @@
-import { sizeTierSchema, type ServiceCode } from '@lawn/domain/types/price';
+import type { ServiceCode } from '@lawn/domain/types/price';
 import type { Catalog } from '@lawn/domain/types/service';
 import { useState } from 'react';
 import { useToast } from '../../../providers/feedback/useToast';
-import { useDomainText } from '../../../providers/language/translations/useDomainText';
 import { usePriceSettingsText } from '../../../providers/language/translations/usePriceSettingsText';
 import { useNav } from '../../../providers/navigation/useNav';
 import { useChangePrice, useCatalog } from '../../../providers/queries/useCatalog';
 import { useMenuNames } from '../../../providers/queries/useMenuNames';
 import { Card } from '../../ui/Card';
 import { Form, notSent } from '../../ui/form/Form';
-import { FormMoney } from '../../ui/form/FormMoney';
-import { FormNumber } from '../../ui/form/FormNumber';
 import { SubmitButton } from '../../ui/form/SubmitButton';
-import { Grid } from '../../ui/Grid';
 import { Note } from '../../ui/Note';
 import { QueryPlaceholder } from '../../ui/QueryView';
-import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
-import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { changedPrices, gridOf, priceGridSchema } from './priceGrid';
+import { SizeFields } from './SizeFields';
 import { useConfirmPausing } from './useConfirmPausing';
 
 function ServiceFields({ serviceCode }: { serviceCode: ServiceCode }) {
-  const t = usePriceSettingsText();
-  const names = useDomainText();
   const service = useMenuNames()([serviceCode]);
   return (
     <Card gap="md">
       <Text variant="heading">{service}</Text>
-      <Grid minWidth={230} gap="lg">
-        {sizeTierSchema.options.map((sizeTier) => {
-          const size = names(`size.${sizeTier}`);
-          const cell = `${serviceCode}.${sizeTier}`;
-          return (
-            <Row key={sizeTier} stacks gap="sm" align="start">
-              <Stack grow style={{ flexGrow: 3 }}>
-                <FormMoney
-                  name={`${cell}.priceCents`}
-                  label={size}
-                  aria-label={t('priceOf', { service, size })}
-                />
-              </Stack>
-              <Stack grow style={{ flexGrow: 2 }}>
-                <FormNumber
-                  mostDecimals={0}
-                  name={`${cell}.minutes`}
-                  label={t('minutes')}
-                  aria-label={t('minutesOf', { service, size })}
-                />
-              </Stack>
-            </Row>
-          );
-        })}
-      </Grid>
+      <SizeFields name={serviceCode} service={service} />
     </Card>
   );
 }

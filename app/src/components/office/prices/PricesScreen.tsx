@@ -20,6 +20,7 @@ import { DialogButton } from '../DialogButton';
 import { useOfficeFormats } from '../useOfficeFormats';
 import { CompanyDialog } from './CompanyDialog';
 import { PriceList } from './PriceList';
+import { PriceRules } from './PriceRules';
 import { ServedZipsDialog } from './ServedZipsDialog';
 import { TaxRates } from './TaxRates';
 
@@ -91,6 +92,7 @@ export function PricesScreen() {
       <PriceList />
       <Grid minWidth={340} gap="xl">
         <Stack>
+          <PriceRules />
           <CompanyDetails />
           <ServedZipList />
         </Stack>

@@ -14,8 +14,10 @@ const cellSchema = z
   .object({ priceCents: typedPriceSchema, minutes: servicePriceSchema.shape.minutes.nullish() })
   .optional();
 
+export const sizeCellsSchema = z.partialRecord(sizeTierSchema, cellSchema);
+
 /** The form's values: `mow.small.priceCents`. An empty price means "not offered". */
-export const priceGridSchema = z.record(serviceCodeSchema, z.partialRecord(sizeTierSchema, cellSchema));
+export const priceGridSchema = z.record(serviceCodeSchema, sizeCellsSchema);
 type PriceGrid = z.infer<typeof priceGridSchema>;
 
 export const findPrice = (prices: ServicePrice[], serviceCode: ServiceCode, sizeTier: SizeTier) =>

@@ -65,8 +65,8 @@ export const useFlagsText = defineText('flags', {
   },
   'name.no_mower': { en: 'No Mower', es: 'Sin jardinero' },
   'why.no_mower': {
-    en: 'No active Mower has this job. Give it to one, or invite one.',
-    es: 'Ningún jardinero activo tiene este trabajo. Asígnaselo a uno o invita a alguien.',
+    en: 'No active Mower has this job. Give it to one who can do its services, or invite one.',
+    es: 'Ningún jardinero activo tiene este trabajo. Asígnaselo a uno que pueda hacer sus servicios o invita a alguien.',
   },
   'name.card_declined': { en: 'Card declined', es: 'Tarjeta rechazada' },
   'why.card_declined': {
