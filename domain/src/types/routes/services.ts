@@ -15,12 +15,12 @@ import { idParams, shortListQuery, type Routes } from './route.ts';
 export const servicesRoutes = {
   'GET /catalog': {
     access: 'signedIn',
-    summary: 'The services, their prices, the minimum and the largest lawn',
+    summary: 'The services, retired ones too, their prices, the minimum and the largest lawn',
     replies: { 200: catalogSchema },
   },
   'GET /services': {
     access: 'signedIn',
-    summary: "The services in the menu's order, retired ones included",
+    summary: "The services on offer, in the menu's order",
     query: shortListQuery,
     replies: { 200: pageOf(serviceSchema) },
   },

@@ -3,7 +3,7 @@ import { serve } from '../http/serve.ts';
 import { pageOfShortList } from '../http/shortList.ts';
 import { addService, changePriceRules, changeService, orderServices } from './changeServices.ts';
 import { setPrice } from './prices.ts';
-import { readCatalog } from './readCatalog.ts';
+import { readCatalog, readOffered } from './readCatalog.ts';
 import { readServedZips, setServedZips } from './servedZips.ts';
 import { listTaxRates, removeTaxRate, setTaxRate } from './taxRates.ts';
 
@@ -11,7 +11,7 @@ export const catalogArea: Area = {
   routes(api, deps) {
     serve(api, 'GET /catalog', () => readCatalog(deps.db));
     serve(api, 'GET /services', async ({ query }) =>
-      pageOfShortList((await readCatalog(deps.db)).services, query),
+      pageOfShortList((await readOffered(deps.db)).services, query),
     );
     serve(api, 'POST /services', ({ caller, body }) => addService(deps, caller, body));
     serve(api, 'PATCH /services/:code', ({ caller, params, body }) =>
@@ -21,7 +21,7 @@ export const catalogArea: Area = {
     serve(api, 'PATCH /price-rules', ({ caller, body }) => changePriceRules(deps, caller, body));
 
     serve(api, 'GET /prices', async ({ query }) =>
-      pageOfShortList((await readCatalog(deps.db)).prices, query),
+      pageOfShortList((await readOffered(deps.db)).prices, query),
     );
     serve(api, 'PUT /prices', ({ caller, body }) => setPrice(deps, caller, body));
     serve(api, 'PATCH /prices', ({ caller, body }) => setPrice(deps, caller, body));

@@ -62,6 +62,14 @@ export async function readCatalog(db: Queryable): Promise<Catalog> {
   return { ...catalog, prices: catalog.prices.sort((a, b) => rank(a) - rank(b)) };
 }
 
+/** The services that are not retired, and their prices. */
+export async function readOffered(db: Queryable) {
+  const catalog = await readCatalog(db);
+  const offered = catalog.services.filter(({ retired }) => !retired);
+  const prices = catalog.prices.filter(({ serviceCode }) => offered.some(({ code }) => code === serviceCode));
+  return { services: offered, prices };
+}
+
 /** A code that no service has ever had is bad input. */
 export function checkKnown(catalog: Pick<Catalog, 'services'>, codes: ServiceCode[], field: string) {
   if (!codes.every((code) => catalog.services.some((service) => service.code === code)))

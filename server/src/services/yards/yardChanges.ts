@@ -37,7 +37,7 @@ export async function updateYard(tx: Tx, deps: Deps, yard: YardRow, change: Yard
     .update(yards)
     .set({ ...change, ...state, ...pin, id: yard.id })
     .where(eq(yards.id, yard.id));
-  if (isMove(yard, change) || alters(yard, change, ['region', 'postalCode', 'sizeTier'])) {
+  if (isMove(yard, change) || alters(yard, change, ['region', 'postalCode', 'sizeTier', 'largerThanSqFt'])) {
     await deps.jobs.enqueue(tx, { name: 'pricesChanged', payload: { yardId: yard.id } });
   }
 }
