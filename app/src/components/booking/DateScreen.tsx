@@ -24,9 +24,10 @@ function DateStep({ yard, priced, params }: Booking & { params: BookingParams })
     avoidWeekdays: yard.avoidWeekdays,
     isPlanVisit: rhythm > 0,
     workMinutes: priced.workMinutes,
+    services: priced.services,
   };
-  const { window } = useVisitDays(terms);
-  const date = dateIn(params, window);
+  const { window, outOfSeason } = useVisitDays(terms);
+  const date = outOfSeason.length > 0 ? undefined : dateIn(params, window);
   return (
     <Screen
       title={t('dateTitle')}

@@ -49,6 +49,7 @@ function Review({ yard, services, priced, progress, params }: Booking & { params
     yardId: yard.id,
     isPlanVisit: rhythm > 0,
     workMinutes: priced.workMinutes,
+    services,
   });
   const offered = useReviewDate(params, window, soonest);
   const dropped = servicesIn(params).filter((code) => !services.includes(code));

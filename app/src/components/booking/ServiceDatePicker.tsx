@@ -6,6 +6,7 @@ import { useRainChances } from '../../providers/queries/useYards';
 import { Calendar } from '../ui/Calendar';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { OutOfSeason } from './OutOfSeason';
 import { useVisitDays, type VisitTerms } from './useVisitDays';
 
 type Props = VisitTerms & { value: Day | undefined; onChange: (day: Day) => void };
@@ -15,12 +16,13 @@ export function ServiceDatePicker({ value, onChange, ...terms }: Props) {
   const t = useBookingText();
   const formats = useFormats();
   const rainChances = useRainChances(terms.yardId);
-  const { window, spanFor } = useVisitDays(terms);
+  const { window, spanFor, outOfSeason } = useVisitDays(terms);
   const span = value ? spanFor(value) : undefined;
   const wetDays = (span?.days ?? [])
     .filter((day) => isWet(rainChances?.[day]))
     .map((day) => formats.day(day, 'weekday'));
   const note = wetDays.length > 0 ? t('spanRain', { days: formats.list(wetDays) }) : t('spanNote');
+  if (outOfSeason.length > 0) return <OutOfSeason services={outOfSeason} />;
   return (
     <>
       <Calendar

@@ -28,6 +28,8 @@ export function OrderDatePicker({ order, ...props }: PickerProps) {
       isPlanVisit={order.planId !== null}
       isRedo={Boolean(order.redoOfId)}
       workMinutes={order.workMinutes}
+      services={order.services}
+      isBooked
       {...props}
     />
   );

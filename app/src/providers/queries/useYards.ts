@@ -20,10 +20,10 @@ export const useChangeYard = (id: string) => useWrite('PATCH /yards/:id', { para
 export const useDeleteYard = (id: string) => useWrite('DELETE /yards/:id', { params: { id }, quiet: true });
 
 /** Which coming days have a Mower with room. Undefined until that is known. */
-export const useAvailability = (yardId: string, workMinutes: number) =>
+export const useAvailability = (yardId: string, workMinutes: number, services: string[]) =>
   useApiQuery('GET /yards/:id/availability', {
     params: { id: yardId },
-    query: { minutes: workMinutes },
+    query: { minutes: workMinutes, services: services.join() },
     pollMs: 60_000,
     persist: false,
   }).data?.days;

@@ -111,8 +111,9 @@ export const orderServices = (deps: Deps, caller: Caller, codes: ServiceCode[]) 
 export const changePriceRules = (deps: Deps, caller: Caller, change: Partial<PriceRules>) =>
   deps.db.transaction(async (tx) => {
     const [row] = await tx
-      .update(priceRules)
-      .set({ ...change, only: true })
+      .insert(priceRules)
+      .values(change)
+      .onConflictDoUpdate({ target: priceRules.only, set: { ...change, only: true } })
       .returning();
     const { minimumCents, largestLawnSqFt } = found(row);
     const details = { minimumCents, largestLawnSqFt };

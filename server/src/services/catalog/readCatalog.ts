@@ -5,10 +5,10 @@ import {
   type ServicePrice,
 } from '@lawn/domain/types/price';
 import type { Catalog, Service } from '@lawn/domain/types/service';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 import { servicePrices } from '../../types/tables/pricing.ts';
-import { priceRules, services } from '../../types/tables/services.ts';
+import { services } from '../../types/tables/services.ts';
 import { badInput, found } from '../http/failures.ts';
 import { prepared } from '../sql/prepared.ts';
 import { columnsOf, jsonListOf, jsonOf } from '../sql/sqlJson.ts';
@@ -47,10 +47,7 @@ export const catalogWith = (prices: SQL) =>
   });
 
 const selectCatalog = prepared('read_catalog', (db) =>
-  db
-    .select({ catalog: catalogWith(sql`true`) })
-    .from(priceRules)
-    .where(eq(priceRules.only, true)),
+  db.select({ catalog: catalogWith(sql`true`) }).from(sql`(select) as once`),
 );
 
 /** Its prices are in the menu's order, and then by size. */

@@ -26,7 +26,7 @@ export const services = pgTable('services', {
     .default({ small: 20, medium: 30, large: 45 }),
 });
 
-/** Exactly one row. */
+/** One row at most. */
 export const priceRules = pgTable(
   'price_rules',
   { only: boolean().primaryKey().default(true), minimumCents: cents(), largestLawnSqFt: integer() },

@@ -6,6 +6,10 @@ export const useMenuText = defineText('menu', {
   onlyIn: { en: 'Offered {{months}}', es: 'Se ofrece: {{months}}' },
   notInWindow: { en: 'We have no date yet for these services', es: 'Aún no hay fecha para estos servicios' },
   monthsOf: { en: '{{service}}: {{months}}.', es: '{{service}}: {{months}}.' },
+  bookLater: {
+    en: 'Book nearer the time, or go back and pick others.',
+    es: 'Reserva más cerca de la fecha, o vuelve y elige otros.',
+  },
   byQuote: { en: 'By quote', es: 'Con cotización' },
   tooLarge: { en: 'This lawn needs a quote', es: 'Este césped necesita una cotización' },
   tooLargeMessage: {
