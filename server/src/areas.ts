@@ -5,6 +5,8 @@ import { catalogArea } from './services/catalog/area.ts';
 import { companyArea } from './services/company/area.ts';
 import { dispatchArea } from './services/dispatch/area.ts';
 import { forecastArea } from './services/dispatch/forecast/area.ts';
+import { roadsArea } from './services/dispatch/roads/area.ts';
+import { timesArea } from './services/dispatch/times/area.ts';
 import { httpArea } from './services/http/area.ts';
 import { importsArea } from './services/imports/area.ts';
 import { notificationsArea } from './services/notifications/area.ts';
@@ -37,7 +39,9 @@ export const areas: Area[] = [
   cardsArea,
   ordersArea,
   forecastArea,
+  timesArea,
   dispatchArea,
+  roadsArea,
   reconciliationArea,
   webhooksArea,
   plansArea,

@@ -10,6 +10,9 @@ export const dayQuerySchema = z.object({ day: daySchema.optional() });
 /** Percent chance of rain by day, for about a week ahead. A day with no forecast is absent. */
 export const forecastSchema = z.object({ rainChances: z.record(z.string(), z.int()) });
 
+/** A drive along the streets, as an encoded polyline of precision 5. Null where none has been fetched. */
+const lineSchema = z.string().nullable();
+
 /** One day of a Mower's work, as that Mower sees it. */
 export const mowerRouteSchema = z.object({
   day: daySchema,
@@ -24,6 +27,8 @@ export const mowerRouteSchema = z.object({
   /** For the whole day, from the base and back. */
   driveMinutes: z.int(),
   workMinutes: z.int(),
+  /** From the base, or from the next stop once one is finished, and back to the base. */
+  line: lineSchema,
   rainChance: z.int().nullable(),
 });
 export type MowerRoute = z.infer<typeof mowerRouteSchema>;
@@ -65,8 +70,11 @@ const boardStopSchema = z.object({
   lines: z.array(orderLineSchema),
   workMinutes: z.int(),
   serviceByDate: daySchema,
+  plannedDate: daySchema.nullable(),
   /** An agent chose its Mower. */
   pinned: z.boolean(),
+  /** An agent chose its place in the day's order. */
+  orderPinned: z.boolean(),
   flags: z.array(flagSchema),
 });
 export type BoardStop = z.infer<typeof boardStopSchema>;
@@ -80,6 +88,7 @@ const boardRouteSchema = z.object({
   driveMinutes: z.int(),
   workMinutes: z.int(),
   stops: z.array(boardStopSchema),
+  line: lineSchema,
 });
 export type BoardRoute = z.infer<typeof boardRouteSchema>;
 

@@ -163,6 +163,7 @@ export const auditTopics: Record<AuditAction, AuditTopic> = {
   card_added: 'customers', card_removed: 'customers', default_card_changed: 'customers',
   mower_invited: 'team', mower_changed: 'team', mower_deactivated: 'team', mower_reactivated: 'team',
   time_off_added: 'team', time_off_removed: 'team', day_rained_out: 'team', replanned: 'team',
+  stops_reordered: 'team', stop_order_released: 'team', yard_minutes_set: 'customers', yard_minutes_cleared: 'customers',
   day_reopened: 'team',
   logo_changed: 'prices', refund_limit_set: 'money', refund_limit_removed: 'money',
   accounts_renamed: 'money', report_exported: 'money', transactions_exported: 'money',

@@ -16,6 +16,7 @@ import { priceChangesRoutes } from './priceChanges.ts';
 import { pricingRoutes } from './pricing.ts';
 import { quotesRoutes } from './quotes.ts';
 import { reportsRoutes } from './reports.ts';
+import { roadsRoutes } from './roads.ts';
 import { servicesRoutes } from './services.ts';
 import { supportRoutes } from './support.ts';
 import { systemRoutes } from './system.ts';
@@ -42,6 +43,7 @@ export const routes = {
   ...quotesRoutes,
   ...reportsRoutes,
   ...servicesRoutes,
+  ...roadsRoutes,
   ...supportRoutes,
   ...systemRoutes,
   ...teamRoutes,

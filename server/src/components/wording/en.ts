@@ -82,6 +82,7 @@ export const en = {
   },
   onMyWay: {
     subject: '{{mower}} is on the way',
+    minutes: '{{mower}} is about {{minutes}} minutes away.',
     body: 'Please unlock the gate and bring pets inside.',
   },
   orderStarted: {

@@ -83,6 +83,7 @@ export const es: typeof en = {
   },
   onMyWay: {
     subject: '{{mower}} va en camino',
+    minutes: '{{mower}} está a unos {{minutes}} minutos.',
     body: 'Abre el portón y mete a las mascotas, por favor.',
   },
   orderStarted: {

@@ -7,7 +7,9 @@ import { erase as eraseSignIn } from '../auth/erase.ts';
 import { lockUser } from '../auth/lockUser.ts';
 import { lockOwners } from '../auth/owners.ts';
 import { erase as eraseCards } from '../cards/erase.ts';
+import { erase as eraseRoads } from '../dispatch/roads/erase.ts';
 import { erase as eraseMower } from '../dispatch/team/erase.ts';
+import { erase as eraseYardTimes } from '../dispatch/times/erase.ts';
 import { Failure } from '../http/Failure.ts';
 import { erase as eraseNotifications } from '../notifications/erase.ts';
 import { erase as eraseOrders } from '../orders/erase.ts';
@@ -50,6 +52,8 @@ const customerErasers = [
   eraseQuotes,
   erasePayments,
   eraseCards,
+  eraseRoads,
+  eraseYardTimes,
   eraseYards,
 ];
 const everyoneErasers = [eraseSupport, eraseNotifications, eraseSignIn];
@@ -61,6 +65,6 @@ export const deleteAccount = (deps: Deps, caller: Caller) =>
     if (owners.length === 1 && owners[0] === caller.userId) throw lastOwner();
     await lockUser(tx, caller.userId);
     await checkNothingDependsOn(tx, caller);
-    const erasers = { homeowner: customerErasers, mower: [eraseMower], agent: [] }[caller.role];
+    const erasers = { homeowner: customerErasers, mower: [eraseRoads, eraseMower], agent: [] }[caller.role];
     for (const erase of [...erasers, ...everyoneErasers]) await erase(tx, deps, caller.userId);
   });

@@ -105,6 +105,10 @@ export async function wordOrderNotice(context: Context, notice: OrderNotice): Pr
     action: { label: t(`open.${actions[kind] ?? 'order'}`), path: `/orders/${order.id}` },
     ...(await withoutFalsePromise(context, order, kind, facts)),
   };
+  if (kind === 'onMyWay' && order.onMyWayMinutes) {
+    const howFar = t('onMyWay.minutes', { ...facts, minutes: order.onMyWayMinutes });
+    return { ...message, body: `${howFar} ${message.body}` };
+  }
   if (kind === 'paymentFailed' && (await wentUnanswered(context, order.id))) {
     return { ...message, subject: t('paymentFailed.unansweredSubject') };
   }

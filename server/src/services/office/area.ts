@@ -4,6 +4,7 @@ import { serve } from '../http/serve.ts';
 import { agentRoutes } from './agentRoutes.ts';
 import { clearFlags, countFlags, listFlaggedOrders } from './attention.ts';
 import { customerRoutes } from './customerRoutes.ts';
+import { readExpectedLoad } from './expectedLoad.ts';
 import { listAuditEntries } from './listAuditEntries.ts';
 import { readSetup } from './readSetup.ts';
 import { searchOrders } from './searchOrders.ts';
@@ -30,6 +31,7 @@ function orderRoutes(api: Api, deps: Deps) {
 export const officeArea: Area = {
   routes(api, deps) {
     overviewRoutes(api, deps);
+    serve(api, 'GET /office/expected-load', () => readExpectedLoad(deps));
     orderRoutes(api, deps);
     customerRoutes(api, deps);
     agentRoutes(api, deps);

@@ -9,7 +9,7 @@ import { serve } from '../http/serve.ts';
 import { actOnOrder } from './actOnOrder.ts';
 import { cancelOrder } from './cancelOrder.ts';
 import { delayOrder, rescheduleOrder } from './delayOrder.ts';
-import { announceOnMyWay, startOrder } from './mowerWork.ts';
+import { startOrder } from './mowerWork.ts';
 import { payOrder } from './payOrder.ts';
 import { rateOrder } from './rateOrder.ts';
 import { redoOrder } from './redoOrder.ts';
@@ -52,7 +52,6 @@ export function actionRoutes(api: Api, apiDeps: Deps) {
       locked((tx, deps, order, by, { serviceByDate }) => rescheduleOrder(tx, deps, order, by, serviceByDate)),
     ),
   );
-  serve(api, 'POST /orders/:id/on-my-way', handle(locked(announceOnMyWay)));
   serve(api, 'POST /orders/:id/start', handle(locked(startOrder)));
   serve(api, 'POST /orders/:id/complete', handle(locked(completeOrAdd)));
   serve(

@@ -15,7 +15,7 @@ type Seen = { id: string; version: number };
 export type Assignment = Seen & { mowerId: string; plannedDate: Day; stopIndex: number };
 
 /** What an agent chose, and replanning leaves alone. */
-export type Pins = { mowerPinned: boolean; dayPinned: boolean };
+export type Pins = { mowerPinned: boolean; dayPinned: boolean } | { orderPinned: true };
 
 const nextVersion = sql`${orders.version} + 1`;
 
@@ -36,6 +36,8 @@ const eveningBefore = sql`(given."plannedDate" - 1 + make_time(${eveningHoldHour
 /** A job whose card stands declined may keep its day, but gets no other. */
 const mayHaveDay = sql`(${orders.payBy} is null or ${orders.plannedDate} = given."plannedDate")`;
 
+const staysOnRoute = sql`(${orders.mowerId}, ${orders.plannedDate}) is not distinct from (given."mowerId", given."plannedDate")`;
+
 /** Gives jobs their Mower, day and place, except those that have changed meanwhile. Returns the ids written. */
 export async function writeAssignments(tx: Tx, assignments: Assignment[], pins?: Pins) {
   if (assignments.length === 0) return [];
@@ -46,6 +48,7 @@ export async function writeAssignments(tx: Tx, assignments: Assignment[], pins?:
       plannedDate: sql`given."plannedDate"`,
       stopIndex: sql`given."stopIndex"`,
       holdDueAt: sql`least(${orders.holdDueAt}, ${eveningBefore})`,
+      orderPinned: sql`${orders.orderPinned} and ${staysOnRoute}`,
       version: nextVersion,
       ...pins,
     })
@@ -55,11 +58,23 @@ export async function writeAssignments(tx: Tx, assignments: Assignment[], pins?:
   return written.map(({ id }) => id);
 }
 
+/** Leaves the order of these jobs to planning again, and returns how many an agent had put in order. */
+export async function releaseOrder(tx: Tx, seen: Seen[]) {
+  const released = await tx
+    .update(orders)
+    .set({ orderPinned: false, version: nextVersion })
+    .from(unchanged(seen))
+    .where(and(isGiven, orders.orderPinned))
+    .returning({ id: orders.id });
+  return released.length;
+}
+
 const withoutMower = {
   mowerId: null,
   stopIndex: null,
   mowerPinned: false,
   dayPinned: false,
+  orderPinned: false,
   onMyWayAt: null,
   version: nextVersion,
 };

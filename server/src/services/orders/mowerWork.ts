@@ -6,6 +6,7 @@ import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { mowers } from '../../types/tables/dispatch.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
+import { learnFromVisit } from '../yards/plannedMinutes.ts';
 import { changeOrder } from './changeOrder.ts';
 import { awaitsCard, notBooked } from './failures.ts';
 import { clearFlags, jobFlags } from './flags.ts';
@@ -18,14 +19,20 @@ function checkCardStands(order: OrderRow, by: Caller) {
   if (order.payBy && by.role === 'mower') throw awaitsCard();
 }
 
-export function announceOnMyWay(tx: Tx, deps: Deps, order: OrderRow, by: Caller) {
+export function announceOnMyWay(
+  tx: Tx,
+  deps: Deps,
+  order: OrderRow,
+  by: Caller,
+  onMyWayMinutes: number | null,
+) {
   checkCardStands(order, by);
   const now = deps.clock.now();
   const isSecondTap = order.onMyWayAt !== null && now.getTime() - order.onMyWayAt.getTime() < secondTapMs;
   return changeOrder(tx, deps, order, {
     action: 'on_my_way',
     by,
-    ...(!isSecondTap && { set: { onMyWayAt: now }, notice: 'onMyWay' }),
+    ...(!isSecondTap && { set: { onMyWayAt: now, onMyWayMinutes }, notice: 'onMyWay' }),
   });
 }
 
@@ -97,4 +104,5 @@ export async function completeOrder(
     audit: { action: 'order_completed', details: { totalCents: bill.totalCents } },
   });
   await clearFlags(tx, order.id, jobFlags);
+  await learnFromVisit(tx, order, now);
 }

@@ -19,6 +19,7 @@ import { yards } from '../../types/tables/yards.ts';
 import { found } from '../http/failures.ts';
 import { prepared } from '../sql/prepared.ts';
 import { columnsOf, isoInstant, jsonListOf, jsonOf, type JsonFields } from '../sql/sqlJson.ts';
+import { plannedMinutes } from '../yards/plannedMinutes.ts';
 import { isUnfinishedJob } from './openOrders.ts';
 
 const byId = (value: SQLWrapper, table: SQLWrapper & { id: SQLWrapper }, id: SQLWrapper) =>
@@ -73,7 +74,7 @@ const jobFields: JsonFields<Job> = {
   ...orderFields,
   yard: byId(yardJson, yards, orders.yardId),
   customer: byId(jsonOf<Job['customer']>({ firstName, phone: users.phone }), users, orders.customerId),
-  workMinutes: orders.workMinutes,
+  workMinutes: plannedMinutes,
   onMyWayAt: isoInstant(orders.onMyWayAt),
 };
 

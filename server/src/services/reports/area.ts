@@ -8,6 +8,7 @@ import { payRoutes } from './pay/payRoutes.ts';
 import { readReport, withoutPay } from './readReport.ts';
 import { sweepReportSums } from './refreshSums.ts';
 import { reportCsv } from './reportCsv.ts';
+import { listYardProfits } from './yardProfit.ts';
 
 export const reportsArea: Area = {
   routes(api, deps) {
@@ -24,6 +25,8 @@ export const reportsArea: Area = {
 
     booksRoutes(api, deps);
     payRoutes(api, deps);
+
+    serve(api, 'GET /reports/yard-profit', ({ query }) => listYardProfits(deps, query));
 
     serve(api, 'GET /earnings', ({ caller, query }) => listEarnings(deps, caller, query));
 

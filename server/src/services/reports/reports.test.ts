@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 import { beforeAll, expect, test } from 'vitest';
 import { ok, useTestServer } from '../../../test/useTestServer.ts';
 import { reportChanges, reportDays } from '../../types/tables/reports.ts';
-import { routeDriveMinutes } from '../dispatch/planner/driving.ts';
+import { Driving } from '../dispatch/planner/driving.ts';
 
 // One week, which these tests live through in order. It starts on Monday, May 3, at 10 am in Austin.
 const t = useTestServer();
@@ -70,7 +70,7 @@ test('a job counts the moment that it is completed, for what was done', async ()
   expect(periods).toHaveLength(30);
   expect(periods.at(-1)).toMatchObject({ from: '2027-05-03', jobs: 3 });
   expect(mowers.find(({ mowerId }) => mowerId === mower.id).driveSeconds).toBe(
-    Math.round(60 * routeDriveMinutes(base, [texan.yard])),
+    Math.round(60 * new Driving().routeMinutes(base, [texan.yard])),
   );
 });
 

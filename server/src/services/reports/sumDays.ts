@@ -7,7 +7,7 @@ import { mowers } from '../../types/tables/dispatch.ts';
 import { orders } from '../../types/tables/orders.ts';
 import type { reportMoney, reportWork } from '../../types/tables/reports.ts';
 import { yards } from '../../types/tables/yards.ts';
-import { routeDriveMinutes } from '../dispatch/planner/driving.ts';
+import { legsOf, readDriving } from '../dispatch/roads/readDriving.ts';
 import { chargesIn, disputesIn, refundsIn, type Movements } from './movements.ts';
 import { countWhere, sumOf } from './sums.ts';
 
@@ -82,10 +82,17 @@ function merge<Row extends object>(rows: Row[], keyOf: (row: Row) => string): Ro
   });
 }
 
+const baseAt = (lat: number | null, lng: number | null) =>
+  lat === null || lng === null ? null : { lat, lng };
+
 /** Sums those days, which are in order, from the orders, payments, refunds and disputes themselves. */
 export async function sumDays(db: Queryable, wanted: Day[], timeZone: string) {
   const days = daysIn(wanted, timeZone);
   const jobs = await sumJobs(db, days);
+  const driving = await readDriving(
+    db,
+    jobs.flatMap(({ lat, lng, stops }) => legsOf(baseAt(lat, lng), stops ?? [])),
+  );
   const charges = await sumMoney(db, days, chargesIn(db, days.cover));
   const refunded = await sumMoney(db, days, refundsIn(db, days.cover));
   const lost = (await sumMoney(db, days, disputesIn(db, days.cover))).filter(
@@ -119,9 +126,7 @@ export async function sumDays(db: Queryable, wanted: Day[], timeZone: string) {
   const work: (typeof reportWork.$inferInsert)[] = [
     ...jobs.map(({ lat, lng, stops, ...sums }) => ({
       ...sums,
-      driveSeconds: Math.round(
-        60 * routeDriveMinutes(lat === null || lng === null ? null : { lat, lng }, stops ?? []),
-      ),
+      driveSeconds: Math.round(60 * driving.routeMinutes(baseAt(lat, lng), stops ?? [])),
     })),
     ...charges.map(({ day, mowerId, tip }) => ({ day, mowerId, netTipCents: tip })),
     ...[...refunded, ...lost].map(({ day, mowerId, tip }) => ({ day, mowerId, netTipCents: -tip })),

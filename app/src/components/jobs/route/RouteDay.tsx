@@ -1,3 +1,4 @@
+import { decodeLine } from '@lawn/domain/services/lines';
 import { isWet } from '@lawn/domain/services/serviceWindow';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -80,6 +81,8 @@ export function RouteDay({ route }: { route: RouteSoFar }) {
     lng: yard.lng,
     label: yard.line1,
   }));
+  // A stop that was marked done with no signal is still on the server's line.
+  const line = route.line && route.marked.length === 0 ? decodeLine(route.line) : null;
   const next = isToday ? stops[0] : undefined;
   const open = (id: string) => nav.to('Job', { id });
 
@@ -95,7 +98,7 @@ export function RouteDay({ route }: { route: RouteSoFar }) {
         <Map
           label={t('map')}
           height={200}
-          routes={[{ id: route.day, base: route.base ?? undefined, stops: pins }]}
+          routes={[{ id: route.day, base: route.base ?? undefined, stops: pins, line }]}
           selectedStopId={next?.job.id}
           onStopPress={open}
         />

@@ -7,11 +7,13 @@ import CloudRainIcon from 'lucide-react-native/icons/cloud-rain';
 import RouteIcon from 'lucide-react-native/icons/route';
 import { useCallback, useState } from 'react';
 import { useBoardText } from '../../../providers/language/translations/useBoardText';
+import { useRoadsText } from '../../../providers/language/translations/useRoadsText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { useNav } from '../../../providers/navigation/useNav';
 import { useParams } from '../../../providers/navigation/useParams';
 import { useBoard, useReopenDay } from '../../../providers/queries/useBoard';
 import { useCompany } from '../../../providers/queries/useCompany';
+import { useExpectedLoad, useOffRoad } from '../../../providers/queries/useRoads';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { capitalized } from '../../ui/capitalized';
@@ -22,10 +24,12 @@ import { QueryView } from '../../ui/QueryView';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { DayRoutes } from './DayRoutes';
+import { OffRoadNotice } from './OffRoadNotice';
 import { RainOutDialog } from './RainOutDialog';
 import { ReplanNews } from './ReplanNews';
 import { stopsInTrouble } from './stopsInTrouble';
 import { useWatchedReplan } from './useWatchedReplan';
+import { WeeksAhead } from './WeeksAhead';
 import { WeekStrip } from './WeekStrip';
 
 function DayChips({ board }: { board: Board }) {
@@ -68,9 +72,13 @@ export function BoardScreen() {
   const { day, mower } = useParams<'Board'>();
   const query = useBoard(daySchema.safeParse(day).data);
   const timeZone = useCompany().data?.timeZone;
+  const roads = useRoadsText();
+  const offRoad = useOffRoad().data;
+  const load = useExpectedLoad().data;
   const replan = useWatchedReplan(query.refetch);
   const [rainOutDay, setRainOutDay] = useState<string>();
   const known = query.data;
+  const expectedCount = load?.days.find((each) => each.day === known?.day)?.expectedCount ?? 0;
   const title = known ? formats.day(known.day, 'long') : t('title');
 
   const { isBusy, dismiss } = replan;
@@ -115,16 +123,21 @@ export function BoardScreen() {
       <QueryView query={query}>
         {(board) => (
           <>
-            <WeekStrip board={board} onChange={showDay} />
+            <WeekStrip board={board} load={load} onChange={showDay} />
             <ReplanNews replan={replan} />
             {board.rainedOut && board.day >= board.today && <RainedOutBanner board={board} />}
+            {expectedCount > 0 && <Banner message={roads('dueByDay', { count: expectedCount })} />}
+            {offRoad && <OffRoadNotice offRoad={offRoad} />}
             <DayRoutes board={board} mowerId={mower} onMowerChange={showMower} />
             <Note>
               {dotted(
                 replan.last && t('lastReplan', { when: formats.instant(replan.last.finishedAt, timeZone) }),
-                t('estimate'),
+                offRoad && (offRoad.usesRoads ? roads('onRoads') : t('estimate')),
               )}
             </Note>
+            {load?.days.some((each) => each.expectedCount > 0) && (
+              <WeeksAhead days={load.days} onChoose={showDay} />
+            )}
           </>
         )}
       </QueryView>

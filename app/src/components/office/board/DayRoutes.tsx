@@ -1,3 +1,4 @@
+import { decodeLine } from '@lawn/domain/services/lines';
 import type { Board, BoardRoute } from '@lawn/domain/types/dispatch';
 import { memo, useMemo, useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
@@ -13,6 +14,7 @@ import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
 import { ShortList } from '../ShortList';
+import { ReorderStops } from './ReorderStops';
 import { RouteCard } from './RouteCard';
 import { StopDialog } from './StopDialog';
 import { StopRow } from './StopRow';
@@ -24,11 +26,19 @@ type Props = { board: Board; mowerId: string | undefined; onMowerChange: (id: st
 /** The height that the title, the row of days and the note take up in a wide window. */
 const heightAroundMap = 290;
 
-const toMapRoute = ({ mowerId, name, base, stops, color }: BoardRoute & { color?: string }): MapRoute => ({
+const toMapRoute = ({
+  mowerId,
+  name,
+  base,
+  stops,
+  line,
+  color,
+}: BoardRoute & { color?: string }): MapRoute => ({
   id: mowerId,
   label: name,
   color,
   base,
+  line: line ? decodeLine(line) : null,
   stops: stops.flatMap(({ orderId, point, line1, status }, index) =>
     point
       ? { ...point, id: orderId, number: index + 1, label: line1 ?? undefined, done: status === 'completed' }
@@ -109,6 +119,7 @@ export const DayRoutes = memo(function DayRoutes({ board, mowerId, onMowerChange
           isOpen={route.mowerId === mowerId}
           onToggle={() => onMowerChange(route.mowerId === mowerId ? undefined : route.mowerId)}
           onStopPress={setStopId}
+          tools={<ReorderStops route={route} day={board.day} today={board.today} />}
         />
       ))}
     </Stack>

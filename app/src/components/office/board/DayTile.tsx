@@ -2,6 +2,7 @@ import { isRainNotable, isWet } from '@lawn/domain/services/serviceWindow';
 import type { Day } from '@lawn/domain/types/fields';
 import CloudRainIcon from 'lucide-react-native/icons/cloud-rain';
 import { useBoardText } from '../../../providers/language/translations/useBoardText';
+import { useRoadsText } from '../../../providers/language/translations/useRoadsText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { space } from '../../../providers/theme/tokens';
 import { useLayout } from '../../../providers/theme/useLayout';
@@ -14,6 +15,8 @@ import { Text } from '../../ui/Text';
 type Props = {
   day: Day;
   jobCount?: number;
+  /** Plan visits that are due by this day and not yet booked. */
+  expectedCount?: number;
   rainChance: number | null;
   rainedOut: boolean;
   isChosen: boolean;
@@ -22,11 +25,22 @@ type Props = {
   onPress: () => void;
 };
 
-export function DayTile({ day, jobCount, rainChance, rainedOut, isChosen, isRoomy, onPress }: Props) {
+export function DayTile({
+  day,
+  jobCount,
+  expectedCount,
+  rainChance,
+  rainedOut,
+  isChosen,
+  isRoomy,
+  onPress,
+}: Props) {
   const t = useBoardText();
   const formats = useFormats();
   const { fontScale, isLargeText } = useLayout();
-  const jobs = jobCount === undefined ? null : t('jobs', { count: jobCount });
+  const roads = useRoadsText();
+  const expected = expectedCount ? roads('expected', { count: expectedCount }) : null;
+  const jobs = jobCount === undefined || (jobCount === 0 && expected) ? null : t('jobs', { count: jobCount });
   const forecast = isRainNotable(rainChance) ? t('rain', { chance: rainChance }) : null;
   const rain = rainedOut ? t('rainedOutShort') : forecast;
   const [weekday, date] = [capitalized(formats.day(day, 'weekdayShort')), Number(day.slice(8))];
@@ -35,7 +49,7 @@ export function DayTile({ day, jobCount, rainChance, rainedOut, isChosen, isRoom
     <Card
       role="radio"
       aria-checked={isChosen}
-      aria-label={[formats.day(day, 'long'), jobs, rain].filter(Boolean).join(', ')}
+      aria-label={[formats.day(day, 'long'), jobs, expected, rain].filter(Boolean).join(', ')}
       selected={isChosen}
       tone={rainedOut || isWet(rainChance) ? 'info' : undefined}
       gap={0}
@@ -52,7 +66,8 @@ export function DayTile({ day, jobCount, rainChance, rainedOut, isChosen, isRoom
       {isRoomy ? (
         <>
           <Text variant="strong" tone={tone}>{`${weekday} ${date}`}</Text>
-          <Note>{jobs}</Note>
+          {jobs && <Note>{jobs}</Note>}
+          {expected && <Note>{expected}</Note>}
         </>
       ) : (
         <>

@@ -1,7 +1,7 @@
 import type { BoardRoute } from '@lawn/domain/types/dispatch';
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import ChevronUpIcon from 'lucide-react-native/icons/chevron-up';
-import { Fragment } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBoardText } from '../../../providers/language/translations/useBoardText';
 import { useFormats } from '../../../providers/language/useFormats';
@@ -27,9 +27,11 @@ type Props = {
   isOpen: boolean;
   onToggle: () => void;
   onStopPress: (orderId: string) => void;
+  /** Shown above the stops while the card is open. */
+  tools: ReactNode;
 };
 
-export function RouteCard({ route, color, hasBegun, isOpen, onToggle, onStopPress }: Props) {
+export function RouteCard({ route, color, hasBegun, isOpen, onToggle, onStopPress, tools }: Props) {
   const t = useBoardText();
   const formats = useFormats();
   const { name, stops, availableMinutes, driveMinutes } = route;
@@ -83,6 +85,7 @@ export function RouteCard({ route, color, hasBegun, isOpen, onToggle, onStopPres
           />
         </View>
       </Touchable>
+      {isOpen && tools}
       <InListGroupContext value>
         {isOpen &&
           stops.map((stop, index) => (

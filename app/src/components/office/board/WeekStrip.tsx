@@ -1,6 +1,7 @@
 import { addDays } from '@lawn/domain/services/days';
 import type { Board } from '@lawn/domain/types/dispatch';
 import type { Day } from '@lawn/domain/types/fields';
+import type { ExpectedLoad } from '@lawn/domain/types/roads';
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
@@ -15,9 +16,9 @@ import { useIsBoardWide } from './useIsBoardWide';
 
 const minWidthForWords = 900;
 
-type Props = { board: Board; onChange: (day: Day) => void };
+type Props = { board: Board; load: ExpectedLoad | undefined; onChange: (day: Day) => void };
 
-export const WeekStrip = memo(function WeekStrip({ board, onChange }: Props) {
+export const WeekStrip = memo(function WeekStrip({ board, load, onChange }: Props) {
   const t = useBoardText();
   const isWide = useIsBoardWide();
   const { width, fontScale } = useLayout();
@@ -50,6 +51,7 @@ export const WeekStrip = memo(function WeekStrip({ board, onChange }: Props) {
         <DayTile
           key={each.day}
           {...each}
+          expectedCount={load?.days.find(({ day }) => day === each.day)?.expectedCount}
           isRoomy={width / fontScale >= minWidthForWords}
           isChosen={each.day === board.day}
           onPress={() => onChange(each.day)}

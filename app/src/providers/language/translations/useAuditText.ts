@@ -135,5 +135,15 @@ export const useAuditText = defineText('audit', {
   'action.owner_removed': { en: "Took away an owner's rights", es: 'Quitó los permisos de dueño' },
   'action.agent_deactivated': { en: 'Deactivated an agent', es: 'Desactivó a un agente' },
   'action.agent_reactivated': { en: 'Reactivated an agent', es: 'Reactivó a un agente' },
+  'action.stops_reordered': { en: "Reordered a day's stops", es: 'Reordenó las paradas de un día' },
+  'action.stop_order_released': {
+    en: "Left the order of a day's stops to planning",
+    es: 'Dejó el orden de las paradas de un día a la planeación',
+  },
+  'action.yard_minutes_set': { en: "Set a yard's minutes", es: 'Fijó los minutos de un jardín' },
+  'action.yard_minutes_cleared': {
+    en: "Went back to a yard's learned minutes",
+    es: 'Volvió a los minutos aprendidos de un jardín',
+  },
   'action.replanned': { en: 'Replanned the routes', es: 'Volvió a planear las rutas' },
 });

@@ -5,6 +5,7 @@ import { findYard } from '../../yards/yardChanges.ts';
 import { readReplan, replanNow } from '../replan/requestReplan.ts';
 import { assignOrder, readMoveOptions } from '../schedule/assignOrder.ts';
 import { readAvailability } from '../schedule/readAvailability.ts';
+import { orderStops, releaseStops } from './orderStops.ts';
 import { previewRainOut, rainOut, reopenDay } from './rainOut.ts';
 import { readBoard } from './readBoard.ts';
 import { readRoute } from './readRoute.ts';
@@ -18,6 +19,12 @@ export function boardRoutes(api: Api, deps: Deps) {
   serve(api, 'GET /orders/:id/move-options', ({ params }) => readMoveOptions(deps, params.id));
   serve(api, 'POST /orders/:id/assign', ({ caller, params, body }) =>
     assignOrder(deps, caller, params.id, body),
+  );
+  serve(api, 'PUT /mowers/:id/stop-order/:day', ({ caller, params, body }) =>
+    orderStops(deps, caller, params, body),
+  );
+  serve(api, 'DELETE /mowers/:id/stop-order/:day', ({ caller, params }) =>
+    releaseStops(deps, caller, params),
   );
   serve(api, 'GET /replan', () => readReplan(deps.db));
   serve(api, 'POST /replan', ({ caller }) => replanNow(deps, caller));

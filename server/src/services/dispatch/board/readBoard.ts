@@ -10,26 +10,21 @@ import { orderFlags, orders } from '../../../types/tables/orders.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { customerName } from '../../orders/orderViews.ts';
 import { columnsOf, jsonListOf } from '../../sql/sqlJson.ts';
-import { readCrew } from '../../workdays/readCrew.ts';
+import { readCrew, type CrewMember } from '../../workdays/readCrew.ts';
 import { rainChancesAt } from '../../workdays/readRainChances.ts';
 import { readRainOuts } from '../../workdays/readWorkdays.ts';
+import { plannedMinutes } from '../../yards/plannedMinutes.ts';
 import { companyDay } from '../companyDay.ts';
-import { countStops, drivingOrder, minutesOf, stopPoint, stopsOn } from './stopsOn.ts';
+import { legsOf, readDrivingAndLines } from '../roads/readDriving.ts';
+import { countStops, drivingOrder, minutesOf, pointsOf, stopPoint, stopsOn } from './stopsOn.ts';
 
 const selectStops = (db: Queryable, which: SQL | undefined) =>
   db
     .select({
       orderId: orders.id,
-      ...columnsOf(
-        orders,
-        'number',
-        'status',
-        'services',
-        'lines',
-        'workMinutes',
-        'serviceByDate',
-        'mowerId',
-      ),
+      ...columnsOf(orders, 'number', 'status', 'services', 'lines'),
+      ...columnsOf(orders, 'serviceByDate', 'mowerId', 'plannedDate', 'orderPinned'),
+      workMinutes: plannedMinutes,
       customerName,
       point: stopPoint,
       line1: sql<string | null>`${orders.address}->>'line1'`,
@@ -61,6 +56,8 @@ export async function readBoard({ db, clock }: Deps, askedDay?: Day): Promise<Bo
   ]);
 
   const stopsByMower = Map.groupBy(stops, (stop) => stop.mowerId);
+  const legsFor = ({ id, base }: CrewMember) => legsOf(base, pointsOf(stopsByMower.get(id) ?? []));
+  const { driving, lineAlong } = await readDrivingAndLines(db, crew.flatMap(legsFor));
   const routes = crew
     .filter((mower) => !mower.deactivatedAt || stopsByMower.has(mower.id))
     .map((mower) => {
@@ -70,8 +67,9 @@ export async function readBoard({ db, clock }: Deps, askedDay?: Day): Promise<Bo
         name: mower.name,
         base: mower.base,
         availableMinutes: !mower.deactivatedAt && canCome(mower, day) ? mower.minutesPerDay : 0,
-        ...minutesOf(mower.base, own),
+        ...minutesOf(driving, mower.base, own),
         stops: own,
+        line: lineAlong(legsFor(mower)),
       };
     });
   const places = [...routes.map(({ base }) => base), ...stops.map(({ point }) => point)].filter(

@@ -11,7 +11,8 @@ import { jobJson } from '../../orders/orderViews.ts';
 import { readCrew } from '../../workdays/readCrew.ts';
 import { rainChancesAt } from '../../workdays/readRainChances.ts';
 import { companyDay } from '../companyDay.ts';
-import { drivingOrder, minutesOf, stopPoint, stopsOn } from './stopsOn.ts';
+import { legsOf, readDrivingAndLines } from '../roads/readDriving.ts';
+import { drivingOrder, minutesOf, pointsOf, stopPoint, stopsOn } from './stopsOn.ts';
 
 export async function readRoute({ db, clock }: Deps, caller: Caller, askedDay?: Day): Promise<MowerRoute> {
   const office = await companyDay(db, clock.now());
@@ -32,6 +33,11 @@ export async function readRoute({ db, clock }: Deps, caller: Caller, askedDay?: 
   const stops = rows.map(({ point, job }) => ({ point, workMinutes: job.workMinutes }));
   const places = [base, ...stops.map(({ point }) => point)].filter((place) => place !== null);
   const jobs = rows.map(({ job }) => job);
+  const legs = legsOf(base, pointsOf(stops));
+  const { driving, lineAlong } = await readDrivingAndLines(db, legs);
+  // The way out of a finished stop would show its address.
+  const left = stops.filter((_, index) => jobs[index]?.status !== 'completed');
+  const legsLeft = left.length === stops.length ? legs : legsOf(base, pointsOf(left)).slice(base ? 1 : 0);
   return {
     day,
     today: office.today,
@@ -45,7 +51,8 @@ export async function readRoute({ db, clock }: Deps, caller: Caller, askedDay?: 
         address: null,
         services: servicesDone({ services: order.services, undone, undoneLater }),
       })),
-    ...minutesOf(base, stops),
+    ...minutesOf(driving, base, stops),
+    line: lineAlong(legsLeft),
     rainChance: (await rainChancesAt(db, ...places))[day] ?? null,
   };
 }

@@ -5,7 +5,7 @@ import { and, eq, gte, lt, lte, ne, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../../../types/database.ts';
 import { orders } from '../../../types/tables/orders.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
-import { routeDriveMinutes } from '../planner/driving.ts';
+import type { Driving } from '../planner/driving.ts';
 
 type Office = { today: Day; timeZone: string };
 
@@ -54,10 +54,11 @@ export const drivingOrder = [
 export const stopPoint = sql<Point | null>`(
   select json_build_object('lat', lat, 'lng', lng) from yards where yards.id = orders.yard_id and lat is not null)`;
 
-export function minutesOf(base: Point | null, stops: { point: Point | null; workMinutes: number }[]) {
-  const points = stops.flatMap(({ point }) => point ?? []);
-  return {
-    driveMinutes: Math.round(routeDriveMinutes(base, points)),
-    workMinutes: stops.reduce((sum, stop) => sum + stop.workMinutes, 0),
-  };
-}
+type Stop = { point: Point | null; workMinutes: number };
+
+export const pointsOf = (stops: Stop[]) => stops.flatMap(({ point }) => point ?? []);
+
+export const minutesOf = (driving: Driving, base: Point | null, stops: Stop[]) => ({
+  driveMinutes: Math.round(driving.routeMinutes(base, pointsOf(stops))),
+  workMinutes: stops.reduce((sum, stop) => sum + stop.workMinutes, 0),
+});

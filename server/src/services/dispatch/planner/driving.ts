@@ -85,7 +85,3 @@ export class Driving {
 /** The legs from place 0, through the places 1 to `stopCount`, and back. */
 export const legsOfRound = (measure: Measure, stopCount: number) =>
   Array.from({ length: stopCount + 1 }, (_, from) => measure(from, from === stopCount ? 0 : from + 1));
-
-/** A route's driving by the estimate alone. */
-export const routeDriveMinutes = (base: Point | null, stops: Point[]) =>
-  new Driving().routeMinutes(base, stops);

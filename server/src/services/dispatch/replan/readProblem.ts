@@ -7,6 +7,7 @@ import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { isActiveMower, readCrew } from '../../workdays/readCrew.ts';
 import { companyDay } from '../companyDay.ts';
 import type { Problem } from '../planner/problem.ts';
+import { readTimesAmong } from '../roads/readDriving.ts';
 import { Outlook, routesOf } from '../schedule/Outlook.ts';
 import { readJobs, readUsualMowers, type JobRow } from '../schedule/readJobs.ts';
 
@@ -35,7 +36,7 @@ export async function readProblem(db: Queryable, now: Date) {
   const { which, outlook, firstDay, jobs: all } = await readReplannedJobs(db, now);
   const lastDay = all.map((job) => job.serviceByDate).reduce(laterDay, firstDay);
   // A job that overfills its day takes no room from the others, but one that was put after its span does.
-  const overfills = (job: JobRow) => job.fitsNowhere && !isPlannedLate(job);
+  const overfills = (job: JobRow) => job.fitsNowhere && !isPlannedLate(job) && !job.orderPinned;
   const jobs = all.filter(
     (job) => job.plannedDate! <= lastDay && !(overfills(job) && outlook.isSettled(job)),
   );
@@ -45,9 +46,13 @@ export async function readProblem(db: Queryable, now: Date) {
   const problem: Problem = {
     days,
     mowers: crew.map((mower) => outlook.toPlanMower(mower, days)),
-    jobs: jobs.map((job) => ({ ...outlook.toPlanJob(job, days), usualMowerId: usualMowers.get(job.id) })),
+    jobs: jobs.map((job) => ({
+      ...outlook.toPlanJob(job, days),
+      usualMowerId: usualMowers.get(job.id),
+      keepsOrder: job.orderPinned,
+    })),
     routes: routesOf(jobs.filter((job) => !overfills(job))),
-    roadTimes: [],
+    roadTimes: await readTimesAmong(db, [...crew.flatMap(({ base }) => base ?? []), ...jobs]),
   };
   return { problem, versions: new Map(all.map(({ id, version }) => [id, version])) };
 }

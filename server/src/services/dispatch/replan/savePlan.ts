@@ -10,6 +10,7 @@ import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { isAble } from '../../workdays/ableMowers.ts';
 import { driveMinutesOf } from '../planner/planRoutes.ts';
 import type { Plan, Problem } from '../planner/problem.ts';
+import { reviewRoadsSoon } from '../roads/reviewRoads.ts';
 import { stopGap } from '../schedule/findPlace.ts';
 import { hasFlag, readJobs } from '../schedule/readJobs.ts';
 import { readReplannedJobs } from './readProblem.ts';
@@ -30,6 +31,9 @@ export async function savePlan(
   const moved = new Set<string>();
 
   for (const { mowerId, day, jobIds } of plan.routes) {
+    // Renumbering only some of the stops that an agent put in order could undo that order.
+    if (jobIds.some((id) => jobById.get(id)?.orderPinned && jobById.get(id)?.version !== versions.get(id)))
+      continue;
     for (const [position, id] of jobIds.entries()) {
       const job = jobById.get(id);
       if (!job || job.version !== versions.get(id)) continue;
@@ -49,9 +53,10 @@ export async function savePlan(
   }
 
   const written = new Set(await writeAssignments(tx, assignments));
+  await reviewRoadsSoon(tx, deps);
   for (const { id } of assignments) if (!written.has(id)) placed.delete(id);
   for (const job of jobs) {
-    if (job.fitsNowhere && placed.has(job.id) && !isPlannedLate(job))
+    if (job.fitsNowhere && placed.has(job.id) && !isPlannedLate(job) && !job.orderPinned)
       await clearFlags(tx, job.id, ['no_fit']);
   }
   const leftOver = jobs.filter((job) => !placed.has(job.id) && !outlook.isSettled(job));

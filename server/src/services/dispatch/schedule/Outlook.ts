@@ -81,7 +81,8 @@ export class Outlook {
     if (job.mowerId === null || job.plannedDate === null) return false;
     const isTodays = job.plannedDate <= this.daysAt(job).today;
     const isPromised = job.announcedAt !== null || isPlannedLate(job);
-    return job.status === 'in_progress' || isTodays || isPromised || job.dayPinned || job.payBy !== null;
+    const isPinned = job.dayPinned || job.orderPinned;
+    return job.status === 'in_progress' || isTodays || isPromised || isPinned || job.payBy !== null;
   }
 
   /** The days on which a job may be planned: from tomorrow, or today if no later day is allowed. It may be empty. */

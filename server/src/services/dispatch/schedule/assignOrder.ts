@@ -27,7 +27,7 @@ import {
   mowerIsAway,
 } from '../failures.ts';
 import { lockDispatch } from '../lockDispatch.ts';
-import { routeDriveMinutes } from '../planner/driving.ts';
+import { legsOf, readDriving } from '../roads/readDriving.ts';
 import { choosePlace, placeOn, type Outcome } from './choosePlace.ts';
 import { findPlace, onDay } from './findPlace.ts';
 import { Outlook } from './Outlook.ts';
@@ -126,6 +126,11 @@ export async function readMoveOptions({ db, clock }: Deps, orderId: string): Pro
     and(between(orders.plannedDate, today, lastDay), isUnfinishedJob, ne(orders.id, orderId)),
   );
   const routes = Map.groupBy(others, (other) => `${other.mowerId} ${other.plannedDate}`);
+  const bases = new Map((await readCrew(db, today, isActiveMower)).map(({ id, base }) => [id, base]));
+  const driving = await readDriving(
+    db,
+    [...routes.values()].flatMap((stops) => legsOf(bases.get(stops[0]!.mowerId ?? '') ?? null, stops)),
+  );
 
   return {
     mowerId: job.mowerId,
@@ -148,7 +153,7 @@ export async function readMoveOptions({ db, clock }: Deps, orderId: string): Pro
           const stops = routes.get(`${mower.id} ${day}`) ?? [];
           const busy = stops.reduce(
             (sum, stop) => sum + stop.workMinutes,
-            routeDriveMinutes(mower.base, stops),
+            driving.routeMinutes(mower.base, stops),
           );
           return Math.round(mower.minutesPerDay - busy);
         }),

@@ -6,7 +6,9 @@ import type { Queryable } from '../../../types/database.ts';
 import { orders } from '../../../types/tables/orders.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import type { CrewMember } from '../../workdays/readCrew.ts';
+import { plannedMinutes } from '../../yards/plannedMinutes.ts';
 import { planRoutes } from '../planner/planRoutes.ts';
+import { legsOf, readLegTimes, type Leg } from '../roads/readDriving.ts';
 import { routesOf, type Outlook } from './Outlook.ts';
 import { hasFlag, readJobs, readUsualMowers, type JobRow } from './readJobs.ts';
 
@@ -17,6 +19,17 @@ export type Place = { mowerId: string; plannedDate: Day; stopIndex: number };
 export type Choice = { crew: CrewMember[]; earliest: Day; serviceBy: Day };
 
 export const onDay = (day: Day) => ({ earliest: day, serviceBy: day });
+
+/** The legs of the routes as they stand, and those that the job could add to them. */
+function legsAround(job: JobRow, crew: CrewMember[], others: JobRow[]): Leg[] {
+  const bases = new Map(crew.map(({ id, base }) => [id, base]));
+  const routes = Map.groupBy(others, (other) => `${other.mowerId} ${other.plannedDate}`);
+  const places = [...bases.values(), ...others].filter((place) => place !== null);
+  return [
+    ...[...routes.values()].flatMap((stops) => legsOf(bases.get(stops[0]!.mowerId!) ?? null, stops)),
+    ...places.flatMap((place) => legsOf(place, [job])),
+  ];
+}
 
 /** The cheapest gap for a job in these Mowers' routes on these days, moving no other job. */
 export async function findPlace(
@@ -62,7 +75,7 @@ export async function findPlace(
         },
       ],
       routes: routesOf(others),
-      roadTimes: [],
+      roadTimes: await readLegTimes(db, legsAround(job, crew, others)),
     },
     { seed: 1 },
   );
@@ -94,7 +107,7 @@ export async function leastBadPlace(
   const loads = await db
     .select({
       day: orders.plannedDate,
-      minutes: sql<number>`sum(${orders.workMinutes})`,
+      minutes: sql<number>`sum(${plannedMinutes})`,
       lastIndex: sql<number>`max(${orders.stopIndex})`,
     })
     .from(orders)

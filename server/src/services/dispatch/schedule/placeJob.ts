@@ -4,6 +4,7 @@ import type { Tx } from '../../../types/database.ts';
 import type { Deps } from '../../../types/deps.ts';
 import { announceDays, removeDay, writeAssignments, type Pins } from '../../orders/assignments.ts';
 import { clearFlags, raiseNoFit } from '../../orders/flags.ts';
+import { reviewRoadsSoon } from '../roads/reviewRoads.ts';
 import type { Outcome } from './choosePlace.ts';
 import type { JobRow } from './readJobs.ts';
 
@@ -13,6 +14,7 @@ export async function placeJob(tx: Tx, deps: Deps, job: JobRow, outcome: Outcome
   const { place, noFitCauses } = outcome;
   if (place) await writeAssignments(tx, [{ id, version, ...place }], pins);
   else await removeDay(tx, id);
+  await reviewRoadsSoon(tx, deps);
 
   const plannedDate = place?.plannedDate ?? null;
   const isNewDay = plannedDate !== job.plannedDate;

@@ -9,9 +9,7 @@ import { orders } from '../../../types/tables/orders.ts';
 import type { YardRow } from '../../../types/tables/yards.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { readWorkdays } from '../../workdays/readWorkdays.ts';
-
-/** A usual drive between stops. A calendar is looked at too often to work out each route. */
-const minutesPerDrive = 5;
+import { minutesPerDrive, plannedMinutes } from '../../yards/plannedMinutes.ts';
 
 /** Which coming days have a Mower with room for a job of so many minutes at a yard. */
 export async function readAvailability(
@@ -27,7 +25,7 @@ export async function readAvailability(
     .select({
       mowerId: orders.mowerId,
       day: orders.plannedDate,
-      minutes: sql<number>`sum(${orders.workMinutes} + ${minutesPerDrive})::int`,
+      minutes: sql<number>`sum(${plannedMinutes} + ${minutesPerDrive})::int`,
     })
     .from(orders)
     .where(and(isUnfinishedJob, between(orders.plannedDate, first, last)))

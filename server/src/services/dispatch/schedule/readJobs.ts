@@ -6,6 +6,7 @@ import { orderFlags, orders } from '../../../types/tables/orders.ts';
 import { yards } from '../../../types/tables/yards.ts';
 import { columnsOf } from '../../sql/sqlJson.ts';
 import { ableMowerIds } from '../../workdays/ableMowers.ts';
+import { plannedMinutes } from '../../yards/plannedMinutes.ts';
 
 /** Also true once an agent has dismissed the flag. */
 export const hasFlag = (flag: Flag) =>
@@ -15,18 +16,10 @@ export const hasFlag = (flag: Flag) =>
 export const readJobs = (db: Queryable, which: SQL | undefined) =>
   db
     .select({
-      ...columnsOf(
-        orders,
-        'id',
-        'version',
-        'status',
-        'timeZone',
-        'workMinutes',
-        'earliestDate',
-        'serviceByDate',
-      ),
+      ...columnsOf(orders, 'id', 'version', 'status', 'timeZone', 'earliestDate', 'serviceByDate'),
       ...columnsOf(orders, 'mowerId', 'plannedDate', 'stopIndex', 'mowerPinned', 'dayPinned', 'announcedAt'),
-      ...columnsOf(orders, 'customerId', 'onMyWayAt', 'payBy'),
+      ...columnsOf(orders, 'customerId', 'onMyWayAt', 'payBy', 'orderPinned'),
+      workMinutes: plannedMinutes,
       lat: sql<number>`${yards.lat}`,
       lng: sql<number>`${yards.lng}`,
       avoidWeekdays: yards.avoidWeekdays,

@@ -1,6 +1,7 @@
 import { daysFrom } from '@lawn/domain/services/days';
 import { canCome } from '@lawn/domain/services/workdays';
 import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { Queryable } from '../../../types/database.ts';
 import type { Deps } from '../../../types/deps.ts';
 import { orders } from '../../../types/tables/orders.ts';
 import { lockOrder } from '../../orders/changeOrder.ts';
@@ -10,7 +11,7 @@ import { canDoAll, isAble } from '../../workdays/ableMowers.ts';
 import { isActiveMower, readCrew, type CrewMember } from '../../workdays/readCrew.ts';
 import { wantForecasts } from '../forecast/wantForecasts.ts';
 import { lockDispatch } from '../lockDispatch.ts';
-import { routeDriveMinutes } from '../planner/driving.ts';
+import { legsOf, readDriving } from '../roads/readDriving.ts';
 import { choosePlace, placeOn } from './choosePlace.ts';
 import { keepUnpaidDay } from './keepUnpaidDay.ts';
 import { Outlook } from './Outlook.ts';
@@ -24,7 +25,7 @@ const nearbyMowerCount = 20;
 function mayMove(outlook: Outlook, job: JobRow, own: CrewMember | undefined) {
   if (!outlook.isSettled(job) || outlook.isStranded(job, own)) return true;
   const isAhead = job.status !== 'in_progress' && (job.plannedDate ?? '') >= outlook.daysAt(job).firstOpenDay;
-  return job.fitsNowhere && isAhead && !job.dayPinned && job.onMyWayAt === null;
+  return job.fitsNowhere && isAhead && !job.dayPinned && !job.orderPinned && job.onMyWayAt === null;
 }
 
 /** Finds a job its Mower and day. Run again, it moves the job only to a better place. */
@@ -40,7 +41,7 @@ export const slotOrder = (deps: Deps, { orderId }: { orderId: string }) =>
     const { today } = outlook.daysAt(job);
     const mayHaveIt = ({ id }: CrewMember) =>
       isAble(id, job) || (job.status === 'in_progress' && id === job.mowerId);
-    const crew = nearestFirst((await readCrew(tx, today, isActiveMower)).filter(mayHaveIt), job);
+    const crew = await nearestFirst(tx, (await readCrew(tx, today, isActiveMower)).filter(mayHaveIt), job);
     const isNew = job.mowerId === null && job.plannedDate === null;
     const own = crew.find((mower) => (isNew ? deps.takesNewOrders?.(mower) : mower.id === job.mowerId));
     if (job.payBy) return keepUnpaidDay(tx, deps, outlook, job, crew);
@@ -70,11 +71,16 @@ export const slotOrder = (deps: Deps, { orderId }: { orderId: string }) =>
     await placeJob(tx, deps, job, outcome, { mowerPinned: keepsPin, dayPinned: false });
   });
 
-const nearestFirst = (crew: CrewMember[], job: JobRow) =>
-  crew
-    .map((mower) => ({ mower, minutes: routeDriveMinutes(mower.base, [job]) }))
+async function nearestFirst(db: Queryable, crew: CrewMember[], job: JobRow) {
+  const driving = await readDriving(
+    db,
+    crew.flatMap(({ base }) => legsOf(base, [job])),
+  );
+  return crew
+    .map((mower) => ({ mower, minutes: driving.routeMinutes(mower.base, [job]) }))
     .sort((a, b) => a.minutes - b.minutes)
     .map(({ mower }) => mower);
+}
 
 const hasAbleMower = sql`exists (
   select from mowers join users on users.id = mowers.user_id where ${isActiveMower} and ${canDoAll(orders.services)}

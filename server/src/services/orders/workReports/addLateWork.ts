@@ -3,6 +3,7 @@ import type { Tx } from '../../../types/database.ts';
 import type { Deps } from '../../../types/deps.ts';
 import type { OrderRow } from '../../../types/tables/orders.ts';
 import type { WorkReportRow } from '../../../types/tables/workReports.ts';
+import { learnFromVisit } from '../../yards/plannedMinutes.ts';
 import { saveOrder } from '../changeOrder.ts';
 import { raiseFlag } from '../flags.ts';
 import { paidWorkCents } from '../mowerWork.ts';
@@ -44,5 +45,6 @@ export async function addLateWork(tx: Tx, deps: Deps, order: OrderRow, work: Wor
     ...(isGateNews && { gateClosed: true }),
   });
   if (unticked.length > 0 && !order.redoOfId) await raiseFlag(tx, order.id, 'late_untick', deps.clock.now());
+  await learnFromVisit(tx, order, deps.clock.now());
   return { payChangeCents: (mowerPayCents ?? 0) - (order.mowerPayCents ?? 0) };
 }
