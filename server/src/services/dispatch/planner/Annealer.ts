@@ -1,22 +1,29 @@
 import { Inserter } from './Inserter.ts';
 import { LooseJobs } from './LooseJobs.ts';
 import type { Reach } from './Reach.ts';
-import { tolerance, unplanned, type Routes } from './Routes.ts';
+import { tolerance, unplanned, type Routes, type Snapshot } from './Routes.ts';
 import { pick, type Random } from './seededRandom.ts';
 import { Shaker } from './Shaker.ts';
 
-const stepsPerRound = 100;
-/** More than any driving that leaving a job out could save. */
+/** The penalty for each job left out of the plan. It exceeds any driving that leaving the job out could save. */
 const unplannedCost = 1e6;
-/** Overfull shifts are a way between good plans. Their cost is steered so that this share of steps has none. */
-const feasibleShare = 0.55;
-/** In a larger plan some shift would nearly always be overfull, and no plan could be kept. */
+/**
+ * The search may overfill a shift, at a penalty, on its way from one valid plan to a better one. The penalty is
+ * tuned after each round so that about this share of steps ends with no shift overfilled.
+ */
+const feasibleShare = 0.68;
+/**
+ * Above this many jobs overfilling is forbidden: some shift would nearly always be overfull, so no plan would be
+ * valid.
+ */
 const mostJobsToOverfill = 500;
 
-/** Changes a plan a few jobs at a time, accepting a worse one now and then, and remembers the best. */
+/**
+ * Simulated annealing by ruin and recreate. Each step removes a few jobs and inserts them again. A worse plan is
+ * sometimes accepted, more often at a high temperature, so that the search can leave a local optimum.
+ */
 export class Annealer {
-  /** A copy of the best plan's `next`. */
-  readonly best: Int32Array;
+  static readonly stepsPerRound = 100;
   stepCount = 0;
 
   private readonly routes: Routes;
@@ -26,8 +33,9 @@ export class Annealer {
   private readonly shaker: Shaker;
   /** The jobs that some shift could hold. */
   private readonly jobs: number[];
-  /** Those of them that the plan has no room for. Each step tries one again. */
+  /** The jobs that the current plan has no room for. Each step tries to insert one of them. */
   private leftOut: number[] = [];
+  private readonly bestNext: Int32Array;
   private bestScore: number;
   private overfillCost: number;
 
@@ -40,28 +48,55 @@ export class Annealer {
     this.inserter = new Inserter(routes, reach, random);
     this.loose = new LooseJobs(jobSize, reach, random);
     this.shaker = new Shaker(routes, this.inserter, this.loose, random);
-    this.best = routes.next.slice();
+    this.bestNext = routes.next.slice();
     this.bestScore = this.score();
     this.overfillCost = (10 * meanLeg * jobSize.length) / (1 + jobSize.reduce((sum, size) => sum + size, 0));
   }
 
+  /** The best plan with no overfull shift since the last start. Its score is Infinity if there was none. */
+  best(): Snapshot {
+    return { next: this.bestNext.slice(), score: this.bestScore };
+  }
+
+  startFrom(plan: Snapshot) {
+    this.routes.restore(plan.next);
+    this.startWith([]);
+  }
+
+  /** Starts from the routes as they now stand, once these jobs have been put into them. */
+  startWith(jobs: number[]) {
+    const { routes, loose, inserter } = this;
+    inserter.overfillCost = this.mayOverfill(routes.plannedCount + jobs.length)
+      ? this.overfillCost
+      : Infinity;
+    loose.count = 0;
+    for (const job of jobs) loose.add(job);
+    loose.shuffle();
+    for (const job of loose.jobs.subarray(0, loose.count)) inserter.insertAtBest(job);
+    routes.commit();
+    this.bestScore = Infinity;
+    this.keepIfBest();
+  }
+
   /** Lower is better. */
-  score() {
+  private score() {
     const { cost, excess, plannedCount } = this.routes;
     const overfill = excess > tolerance ? excess * this.inserter.overfillCost : 0;
     return cost + overfill + (this.jobs.length - plannedCount) * unplannedCost;
   }
 
-  round(temperature: number) {
+  /** Each step is centred on one of the jobs in `focus`. The higher the temperature, the worse a plan it may accept. */
+  round(temperature: number, focus = this.jobs) {
     const { routes, jobs } = this;
-    const mayOverfill = routes.plannedCount === jobs.length && jobs.length <= mostJobsToOverfill;
+    const { stepsPerRound } = Annealer;
+    const mayOverfill = this.mayOverfill(routes.plannedCount);
     this.inserter.overfillCost = mayOverfill ? this.overfillCost : Infinity;
     this.leftOut =
       routes.plannedCount < jobs.length ? jobs.filter((job) => routes.shiftOf[job] === unplanned) : [];
 
     let feasibleCount = 0;
     for (let step = 0; step < stepsPerRound; step++) {
-      this.step(temperature);
+      this.step(temperature, focus);
       if (routes.excess <= tolerance) feasibleCount++;
     }
     this.stepCount += stepsPerRound;
@@ -70,15 +105,20 @@ export class Annealer {
     this.overfillCost = Math.min(unplannedCost, Math.max(tolerance, this.overfillCost * change));
   }
 
-  private step(temperature: number) {
+  /** Overfilling would hide a job that has no room, so it waits until every job has a place. */
+  private mayOverfill(plannedCount: number) {
+    return plannedCount === this.jobs.length && plannedCount <= mostJobsToOverfill;
+  }
+
+  private step(temperature: number, focus: number[]) {
     const { routes, random, loose, leftOut } = this;
-    // Drawn first, so that a change can be dropped as soon as it has cost too much.
+    // The worst score that this step will accept. Knowing it first lets the step stop as soon as it costs more.
     const acceptable = this.score() - temperature * Math.log(1 - random());
     const retriedAt = pick(random, leftOut.length);
     const retried = leftOut.length > 0 ? leftOut[retriedAt]! : -1;
 
     loose.count = 0;
-    this.shaker.shake(retried >= 0 && random() < 0.3 ? retried : this.jobs[pick(random, this.jobs.length)]!);
+    this.shaker.shake(retried >= 0 && random() < 0.3 ? retried : focus[pick(random, focus.length)]!);
     if (retried >= 0) loose.add(retried);
     loose.shuffle();
     if (!this.reinsert(acceptable, retried) || this.score() > acceptable) return routes.undo();
@@ -88,10 +128,13 @@ export class Annealer {
       leftOut.splice(retriedAt, 1);
       leftOut.push(...loose.jobs.subarray(0, loose.count).filter((job) => routes.shiftOf[job] === unplanned));
     }
-    if (routes.excess <= tolerance && this.score() < this.bestScore - tolerance) {
-      this.bestScore = this.score();
-      this.best.set(routes.next);
-    }
+    this.keepIfBest();
+  }
+
+  private keepIfBest() {
+    if (this.routes.excess > tolerance || this.score() >= this.bestScore - tolerance) return;
+    this.bestScore = this.score();
+    this.bestNext.set(this.routes.next);
   }
 
   private reinsert(acceptable: number, retried: number) {
@@ -99,7 +142,7 @@ export class Annealer {
     for (let index = 0; index < loose.count; index++) {
       const job = loose.jobs[index]!;
       const allowance = acceptable - this.score() + (loose.count - index) * unplannedCost;
-      // Infinity less Infinity, when a swap has overfilled a shift that may not be.
+      // Also catches NaN, which arises when a swap overfills a shift while the penalty for that is Infinity.
       if (!(allowance > 0)) return false;
       if (inserter.insert(job, allowance, job === retried && this.random() < 0.1)) continue;
       if (allowance < unplannedCost / 2 || this.routes.instance.jobPinned[job] === 1) return false;

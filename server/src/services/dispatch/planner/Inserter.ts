@@ -2,14 +2,13 @@ import type { Reach } from './Reach.ts';
 import { tolerance, type Routes } from './Routes.ts';
 import { pick, type Random } from './seededRandom.ts';
 
-/** About one good place in this many is passed over, so that the same jobs do not always fall the same way. */
+/** About one candidate position in this many is skipped at random (a "blink"), so that repeated insertions vary. */
 const blinkPeriod = 100;
-/** With more shifts to choose from than this, a job is usually offered only those around it. */
+/** When more shifts than this could take a job, usually only those near it are tried. */
 const manyShifts = 80;
 const nearbyJobCount = 40;
-const strayShiftCount = 2;
 
-/** Puts jobs into routes where they cost least. */
+/** Cheapest insertion: puts each job at the position that adds the least cost. */
 export class Inserter {
   /** What each unit over a shift's limit costs. Infinity forbids going over. */
   overfillCost = Infinity;
@@ -30,7 +29,7 @@ export class Inserter {
     this.offeredAt = new Int32Array(routes.instance.shiftCount);
   }
 
-  /** Looks at every place, and passes over none. False if there is no room. */
+  /** Tries every position, with no random skips. False if there is no room. */
   insertAtBest(job: number) {
     this.untilBlink = 2 ** 30;
     const inserted = this.insert(job, Infinity, true);
@@ -44,7 +43,8 @@ export class Inserter {
     this.bestCost = allowance;
     this.bestNode = -1;
     if (lookEverywhere || reach.shiftCount[job]! <= manyShifts) {
-      // Its last shift is often the best again, and a good bid early rules most others out unseen.
+      // The job's previous shift goes first. It is often still the best, and a low cost lets most others be
+      // skipped.
       const lastShift = this.routes.lastShiftOf[job]!;
       if (lastShift >= 0) this.offer(job, lastShift);
       for (let shift = reach.firstShift[job]!, end = reach.endShift[job]!; shift < end; shift++) {
@@ -84,8 +84,9 @@ export class Inserter {
     for (let rank = 1; rank < Math.min(nearbyJobCount, nearest.length); rank++) {
       this.offerOnce(job, shiftOf[nearest[rank]!]!);
     }
-    for (let rank = 0; rank < homeShifts.length; rank++) this.offerOnce(job, homeShifts[rank]!);
-    for (let stray = 0; stray < strayShiftCount; stray++) this.offerOnce(job, this.randomShiftFor(job));
+    // One of its home shifts each time is enough, since it is removed and inserted again and again.
+    if (homeShifts.length > 0) this.offerOnce(job, homeShifts[pick(this.random, homeShifts.length)]!);
+    this.offerOnce(job, this.randomShiftFor(job));
   }
 
   private offerOnce(job: number, shift: number) {
@@ -112,7 +113,7 @@ export class Inserter {
     let node = base;
     do {
       const following = next[node]!;
-      const detour = distances.between(node, job) + distances.between(job, following) - leg[node]!;
+      const detour = distances.through(node, job, following) - leg[node]!;
       if (detour < shortest && !this.blinks()) {
         shortest = detour;
         after = node;

@@ -7,7 +7,9 @@ export type Instance = {
   shiftCount: number;
   dayCount: number;
   /** May differ from the way back. */
-  distance(from: number, to: number): number;
+  distance: (from: number, to: number) => number;
+  /** Between two jobs. It is quick to work out, and good enough to tell near from far. */
+  roughDistance: (from: number, to: number) => number;
   /** How much of a shift's limit each job takes. */
   jobSize: Float64Array;
   /** 1 where driving counts against a shift's limit, as minutes do. 0 where only the jobs do, as cargo does. */
@@ -22,6 +24,8 @@ export type Instance = {
   jobMower: Int32Array;
   /** What any other Mower costs. Infinity forbids it. */
   otherMowerCost: Float32Array;
+  /** The only Mowers who can do a job, or null if any can. */
+  jobAbleMowers: (Set<number> | null)[];
   /** 1 for a job that must stay in the shift where it starts. */
   jobPinned: Uint8Array;
   /** 1 for a pinned job that is never taken out of its route, so that such jobs stay in order. */

@@ -22,7 +22,7 @@ export class LooseJobs {
     this.jobs[this.count++] = job;
   }
 
-  /** Orders them by one of several rules, drawn at random, since no one order suits every problem. */
+  /** Sorts the jobs for insertion by a rule picked at random, since no single order suits every problem. */
   shuffle() {
     const { jobs, keys } = this;
     const rule = this.random();

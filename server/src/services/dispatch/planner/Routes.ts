@@ -3,10 +3,13 @@ import type { Instance } from './Instance.ts';
 
 export const unplanned = -1;
 
-/** Sums kept up step by step drift by far less than this. */
+/** The margin for comparing costs, since running floating-point sums drift a little. */
 export const tolerance = 1e-7;
 
-/** A plan being worked on. Each shift is a ring of nodes through its base, and every change can be undone. */
+/** A plan put aside: a copy of its routes' `next`, and its score. */
+export type Snapshot = { next: Int32Array; score: number };
+
+/** The plan under search. Each shift's route is a circular linked list through its base, and changes can be undone. */
 export class Routes {
   readonly instance: Instance;
   readonly distances: Distances;
@@ -28,7 +31,7 @@ export class Routes {
   plannedCount = 0;
   usedShiftCount = 0;
 
-  /** Pairs of a job and the node that it followed, or `unplanned` if it followed none. */
+  /** The undo log: pairs of a job and the node before it, or `unplanned` if it was in no route. */
   private readonly journal: number[] = [];
   private journalLength = 0;
 
@@ -53,9 +56,18 @@ export class Routes {
     return node < this.instance.jobCount;
   }
 
+  meanLeg() {
+    const driving = this.leg.reduce(
+      (sum, leg, node) => (this.shiftOf[node] === unplanned ? sum : sum + leg),
+      0,
+    );
+    return driving / (this.plannedCount + this.usedShiftCount);
+  }
+
   /** What a job costs in a shift, apart from driving. */
   preferenceCost(job: number, shift: number) {
     const { dayCost, dayCount, shiftDay, shiftMower, jobMower, otherMowerCost } = this.instance;
+    if (this.instance.jobAbleMowers[job]?.has(shiftMower[shift]!) === false) return Infinity;
     const cost = dayCost[job * dayCount + shiftDay[shift]!]!;
     return shiftMower[shift] === jobMower[job] ? cost : cost + otherMowerCost[job]!;
   }
@@ -99,10 +111,18 @@ export class Routes {
     });
   }
 
-  /** Takes on the plan in a copy of `next`. */
+  /** Replaces the routes with those saved in a copy of `next`. */
   restore(next: Int32Array) {
-    for (const job of this.stops().flat()) this.unlink(job);
-    this.stops(next).forEach((jobs, shift) => jobs.forEach((job) => this.append(job, shift)));
+    const { jobCount, shiftCount, shiftLimit } = this.instance;
+    this.shiftOf.fill(unplanned, 0, jobCount);
+    this.stopCount.fill(0);
+    this.leg.fill(0);
+    this.room.set(shiftLimit);
+    this.cost = this.excess = this.plannedCount = this.usedShiftCount = 0;
+    for (let base = jobCount; base < jobCount + shiftCount; base++) {
+      this.next[base] = this.previous[base] = base;
+      for (let last = base; next[last] !== base; last = next[last]!) this.link(next[last]!, last);
+    }
     this.commit();
   }
 

@@ -6,11 +6,14 @@ import { pick, type Random } from './seededRandom.ts';
 const meanJobsRemoved = 9;
 const longestString = 10;
 const routeSwapShare = 0.06;
-const tailSwapShare = 0.08;
+const tailSwapShare = 0.1;
 const newRouteShare = 0.05;
 const tailSwapNeighbourCount = 15;
 
-/** Disturbs a plan around one job, and leaves the jobs that it takes out in `loose`. */
+/**
+ * The "ruin" half of a search step: rearranges the routes near one job, and puts the jobs that it removes in
+ * `loose`.
+ */
 export class Shaker {
   private readonly routes: Routes;
   private readonly inserter: Inserter;
@@ -40,7 +43,10 @@ export class Shaker {
     if (this.random() < newRouteShare) this.openRoute();
   }
 
-  /** Cuts a string of stops from each of a few routes that pass near the job (Christiaens and Vanden Berghe's ruin). */
+  /**
+   * Removes a run of consecutive stops from each of a few routes near the job (Christiaens and Vanden Berghe's
+   * string removal).
+   */
   private removeStrings(job: number) {
     const { routes, random } = this;
     const longest = Math.min(longestString, routes.plannedCount / routes.usedShiftCount);
@@ -59,7 +65,7 @@ export class Shaker {
   private removeString(around: number, stopCount: number, longest: number) {
     const { routes, random } = this;
     const length = 1 + pick(random, Math.min(stopCount, longest));
-    // Half of the strings spare a run of stops in their middle.
+    // Half of the time, some stops in the middle of the run stay in the route.
     let spared = 0;
     if (length > 1 && length < stopCount && random() < 0.5) {
       for (spared = 1; length + spared < stopCount && random() < 0.9;) spared++;
@@ -75,7 +81,7 @@ export class Shaker {
     }
   }
 
-  /** Cheapest insertion alone hardly ever pays for the first trip out from a base. */
+  /** Cheapest insertion seldom starts an empty route, because the first trip from a base costs more than any detour. */
   private openRoute() {
     const { loose, inserter } = this;
     if (loose.count === 0) return;
@@ -98,15 +104,15 @@ export class Shaker {
     this.keepLoose((moved, index) => !inserter.insertInto(moved, index < fromHere ? there : here));
   }
 
-  /** Crosses two routes, so that the job is followed by a near one from the other. */
+  /** A 2-opt* move: exchanges parts of two routes, so that the job is followed by a near one from the other. */
   private swapTails(job: number) {
     const { routes, loose, random } = this;
     const nearest = routes.distances.nearest(job);
     const other = nearest[pick(random, Math.min(tailSwapNeighbourCount, nearest.length))]!;
     const here = routes.shiftOf[job]!;
     const there = routes.shiftOf[other]!;
-    if (there === unplanned || there === here || this.eitherKeepsOrder(here, there))
-      return this.removeStrings(job);
+    if (there === unplanned || this.eitherKeepsOrder(here, there)) return this.removeStrings(job);
+    if (there === here) return this.reverseAfter(job, other);
 
     const forwards = random() < 0.5;
     this.takeOutRest(routes.next, job);
@@ -120,6 +126,20 @@ export class Shaker {
       else routes.append(moved, shift);
       return false;
     });
+  }
+
+  /** Turns round the stops after the job as far as `last`. If that is not among them, turns round the whole route. */
+  private reverseAfter(job: number, last: number) {
+    const { routes } = this;
+    let end = routes.next[job]!;
+    while (end !== last && routes.isJob(end)) end = routes.next[end]!;
+    const start = end === last ? job : end;
+    const stop = end === last ? routes.next[last]! : end;
+    const first = routes.next[start]!;
+    for (let moved = routes.next[first]!; moved !== stop; moved = routes.next[first]!) {
+      routes.remove(moved);
+      routes.insert(moved, start);
+    }
   }
 
   private eitherKeepsOrder(here: number, there: number) {

@@ -1,7 +1,7 @@
 import type { Day } from '@lawn/domain/types/fields';
 import type { PlanJob } from './problem.ts';
 
-// Each is the driving, in minutes, that avoiding it is worth.
+// Penalties, in minutes of driving: the planner will drive up to that much further to avoid one.
 const wetDayMinutes = 240;
 const urgentMinutesPerDay = 60;
 const changedDayMinutes = 0.1;

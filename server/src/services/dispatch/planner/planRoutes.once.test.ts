@@ -150,6 +150,14 @@ test('the usual Mower is worth a short detour and not a long one', () => {
   expect(withUsualAt(34.9)).toMatch(/^near/);
 });
 
+test('a job goes to the nearest Mower who can do it, and to nobody if none can', () => {
+  const mowers = [mower('near'), mower('further', { lat: 34.9 }), mower('furthest', { lat: 34.8 })];
+  const jobs = [job('j', { ableMowerIds: ['furthest', 'further'] }), job('k', { ableMowerIds: [] })];
+  const result = plan({ mowers, jobs, routes: [{ mowerId: 'furthest', day: monday, jobIds: ['j'] }] });
+  expect(placeOf(result, 'j')).toMatch(/^further /);
+  expect(result.unplanned).toEqual(['k']);
+});
+
 test('pinned jobs stay where they are, even on an overfull day or a day off', () => {
   const routes = [
     { mowerId: 'far', day: monday, jobIds: ['a'] },
@@ -200,4 +208,35 @@ test('stops keep the order that an agent gave them, and other jobs join them', (
   const { jobIds } = result.routes.find(({ mowerId, day }) => mowerId === 'a' && day === tuesday);
   expect(jobIds.filter((id) => ordered.includes(id))).toEqual(ordered);
   expect(jobIds.length).toBeGreaterThan(ordered.length);
+});
+
+test('a search long enough to cross plans breaks no rule, with pinned jobs and too little room', () => {
+  for (const seed of [1, 2, 3, 4, 5, 6]) {
+    const jobs = scatteredJobs(24, seed).map((each, n) => ({
+      ...each,
+      minutes: seed % 2 === 0 ? 45 : 20,
+      earliest: days[n % 2],
+      keepsOrder: n === 0 || n === 2,
+      pinned: n === 1,
+    }));
+    const problem = {
+      days,
+      mowers: [mower('a', { minutesPerDay: 200 }), mower('b', { minutesPerDay: 200 })],
+      jobs,
+      routes: [
+        { mowerId: 'a', day: monday, jobIds: ['j2', 'j0'] },
+        { mowerId: 'b', day: tuesday, jobIds: ['j1'] },
+      ],
+      driveSeconds: unevenTable(26, seed),
+    };
+    const result = plan(problem, 15_000, seed);
+    checkPlan(problem, result);
+    expect(result.unplanned.length > 0).toBe(seed % 2 === 0);
+    expect(['j0', 'j1', 'j2'].map((id) => placeOf(result, id))).toEqual([
+      `a ${monday}`,
+      `b ${tuesday}`,
+      `a ${monday}`,
+    ]);
+    expect(result.routes[0].jobIds.filter((id) => id === 'j0' || id === 'j2')).toEqual(['j2', 'j0']);
+  }
 });

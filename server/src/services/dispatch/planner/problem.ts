@@ -27,6 +27,8 @@ export type PlanJob = {
   usualMowerId?: string;
   /** No other Mower may have it. */
   onlyMowerId?: string;
+  /** Only these Mowers can do its services. A pinned job stays where it is regardless. */
+  ableMowerIds?: string[] | null;
   /** Stays with the Mower and day that `routes` gives it, even if that day is overfull or a day off. */
   pinned?: boolean;
   /** Pinned, and stays in the order that `routes` gives it among other such jobs. The rest may go between them. */

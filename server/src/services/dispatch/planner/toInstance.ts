@@ -1,5 +1,6 @@
 import type { Day } from '@lawn/domain/types/fields';
 import { dayCost, unusualMowerMinutes } from './dayCost.ts';
+import { estimateAmong } from './driving.ts';
 import type { ProblemDriving } from './drivingIn.ts';
 import type { Instance } from './Instance.ts';
 import type { PlanJob, PlanMower, Problem } from './problem.ts';
@@ -19,12 +20,14 @@ export function toInstance(
   const dayIndex = new Map(days.map((day, index) => [day, index]));
   const mowerIndex = new Map(problem.mowers.map((mower, index) => [mower.id, index]));
   const routeOf = new Map(problem.routes?.flatMap((route) => route.jobIds.map((id) => [id, route])));
+  const distance = driving([...jobs, ...shifts.map((shift) => shift.mower)]);
 
   const instance: Instance = {
     jobCount: jobs.length,
     shiftCount: shifts.length,
     dayCount: days.length,
-    distance: driving([...jobs, ...shifts.map((shift) => shift.mower)]),
+    distance,
+    roughDistance: problem.driveSeconds ? distance : estimateAmong(jobs, 0),
     jobSize: Float64Array.from(jobs, (job) => job.minutes),
     drivingWeight: 1,
     shiftLimit: Float64Array.from(shifts, (shift) => shift.mower.minutesPerDay),
@@ -33,6 +36,7 @@ export function toInstance(
     dayCost: new Float32Array(jobs.length * days.length).fill(Infinity),
     jobMower: new Int32Array(jobs.length).fill(-1),
     otherMowerCost: new Float32Array(jobs.length),
+    jobAbleMowers: jobs.map(() => null),
     jobPinned: new Uint8Array(jobs.length),
     jobKeepsOrder: new Uint8Array(jobs.length),
   };
@@ -52,6 +56,9 @@ export function toInstance(
       instance.jobKeepsOrder[index] = job.keepsOrder ? 1 : 0;
       costs[dayIndex.get(pinnedTo.day)!] = 0;
       return;
+    }
+    if (job.ableMowerIds) {
+      instance.jobAbleMowers[index] = new Set(job.ableMowerIds.flatMap((id) => mowerIndex.get(id) ?? []));
     }
     const span = days.filter((day) => day >= job.earliest && day <= job.serviceBy);
     span.forEach(
