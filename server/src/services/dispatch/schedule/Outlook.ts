@@ -105,8 +105,8 @@ export class Outlook {
       avoidDays: avoidWeekdays.length > 0 ? days.filter((day) => avoidWeekdays.includes(weekdayOf(day))) : [],
       wetDays: this.wetDaysAt(job),
       urgent: job.status === 'rescheduled',
-      // Slotting chose among the Mowers who can do the job, and a replan may change only its day.
-      onlyMowerId: ((job.mowerPinned || job.ableMowerIds) && job.mowerId) || undefined,
+      onlyMowerId: (job.mowerPinned && job.mowerId) || undefined,
+      ableMowerIds: job.ableMowerIds,
       pinned: this.isSettled(job),
     };
   }
