@@ -1,5 +1,6 @@
 /** What only a web page has. A phone has no title bar, and scales text by itself. */
 export const page = {
+  setSiteName(_name: string) {},
   setTitle(_title: string) {},
   setLanguage(_language: string) {},
   keepForOffline() {},

@@ -11,10 +11,16 @@ function inTab<T>(work: (storage: Storage) => T) {
 
 onSignOut(() => inTab((tab) => tab.clear()));
 
+const titleParts = { title: '', siteName: '' };
+
+function showTitle(change: Partial<typeof titleParts>) {
+  const { title, siteName } = Object.assign(titleParts, change);
+  document.title = [title, siteName].filter(Boolean).join(' · ') || document.title;
+}
+
 export const page = {
-  setTitle(title: string) {
-    document.title = title;
-  },
+  setSiteName: (siteName: string) => showTitle({ siteName }),
+  setTitle: (title: string) => showTitle({ title }),
   setLanguage(language: string) {
     document.documentElement.lang = language;
   },

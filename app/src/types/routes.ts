@@ -65,6 +65,9 @@ export type Routes = {
   // Office
   Attention: { id?: string; flag?: string } | undefined;
   Customers: { id?: string } | undefined;
+  Staff: undefined;
+  Books: { from?: string; to?: string } | undefined;
+  Pay: { from?: string; to?: string } | undefined;
   Import: undefined;
   Pins: undefined;
   States: undefined;

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { RouteName } from './routes';
 
 export type TabName =
@@ -28,6 +28,8 @@ export type ScreenEntry = {
   /** The tab that it lies over when opened by its URL. A screen named after its tab is that tab. */
   tab: TabName;
   component: ComponentType;
+  /** Decides whether the screen is shown, where not everyone in the role may see it. */
+  guard?: ComponentType<{ children: ReactNode }>;
   /** Drawn above its title, such as whom the agent is acting for. */
   notice?: ComponentType;
   /** On a tab: a hook for the count beside its name. */

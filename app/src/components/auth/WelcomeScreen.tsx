@@ -1,15 +1,18 @@
+import { formatPhone } from '@lawn/domain/services/formats';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Phone from 'lucide-react-native/icons/phone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Tag from 'lucide-react-native/icons/tag';
 import { useWindowDimensions } from 'react-native';
 import { useAuthText } from '../../providers/language/translations/useAuthText';
-import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { useLanguage } from '../../providers/language/useLanguage';
 import { useNav } from '../../providers/navigation/useNav';
+import { useBrand } from '../../providers/queries/useBrand';
 import { useLayout } from '../../providers/theme/useLayout';
+import { useCall } from '../support/useCall';
 import { Button } from '../ui/Button';
+import { CompanyLogo } from '../ui/CompanyLogo';
 import { Icon } from '../ui/Icon';
-import { Logo } from '../ui/Logo';
 import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
 import { Stack } from '../ui/Stack';
@@ -24,7 +27,8 @@ const promises = [
 
 export function WelcomeScreen() {
   const t = useAuthText();
-  const common = useCommonText();
+  const { name, phone, logo } = useBrand();
+  const call = useCall();
   const nav = useNav();
   const { language, choose } = useLanguage();
   const { isLargeText, isWide } = useLayout();
@@ -34,8 +38,8 @@ export function WelcomeScreen() {
     <Stack style={{ marginBottom: 8 }}>
       <Row wrap gap={0} justify="between">
         <Row gap="sm" style={{ flexShrink: 1 }}>
-          {!isLargeText && <Logo size={32} />}
-          <Text variant="strong">{common('appName')}</Text>
+          {!isLargeText && <CompanyLogo logo={logo} size={32} />}
+          <Text variant="strong">{name}</Text>
         </Row>
         <Button
           variant="quiet"
@@ -49,15 +53,18 @@ export function WelcomeScreen() {
   );
   return (
     <Screen title={t('headline')} hero={hero}>
-      {promises.map(([name, icon]) => (
-        <Row key={name}>
+      {promises.map(([promise, icon]) => (
+        <Row key={promise}>
           {!isLargeText && <Icon icon={icon} tone="primary" />}
-          <Text tone="muted">{t(`promise.${name}`)}</Text>
+          <Text tone="muted">{t(`promise.${promise}`)}</Text>
         </Row>
       ))}
       <Stack gap="sm" style={{ marginTop: isWide ? 0 : 'auto', paddingTop: 16 }}>
         <Button label={t('signUp')} onPress={() => nav.to('SignUp')} />
         <Button variant="secondary" label={t('signIn')} onPress={() => nav.to('SignIn')} />
+        {phone && (
+          <Button variant="quiet" icon={Phone} label={formatPhone(phone)} onPress={() => call(phone)} />
+        )}
       </Stack>
     </Screen>
   );

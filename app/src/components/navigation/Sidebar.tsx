@@ -1,14 +1,15 @@
+import { formatPhone } from '@lawn/domain/services/formats';
 import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useCommonText } from '../../providers/language/translations/useCommonText';
 import { useNavigationText } from '../../providers/language/translations/useNavigationText';
 import { useNav } from '../../providers/navigation/useNav';
+import { useBrand } from '../../providers/queries/useBrand';
 import { makeStyles } from '../../providers/theme/makeStyles';
 import { sidebarWidth, space, touchTarget } from '../../providers/theme/tokens';
 import { useLayout } from '../../providers/theme/useLayout';
 import type { ScreenEntry } from '../../types/screens';
+import { CompanyLogo } from '../ui/CompanyLogo';
 import { Icon } from '../ui/Icon';
-import { Logo } from '../ui/Logo';
 import { ringOnForest } from '../ui/ringOnForest';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -46,7 +47,7 @@ const SidebarItem = memo(function SidebarItem({
 
 export function Sidebar({ tabs, current }: TabsProps) {
   const t = useNavigationText();
-  const common = useCommonText();
+  const { name, phone, logo } = useBrand();
   const styles = useStyles();
   return (
     <View
@@ -56,10 +57,17 @@ export function Sidebar({ tabs, current }: TabsProps) {
     >
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.brand}>
-          <Logo size={36} />
-          <Text variant="strong" tone="onForest">
-            {common('appName')}
-          </Text>
+          <CompanyLogo logo={logo} size={36} />
+          <View style={styles.name}>
+            <Text variant="strong" tone="onForest">
+              {name}
+            </Text>
+            {phone && (
+              <Text variant="caption" tone="onForest">
+                {formatPhone(phone)}
+              </Text>
+            )}
+          </View>
         </View>
         <View role="tablist" {...{ 'aria-orientation': 'vertical' }} style={styles.label}>
           {tabs.map((screen) => (
@@ -77,11 +85,14 @@ const useStyles = makeStyles((colors) => ({
   brand: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    flexWrap: 'wrap',
+    columnGap: space.md,
+    rowGap: space.sm,
     padding: space.sm,
-    paddingRight: space.xxl,
     marginBottom: space.md,
   },
+  // Beside a square logo, and under a wide one.
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
   item: {
     ...ringOnForest(colors),
     flexDirection: 'row',

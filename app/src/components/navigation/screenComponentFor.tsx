@@ -1,5 +1,5 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import { memo, useDeferredValue, useMemo } from 'react';
+import { Fragment, memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InViewContext } from '../../providers/navigation/useIsInView';
 import { RouteHolder } from '../../providers/navigation/RouteHolder';
@@ -15,6 +15,7 @@ import { CrashBoundary } from './CrashBoundary';
 export function screenComponentFor(screen: ScreenEntry) {
   const Content = memo(screen.component);
   const Notice = screen.notice;
+  const Guard = screen.guard ?? Fragment;
   return function RoutedScreen() {
     const params: { customerId?: string } | undefined = useRoute().params;
     const { back } = useNav();
@@ -34,7 +35,9 @@ export function screenComponentFor(screen: ScreenEntry) {
             <View style={[styles.screen, !isFocused && styles.covered]}>
               <CrashBoundary>
                 <RouteHolder>
-                  <Content />
+                  <Guard>
+                    <Content />
+                  </Guard>
                 </RouteHolder>
               </CrashBoundary>
             </View>

@@ -30,7 +30,10 @@ function AuditRow({ entry }: { entry: AuditEntry }) {
     order && t('order', { number: order.number }),
   );
   const openSubject = subject
-    ? () => nav.to(subject.role === 'mower' ? 'Team' : 'Customers', { id: subject.id })
+    ? () =>
+        subject.role === 'agent'
+          ? nav.to('Staff')
+          : nav.to(subject.role === 'mower' ? 'Team' : 'Customers', { id: subject.id })
     : undefined;
   return (
     <ListItem

@@ -65,7 +65,8 @@ export function useAuditDetails() {
         return dotted(
           formats.weekdays(String(details.weekdays).split(',').map(Number)),
           formats.minutes(Number(details.minutesPerDay)),
-          team('payOf', { percent: formats.percent(Number(details.payShareBasisPoints)) }),
+          typeof details.payShareBasisPoints === 'number' &&
+            team('payOf', { percent: formats.percent(details.payShareBasisPoints) }),
         );
       case 'served_zips_changed':
         return t('zips', { count: Number(details.count) });

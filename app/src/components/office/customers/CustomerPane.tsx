@@ -21,7 +21,6 @@ import { DialogButton } from '../DialogButton';
 import { CallButton } from './CallButton';
 import { CustomerCards } from './CustomerCards';
 import { CustomerOrders } from './CustomerOrders';
-import { CustomerPlans } from './CustomerPlans';
 import { CustomerTickets } from './CustomerTickets';
 import { CustomerYards } from './CustomerYards';
 import { EditCustomerDialog } from './EditCustomerDialog';
@@ -92,7 +91,6 @@ function CustomerPage({ id }: { id: string }) {
             <Contact customer={customer} />
             <OfficeNotes customer={customer} />
             <CustomerYards />
-            <CustomerPlans />
             <CustomerOrders customerId={id} />
             <AfterFirstFrame>
               <CustomerCards />

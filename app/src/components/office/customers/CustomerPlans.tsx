@@ -1,4 +1,5 @@
 import type { Plan } from '@lawn/domain/types/plan';
+import { useEffect } from 'react';
 import { useCustomersText } from '../../../providers/language/translations/useCustomersText';
 import { useWaitingPlansText } from '../../../providers/language/translations/useWaitingPlansText';
 import { useFormats } from '../../../providers/language/useFormats';
@@ -8,11 +9,11 @@ import { usePlans } from '../../../providers/queries/usePlans';
 import { useYards } from '../../../providers/queries/useYards';
 import { space } from '../../../providers/theme/tokens';
 import { Chip } from '../../ui/Chip';
-import { ListGroup } from '../../ui/ListGroup';
 import { ListItem } from '../../ui/ListItem';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { dotted } from '../../ui/dotted';
+import { ShortList } from '../ShortList';
 
 function PlanChip({ plan }: { plan: Plan }) {
   const t = useCustomersText();
@@ -29,18 +30,25 @@ function PlanChip({ plan }: { plan: Plan }) {
   return <Chip tone={plan.status === 'active' ? 'primary' : 'muted'} label={t(`plan.${plan.status}`)} />;
 }
 
-export function CustomerPlans() {
+/** With `yardIds`, only the plans of those yards. */
+export function CustomerPlans({ yardIds }: { yardIds?: string[] }) {
   const t = useCustomersText();
   const serviceNames = useMenuNames();
   const formats = useFormats();
   const nav = useNav();
-  const plans = usePlans().items ?? [];
+  const query = usePlans();
+  const plans = (query.items ?? []).filter(({ yardId }) => yardIds?.includes(yardId) ?? true);
+  const { fetchNextPage, hasNextPage, items } = query;
+  const isSearching = yardIds !== undefined;
+  useEffect(() => {
+    if (isSearching && hasNextPage) void fetchNextPage();
+  }, [isSearching, hasNextPage, fetchNextPage, items?.length]);
   const yards = useYards().data?.items;
   if (plans.length === 0) return null;
   return (
     <Section title={t('plans')}>
-      <ListGroup>
-        {plans.map((plan) => (
+      <ShortList items={plans} query={query} firstCount={3}>
+        {(plan) => (
           <ListItem
             key={plan.id}
             title={dotted(
@@ -54,8 +62,8 @@ export function CustomerPlans() {
               <PlanChip plan={plan} />
             </Row>
           </ListItem>
-        ))}
-      </ListGroup>
+        )}
+      </ShortList>
     </Section>
   );
 }

@@ -9,6 +9,7 @@ import { useParams } from '../../../providers/navigation/useParams';
 import { useCustomerSearch } from '../../../providers/queries/useCustomers';
 import { useOfficeCounts } from '../../../providers/queries/useOffice';
 import { Avatar } from '../../ui/Avatar';
+import { useIsOwner } from '../../../providers/session/useIsOwner';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Checkbox } from '../../ui/Checkbox';
@@ -48,6 +49,7 @@ function CustomerRow({ customer, selected, onOpen }: RowProps) {
 export function CustomersScreen() {
   const t = useCustomersText();
   const nav = useNav();
+  const isOwner = useIsOwner();
   const choose = useChoose();
   const { id } = useParams<'Customers'>();
   const [q, setQ] = useState('');
@@ -83,13 +85,15 @@ export function CustomersScreen() {
               label={t('new')}
               onPress={() => setIsAdding(true)}
             />
-            <Button
-              variant="secondary"
-              size="small"
-              icon={UploadIcon}
-              label={t('import')}
-              onPress={() => nav.to('Import')}
-            />
+            {isOwner && (
+              <Button
+                variant="secondary"
+                size="small"
+                icon={UploadIcon}
+                label={t('import')}
+                onPress={() => nav.to('Import')}
+              />
+            )}
           </ButtonRow>
           <PinsNotice />
           {offersWaiting && (

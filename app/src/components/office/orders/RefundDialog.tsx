@@ -14,6 +14,7 @@ import { SubmitButton } from '../../ui/form/SubmitButton';
 import { useFormField } from '../../ui/form/useFormField';
 import { Segmented } from '../../ui/Segmented';
 import { Stack } from '../../ui/Stack';
+import { RefundLimitNotice } from './RefundLimitNotice';
 import { RefundReview } from './RefundReview';
 import { refundablePayments } from './toolsFor';
 
@@ -98,6 +99,7 @@ export function RefundDialog({ order, onClose }: { order: OrderDetail; onClose: 
           }
           onSubmit={review}
         >
+          <RefundLimitNotice order={order} />
           <RefundFields payments={payments} />
         </Form>
       )}

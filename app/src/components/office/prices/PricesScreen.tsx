@@ -2,11 +2,13 @@ import { formatPhone } from '@lawn/domain/services/formats';
 import { usTimeZones } from '@lawn/domain/types/company';
 import ListChecksIcon from 'lucide-react-native/icons/list-checks';
 import { useCommonText } from '../../../providers/language/translations/useCommonText';
+import { useOwnersText } from '../../../providers/language/translations/useOwnersText';
 import { usePriceSettingsText } from '../../../providers/language/translations/usePriceSettingsText';
 import { useNav } from '../../../providers/navigation/useNav';
 import { useCompany } from '../../../providers/queries/useCompany';
 import { useSetup } from '../../../providers/queries/useOffice';
 import { useServedZips } from '../../../providers/queries/useServiceArea';
+import { useIsOwner } from '../../../providers/session/useIsOwner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Grid } from '../../ui/Grid';
@@ -19,6 +21,7 @@ import { ValueRow } from '../../ui/ValueRow';
 import { DialogButton } from '../DialogButton';
 import { useOfficeFormats } from '../useOfficeFormats';
 import { CompanyDialog } from './CompanyDialog';
+import { LogoSetting } from './LogoSetting';
 import { PriceList } from './PriceList';
 import { PriceRules } from './PriceRules';
 import { ServedZipsDialog } from './ServedZipsDialog';
@@ -28,15 +31,18 @@ function CompanyDetails() {
   const t = usePriceSettingsText();
   const common = useCommonText();
   const formats = useOfficeFormats();
+  const isOwner = useIsOwner();
   const isFirstTime = useSetup().data?.done.company === false;
 
   return (
     <Section
       title={t('company')}
       action={
-        <DialogButton label={common('edit')} aria-label={t('editCompany')}>
-          {(close) => <CompanyDialog isFirstTime={isFirstTime} onClose={close} />}
-        </DialogButton>
+        isOwner && (
+          <DialogButton label={common('edit')} aria-label={t('editCompany')}>
+            {(close) => <CompanyDialog isFirstTime={isFirstTime} onClose={close} />}
+          </DialogButton>
+        )
       }
     >
       <QueryView query={useCompany()}>
@@ -53,6 +59,7 @@ function CompanyDetails() {
           );
         }}
       </QueryView>
+      {isOwner && <LogoSetting />}
     </Section>
   );
 }
@@ -60,14 +67,17 @@ function CompanyDetails() {
 function ServedZipList() {
   const t = usePriceSettingsText();
   const common = useCommonText();
+  const isOwner = useIsOwner();
 
   return (
     <Section
       title={t('servedZips')}
       action={
-        <DialogButton label={common('edit')} aria-label={t('editZips')}>
-          {(close) => <ServedZipsDialog onClose={close} />}
-        </DialogButton>
+        isOwner && (
+          <DialogButton label={common('edit')} aria-label={t('editZips')}>
+            {(close) => <ServedZipsDialog onClose={close} />}
+          </DialogButton>
+        )
       }
     >
       <QueryView query={useServedZips()}>
@@ -87,8 +97,10 @@ function ServedZipList() {
 export function PricesScreen() {
   const t = usePriceSettingsText();
   const nav = useNav();
+  const owners = useOwnersText();
+  const isOwner = useIsOwner();
   return (
-    <Screen title={t('title')} width="wide">
+    <Screen title={t('title')} subtitle={isOwner ? undefined : owners('readOnly')} width="wide">
       <PriceList />
       <Grid minWidth={340} gap="xl">
         <Stack>
@@ -98,7 +110,14 @@ export function PricesScreen() {
         </Stack>
         <TaxRates />
       </Grid>
-      <Button variant="quiet" icon={ListChecksIcon} label={t('checklist')} onPress={() => nav.to('Setup')} />
+      {isOwner && (
+        <Button
+          variant="quiet"
+          icon={ListChecksIcon}
+          label={t('checklist')}
+          onPress={() => nav.to('Setup')}
+        />
+      )}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { usePriceSettingsText } from '../../../providers/language/translations/u
 import { useWaitingPlansText } from '../../../providers/language/translations/useWaitingPlansText';
 import { useRemoveTaxRate, useTaxRates } from '../../../providers/queries/useServiceArea';
 import { useCountPausedPlans } from '../../../providers/queries/useWaitingPlans';
+import { useIsOwner } from '../../../providers/session/useIsOwner';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
@@ -29,6 +30,7 @@ export function TaxRates() {
   const common = useCommonText();
   const formats = useOfficeFormats();
   const confirm = useConfirm();
+  const isOwner = useIsOwner();
   const rates = useTaxRates();
   const removeRate = useRemoveTaxRate();
   const countPaused = useCountPausedPlans();
@@ -59,25 +61,27 @@ export function TaxRates() {
         title={place}
         subtitle={formats.percent(rate.rateBasisPoints)}
         trailing={
-          <Row gap={0}>
-            <IconButton
-              icon={PencilIcon}
-              label={t('editTaxRate', { place })}
-              onPress={() => setEditing({ rate })}
-            />
-            <IconButton
-              writes
-              icon={TrashIcon}
-              tone="muted"
-              label={t('removeTaxRate', { place })}
-              onPress={() =>
-                countPaused.mutate(
-                  { removedTaxRate: rate },
-                  { onSuccess: ({ planCount }) => void remove(rate, planCount) },
-                )
-              }
-            />
-          </Row>
+          isOwner && (
+            <Row gap={0}>
+              <IconButton
+                icon={PencilIcon}
+                label={t('editTaxRate', { place })}
+                onPress={() => setEditing({ rate })}
+              />
+              <IconButton
+                writes
+                icon={TrashIcon}
+                tone="muted"
+                label={t('removeTaxRate', { place })}
+                onPress={() =>
+                  countPaused.mutate(
+                    { removedTaxRate: rate },
+                    { onSuccess: ({ planCount }) => void remove(rate, planCount) },
+                  )
+                }
+              />
+            </Row>
+          )
         }
       />
     );
@@ -87,13 +91,15 @@ export function TaxRates() {
     <Section
       title={t('taxRates')}
       action={
-        <Button
-          variant="quiet"
-          size="small"
-          label={common('add')}
-          aria-label={t('addTaxRate')}
-          onPress={() => setEditing({})}
-        />
+        isOwner && (
+          <Button
+            variant="quiet"
+            size="small"
+            label={common('add')}
+            aria-label={t('addTaxRate')}
+            onPress={() => setEditing({})}
+          />
+        )
       }
     >
       {(all.length > shownAtFirst || search !== '') && (

@@ -16,19 +16,25 @@ import { Row } from '../../ui/Row';
 import { Select } from '../../ui/Select';
 import { Stack } from '../../ui/Stack';
 
-type Props = { today: Day; range: DayRange; onChange: (range: DayRange) => void };
+type Props = {
+  today: Day;
+  range: DayRange;
+  /** The periods to offer, if not all. */
+  names?: readonly PeriodName[];
+  onChange: (range: DayRange) => void;
+};
 
 const asTyped = (day: Day) => day.replace(/(\d+)-0?(\d+)-0?(\d+)/, '$2/$3/$1');
 
-export function PeriodPicker({ today, range, onChange }: Props) {
+export function PeriodPicker({ today, range, names: offered, onChange }: Props) {
   const t = useReportsText();
   const [isTyping, setIsTyping] = useState(false);
   const [chosen, setChosen] = useState<PeriodName>('last30Days');
   const periods = reportPeriods(today);
-  const names = Object.keys(periods) as PeriodName[];
+  const names = offered ?? (Object.keys(periods) as PeriodName[]);
   // In January this month is also this quarter and this year, so the one that was chosen comes first.
   const current = [chosen, ...names].find(
-    (name) => periods[name].from === range.from && periods[name].to === range.to,
+    (name) => names.includes(name) && periods[name].from === range.from && periods[name].to === range.to,
   );
 
   return (

@@ -12,6 +12,7 @@ import { Grid } from '../../ui/Grid';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Stat } from '../../ui/Stat';
+import { BooksLinks } from '../books/BooksLinks';
 import { MoneyOverTime, TaxByState, TaxByZip } from './MoneyReports';
 import { DrivingPerJob, PayByMower } from './MowerReports';
 import { PeriodPicker } from './PeriodPicker';
@@ -80,6 +81,7 @@ export function ReportsScreen() {
       }
       onRefresh={query.refetch}
     >
+      <BooksLinks />
       <QueryView query={query}>{(data) => <Reports report={data} />}</QueryView>
     </Screen>
   );

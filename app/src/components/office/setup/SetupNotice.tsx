@@ -3,6 +3,7 @@ import ListChecksIcon from 'lucide-react-native/icons/list-checks';
 import { useSetupText } from '../../../providers/language/translations/useSetupText';
 import { useNav } from '../../../providers/navigation/useNav';
 import { useSetup } from '../../../providers/queries/useOffice';
+import { useIsOwner } from '../../../providers/session/useIsOwner';
 import { Banner } from '../../ui/Banner';
 
 /** Leads a new owner to the checklist, and is gone once bookings can be taken. */
@@ -10,7 +11,8 @@ export function SetupNotice() {
   const t = useSetupText();
   const nav = useNav();
   const setup = useSetup().data;
-  if (!setup || setup.isReady) return null;
+  const isOwner = useIsOwner();
+  if (!isOwner || !setup || setup.isReady) return null;
   const done = neededSetupSteps.filter((step) => setup.done[step]).length;
   return (
     <Banner

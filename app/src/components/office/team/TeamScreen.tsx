@@ -1,9 +1,12 @@
 import type { Mower } from '@lawn/domain/types/team';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import { useCallback, useState } from 'react';
+import { useOwnersText } from '../../../providers/language/translations/useOwnersText';
 import { useTeamText } from '../../../providers/language/translations/useTeamText';
+import { useNav } from '../../../providers/navigation/useNav';
 import { useParams } from '../../../providers/navigation/useParams';
 import { useTeam } from '../../../providers/queries/useTeam';
+import { useIsOwner } from '../../../providers/session/useIsOwner';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -37,6 +40,9 @@ function MowerRow({ mower, selected, onOpen }: RowProps) {
 
 export function TeamScreen() {
   const t = useTeamText();
+  const owners = useOwnersText();
+  const nav = useNav();
+  const isOwner = useIsOwner();
   const choose = useChoose();
   const { id } = useParams<'Team'>();
   const team = useTeam();
@@ -51,7 +57,14 @@ export function TeamScreen() {
     <ListScreen
       title={t('title')}
       query={team}
-      footer={<Button writes icon={UserPlusIcon} label={t('invite')} onPress={() => setIsInviting(true)} />}
+      accessory={
+        <Button variant="secondary" size="small" label={owners('title')} onPress={() => nav.to('Staff')} />
+      }
+      footer={
+        isOwner && (
+          <Button writes icon={UserPlusIcon} label={t('invite')} onPress={() => setIsInviting(true)} />
+        )
+      }
       renderItem={renderMower}
       empty={<EmptyState art="people" title={t('empty')} message={t('emptyMessage')} />}
     />

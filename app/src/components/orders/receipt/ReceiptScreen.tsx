@@ -1,3 +1,4 @@
+import { formatPhone } from '@lawn/domain/services/formats';
 import type { Receipt } from '@lawn/domain/types/receipt';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
@@ -6,11 +7,13 @@ import { useToast } from '../../../providers/feedback/useToast';
 import { useReceiptText } from '../../../providers/language/translations/useReceiptText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { useParams } from '../../../providers/navigation/useParams';
+import { useBrand } from '../../../providers/queries/useBrand';
 import { useReceipt } from '../../../providers/queries/useReceipt';
 import { canShare, print, share } from '../../../services/printing';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
+import { CompanyLogo } from '../../ui/CompanyLogo';
 import { Divider } from '../../ui/Divider';
 import { Note } from '../../ui/Note';
 import { QueryView } from '../../ui/QueryView';
@@ -22,11 +25,16 @@ import { ValueRow } from '../../ui/ValueRow';
 function ReceiptCard({ receipt }: { receipt: Receipt }) {
   const t = useReceiptText();
   const { money } = useFormats();
+  const { logo, phone } = useBrand();
   return (
     <Card gap="md">
-      <Text variant="heading" tone="primary">
-        {receipt.companyName}
-      </Text>
+      <Stack gap="xs" align="start">
+        {logo && <CompanyLogo logo={logo} size={56} />}
+        <Text variant="heading" tone="primary">
+          {receipt.companyName}
+        </Text>
+        {phone && <Note>{formatPhone(phone)}</Note>}
+      </Stack>
       {receipt.billedTo.length > 0 && (
         <Stack gap="xs">
           <Text variant="label">{t('billedTo')}</Text>
