@@ -12,7 +12,7 @@ import sharp, { type Sharp } from 'sharp';
 import { button, calendarDay, service } from '../e2e/support/booking.ts';
 import { loopbackOnlyArgs, signIn } from '../e2e/support/browsing.ts';
 import { DemoApi } from '../e2e/support/DemoApi.ts';
-import { findChromium } from '../e2e/support/findChromium.ts';
+import { findChromiumForTests } from '../e2e/support/findChromium.ts';
 import { startDemo } from '../e2e/support/startDemo.ts';
 
 const folder = join(import.meta.dirname, '../docs/images');
@@ -21,11 +21,14 @@ const desktop = { viewport: { width: 1280, height: 800 }, deviceScaleFactor: 1.5
 const gapPx = 36;
 const cornerPx = 36;
 
+await using browser = await chromium.launch({
+  executablePath: findChromiumForTests(),
+  args: loopbackOnlyArgs,
+});
 const demo = await startDemo({ seeded: true });
 const api = new DemoApi(demo.url);
 // A new demo has yet to fetch its forecasts.
 await api.advanceClock(0);
-await using browser = await chromium.launch({ executablePath: findChromium(), args: loopbackOnlyArgs });
 
 async function openAs(role: Role, path: string, device: BrowserContextOptions) {
   const session = await api.signIn(role);
@@ -49,6 +52,10 @@ async function picture(page: Page, words: string | RegExp) {
   await page.getByText(words).filter({ visible: true }).first().waitFor();
   await page.mouse.move(0, 0);
   await page.waitForTimeout(2000);
+  await page
+    .locator('.leaflet-tile-pane img:not(.leaflet-tile-loaded)')
+    .first()
+    .waitFor({ state: 'detached' });
   return page.screenshot();
 }
 

@@ -3,13 +3,13 @@ import 'leaflet/dist/leaflet.css';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { useIsInView } from '../../../providers/navigation/useIsInView';
-import { useMapTiles } from '../../../providers/queries/useMapTiles';
 import { useColors } from '../../../providers/theme/useColors';
 import { gridLayer, pinLayer, sceneLayer, streetLayer } from './leafletLayers';
-import { heightWithoutStreets, type CanvasProps } from './mapScene';
+import type { CanvasProps } from './mapScene';
 import type { MapView } from './mapView';
 import { TileCredit } from './TileCredit';
 import { useFraming } from './useFraming';
+import { useStreets } from './useStreets';
 import { ZoomButtons } from './ZoomButtons';
 
 const options: L.MapOptions = {
@@ -44,15 +44,12 @@ export function LeafletCanvas(props: CanvasProps) {
   const { scene, pin, label, onPinChange, onStopPress } = props;
   const { view, placePin } = useFraming(props);
   const colors = useColors();
-  const tiles = useMapTiles();
+  const { tiles, height, hasFailed, noteShown, noteFailed } = useStreets(props);
   const isInView = useIsInView();
   const [map, setMap] = useState<L.Map | null>(null);
   const [width, setWidth] = useState(0);
   const isPlacing = onPinChange !== undefined;
   const isDark = useColorScheme() === 'dark';
-  // Once a tile has come the map keeps its height, so that a patchy signal does not make the page jump.
-  const [streets, setStreets] = useState<'awaited' | 'shown' | 'failed'>('awaited');
-  const height = tiles === null || streets === 'failed' ? heightWithoutStreets(props) : props.height;
   const isLaidOut = width > 0;
 
   const attach = useCallback((element: HTMLDivElement) => {
@@ -75,11 +72,10 @@ export function LeafletCanvas(props: CanvasProps) {
   useEffect(() => added(map, gridLayer(colors)), [map, colors]);
   useEffect(() => {
     if (!tiles || !isLaidOut) return;
-    const layer = streetLayer(tiles, isDark)
-      .on('tileload', () => setStreets('shown'))
-      .on('load', () => setStreets((soFar) => (soFar === 'shown' ? soFar : 'failed')));
+    // `load` follows the last tile, whether or not any came.
+    const layer = streetLayer(tiles, isDark).on('tileload', noteShown).on('load', noteFailed);
     return added(map, layer);
-  }, [map, tiles, isDark, isLaidOut]);
+  }, [map, tiles, isDark, isLaidOut, noteShown, noteFailed]);
   useEffect(
     () =>
       added(
@@ -105,7 +101,7 @@ export function LeafletCanvas(props: CanvasProps) {
         style={{ height, zIndex: 0, background: colors.sunken, outlineOffset: -3 }}
       />
       <ZoomButtons onZoom={(steps) => map?.setView(pin ?? map.getCenter(), map.getZoom() + steps)} />
-      {tiles && <TileCredit tiles={tiles} hasFailed={streets === 'failed'} />}
+      {tiles && <TileCredit tiles={tiles} hasFailed={hasFailed} />}
     </View>
   );
 }
