@@ -117,12 +117,12 @@ test('with location denied a tap moves the pin, also on Android with no Google k
   expect(map.type).toBe(Platform.OS === 'ios' ? 'MapView' : 'View');
   // Each kind of map reads its own part of this: both are a little north of the pin.
   await fireEvent.press(map, {
-    nativeEvent: { coordinate: { latitude: 45.481, longitude: -122.64 }, locationX: 140, locationY: 50 },
+    nativeEvent: { coordinate: { latitude: 45.4806, longitude: -122.64 }, locationX: 140, locationY: 50 },
   });
   await user.press(screen.getByRole('button', { name: 'Save yard', disabled: false }));
   await waitFor(async () =>
     expect(await api.get(owner, `/yards/${owner.yard.id}`)).toMatchObject({
-      lat: expect.closeTo(45.481, 4),
+      lat: expect.closeTo(45.4806, 4),
       lng: -122.64,
     }),
   );
