@@ -1,7 +1,7 @@
 // Exports the web app into dist/web, with a Brotli and a gzip copy of each text file for the server to send.
 import { execFileSync } from 'node:child_process';
 import { cpSync, globSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { appFolder, expoCli, expoEnvironment } from './expo.ts';
@@ -14,6 +14,16 @@ execFileSync(process.execPath, [expoCli, 'export', '--platform', 'web', '--outpu
   env: expoEnvironment,
   stdio: 'inherit',
 });
+
+// What a launch needs in any role. Maps and live chat are fetched when they are first used.
+const scripts = globSync('**/{__*,index-*,*Screens-*}.js', { cwd: draft }).map(
+  (file) => `/${file.replaceAll(sep, '/')}`,
+);
+const worker = join(draft, 'sw.js');
+writeFileSync(
+  worker,
+  readFileSync(worker, 'utf8').replace('scripts = []', `scripts = ${JSON.stringify(scripts)}`),
+);
 
 const compressors = { br: promisify(brotliCompress), gz: promisify(gzip) };
 await Promise.all(
