@@ -58,10 +58,15 @@ lawn
 
 lawn
   .command('import')
-  .description('bring customers in from a CSV file, and print each row as it was understood')
-  .argument('<file>', 'with the columns name, email, phone, address, city, state, zip and size')
+  .description('bring customers in from a CSV or .xlsx file, and print each row as it was understood')
+  .argument(
+    '<file>',
+    "another program's export, or a sheet with the columns name, email, phone, address, city, state, zip and size",
+  )
   .option('--dry-run', 'check the file and save nothing; needs no database')
   .option('--encoding <name>', "windows-1252 for Excel's plain CSV on Windows", 'utf-8')
+  .option('--size <size>', 'small, medium or large, for yards that give none')
+  .option('--take-changes', 'replace what is here with the values that have changed in the file')
   .option('--invite', 'email an invitation to each customer in the file who has not had one')
   .action(async (file, options) => (await import('./runImport.ts')).runImport(file, options));
 

@@ -30,6 +30,10 @@ export const topicsShown: Record<ReadKey, Topics> = {
   'GET /orders/:id/photos/:photoId': [],
   'GET /tickets/:id/photos/:photoId': [],
   'GET /quotes/:id/photos/:photoId': [],
+  'GET /office/imports': ['account'],
+  'GET /office/move-in': ['account', 'orders'],
+  'GET /office/move-in/to-phone': ['account', 'orders'],
+  'GET /office/export/customers': [],
   'GET /reports/:name/csv': [],
   'GET /reports/transactions/csv': [],
   'GET /reports/journal/csv': [],
@@ -119,6 +123,9 @@ const topicsChanged: Record<WriteKey, Topics> = {
 
   'DELETE /me': everything,
   'POST /office/import': everything,
+  'POST /office/imports/:id/undo': everything,
+  'POST /office/move-in/invite': ['account'],
+  'PUT /orders/:id/lawn-size': ['orders', 'yards'],
   'POST /demo/clock': everything,
   'POST /demo/processor': everything,
 

@@ -5,6 +5,7 @@ export const noImportCounts: ImportCounts = {
   yards: 0,
   plans: 0,
   alreadyHere: 0,
+  changed: 0,
   invitations: 0,
 };
 
@@ -13,5 +14,6 @@ export const addImportCounts = (a: ImportCounts, b: ImportCounts): ImportCounts 
   yards: a.yards + b.yards,
   plans: a.plans + b.plans,
   alreadyHere: a.alreadyHere + b.alreadyHere,
+  changed: a.changed + b.changed,
   invitations: a.invitations + b.invitations,
 });

@@ -129,6 +129,8 @@ const jobYardSchema = addressSchema.extend({
   id: idSchema,
   ...pointSchema.shape,
   sizeTier: sizeTierSchema,
+  /** An import guessed the size, and the Mower is to confirm it. */
+  isSizeGuessed: z.boolean(),
   gateNotes: z.string(),
   hasDog: z.boolean(),
 });

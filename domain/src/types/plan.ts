@@ -4,7 +4,7 @@ import { orderStatusSchema } from './order.ts';
 import { confirmOrderSchema } from './orderRequests.ts';
 import { serviceCodeSchema, servicesSchema } from './price.ts';
 
-const everyWeeksSchema = z.literal([1, 2]);
+const everyWeeksSchema = z.literal([1, 2, 3, 4]);
 export type EveryWeeks = z.infer<typeof everyWeeksSchema>;
 
 export const planStatusSchema = z.enum(['active', 'paused', 'ended']);

@@ -1,37 +1,58 @@
-import type { ImportRemark, ImportRow } from '@lawn/domain/types/customerImport';
-import type { Role } from '@lawn/domain/types/user';
+import type { ImportChange, ImportRemark, ImportRow, VisitPrice } from '@lawn/domain/types/customerImport';
 import type { Wording } from '@lawn/domain/types/wording';
+import type { UserRow } from './tables/auth.ts';
+import type { PlanRow } from './tables/plans.ts';
+import type { YardRow } from './tables/yards.ts';
 
 /** A remark that is not yet put into one language. */
 export type Remark = Omit<ImportRemark, 'message'> & { wording: Wording };
 
-export type CustomerFile = { rows: ImportRow[]; remarks: Remark[]; hasUnreadLetters: boolean };
-
 /** A cell's value, with a note where it was repaired, or else what to write instead. */
 export type Reading<T> = { value: T; note?: Wording; fix?: undefined } | { fix: Wording };
 
-type KnownYard = { id: string; addressKey: string; isDeleted: boolean; hasPlan: boolean };
+/** The services that a file may name. */
+export type NamedService = { code: string; name: string; nameEs?: string | null };
+
+export type StoredPlan = Pick<
+  PlanRow,
+  'id' | 'services' | 'everyWeeks' | 'nextDate' | 'status' | 'pauseReason'
+>;
+
+export type StoredYard = Pick<
+  YardRow,
+  'id' | 'sizeTier' | 'isSizeGuessed' | 'gateNotes' | 'hasDog' | 'avoidWeekdays'
+> & {
+  address: NonNullable<ImportRow['address']>;
+  isDeleted: boolean;
+  prices: VisitPrice[];
+  plans: StoredPlan[];
+};
+
+export type StoredCustomer = Pick<
+  UserRow,
+  'id' | 'role' | 'name' | 'email' | 'phone' | 'language' | 'officeNotes'
+> & { usesApp: boolean; isEmailConfirmed: boolean; wasInvited: boolean; yards: StoredYard[] };
 
 /** An account that a row could mean: one in the database, or one that an earlier row will make. */
-export type KnownAccount = {
-  id: string;
-  role: Role;
-  name: string;
-  email: string | null;
-  phone: string | null;
-  usesApp: boolean;
-  isEmailConfirmed: boolean;
-  wasInvited: boolean;
-  yards: KnownYard[];
+export type KnownAccount = StoredCustomer & {
+  /** What earlier files said of it, oldest first. */
+  history: { importId: string; yardId: string | null; said: ImportRow }[];
 };
 
 /** What one row adds. */
 export type ImportStep = {
   row: ImportRow;
-  customerId: string;
-  yardId: string;
+  account: KnownAccount;
+  yard: StoredYard | undefined;
   addsCustomer: boolean;
   addsYard: boolean;
-  addsPlan: boolean;
+  addedPlanId: string | null;
+  /** A known yard gains the row's price along with its plan. */
+  addsPrice: boolean;
+  /** The customer's office notes gain some of the row's. */
+  addsNotes: boolean;
+  change: ImportChange | undefined;
+  /** No earlier file had this customer and yard. */
+  isFirstSeen: boolean;
   canInvite: boolean;
 };

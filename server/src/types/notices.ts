@@ -61,4 +61,4 @@ export type Notice =
   | { kind: 'emailChanged'; formerEmailId: string }
   /** For agents. */
   | { kind: 'cardsNotSaving' }
-  | { kind: 'invitation' };
+  | { kind: 'invitation'; isReminder?: true };

@@ -16,6 +16,7 @@ import { Checkbox } from '../ui/Checkbox';
 import { Section } from '../ui/Section';
 import { TextField } from '../ui/TextField';
 import { ArrivalActions } from './ArrivalActions';
+import { ConfirmLawnSize } from './ConfirmLawnSize';
 import { DelayButtons } from './DelayButtons';
 import { GateNotes, hasGate } from './GateNotes';
 import { JobFrame } from './JobFrame';
@@ -99,6 +100,7 @@ export function JobUnderWay({ job, detail }: Props) {
     <JobFrame job={job} footer={footer}>
       {detail && <PriceAnswer job={job} detail={detail} />}
       <GateNotes yard={job.yard} />
+      <ConfirmLawnSize job={job} />
       <WorkChecklist
         job={job}
         reasons={draft.reasons}

@@ -31,7 +31,7 @@ import { Segmented } from '../ui/Segmented';
 import { isBookable, type BookableYard } from '../yards/yardFacts';
 import { WithPlan } from './WithPlan';
 
-const rhythms: EveryWeeks[] = [1, 2];
+const rhythms: EveryWeeks[] = [1, 2, 3, 4];
 
 function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: Menu }) {
   const t = usePlansText();

@@ -1,10 +1,3 @@
-import { z } from 'zod';
-import {
-  importBatchSchema,
-  importEncodingSchema,
-  importPreviewSchema,
-  importResultSchema,
-} from '../customerImport.ts';
 import { pageOf, pageQuerySchema } from '../fields.ts';
 import {
   attentionQuerySchema,
@@ -116,18 +109,5 @@ export const officeRoutes = {
     summary: 'Count the plans that an edit of ZIPs, tax rates or prices would pause',
     body: offerCutSchema,
     replies: { 200: pausedPlansSchema },
-  },
-  'POST /office/import': {
-    access: ['agent'],
-    summary: "Save some of a preview's rows",
-    body: importBatchSchema,
-    replies: { 200: importResultSchema },
-  },
-  'POST /office/import/preview': {
-    access: ['agent'],
-    summary: 'Read the CSV file that is the body, and save nothing',
-    query: z.object({ encoding: importEncodingSchema.default('utf-8') }),
-    takesFile: true,
-    replies: { 200: importPreviewSchema },
   },
 } as const satisfies Routes;

@@ -7,6 +7,7 @@ import { brandRoutes } from './brand.ts';
 import { cardsRoutes } from './cards.ts';
 import { demoRoutes } from './demo.ts';
 import { dispatchRoutes } from './dispatch.ts';
+import { importsRoutes } from './imports.ts';
 import { notificationsRoutes } from './notifications.ts';
 import { officeRoutes } from './office.ts';
 import { orderActionsRoutes } from './orderActions.ts';
@@ -33,6 +34,7 @@ export const routes = {
   ...cardsRoutes,
   ...demoRoutes,
   ...dispatchRoutes,
+  ...importsRoutes,
   ...notificationsRoutes,
   ...officeRoutes,
   ...orderActionsRoutes,

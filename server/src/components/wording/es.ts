@@ -253,6 +253,19 @@ export const es: typeof en = {
     subject: 'No se están guardando las tarjetas de los clientes',
     body: 'Braintree no pudo probar las últimas tres tarjetas. La red de tarjetas está caída o la cuenta de Braintree está mal configurada. Consulta al soporte de Braintree; el código está en el registro del servidor.',
   },
+  confirmPlan: {
+    subject: 'Confirma tu {{plan}}',
+    subjectSeveral: 'Confirma tus {{plans}} planes de jardinería',
+    reminder: 'Recordatorio: {{subject}}',
+    weekly: 'plan semanal de {{services}}',
+    everyFewWeeks: 'plan de {{services}} cada {{weeks}} semanas',
+    next: 'próxima visita para el {{day}}',
+    body: '{{company}} ahora reserva las visitas y cobra en línea. No se reserva nada hasta que confirmes.',
+    line: 'Tu {{plan}}.',
+    how: 'El precio es por visita, con impuestos, y se cobra después del trabajo. Entra con el código que te enviaremos, agrega una tarjeta y listo.',
+    open: 'Confirmar mi plan',
+    openSeveral: 'Confirmar mis planes',
+  },
   invitation: {
     subject: 'Te invitamos a {{company}}',
     homeowner:

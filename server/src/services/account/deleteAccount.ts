@@ -11,6 +11,7 @@ import { erase as eraseRoads } from '../dispatch/roads/erase.ts';
 import { erase as eraseMower } from '../dispatch/team/erase.ts';
 import { erase as eraseYardTimes } from '../dispatch/times/erase.ts';
 import { Failure } from '../http/Failure.ts';
+import { erase as eraseImportedRows } from '../imports/erase.ts';
 import { erase as eraseNotifications } from '../notifications/erase.ts';
 import { erase as eraseOrders } from '../orders/erase.ts';
 import { hasOpenOrders, isUnfinishedJob } from '../orders/openOrders.ts';
@@ -46,6 +47,7 @@ async function checkNothingDependsOn(tx: Tx, { userId, role }: Caller) {
 }
 
 const customerErasers = [
+  eraseImportedRows,
   erasePlans,
   eraseOrders,
   erasePhotos,

@@ -1,121 +1,162 @@
-import { plainText } from '@lawn/domain/services/plainText';
 import type { ImportCounts, ImportRow } from '@lawn/domain/types/customerImport';
 import type { Wording } from '@lawn/domain/types/wording';
 import { randomUUID } from 'node:crypto';
-import type { ImportStep, KnownAccount, Remark } from '../../types/customerImport.ts';
+import type {
+  ImportStep,
+  KnownAccount,
+  NamedService,
+  Remark,
+  StoredYard,
+} from '../../types/customerImport.ts';
 import { mostYards, tooManyYards } from '../yards/failures.ts';
-import { AccountIndex } from './AccountIndex.ts';
-import { addressKey } from './addressKey.ts';
+import { AccountIndex, keysOf, yardAt } from './AccountIndex.ts';
+import { addressKey, isRespelling } from './addressKey.ts';
+import { findChange } from './findChange.ts';
+import { joinNotes } from './joinNotes.ts';
+import { keptInNotes } from './reading/RowReader.ts';
+import { settleEmails } from './settleEmails.ts';
+import { livePlans, priceFor } from './storedRows.ts';
+import { describeWork } from './writeRows.ts';
 
-const shareAName = (a: string, b: string) => {
-  const words = plainText(a).split(' ');
-  return plainText(b)
-    .split(' ')
-    .some((word) => words.includes(word));
+type Known = {
+  importId?: string;
+  accounts: KnownAccount[];
+  /** By `addressKey`. */
+  plannedLawns: string[];
+  services: NamedService[];
+  objectionToWork: (row: ImportRow) => Wording | undefined;
 };
 
-/** Why this row's yard must not be given to that account. Whoever holds the account would see its gate notes. */
-function objectionTo(account: KnownAccount, row: ImportRow): Wording | undefined {
-  const quote = `"${account.email}"`;
-  if (account.role !== 'homeowner') {
-    return {
-      en: `${quote} is a staff account. Use another email, or leave it empty`,
-      es: `${quote} es una cuenta del personal. Usa otro correo o déjalo vacío`,
-    };
-  }
-  if (!shareAName(account.name, row.name)) {
-    return {
-      en: `${quote} is the email of ${account.name}. Use that name, or another email`,
-      es: `${quote} es el correo de ${account.name}. Usa ese nombre u otro correo`,
-    };
-  }
-  if (account.usesApp && !account.isEmailConfirmed) {
-    return {
-      en: `Someone signed up with ${quote} and has not confirmed it. Import this row once they have`,
-      es: `Alguien se registró con ${quote} y no lo ha confirmado. Importa esta fila cuando lo haga`,
-    };
-  }
-  return account.yards.filter((yard) => !yard.isDeleted).length >= mostYards
-    ? tooManyYards().wording
-    : undefined;
+const wordings = {
+  unconfirmed: (email: string | null) => ({
+    en: `Someone signed up with "${email}" and has not confirmed it. Import this row once they have`,
+    es: `Alguien se registró con "${email}" y no lo ha confirmado. Importa esta fila cuando lo haga`,
+  }),
+  onePlan: {
+    en: 'This lawn has a plan already, so it gets no second one',
+    es: 'Este jardín ya tiene un plan, así que no recibe otro',
+  },
+};
+
+/** Why the account can't be given a yard. Whoever holds it would see the gate notes. */
+function objectionToYard(account: KnownAccount): Wording | undefined {
+  if (account.usesApp && !account.isEmailConfirmed) return wordings.unconfirmed(account.email);
+  const isFull = account.yards.filter((yard) => !yard.isDeleted).length >= mostYards;
+  return isFull ? tooManyYards().wording : undefined;
 }
 
-const newAccount = ({ name, email, phone }: ImportRow): KnownAccount => ({
-  id: randomUUID(),
-  role: 'homeowner',
-  name,
-  email,
-  phone,
-  usesApp: false,
-  isEmailConfirmed: false,
-  wasInvited: false,
-  yards: [],
+const newAccount = ({ name, email, phone, language }: ImportRow): KnownAccount => ({
+  ...{ id: randomUUID(), role: 'homeowner', name, email, phone, language, officeNotes: '' },
+  ...{ usesApp: false, isEmailConfirmed: false, wasInvited: false, yards: [], history: [] },
 });
 
-const keepsItsDetails = {
-  en: 'The yard is already here, so it gains the plan and keeps its own size, notes and prices',
-  es: 'El jardín ya existe, así que recibe el plan y conserva su tamaño, sus notas y sus precios',
-};
-
-const keepsItsEmail = {
-  en: 'This customer is already here with another email or none, which is kept. Change it on their page',
-  es: 'Este cliente ya existe con otro correo o sin ninguno, y así se queda. Cámbialo en su página',
-};
-
-/** Decides what each row adds to the accounts that are known. Nothing that exists is changed. */
-export function planImport(
-  rows: ImportRow[],
-  known: KnownAccount[],
-  objectionToWork: (row: ImportRow) => Wording | undefined,
-) {
-  const index = new AccountIndex();
-  for (const account of known) index.add(account);
-  const steps: ImportStep[] = [];
-  const remarks: Remark[] = [];
-
-  for (const row of rows) {
-    const match = index.find(row);
-    const account = match ?? newAccount(row);
-    const key = addressKey(row.address);
-    const knownYard = account.yards.find((yard) => yard.addressKey === key);
-    const yard = knownYard ?? { id: randomUUID(), addressKey: key, isDeleted: false, hasPlan: false };
-    const addsPlan = row.everyWeeks !== null && !yard.hasPlan && !yard.isDeleted;
-
-    const objection =
-      (match && !knownYard && objectionTo(match, row)) || ((!knownYard || addsPlan) && objectionToWork(row));
-    if (objection) {
-      remarks.push({ row: row.row, kind: 'error', wording: objection });
-      continue;
-    }
-    if (knownYard && addsPlan) remarks.push({ row: row.row, kind: 'note', wording: keepsItsDetails });
-    if (row.email && row.email !== account.email)
-      remarks.push({ row: row.row, kind: 'note', wording: keepsItsEmail });
-
-    const canInvite = account.email !== null && !account.usesApp && !account.wasInvited;
-    steps.push({
-      row,
-      customerId: account.id,
-      yardId: yard.id,
-      addsCustomer: !match,
-      addsYard: !knownYard,
-      addsPlan,
-      canInvite,
-    });
-    account.wasInvited = true;
-    yard.hasPlan ||= addsPlan;
-    if (!knownYard) account.yards.push(yard);
-    index.add(account);
-  }
-  return { steps, remarks };
+function newYard({ address, sizeTier, isSizeGuessed, gateNotes, hasDog, avoidWeekdays }: ImportRow) {
+  if (!address || !sizeTier) return undefined;
+  const details = { address, sizeTier, isSizeGuessed, gateNotes, hasDog, avoidWeekdays };
+  return { id: randomUUID(), ...details, isDeleted: false, prices: [], plans: [] } as StoredYard;
 }
 
+/** Decides what each row adds to the accounts that are known, and what it would change. */
+export function planImport(typedRows: ImportRow[], known: Known) {
+  const index = new AccountIndex();
+  const plannedLawns = new Set(known.plannedLawns);
+  for (const account of known.accounts) {
+    index.add(account);
+    for (const yard of account.yards.filter((each) => !each.isDeleted && livePlans(each).length > 0))
+      for (const key of keysOf(account, yard)) plannedLawns.add(key);
+  }
+  const { rows, remarks } = settleEmails(typedRows, index);
+  const namedLawns = new Set(rows.flatMap(({ address }) => (address ? addressKey(address) : [])));
+  const stored = new Set<KnownAccount | StoredYard>(
+    known.accounts.flatMap((account) => [account, ...account.yards]),
+  );
+  const seenYards = new Set<StoredYard>();
+
+  /** A yard from an earlier file, which this one no longer names but for a correction. */
+  const respelledYard = (account: KnownAccount, { address }: ImportRow) =>
+    account.yards.find(
+      (yard) =>
+        address &&
+        isRespelling(yard.address, address) &&
+        !keysOf(account, yard).some((key) => namedLawns.has(key)) &&
+        !account.history.some(({ yardId, importId }) => yardId === yard.id && importId === known.importId),
+    );
+
+  /** The row without the work that can't be saved, which goes to the office's notes. */
+  function withSoundWork(row: ImportRow, knownYard?: StoredYard): ImportRow {
+    const hadItsPlan = knownYard && !seenYards.has(knownYard) && knownYard.plans.length > 0;
+    if (!row.address || knownYard?.isDeleted) return row;
+    const isSecondPlan = row.everyWeeks && !hadItsPlan && plannedLawns.has(addressKey(row.address));
+    const objection = isSecondPlan ? wordings.onePlan : known.objectionToWork(row);
+    if (!objection) return row;
+    remarks.push({ row: row.row, kind: 'note', isSetAside: true, wording: keptInNotes(objection) });
+    const officeNotes = joinNotes(
+      row.officeNotes,
+      `${row.address.line1}: ${describeWork(row, known.services)}`,
+    );
+    return { ...row, officeNotes, services: null, everyWeeks: null, nextDate: null, priceCents: null };
+  }
+
+  function stepFor(typed: ImportRow): ImportStep | [] {
+    const match = index.find(typed);
+    const account = match ?? newAccount(typed);
+    const knownYard = yardAt(account, typed) ?? respelledYard(account, typed);
+    const yard = knownYard ?? newYard(typed);
+    const addsYard = yard !== knownYard;
+    const objection = addsYard && objectionToYard(account);
+    if (objection) {
+      remarks.push({ row: typed.row, kind: 'error', wording: objection });
+      return [];
+    }
+
+    const row = withSoundWork(typed, knownYard);
+    const addsPlan = Boolean(row.services && row.everyWeeks && yard?.plans.length === 0 && !yard.isDeleted);
+    const addsPrice = Boolean(addsPlan && knownYard && row.priceCents && !priceFor(knownYard, row.services));
+    const takesNotes = !stored.has(account) || addsYard || addsPlan;
+    const officeNotes = takesNotes ? joinNotes(account.officeNotes, row.officeNotes) : account.officeNotes;
+    const addsNotes = officeNotes !== account.officeNotes;
+    account.officeNotes = officeNotes;
+    const isChangeable = stored.has(knownYard ?? account) && !addsYard;
+    const step = {
+      ...{ row, account, yard, addsCustomer: !match, addsYard, addsPrice, addsNotes },
+      addedPlanId: addsPlan ? randomUUID() : null,
+      change: isChangeable
+        ? findChange(addsPrice ? { ...row, priceCents: null } : row, account, knownYard)
+        : undefined,
+      isFirstSeen: !account.history.some(({ yardId }) => !yard || yardId === yard.id),
+      canInvite: account.email !== null && !account.wasInvited && (!account.usesApp || addsPlan),
+    };
+
+    account.wasInvited ||= step.canInvite;
+    if (yard) seenYards.add(yard);
+    if (yard && addsYard) account.yards.push(yard);
+    if (row.address && addsPlan) plannedLawns.add(addressKey(row.address));
+    if (addsYard || !match) index.add(account);
+    return step;
+  }
+
+  return { steps: rows.flatMap(stepFor), remarks };
+}
+
+export const addsAnything = (step: ImportStep) =>
+  step.addsCustomer || step.addsYard || step.addedPlanId !== null;
+
 export function countSteps(steps: ImportStep[]): ImportCounts {
-  const count = (counts: (step: ImportStep) => boolean) => steps.filter(counts).length;
+  const count = (counts: (step: ImportStep) => unknown) => steps.filter(counts).length;
   return {
     customers: count((step) => step.addsCustomer),
     yards: count((step) => step.addsYard),
-    plans: count((step) => step.addsPlan),
-    alreadyHere: count((step) => !step.addsYard && !step.addsPlan),
+    plans: count((step) => step.addedPlanId),
+    alreadyHere: count((step) => !addsAnything(step)),
+    changed: 0,
     invitations: count((step) => step.canInvite),
   };
 }
+
+export const outcomeOf = ({ steps, remarks }: ReturnType<typeof planImport>) => ({
+  rows: steps.map((step) => step.row),
+  changes: steps.flatMap((step) => step.change ?? []),
+  counts: countSteps(steps),
+  remarks,
+});
+export type ImportOutcome = ReturnType<typeof outcomeOf>;

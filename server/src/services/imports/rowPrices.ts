@@ -1,11 +1,13 @@
-import { menuFor } from '@lawn/domain/services/pricing';
+import { isSameSet, menuFor } from '@lawn/domain/services/pricing';
 import { nameIn } from '@lawn/domain/services/serviceNames';
-import type { ImportRow } from '@lawn/domain/types/customerImport';
+import type { ImportRow, VisitPrice } from '@lawn/domain/types/customerImport';
 import type { Catalog } from '@lawn/domain/types/service';
 import type { Wording } from '@lawn/domain/types/wording';
 
 const listedFor = ({ sizeTier, services }: ImportRow, catalog: Catalog) =>
-  menuFor({ sizeTier }, catalog).items.filter(({ serviceCode }) => services?.includes(serviceCode));
+  sizeTier
+    ? menuFor({ sizeTier }, catalog).items.filter(({ serviceCode }) => services?.includes(serviceCode))
+    : [];
 
 /** A plan or an own price needs its services to be on offer. */
 export function objectionToWork(row: ImportRow, catalog: Catalog): Wording | undefined {
@@ -27,10 +29,17 @@ export function objectionToWork(row: ImportRow, catalog: Catalog): Wording | und
   };
 }
 
+export const pricesOf = ({ services, priceCents, otherPrices }: ImportRow): VisitPrice[] => [
+  ...(services && priceCents ? [{ services, priceCents }] : []),
+  ...otherPrices.filter((other) => !(services && priceCents && isSameSet(other.services, services))),
+];
+
 /** A visit's price is for its services as a whole, so any other set costs list prices. */
-export function ownPricesOf({ services, priceCents }: ImportRow) {
-  if (!services || priceCents === null) return {};
-  return services.length > 1
-    ? { setPrices: [{ services, priceCents }] }
-    : { ownPrices: services.map((serviceCode) => ({ serviceCode, priceCents })) };
-}
+export const priceColumns = (prices: VisitPrice[]) => ({
+  setPrices: prices.filter(
+    ({ services, priceCents }) => services.length > 1 && priceCents >= services.length,
+  ),
+  ownPrices: prices.flatMap(({ services: [serviceCode, ...more], priceCents }) =>
+    serviceCode && more.length === 0 ? { serviceCode, priceCents } : [],
+  ),
+});

@@ -6,11 +6,15 @@ import { yardRate } from '../catalog/yardRate.ts';
 
 /** A note for each ZIP where yards can be saved but not booked, on the first row that is there. */
 export async function unservedRemarks(db: Queryable, rows: ImportRow[]): Promise<Remark[]> {
-  const places = rows.map(({ row, address }) => ({
-    at: row,
-    region: address.region,
-    postal_code: address.postalCode,
-  }));
+  const places = rows.flatMap(({ row, address }) =>
+    !address
+      ? []
+      : {
+          at: row,
+          region: address.region,
+          postal_code: address.postalCode,
+        },
+  );
   const unserved = await db.execute<{ row: number; place: string }>(sql`
     select first_row as "row", region || ' ' || postal_code as place
     from (

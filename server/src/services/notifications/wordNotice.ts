@@ -5,6 +5,7 @@ import { users } from '../../types/tables/auth.ts';
 import { ticketMessages, tickets } from '../../types/tables/support.ts';
 import { translatorFor, type Context, type Message } from './message.ts';
 import { wordDailySummary } from './wordDailySummary.ts';
+import { wordInvitation } from './wordInvitation.ts';
 import { wordOrderNotice } from './wordOrderNotice.ts';
 import { wordPlanNotice } from './wordPlanNotice.ts';
 import { wordQuoteNotice } from './wordQuoteNotice.ts';
@@ -35,17 +36,6 @@ async function wordReply({ db, recipient }: Context, { ticketId, messageId }: No
     pushBody: about ? `${answered} ${about}` : answered,
     details: recipient.emailConfirmed ? [about ?? [], reply.body].flat() : [],
     action: { label: t('open.ticket'), path: `/support/${ticketId}` },
-  };
-}
-
-function wordInvitation({ recipient, company }: Context) {
-  const { role, email } = recipient;
-  const t = translatorFor(recipient);
-  return {
-    subject: t('invitation.subject', { company: company.name }),
-    body: t(`invitation.${role}`),
-    details: [t('invitation.how')],
-    action: { label: t('open.signIn'), path: `/code?email=${encodeURIComponent(email ?? '')}` },
   };
 }
 
@@ -84,6 +74,6 @@ export async function wordNotice(context: Context, notice: Notice): Promise<Mess
     case 'cardsNotSaving':
       return wordCardsNotSaving(context);
     case 'invitation':
-      return wordInvitation(context);
+      return wordInvitation(context, notice.isReminder);
   }
 }

@@ -1,9 +1,7 @@
 import type { CustomerChange, NewCustomer } from '@lawn/domain/types/office';
-import { eq } from 'drizzle-orm';
 import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
-import { invitations } from '../../types/tables/office.ts';
 import { audit } from '../audit/audit.ts';
 import { changeUser } from '../auth/changeUser.ts';
 import { createUser } from '../auth/createUser.ts';
@@ -13,10 +11,10 @@ import { lockUser } from '../auth/lockUser.ts';
 import { isRepeat } from '../http/idempotency.ts';
 import { alreadyUsesApp, emailNeededToSignIn, noEmailToInvite } from './failures.ts';
 import { readCustomer } from './readCustomer.ts';
-import { sendInvitation } from './sendInvitation.ts';
+import { forgetInvitation, sendInvitations } from './invitations.ts';
 
 async function invite(tx: Tx, deps: Deps, caller: Caller, customerId: string) {
-  await sendInvitation(tx, deps, customerId);
+  await sendInvitations(tx, deps, [customerId]);
   await audit(tx, caller, deps.clock.now(), { action: 'customer_invited', subjectId: customerId });
 }
 
@@ -42,8 +40,7 @@ export const changeCustomer = (deps: Deps, caller: Caller, customerId: string, c
 
     if (changed.includes('email')) await leaveEmail(tx, deps, await lockUser(tx, customerId));
     await changeUser(tx, customerId, Object.fromEntries(changed.map((field) => [field, change[field]])));
-    // The invitation went to the old address.
-    if (changed.includes('email')) await tx.delete(invitations).where(eq(invitations.customerId, customerId));
+    if (changed.includes('email')) await forgetInvitation(tx, customerId);
     const details = { fields: changed.join() };
     await audit(tx, caller, deps.clock.now(), { action: 'customer_changed', subjectId: customerId, details });
     return readCustomer(tx, customerId);

@@ -62,6 +62,7 @@ const yardJson = jsonOf<Job['yard']>({
     'postalCode',
     'lat',
     'lng',
+    'isSizeGuessed',
     'gateNotes',
     'hasDog',
   ),

@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { sentTo } from '../../../test/sentTo.ts';
 import { ok, useTestServer } from '../../../test/useTestServer.ts';
-import { importPlan } from './importPlan.ts';
+import { importPlans } from './importPlans.ts';
 
 const t = useTestServer({ replans: false });
 let agent;
@@ -164,7 +164,7 @@ describe('a repeat plan', () => {
       everyWeeks: 1,
       nextDate: t.day(-4),
     };
-    await t.deps.db.transaction((tx) => importPlan(tx, t.deps, imported as never));
+    await t.deps.db.transaction((tx) => importPlans(tx, t.deps, [imported as never]));
     await t.advanceHours(1);
     const [plan] = (await ok(customer.get('/plans'))).items;
     const resume = (body) => customer.post(`/plans/${plan.id}/resume`, body);

@@ -35,7 +35,7 @@ export async function updateYard(tx: Tx, deps: Deps, yard: YardRow, change: Yard
   // The id keeps the statement whole when nothing else is set.
   await tx
     .update(yards)
-    .set({ ...change, ...state, ...pin, id: yard.id })
+    .set({ ...change, ...state, ...pin, ...(change.sizeTier && { isSizeGuessed: false }), id: yard.id })
     .where(eq(yards.id, yard.id));
   if (isMove(yard, change) || alters(yard, change, ['region', 'postalCode', 'sizeTier', 'largerThanSqFt'])) {
     await deps.jobs.enqueue(tx, { name: 'pricesChanged', payload: { yardId: yard.id } });

@@ -22,13 +22,19 @@ function RemarkList({ remarks, firstCount }: { remarks: ImportRemark[]; firstCou
 export function ImportRemarks({ remarks }: { remarks: ImportRemark[] }) {
   const t = useImportText();
   const errors = remarks.filter(({ kind }) => kind === 'error');
-  const notes = remarks.filter(({ kind }) => kind === 'note');
+  const setAside = remarks.filter(({ isSetAside }) => isSetAside);
+  const notes = remarks.filter(({ kind, isSetAside }) => kind === 'note' && !isSetAside);
   return (
     <>
       {errors.length > 0 && (
         <Section title={t('errors', { count: new Set(errors.map(({ row }) => row)).size })}>
           <Text tone="muted">{t('errorsHelp')}</Text>
           <RemarkList remarks={errors} firstCount={10} />
+        </Section>
+      )}
+      {setAside.length > 0 && (
+        <Section title={t('setAside', { count: new Set(setAside.map(({ row }) => row)).size })}>
+          <RemarkList remarks={setAside} firstCount={5} />
         </Section>
       )}
       {notes.length > 0 && (

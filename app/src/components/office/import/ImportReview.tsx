@@ -1,4 +1,4 @@
-import type { ImportCounts, ImportPreview, ImportResult } from '@lawn/domain/types/customerImport';
+import type { ImportCounts, ImportResult } from '@lawn/domain/types/customerImport';
 import { useState } from 'react';
 import { useCommonText } from '../../../providers/language/translations/useCommonText';
 import { useImportText } from '../../../providers/language/translations/useImportText';
@@ -6,17 +6,17 @@ import { useFormats } from '../../../providers/language/useFormats';
 import { useNav } from '../../../providers/navigation/useNav';
 import { useRunImport } from '../../../providers/queries/useImport';
 import { Banner } from '../../ui/Banner';
-import { Button, type ButtonProps } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Checkbox } from '../../ui/Checkbox';
 import { Grid } from '../../ui/Grid';
 import { Note } from '../../ui/Note';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Stat } from '../../ui/Stat';
-import { Text } from '../../ui/Text';
+import { FileHeading, type FileProps } from './FileHeading';
+import { ImportChanges } from './ImportChanges';
 import { ImportRemarks } from './ImportRemarks';
 import { ImportRows } from './ImportRows';
 
@@ -38,6 +38,7 @@ function ImportDone({ counts, remarks, onChooseAnother }: ImportResult & { onCho
   const whatNext = [
     counts.yards > 0 && t('donePins'),
     counts.plans > 0 && t('donePlans'),
+    counts.changed > 0 && t('doneChanged', { count: counts.changed }),
     counts.invitations > 0 && t('doneInvited', { count: counts.invitations }),
   ];
   return (
@@ -52,29 +53,25 @@ function ImportDone({ counts, remarks, onChooseAnother }: ImportResult & { onCho
     >
       <Banner tone="primary" title={t('doneTitle')} message={whatNext.filter(Boolean).join(' ')} />
       <CountTiles counts={counts} />
-      <ImportRemarks remarks={remarks.filter(({ kind }) => kind === 'error')} />
+      <ImportRemarks remarks={remarks} />
     </Screen>
   );
 }
 
-type Props = {
-  fileName: string;
-  preview: ImportPreview;
-  onChooseAnother: () => void;
-  readAsWindows?: ButtonProps;
-};
-
-export function ImportReview({ fileName, preview, onChooseAnother, readAsWindows }: Props) {
+export function ImportReview({ onBack, ...props }: FileProps & { onBack: () => void }) {
   const t = useImportText();
   const common = useCommonText();
+  const { file, preview, onChooseAnother } = props;
   const { rows, counts } = preview;
-  const { run, progress } = useRunImport(rows);
+  const { run, progress } = useRunImport(file.name, rows);
   const [invite, setInvite] = useState(false);
+  const [taken, setTaken] = useState<number[]>([]);
   if (run.isSuccess) {
+    const left = preview.remarks.filter(({ kind }) => kind === 'error');
     return (
       <ImportDone
         counts={progress.counts}
-        remarks={[...preview.remarks, ...progress.remarks]}
+        remarks={[...left, ...progress.remarks]}
         onChooseAnother={onChooseAnother}
       />
     );
@@ -82,12 +79,12 @@ export function ImportReview({ fileName, preview, onChooseAnother, readAsWindows
 
   const newRows = rows.length - counts.alreadyHere;
   const soFar = { saved: progress.savedRows, count: rows.length };
-  const hasWork = newRows > 0 || invite;
-  const label = run.isError
-    ? common('retry')
-    : newRows === 0 && invite
-      ? t('sendInvitations')
-      : t('run', { count: newRows });
+  const hasWork = newRows > 0 || invite || taken.length > 0;
+  function label() {
+    if (run.isError) return common('retry');
+    if (newRows > 0 || !hasWork) return t('run', { count: newRows });
+    return taken.length > 0 ? t('takeChanges') : t('sendInvitations');
+  }
   const footer = run.isPending ? (
     <Stack gap="sm">
       <ProgressBar value={progress.savedRows / rows.length} label={t('title')} />
@@ -98,29 +95,29 @@ export function ImportReview({ fileName, preview, onChooseAnother, readAsWindows
       {run.error && <Banner tone="danger" title={t('stopped', soFar)} message={run.error.message} />}
       <Button
         writes
-        label={label}
+        label={label()}
         disabled={!hasWork}
         hint={hasWork ? undefined : t('nothingNew')}
-        onPress={() => run.mutate({ invite })}
+        onPress={() => run.mutate({ invite, taken })}
       />
     </>
   );
 
   return (
-    <Screen title={t('title')} footer={footer}>
-      <Row wrap justify="between" gap="sm">
-        <Text variant="strong">{fileName}</Text>
+    <Screen
+      title={t('title')}
+      accessory={
         <Button
-          variant="quiet"
+          variant="secondary"
           size="small"
-          label={t('chooseAnother')}
-          disabled={run.isPending}
-          onPress={onChooseAnother}
+          label={t('columns')}
+          disabled={!run.isIdle}
+          onPress={onBack}
         />
-      </Row>
-      {preview.hasUnreadLetters && !run.isPending && (
-        <Banner tone="warning" title={t('unreadTitle')} message={t('unreadMessage')} action={readAsWindows} />
-      )}
+      }
+      footer={footer}
+    >
+      <FileHeading {...props} isBusy={run.isPending} />
       <CountTiles counts={counts} />
       {counts.invitations > 0 && (
         <Checkbox
@@ -132,6 +129,7 @@ export function ImportReview({ fileName, preview, onChooseAnother, readAsWindows
           onChange={setInvite}
         />
       )}
+      <ImportChanges changes={preview.changes} taken={taken} disabled={!run.isIdle} onChange={setTaken} />
       <ImportRemarks remarks={preview.remarks} />
       <ImportRows rows={rows} />
     </Screen>

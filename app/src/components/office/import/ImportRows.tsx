@@ -1,37 +1,32 @@
-import { formatPhone } from '@lawn/domain/services/formats';
 import type { ImportRow } from '@lawn/domain/types/customerImport';
-import { useDomainText } from '../../../providers/language/translations/useDomainText';
 import { useImportText } from '../../../providers/language/translations/useImportText';
-import { useFormats } from '../../../providers/language/useFormats';
-import { useMenuNames } from '../../../providers/queries/useMenuNames';
+import { dotted } from '../../ui/dotted';
 import { ListItem } from '../../ui/ListItem';
 import { Note } from '../../ui/Note';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { dotted } from '../../ui/dotted';
-import { addressLine } from '../phrases';
 import { ShortList } from '../ShortList';
+import { useFieldWords } from './useFieldWords';
 
 function RowAsRead({ row }: { row: ImportRow }) {
   const t = useImportText();
-  const names = useDomainText();
-  const serviceNames = useMenuNames();
-  const formats = useFormats();
+  const words = useFieldWords()(row);
   const work = dotted(
-    names(`size.${row.sizeTier}`),
-    row.services && serviceNames(row.services),
-    row.everyWeeks && t('everyWeeks', { count: row.everyWeeks }),
-    row.everyWeeks && row.nextDate && t('next', { day: formats.day(row.nextDate, 'withYear') }),
+    row.isSizeGuessed ? t('guessed', { size: words.sizeTier }) : words.sizeTier,
+    words.services,
+    words.everyWeeks,
+    words.everyWeeks && words.nextDate && t('next', { day: words.nextDate }),
   );
   return (
     <ListItem
       title={row.name}
-      subtitle={dotted(t('row', { row: row.row }), row.phone && formatPhone(row.phone), row.email)}
-      trailing={row.priceCents ? formats.money(row.priceCents) : undefined}
+      subtitle={dotted(t('row', { row: row.row }), words.phone, row.email)}
+      trailing={words.priceCents ?? undefined}
     >
-      <Text variant="caption">{addressLine(row.address)}</Text>
-      <Text variant="caption">{work}</Text>
-      <Note>{row.gateNotes}</Note>
+      <Text variant="caption">{words.address ?? t('noYard')}</Text>
+      {work ? <Text variant="caption">{work}</Text> : null}
+      <Note>{words.gateNotes && t('forMower', { notes: words.gateNotes })}</Note>
+      <Note>{words.officeNotes && t('forOffice', { notes: words.officeNotes })}</Note>
     </ListItem>
   );
 }
@@ -43,7 +38,7 @@ export function ImportRows({ rows }: { rows: ImportRow[] }) {
   return (
     <Section title={t('rows')}>
       <ShortList items={rows} firstCount={10}>
-        {(row) => <RowAsRead key={row.row} row={row} />}
+        {(row, index) => <RowAsRead key={index} row={row} />}
       </ShortList>
     </Section>
   );

@@ -68,6 +68,8 @@ export const useBookingText = defineText('booking', {
   'every.0': { en: 'Once', es: 'Una vez' },
   'every.1': { en: 'Weekly', es: 'Cada semana' },
   'every.2': { en: 'Every two weeks', es: 'Cada dos semanas' },
+  'every.3': { en: 'Every three weeks', es: 'Cada tres semanas' },
+  'every.4': { en: 'Every four weeks', es: 'Cada cuatro semanas' },
   planPromise: {
     en: 'No minimum and no fee. Skip, pause or end at any time.',
     es: 'Sin mínimo ni cargos. Omite, pausa o termina cuando quieras.',

@@ -11,6 +11,8 @@ export const usePlansText = defineText('plans', {
   },
   'name.1': { en: 'Weekly plan', es: 'Plan semanal' },
   'name.2': { en: 'Two-week plan', es: 'Plan quincenal' },
+  'name.3': { en: 'Three-week plan', es: 'Plan cada tres semanas' },
+  'name.4': { en: 'Four-week plan', es: 'Plan cada cuatro semanas' },
   'status.active': { en: 'Active', es: 'Activo' },
   'status.paused': { en: 'Paused', es: 'En pausa' },
   'status.ended': { en: 'Ended', es: 'Terminado' },

@@ -4,13 +4,16 @@ import { postalCodeSchema } from '@lawn/domain/types/address';
 import { emailSchema, phoneSchema } from '@lawn/domain/types/fields';
 import { priceCentsSchema } from '@lawn/domain/types/price';
 import type { z } from 'zod';
-import type { Reading } from '../../types/customerImport.ts';
+import type { Reading } from '../../../types/customerImport.ts';
 
 /** Reads a cell by the schema that the app's own form uses for that field. */
-export function readBy<T>(schema: z.ZodType<T>, cell: string): Reading<T> {
+export function readBy<T>(schema: z.ZodType<T>, cell: unknown): Reading<T> {
   const checked = checkFields(schema, cell);
   return checked.problems ? { fix: Object.values(checked.problems)[0]! } : checked;
 }
+
+export const isYes = (cell: string) => /^(true|yes|y|x|1|s[ií]|verdadero)$/i.test(cell);
+export const isNo = (cell: string) => /^(false|no|n|0|falso)$/i.test(cell);
 
 const scientific = /^\d[.,](\d+)E\+?(\d\d?)$/i;
 

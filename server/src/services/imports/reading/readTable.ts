@@ -1,10 +1,9 @@
 import { mostImportRows } from '@lawn/domain/types/customerImport';
+import type { ChosenMeanings } from '@lawn/domain/types/importColumns';
 import Papa from 'papaparse';
-import { missingColumns, readHeader, type Header } from './columns.ts';
+import { readHeader, type Header } from './columns.ts';
 import {
   cellTooLong,
-  columnDoubled,
-  columnsMissing,
   headingUnread,
   mostCellCharacters,
   mostColumns,
@@ -25,7 +24,7 @@ const delimiters = [',', ';', '\t', '|'];
 const mostRowsAboveHeader = 50;
 /** Room for empty rows among the customers. */
 const mostLines = 10 * mostImportRows;
-const fewestKnownHeadings = 3;
+const fewestHeadings = 2;
 
 /** Takes off what spreadsheets put round a value to keep it as text: `="02125"` and `'02125`. */
 const cleanCell = (cell: string) =>
@@ -37,30 +36,36 @@ const cleanCell = (cell: string) =>
     .replace(/^'(?=[\d=+\-@])/, '');
 
 /** Guessing a delimiter from counts goes wrong under a title, so each is tried for the row that names most columns. */
-function findHeader(text: string) {
+function findHeadings(text: string) {
+  const start = asUnixText(text.slice(0, mostRowCharacters));
   const candidates = delimiters.flatMap((delimiter) =>
-    Papa.parse<string[]>(text, {
-      delimiter,
-      newline: '\n',
-      preview: mostRowsAboveHeader,
-    }).data.map((raw, index) => {
-      const cells = raw.slice(0, mostColumns).map(cleanCell);
-      return { ...readHeader(cells), cells, row: index + 1, delimiter };
-    }),
+    Papa.parse<string[]>(start, { delimiter, newline: '\n', preview: mostRowsAboveHeader }).data.map(
+      (raw, index) => {
+        const cells = raw.slice(0, mostColumns).map(cleanCell);
+        const isWide = cells.filter(Boolean).length >= fewestHeadings;
+        return { cells, row: index + 1, delimiter, known: isWide ? readHeader(cells).positions.size : -1 };
+      },
+    ),
   );
-  const knownIn = (header: Header) => Object.keys(header.positions).length;
-  const header = candidates.reduce<(typeof candidates)[number] | undefined>(
-    (best, next) => (knownIn(next) > (best ? knownIn(best) : fewestKnownHeadings - 1) ? next : best),
-    undefined,
-  );
-  if (!header) throw text.includes('\0') ? notText() : noHeader();
+  // Where no heading is known, the first wide row is offered for the office to explain.
+  const best = candidates.toSorted((a, b) => b.known - a.known || a.row - b.row)[0];
+  return best && best.known >= 0 ? best : undefined;
+}
+
+/** Of a workbook's sheets, the one whose headings say most about customers. */
+export const bestSheet = (sheets: string[]) =>
+  sheets
+    .map((text) => ({ text, known: findHeadings(text)?.known ?? -1 }))
+    .sort((a, b) => b.known - a.known)[0]?.text ?? '';
+
+function findHeader(text: string, chosen?: ChosenMeanings) {
+  const headings = findHeadings(text);
+  if (!headings?.known && text.includes('\0')) throw notText();
+  if (!headings) throw noHeader();
   // Going on would drop a column such as "Teléfono" from every row.
-  const garbled = header.unread.find(hasUnreadLetter);
-  if (garbled) throw headingUnread(header.row, garbled.slice(0, 40));
-  const missing = missingColumns(header);
-  if (missing.length > 0) throw columnsMissing(header.row, missing);
-  if (header.doubled[0]) throw columnDoubled(header.row, header.doubled[0]);
-  return header;
+  const garbled = headings.cells.find(hasUnreadLetter);
+  if (garbled) throw headingUnread(headings.row, garbled.slice(0, 40));
+  return { ...headings, ...readHeader(headings.cells, chosen) };
 }
 
 const hasContent = (text: string) => /[\p{L}\p{N}]/u.test(text);
@@ -82,14 +87,14 @@ function cleanRow(row: number, raw: string[]) {
 }
 
 /** The heading row and every row under it that has a letter or a digit. */
-export async function readTable(text: string): Promise<Table> {
-  const header = findHeader(asUnixText(text.slice(0, mostRowCharacters)));
+export async function readTable(text: string, chosen?: ChosenMeanings): Promise<Table> {
+  const header = findHeader(text, chosen);
   const rows: TableRow[] = [];
   await splitRows(withoutEmptyEnd(text), header.delimiter, (row, raw) => {
     if (row > mostLines) throw tooManyRows();
     if (row <= header.row || !raw.some(hasContent)) return;
     if (rows.push({ row, cells: cleanRow(row, raw) }) > mostImportRows) throw tooManyRows();
   });
-  if (rows.length === 0) throw noRows();
+  if (rows.length === 0) throw header.known > 0 ? noRows() : noHeader();
   return { header, rows };
 }

@@ -1,7 +1,7 @@
 import { addDays, daysBetween } from '@lawn/domain/services/days';
 import { formatDay } from '@lawn/domain/services/formats';
 import { daySchema, type Day } from '@lawn/domain/types/fields';
-import type { Reading } from '../../types/customerImport.ts';
+import type { Reading } from '../../../types/customerImport.ts';
 import { lookUpBySpelling } from './lookUpBySpelling.ts';
 
 const monthOf = lookUpBySpelling(

@@ -1,14 +1,14 @@
 import { mostImportBytes, mostImportRows } from '@lawn/domain/types/customerImport';
 import type { Wording } from '@lawn/domain/types/wording';
-import { Failure } from '../http/Failure.ts';
+import { Failure } from '../../http/Failure.ts';
 import { unreadLetterFix } from './garbledLetters.ts';
 
 const unreadable = (wording: Wording) => new Failure(400, 'unreadable_file', wording);
 
 export const notText = () =>
   unreadable({
-    en: 'This is not a CSV file. In your spreadsheet, choose Save As or Download, then CSV',
-    es: 'Este archivo no es un CSV. En tu hoja de cálculo, elige Guardar como o Descargar y luego CSV',
+    en: 'This is not a CSV or .xlsx file. In your spreadsheet, choose Save As or Download, then CSV',
+    es: 'Este archivo no es CSV ni .xlsx. En tu hoja de cálculo, elige Guardar como o Descargar y luego CSV',
   });
 
 export const noHeader = () =>
@@ -27,6 +27,12 @@ export const columnsMissing = (row: number, columns: string[]) =>
   unreadable({
     en: `Row ${row} has no column for ${columns.join(', ')}. Add what is missing, or rename a heading`,
     es: `La fila ${row} no tiene columna para ${columns.join(', ')}. Agrega lo que falta o cambia un encabezado`,
+  });
+
+export const sizeColumnMissing = (row: number) =>
+  unreadable({
+    en: `Row ${row} has no column for size. Add one, or give a size for all with --size small, medium or large`,
+    es: `La fila ${row} no tiene columna para el tamaño. Agrega una, o da uno para todos con --size small, medium o large`,
   });
 
 export const columnDoubled = (row: number, heading: string) =>
@@ -78,4 +84,10 @@ export const fileTooLarge = () =>
   new Failure(413, 'too_large', {
     en: `An import can be ${mostImportBytes / 1e6} MB and ${rowLimit} rows at most. Split the file`,
     es: `Una importación puede tener ${mostImportBytes / 1e6} MB y ${rowLimit} filas como máximo. Divide el archivo`,
+  });
+
+export const workbookTooLarge = () =>
+  new Failure(413, 'too_large', {
+    en: "This workbook is too large to read. Save its customers' sheet as CSV",
+    es: 'Este libro es demasiado grande. Guarda su hoja de clientes como CSV',
   });
