@@ -7,6 +7,7 @@ import { catalogArea } from '../../server/src/services/catalog/area.ts';
 import { companyArea } from '../../server/src/services/company/area.ts';
 import { ordersArea } from '../../server/src/services/orders/area.ts';
 import { plansArea } from '../../server/src/services/plans/area.ts';
+import { quotesArea } from '../../server/src/services/quotes/area.ts';
 import { yardsArea } from '../../server/src/services/yards/area.ts';
 import type { Area } from '../../server/src/types/area.ts';
 import type { Db, Tx } from '../../server/src/types/database.ts';
@@ -25,6 +26,7 @@ export const moneyAreas = [
   cardsArea,
   ordersArea,
   plansArea,
+  quotesArea,
   accountArea,
 ];
 

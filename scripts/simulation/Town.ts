@@ -7,18 +7,19 @@ import type { ApiReply, HomeTapKind, OrderTapKind, People, SeenOrder, Tap, TownV
 
 type Urges = Partial<Record<OrderTapKind | 'leave', number>>;
 
-const unstarted: Urges = { start: 62, cancel: 12, delay: 7, reschedule: 4, leave: 15 };
+const unstarted: Urges = { start: 62, cancel: 12, delay: 7, reschedule: 4, report: 10, leave: 15 };
 
 /** What people tend to do about an order. To leave it is to stop looking until the next lull. */
-const urges: Record<OrderStatus | 'paymentDue' | 'declined', Urges> = {
+const urges: Record<OrderStatus | 'paymentDue' | 'declined' | 'asked', Urges> = {
   pending_payment: { pay: 4, cancel: 2, leave: 4 },
   payment_failed: { pay: 6, cancel: 2, leave: 2 },
   scheduled: unstarted,
   rescheduled: unstarted,
-  in_progress: { complete: 86, cancel: 8, delay: 6 },
-  completed: { refund: 20, tip: 15, leave: 65 },
+  in_progress: { complete: 86, report: 14, cancel: 8, delay: 6 },
+  completed: { refund: 20, tip: 15, redo: 6, leave: 65 },
   paymentDue: { pay: 6, writeOff: 2, tip: 1, leave: 1 },
   declined: { pay: 5, start: 2, cancel: 1, delay: 1, reschedule: 1, leave: 2 },
+  asked: { agree: 12, refuse: 2, putOff: 1, start: 2, complete: 2, cancel: 1, leave: 1 },
   cancelled: { start: 1, refund: 1, leave: 40 },
 };
 
@@ -33,6 +34,11 @@ const rivals: Record<OrderTapKind, OrderTapKind[]> = {
   refund: ['refund', 'refund', 'tip'],
   writeOff: ['pay'],
   tip: ['tip', 'refund'],
+  report: ['complete', 'report', 'cancel'],
+  agree: ['complete', 'complete', 'cancel', 'refuse', 'report', 'delay'],
+  refuse: ['agree'],
+  putOff: ['agree', 'complete'],
+  redo: ['redo', 'refund'],
 };
 
 const homeUrges: Record<HomeTapKind, number> = {
@@ -45,10 +51,19 @@ const homeUrges: Record<HomeTapKind, number> = {
   setTaxed: 0.5,
   setTax: 2,
   look: 2,
+  offerQuote: 4,
+  acceptQuote: 8,
 };
 
 const isOver = ({ status, paymentDueCents }: SeenOrder) =>
   paymentDueCents === 0 && ['completed', 'cancelled', 'payment_failed'].includes(status);
+
+function stateOf(order: SeenOrder) {
+  if (order.payBy) return 'declined';
+  if (order.paymentDueCents > 0) return 'paymentDue';
+  const answer = order.priceChanges?.at(-1)?.status;
+  return !isOver(order) && (answer === 'asked' || answer === 'holding') ? 'asked' : order.status;
+}
 
 /** Homeowners, Mowers and agents who tap at random, and know only what replies have told them. */
 export class Town {
@@ -92,7 +107,11 @@ export class Town {
   atHome(wish: HomeTapKind): Tap {
     const home = this.#view.dice.pick(this.#view.homes);
     const lacksCard = home.cardIds.length === 0;
-    const kind = lacksCard ? 'addCard' : wish === 'planAction' && home.planIds.length === 0 ? 'plan' : wish;
+    const first: Partial<Record<HomeTapKind, HomeTapKind>> = {
+      planAction: home.planIds.length === 0 ? 'plan' : undefined,
+      acceptQuote: home.quotes.size === 0 ? 'offerQuote' : undefined,
+    };
+    const kind = lacksCard ? 'addCard' : (first[wish] ?? wish);
     const key = this.#newKey();
     return { ...homeTaps[kind](this.#view, home, key), kind, home, key };
   }
@@ -125,8 +144,7 @@ export class Town {
   #aboutAnOrder() {
     const { dice } = this.#view;
     const order = this.orders.get(dice.pick(this.#inMind))!;
-    const state = order.payBy ? 'declined' : order.paymentDueCents > 0 ? 'paymentDue' : order.status;
-    const urge = dice.weighted(urges[state]);
+    const urge = dice.weighted(urges[stateOf(order)]);
     if (urge !== 'leave') return this.onOrder(urge, order);
     this.#inMind.splice(this.#inMind.indexOf(order.id), 1);
     return undefined;
@@ -150,8 +168,13 @@ export class Town {
     }
     if (status >= 300) return;
 
-    if (tap.orderId || kind === 'confirm') this.#see(body as SeenOrder);
+    if (tap.orderId || kind === 'confirm' || kind === 'acceptQuote') this.#see(body as SeenOrder);
     else if (kind === 'look') this.catchUp(body.items as SeenOrder[]);
+    else if (kind === 'offerQuote')
+      home.quotes.set(body.id as string, {
+        priceCents: tap.body!.priceCents as number,
+        totalCents: body.totalCents as number,
+      });
     else if (kind === 'addCard') home.cardIds = [...new Set([...home.cardIds, body.id as string])];
     else if (kind === 'plan') home.planIds = [...new Set([...home.planIds, body.id as string])];
     else if (kind === 'setPrice') {

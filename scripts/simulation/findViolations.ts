@@ -1,3 +1,9 @@
+import {
+  bookedCents,
+  extraOrderViolations,
+  priceChangeViolations,
+  redoViolations,
+} from './extraWorkInvariants.ts';
 import { holdInvariants } from './holdInvariants.ts';
 import type { Entry, Journal } from './Journal.ts';
 import { orderInvariants } from './orderInvariants.ts';
@@ -6,7 +12,8 @@ import type { Account, Books } from './readBooks.ts';
 const mayHaveHappened = ({ wasGranted, wasUnanswered }: Entry) => wasGranted || wasUnanswered;
 
 /** What was granted has happened, and nothing has happened that nobody asked for. */
-function* brokenPromises({ order, payments, refunds, events }: Account, asked: Entry[], atYard: Entry[]) {
+function* brokenPromises(account: Account, asked: Entry[], atYard: Entry[]) {
+  const { order, payments, refunds, events } = account;
   for (const { tap, wasGranted } of asked) {
     const made = refunds.filter(({ reason }) => reason === tap.key);
     if (made.length > 1) yield `has ${made.length} refunds for the one request ${tap.key}`;
@@ -37,19 +44,23 @@ function* brokenPromises({ order, payments, refunds, events }: Account, asked: E
     if (kind === 'tip' && !wasAsked) yield `has a tip of ${amountCents} cents that nobody gave`;
   }
   // A plan's price may fall without a new yes.
+  const totalCents = bookedCents(account);
   const isAgreed = atYard.some(({ tap }) => {
+    if (tap.kind === 'agree') return false;
     const agreedCents = tap.body?.expectedTotalCents as number;
     return order.planId
-      ? tap.kind !== 'confirm' && order.totalCents <= agreedCents
-      : order.totalCents === agreedCents;
+      ? tap.kind !== 'confirm' && tap.kind !== 'acceptQuote' && totalCents <= agreedCents
+      : totalCents === agreedCents;
   });
-  if (!isAgreed) yield `costs ${order.totalCents} cents, which its customer never agreed to`;
+  if (!isAgreed && !order.redoOfId) yield `costs ${totalCents} cents, which its customer never agreed to`;
 }
 
 function* surplusOrders(accounts: Account[], atYard: Entry[]) {
   const confirms = atYard.filter(({ tap }) => tap.kind === 'confirm');
   const named = new Set(confirms.flatMap(({ orderIds }) => [...orderIds]));
-  const unseen = accounts.filter(({ order }) => !order.planId && !named.has(order.id));
+  const unseen = accounts.filter(
+    ({ order }) => !order.planId && !order.quoteId && !order.redoOfId && !named.has(order.id),
+  );
   const unanswered = confirms.filter(({ wasUnanswered, orderIds }) => wasUnanswered && orderIds.size === 0);
   if (unseen.length > unanswered.length) {
     yield `Orders ${unseen.map(({ order }) => order.number).join()} came of ${unanswered.length} unanswered confirms`;
@@ -92,12 +103,17 @@ export function findViolations(books: Books, journal: Journal, now: Date): Viola
       ...orderInvariants.flatMap((invariant) => [...invariant(account)]),
       ...holdInvariants.flatMap((invariant) => [...invariant(account, now)]),
       ...brokenPromises(account, askedOf.get(id) ?? [], askedAt.get(yardId) ?? []),
+      ...priceChangeViolations(account, askedOf.get(id) ?? []),
+      ...redoViolations(account),
     ].map((what) => ({ text: `Order ${number} ${what}`, account }));
   });
   const strays = books.ledger.length - books.accounts.reduce((total, { ledger }) => total + ledger.length, 0);
   const others = [
     ...journal.problems,
     ...[...askedAt].flatMap(([yardId, atYard]) => [...surplusOrders(accountsAt.get(yardId) ?? [], atYard)]),
+    ...[...askedAt].flatMap(([yardId, atYard]) => [
+      ...extraOrderViolations(accountsAt.get(yardId) ?? [], atYard),
+    ]),
     ...planViolations(books, now),
     ...(strays > 0 ? [`The processor has ${strays} transactions that belong to no order`] : []),
   ];

@@ -32,10 +32,12 @@ const onlyJobsAreHeld: Invariant = function* (account, now) {
 /** A late copy is another matter: nothing can stop it from arriving, and it is voided when found. */
 const neverTwoPendingAmounts: Invariant = function* (account) {
   let pendingUntil = new Date(0);
-  for (const { processorTxnId, holdExpiresAt } of salesOf(account)) {
+  for (const { id, processorTxnId, holdExpiresAt } of salesOf(account)) {
     const sale = account.saleTimes.get(processorTxnId ?? '');
     if (!sale || !holdExpiresAt) continue;
-    if (sale.createdAt < pendingUntil) yield 'had two amounts pending at once';
+    // The hold for a higher total comes before the old one's void, so that a decline loses nothing.
+    const isForNewTotal = account.order.priceChanges.some(({ holdId }) => holdId === id);
+    if (sale.createdAt < pendingUntil && !isForNewTotal) yield 'had two amounts pending at once';
     pendingUntil = sale.status === 'authorized' ? holdExpiresAt : sale.statusSetAt;
   }
 };
@@ -46,7 +48,7 @@ const heldOnTheEvening: Invariant = function* (account, now) {
     if (source === 'recurring' && !heldForDay) yield 'was held when its plan booked it';
     if (heldForDay && at < eveningBefore(heldForDay, account)) yield 'was held before its evening';
   }
-  if (!isUnstarted(account) || !plannedDate || payBy) return;
+  if (!isUnstarted(account) || !plannedDate || payBy || account.order.redoOfId) return;
   const isNear =
     now >= eveningBefore(plannedDate, account) && now < instantOf(addDays(plannedDate, 1), timeZone);
   if (isNear && liveHolds(account).length === 0) yield `is planned for ${plannedDate} with nothing held`;

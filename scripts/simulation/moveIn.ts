@@ -28,6 +28,14 @@ export async function moveIn(send: MustSend, tokens: Tokens): Promise<People> {
       minutes: 10,
     });
   }
+  for (const [serviceCode, priceCents] of Object.entries(prices))
+    await put('/prices', {
+      serviceCode,
+      sizeTier: 'medium',
+      priceCents: 2 * priceCents,
+      active: true,
+      minutes: 20,
+    });
   for (const { region, rateBasisPoints } of places) await put('/tax-rates', { region, rateBasisPoints });
 
   const homes: Home[] = [];
@@ -50,6 +58,7 @@ export async function moveIn(send: MustSend, tokens: Tokens): Promise<People> {
       rateBasisPoints,
       cardIds: [card.id],
       planIds: [],
+      quotes: new Map(),
     });
   }
   return { homes, agentTokens: tokens.agent, prices: { ...prices }, minimumCents, untaxed: ['aeration'] };

@@ -112,8 +112,9 @@ const nextStatuses: Record<OrderStatus, OrderStatus[]> = {
 };
 
 const everyStatusHasItsEvent: Invariant = function* ({ order, events }) {
-  // A plan's later visit waits for no hold.
-  const firstStatuses: OrderStatus[] = order.planId ? ['pending_payment', 'scheduled'] : ['pending_payment'];
+  // A plan's later visit waits for no hold, and nor does a redo.
+  const firstStatuses: OrderStatus[] =
+    (order.planId ?? order.redoOfId) ? ['pending_payment', 'scheduled'] : ['pending_payment'];
   let status: OrderStatus | null = null;
   for (const { from, to } of events) {
     const allowed: OrderStatus[] = status ? nextStatuses[status] : firstStatuses;

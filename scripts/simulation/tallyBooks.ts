@@ -17,6 +17,12 @@ export function tallyBooks(tally: Tally, { accounts, plans }: Books) {
       'plan visits with tax a cent off, to keep a total': Number(
         totalWithTax(order.subtotalCents, order.rateBasisPoints) !== order.totalCents,
       ),
+      'quotes accepted': Number(order.quoteId !== null),
+      redos: Number(order.redoOfId !== null),
+      'redos paid': Number(order.redoOfId !== null && Boolean(order.mowerPayCents)),
+      'holds for a higher total that came too late': payments.filter(
+        ({ kind, status }) => kind === 'price_change' && status === 'voided',
+      ).length,
       'orders written off': Number(order.writtenOffCents > 0),
       'charges without a live hold': payments.filter(
         ({ source, heldForDay }) => source === 'unscheduled' && !heldForDay,
@@ -37,6 +43,7 @@ export function tallyBooks(tally: Tally, { accounts, plans }: Books) {
       'refunds declined': refunds.filter(({ status }) => status === 'failed').length,
       'surplus holds voided': surplus.length,
     };
+    for (const { status } of order.priceChanges) count(tally, `price changes ${status}`);
     for (const [name, amount] of Object.entries(counts)) count(tally, name, amount);
   }
 }

@@ -91,6 +91,26 @@ export const homeTaps: Record<HomeTapKind, (town: Town, home: Home, key: string)
     path: '/tax-rates',
     body: { region, rateBasisPoints: Math.max(0, rateBasisPoints + dice.pick([-25, 12.5, 50, 100])) },
   }),
+  offerQuote: ({ dice, agentTokens }, { yardId }) =>
+    post(dice.pick(agentTokens), '/quotes', {
+      yardId,
+      description: 'Hedge',
+      priceCents: dice.between(2000, 40_000),
+      minutes: 60,
+      taxable: dice.chance(0.7),
+    }),
+  acceptQuote(town, home) {
+    const [id, { totalCents }] = town.dice.pick([...home.quotes].slice(-2));
+    return post(
+      town.dice.chance(0.2) ? town.dice.pick(town.agentTokens) : home.token,
+      `/quotes/${id}/accept`,
+      {
+        serviceByDate: dateSoon(town),
+        paymentMethodId: someCard(town, home),
+        expectedTotalCents: totalCents,
+      },
+    );
+  },
   look: (_town, { token }) => ({ method: 'GET', token, path: '/orders?limit=5' }),
 };
 
@@ -144,6 +164,30 @@ export const orderTaps: Record<OrderTapKind, OrderTap> = {
           };
     return [agent(town), 'refunds', { ...body, reason }];
   },
+  report: (town, home) => [
+    crew(town, home),
+    'price-change',
+    town.dice.chance(0.85) ? { reason: 'overgrown' } : { reason: 'larger_lawn', sizeTier: 'medium' },
+  ],
+  agree: (town, home, order) => [
+    town.dice.chance(0.2) ? agent(town) : home.token,
+    'price-change/accept',
+    { expectedTotalCents: order.priceChanges?.at(-1)?.toCents ?? order.totalCents },
+  ],
+  refuse: (town, home) =>
+    town.dice.chance(0.6)
+      ? [home.token, 'price-change/decline']
+      : [crew(town, home), 'price-change/withdraw'],
+  putOff: (_town, home) => [home.mowerToken, 'price-change/leave'],
+  redo: (town, _home, { services }) => [
+    agent(town),
+    'redo',
+    {
+      serviceByDate: dateSoon(town),
+      services: services.slice(0, town.dice.between(1, 4)),
+      paysMower: town.dice.chance(0.5),
+    },
+  ],
   writeOff: (town) => [agent(town), 'write-off', { reason: 'Goodwill' }],
   tip: (town, home) => [
     home.token,

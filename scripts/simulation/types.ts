@@ -1,5 +1,6 @@
 import type { Order } from '@lawn/domain/types/order';
 import type { ServiceCode } from '@lawn/domain/types/price';
+import type { OrderPriceChange } from '@lawn/domain/types/priceChange';
 import type { Dice } from './Dice.ts';
 
 export type ApiRequest = {
@@ -23,6 +24,8 @@ export type Home = {
   rateBasisPoints: number;
   cardIds: string[];
   planIds: string[];
+  /** Every quote that she has heard of, by id. */
+  quotes: Map<string, { priceCents: number; totalCents: number }>;
 };
 
 type Prices = Record<ServiceCode, number>;
@@ -30,7 +33,7 @@ type Prices = Record<ServiceCode, number>;
 export type SeenOrder = Pick<
   Order,
   'id' | 'yardId' | 'status' | 'services' | 'totalCents' | 'billedTotalCents' | 'paymentDueCents'
-> & { payBy: Date | string | null };
+> & { payBy: Date | string | null; priceChanges?: OrderPriceChange[] };
 
 export type People = {
   homes: Home[];
@@ -49,10 +52,33 @@ export type TownView = People & {
 };
 
 export type OrderTapKind =
-  'pay' | 'cancel' | 'start' | 'complete' | 'delay' | 'reschedule' | 'refund' | 'writeOff' | 'tip';
+  | 'pay'
+  | 'cancel'
+  | 'start'
+  | 'complete'
+  | 'delay'
+  | 'reschedule'
+  | 'refund'
+  | 'writeOff'
+  | 'tip'
+  | 'report'
+  | 'agree'
+  | 'refuse'
+  | 'putOff'
+  | 'redo';
 
 export type HomeTapKind =
-  'confirm' | 'plan' | 'planAction' | 'addCard' | 'removeCard' | 'setPrice' | 'setTaxed' | 'setTax' | 'look';
+  | 'confirm'
+  | 'plan'
+  | 'planAction'
+  | 'addCard'
+  | 'removeCard'
+  | 'setPrice'
+  | 'setTaxed'
+  | 'setTax'
+  | 'look'
+  | 'offerQuote'
+  | 'acceptQuote';
 
 /** One thing that a person asks for. Sent again with the same key, it is the same wish. */
 export type Tap = ApiRequest & {

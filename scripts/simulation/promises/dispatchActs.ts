@@ -3,6 +3,7 @@ import type { Day } from '@lawn/domain/types/fields';
 import { isUnstarted, type Company } from './Company.ts';
 import { skip } from './customerActs.ts';
 import { checkDelay } from './dayInvariants.ts';
+import { askAboutPrice } from './extraWork.ts';
 import type { Mower } from './Roster.ts';
 import type { Order } from './types.ts';
 
@@ -75,10 +76,19 @@ const tap = (company: Company, { token }: Mower, order: Order, action: string, b
     body,
   });
 
-async function delay(company: Company, mower: Mower, order: Order) {
-  const delayed = company.dice.chance(0.7)
-    ? await tap(company, mower, order, 'weather-delay')
-    : await tap(company, mower, order, 'no-access', { cause: 'locked_gate' });
+async function delay(
+  company: Company,
+  mower: Mower,
+  order: Order,
+  action = company.dice.weighted<string>({ 'weather-delay': 7, 'no-access': 3 }),
+) {
+  const delayed = await tap(
+    company,
+    mower,
+    order,
+    action,
+    action === 'no-access' ? { cause: 'locked_gate' } : {},
+  );
   if (!delayed) return;
   company.doingsOf(order.number).delayedFrom = order.plannedDate!;
   checkDelay(company, order, delayed.serviceByDate);
@@ -89,6 +99,8 @@ async function visit(company: Company, mower: Mower, order: Order) {
   const home = company.homeOf(order);
   if (dice.chance(0.015)) return company.count('stops left undone');
   if (dice.chance(0.05)) return delay(company, mower, order);
+  const isInDoubt = dice.chance(0.06) && !(await askAboutPrice(company, mower, order));
+  if (isInDoubt && dice.chance(0.5)) return delay(company, mower, order, 'price-change/leave');
   if (!(await tap(company, mower, order, 'start'))) return;
   // She had her plan open before he came.
   if (order.planId && order.planId === home.plan?.id && dice.chance(0.02))

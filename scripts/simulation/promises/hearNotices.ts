@@ -24,6 +24,7 @@ function hear(company: Company, home: Home, notice: Notice, orderNumbers: Set<nu
   const about = [...orderNumbers].filter((number) => {
     const doings = company.doingsOf(number);
     if (doings.unheardNote && notice.text.includes(doings.unheardNote)) doings.unheardNote = undefined;
+    doings.wasAskedPrice ||= notice.subject.endsWith('OK for your yard?');
     const belief = beliefFrom(notice, number, company.today);
     if (belief) company.count(`told: ${belief.kind}`);
     return belief && (doings.belief = belief);

@@ -93,7 +93,8 @@ export async function checkPlanVisits(company: Company) {
 
     if (order.status !== 'cancelled' && order.number >= (plan.skipped.get(order.planDate!) ?? Infinity))
       fail(`brings back ${order.planDate}, which she skipped`);
-    if (order.totalCents > plan.mostAgreedCents) fail(`costs ${order.totalCents}, which she never agreed to`);
+    if (order.totalCents > Math.max(plan.mostAgreedCents, company.doingsOf(order.number).agreedCents ?? 0))
+      fail(`costs ${order.totalCents}, which she never agreed to`);
     if (isDropped && !fateOf(company, home, plan, order.serviceByDate, await readListed(company)))
       fail('was cancelled unasked');
   }

@@ -7,6 +7,7 @@ import { Company, isOver } from './Company.ts';
 import * as customer from './customerActs.ts';
 import { checkDays } from './dayInvariants.ts';
 import { driveRoutes, moveJob, rainOut, replan } from './dispatchActs.ts';
+import { bookRedo, checkExtraWork, takeQuote } from './extraWork.ts';
 import { foundCompany } from './foundCompany.ts';
 import { hearEmail, makePhoneCalls } from './hearNotices.ts';
 import { changePrice, withdrawOffer } from './offerActs.ts';
@@ -23,6 +24,7 @@ const companyActs = [
   [hire, 0.002],
   [rainOut, 0.035],
   [replan, 0.02],
+  [bookRedo, 0.06],
   [moveJob, 0.15],
   [changePrice, 0.008],
   [withdrawOffer, 0.015],
@@ -31,6 +33,7 @@ const companyActs = [
 /** The same, for each customer. */
 const customerActs = [
   [customer.bookOnce, 0.006],
+  [takeQuote, 0.0015],
   [customer.skipAVisit, 0.003],
   [customer.pause, 0.001],
   [customer.endPlan, 0.0002],
@@ -62,6 +65,7 @@ async function settleAndCheck(company: Company) {
   await company.readOrders();
   await makePhoneCalls(company);
   checkDays(company);
+  checkExtraWork(company);
   await checkPlanVisits(company);
   for (const error of company.world.errors.splice(0)) company.fail(null, `the server logged: ${error}`);
   for (const order of company.open().filter((each) => isOver(each) && each.paymentDueCents === 0)) {

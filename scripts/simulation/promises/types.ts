@@ -69,5 +69,9 @@ export type Doings = {
   unheardNote?: string;
   doneOn?: Day;
   wasDeclined?: boolean;
+  /** Its total, once there has been a question about it. */
+  agreedCents?: number;
+  wasAskedPrice?: boolean;
+  isRedo?: boolean;
   isCancelWanted?: boolean;
 };
