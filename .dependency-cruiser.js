@@ -11,7 +11,7 @@ const serviceRows = [
   ['yards', 'cards'],
   ['payments'],
   ['orders'],
-  ['photos', 'reconciliation', 'webhooks', 'dispatch', 'plans', 'support'],
+  ['photos', 'reconciliation', 'webhooks', 'dispatch', 'plans', 'quotes', 'support'],
   ['account', 'office', 'reports'],
   ['imports'],
   ['demo'],

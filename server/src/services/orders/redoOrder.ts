@@ -29,7 +29,7 @@ const redoBooked = () =>
 const sumOf = (lines: OrderRow['lines']) => lines.reduce((sum, { priceCents }) => sum + priceCents, 0);
 
 /** The chosen services at no charge. Their share of the first visit's price gives their share of its time. */
-function workAgain(first: OrderRow, chosen = first.services) {
+export function workAgain(first: OrderRow, chosen = first.services) {
   if (chosen.some((code) => !first.services.includes(code))) throw notBooked();
   const priced = (first.redoLines ?? first.lines).filter(({ serviceCode }) =>
     first.services.includes(serviceCode),

@@ -68,5 +68,5 @@ export const photoIsProof = () =>
 export const tooManyAttached = () =>
   new Failure(409, 'too_many_photos', {
     en: `A ticket or a quote holds ${photoLimits.attached} photos at most`,
-    es: `Un caso o una cotización admite ${photoLimits.attached} fotos como máximo`,
+    es: `Una solicitud o una cotización admite ${photoLimits.attached} fotos como máximo`,
   });

@@ -20,7 +20,11 @@ import { raiseYardSize } from './raiseYardSize.ts';
 
 const mostAsks = 5;
 
-async function asOvergrown(tx: Tx, { lines, workMinutes }: Terms, rateBasisPoints: number): Promise<Terms> {
+export async function asOvergrown(
+  tx: Tx,
+  { lines, workMinutes }: Terms,
+  rateBasisPoints: number,
+): Promise<Terms> {
   const { overgrownPercent } = await readCompanyRules(tx);
   const raised = (amount: number) => amount + shareOf(amount, overgrownPercent * 100);
   const dearer = lines.map((line) => ({ ...line, priceCents: raised(line.priceCents) }));
