@@ -10,18 +10,19 @@ import { ListItem } from '../ui/ListItem';
 type Props = { yard: Pick<Yard, 'id'>; service?: Service };
 
 /** A service that has no list price, or without `service` a lawn that is too large for any. */
-export function QuoteOffer({ service }: Props) {
+export function QuoteOffer({ yard, service }: Props) {
   const t = useMenuText();
   const { language } = useLanguage();
   const nav = useNav();
-  const ask = nav.has('NewTicket') ? () => nav.to('NewTicket') : undefined;
-  return service ? (
-    <ListItem title={nameOf(service)[language]} subtitle={t('byQuote')} onPress={ask} />
+  const about = service && nameOf(service)[language];
+  const ask = () => nav.to('NewQuote', { yardId: yard.id, about });
+  return about ? (
+    <ListItem title={about} subtitle={t('byQuote')} onPress={ask} />
   ) : (
     <Banner
       title={t('tooLarge')}
       message={t('tooLargeMessage')}
-      action={ask && { label: t('askForQuote'), onPress: ask }}
+      action={{ label: t('askForQuote'), onPress: ask }}
     />
   );
 }
