@@ -56,6 +56,7 @@ export type Routes = {
   Job: { id: string };
   Route: { day?: string } | undefined;
   Earnings: { week?: string } | undefined;
+  YardProfit: { target?: string } | undefined;
   Reports: { from?: string; to?: string } | undefined;
 
   // Dispatch

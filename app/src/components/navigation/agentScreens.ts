@@ -24,6 +24,7 @@ import { EditPricesScreen } from '../office/prices/EditPricesScreen';
 import { PricesScreen } from '../office/prices/PricesScreen';
 import { OfficeQuotesScreen } from '../office/quotes/OfficeQuotesScreen';
 import { ReportsScreen } from '../office/reports/ReportsScreen';
+import { YardProfitScreen } from '../office/reports/YardProfitScreen';
 import { SetupNotice } from '../office/setup/SetupNotice';
 import { SetupScreen } from '../office/setup/SetupScreen';
 import { StaffScreen } from '../office/team/StaffScreen';
@@ -39,6 +40,7 @@ export const agentScreens: ScreenEntry[] = [
   { name: 'Reports', path: 'office/reports', tab: 'Reports', component: ReportsScreen },
   { name: 'Books', path: 'office/books', tab: 'Reports', component: BooksScreen, guard: OwnersOnly },
   { name: 'Pay', path: 'office/pay', tab: 'Reports', component: PayScreen, guard: OwnersOnly },
+  { name: 'YardProfit', path: 'office/reports/yards', tab: 'Reports', component: YardProfitScreen },
   { name: 'Receipt', path: 'office/orders/:id/receipt', tab: 'Orders', component: ReceiptScreen },
   ...accountScreens,
   { name: 'Board', path: 'office/board', tab: 'Board', component: BoardScreen },

@@ -11,6 +11,7 @@ import { useServiceNames } from '../../providers/language/useServiceNames';
 import { ListGroup } from '../ui/ListGroup';
 import { ListItem } from '../ui/ListItem';
 import { hasLostDay } from './orderMoney';
+import { useArrivalNews } from './useArrivalNews';
 import { useIsOnTheWay } from './useIsOnTheWay';
 
 /** Who is coming and when, or who came, above the date that was promised. */
@@ -20,6 +21,7 @@ export function VisitSummary({ order }: { order: OrderDetail }) {
   const namesOf = useServiceNames();
   const today = useToday(order.timeZone);
   const isOnTheWay = useIsOnTheWay(order);
+  const arrival = useArrivalNews(order);
   const { status, plannedDate, completedAt, mowerFirstName } = order;
   const mower = mowerFirstName ?? t('mower');
   const isMissed = order.hasNoDay || (unstartedStatuses.includes(status) && isPlannedLate(order));
@@ -35,13 +37,13 @@ export function VisitSummary({ order }: { order: OrderDetail }) {
     }
     if (status === 'in_progress') return { title: t('mowerWorking', { mower }) };
     if (hasLostDay(order)) return { title: t('awaitsPayment') };
-    if (isOnTheWay) return { title: t('mowerOnTheWay', { mower }) };
+    if (isOnTheWay) return { title: t('mowerOnTheWay', { mower }), subtitle: arrival };
     if (order.hasNoDay) return { title: t('noDay') };
     if (!plannedDate || plannedDate < today)
       return order.serviceByDate < today
         ? { title: t('late'), subtitle: t('lateAdvice') }
         : { title: t('unplanned') };
-    if (plannedDate === today) return { title: t('mowerToday', { mower }) };
+    if (plannedDate === today) return { title: t('mowerToday', { mower }), subtitle: arrival };
     return {
       title: t('mowerExpected', { mower, day: formats.day(plannedDate) }),
       subtitle: plannedDate > addDays(today, 1) ? t('mayMove') : undefined,

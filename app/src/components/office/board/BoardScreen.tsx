@@ -127,8 +127,8 @@ export function BoardScreen() {
             <ReplanNews replan={replan} />
             {board.rainedOut && board.day >= board.today && <RainedOutBanner board={board} />}
             {expectedCount > 0 && <Banner message={roads('dueByDay', { count: expectedCount })} />}
-            {offRoad && <OffRoadNotice offRoad={offRoad} />}
             <DayRoutes board={board} mowerId={mower} onMowerChange={showMower} />
+            {offRoad && <OffRoadNotice offRoad={offRoad} />}
             <Note>
               {dotted(
                 replan.last && t('lastReplan', { when: formats.instant(replan.last.finishedAt, timeZone) }),

@@ -26,6 +26,7 @@ import { addressLine } from '../phrases';
 import { SearchField } from '../SearchField';
 import { CustomerPlans } from './CustomerPlans';
 import { OwnPricesDialog } from './OwnPricesDialog';
+import { YardMinutes, YardMinutesButton } from './YardMinutes';
 
 function YardCard({ yard }: { yard: Yard }) {
   const t = useCustomersText();
@@ -59,6 +60,7 @@ function YardCard({ yard }: { yard: Yard }) {
       </Row>
       {yard.gateNotes ? <Text tone="muted">{yard.gateNotes}</Text> : null}
       {ownPrices.length > 0 && <Text variant="caption">{`${t('ownPrices')}: ${dotted(...ownPrices)}`}</Text>}
+      <YardMinutes yard={yard} />
       <Row wrap stacks gap="sm">
         <Button
           variant="secondary"
@@ -72,6 +74,7 @@ function YardCard({ yard }: { yard: Yard }) {
             {(close) => <OwnPricesDialog yard={yard} onClose={close} />}
           </DialogButton>
         )}
+        <YardMinutesButton yard={yard} />
       </Row>
     </Card>
   );

@@ -17,6 +17,7 @@ import { MoneyOverTime, TaxByState, TaxByZip } from './MoneyReports';
 import { DrivingPerJob, PayByMower } from './MowerReports';
 import { PeriodPicker } from './PeriodPicker';
 import { OnTimeRate, Ratings } from './ServiceReports';
+import { YardProfitLink } from './YardProfitLink';
 
 function Reports({ report }: { report: Report }) {
   const t = useReportsText();
@@ -46,6 +47,7 @@ function Reports({ report }: { report: Report }) {
           note={t('delayed', { count: totals.delayedJobs })}
         />
       </Grid>
+      <YardProfitLink />
       <MoneyOverTime name="revenue" report={report} />
       <Grid minWidth={400}>
         {totals.payCents !== undefined && <PayByMower report={report} />}

@@ -14,8 +14,8 @@ export const useRoadsText = defineText('roads', {
     es: 'El mapa de calles no llega a {{count}} lugares',
   },
   offRoadHelp: {
-    en: 'Driving there is estimated from distance. Check each pin, or load a map that covers it.',
-    es: 'El tiempo hasta allí se estima por distancia. Revisa cada marcador, o carga un mapa que lo cubra.',
+    en: 'Driving there is estimated from distance. Load a map that covers it, or correct its pin, which can move while the yard has no open order.',
+    es: 'El tiempo hasta allí se estima por distancia. Carga un mapa que lo cubra, o corrige su marcador, que se puede mover mientras el jardín no tenga un pedido abierto.',
   },
   seeThem: { en: 'See which', es: 'Ver cuáles' },
   off_map: { en: 'Far from any road', es: 'Lejos de toda calle' },
