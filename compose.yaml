@@ -29,7 +29,7 @@ services:
       test: [CMD, pg_isready, --host, 127.0.0.1, --username, lawn]
       interval: 5s
 
-  # Road times and lines. It runs only with COMPOSE_PROFILES=roads: see "Roads" in docs/deploying.md.
+  # Road times and lines. It runs only with COMPOSE_PROFILES=roads: see docs/roads.md.
   osrm:
     profiles: [roads]
     image: ghcr.io/project-osrm/osrm-backend:v5.27.1
