@@ -89,6 +89,7 @@ export const topicsShown: Record<ReadKey, Topics> = {
   'GET /office/attention': work,
   'GET /office/plans': work,
   'GET /office/customers': work,
+  'GET /reports/redos': work,
   'GET /earnings': work,
   'GET /earnings/:day': work,
   'GET /mowers': work,

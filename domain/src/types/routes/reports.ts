@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { earningsDetailSchema, earningsWeekSchema } from '../earnings.ts';
-import { daySchema, pageOf, pageQuerySchema } from '../fields.ts';
+import { daySchema, idSchema, pageOf, pageQuerySchema } from '../fields.ts';
 import { reportNameSchema, reportQuerySchema, reportSchema } from '../reports.ts';
 import type { Routes } from './route.ts';
 
@@ -17,6 +17,18 @@ export const reportsRoutes = {
     params: z.object({ name: reportNameSchema }),
     query: reportQuerySchema,
     replies: {},
+  },
+  'GET /reports/redos': {
+    access: ['agent'],
+    summary: 'How many return visits were booked, by the Mower whose job was done again',
+    query: reportQuerySchema.required(),
+    replies: {
+      200: z.object({
+        mowers: z.array(
+          z.object({ mowerId: idSchema.nullable(), name: z.string().nullable(), redos: z.int() }),
+        ),
+      }),
+    },
   },
   'GET /earnings': {
     access: ['mower'],

@@ -49,6 +49,11 @@ test('a redo may be tomorrow, and touches no card from booking to completion', a
   });
   expect(await t.ledger(again.id)).toEqual([]);
   expect(await payFor(again.id)).toBe(0);
+  const days = `from=${t.day(-1)}&to=${t.day()}`;
+  expect((await ok(agent.get(`/reports?${days}`))).mowers).toMatchObject([{ mowerId: mower.id, jobs: 2 }]);
+  expect((await ok(agent.get(`/reports/redos?${days}`))).mowers).toMatchObject([
+    { mowerId: mower.id, redos: 1 },
+  ]);
 });
 
 test('a paid redo of some services pays their share, and needs no card on file', async () => {

@@ -3,6 +3,7 @@ import { sendCsv } from '../http/csv.ts';
 import { serve } from '../http/serve.ts';
 import { auditExport } from './auditExport.ts';
 import { booksRoutes } from './books/booksRoutes.ts';
+import { countRedos } from './countRedos.ts';
 import { listEarnings, readEarnings } from './earnings.ts';
 import { payRoutes } from './pay/payRoutes.ts';
 import { readReport, withoutPay } from './readReport.ts';
@@ -27,6 +28,8 @@ export const reportsArea: Area = {
     payRoutes(api, deps);
 
     serve(api, 'GET /reports/yard-profit', ({ query }) => listYardProfits(deps, query));
+
+    serve(api, 'GET /reports/redos', ({ query }) => countRedos(deps.db, query));
 
     serve(api, 'GET /earnings', ({ caller, query }) => listEarnings(deps, caller, query));
 

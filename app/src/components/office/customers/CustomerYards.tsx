@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useCommonText } from '../../../providers/language/translations/useCommonText';
 import { useCustomersText } from '../../../providers/language/translations/useCustomersText';
 import { useDomainText } from '../../../providers/language/translations/useDomainText';
+import { useQuotesText } from '../../../providers/language/translations/useQuotesText';
 import { useServicesText } from '../../../providers/language/translations/useServicesText';
 import { useOwnersText } from '../../../providers/language/translations/useOwnersText';
 import { useFormats } from '../../../providers/language/useFormats';
@@ -23,6 +24,7 @@ import { Text } from '../../ui/Text';
 import { DialogButton } from '../DialogButton';
 import { dotted } from '../../ui/dotted';
 import { addressLine } from '../phrases';
+import { OfferDialog } from '../quotes/OfferDialog';
 import { SearchField } from '../SearchField';
 import { CustomerPlans } from './CustomerPlans';
 import { OwnPricesDialog } from './OwnPricesDialog';
@@ -31,6 +33,7 @@ import { YardMinutes, YardMinutesButton } from './YardMinutes';
 function YardCard({ yard }: { yard: Yard }) {
   const t = useCustomersText();
   const common = useCommonText();
+  const quoteText = useQuotesText();
   const names = useDomainText();
   const namesOf = useMenuNames();
   const servicesText = useServicesText();
@@ -75,6 +78,14 @@ function YardCard({ yard }: { yard: Yard }) {
           </DialogButton>
         )}
         <YardMinutesButton yard={yard} />
+        <DialogButton
+          writes
+          variant="secondary"
+          label={quoteText('new')}
+          aria-label={quoteText('newAt', { address })}
+        >
+          {(close) => <OfferDialog yardId={yard.id} onClose={close} />}
+        </DialogButton>
       </Row>
     </Card>
   );

@@ -21,6 +21,7 @@ import { ValueRow } from '../../ui/ValueRow';
 import { DialogButton } from '../DialogButton';
 import { useOfficeFormats } from '../useOfficeFormats';
 import { CompanyDialog } from './CompanyDialog';
+import { ExtraWorkRules } from './ExtraWorkRules';
 import { LogoSetting } from './LogoSetting';
 import { PriceList } from './PriceList';
 import { PriceRules } from './PriceRules';
@@ -107,6 +108,7 @@ export function PricesScreen() {
           <PriceRules />
           <CompanyDetails />
           <ServedZipList />
+          <ExtraWorkRules />
         </Stack>
         <TaxRates />
       </Grid>

@@ -16,6 +16,7 @@ import { BooksLinks } from '../books/BooksLinks';
 import { MoneyOverTime, TaxByState, TaxByZip } from './MoneyReports';
 import { DrivingPerJob, PayByMower } from './MowerReports';
 import { PeriodPicker } from './PeriodPicker';
+import { RedosByMower } from './RedosByMower';
 import { OnTimeRate, Ratings } from './ServiceReports';
 import { YardProfitLink } from './YardProfitLink';
 
@@ -57,6 +58,7 @@ function Reports({ report }: { report: Report }) {
         <Grid minWidth={400}>
           <OnTimeRate report={report} />
           <Ratings report={report} />
+          <RedosByMower report={report} />
           <MoneyOverTime name="refunds" report={report} />
           <TaxByState report={report} />
           <TaxByZip report={report} />
