@@ -12,8 +12,9 @@ const serviceRows = [
   ['payments'],
   ['orders'],
   ['photos', 'reconciliation', 'webhooks', 'dispatch', 'plans', 'quotes', 'support'],
-  ['account', 'office', 'reports'],
+  ['office', 'reports'],
   ['imports'],
+  ['account'],
   ['demo'],
 ];
 

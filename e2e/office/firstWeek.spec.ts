@@ -113,10 +113,11 @@ test("an owner's first week, from an empty database", async ({ page, api, demo, 
     async function upload(label) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(label)]);
       await chooser.setFiles(madeUpCustomers(friday));
+      await press('Continue');
     }
     await press(/^Bring your customers over/);
-    await upload('Choose a CSV file');
-    await sees('Zip Code "7870": Enter a five-digit ZIP code');
+    await upload('Choose a CSV or Excel file');
+    await sees(/ZIP 78704 is in Texas, not Tennessee/);
     await press('Import 300 rows');
     await expect(shown(page, 'Your customers are in')).toBeVisible({ timeout: 90_000 });
     await upload('Choose another file');

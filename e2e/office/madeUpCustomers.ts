@@ -27,7 +27,7 @@ export function madeUpCustomers(nextDate: string) {
     '',
     'Customer;E-mail;Cell;Street Address;City;State;Zip Code;Lawn Size;How often;Service;Next visit;Rate',
     ...rows.map((cells) => cells.join(';')),
-    'Sam Slip;;;9 Oak St;Austin;TX;7870;S;;;;',
+    'Sam Slip;;;9 Oak St;Austin;TN;78704;S;;;;',
   ];
   return {
     name: 'customers.csv',

@@ -14,12 +14,13 @@ for (const [where, headings] of [
     );
     await signIn(await api.signIn('agent'), '/office/import');
     const choosing = page.waitForEvent('filechooser');
-    await page.getByRole('button', { name: 'Choose a CSV file' }).click();
+    await page.getByRole('button', { name: 'Choose a CSV or Excel file' }).click();
     await (await choosing).setFiles({ name: 'customers.csv', mimeType: 'text/csv', buffer });
 
     await page.getByRole('button', { name: 'Read as Windows text' }).click();
     await expect(page.getByText('Zoë Peña')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Read as Windows text' })).toBeHidden();
+    await page.getByRole('button', { name: 'Continue' }).click();
     await page.getByRole('button', { name: 'Import 1 row' }).click();
     await expect(page.getByText('Your customers are in')).toBeVisible();
   });

@@ -29,9 +29,15 @@ async function openBoardStop(page: Page) {
   await pressInTurn(/\d (stops?|paradas?) ·/, /^1 · /)(page);
 }
 
-async function previewImport(page: Page) {
+async function chooseImport(page: Page) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(/CSV/)(page)]);
   await chooser.setFiles(madeUpCustomers('2027-05-07'));
+  await page.getByRole('button', { name: /^Continu/ }).waitFor();
+}
+
+async function previewImport(page: Page) {
+  await chooseImport(page);
+  await press(/^Continu/)(page);
   await page.getByRole('checkbox').waitFor();
 }
 
@@ -102,6 +108,7 @@ export const states: Record<Audience, State[]> = {
       path: '/office/prices',
       reach: press(/^(Edit the served ZIPs|Editar los códigos)/),
     },
+    { name: 'columns', path: '/office/import', reach: chooseImport },
     { name: 'preview', path: '/office/import', reach: previewImport },
     {
       name: 'customer and order',

@@ -111,6 +111,8 @@ export const productionEnvironment = serverEnvironment
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: publicUrl,
     BRAINTREE_ENVIRONMENT: z.enum(['sandbox', 'production'], needed('sandbox or production')),
+    /** For rehearsals: a stand-in on loopback takes the sandbox's place. */
+    BRAINTREE_STAND_IN_PORT: z.coerce.number().int().min(1).max(65_535).optional(),
     BRAINTREE_MERCHANT_ID: text("the Braintree account's merchant ID"),
     BRAINTREE_PUBLIC_KEY: text("the Braintree account's public key"),
     BRAINTREE_PRIVATE_KEY: text("the Braintree account's private key"),
@@ -153,6 +155,13 @@ export const productionEnvironment = serverEnvironment
   })
   .check(
     proxyIsKnown,
+    z.refine<Record<string, unknown>>(
+      (given) => !given.BRAINTREE_STAND_IN_PORT || given.BRAINTREE_ENVIRONMENT === 'sandbox',
+      {
+        path: ['BRAINTREE_STAND_IN_PORT'],
+        error: 'must be left out unless BRAINTREE_ENVIRONMENT is sandbox',
+      },
+    ),
     together('FIREBASE_', ['PROJECT_ID', 'CLIENT_EMAIL', 'PRIVATE_KEY']),
     together('ANDROID_', ['APP_ID', 'CERT_SHA256']),
     together('APNS_', ['TEAM_ID', 'KEY_ID', 'PRIVATE_KEY', 'BUNDLE_ID']),

@@ -18,7 +18,9 @@ import type { Wiring } from './types/wiring.ts';
 type Options = { database: Database; log: Logger; environment: ProductionEnvironment };
 
 const braintreeAccount = (environment: ProductionEnvironment) => ({
-  environment: environment.BRAINTREE_ENVIRONMENT,
+  environment: environment.BRAINTREE_STAND_IN_PORT
+    ? { port: environment.BRAINTREE_STAND_IN_PORT }
+    : environment.BRAINTREE_ENVIRONMENT,
   merchantId: environment.BRAINTREE_MERCHANT_ID,
   publicKey: environment.BRAINTREE_PUBLIC_KEY,
   privateKey: environment.BRAINTREE_PRIVATE_KEY,

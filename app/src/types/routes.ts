@@ -28,6 +28,7 @@ export type Routes = {
   OrderDetail: { id: string };
   PayOrder: { id: string };
   Tip: { id: string };
+  StartPlans: undefined;
   Plans: undefined;
   PlanDetail: { id: string };
   ChangePlan: { id: string };
@@ -70,6 +71,7 @@ export type Routes = {
   Books: { from?: string; to?: string } | undefined;
   Pay: { from?: string; to?: string } | undefined;
   Import: undefined;
+  MoveIn: undefined;
   Pins: undefined;
   States: undefined;
   Setup: undefined;

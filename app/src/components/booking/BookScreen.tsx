@@ -16,6 +16,7 @@ import { BookingObstacle } from './BookingObstacle';
 import { DeclinedJobNotice } from './DeclinedJobNotice';
 import { QuoteOffer } from './QuoteOffer';
 import { ServicesStep } from './ServicesStep';
+import { WaitingPlansNotice } from './WaitingPlansNotice';
 import { YardChooser } from './YardChooser';
 
 export function BookScreen() {
@@ -67,6 +68,7 @@ export function BookScreen() {
   const declined = orders.find((order) => order.payBy);
   return (
     <ServicesStep yard={yard} menu={menu}>
+      <WaitingPlansNotice />
       {declined && <DeclinedJobNotice order={declined} />}
       {chooser}
       {lastJob && <BookAgainCard order={lastJob} menu={menu} rateBasisPoints={yard.rateBasisPoints} />}

@@ -14,6 +14,7 @@ import { CustomersScreen } from '../office/customers/CustomersScreen';
 import { PinsScreen } from '../office/customers/PinsScreen';
 import { StatesScreen } from '../office/customers/StatesScreen';
 import { ImportScreen } from '../office/import/ImportScreen';
+import { MoveInScreen } from '../office/import/MoveInScreen';
 import { InboxScreen } from '../office/inbox/InboxScreen';
 import { OfficeOrderScreen } from '../office/orders/OfficeOrderScreen';
 import { OfficeOrdersScreen } from '../office/orders/OfficeOrdersScreen';
@@ -57,6 +58,7 @@ export const agentScreens: ScreenEntry[] = [
   { name: 'OrderDetail', path: 'orders/:id', tab: 'Orders', component: OfficeOrderScreen },
   { name: 'Customers', path: 'office/customers/:id?', tab: 'Customers', component: CustomersScreen },
   { name: 'Import', path: 'office/import', tab: 'Customers', component: ImportScreen, guard: OwnersOnly },
+  { name: 'MoveIn', path: 'office/moving-in', tab: 'Customers', component: MoveInScreen },
   { name: 'Pins', path: 'office/pins', tab: 'Customers', component: PinsScreen },
   { name: 'States', path: 'office/states', tab: 'Customers', component: StatesScreen },
   ...customerScreens.map((screen) => ({ ...screen, notice: ActingForNotice })),

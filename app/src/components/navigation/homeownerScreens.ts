@@ -5,6 +5,7 @@ import { OrdersScreen } from '../orders/OrdersScreen';
 import { TipScreen } from '../orders/TipScreen';
 import { QuoteScreen } from '../quotes/QuoteScreen';
 import { QuotesScreen } from '../quotes/QuotesScreen';
+import { StartPlansScreen } from '../plans/StartPlansScreen';
 import { ownScreens } from './customerScreens';
 import { useTicketCount } from '../../providers/queries/useTickets';
 import { ReceiptScreen } from '../orders/receipt/ReceiptScreen';
@@ -20,6 +21,7 @@ export const homeownerScreens: ScreenEntry[] = [
   { name: 'OrderDetail', path: 'orders/:id', tab: 'Orders', component: OrderDetailScreen },
   { name: 'Tip', path: 'orders/:id/tip', tab: 'Orders', component: TipScreen },
   ...ownScreens,
+  { name: 'StartPlans', path: 'start', tab: 'Orders', component: StartPlansScreen },
   { name: 'Quotes', path: 'quotes', tab: 'Orders', component: QuotesScreen },
   { name: 'Quote', path: 'quotes/:id', tab: 'Orders', component: QuoteScreen },
   { name: 'Receipt', path: 'orders/:id/receipt', tab: 'Orders', component: ReceiptScreen },

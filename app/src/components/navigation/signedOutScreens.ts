@@ -9,4 +9,6 @@ export const signedOutScreens: ScreenEntry[] = [
   { name: 'SignUp', path: 'sign-up', tab: 'Welcome', component: SignUpScreen },
   { name: 'SignIn', path: 'sign-in', tab: 'Welcome', component: SignInScreen },
   { name: 'EmailCode', path: 'code', tab: 'Welcome', component: EmailCodeScreen },
+  // An invitation's link asks for a code, and is followed again once she is signed in.
+  { name: 'StartPlans', path: 'start', tab: 'Welcome', component: EmailCodeScreen },
 ];

@@ -18,6 +18,7 @@ import { ListItem } from '../../ui/ListItem';
 import { ListScreen } from '../../ui/ListScreen';
 import { Note } from '../../ui/Note';
 import { SplitView } from '../../ui/SplitView';
+import { MoveInButton } from '../import/MoveInButton';
 import { SearchField } from '../SearchField';
 import { useChoose } from '../useChoose';
 import { CustomerPane } from './CustomerPane';
@@ -96,6 +97,7 @@ export function CustomersScreen() {
             )}
           </ButtonRow>
           <PinsNotice />
+          {offersWaiting && <MoveInButton />}
           {offersWaiting && (
             <Checkbox
               label={t('onlyWaiting', { count: waitingCount })}

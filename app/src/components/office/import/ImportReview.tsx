@@ -19,6 +19,7 @@ import { FileHeading, type FileProps } from './FileHeading';
 import { ImportChanges } from './ImportChanges';
 import { ImportRemarks } from './ImportRemarks';
 import { ImportRows } from './ImportRows';
+import { MoveInButton } from './MoveInButton';
 
 function CountTiles({ counts }: { counts: ImportCounts }) {
   const t = useImportText();
@@ -53,6 +54,7 @@ function ImportDone({ counts, remarks, onChooseAnother }: ImportResult & { onCho
     >
       <Banner tone="primary" title={t('doneTitle')} message={whatNext.filter(Boolean).join(' ')} />
       <CountTiles counts={counts} />
+      {counts.plans > 0 && <MoveInButton />}
       <ImportRemarks remarks={remarks} />
     </Screen>
   );
