@@ -87,10 +87,19 @@ export const states: Record<Audience, State[]> = {
     { name: 'weather delay', path: '/jobs/:id', reach: press(/Weather delay|Aplazar por clima/) },
     { name: 'no access', path: '/jobs/:id', reach: press(/Can't get in|No puedo entrar/) },
     { name: 'add a photo', path: '/jobs/:id', reach: press(/Before photo|Foto de antes/) },
+    { name: 'larger lawn', path: '/jobs/:id', reach: press(/Larger lawn|Césped más grande/) },
+    { name: 'suggest work', path: '/jobs/:id', reach: press(/Suggest work|Sugerir trabajo/) },
     { name: 'the week before', path: '/earnings', reach: press(/Week before|Semana anterior/) },
   ],
   agent: [
     { name: 'refund', path: '/orders/:id', reach: press(/^(Refund|Reembolsar)$/) },
+    { name: 'return visit', path: '/orders/:id', reach: press(/free return visit|repaso gratis/) },
+    { name: 'the offer', path: '/office/quotes/:id?', reach: press(/Quote again|Volver a cotizar/) },
+    {
+      name: 'extra work',
+      path: '/office/prices',
+      reach: press(/rules for extra work|reglas del trabajo extra/),
+    },
     { name: 'selecting', path: '/office/attention', reach: press(/^(Select|Seleccionar)$/) },
     { name: 'new customer', path: '/office/customers', reach: press(/^(New customer|Cliente nuevo)$/) },
     {

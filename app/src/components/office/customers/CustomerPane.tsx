@@ -9,6 +9,7 @@ import { useNav } from '../../../providers/navigation/useNav';
 import { useCompany } from '../../../providers/queries/useCompany';
 import { useCustomer, useInviteCustomer } from '../../../providers/queries/useCustomers';
 import { ActingForContext } from '../../../providers/session/useActingFor';
+import { OpenQuotes } from '../../quotes/OpenQuotes';
 import { AfterFirstFrame } from '../../ui/AfterFirstFrame';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -91,6 +92,7 @@ function CustomerPage({ id }: { id: string }) {
             <Contact customer={customer} />
             <OfficeNotes customer={customer} />
             <CustomerYards />
+            <OpenQuotes />
             <CustomerOrders customerId={id} />
             <AfterFirstFrame>
               <CustomerCards />
