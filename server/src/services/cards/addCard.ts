@@ -9,6 +9,7 @@ import { audit } from '../audit/audit.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
 import { found } from '../http/failures.ts';
 import { isRepeat, pointKeyAt, recordIdOf, wasDone } from '../http/idempotency.ts';
+import { liftHardDeclines } from '../payments/hardDeclines.ts';
 import { countAttempt, forgiveAttempt, noteAttempt, type AttemptLimit } from '../rateLimits/attemptLimits.ts';
 import { failedCards } from './failedCards.ts';
 import { noteSave, noteUntriedSave } from './failingSaves.ts';
@@ -78,6 +79,7 @@ async function keepCard(tx: Tx, caller: Caller, vaulted: VaultedCard, now: Date)
   const same = others.find((saved) => isSameCard(saved, vaulted));
   if (same) {
     await pointKeyAt(tx, caller, same.id);
+    await liftHardDeclines(tx, caller.customerId, same.id);
     await oweVaultDeletion(tx, { kind: 'card', key: token, dueAt: now });
     return same.id;
   }

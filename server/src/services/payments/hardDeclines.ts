@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, ne, or } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, ne, or } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 import type { PaymentMethodRow } from '../../types/tables/cards.ts';
 import { orders } from '../../types/tables/orders.ts';
@@ -25,4 +25,19 @@ export async function isHardDeclined(db: Queryable, card: Pick<PaymentMethodRow,
     .orderBy(desc(payments.at), desc(payments.position), desc(orders.number))
     .limit(1);
   return last?.isHardDecline ?? false;
+}
+
+/** For a card that its customer has entered again, and that its bank has just verified. */
+export async function liftHardDeclines(db: Queryable, customerId: string, cardId: string) {
+  const theirOrders = db.select({ id: orders.id }).from(orders).where(eq(orders.customerId, customerId));
+  await db
+    .update(payments)
+    .set({ isHardDecline: false })
+    .where(
+      and(
+        inArray(payments.orderId, theirOrders),
+        eq(payments.methodId, cardId),
+        eq(payments.isHardDecline, true),
+      ),
+    );
 }

@@ -161,4 +161,17 @@ describe('after a decline, finished work', () => {
     const payment = { paymentMethodId: customer.card.id, expectedTotalCents: dueCents };
     expect((await ok(customer.post(`/orders/${id}/pay`, payment))).paymentDueCents).toBe(0);
   });
+
+  it('is charged after a hard decline once the card has been added again, and verified', async () => {
+    const customer = await t.aCustomer();
+    const id = await aJobWithoutHold(customer);
+    fail('sale', { responseCode: '2004' });
+    const other = customer.booking({ services: ['mow'], expectedTotalCents: 3248 });
+    expect((await customer.post('/orders/confirm', other)).status).toBe(402);
+    recover();
+
+    const again = await ok(customer.post('/payment-methods', { nonce: 'fake-valid-nonce' }));
+    expect(again.id).toBe(customer.card.id);
+    expect((await t.finish(mower, id)).paymentDueCents).toBe(0);
+  });
 });
