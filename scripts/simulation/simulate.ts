@@ -6,30 +6,43 @@ import { Dice } from './Dice.ts';
 import { openCluster } from './openCluster.ts';
 import { runKills } from './runKills.ts';
 import { runRaces } from './runRaces.ts';
-import { runSimulation, type Simulation, type SimulationOptions } from './runSimulation.ts';
-import { describeTally } from './tally.ts';
-import type { Tally } from './types.ts';
+import { runSimulation, type Outcome, type Simulation, type SimulationOptions } from './runSimulation.ts';
+import { describeSize, describeTally } from './tally.ts';
 import { wholeNumber } from './wholeNumber.ts';
 
-type Outcome = { tally: Tally; violations: string[]; fingerprint?: string };
 type Shared = { seed: number; embedded?: boolean };
 
-/** Runs a proof, prints what it found, and stops whatever it started, even on Ctrl+C. */
-async function prove({ seed, embedded }: Shared, run: (opened: AsyncDisposableStack) => Promise<Outcome>) {
-  await using opened = new AsyncDisposableStack();
-  const interrupted = new Promise<Outcome>((resolve) => {
-    for (const signal of ['SIGINT', 'SIGTERM'])
-      process.once(signal, () => resolve({ tally: {}, violations: ['Interrupted'] }));
-  });
-  console.error(`Running with seed ${seed} on ${embedded ? 'the embedded database' : 'PostgreSQL'}`);
-  const { tally, violations, fingerprint } = await Promise.race([run(opened), interrupted]);
-
-  const size = `${tally.orders ?? tally.visits ?? 0} ${'orders' in tally ? 'orders' : 'visits'} in ${Math.round(process.uptime())} s${fingerprint ? `, fingerprint ${fingerprint}` : ''}`;
-  const verdict = violations.length > 0 ? 'FAILED' : 'every invariant held';
+function report(seed: number, { tally, violations, fingerprint }: Outcome, verdict: string) {
+  const size = `${describeSize(tally)}${fingerprint ? `, fingerprint ${fingerprint}` : ''}`;
   console.log(
     [describeTally(tally), ...violations.slice(0, 20), `Seed ${seed}: ${size}, ${verdict}`].join('\n'),
   );
-  process.exitCode = violations.length > 0 ? 1 : 0;
+}
+
+/** Runs a proof, prints what it found, and stops whatever it started, even on Ctrl+C. */
+async function prove(
+  { seed, embedded }: Shared,
+  run: (opened: AsyncDisposableStack, soFar: Outcome) => Promise<Outcome>,
+) {
+  await using opened = new AsyncDisposableStack();
+  const soFar: Outcome = { tally: {}, violations: [] };
+  const { promise: interrupted, resolve: interrupt } = Promise.withResolvers<void>();
+  // Printed at once, since PostgreSQL's own listener ends the process.
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => {
+      const { firstUnfinishedRound: round, violations } = soFar;
+      report(
+        seed,
+        soFar,
+        `INTERRUPTED with ${violations.length} failed${round ? `. Go on with --from-round ${round}` : ''}`,
+      );
+      interrupt();
+    });
+  }
+  console.error(`Running with seed ${seed} on ${embedded ? 'the embedded database' : 'PostgreSQL'}`);
+  const outcome = await Promise.race([run(opened, soFar), interrupted]);
+  if (outcome) report(seed, outcome, outcome.violations.length > 0 ? 'FAILED' : 'every invariant held');
+  process.exitCode = outcome?.violations.length === 0 ? 0 : 1;
 }
 
 const onCluster = (drive: typeof runRaces) => (options: Shared & { rounds: number }) =>
@@ -51,15 +64,17 @@ const embedded = [
 const inRounds = (command: Command) =>
   seeded(command)
     .option('--round <n>', 'replay only this round of the run', wholeNumber(1))
+    .option('--from-round <n>', 'leave out the rounds before this one', wholeNumber(1), 1)
     .option('--keep-going', 'run the other rounds after one fails')
     .option('--trace', 'print every step')
     .option('--threads <n>', 'how many cores to use', wholeNumber(1), Math.ceil(availableParallelism() / 2))
     .option(...embedded);
 
 function simulate(simulation: Simulation, options: SimulationOptions) {
-  const { size, round = 1 } = options;
+  const { size, fromRound, round = fromRound } = options;
+  if (round < fromRound) program.error(`Round ${round} is before round ${fromRound}`);
   if (round > Math.ceil(size / simulation.roundSize)) program.error(`A run of ${size} has no round ${round}`);
-  return prove(options, (opened) => runSimulation(opened, simulation, options));
+  return prove(options, (opened, soFar) => runSimulation(opened, simulation, options, soFar));
 }
 
 const money = { worker: new URL('roundWorker.ts', import.meta.url), sizeOption: '--orders', roundSize: 200 };

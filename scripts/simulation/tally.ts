@@ -9,3 +9,6 @@ export const describeTally = (tally: Tally) =>
     .sort(([a], [b]) => a.localeCompare(b))
     .map(([name, amount]) => `${amount.toLocaleString('en-US').padStart(11)}  ${name}`)
     .join('\n');
+
+export const describeSize = ({ orders, visits = 0 }: Tally) =>
+  `${orders ?? visits} ${orders === undefined ? 'visits' : 'orders'} in ${Math.round(process.uptime())} s`;
