@@ -30,6 +30,8 @@ export type OrderNoticeKind =
   | 'weatherDelay'
   | 'noAccess'
   | 'orderCancelled'
+  /** A plan's visit was cancelled, since another came too near it. */
+  | 'visitTooNear'
   | 'orderCompleted'
   /** The card was charged, for the work or for a tip. */
   | 'receipt'

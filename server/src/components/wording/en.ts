@@ -160,6 +160,10 @@ export const en = {
     subject: 'Order {{number}} is cancelled',
     body: "You won't be charged. A hold on your card can take a few days to leave your statement.",
   },
+  visitTooNear: {
+    subject: 'Order {{number}} is cancelled',
+    body: "Another visit of your plan now falls within three days of this one, so you don't need both. You won't be charged for it, and your plan goes on.",
+  },
   orderCompleted: {
     subject: 'Your yard is done',
     body: '{{mower}} completed order {{number}}. Take a look, and tell us how it went.',

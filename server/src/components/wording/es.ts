@@ -161,6 +161,10 @@ export const es: typeof en = {
     subject: 'El pedido {{number}} está cancelado',
     body: 'No se te cobrará. La retención en tu tarjeta puede tardar unos días en desaparecer.',
   },
+  visitTooNear: {
+    subject: 'El pedido {{number}} está cancelado',
+    body: 'Otra visita de tu plan queda ahora a tres días o menos de esta, así que no necesitas las dos. No se te cobrará por ella, y tu plan continúa.',
+  },
   orderCompleted: {
     subject: 'Tu jardín está listo',
     body: '{{mower}} completó el pedido {{number}}. Échale un vistazo y cuéntanos qué te pareció.',

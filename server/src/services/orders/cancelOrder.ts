@@ -11,7 +11,7 @@ export async function cancelOrder(
   tx: Tx,
   deps: Deps,
   order: OrderRow,
-  how: Pick<OrderChange, 'by' | 'reason'>,
+  { notice = 'orderCancelled', ...how }: Pick<OrderChange, 'by' | 'reason' | 'notice'>,
 ) {
   const wasBooked = order.status !== 'payment_failed';
   await changeOrder(tx, deps, order, {
@@ -23,7 +23,7 @@ export async function cancelOrder(
       overdueAt: null,
       ...(wasBooked && moneyOwed(order, deps.clock.now())),
     },
-    notice: wasBooked ? 'orderCancelled' : undefined,
+    notice: wasBooked ? notice : undefined,
     audit: { action: 'order_cancelled' },
   });
   await clearFlags(tx, order.id, jobFlags);

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { sentTo } from '../../../test/sentTo.ts';
 import { usePlans } from '../../../test/usePlans.ts';
 import { ok, useTestServer } from '../../../test/useTestServer.ts';
 
@@ -18,12 +19,18 @@ it('brings a date back when the visit that was moved next to it is moved away ag
   expect(datesOf(await made.read())).toEqual(days(4, 10, 17, 24));
 });
 
-it('books a visit again that was cancelled to make way', async () => {
+it('says why a visit was cancelled to make way, and books it again if there is room', async () => {
   const made = await aPlan();
   await move(made, 17);
   await t.advanceHours(5 * 24);
   await move(made, 4);
   expect((await made.orders()).map(({ status }) => status)).toEqual(['scheduled', 'cancelled']);
+  expect(await sentTo(t, made.customer.email, 'email')).toContainEqual(
+    expect.objectContaining({
+      subject: expect.stringContaining('is cancelled'),
+      text: expect.stringContaining('Another visit of your plan now falls within three days'),
+    }),
+  );
   await move(made, 12);
   expect((await made.orders()).at(-1)).toMatchObject({ status: 'scheduled', serviceByDate: t.day(5) });
 });

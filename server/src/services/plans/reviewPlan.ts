@@ -128,7 +128,7 @@ async function review(tx: Tx, deps: Deps, planId: string): Promise<Placed[]> {
   const locked = await lockPlan(tx, planId);
   if (!locked || locked.status === 'ended') return [];
   const recent = await recentVisits(tx, planId);
-  const dropped = await cancelVisits(tx, deps, crowdedVisits(recent), 'system');
+  const dropped = await cancelVisits(tx, deps, crowdedVisits(recent), 'system', 'visitTooNear');
   const visits = recent.filter((visit) => !dropped.includes(visit));
 
   const withDates = await skipCancelledDates(tx, await keepDatesOf(tx, locked, dropped), deps.clock.now());

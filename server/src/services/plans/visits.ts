@@ -10,12 +10,18 @@ import { startPaying } from '../orders/payOrder.ts';
 import { isUnstarted, type Visit } from './rhythm.ts';
 
 /** Cancels those of the visits that are still unstarted once locked, and returns them. */
-export async function cancelVisits(tx: Tx, deps: Deps, visits: Visit[], by: OrderChange['by']) {
+export async function cancelVisits(
+  tx: Tx,
+  deps: Deps,
+  visits: Visit[],
+  by: OrderChange['by'],
+  notice?: OrderChange['notice'],
+) {
   const cancelled: Visit[] = [];
   for (const visit of visits.filter(isUnstarted)) {
     const order = await lockOrder(tx, visit.id);
     if (!isUnstarted(order)) continue;
-    await cancelOrder(tx, deps, order, { by });
+    await cancelOrder(tx, deps, order, { by, notice });
     // It goes with its plan, so the date that it had been moved to is not one that its customer turned down.
     if (order.planDate !== order.serviceByDate)
       await tx.update(orders).set({ planDate: null }).where(eq(orders.id, order.id));
