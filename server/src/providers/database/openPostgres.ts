@@ -12,13 +12,14 @@ import { watchForFreeze } from './watchForFreeze.ts';
 // As on the embedded database, `count` and `sum` come back as numbers.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-type Options = { url: string; poolSize: number; log: Pick<BaseLogger, 'warn'> };
+type Options = { url: string; poolSize: number; log: Pick<BaseLogger, 'warn'>; Client?: typeof pg.Client };
 
-export async function openPostgres({ url, poolSize, log }: Options): Promise<Database> {
+export async function openPostgres({ url, poolSize, log, Client }: Options): Promise<Database> {
   const freeze = watchForFreeze(url, () =>
     log.warn('The database does not answer, so its connections were cut'),
   );
   const pool = new pg.Pool({
+    Client,
     connectionString: url,
     stream: freeze.newSocket,
     max: poolSize,
@@ -64,15 +65,12 @@ async function migrateUnderLock(client: pg.PoolClient): Promise<void> {
 
 function handleOn(client: pg.PoolClient) {
   const orm = drizzle({ client, casing: 'snake_case' });
-  return {
-    orm,
-    ...transactionHandle(orm, (text, values) => client.query({ name: hash('sha1', text), text, values })),
-  };
+  return transactionHandle(orm, (text, values) => client.query({ name: hash('sha1', text), text, values }));
 }
 
 /**
- * Runs Drizzle's transaction on one of the pool's connections. A prepared statement belongs to the Drizzle instance
- * that built it, so each connection keeps one instance for life, and the work is given that one.
+ * Runs a transaction on one of the pool's connections. A prepared statement belongs to the Drizzle instance that built
+ * it, so each connection keeps one instance for life, and the work is given that one.
  */
 function transactionsOn(pool: pg.Pool): Db['transaction'] {
   const handles = new WeakMap<pg.PoolClient, ReturnType<typeof handleOn>>();
@@ -80,14 +78,9 @@ function transactionsOn(pool: pg.Pool): Db['transaction'] {
   return async (work) => {
     const client = await pool.connect();
     if (!handles.has(client)) handles.set(client, handleOn(client));
-    const { orm, tx, takeCallbacks } = handles.get(client)!;
+    const { tx, takeCallbacks } = handles.get(client)!;
     try {
-      const result = await orm.transaction(async () => {
-        const result = await work(tx);
-        // After a failed statement `commit` rolls back without an error. Any other statement reports it.
-        await client.query('select');
-        return result;
-      });
+      const result = await inTransaction(client, () => work(tx));
       for (const callback of takeCallbacks()) callback();
       return result;
     } finally {
@@ -95,4 +88,20 @@ function transactionsOn(pool: pg.Pool): Db['transaction'] {
       client.release(client.getTransactionStatus() !== 'I');
     }
   };
+}
+
+async function inTransaction<Result>(client: pg.PoolClient, work: () => Promise<Result>) {
+  await client.query('begin');
+  let result;
+  try {
+    result = await work();
+  } catch (error) {
+    await client.query('rollback');
+    throw error;
+  }
+  // After a failed statement `commit` rolls back without an error, and says so only in its reply.
+  const { command } = await client.query('commit');
+  if (command !== 'COMMIT')
+    throw new Error('The transaction was rolled back, since a statement in it failed');
+  return result;
 }

@@ -7,13 +7,16 @@ import type { Queryable } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { logo } from '../../types/tables/companySettings.ts';
 import { audit } from '../audit/audit.ts';
+import { prepared } from '../sql/prepared.ts';
 import { readCompany } from './readCompany.ts';
+
+const selectLogoSize = prepared('select_logo_size', (db) =>
+  db.select({ version: logo.version, width: logo.width, height: logo.height }).from(logo),
+);
 
 export async function readBrand(db: Queryable, company?: Company): Promise<Brand> {
   const { name, phone } = company ?? (await readCompany(db));
-  const [saved] = await db
-    .select({ version: logo.version, width: logo.width, height: logo.height })
-    .from(logo);
+  const [saved] = await selectLogoSize(db);
   if (!saved) return { name, phone, logo: null };
   const { version, ...size } = saved;
   return { name, phone, logo: { ...size, path: `/brand/logo?version=${version}` } };

@@ -1,11 +1,12 @@
 import { addDays, dayAt, instantOf } from '@lawn/domain/services/days';
-import { and, eq, inArray, isNull, lte } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, lte, sql } from 'drizzle-orm';
 import type { Deps } from '../../types/deps.ts';
 import type { Notice } from '../../types/notices.ts';
 import { summaryKinds, type SummaryItem } from '../../types/summary.ts';
 import { orders } from '../../types/tables/orders.ts';
 import { summaryItems } from '../../types/tables/summaries.ts';
 import { yards } from '../../types/tables/yards.ts';
+import { prepared } from '../sql/prepared.ts';
 
 const fewestYards = 5;
 /** At the yard: after the day's work, and after tomorrow's visits are announced. */
@@ -14,14 +15,20 @@ const summaryHour = 20;
 const gatheringMs = 15 * 60_000;
 const customersAtOnce = 50;
 
+const countYards = prepared('count_yards_of_owner', (db) =>
+  db
+    .select({ yards: count() })
+    .from(yards)
+    .where(and(eq(yards.ownerId, sql.placeholder('userId')), isNull(yards.deletedAt))),
+);
+
 const isRoutine = (notice: Notice): notice is SummaryItem =>
   summaryKinds.some((kind) => kind === notice.kind);
 
 /** Keeps routine news from a customer with many yards for her daily summary, and says whether it did. */
 export async function holdForSummary({ db, clock }: Deps, userId: string, notice: Notice) {
   if (!isRoutine(notice)) return false;
-  if ((await db.$count(yards, and(eq(yards.ownerId, userId), isNull(yards.deletedAt)))) < fewestYards)
-    return false;
+  if ((await countYards(db, { userId }))[0]!.yards < fewestYards) return false;
   const [order] = await db
     .select({ timeZone: orders.timeZone, plannedDate: orders.plannedDate })
     .from(orders)

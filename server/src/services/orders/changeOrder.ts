@@ -142,7 +142,9 @@ export async function changeOrder(
 
   const jobs = [...(change.jobs ?? [])];
   if (change.notice) jobs.push(noticeJob(order, change.notice));
-  if (isHistory && order.planId) jobs.push({ name: 'reviewPlan', payload: { planId: order.planId } });
+  // Starting a visit changes nothing for its plan, unless the plan waits for that visit's card.
+  const mattersToPlan = isHistory && (change.action !== 'start' || order.payBy !== null);
+  if (mattersToPlan && order.planId) jobs.push({ name: 'reviewPlan', payload: { planId: order.planId } });
 
   await together(
     isHistory ? updateWithEvent(tx, set, { id, ...event }) : update(tx, set, { id }),

@@ -10,6 +10,14 @@ import { preparedWrite } from '../sql/preparedWrite.ts';
 /** One order's payments and refunds, oldest first. They change only while that order is locked. */
 export type Money = { payments: PaymentRow[]; refunds: RefundRow[] };
 
+const selectRefunds = prepared('select_refunds_of_order', (db) =>
+  db
+    .select()
+    .from(refunds)
+    .where(eq(refunds.orderId, sql.placeholder('orderId')))
+    .orderBy(refunds.position),
+);
+
 const selectPayments = prepared('select_payments', (db) =>
   db
     .select()
@@ -32,7 +40,7 @@ export async function readMoney(db: Queryable, orderId: string): Promise<Money> 
   if (!found.some((payment) => payment.capturedAt)) return { payments: found, refunds: [] };
   return {
     payments: found,
-    refunds: await db.select().from(refunds).where(eq(refunds.orderId, orderId)).orderBy(refunds.position),
+    refunds: await selectRefunds(db, { orderId }),
   };
 }
 

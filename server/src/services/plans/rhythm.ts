@@ -6,7 +6,18 @@ import type { Plan } from '@lawn/domain/types/plan';
 import type { OrderRow } from '../../types/tables/orders.ts';
 import type { PlanRow } from '../../types/tables/plans.ts';
 
-export type Visit = OrderRow & { doneOn: Day | null };
+export const visitColumns = [
+  'id',
+  'number',
+  'status',
+  'planDate',
+  'serviceByDate',
+  'timeZone',
+  'completedAt',
+  'payBy',
+  'paymentMethodId',
+] as const;
+export type Visit = Pick<OrderRow, (typeof visitColumns)[number]> & { doneOn: Day | null };
 type Rhythm = Pick<PlanRow, 'nextDate' | 'everyWeeks' | 'skippedDates'>;
 
 const bookedDaysAhead = 5;

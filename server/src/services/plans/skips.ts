@@ -1,7 +1,7 @@
 import { addDays, dayAt } from '@lawn/domain/services/days';
 import type { ServiceWindow } from '@lawn/domain/services/serviceWindow';
 import type { Day } from '@lawn/domain/types/fields';
-import { and, eq, gt, gte, lt, ne } from 'drizzle-orm';
+import { and, eq, gt, gte, lt, ne, sql } from 'drizzle-orm';
 import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
@@ -9,6 +9,7 @@ import { orders } from '../../types/tables/orders.ts';
 import type { PlanRow } from '../../types/tables/plans.ts';
 import { cancelOrder } from '../orders/cancelOrder.ts';
 import { lockOrder } from '../orders/changeOrder.ts';
+import { prepared } from '../sql/prepared.ts';
 import { visitChanged, visitStarted } from './failures.ts';
 import { savePlan } from './lockPlan.ts';
 import { areTooNear, comingVisits, isUnstarted, type Visit } from './rhythm.ts';
@@ -40,19 +41,23 @@ export async function skipVisit(
   await savePlan(tx, plan, { skippedDates: [...new Set([...stillMatter, visit.serviceByDate])].sort() });
 }
 
-/** Cancelling a visit that had been moved skips the date that it was moved to, which the rhythm would otherwise fill. */
-export async function skipCancelledDates(tx: Tx, plan: PlanRow, now: Date) {
-  const cancelled = await tx
+const selectCancelledMoves = prepared('select_cancelled_moves', (db) =>
+  db
     .select({ day: orders.serviceByDate })
     .from(orders)
     .where(
       and(
-        eq(orders.planId, plan.id),
+        eq(orders.planId, sql.placeholder('planId')),
         eq(orders.status, 'cancelled'),
         ne(orders.planDate, orders.serviceByDate),
-        gte(orders.serviceByDate, addDays(dayAt(now, 'UTC'), -2)),
+        gte(orders.serviceByDate, sql.placeholder('from')),
       ),
-    );
+    ),
+);
+
+/** Cancelling a visit that had been moved skips the date that it was moved to, which the rhythm would otherwise fill. */
+export async function skipCancelledDates(tx: Tx, plan: PlanRow, now: Date) {
+  const cancelled = await selectCancelledMoves(tx, { planId: plan.id, from: addDays(dayAt(now, 'UTC'), -2) });
   const days = new Set([...plan.skippedDates, ...cancelled.map(({ day }) => day)]);
   return days.size === plan.skippedDates.length
     ? plan

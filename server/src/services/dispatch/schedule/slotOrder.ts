@@ -72,6 +72,7 @@ export const slotOrder = (deps: Deps, { orderId }: { orderId: string }) =>
   });
 
 async function nearestFirst(db: Queryable, crew: CrewMember[], job: JobRow) {
+  if (crew.length < 2) return crew;
   const driving = await readDriving(
     db,
     crew.flatMap(({ base }) => legsOf(base, [job])),
