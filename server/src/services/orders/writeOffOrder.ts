@@ -18,7 +18,12 @@ export async function writeOffOrder(tx: Tx, deps: Deps, order: OrderRow, by: Cal
   await changeOrder(tx, deps, order, {
     action: 'write_off',
     by,
-    set: { paymentDueCents: 0, writtenOffCents: amountCents, writeOffReason: reason },
+    set: {
+      paymentDueCents: 0,
+      writtenOffCents: amountCents,
+      writeOffReason: reason,
+      writtenOffAt: deps.clock.now(),
+    },
     audit: { action: 'order_written_off', details: { amountCents } },
   });
   await clearFlags(tx, order.id, ['payment_due']);

@@ -57,7 +57,7 @@ function columnsOf({ id, at, processorId, amount, from, to, note }: Movement) {
     isOfTip: sql<boolean>`${isTip}`.as('is_of_tip'),
     workCents: whole(work, 'work_cents'),
     taxableCents: whole(
-      sql`case when ${isTip} then 0 else round(${work} * ${taxableShare}) end`,
+      sql`case when ${isTip} then 0 else round((${to} - ${from} - ${tax}) * ${taxableShare}) end`,
       'taxable_cents',
     ),
     taxCents: whole(tax, 'moved_tax_cents'),

@@ -132,6 +132,7 @@ export const orders = pgTable(
     paymentDueCents: cents().notNull().default(0),
     writtenOffCents: cents().notNull().default(0),
     writeOffReason: text(),
+    writtenOffAt: instant(),
     /** When the processor is next to be called about this order. */
     moneyDueAt: instant(),
     /** Held while a call runs, so that an order has one at a time. */
@@ -168,9 +169,9 @@ export const orders = pgTable(
     index('orders_owing')
       .on(t.number)
       .where(sql`${t.status} = 'payment_failed' or ${t.paymentDueCents} > 0`),
-    index('orders_written_off')
-      .on(t.number)
-      .where(sql`${t.writtenOffCents} > 0`),
+    index()
+      .on(t.writtenOffAt)
+      .where(sql`${t.writtenOffAt} is not null`),
     index()
       .on(t.completionLearnedAt)
       .where(sql`${t.completionLearnedAt} is not null`),

@@ -1,10 +1,10 @@
 import { addDays, dayAt } from '@lawn/domain/services/days';
 import type { Language, Wording } from '@lawn/domain/types/wording';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../../types/database.ts';
 import { users } from '../../../types/tables/auth.ts';
 import { disputes } from '../../../types/tables/disputes.ts';
-import { orders, statusEvents } from '../../../types/tables/orders.ts';
+import { orders } from '../../../types/tables/orders.ts';
 import { csvOf, dollars, type CsvColumn } from '../../http/csv.ts';
 import {
   chargesIn,
@@ -77,7 +77,7 @@ async function readDisputes(db: Queryable, when: When): Promise<Transaction[]> {
 async function readWriteOffs(db: Queryable, when: When): Promise<Transaction[]> {
   const rows = await db
     .select({
-      at: statusEvents.at,
+      at: sql`${orders.writtenOffAt}`.mapWith(orders.createdAt),
       orderNumber: orders.number,
       customerId: orders.customerId,
       customerName: users.name,
@@ -86,12 +86,9 @@ async function readWriteOffs(db: Queryable, when: When): Promise<Transaction[]> 
       note: orders.writeOffReason,
       writtenOffCents: orders.writtenOffCents,
     })
-    .from(statusEvents)
-    .innerJoin(orders, eq(orders.id, statusEvents.orderId))
+    .from(orders)
     .innerJoin(users, eq(users.id, orders.customerId))
-    .where(
-      and(sql`${orders.writtenOffCents} > 0`, eq(statusEvents.action, 'write_off'), when(statusEvents.at)),
-    );
+    .where(when(orders.writtenOffAt));
   return rows.map((row) => ({ ...row, type: 'writeOff' }));
 }
 
