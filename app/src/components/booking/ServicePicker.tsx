@@ -97,6 +97,9 @@ export function ServicePicker({ menu, value, onChange, quoteFor }: Props) {
   const hiddenCount = items.length + quoted.length - shown.length - shownQuoted.length;
   return (
     <>
+      {menu.setPrices.map((set) => (
+        <OwnSet key={set.services.join()} set={set} onChange={onChange} />
+      ))}
       {shown.map((item) => (
         <ServiceRow
           key={item.serviceCode}
@@ -116,9 +119,6 @@ export function ServicePicker({ menu, value, onChange, quoteFor }: Props) {
           onPress={() => setShowsAll(true)}
         />
       )}
-      {menu.setPrices.map((set) => (
-        <OwnSet key={set.services.join()} set={set} onChange={onChange} />
-      ))}
     </>
   );
 }
