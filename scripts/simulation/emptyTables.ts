@@ -9,4 +9,5 @@ export async function emptyTables(database: Database) {
   await database.executeSql(`truncate ${tables.join()} restart identity`);
   await database.executeSql('insert into price_rules default values');
   await database.executeSql("delete from services where code not in ('mow', 'weed_eat', 'edge', 'blow')");
+  await database.executeSql('update services set taxable = true');
 }

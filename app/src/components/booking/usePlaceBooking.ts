@@ -1,4 +1,5 @@
 import { jobStatuses } from '@lawn/domain/services/orderTransitions';
+import { isSameSet } from '@lawn/domain/services/pricing';
 import type { OrderDetail } from '@lawn/domain/types/order';
 import type { ConfirmOrder } from '@lawn/domain/types/orderRequests';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -22,7 +23,7 @@ const isPayableAs = ({ serviceByDate, services }: ConfirmOrder, order: OrderDeta
   (order.status === 'payment_failed' || order.status === 'pending_payment') &&
   !order.planId &&
   order.serviceByDate === serviceByDate &&
-  order.services.join() === services.join();
+  isSameSet(order.services, services);
 
 /**
  * Confirms a booking and follows it to its end. After a decline the next try pays the same order, and while the

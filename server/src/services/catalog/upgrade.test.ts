@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { openTestDatabase } from '../../../test/openTestDatabase.ts';
 import { temporaryFolder } from '../../../test/temporaryFolder.ts';
 import { restoreBackup } from '../../providers/database/backup/restoreBackup.ts';
@@ -61,7 +61,7 @@ test("a backup of 1.0.0 keeps every total, and an import's split price becomes o
   const file = join(folder.path, 'lawn.backup');
   writeFileSync(file, gzipSync(lines.map((line) => `${JSON.stringify(line)}\n`).join('')));
   const { db, close } = await openTestDatabase();
-  await using _closing = { [Symbol.asyncDispose]: close };
+  onTestFinished(close);
   await restoreBackup({ db, jobs: { enqueue: async () => {} } }, file, () => {});
 
   const upgraded = await db.select().from(orders);
