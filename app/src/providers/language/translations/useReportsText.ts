@@ -59,8 +59,8 @@ export const useReportsText = defineText('reports', {
   },
   'meaning.ratings': { en: 'Of the jobs done in these dates', es: 'De los trabajos hechos en estas fechas' },
   'meaning.driving': {
-    en: 'Estimated from distance, not from roads',
-    es: 'Estimado por distancia, no por calles',
+    en: 'Worked out from the order of the stops, not tracked',
+    es: 'Calculado según el orden de las paradas, sin rastreo',
   },
   'meaning.pay': {
     en: 'Their share of each job, and their tips',
