@@ -105,6 +105,8 @@ export const importResultSchema = z.object({
 export type ImportResult = z.infer<typeof importResultSchema>;
 
 export const importPreviewSchema = importResultSchema.extend({
+  /** To send with each batch of these rows. */
+  importId: idSchema,
   columns: z.array(importColumnSchema),
   /** Why no row can be read until a column is corrected. */
   columnProblem: z.string().nullable(),

@@ -3,14 +3,13 @@ import {
   importBatchRows,
   type ImportOptions,
   type ImportResult,
-  type ImportRow,
+  type ImportPreview,
 } from '@lawn/domain/types/customerImport';
 import { writeChosenMeanings } from '@lawn/domain/types/importColumns';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api, requestOf } from '../../services/api';
 import { saveDownload } from '../../services/files';
-import { randomId } from '../../services/randomId';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useTask } from '../api/useTask';
 import { useToast } from '../feedback/useToast';
@@ -37,8 +36,7 @@ function useRefreshAll() {
 }
 
 /** Saves the rows batch by batch. After a failure, running it again goes on from where it stopped. */
-export function useRunImport(fileName: string, rows: ImportRow[]) {
-  const [importId] = useState(randomId);
+export function useRunImport(fileName: string, { importId, rows }: ImportPreview) {
   const [progress, setProgress] = useState<ImportResult & { savedRows: number }>({
     savedRows: 0,
     counts: noImportCounts,

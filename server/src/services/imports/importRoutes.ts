@@ -1,6 +1,7 @@
 import { dayAt } from '@lawn/domain/services/days';
 import { mostImportBytes, type ImportOptions } from '@lawn/domain/types/customerImport';
 import type { Language } from '@lawn/domain/types/wording';
+import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import type { Api } from '../../types/area.ts';
 import type { Remark } from '../../types/customerImport.ts';
@@ -32,6 +33,7 @@ async function previewFile({ db, clock }: Deps, bytes: Buffer, options: ImportOp
   return {
     ...file,
     ...preview,
+    importId: randomUUID(),
     columnProblem: file.columnProblem?.wording[language] ?? null,
     remarks: worded([...file.remarks, ...preview.remarks], language),
   };

@@ -65,7 +65,7 @@ export function ImportReview({ onBack, ...props }: FileProps & { onBack: () => v
   const common = useCommonText();
   const { file, preview, onChooseAnother } = props;
   const { rows, counts } = preview;
-  const { run, progress } = useRunImport(file.name, rows);
+  const { run, progress } = useRunImport(file.name, preview);
   const [invite, setInvite] = useState(false);
   const [taken, setTaken] = useState<number[]>([]);
   if (run.isSuccess) {

@@ -5,6 +5,7 @@ import { fixForLetters } from './garbledLetters.ts';
 import type { Table, TableRow } from './readTable.ts';
 
 const nothing = /^(|[-–—?]+|#?n\/?a|none|null|nan|nil|unknown|tbd|no (email|phone))$/i;
+const fullWidth = /[！-～]/g;
 const longestQuote = 60;
 
 export type Cell = { heading: string; text: string };
@@ -69,7 +70,7 @@ export class RowReader {
   read<T>(meaning: Meaning, read: (text: string) => Reading<T>): T | null | undefined {
     const [cell] = this.cells(meaning);
     if (!cell) return undefined;
-    const reading = read(oneLine(cell.text));
+    const reading = read(oneLine(cell.text).replace(fullWidth, (sign) => sign.normalize('NFKC')));
     if (reading.fix) this.setAside(cell, reading.fix);
     else if (reading.note) this.remark('note', about(cell, reading.note));
     return reading.fix ? null : reading.value;

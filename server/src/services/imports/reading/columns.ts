@@ -25,10 +25,12 @@ function guessMeanings(cells: string[]) {
       guess &&
       ('part' in guess ? guess.part === 'addressNotes' : guess.field === 'notes' && !guess.isPlainNotes),
   );
+  const firstNotesAt = guesses.findIndex((guess) => guess && 'field' in guess && guess.isPlainNotes);
   return guesses.map((guess, position): { meaning: Meaning; rank: number } => {
     if (!guess) return { meaning: 'skip', rank: 0 };
     if ('part' in guess) return { meaning: addresses.get(position) ?? 'skip', rank: guess.rank };
-    return { meaning: guess.isPlainNotes && hasMowerNotes ? 'officeNotes' : guess.field, rank: guess.rank };
+    const isForOffice = guess.isPlainNotes && (hasMowerNotes || position !== firstNotesAt);
+    return { meaning: isForOffice ? 'officeNotes' : guess.field, rank: guess.rank };
   });
 }
 

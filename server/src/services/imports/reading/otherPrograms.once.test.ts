@@ -112,6 +112,11 @@ test.each([
   expect(said(file)[0]).toMatch(/^2 note .*Left out/);
 });
 
+test("a second column of notes is the office's, and full-width digits are digits", async () => {
+  const { rows } = await read([{ ...una, Notes: 'Side gate', Remarks: 'Slow to pay', Price: '４２．５０' }]);
+  expect(rows).toMatchObject([{ gateNotes: 'Side gate', officeNotes: 'Slow to pay', priceCents: 4250 }]);
+});
+
 test('a file with no sizes needs a default, and every unread column is named', async () => {
   const extras = Object.fromEntries(Array.from({ length: 30 }, (_, n) => [`Spare ${n}`, '']));
   await expect(read([una], { size: undefined })).rejects.toThrow('--size');
