@@ -135,9 +135,7 @@ export function BoardScreen() {
                 offRoad && (offRoad.usesRoads ? roads('onRoads') : t('estimate')),
               )}
             </Note>
-            {load?.days.some((each) => each.expectedCount > 0) && (
-              <WeeksAhead days={load.days} onChoose={showDay} />
-            )}
+            {load?.days.some((each) => each.expectedCount > 0) && <WeeksAhead days={load.days} />}
           </>
         )}
       </QueryView>

@@ -1,4 +1,3 @@
-import type { Day } from '@lawn/domain/types/fields';
 import type { ExpectedLoad } from '@lawn/domain/types/roads';
 import { useRoadsText } from '../../../providers/language/translations/useRoadsText';
 import { useFormats } from '../../../providers/language/useFormats';
@@ -12,11 +11,11 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 
 type Days = ExpectedLoad['days'];
-type Props = { days: Days; onChoose: (day: Day) => void };
+type Props = { days: Days };
 
 const inHours = (minutes: number) => Math.round(minutes / 60);
 
-function Week({ days, onChoose }: Props) {
+function Week({ days }: Props) {
   const t = useRoadsText();
   const formats = useFormats();
   const total = (field: Exclude<keyof Days[number], 'day'>) => days.reduce((sum, day) => sum + day[field], 0);
@@ -26,7 +25,7 @@ function Week({ days, onChoose }: Props) {
   const minutes = total('bookedMinutes') + total('expectedMinutes');
   const available = total('availableMinutes');
   return (
-    <Card gap="xs" style={{ flexGrow: 1 }} onPress={() => onChoose(first)}>
+    <Card gap="xs" style={{ flexGrow: 1 }}>
       <Text variant="strong">{week}</Text>
       <Note>
         {dotted(t('booked', { count: total('jobCount') }), t('expected', { count: total('expectedCount') }))}
@@ -39,13 +38,13 @@ function Week({ days, onChoose }: Props) {
 }
 
 /** Booked jobs and plan visits that are still to be booked, against the team's hours. */
-export function WeeksAhead({ days, onChoose }: Props) {
+export function WeeksAhead({ days }: Props) {
   const t = useRoadsText();
   return (
     <Section title={t('weeksAhead')}>
       <Grid minWidth={220}>
         {[0, 7, 14, 21].map((start) => (
-          <Week key={start} days={days.slice(start, start + 7)} onChoose={onChoose} />
+          <Week key={start} days={days.slice(start, start + 7)} />
         ))}
       </Grid>
     </Section>

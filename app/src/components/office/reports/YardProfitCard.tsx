@@ -55,23 +55,23 @@ export function YardProfitCard({ yard }: { yard: YardProfit }) {
   const canRise = targetPriceCents !== null && priceCents !== null && priceCents < targetPriceCents;
   return (
     <Card gap="sm">
-      <Row stacks align="start">
-        <Stack grow gap={2}>
+      <Stack gap={2}>
+        <Row wrap justify="between" gap="sm">
           <Text variant="strong">{yard.line1}</Text>
-          <Note>{dotted(customer.name, namesOf(yard.services))}</Note>
-          <Note>
-            {t('visit', {
-              amount: formats.money(takingsCents),
-              work: formats.minutes(yard.workMinutes),
-              driving: formats.minutes(yard.driveMinutes),
-            })}
-          </Note>
-        </Stack>
-        <Chip
-          tone={targetPriceCents === null ? 'primary' : 'warning'}
-          label={t('perHour', { amount: formats.money(yard.centsPerHour) })}
-        />
-      </Row>
+          <Chip
+            tone={targetPriceCents === null ? 'primary' : 'warning'}
+            label={t('perHour', { amount: formats.money(yard.centsPerHour) })}
+          />
+        </Row>
+        <Note>{dotted(customer.name, namesOf(yard.services))}</Note>
+        <Note>
+          {t('visit', {
+            amount: formats.money(takingsCents),
+            work: formats.minutes(yard.workMinutes),
+            driving: formats.minutes(yard.driveMinutes),
+          })}
+        </Note>
+      </Stack>
       <Row wrap gap="sm">
         {canRise && <ProposeButton yard={yard} priceCents={targetPriceCents} />}
         {priceCents !== null && priceCents !== takingsCents && (

@@ -70,7 +70,7 @@ export const useRoadsText = defineText('roads', {
   minutesAt: { en: 'Minutes at {{address}}', es: 'Minutos en {{address}}' },
   minutesToPlan: { en: 'Minutes to plan', es: 'Minutos que se planean' },
   minutesHelp: {
-    en: 'For {{services}}. Other visits scale to match. Leave it empty to keep learning from Start and Complete.',
-    es: 'Para {{services}}. Las demás visitas se ajustan en proporción. Déjalo vacío para seguir aprendiendo de cada visita.',
+    en: 'Usual visit: {{services}}. Other visits scale to match. Leave it empty to keep learning from Start and Complete.',
+    es: 'Visita habitual: {{services}}. Las demás visitas se ajustan en proporción. Déjalo vacío para seguir aprendiendo de cada visita.',
   },
 });
