@@ -15,34 +15,35 @@ export function legsOf(base: Point | null, stops: Point[]) {
   return points.slice(1).map((to, index): Leg => [points[index]!, to]);
 }
 
-/** Numbers the distinct points from 0, and gives those that are road places as a table. */
-function numberPoints(all: Point[]) {
+/**
+ * Numbers the distinct points from 0, and finds the road place of each, if it has one. This is a query of its own:
+ * PostgreSQL expects a join on coordinates to give a few rows, and would plan any further join as nested scans.
+ */
+async function findPlaces(db: Queryable, all: Point[]) {
   const points = [...new Map(all.map((point) => [keyOf(point), point])).values()];
   const positions = new Map(points.map((point, position) => [keyOf(point), position]));
   const column = (name: keyof Point) => sql`${sql.param(points.map((point) => point[name]))}::float8[]`;
+  const { rows } = await db.execute<{ id: number | null }>(sql`
+    select id from unnest(${column('lat')}, ${column('lng')}) with ordinality as given(lat, lng)
+    left join road_places using (lat, lng) order by ordinality`);
   return {
     points,
     positionOf: (point: Point) => positions.get(keyOf(point))!,
-    places: sql`select id, ordinality::int - 1 as position
-      from unnest(${column('lat')}, ${column('lng')}) with ordinality as given(lat, lng)
-      join road_places using (lat, lng)`,
+    ids: rows.map(({ id }) => id),
   };
 }
 
 type KeptLeg = { leg: number; seconds: number; line: string | null };
 
 async function readLegs(db: Queryable, legs: Leg[], { withLines }: { withLines: boolean }) {
-  const { points, positionOf, places } = numberPoints(legs.flat());
+  const { points, positionOf, ids } = await findPlaces(db, legs.flat());
   const ends = legs.map(([from, to]) => [positionOf(from), positionOf(to)] as const);
-  const column = (end: 0 | 1) => sql`${sql.param(ends.map((leg) => leg[end]))}::int[]`;
+  const column = (end: 0 | 1) => sql`${sql.param(ends.map((leg) => ids[leg[end]]))}::int[]`;
   const { rows } = await db.execute<KeptLeg>(sql`
-    with places as (${places})
-    select ordinality::int - 1 as leg, kept.seconds, ${withLines ? sql`kept.line` : sql`null`} as line
-    from unnest(${column(0)}, ${column(1)}) with ordinality as given(origin, destination)
-    join places as origins on origins.position = given.origin
-    join places as destinations on destinations.position = given.destination
-    join road_legs as kept on kept.from_id = origins.id and kept.to_id = destinations.id
-    where kept.seconds is not null`);
+    select ordinality::int - 1 as leg, seconds, ${withLines ? sql`line` : sql`null`} as line
+    from unnest(${column(0)}, ${column(1)}) with ordinality as given(from_id, to_id)
+    join road_legs using (from_id, to_id)
+    where seconds is not null`);
 
   const roadTimes = points.map(({ lat, lng }) => ({ lat, lng, to: [] as number[], seconds: [] as number[] }));
   for (const { leg, seconds } of rows) {
@@ -78,17 +79,21 @@ export async function readDrivingAndLines(db: Queryable, legs: Leg[]) {
 
 /** Every kept time among these places. */
 export async function readTimesAmong(db: Queryable, all: Point[]): Promise<RoadTimes> {
-  const { points, places } = numberPoints(all);
-  const { rows } = await db.execute<{ origin: number; to: number[]; seconds: number[] }>(sql`
-    with places as (${places})
-    select origins.position as origin, json_agg(destinations.position) as "to", json_agg(seconds) as seconds
-    from places as origins
-    join road_legs on from_id = origins.id and seconds is not null
-    join places as destinations on destinations.id = to_id
-    group by origins.position`);
-  const legsByOrigin = new Map(rows.map((row) => [row.origin, row]));
+  const { points, ids } = await findPlaces(db, all);
+  const { rows } = await db.execute<{ id: number; toIds: number[]; seconds: number[] }>(sql`
+    select from_id as id, json_agg(to_id) as "toIds", json_agg(seconds) as seconds
+    from road_legs where from_id = any(${sql.param(ids)}::int[]) and seconds is not null
+    group by from_id`);
+  const legsById = new Map<number | null, (typeof rows)[number]>(rows.map((row) => [row.id, row]));
+  const positionById = new Map(ids.map((id, position) => [id, position]));
   return points.map(({ lat, lng }, position) => {
-    const { to = [], seconds = [] } = legsByOrigin.get(position) ?? {};
-    return { lat, lng, to: Int32Array.from(to), seconds: Int32Array.from(seconds) };
+    const { toIds = [], seconds = [] } = legsById.get(ids[position] ?? null) ?? {};
+    const isAmong = (_: number, leg: number) => positionById.has(toIds[leg]!);
+    return {
+      lat,
+      lng,
+      to: new Int32Array(toIds.filter(isAmong).map((id) => positionById.get(id)!)),
+      seconds: new Int32Array(seconds.filter(isAmong)),
+    };
   });
 }
