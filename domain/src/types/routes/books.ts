@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { accountNamesSchema, markPaidSchema, payPeriodSchema, payStatementSchema } from '../books.ts';
 import { idSchema } from '../fields.ts';
 import { reportQuerySchema } from '../reports.ts';
@@ -27,7 +28,12 @@ export const booksRoutes = {
     body: accountNamesSchema.partial(),
     replies: { 200: accountNamesSchema },
   },
-  'GET /office/export/orders': { access: 'owner', summary: 'Every order, as a CSV file', replies: {} },
+  'GET /office/export/orders': {
+    access: 'owner',
+    summary: 'Every order, or those after a number, as a CSV file',
+    query: z.object({ after: z.coerce.number().int().min(0).max(2_000_000_000).default(0) }),
+    replies: {},
+  },
   'GET /pay-statements': {
     access: 'owner',
     summary: "Each Mower's statement for a pay period, which is last week if left out",

@@ -53,7 +53,7 @@ export function BooksScreen() {
       </Section>
       <JournalAccounts />
       <Section title={t('everything')}>
-        {(['orders'] as const).map((name) => (
+        {(['customers', 'orders'] as const).map((name) => (
           <FileCard
             key={name}
             title={t(name)}

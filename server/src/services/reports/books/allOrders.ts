@@ -38,17 +38,17 @@ const readPage = (db: Queryable, afterNumber: number) =>
     .limit(ordersAtOnce);
 type Row = Awaited<ReturnType<typeof readPage>>[number];
 
-async function* pagesOf(db: Queryable) {
+async function* pagesOf(db: Queryable, afterNumber: number) {
   for (
-    let page = await readPage(db, 0);
+    let page = await readPage(db, afterNumber);
     page.length > 0;
     page = await readPage(db, page.at(-1)!.order.number)
   )
     yield page;
 }
 
-/** Every order, oldest first. Its days are those at the yard, and its status is the API's. */
-export function allOrdersCsv(db: Queryable, language: Language) {
+/** Oldest first. An order's days are those at the yard, and its status is the API's. */
+export function allOrdersCsv(db: Queryable, afterNumber: number, language: Language) {
   const namesOf = (lines: Row['order']['lines']) => lines.map(({ name }) => name[language]).join(', ');
   const undoneLines = ({ lines, undone, undoneLater }: Row['order']) =>
     lines.filter(
@@ -91,5 +91,5 @@ export function allOrdersCsv(db: Queryable, language: Language) {
     ['Customer ID', 'ID del cliente', ({ order }) => order.customerId],
     ['Plan ID', 'ID del plan', ({ order }) => order.planId],
   ];
-  return csvOf(columns, pagesOf(db), language);
+  return csvOf(columns, pagesOf(db, afterNumber), language);
 }

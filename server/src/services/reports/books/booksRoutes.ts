@@ -26,9 +26,9 @@ export function booksRoutes(api: Api, deps: Deps) {
     return sendCsv(reply, `journal-${report.from}-${report.to}`, file);
   });
 
-  serve(api, 'GET /office/export/orders', async ({ caller, language }, reply) => {
+  serve(api, 'GET /office/export/orders', async ({ caller, query, language }, reply) => {
     await auditExport(deps, caller, 'orders_exported');
-    return sendCsv(reply, 'orders', allOrdersCsv(db, language));
+    return sendCsv(reply, 'orders', allOrdersCsv(db, query.after, language));
   });
 
   serve(api, 'GET /account-names', () => readAccountNames(db));
