@@ -4,6 +4,7 @@ import { and, desc, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import type { Queryable, Tx } from '../../types/database.ts';
 import { paymentMethods, type PaymentMethodRow } from '../../types/tables/cards.ts';
 import { readCompany } from '../company/readCompany.ts';
+import { prepared } from '../sql/prepared.ts';
 
 export type SavedCard = PaymentMethodRow & { wasDeclined: boolean };
 
@@ -18,11 +19,14 @@ const wasDeclined = sql<boolean>`(
 export const selectCards = (db: Queryable) =>
   db.select({ ...getTableColumns(paymentMethods), wasDeclined }).from(paymentMethods);
 
-/** The cards that a customer has not removed, newest first. */
-export const savedCards = (db: Queryable, customerId: string) =>
+const selectSavedCards = prepared('select_saved_cards', (db) =>
   selectCards(db)
-    .where(and(eq(paymentMethods.userId, customerId), isNull(paymentMethods.removedAt)))
-    .orderBy(desc(paymentMethods.createdAt), paymentMethods.id);
+    .where(and(eq(paymentMethods.userId, sql.placeholder('customerId')), isNull(paymentMethods.removedAt)))
+    .orderBy(desc(paymentMethods.createdAt), paymentMethods.id),
+);
+
+/** The cards that a customer has not removed, newest first. */
+export const savedCards = (db: Queryable, customerId: string) => selectSavedCards(db, { customerId });
 
 /** Those of the cards that have not expired, by the company's calendar. */
 export async function unexpired(db: Queryable, cards: SavedCard[], now: Date) {

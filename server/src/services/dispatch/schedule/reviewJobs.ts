@@ -9,7 +9,7 @@ import { announceDays, reportMissedDays, slotAgain } from '../../orders/assignme
 import { lockOrder } from '../../orders/changeOrder.ts';
 import { clearFlags, raiseFlag } from '../../orders/flags.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
-import { isActiveMower, readCrew } from '../../workdays/readCrew.ts';
+import { readActiveCrew } from '../../workdays/readCrew.ts';
 import { companyDay } from '../companyDay.ts';
 import { wantForecasts } from '../forecast/wantForecasts.ts';
 import { Outlook } from './Outlook.ts';
@@ -40,7 +40,7 @@ export async function reviewJobs(deps: Deps) {
 
   const { today } = await companyDay(db, now);
   // The day at a yard may be one behind the office's.
-  const crew = await readCrew(db, addDays(today, -1), isActiveMower);
+  const crew = await readActiveCrew(db, addDays(today, -1));
   const mowerById = new Map(crew.map((mower) => [mower.id, mower]));
   const bases = crew.flatMap(({ base }) => base ?? []);
   const jobs = await readJobs(

@@ -7,8 +7,9 @@ import { orders } from '../../../types/tables/orders.ts';
 import { lockOrder } from '../../orders/changeOrder.ts';
 import { raiseFlag } from '../../orders/flags.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
+import { prepared } from '../../sql/prepared.ts';
 import { canDoAll, isAble } from '../../workdays/ableMowers.ts';
-import { isActiveMower, readCrew, type CrewMember } from '../../workdays/readCrew.ts';
+import { isActiveMower, readActiveCrew, type CrewMember } from '../../workdays/readCrew.ts';
 import { wantForecasts } from '../forecast/wantForecasts.ts';
 import { lockDispatch } from '../lockDispatch.ts';
 import { legsOf, readDriving } from '../roads/readDriving.ts';
@@ -20,6 +21,10 @@ import { hasFlag, readJobs, type JobRow } from './readJobs.ts';
 
 /** In a large company only so many Mowers' routes are read at first. */
 const nearbyMowerCount = 20;
+
+const selectJob = prepared('select_job_to_slot', (db) =>
+  readJobs(db, and(eq(orders.id, sql.placeholder('orderId')), isUnfinishedJob)),
+);
 
 /** A settled job moves only if its Mower can't come, or if it fits nowhere and nobody has set out for it. */
 function mayMove(outlook: Outlook, job: JobRow, own: CrewMember | undefined) {
@@ -34,14 +39,14 @@ export const slotOrder = (deps: Deps, { orderId }: { orderId: string }) =>
     const now = deps.clock.now();
     await lockDispatch(tx);
     await lockOrder(tx, orderId);
-    const [job] = await readJobs(tx, and(eq(orders.id, orderId), isUnfinishedJob));
+    const [job] = await selectJob(tx, { orderId });
     if (!job) return;
     await wantForecasts(tx, [job], now);
     const outlook = await Outlook.read(tx, now, [job]);
     const { today } = outlook.daysAt(job);
     const mayHaveIt = ({ id }: CrewMember) =>
       isAble(id, job) || (job.status === 'in_progress' && id === job.mowerId);
-    const crew = await nearestFirst(tx, (await readCrew(tx, today, isActiveMower)).filter(mayHaveIt), job);
+    const crew = await nearestFirst(tx, (await readActiveCrew(tx, today)).filter(mayHaveIt), job);
     const isNew = job.mowerId === null && job.plannedDate === null;
     const own = crew.find((mower) => (isNew ? deps.takesNewOrders?.(mower) : mower.id === job.mowerId));
     if (job.payBy) return keepUnpaidDay(tx, deps, outlook, job, crew);
