@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Tx } from '../../types/database.ts';
 import type { Transaction } from '../../types/processor.ts';
 import type { PaymentRow, RefundRow } from '../../types/tables/payments.ts';
-import { addRefund, addSale, attemptIdOf, changePayment, changeRefund, type Money } from './money.ts';
+import { addRefund, addSale, attemptIdOf, changePayment, changeRefund, isTip, type Money } from './money.ts';
 import type { SaleCard } from './sale.ts';
 import type { Bill, Step } from './steps.ts';
 import { answerAmong, followSale, isTaken, watchFrom } from './transactions.ts';
@@ -70,13 +70,17 @@ async function* followKnownSales(adoption: Adoption, transactions: Transaction[]
   }
 }
 
-/** A reference does not say whether its sale is the job's or a tip, but an order has at most one of each. */
+/**
+ * A lost charge is the job's even where its amount is not the bill, since the job may have been completed again with
+ * other work or another total. A tip from 1.0.0 has no mark, so the amount is tried first.
+ */
 function findJobsSale({ money, bill, billedCents }: Adoption, lost: Transaction[]) {
   if (hasLive(money, 'service')) return undefined;
-  const charges = lost.filter(wasCharged);
+  const sales = lost.filter((sale) => !isTip(sale));
+  const charges = sales.filter(wasCharged);
   const billed = charges.find(({ amountCents }) => amountCents === (billedCents ?? bill.amountCents));
-  const hold = bill.wants === 'nothing' ? undefined : lost.findLast(({ status }) => status === 'authorized');
-  return billed ?? (billedCents === null ? charges[0] : undefined) ?? hold;
+  const hold = bill.wants === 'nothing' ? undefined : sales.findLast(({ status }) => status === 'authorized');
+  return billed ?? charges[0] ?? hold;
 }
 
 /** A hold that is of no use is left for reconciling to void. */

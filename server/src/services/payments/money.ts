@@ -44,13 +44,16 @@ export async function readMoney(db: Queryable, orderId: string): Promise<Money> 
   };
 }
 
+/** A tip's id starts with this, so that the processor's record tells it from a job's charge if a restore loses its row. */
+const tipMark = '00000000';
+
 export type NewSale = Pick<PaymentRow, 'orderId' | 'kind' | 'methodId' | 'amountCents' | 'source'> &
   Partial<Pick<PaymentRow, 'id' | 'unansweredSince' | 'heldForDay' | 'status'>>;
 
 /** Adds a pending sale. This and the functions below update `money` as well as the rows. */
 export async function addSale(tx: Tx, money: Money, sale: NewSale, now: Date) {
   const payment: PaymentRow = {
-    id: randomUUID(),
+    id: sale.kind === 'tip' ? tipMark + randomUUID().slice(tipMark.length) : randomUUID(),
     position: money.payments.length,
     status: 'pending',
     problem: null,
@@ -95,6 +98,8 @@ export const referenceOf = (attempt: { id: string; orderId: string }) => `${atte
 
 export const orderIdOf = ({ reference }: Transaction) => idSchema.safeParse(reference.split(':')[0]).data;
 export const attemptIdOf = ({ reference }: Transaction) => idSchema.safeParse(reference.split(':')[1]).data;
+
+export const isTip = (sale: Transaction) => attemptIdOf(sale)?.startsWith(tipMark) ?? false;
 
 export const hasUnansweredAttempt = (money: Money) =>
   money.payments.some((payment) => payment.status === 'pending') ||

@@ -123,6 +123,30 @@ describe('after a restore', () => {
     expect(await order.moved()).toEqual(['sale 4330', 'sale 500']);
   });
 
+  it('a lost charge is not taken for a tip when the job is completed again for another amount', async () => {
+    const order = await anOrder({ finished: false });
+    await t.deps.processor.void((await order.read()).payments[0].processorTxnId);
+    await ok(agent.post(`/orders/${order.id}/start`, {}));
+    const complete = (undone) => ok(agent.post(`/orders/${order.id}/complete`, { undone }));
+    await lose(() => complete([{ serviceCode: 'edge', reason: 'Too wet' }]));
+    await complete([]);
+    await t.advanceHours(1);
+    expect(await order.moved()).toEqual(['sale 3248']);
+    expect(await order.read()).toMatchObject({ flags: expect.arrayContaining(['money_recovered']) });
+  });
+
+  it('a lost tip does not pay for a job whose charge was declined', async () => {
+    const order = await anOrder({ finished: false });
+    await t.deps.processor.void((await order.read()).payments[0].processorTxnId);
+    t.standIn.setFaultHook(({ operation }) => (operation === 'sale' ? 'decline' : null));
+    await t.finish(agent, order.id);
+    t.standIn.setFaultHook(null);
+    await lose(() => ok(order.tip()));
+    await order.tip();
+    expect(await order.moved()).toEqual(['sale 500']);
+    expect((await order.read()).paymentDueCents).toBe(4330);
+  });
+
   it('a job that was charged, tipped and refunded gets its payments back unasked, and is charged no more', async () => {
     const from = t.deps.clock.now();
     const order = await anOrder({ finished: false });
