@@ -36,7 +36,7 @@ export function WelcomeScreen() {
   const isShort = useWindowDimensions().height < 720;
   const hero = (
     <Stack style={{ marginBottom: 8 }}>
-      <Row wrap gap={0} justify="between">
+      <Row wrap={isLargeText} gap={0} justify="between">
         <Row gap="sm" style={{ flexShrink: 1 }}>
           {!isLargeText && <CompanyLogo logo={logo} size={32} />}
           <Text variant="strong">{name}</Text>

@@ -3,7 +3,7 @@ import type { FastifyReply } from 'fastify';
 import Papa from 'papaparse';
 import { Readable } from 'node:stream';
 
-export type Cell = string | number | null;
+type Cell = string | number | null;
 export type CsvColumn<Row> = [en: string, es: string, value: (row: Row) => Cell];
 type Pages<Row> = Iterable<Row[]> | AsyncIterable<Row[]>;
 

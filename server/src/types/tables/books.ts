@@ -21,7 +21,6 @@ export const payStatements = pgTable(
   },
   (t) => [index().on(t.lastDay)],
 );
-export type PayStatementRow = typeof payStatements.$inferSelect;
 
 export const payLines = pgTable(
   'pay_lines',

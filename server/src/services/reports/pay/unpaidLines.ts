@@ -12,7 +12,7 @@ import { minutesWorked } from './minutesWorked.ts';
 // What is owed for a job or a tip is what it is worth now, less what paid statements gave for it. So nothing is paid
 // twice however periods are chosen, and a later change shows as a difference.
 
-export type MowerLine = PayLine & { mowerId: string };
+type MowerLine = PayLine & { mowerId: string };
 
 /** The processor's word of a tip or a dispute can come days after it happened. */
 const lateMoneyDays = 7;
