@@ -33,7 +33,7 @@ const osrm = await startOsrmStandIn({
 afterAll(() => osrm.stop());
 beforeEach(async () => {
   osrm.setFault(null);
-  t.deps.roads = osrmRoads({ url: osrm.url, timeoutMs: 2000 });
+  t.deps.roads = osrmRoads({ url: osrm.url });
   await t.deps.db.delete(roadPlaces);
 });
 

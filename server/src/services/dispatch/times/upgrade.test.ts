@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { openTestDatabase } from '../../../../test/openTestDatabase.ts';
 import { restoreBackup } from '../../../providers/database/backup/restoreBackup.ts';
 import { orders } from '../../../types/tables/orders.ts';
@@ -11,7 +11,7 @@ const fixture = join(import.meta.dirname, '../../../../test/fixtures/1.0.0.backu
 
 test('a yard that was visited under 1.0.0 gets its figures with no new visit', async () => {
   const { db, close } = await openTestDatabase();
-  await using _closing = { [Symbol.asyncDispose]: close };
+  onTestFinished(close);
   await restoreBackup({ db, jobs: { enqueue: async () => {} } }, fixture, () => {});
   await sweepYardTimes({ db, clock: { now: () => new Date('2040-01-01') } });
 
