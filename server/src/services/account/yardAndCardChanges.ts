@@ -43,12 +43,11 @@ const sizeIsConfirmed = () =>
     es: 'La oficina confirmó el tamaño de este césped. Si ahora es más pequeño, avísanos en Soporte',
   });
 
-/** A size that an agent changes is confirmed. A new address is a new lawn. */
+/** A size that an agent sets is confirmed. A new address is a new lawn. */
 async function followSize(tx: Tx, caller: Caller, yard: YardRow, change: YardChange) {
   const { sizeTier } = change;
   const isNewLawn = isOtherAddress(yard, { ...yard, ...change });
-  if (caller.role === 'agent' && sizeTier && sizeTier !== yard.sizeTier)
-    return confirmYardSize(tx, yard.id, sizeTier);
+  if (caller.role === 'agent' && sizeTier) return confirmYardSize(tx, yard.id, sizeTier);
   if (isNewLawn) return confirmYardSize(tx, yard.id, null);
   if (sizeTier && yard.confirmedSizeTier && isLargerSize(yard.confirmedSizeTier, sizeTier))
     throw sizeIsConfirmed();

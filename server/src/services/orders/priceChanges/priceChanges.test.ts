@@ -134,6 +134,8 @@ test('a larger lawn keeps what was agreed for overgrown grass, and a yes changes
   expect((await ok(mower.post(path, large))).proposedTotalCents).toBe(12_990);
   expect((await ok(accept(12_990))).sizeTier).toBe('large');
   expect((await ok(her.get('/yards'))).items[0].sizeTier).toBe('large');
+  await ok(agent.patch(`/yards/${her.yard.id}`, { sizeTier: 'large' }, { 'x-customer-id': her.id }));
+  expect((await her.patch(`/yards/${her.yard.id}`, { sizeTier: 'small' })).status).toBe(409);
 });
 
 test('a job that is left for the office is put off and flagged, and she can still say yes', async () => {
