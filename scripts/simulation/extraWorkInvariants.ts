@@ -40,8 +40,9 @@ export function* redoViolations({ order, payments, ledger }: Account) {
   if (order.totalCents !== 0 || order.billedTotalCents || order.paymentDueCents > 0)
     yield 'is a redo that costs money';
   if (payments.length > 0 || ledger.length > 0 || order.payBy) yield 'is a redo that touched a card';
-  const didWork =
-    order.status === 'completed' && order.mowerId !== null && order.undone.length < order.services.length;
+  // A second Complete by its Mower may untick more, and takes that pay back.
+  const leftCount = order.undone.length + order.undoneLater.length;
+  const didWork = order.status === 'completed' && order.mowerId !== null && leftCount < order.services.length;
   if (Boolean(order.mowerPayCents) !== (didWork && order.isRedoPaid))
     yield 'is a redo whose pay is not what the office said';
 }

@@ -15,7 +15,9 @@ export function tallyBooks(tally: Tally, { accounts, plans }: Books) {
       [`orders ${order.status}`]: 1,
       'plan visits': Number(order.planId !== null),
       'plan visits with tax a cent off, to keep a total': Number(
-        totalWithTax(order.subtotalCents, order.rateBasisPoints) !== order.totalCents,
+        order.planId !== null &&
+          order.lines.every(({ taxable }) => taxable) &&
+          totalWithTax(order.subtotalCents, order.rateBasisPoints) !== order.totalCents,
       ),
       'quotes accepted': Number(order.quoteId !== null),
       redos: Number(order.redoOfId !== null),
