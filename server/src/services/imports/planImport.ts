@@ -1,13 +1,7 @@
 import type { ImportCounts, ImportRow } from '@lawn/domain/types/customerImport';
 import type { Wording } from '@lawn/domain/types/wording';
 import { randomUUID } from 'node:crypto';
-import type {
-  ImportStep,
-  KnownAccount,
-  NamedService,
-  Remark,
-  StoredYard,
-} from '../../types/customerImport.ts';
+import type { ImportStep, KnownAccount, NamedService, StoredYard } from '../../types/customerImport.ts';
 import { mostYards, tooManyYards } from '../yards/failures.ts';
 import { AccountIndex, keysOf, yardAt } from './AccountIndex.ts';
 import { addressKey, isRespelling } from './addressKey.ts';
