@@ -150,7 +150,7 @@ export type AuditTopic = z.infer<typeof auditTopicSchema>;
 export const auditTopics: Record<AuditAction, AuditTopic> = {
   company_changed: 'prices', rules_changed: 'prices', price_changed: 'prices', tax_rate_changed: 'prices', tax_rate_removed: 'prices',
   service_added: 'prices', service_changed: 'prices', services_ordered: 'prices', price_rules_changed: 'prices',
-  set_price_changed: 'prices',
+  set_price_changed: 'prices', price_rise_set: 'prices', price_rise_called_off: 'prices', season_set: 'prices', season_removed: 'prices',
   served_zips_changed: 'prices', own_prices_changed: 'prices',
   order_paid: 'money', order_refunded: 'money', order_written_off: 'money',
   order_booked: 'orders', order_cancelled: 'orders', order_rescheduled: 'orders', order_assigned: 'orders',

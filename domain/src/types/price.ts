@@ -29,7 +29,8 @@ export const servicesSchema = listOf(
     .overwrite((chosen) => [...new Set(chosen)]),
 );
 
-export const priceCentsSchema = z.int().min(1).max(1_000_000);
+export const mostPriceCents = 1_000_000;
+export const priceCentsSchema = z.int().min(1).max(mostPriceCents);
 
 export const servicePriceSchema = z.object({
   serviceCode: serviceCodeSchema,

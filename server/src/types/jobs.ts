@@ -16,6 +16,7 @@ export type JobPayloads = {
   endPlan: { planId: string };
   /** A price, a tax rate or the served area changed, for one yard or for all. */
   pricesChanged: { yardId?: string };
+  seasonChanged: Record<string, never>;
   mirrorChat: { ticketId: string };
   /** Someone's sessions ended, or their account was deleted. */
   syncChatAccess: { userId: string };

@@ -50,6 +50,9 @@ export const planNoticeKinds = [
 ] as const;
 export type PlanNoticeKind = (typeof planNoticeKinds)[number];
 
+export const wakeNoticeKinds = ['planSignedUp', 'planWaking'] as const;
+export type WakeNoticeKind = (typeof wakeNoticeKinds)[number];
+
 /** Something to tell a person. It holds ids, never names or notes: the message is worded when it is sent. */
 export type Notice =
   | { kind: OrderNoticeKind; orderId: string }
@@ -57,6 +60,8 @@ export type Notice =
   /** Its note is the office's word to everyone, and so about nobody. */
   | { kind: 'rainOut'; day: Day; orderIds: string[]; note?: string | null }
   | { kind: PlanNoticeKind; planId: string }
+  | { kind: 'planSignedUp'; planId: string }
+  | { kind: 'planWaking'; planId: string }
   | { kind: QuoteNoticeKind; quoteId: string }
   | { kind: 'dailySummary'; items: SummaryItem[] }
   | { kind: 'ticketReply'; ticketId: string; messageId: string }

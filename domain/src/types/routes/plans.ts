@@ -3,6 +3,7 @@ import { pageOf, pageQuerySchema } from '../fields.ts';
 import {
   changePlanSchema,
   createPlanSchema,
+  pausePlanSchema,
   planSchema,
   resumePlanSchema,
   skipVisitSchema,
@@ -30,7 +31,7 @@ export const plansRoutes = {
   },
   'PATCH /plans/:id': {
     access: 'customer',
-    summary: 'Change services, card or rhythm, or agree to a new total',
+    summary: 'Change services, card, rhythm, weekday or resting, or agree to a new total',
     params: idParams,
     body: changePlanSchema,
     replies: { 200: planSchema },
@@ -51,9 +52,9 @@ export const plansRoutes = {
   },
   'POST /plans/:id/pause': {
     access: 'customer',
-    summary: 'Cancel the unstarted visits, and book no more until resumed',
+    summary: 'Cancel the unstarted visits, and book no more until resumed or until a date',
     params: idParams,
-    body: z.object({}),
+    body: pausePlanSchema,
     replies: { 200: planSchema },
   },
   'POST /plans/:id/end': {

@@ -18,6 +18,7 @@ import { pricingRoutes } from './pricing.ts';
 import { quotesRoutes } from './quotes.ts';
 import { reportsRoutes } from './reports.ts';
 import { roadsRoutes } from './roads.ts';
+import { seasonsRoutes } from './seasons.ts';
 import { servicesRoutes } from './services.ts';
 import { supportRoutes } from './support.ts';
 import { systemRoutes } from './system.ts';
@@ -44,6 +45,7 @@ export const routes = {
   ...priceChangesRoutes,
   ...quotesRoutes,
   ...reportsRoutes,
+  ...seasonsRoutes,
   ...servicesRoutes,
   ...roadsRoutes,
   ...supportRoutes,

@@ -221,6 +221,20 @@ export const en = {
   planPaused: {
     subject: 'We paused your plan',
     body: 'No visits are booked and nothing is charged until you resume it.',
+    until: 'No visit is due before {{day}}. Your plan then goes on by itself.',
+  },
+  planSignedUp: {
+    subject: "You're signed up for the new season",
+    body: "Your first visit is due by {{day}}, at {{total}} a visit. Nothing is held or charged until then, and we'll remind you two weeks before.",
+  },
+  planWaking: {
+    subject: 'Your first visit of the season is coming',
+    body: 'Your first visit is due by {{day}}, at {{total}} a visit.',
+    rise: 'We have asked for your yes to {{proposed}}. Until you answer, you pay {{total}}.',
+    card: 'Your card will have expired by then, so please choose another.',
+    card_phone: 'Your card will have expired by then. Do you have another?',
+    change: 'To change or stop your plan, open it. There is no fee.',
+    change_phone: 'Would you like to change or stop your plan? There is no fee.',
   },
   planEnded: {
     subject: 'Your plan has ended',

@@ -222,6 +222,20 @@ export const es: typeof en = {
   planPaused: {
     subject: 'Pusimos tu plan en pausa',
     body: 'No se reservan visitas ni se cobra nada hasta que lo reanudes.',
+    until: 'No hay visitas antes del {{day}}. Después, tu plan continúa solo.',
+  },
+  planSignedUp: {
+    subject: 'Ya tienes tu plan para la nueva temporada',
+    body: 'Tu primera visita será a más tardar el {{day}}, a {{total}} por visita. No se retiene ni se cobra nada hasta entonces, y te lo recordaremos dos semanas antes.',
+  },
+  planWaking: {
+    subject: 'Se acerca tu primera visita de la temporada',
+    body: 'Tu primera visita será a más tardar el {{day}}, a {{total}} por visita.',
+    rise: 'Te pedimos que aceptes {{proposed}}. Mientras no respondas, pagas {{total}}.',
+    card: 'Tu tarjeta habrá vencido para entonces, así que elige otra.',
+    card_phone: 'Tu tarjeta habrá vencido para entonces. ¿Tienes otra?',
+    change: 'Para cambiar o terminar tu plan, ábrelo. No hay ningún cargo.',
+    change_phone: '¿Quieres cambiar o terminar tu plan? No hay ningún cargo.',
   },
   planEnded: {
     subject: 'Tu plan terminó',

@@ -2,6 +2,7 @@ import type { Area } from '../../types/area.ts';
 import { serve } from '../http/serve.ts';
 import { pageOfShortList } from '../http/shortList.ts';
 import { addService, changePriceRules, changeService, orderServices } from './changeServices.ts';
+import { callOffPriceRise, readPriceRise, setPriceRise, sweepPriceRise } from './priceRise.ts';
 import { setPrice } from './prices.ts';
 import { readCatalog, readOffered } from './readCatalog.ts';
 import { readServedZips, setServedZips } from './servedZips.ts';
@@ -26,6 +27,10 @@ export const catalogArea: Area = {
     serve(api, 'PUT /prices', ({ caller, body }) => setPrice(deps, caller, body));
     serve(api, 'PATCH /prices', ({ caller, body }) => setPrice(deps, caller, body));
 
+    serve(api, 'GET /price-rise', () => readPriceRise(deps.db));
+    serve(api, 'POST /price-rise', ({ caller, body }) => setPriceRise(deps, caller, body));
+    serve(api, 'DELETE /price-rise', ({ caller }) => callOffPriceRise(deps, caller));
+
     serve(api, 'GET /tax-rates', ({ query }) => listTaxRates(deps.db, query));
     serve(api, 'PUT /tax-rates', ({ caller, body }) => setTaxRate(deps, caller, body));
     serve(api, 'DELETE /tax-rates', ({ caller, query }) => removeTaxRate(deps, caller, query));
@@ -33,4 +38,5 @@ export const catalogArea: Area = {
     serve(api, 'GET /served-zips', () => readServedZips(deps.db));
     serve(api, 'PUT /served-zips', ({ caller, body }) => setServedZips(deps, caller, body));
   },
+  sweeps: [sweepPriceRise],
 };

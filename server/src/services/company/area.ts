@@ -4,11 +4,15 @@ import { serve } from '../http/serve.ts';
 import { readBrand, readLogo, setLogo } from './logo.ts';
 import { changeCompanyRules, readCompanyRules } from './companyRules.ts';
 import { readCompany } from './readCompany.ts';
+import { readSeason, setSeason } from './season.ts';
 import { setCompany } from './setCompany.ts';
 
 export const companyArea: Area = {
   routes(api, deps) {
     serve(api, 'GET /company', () => readCompany(deps.db));
+    serve(api, 'GET /season', async () => ({ season: await readSeason(deps.db) }));
+    serve(api, 'PUT /season', ({ caller, body }) => setSeason(deps, caller, body));
+    serve(api, 'DELETE /season', ({ caller }) => setSeason(deps, caller, null));
     serve(api, 'GET /company/rules', () => readCompanyRules(deps.db));
     serve(api, 'PATCH /company/rules', ({ caller, body }) => changeCompanyRules(deps, caller, body));
     serve(api, 'PUT /company', ({ caller, body }) => setCompany(deps, caller, body));

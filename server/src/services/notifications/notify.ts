@@ -4,7 +4,7 @@ import { renderEmail } from '../../components/emails/renderEmail.ts';
 import { translator } from '../../components/wording/translator.ts';
 import type { Deps } from '../../types/deps.ts';
 import type { Device } from '../../types/messaging.ts';
-import { planNoticeKinds, type Notice } from '../../types/notices.ts';
+import { planNoticeKinds, wakeNoticeKinds, type Notice } from '../../types/notices.ts';
 import { deliveries, type DeliveryRow } from '../../types/tables/notifications.ts';
 import { nextTryAt } from '../background/backoff.ts';
 import { claimDue } from '../background/dueRows.ts';
@@ -26,6 +26,7 @@ const neverSilenced: Notice['kind'][] = [
   'priceAsked',
   'priceNotHeld',
   ...planNoticeKinds,
+  ...wakeNoticeKinds,
 ];
 
 const mailOnly: Notice['kind'][] = ['dailySummary', 'invitation', 'emailChanged'];

@@ -10,6 +10,7 @@ import { wordOrderNotice } from './wordOrderNotice.ts';
 import { wordPlanNotice } from './wordPlanNotice.ts';
 import { wordQuoteNotice } from './wordQuoteNotice.ts';
 import { wordRainOut } from './wordVisitDay.ts';
+import { wordWakeNotice } from './wordWakeNotice.ts';
 
 type NoticeWith<Field extends string> = Extract<Notice, Record<Field, unknown>>;
 
@@ -61,6 +62,7 @@ function wordCardsNotSaving({ recipient }: Context) {
 export async function wordNotice(context: Context, notice: Notice): Promise<Message | null> {
   if ('orderId' in notice) return wordOrderNotice(context, notice);
   if ('quoteId' in notice) return wordQuoteNotice(context, notice);
+  if (notice.kind === 'planSignedUp' || notice.kind === 'planWaking') return wordWakeNotice(context, notice);
   if ('planId' in notice) return wordPlanNotice(context, notice);
   switch (notice.kind) {
     case 'rainOut':

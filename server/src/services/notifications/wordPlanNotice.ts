@@ -1,4 +1,4 @@
-import { formatMoney } from '@lawn/domain/services/formats';
+import { formatDay, formatMoney } from '@lawn/domain/services/formats';
 import { eq } from 'drizzle-orm';
 import type { PlanNoticeKind } from '../../types/notices.ts';
 import { plans, type PlanRow } from '../../types/tables/plans.ts';
@@ -33,7 +33,10 @@ export async function wordPlanNotice(
   };
   return {
     subject: t(`${kind}.subject`),
-    body: t(`${kind}.body`, prices),
+    body:
+      kind === 'planPaused' && plan.pausedUntil
+        ? t('planPaused.until', { day: formatDay(plan.pausedUntil, language, 'long') })
+        : t(`${kind}.body`, prices),
     action: { label: t('open.plan'), path: `/plans/${planId}` },
   };
 }

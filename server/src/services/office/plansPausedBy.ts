@@ -1,14 +1,14 @@
 import type { OfferCut } from '@lawn/domain/types/waitingPlan';
-import { and, count, eq, isNull, or, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../types/database.ts';
 import { plans } from '../../types/tables/plans.ts';
-import { yards } from '../../types/tables/yards.ts';
-import { yardRate } from '../catalog/yardRate.ts';
+import { readCatalog } from '../catalog/readCatalog.ts';
+import { priceOf, readPricedPlans } from './pricedPlans.ts';
 
 /** How many active plans an edit would pause. It changes nothing. */
 export async function countPlansPausedBy(
   db: Queryable,
-  { postalCodes, removedTaxRate, removedPrices = [] }: OfferCut,
+  { postalCodes, removedTaxRate, removedPrices = [], retiredService, largestLawnSqFt }: OfferCut,
 ) {
   // These CTEs shadow the tables of the same names, so that `yardRate` sees the data as it would be after the edit.
   const edited = [
@@ -21,14 +21,19 @@ export async function countPlansPausedBy(
           sql`select * from tax_rates where (region, postal_code) <> (${removedTaxRate.region}, ${removedTaxRate.postalCode ?? ''})`,
         ),
   ].filter((table) => table !== undefined);
-  const losesService = removedPrices.map(({ serviceCode, sizeTier }) =>
-    and(eq(yards.sizeTier, sizeTier), sql`${serviceCode} = any(${plans.services})`),
-  );
-  const [paused] = await db
-    .with(...edited)
-    .select({ plans: count() })
-    .from(plans)
-    .innerJoin(yards, eq(yards.id, plans.yardId))
-    .where(and(eq(plans.status, 'active'), or(isNull(yardRate), ...losesService)));
-  return { planCount: paused?.plans ?? 0 };
+  const today = await readCatalog(db);
+  const catalog = {
+    ...today,
+    services: today.services.filter(({ code }) => code !== retiredService),
+    prices: today.prices.filter(
+      (price) =>
+        !removedPrices.some(
+          (gone) => gone.serviceCode === price.serviceCode && gone.sizeTier === price.sizeTier,
+        ),
+    ),
+    largestLawnSqFt: largestLawnSqFt ?? today.largestLawnSqFt,
+  };
+  const groups = await readPricedPlans(db.with(...edited), eq(plans.status, 'active'));
+  const paused = groups.filter((group) => !priceOf(group, catalog));
+  return { planCount: paused.reduce((sum, { planCount }) => sum + planCount, 0) };
 }

@@ -32,7 +32,16 @@ export async function listWaitingPlans(db: Queryable, query: PageQuery & { reaso
   const after = readCursor(query, positionSchema);
   const rows = await db
     .select({
-      ...columnsOf(plans, 'id', 'services', 'everyWeeks', 'totalCents', 'proposedTotalCents', 'askedCount'),
+      ...columnsOf(
+        plans,
+        'id',
+        'services',
+        'everyWeeks',
+        'totalCents',
+        'proposedTotalCents',
+        'askedCount',
+        'pausedUntil',
+      ),
       customer: columnsOf(users, 'id', 'name', 'phone'),
       street: yards.line1,
       owingOrderId,

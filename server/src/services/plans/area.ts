@@ -30,6 +30,9 @@ export const plansArea: Area = {
       const atYard = yardId === undefined ? undefined : eq(plans.yardId, yardId);
       await db.update(plans).set({ dueAt: clock.now() }).where(and(isLivePlan, atYard));
     },
+    async seasonChanged({ db, clock }) {
+      await db.update(plans).set({ dueAt: clock.now() }).where(isLivePlan);
+    },
   },
   sweeps: [sweepPlans],
 };

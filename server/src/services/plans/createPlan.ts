@@ -9,16 +9,17 @@ import { plans } from '../../types/tables/plans.ts';
 import { audit } from '../audit/audit.ts';
 import { found } from '../http/failures.ts';
 import { pointKeyAt } from '../http/idempotency.ts';
-import { termsFor, timeZoneOf } from '../orders/booking.ts';
+import { termsFor } from '../orders/booking.ts';
 import { saveOrder } from '../orders/changeOrder.ts';
 import { beginBooking, placeOrder, resumePending, type Placed } from '../orders/confirmOrder.ts';
 import { answerForSale } from '../orders/payOrder.ts';
 import { settleMoney } from '../orders/settling/settleMoney.ts';
 import { recentVisits } from './lockPlan.ts';
-import { active, agreedAt } from './planStates.ts';
+import { active, agreedAt, awake } from './planStates.ts';
 import { readPlan } from './planViews.ts';
+import { checkWeekday } from './preferredWeekday.ts';
 import { reviewPlan } from './reviewPlan.ts';
-import { bookingTime, dateAfter } from './rhythm.ts';
+import { dateAfter } from './rhythm.ts';
 import { cancelVisits } from './visits.ts';
 
 const neverHadAVisit = sql`not exists (
@@ -32,7 +33,7 @@ async function startPlan(tx: Tx, deps: Deps, terms: Omit<typeof plans.$inferInse
     .from(plans)
     .where(and(eq(plans.yardId, terms.yardId), eq(plans.pauseReason, 'card_declined'), neverHadAVisit));
   const id = declined?.id ?? randomUUID();
-  const plan = { ...terms, ...active, skippedDates: [] };
+  const plan = { ...terms, ...active, ...awake, skippedDates: [] };
   await tx
     .insert(plans)
     .values({ id, ...plan })
@@ -43,15 +44,24 @@ async function startPlan(tx: Tx, deps: Deps, terms: Omit<typeof plans.$inferInse
 
 /** Gives the visit that this request booked or took up, which is also what its repeats answer for. */
 async function writePlan(tx: Tx, deps: Deps, caller: Caller, input: CreatePlan): Promise<Placed> {
-  const { yardId, services, everyWeeks, paymentMethodId, serviceByDate } = input;
+  const {
+    yardId,
+    services,
+    everyWeeks,
+    paymentMethodId,
+    serviceByDate,
+    preferredWeekday = null,
+    restsInWinter = true,
+  } = input;
   const totalCents = input.expectedTotalCents;
   const now = deps.clock.now();
   const { madeId, facts } = await beginBooking(tx, deps, caller, input);
   if (!facts) return { orderId: madeId };
+  await checkWeekday(tx, yardId, preferredWeekday);
   const resumed = await resumePending(tx, deps, facts, input);
   if (resumed) await pointKeyAt(tx, caller, resumed.id);
   const nextDate = dateAfter(serviceByDate, input);
-  const choices = { paymentMethodId, everyWeeks, nextDate, dueAt: bookingTime(nextDate, timeZoneOf(facts)) };
+  const choices = { paymentMethodId, everyWeeks, preferredWeekday, restsInWinter, nextDate, dueAt: now };
   if (resumed?.planId) {
     await tx.update(plans).set(choices).where(eq(plans.id, resumed.planId));
     return { orderId: resumed.id };

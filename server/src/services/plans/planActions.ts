@@ -2,7 +2,7 @@ import { addDays } from '@lawn/domain/services/days';
 import { isSameSet } from '@lawn/domain/services/pricing';
 import { serviceWindow } from '@lawn/domain/services/serviceWindow';
 import type { AuditAction } from '@lawn/domain/types/audit';
-import type { ChangePlan, SkipVisit } from '@lawn/domain/types/plan';
+import type { ChangePlan, PausePlan, SkipVisit } from '@lawn/domain/types/plan';
 import { and, eq, isNotNull, or } from 'drizzle-orm';
 import type { Caller } from '../../types/caller.ts';
 import type { Tx } from '../../types/database.ts';
@@ -18,8 +18,10 @@ import { settleMoney } from '../orders/settling/settleMoney.ts';
 import { endPlans } from './endPlans.ts';
 import { cardNeeded, planEnded, planPaused } from './failures.ts';
 import { lockPlan, recentVisits, savePlan } from './lockPlan.ts';
+import { checkUntil } from './pauses.ts';
 import { active, agreedAt, paused } from './planStates.ts';
 import { readPlan } from './planViews.ts';
+import { checkWeekday } from './preferredWeekday.ts';
 import { factsOf, reviewPlan } from './reviewPlan.ts';
 import type { Visit } from './rhythm.ts';
 import { rewind, skipVisit } from './skips.ts';
@@ -27,7 +29,7 @@ import { tellCustomer } from './tellCustomer.ts';
 import { cancelVisits, putVisitsOnCard } from './visits.ts';
 
 type Turn = { tx: Tx; deps: Deps; caller: Caller; plan: PlanRow; visits: Visit[] };
-type PlanInput = ChangePlan & SkipVisit;
+type PlanInput = ChangePlan & SkipVisit & PausePlan;
 export type PlanAction = { audit: AuditAction; run(turn: Turn, input: PlanInput): Promise<unknown> };
 
 /** What the office does for a customer is confirmed to them, since it may cancel no visit and so send nothing else. */
@@ -73,6 +75,12 @@ async function resume(turn: Turn, input: ChangePlan) {
   return savePlan(tx, plan, { ...chosen, ...active, ...rhythm, dueAt: deps.clock.now() });
 }
 
+/** A resting plan keeps its first date of spring, unless its new rhythm gives it another visit before the season closes. */
+const datesAfterChange = ({ nextDate, restsFrom }: PlanRow, daysLater: number) =>
+  restsFrom
+    ? { restsFrom: [addDays(restsFrom, daysLater), nextDate].sort()[0] }
+    : { nextDate: addDays(nextDate, daysLater) };
+
 async function change(turn: Turn, input: ChangePlan) {
   const { tx, deps, caller, plan, visits } = turn;
   const resumes = plan.pauseReason === 'card_declined' && input.paymentMethodId;
@@ -80,11 +88,17 @@ async function change(turn: Turn, input: ChangePlan) {
   if (!resumes && input.paymentMethodId && input.paymentMethodId !== plan.paymentMethodId) {
     await putVisitsOnCard(tx, deps, visits, caller, input.paymentMethodId);
   }
-  const { everyWeeks = plan.everyWeeks } = input;
+  const {
+    everyWeeks = plan.everyWeeks,
+    preferredWeekday = plan.preferredWeekday,
+    restsInWinter = plan.restsInWinter,
+  } = input;
+  if (preferredWeekday !== plan.preferredWeekday) await checkWeekday(tx, plan.yardId, preferredWeekday);
+  const choices = { everyWeeks, preferredWeekday, restsInWinter };
   // The new rhythm counts from the last visit. A plan that has had none keeps its first date.
   const hasBegun = visits.some((visit) => visit.status !== 'payment_failed');
-  const nextDate = addDays(changed.nextDate, hasBegun ? 7 * (everyWeeks - plan.everyWeeks) : 0);
-  await savePlan(tx, plan, { ...changed, everyWeeks, nextDate, dueAt: changed.dueAt && deps.clock.now() });
+  const dates = datesAfterChange(changed, hasBegun ? 7 * (everyWeeks - plan.everyWeeks) : 0);
+  await savePlan(tx, plan, { ...changed, ...choices, ...dates, dueAt: changed.dueAt && deps.clock.now() });
 }
 
 async function skip({ tx, deps, caller, plan, visits }: Turn, { serviceByDate }: SkipVisit) {
@@ -93,12 +107,26 @@ async function skip({ tx, deps, caller, plan, visits }: Turn, { serviceByDate }:
   await skipVisit(tx, deps, plan, { by: caller, visits, window, serviceByDate });
 }
 
-async function pause(turn: Turn) {
+async function pause(turn: Turn, { until = null }: PausePlan) {
   const { tx, deps, caller, plan, visits } = turn;
   if (plan.pauseReason === 'imported') return;
-  const rhythm = await rewind(tx, plan, await cancelVisits(tx, deps, visits, caller));
-  await savePlan(tx, plan, { ...paused('requested', deps.clock.now()), ...rhythm, declinedOrderId: null });
-  if (plan.pauseReason !== 'requested') await confirmIfByOffice(turn, 'planPaused');
+  const now = deps.clock.now();
+  if (until) checkUntil(until, serviceWindow(now, timeZoneOf(await factsOf(tx, plan))));
+  const isKept = (visit: Visit) =>
+    until !== null && visit.serviceByDate >= until && visit.status !== 'payment_failed';
+  const cancelled = await cancelVisits(
+    tx,
+    deps,
+    visits.filter((visit) => !isKept(visit)),
+    caller,
+  );
+  // Going back past a visit that stands could book its date twice.
+  const rhythm = visits.some(isKept) ? {} : await rewind(tx, plan, cancelled);
+  // A review sets the time to resume. The plan is due meanwhile, in case this request dies before that.
+  const ending = { pausedUntil: until, dueAt: until ? now : null };
+  await savePlan(tx, plan, { ...paused('requested', now), ...rhythm, ...ending, declinedOrderId: null });
+  if (plan.pauseReason !== 'requested' || plan.pausedUntil !== until)
+    await confirmIfByOffice(turn, 'planPaused');
 }
 
 async function end(turn: Turn) {

@@ -8,6 +8,7 @@ import type { Deps } from '../../types/deps.ts';
 import { plans, type PlanRow } from '../../types/tables/plans.ts';
 import { yards } from '../../types/tables/yards.ts';
 import { readCatalog } from '../catalog/readCatalog.ts';
+import { readSeason } from '../company/season.ts';
 import { found } from '../http/failures.ts';
 import { readCursor, toPage } from '../http/paging.ts';
 import { recentVisits } from './lockPlan.ts';
@@ -24,12 +25,21 @@ export const owingOrderId = sql<string | null>`(
 
 async function datesOf({ db, clock }: Deps, plan: PlanRow, timeZone: string | null) {
   const window = timeZone === null ? null : serviceWindow(clock.now(), timeZone);
-  const willBook = plan.status === 'active' || plan.pauseReason === 'imported';
+  const willBook = plan.status === 'active' || plan.pauseReason === 'imported' || plan.pausedUntil !== null;
   const catalog = await readCatalog(db);
+  const coming = comingVisits(
+    plan,
+    await recentVisits(db, plan.id),
+    willBook ? window : null,
+    await readSeason(db),
+  );
+  const visits = coming.filter(
+    ({ orderId, serviceByDate }) => orderId !== null || hasWorkOn(catalog, plan, serviceByDate),
+  );
+  const isResting = plan.status === 'active' && plan.restsFrom !== null;
   return {
-    visits: comingVisits(plan, await recentVisits(db, plan.id), willBook ? window : null).filter(
-      ({ orderId, serviceByDate }) => orderId !== null || hasWorkOn(catalog, plan, serviceByDate),
-    ),
+    visits,
+    wakesOn: isResting ? (visits.find(({ orderId }) => orderId === null)?.serviceByDate ?? null) : null,
     skippedDates:
       window && plan.status !== 'ended' ? plan.skippedDates.filter((day) => day >= window.today) : [],
   };

@@ -1,9 +1,12 @@
 import { isCardExpired } from '@lawn/domain/services/paymentRules';
+import { isInSeason } from '@lawn/domain/services/season';
 import { serviceWindow } from '@lawn/domain/services/serviceWindow';
 import type { Day } from '@lawn/domain/types/fields';
+import type { Season } from '@lawn/domain/types/season';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import type { PlanRow } from '../../types/tables/plans.ts';
+import { readSeason } from '../company/season.ts';
 import {
   orderWithPaymentDue,
   readBookingFacts,
@@ -16,9 +19,12 @@ import { noticeJob } from '../orders/changeOrder.ts';
 import { placeOrder, type Placed } from '../orders/confirmOrder.ts';
 import { settleMoney } from '../orders/settling/settleMoney.ts';
 import { lockPlan, recentVisits, savePlan } from './lockPlan.ts';
+import { followPause, resumeTime } from './pauses.ts';
 import { active, agreedAt, paused } from './planStates.ts';
+import { followWeekday } from './preferredWeekday.ts';
 import { askIfDue, followPrice, nextAskAt } from './priceChanges.ts';
-import { bookingTime, crowdedVisits, dateAfter, nextVisitDate, type Visit } from './rhythm.ts';
+import { followSeason, tellOfWakingIfDue, wakeNoticeAt } from './rests.ts';
+import { bookingTime, crowdedVisits, dateAfter, firstOpenDate, nextVisitDate, type Visit } from './rhythm.ts';
 import { skipCancelledDates } from './skips.ts';
 import { saveAndTell } from './tellCustomer.ts';
 import { visitId } from './visitId.ts';
@@ -26,6 +32,8 @@ import { hasWorkOn, visitInSeason } from './visitInSeason.ts';
 import { cancelVisits } from './visits.ts';
 
 const whileBlockedMs = 3_600_000;
+
+type Known = { visits: Visit[]; season: Season | null };
 
 export const factsOf = (tx: Tx, { customerId, yardId, paymentMethodId }: PlanRow) =>
   readBookingFacts(tx, { customerId, yardId, cardId: paymentMethodId });
@@ -63,18 +71,53 @@ async function followOffer(tx: Tx, deps: Deps, plan: PlanRow, facts: BookingFact
   return askIfDue(tx, deps, await followPrice(tx, deps, offered, totalCents));
 }
 
-/** The plan's next review is at that time, unless a reminder is due first. */
-function reviewAt(plan: PlanRow, time: Date, now: Date) {
-  const askAt = nextAskAt(plan, now);
-  return { dueAt: askAt && askAt < time ? askAt : time };
+/** Follows the plan's weekday and the company's season. */
+async function followCalendar(
+  tx: Tx,
+  deps: Deps,
+  plan: PlanRow,
+  facts: BookingFacts,
+  { visits, season }: Known,
+) {
+  const {
+    yard: { timeZone },
+    catalog,
+  } = facts;
+  if (!timeZone) return plan;
+  const window = serviceWindow(deps.clock.now(), timeZone);
+  const calendar = { season, window, catalog, visits };
+  const rested = await followSeason(tx, deps, await followWeekday(tx, plan, window.first), calendar);
+  // A rest that was called off goes back to a date from before any change of weekday.
+  return tellOfWakingIfDue(tx, deps, await followWeekday(tx, rested, window.first), timeZone);
 }
 
-async function bookVisit(tx: Tx, deps: Deps, plan: PlanRow, facts: BookingFacts, serviceByDate: Day) {
-  const nextDate = dateAfter(serviceByDate, plan);
+/** The plan's next review is when that date is to be booked, unless a notice is due first. */
+function reviewFor(plan: PlanRow, date: Day, timeZone: string, now: Date) {
+  const times = [bookingTime(date, timeZone), nextAskAt(plan, now), wakeNoticeAt(plan, timeZone, now)];
+  return { dueAt: new Date(Math.min(...times.flatMap((time) => time?.getTime() ?? []))) };
+}
+
+/** Moves the plan past a date that is booked or has no work. If that takes it out of season, it is to rest at once. */
+function movedPast(plan: PlanRow, date: Day, timeZone: string, { season }: Known, now: Date) {
+  const moved = { nextDate: dateAfter(date, plan), restsFrom: null };
+  const willRest = plan.restsInWinter && !isInSeason(season, moved.nextDate);
+  return {
+    ...moved,
+    ...(willRest ? { dueAt: now } : reviewFor({ ...plan, ...moved }, moved.nextDate, timeZone, now)),
+  };
+}
+
+async function bookVisit(
+  tx: Tx,
+  deps: Deps,
+  plan: PlanRow,
+  facts: BookingFacts,
+  known: Known,
+  serviceByDate: Day,
+) {
   await savePlan(tx, plan, {
     ...(plan.proposedTotalCents === null && agreedAt(termsFor(facts, plan.services))),
-    ...reviewAt(plan, bookingTime(nextDate, timeZoneOf(facts)), deps.clock.now()),
-    nextDate,
+    ...movedPast(plan, serviceByDate, timeZoneOf(facts), known, deps.clock.now()),
     waitingSince: null,
   });
   return placeOrder(tx, deps, facts, {
@@ -86,32 +129,35 @@ async function bookVisit(tx: Tx, deps: Deps, plan: PlanRow, facts: BookingFacts,
   });
 }
 
-async function bookIfDue(tx: Tx, deps: Deps, plan: PlanRow, facts: BookingFacts, visits: Visit[]) {
+async function bookIfDue(tx: Tx, deps: Deps, plan: PlanRow, facts: BookingFacts, known: Known) {
   const now = deps.clock.now();
   const { timeZone } = facts.yard;
   if (plan.status !== 'active' || !timeZone) {
-    await savePlan(tx, plan, { dueAt: null });
+    await savePlan(tx, plan, { dueAt: timeZone ? resumeTime(plan, timeZone) : null });
     return undefined;
   }
   const window = serviceWindow(now, timeZone);
-  const serviceByDate = nextVisitDate(plan, visits, window.first);
+  const serviceByDate = nextVisitDate(plan, known.visits, window.first);
   const bookAt = bookingTime(serviceByDate, timeZone);
   // Only time moves this on. A new rhythm counts from it, and a visit that is in its way now may be moved again.
-  const nextDate = nextVisitDate({ ...plan, skippedDates: [] }, [], window.first);
+  const nextDate = firstOpenDate(plan, window.first);
 
   if (orderWithPaymentDue(facts) && (bookAt <= now || plan.waitingSince)) {
     const blocked = { nextDate, dueAt: new Date(now.getTime() + whileBlockedMs) };
     if (plan.waitingSince) await savePlan(tx, plan, blocked);
     else await saveAndTell(tx, deps, plan, { ...blocked, waitingSince: now }, 'planPaymentDue');
   } else if (bookAt > now) {
-    await savePlan(tx, plan, { nextDate, waitingSince: null, ...reviewAt(plan, bookAt, now) });
+    await savePlan(tx, plan, {
+      nextDate,
+      waitingSince: null,
+      ...reviewFor(plan, serviceByDate, timeZone, now),
+    });
   } else if (!hasWorkOn(facts.catalog, plan, serviceByDate)) {
-    const after = dateAfter(serviceByDate, plan);
-    await savePlan(tx, plan, { nextDate: after, ...reviewAt(plan, bookingTime(after, timeZone), now) });
+    await savePlan(tx, plan, movedPast(plan, serviceByDate, timeZone, known, now));
   } else if (!facts.card || isCardExpired(facts.card, window.today)) {
     await saveAndTell(tx, deps, plan, { nextDate, ...paused('card_declined', now) }, 'planCardDeclined');
   } else {
-    return bookVisit(tx, deps, plan, facts, serviceByDate);
+    return bookVisit(tx, deps, plan, facts, known, serviceByDate);
   }
   return undefined;
 }
@@ -132,14 +178,17 @@ async function review(tx: Tx, deps: Deps, planId: string): Promise<Placed[]> {
   const visits = recent.filter((visit) => !dropped.includes(visit));
 
   const withDates = await skipCancelledDates(tx, await keepDatesOf(tx, locked, dropped), deps.clock.now());
-  const withCard = await followCard(tx, deps, withDates, visits);
+  const resumed = await followPause(tx, withDates, deps.clock.now());
+  const withCard = await followCard(tx, deps, resumed, visits);
   const facts = await factsOf(tx, withCard);
+  const known = { visits, season: await readSeason(tx) };
+  const offered = await followOffer(tx, deps, withCard, facts, visits);
   const placed = await bookIfDue(
     tx,
     deps,
-    await followOffer(tx, deps, withCard, facts, visits),
+    await followCalendar(tx, deps, offered, facts, known),
     facts,
-    visits,
+    known,
   );
   return [...(placed ? [placed] : []), ...dropped.map(({ id }) => ({ orderId: id }))];
 }

@@ -7,6 +7,7 @@ import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { orders } from '../../types/tables/orders.ts';
 import type { PlanRow } from '../../types/tables/plans.ts';
+import { readSeason } from '../company/season.ts';
 import { cancelOrder } from '../orders/cancelOrder.ts';
 import { lockOrder } from '../orders/changeOrder.ts';
 import { prepared } from '../sql/prepared.ts';
@@ -23,7 +24,7 @@ export async function skipVisit(
   plan: PlanRow,
   { by, visits, window, serviceByDate }: Skip,
 ) {
-  const visit = comingVisits(plan, visits, window).find((coming) =>
+  const visit = comingVisits(plan, visits, window, await readSeason(tx)).find((coming) =>
     serviceByDate ? coming.serviceByDate === serviceByDate : coming.status !== 'in_progress',
   );
   if (!visit) {

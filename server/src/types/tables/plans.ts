@@ -1,7 +1,7 @@
 import { pauseReasonSchema, planStatusSchema, type EveryWeeks } from '@lawn/domain/types/plan';
 import type { PriceLine } from '@lawn/domain/types/price';
 import { sql } from 'drizzle-orm';
-import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { userRef } from './auth.ts';
 import { paymentMethods } from './cards.ts';
 import { cents, day, instant, oneOf } from './columns.ts';
@@ -17,9 +17,12 @@ export const plans = pgTable(
       .references(() => yards.id),
     services: text().array().notNull(),
     everyWeeks: integer().$type<EveryWeeks>().notNull(),
+    /** 0 is Sunday. */
+    preferredWeekday: integer(),
     paymentMethodId: uuid().references(() => paymentMethods.id),
     status: text(oneOf(planStatusSchema)).notNull(),
     pauseReason: text(oneOf(pauseReasonSchema)),
+    pausedUntil: day(),
     /** The visit whose decline paused the plan. Paying for it resumes the plan. */
     declinedOrderId: uuid(),
     /** Since when it has been paused, or, while active, held up by a payment that is due. */
@@ -35,6 +38,12 @@ export const plans = pgTable(
     /** How often, and when last, the customer was asked about the proposed total. */
     askedCount: integer().notNull().default(0),
     askedAt: instant(),
+
+    restsInWinter: boolean().notNull().default(true),
+    /** While it rests, the first date of its rhythm that fell outside the season. */
+    restsFrom: day(),
+    /** The first date of the new season, as its customer was told it. */
+    toldWakeDate: day(),
 
     skippedDates: day().array().notNull().default([]),
     /** The service-by date of the first visit that is not yet an order. */

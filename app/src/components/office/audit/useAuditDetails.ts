@@ -61,6 +61,13 @@ export function useAuditDetails() {
         );
       case 'price_rules_changed':
         return dotted(money('minimumCents'));
+      case 'price_rise_set':
+      case 'price_rise_called_off':
+        return dotted(formats.percent(Number(details.basisPoints)), day('day'));
+      case 'season_set':
+        return [details.opensOn, details.closesOn]
+          .map((monthDay) => formats.day(`2001-${String(monthDay)}`, 'monthDay'))
+          .join(' – ');
       case 'mower_changed':
         return dotted(
           formats.weekdays(String(details.weekdays).split(',').map(Number)),

@@ -44,6 +44,10 @@ export const useAuditText = defineText('audit', {
     en: 'Changed the minimum or the largest lawn',
     es: 'Cambió el mínimo o el césped más grande',
   },
+  'action.price_rise_set': { en: 'Set a price rise', es: 'Programó un aumento de precios' },
+  'action.price_rise_called_off': { en: 'Called off a price rise', es: 'Canceló un aumento de precios' },
+  'action.season_set': { en: 'Set the season', es: 'Definió la temporada' },
+  'action.season_removed': { en: 'Removed the season', es: 'Quitó la temporada' },
   'action.set_price_changed': {
     en: 'Changed a price for a set of services',
     es: 'Cambió el precio de un conjunto de servicios',

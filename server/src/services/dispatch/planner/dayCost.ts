@@ -4,6 +4,7 @@ import type { PlanJob } from './problem.ts';
 // Penalties, in minutes of driving: the planner will drive up to that much further to avoid one.
 const wetDayMinutes = 240;
 const urgentMinutesPerDay = 60;
+const unpreferredDayMinutes = 45;
 const changedDayMinutes = 0.1;
 export const unusualMowerMinutes = 3;
 
@@ -13,6 +14,7 @@ export function dayCost(job: PlanJob, day: Day, daysWaited: number, plannedDay: 
   return (
     (job.wetDays?.includes(day) ? wetDayMinutes : 0) +
     (job.urgent ? daysWaited * urgentMinutesPerDay : 0) +
+    (job.preferredDay && job.preferredDay !== day ? unpreferredDayMinutes : 0) +
     (plannedDay && plannedDay !== day ? changedDayMinutes : 0)
   );
 }

@@ -21,6 +21,8 @@ export type PlanJob = {
   avoidDays?: Day[];
   /** Used only where no dry day has room. */
   wetDays?: Day[];
+  /** Chosen over the job's other days, unless it is wet or full. */
+  preferredDay?: Day;
   /** To be done as soon as possible. */
   urgent?: boolean;
   /** Preferred where that costs little. */

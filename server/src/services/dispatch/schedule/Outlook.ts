@@ -104,6 +104,7 @@ export class Outlook {
       ...this.spanOf(job),
       avoidDays: avoidWeekdays.length > 0 ? days.filter((day) => avoidWeekdays.includes(weekdayOf(day))) : [],
       wetDays: this.wetDaysAt(job),
+      preferredDay: weekdayOf(job.serviceByDate) === job.preferredWeekday ? job.serviceByDate : undefined,
       urgent: job.status === 'rescheduled',
       onlyMowerId: (job.mowerPinned && job.mowerId) || undefined,
       ableMowerIds: job.ableMowerIds,

@@ -23,6 +23,9 @@ export const readJobs = (db: Queryable, which: SQL | undefined) =>
       lat: sql<number>`${yards.lat}`,
       lng: sql<number>`${yards.lng}`,
       avoidWeekdays: yards.avoidWeekdays,
+      preferredWeekday: sql<
+        number | null
+      >`(select preferred_weekday from plans where plans.id = ${orders.planId})`,
       ableMowerIds,
       fitsNowhere: hasFlag('no_fit'),
     })
