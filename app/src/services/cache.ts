@@ -5,12 +5,12 @@ const prefixOf = (userId: string) => `lawn.user.${userId}.`;
 
 let ownerId: string | null = null;
 
-/** Only this user's storage takes writes, so that a late one cannot outlive a sign-out. */
+/** Allows writes for this user alone, so that a write that finishes after a sign-out stores nothing. */
 export function openUserStorage(userId: string) {
   ownerId = userId;
 }
 
-/** How the names of a Mower's unsent work begin. */
+/** The key prefixes of a Mower's unsent work. Phones hold data under them, so they must not change. */
 export const unsentWorkNames = { drafts: 'finish.', photos: 'unsentPhotos' };
 
 export async function eraseUserStorage(userId: string, { keepsUnsentWork }: SessionEnd) {

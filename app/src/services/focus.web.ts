@@ -1,11 +1,11 @@
 const titles = ':is(h1, h2)[tabindex]';
 
-// Focusing forces a layout, and a browser takes the focus off a hidden control only as it draws.
+// Focus moves after the next frame: sooner would force a layout, and a hidden control would still have the focus.
 const afterFrame = (task: () => void) => requestAnimationFrame(() => setTimeout(task));
 
 const isOn = (selector: string) => document.activeElement?.matches(selector) ?? true;
 
-/** A control that is gone, hidden or disabled does not take it. */
+/** Focuses the first candidate that can take it. One that is removed, hidden or disabled cannot. */
 function focusFirstOf(...candidates: (HTMLElement | null)[]) {
   for (const candidate of candidates) {
     candidate?.focus({ preventScroll: true });
@@ -15,11 +15,11 @@ function focusFirstOf(...candidates: (HTMLElement | null)[]) {
 
 const titlesFromTop = () => [...document.querySelectorAll<HTMLElement>(titles)].reverse();
 
-// A button loses the focus as it is disabled, before any effect can ask who had it.
+// Tracked here, because a button loses the focus as it is disabled, before any effect can read it.
 let lastFocused: HTMLElement | undefined;
 document.addEventListener('focusin', ({ target }) => (lastFocused = target as HTMLElement));
 
-// A control may take itself away, as a row's Remove does. One that is only busy gets the focus back later.
+// When the focused control disappears, as a row's Remove does, the title gets the focus. A busy one is left alone.
 document.addEventListener('focusout', ({ target, relatedTarget }) => {
   if (relatedTarget) return;
   const control = target as HTMLElement;
@@ -30,7 +30,7 @@ document.addEventListener('focusout', ({ target, relatedTarget }) => {
 });
 
 export const focus = {
-  /** Returns what gives the focus back to the control that had it last, or else to the topmost title. */
+  /** Remembers the focused control. Returns a function that focuses it again, or else the topmost title. */
   note() {
     const control = lastFocused?.closest('main, [role=dialog]') ? lastFocused : null;
     return () =>
@@ -38,12 +38,15 @@ export const focus = {
         if (isOn(`body, ${titles}`)) focusFirstOf(control, ...titlesFromTop());
       });
   },
-  /** A browser shows the field alone, and before its error is drawn. The page gives fields a margin for that. */
+  /** Scrolls again after a frame, so that the field's error, which is drawn later, is in view too. */
   toField(field: HTMLElement | null) {
     field?.focus();
     afterFrame(() => field?.scrollIntoView({ block: 'nearest' }));
   },
-  /** Takes a focus that has fallen to the page, or if eager, any but a text field's. Returns what calls it off. */
+  /**
+   * Focuses the title if nothing has the focus, or with `isEager` unless a text field has it. Returns a cancel
+   * function.
+   */
   toTitle(title: HTMLElement, isEager: boolean) {
     const frame = afterFrame(() => {
       // A page that has just loaded is read from its top.

@@ -10,12 +10,12 @@ const maxQueries = 80;
 const maxPages = 2;
 const pauseMs = 500;
 
-/** A clock that was set back dates a reply in the future, which must not keep it for ever. */
+/** Counts a time in the future as old too, or setting the clock back would keep a reply for ever. */
 export const isOlderThan = (maxAgeMs: number, { dataUpdatedAt }: { dataUpdatedAt: number }) =>
   Math.abs(Date.now() - dataUpdatedAt) > maxAgeMs;
 
-/** Writes at once, and after each pause writes the newest that came meanwhile. */
-function paced(write: (client: PersistedClient) => Promise<unknown>) {
+/** Writes at once, and then at most once every `pauseMs`, always the newest value. */
+function throttled(write: (client: PersistedClient) => Promise<unknown>) {
   let waiting: PersistedClient | undefined;
   let isBusy = false;
   return async (client: PersistedClient) => {
@@ -38,8 +38,8 @@ function trimmed(query: StoredQuery): StoredQuery {
     pages && pageParams
       ? { pages: pages.slice(0, maxPages), pageParams: pageParams.slice(0, maxPages) }
       : query.state.data;
-  // A refresh that failed leaves good data behind, and that is what the next launch needs.
-  // It is always fetched again then, since the last change may not have been stored yet.
+  // Stored as a success, so that the next launch shows the data even if its last refresh failed. Stored as invalidated,
+  // so that the launch also fetches it again.
   return {
     ...query,
     state: {
@@ -54,7 +54,7 @@ function trimmed(query: StoredQuery): StoredQuery {
 }
 
 /** Lists and lookups come before single records, and then the newest. */
-const byWorth = (a: StoredQuery, b: StoredQuery) =>
+const byPriority = (a: StoredQuery, b: StoredQuery) =>
   Number(String(a.queryKey[0]).includes('/', 1)) - Number(String(b.queryKey[0]).includes('/', 1)) ||
   b.state.dataUpdatedAt - a.state.dataUpdatedAt;
 
@@ -67,7 +67,7 @@ export function queryPersister(userId: string, maxAgeMs: number): Persister {
       mutations: [],
       queries: client.clientState.queries
         .filter((query) => !isOlderThan(maxAgeMs, query.state))
-        .sort(byWorth)
+        .sort(byPriority)
         .slice(0, maxQueries)
         .map(trimmed),
     },
@@ -78,7 +78,7 @@ export function queryPersister(userId: string, maxAgeMs: number): Persister {
       storage: { getItem: storage.getText, setItem: storage.setText, removeItem: storage.remove },
       deserialize: (text) => kept(JSON.parse(text) as PersistedClient),
     }),
-    // The library's own waits for a time of day, so a clock that is set back stops its writes or makes it spin.
-    persistClient: paced((client) => storage.set(key, kept(client))),
+    // The library's throttle compares wall-clock times, so setting the clock back stops its writes or makes it spin.
+    persistClient: throttled((client) => storage.set(key, kept(client))),
   };
 }

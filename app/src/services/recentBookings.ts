@@ -9,7 +9,7 @@ type Entry = [id: string, progress: BookingProgress];
 const storageName = 'bookings';
 const keptCount = 50;
 
-// Storage answers later, and a step's first frame does not wait for it.
+// A copy in memory, so that a booking step can draw without waiting for storage.
 const known = new Map<string, BookingProgress>();
 
 export function newBookingId() {
@@ -19,8 +19,8 @@ export function newBookingId() {
 }
 
 /**
- * The bookings that were last confirmed here, since a browser's history keeps their steps and no page can take those out.
- * Storage may fail or be wiped: it is the key that has the server place a booking only once.
+ * The bookings last confirmed on this device. A browser's Back can return to a finished booking's steps, and this
+ * tells them that it is over. Losing it is safe: the Idempotency-Key still prevents a second order.
  */
 export function recentBookings(userId: string) {
   const storage = userStorage(userId);
@@ -31,7 +31,7 @@ export function recentBookings(userId: string) {
       const others = (await readAll()).filter(([otherId]) => otherId !== id);
       await storage.set(storageName, [...others, [id, progress]].slice(-keptCount));
     },
-    /** Undefined for one that is older than this launch and has to be `read`. */
+    /** From memory. Undefined for a booking begun before this launch, which needs `read`. */
     peek: (id: string) => known.get(id),
     read: async (id: string) => new Map(await readAll()).get(id) ?? {},
   };

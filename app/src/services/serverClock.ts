@@ -14,7 +14,7 @@ export const serverClock = {
   sync(serverTime: string | null) {
     const measuredMs = Date.parse(serverTime ?? '') - Date.now();
     isKnown ||= !Number.isNaN(measuredMs);
-    // Smaller differences are the journey's, not the clock's.
+    // A small difference is network delay, not a wrong clock.
     if (!(Math.abs(measuredMs - offsetMs) > minuteMs / 4)) return;
     offsetMs = measuredMs;
     listeners.forEach((listener) => listener());

@@ -13,7 +13,7 @@ export async function shareLanguage(userId: string, choice: LanguageChoice, lang
   const setting = `${userId} ${choice} ${language}`;
   const shared = await deviceStorage.read(name);
   if (shared === setting) return false;
-  // English is only the default, so on a device that is new to the account it says nothing about her.
+  // English is the default, so a device's first launch in English is not a choice.
   const isNews = language !== 'en' || shared?.startsWith(userId) === true;
   if (isNews) await api('PATCH /me', { body: { language } });
   await deviceStorage.write(name, setting);

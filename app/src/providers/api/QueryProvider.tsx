@@ -16,7 +16,7 @@ declare module '@tanstack/react-query' {
 
 const dayMs = 86_400_000;
 
-// A Mower's copy holds other people's addresses and gate notes.
+// A Mower's cache expires sooner, because it holds other people's addresses and gate notes.
 const cacheLifeMs = (user: User | null) => (user?.role === 'mower' ? dayMs : 21 * dayMs);
 
 const newClient = (gcTime: number) =>
@@ -39,7 +39,7 @@ function UserQueries({ user, children }: { user: User | null; children: ReactNod
   const [client] = useState(() => newClient(maxAge));
   const [persister] = useState(() => user && queryPersister(user.id, maxAge));
   useEffect(() => {
-    // A screen that stays open offline keeps its data from ever being collected.
+    // react-query never expires data that an open screen uses, so old data is cleared here.
     const timer = setInterval(
       () =>
         void client.resetQueries({
@@ -60,7 +60,7 @@ function UserQueries({ user, children }: { user: User | null; children: ReactNod
       persistOptions={{
         persister,
         maxAge,
-        // Another release may expect other shapes.
+        // A new release drops the stored cache, since replies may have changed shape.
         buster: Constants.expoConfig?.version,
         dehydrateOptions: {
           shouldDehydrateQuery: ({ state, meta }) =>

@@ -12,17 +12,17 @@ type Freshness = {
   staleMs?: number;
   /** Shows the last answer while a new search or filter loads. */
   keepPrevious?: boolean;
-  /** False keeps it off the device. */
+  /** False leaves the reply out of the device's storage. */
   persist?: boolean;
 };
 
 type OrNull<Parts> = { [Name in keyof Parts]: Parts[Name] | null };
 
-/** A null for `params` or `query` waits until they are known. */
+/** While `params` or `query` is null, no request is sent. */
 export type QueryOptions<Key extends ReadKey> = Freshness &
   OrNull<Part<'params', Sent<Key, 'params'>> & Part<'query', Sent<Key, 'query'>>>;
 
-/** Phones store their copies under these keys. */
+/** These keys are stored on devices, and `jobCopies.ts` looks queries up by their first part. */
 export const queryKeyOf = (path: string | null, customerId?: string, query: object = {}) => [
   path,
   customerId ?? null,

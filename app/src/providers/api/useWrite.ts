@@ -23,7 +23,7 @@ type ReadOf<Value> = {
 }[ReadKey];
 
 type WriteOptions<Key extends WriteKey, Input> = {
-  /** The read that would answer with this reply, by the reply's id, so that its screen needs no second call. */
+  /** A GET of the same record. The reply is cached as its answer, so that its screen needs no second call. */
   store?: ReadOf<Reply<Key>>;
   /** Reads that are fetched again before the write resolves, in view or not. They take the write's `params`. */
   refresh?: readonly ReadKey[];
@@ -35,7 +35,7 @@ type WriteOptions<Key extends WriteKey, Input> = {
 const mayHaveWorked = (error: unknown) =>
   isApiFailure(error) && (error.kind === 'offline' || error.status >= 500);
 
-/** Unless a request brings its own Idempotency-Key, it gets one that stays the same until its outcome is known. */
+/** Adds an Idempotency-Key to a request that has none. A retry after a lost reply reuses the key. */
 function useSendOnce() {
   const unsettledKeys = useRef(new Map<string, string>());
   return async <Key extends WriteKey>(key: Key, call: AnyCall) => {
@@ -55,7 +55,10 @@ function useSendOnce() {
   };
 }
 
-/** A write whose reply was lost may have worked. Its control then goes, and the toast that said otherwise goes with it. */
+/**
+ * Shows a failed write as a toast. A write whose reply was lost may still have worked. The next refresh then
+ * unmounts its button, which withdraws the toast.
+ */
 function useFailureToast() {
   const toast = useToast();
   const control = useRef<{ isGone?: boolean; withdraw?: () => void }>({});
@@ -69,7 +72,7 @@ function useFailureToast() {
   }, []);
   return (failure: ApiFailure, hasRecordChanged: boolean) => {
     if (!mayHaveWorked(failure)) toast(failure.message, 'danger');
-    // A control also goes when its screen is left, and that user must still hear of the failure.
+    // Leaving the screen unmounts the button too, so the toast is skipped only if the record also changed.
     else if (!(control.current.isGone && hasRecordChanged))
       control.current.withdraw = toast(failure.message, 'danger');
   };

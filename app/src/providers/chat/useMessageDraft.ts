@@ -8,7 +8,7 @@ import { useUser } from '../session/useUser';
 /** `sent` is the text that last left the device, with its Idempotency-Key, until the server is known to have it. */
 type Draft = { text: string; sent?: { text: string; key: string } };
 
-/** What was typed while the message was on its way stays. */
+/** Takes the delivered message out of the draft, and keeps whatever was typed after it. */
 function afterArrival(draft: Draft, key: string): Draft {
   const { text, sent } = draft;
   if (sent?.key !== key) return draft;
@@ -28,7 +28,7 @@ function draftStorage(userId: string, threadKey: string) {
   };
 }
 
-/** A message being typed. It survives leaving the thread and restarting the app, but not its own arrival. */
+/** A message being typed, kept through leaving the thread or restarting the app until the server has it. */
 export function useMessageDraft(threadKey: string) {
   const userId = useUser().id;
   const [draft, setDraft] = useState<Draft>();
@@ -53,14 +53,14 @@ export function useMessageDraft(threadKey: string) {
 
   const text = draft?.text ?? '';
 
-  /** The same text is sent under the same key, however often and from whichever launch. */
+  /** Sending the same text again reuses its Idempotency-Key, even after a restart, so it is posted once. */
   async function send(post: (idempotencyKey: string) => Promise<unknown>) {
     const key = draft?.sent?.text.trim() === text.trim() ? draft.sent.key : randomId();
     setDraft({ text, sent: { text, key } });
     setIsSending(true);
     try {
       await post(key).catch((error: unknown) => {
-        // A chat's first message may have arrived by another path than its repeat.
+        // A chat's first message creates the ticket, and its retry goes to another route. This error means it arrived.
         if (codeOf(error) !== 'idempotency_key_reused') throw error;
       });
       setDraft((typed) => typed && afterArrival(typed, key));

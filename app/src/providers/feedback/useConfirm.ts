@@ -14,7 +14,7 @@ export type Ask = (question: Question, onAnswer: (isYes: boolean) => void) => ()
 
 export const ConfirmContext = createContext<Ask>(() => () => {});
 
-/** Asks before something that cannot be undone, and resolves to the answer: no, if the asker leaves the view first. */
+/** Asks before something that cannot be undone. Resolves to false if the screen is left without an answer. */
 export function useConfirm() {
   const ask = use(ConfirmContext);
   const isInView = useIsInView();

@@ -36,7 +36,10 @@ export function RouteHolder({ children }: { children: ReactNode }) {
   );
 }
 
-/** For a dialog: calls `onLeft` when the app moves on from what lies beneath it. Returns the way back there. */
+/**
+ * For a dialog: calls `onLeft` when navigation leaves the screen beneath it. Returns a function that goes back
+ * there.
+ */
 export function useHeldRoute(onLeft: () => void) {
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);

@@ -13,8 +13,8 @@ export const tabBackBehavior = Platform.OS === 'web' ? 'fullHistory' : 'history'
 const tabRouter = TabRouter({ backBehavior: tabBackBehavior });
 
 /**
- * Closes the stack's screens and shows a tab, perhaps with one new screen over it. It is a single action, so that a
- * changed form can hold it back and send it again.
+ * Closes the stack's screens and shows a tab, perhaps with one new screen over it. It is a single action, so that
+ * a form with unsaved changes can block it, and dispatch it again once the user agrees.
  */
 export function toTab(
   stack: NavigationState | undefined,

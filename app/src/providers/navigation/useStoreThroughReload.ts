@@ -5,8 +5,8 @@ import { page } from '../../services/page';
 import { useSession } from '../session/useSession';
 
 /**
- * A screen's state that a browser's reload keeps, as a store: a change draws its readers and not its holder.
- * It is written down only as the page goes, so a change costs nothing more.
+ * A screen's state that survives a browser's reload. As a store, it re-renders only the components that subscribe.
+ * It is saved only when the page is hidden, so changing it is cheap.
  */
 export function useStoreThroughReload<T>(name: string, initial: T) {
   const route = useRoute();

@@ -25,7 +25,7 @@ export function usePushes() {
     else if (area === 'plans' && id) nav.open('PlanDetail', { id });
     else nav.to('Orders');
   });
-  // Through state, so that the tap that launched the app is acted on once the navigator is up.
+  // Kept in state, because the tap that launched the app arrives before the navigator is ready.
   useEffect(() => {
     if (tapped) open(tapped.path);
   }, [tapped]);

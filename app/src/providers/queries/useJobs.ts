@@ -14,8 +14,8 @@ export const useMowerRoute = (day?: Day, pollMs = inViewPollMs) =>
   useApiQuery('GET /route', { query: { day }, pollMs });
 
 /**
- * A job as a list has shown it since `sinceMs`, by the newest such list. Offline, that is all there is of a job never
- * opened, and it has the gate code that changed after one was.
+ * A job from the newest cached list that was fetched after `sinceMs`. Offline, a list may hold the only copy of
+ * the job, or a newer gate code than the job's own copy.
  */
 export function useListedJob(id: string, sinceMs: number): Job | undefined {
   const cache = useQueryClient().getQueryCache();

@@ -5,7 +5,7 @@ import { useWrite } from '../api/useWrite';
 import { useIsInView } from '../navigation/useIsInView';
 import type { PhotoHolder } from '../photos/usePhotoDrafts';
 
-/** A photo never changes, so not even a write fetches it again. Its source means nothing after a restart. */
+/** A photo never changes, so it is fetched once. Its source is valid only for this launch, so it is not stored. */
 const useSourceAt = (path: string) =>
   useQuery({
     queryKey: [path],

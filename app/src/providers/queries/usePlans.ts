@@ -10,6 +10,6 @@ export const usePlan = (id: string) => useApiQuery('GET /plans/:id', { params: {
 
 export const useChangePlan = (id: string) => useWrite('PATCH /plans/:id', { params: { id }, store });
 
-/** Resuming takes the card and the total that the customer agrees to, and skipping the visit's date. */
+/** `resume` takes a card and the total that the customer agrees to. `skip` takes the visit's date. */
 export const usePlanAction = (id: string, action: 'skip' | 'pause' | 'resume' | 'end') =>
   useWrite(`POST /plans/:id/${action}`, { params: { id }, store });

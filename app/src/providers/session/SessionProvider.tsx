@@ -38,12 +38,12 @@ function sessionActions(show: (user: User | null) => void) {
 
   const signOut = () => endSession({ keepsUnsentWork: false });
 
-  /** Returns the session that the demo bar replaced. That one goes on, to be resumed or used in another tab. */
+  /** Returns the session that this replaced, as the demo bar does. It stays valid, so it can be resumed. */
   async function signIn(session: Session) {
     const leaving = current?.user.id === session.user.id ? null : current;
     adopt(session);
     const [isKept] = await Promise.all([writeSession(session), leaving && eraseTraces(leaving, unasked)]);
-    // Or the next launch would open as whoever was stored before.
+    // If storing failed, the previous user's session is still there, and the next launch would open as them.
     if (!isKept) await forgetSession();
     return leaving;
   }

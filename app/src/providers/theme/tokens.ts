@@ -25,7 +25,7 @@ const light = {
   grass: '#74B86B',
   grassDark: '#5FA55A',
   sun: '#F2C96B',
-  /** For routes and charts. `onPrimary` reads on each. */
+  /** For routes and charts. Text in `onPrimary` is legible on each. */
   series: ['#1F6B3A', '#1D4F91', '#7A4B00', '#7B3294', '#A32A1E', '#0B6670'],
 };
 
@@ -61,7 +61,7 @@ const dark: Colors = {
 
 export const palettes = { light, dark };
 
-/** A colour with a meaning. Each has a tint that it reads on. */
+/** A status colour. Each has a tint to use as its background. */
 export type Tone = 'muted' | 'primary' | 'info' | 'warning' | 'danger';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };

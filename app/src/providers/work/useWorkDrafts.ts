@@ -4,7 +4,7 @@ import { blankDraft, isSameVisit, workDrafts, type WorkDraft } from '../../servi
 
 export const useWorkDrafts = () => useSyncExternalStore(workDrafts.subscribe, workDrafts.state);
 
-/** Finds the mark of a stop that was done with no signal and has not been sent. */
+/** Looks up, by order, a stop that was marked done with no signal and has not been sent. */
 export function useDoneMarks() {
   const { drafts } = useWorkDrafts();
   return (orderId: string) => drafts?.find((draft) => draft.orderId === orderId && draft.done)?.done;

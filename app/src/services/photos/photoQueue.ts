@@ -61,11 +61,11 @@ async function send({ id, orderId, kind }: UnsentPhoto) {
     return mayPassLater(error) ? mark(id, 'waiting') : mark(id, 'refused', error.message);
   }
   await session?.onSent(orderId);
-  // A list that was closed meanwhile still names it, and its next send is taken as a repeat.
+  // If the session ended meanwhile, the photo stays in its stored queue. The server ignores the repeated upload.
   if (session === sentIn) await remove(id);
 }
 
-/** One at a time, each once a round, so that a weak signal is not split and one bad photo holds up no other. */
+/** Uploads one photo at a time, which suits a weak signal. Each is tried once a pass, so a bad one blocks no other. */
 async function sendWaiting() {
   if (isSending) return;
   isSending = true;
@@ -105,7 +105,7 @@ export const photoQueue = {
     const id = randomId();
     await photoFiles.keep(id, uri);
     const isKept = await store([...unsent, { id, orderId, kind, state: 'waiting' }]);
-    // It could neither go now nor outlive a restart.
+    // Offline and not stored, the photo would be lost at a restart, so the Mower is told now.
     if (!isKept && !onlineManager.isOnline()) {
       await remove(id);
       throw new Error('Storage is full');

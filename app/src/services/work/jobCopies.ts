@@ -23,7 +23,7 @@ const fieldsOf = <T>(order: OrderDetail, { shape }: { shape: object }) =>
 const byDueDate = (a: Order, b: Order) =>
   a.serviceByDate.localeCompare(b.serviceByDate) || a.number - b.number;
 
-/** Each copy keeps its age, by which it is erased. */
+/** Edits cached data without renewing its time, so that it still expires a day after it was fetched. */
 function amend<T>(client: QueryClient, path: string, change: (data: T) => T) {
   for (const { queryKey, state } of client.getQueryCache().findAll({ queryKey: [path] })) {
     const changed = state.data && change(state.data as T);
@@ -80,7 +80,7 @@ function followOrder(client: QueryClient, id: string, order: OrderDetail | null)
   });
 }
 
-/** A job's own copy that a list has shown to be over would still offer Start, and the gate notes. */
+/** Drops the cached details of jobs that are over, which would still offer Start and show the gate notes. */
 const forgetDetails = (client: QueryClient, isGone: (job: Job) => boolean) =>
   client.removeQueries({
     type: 'inactive',
@@ -104,7 +104,7 @@ function followRoute(client: QueryClient, route: MowerRoute) {
   amendMyJobs(client, route.stops, finishedIds);
   forgetDetails(client, ({ id }) => finishedIds.includes(id));
 
-  // A route does not say where a stop that left it has gone, nor where a new one belongs in My jobs.
+  // If the route and My jobs disagree about a stop, the route lacks the facts to correct the list, so it is refetched.
   const [[, list] = []] = client.getQueriesData<JobList>({ queryKey: ['/jobs'] });
   const listed = list?.pages.flatMap((page) => page.items).filter((job) => isOnRoute(job, route)) ?? [];
   const isMissing = (from: Job[]) => (job: Job) => !from.some(({ id }) => id === job.id);

@@ -13,7 +13,7 @@ import { hasWork, workDrafts, type WorkDraft } from './workDrafts';
 
 const drafts = () => workDrafts.state().drafts ?? [];
 
-/** False once the Mower has changed it, or signed out. */
+/** False once the Mower has edited the draft, or signed out. */
 const isCurrent = (draft: WorkDraft) => drafts().includes(draft);
 
 /** Null where the job has passed to someone else. */
@@ -40,14 +40,14 @@ function reportOf({ rescheduleCount, done, note, gateClosed, reasons }: WorkDraf
   };
 }
 
-/** Fixes what is sent, so that every try is the same request. */
+/** Settles the draft's time and Idempotency-Key, so that every retry is the same request. */
 function readyToSend({ done, sendKey = randomId(), ...draft }: WorkDraft): WorkDraft {
   const errorMs = done?.isByPhoneClock ? serverClock.nowMs() - Date.now() : 0;
   const corrected = done && { ...done, atMs: done.atMs + errorMs, isByPhoneClock: false };
   return { ...draft, sendKey, done: corrected, refusal: undefined };
 }
 
-/** Throws if it may work later. A refusal is kept on the draft, for the Mower to read. */
+/** Throws a failure that is worth retrying. A refusal is saved on the draft, for the Mower to read. */
 async function send(client: QueryClient, unsent: WorkDraft) {
   const draft = readyToSend(unsent);
   const { orderId, done, sendKey } = draft;
@@ -58,7 +58,7 @@ async function send(client: QueryClient, unsent: WorkDraft) {
       body: reportOf(draft),
       idempotencyKey: sendKey,
     });
-    // Before the draft goes, or a signal that drops now would leave the stop looking undone.
+    // Read before the draft is removed: if the signal dropped in between, the stop would look undone.
     const order = await readOrder(orderId);
     if (!isCurrent(draft)) return null;
     showOrderEverywhere(client, orderId, order);

@@ -2,12 +2,12 @@ import type { Job } from '@lawn/domain/types/order';
 import type { ServiceCode } from '@lawn/domain/types/price';
 import { unsentWorkNames, userStorage } from '../cache';
 
-/** It outlives the lists' copy of the job, so it holds no address. */
+/** A stop marked done with no signal. It is kept after the cached job expires, so it holds no address. */
 export type DoneMark = Pick<Job, 'number' | 'services' | 'timeZone' | 'serviceByDate' | 'plannedDate'> & {
   /** A mark that 1.0.0 saved has none. */
   lines?: Job['lines'];
   atMs: number;
-  /** The server's time was not known, so the phone's error is taken out when it is. */
+  /** `atMs` came from the phone's own clock, and is corrected by the server's when it is sent. */
   isByPhoneClock: boolean;
 };
 

@@ -1,9 +1,9 @@
 import { Inserter } from './Inserter.ts';
 import { LooseJobs } from './LooseJobs.ts';
-import type { Reach } from './Reach.ts';
+import type { EligibleShifts } from './EligibleShifts.ts';
 import { tolerance, unplanned, type Routes, type Snapshot } from './Routes.ts';
 import { pick, type Random } from './seededRandom.ts';
-import { Shaker } from './Shaker.ts';
+import { Ruiner } from './Ruiner.ts';
 
 /** The penalty for each job left out of the plan. It exceeds any driving that leaving the job out could save. */
 const unplannedCost = 1e6;
@@ -30,7 +30,7 @@ export class Annealer {
   private readonly random: Random;
   private readonly inserter: Inserter;
   private readonly loose: LooseJobs;
-  private readonly shaker: Shaker;
+  private readonly ruiner: Ruiner;
   /** The jobs that some shift could hold. */
   private readonly jobs: number[];
   /** The jobs that the current plan has no room for. Each step tries to insert one of them. */
@@ -40,14 +40,14 @@ export class Annealer {
   private overfillCost: number;
 
   /** `routes` must have no overfull shift. */
-  constructor(routes: Routes, reach: Reach, jobs: number[], meanLeg: number, random: Random) {
+  constructor(routes: Routes, eligible: EligibleShifts, jobs: number[], meanLeg: number, random: Random) {
     const { jobSize } = routes.instance;
     this.routes = routes;
     this.random = random;
     this.jobs = jobs;
-    this.inserter = new Inserter(routes, reach, random);
-    this.loose = new LooseJobs(jobSize, reach, random);
-    this.shaker = new Shaker(routes, this.inserter, this.loose, random);
+    this.inserter = new Inserter(routes, eligible, random);
+    this.loose = new LooseJobs(jobSize, eligible, random);
+    this.ruiner = new Ruiner(routes, this.inserter, this.loose, random);
     this.bestNext = routes.next.slice();
     this.bestScore = this.score();
     this.overfillCost = (10 * meanLeg * jobSize.length) / (1 + jobSize.reduce((sum, size) => sum + size, 0));
@@ -118,7 +118,7 @@ export class Annealer {
     const retried = leftOut.length > 0 ? leftOut[retriedAt]! : -1;
 
     loose.count = 0;
-    this.shaker.shake(retried >= 0 && random() < 0.3 ? retried : focus[pick(random, focus.length)]!);
+    this.ruiner.ruin(retried >= 0 && random() < 0.3 ? retried : focus[pick(random, focus.length)]!);
     if (retried >= 0) loose.add(retried);
     loose.shuffle();
     if (!this.reinsert(acceptable, retried) || this.score() > acceptable) return routes.undo();

@@ -55,7 +55,7 @@ export class Distances {
     return (this.neighbours[job] ??= this.findNearest(job));
   }
 
-  /** Shortlists by the rough distance, since it measures to every job, and then sorts by the true one. */
+  /** Measuring every job exactly is slow, so this shortlists by the rough distance and sorts by the true one. */
   private findNearest(job: number) {
     const { jobCount, roughDistance } = this.instance;
     const count = Math.min(neighbourCount, jobCount);

@@ -1,4 +1,4 @@
-import type { Reach } from './Reach.ts';
+import type { EligibleShifts } from './EligibleShifts.ts';
 import { tolerance, type Routes } from './Routes.ts';
 import { pick, type Random } from './seededRandom.ts';
 
@@ -14,7 +14,7 @@ export class Inserter {
   overfillCost = Infinity;
 
   private readonly routes: Routes;
-  private readonly reach: Reach;
+  private readonly eligible: EligibleShifts;
   private readonly random: Random;
   private readonly offeredAt: Int32Array;
   private offerCount = 0;
@@ -22,9 +22,9 @@ export class Inserter {
   private bestCost = Infinity;
   private bestNode = -1;
 
-  constructor(routes: Routes, reach: Reach, random: Random) {
+  constructor(routes: Routes, eligible: EligibleShifts, random: Random) {
     this.routes = routes;
-    this.reach = reach;
+    this.eligible = eligible;
     this.random = random;
     this.offeredAt = new Int32Array(routes.instance.shiftCount);
   }
@@ -39,15 +39,15 @@ export class Inserter {
 
   /** False if no place was found that costs less than `allowance`. */
   insert(job: number, allowance: number, lookEverywhere: boolean) {
-    const { reach } = this;
+    const { eligible } = this;
     this.bestCost = allowance;
     this.bestNode = -1;
-    if (lookEverywhere || reach.shiftCount[job]! <= manyShifts) {
+    if (lookEverywhere || eligible.shiftCount[job]! <= manyShifts) {
       // The job's previous shift goes first. It is often still the best, and a low cost lets most others be
       // skipped.
       const lastShift = this.routes.lastShiftOf[job]!;
       if (lastShift >= 0) this.offer(job, lastShift);
-      for (let shift = reach.firstShift[job]!, end = reach.endShift[job]!; shift < end; shift++) {
+      for (let shift = eligible.firstShift[job]!, end = eligible.endShift[job]!; shift < end; shift++) {
         if (shift !== lastShift) this.offer(job, shift);
       }
     } else {
@@ -65,8 +65,8 @@ export class Inserter {
 
   /** Any shift on one of the job's days. */
   randomShiftFor(job: number) {
-    const first = this.reach.firstShift[job]!;
-    return first + pick(this.random, this.reach.endShift[job]! - first);
+    const first = this.eligible.firstShift[job]!;
+    return first + pick(this.random, this.eligible.endShift[job]! - first);
   }
 
   private takeBest(job: number) {
@@ -78,14 +78,15 @@ export class Inserter {
   private offerNearby(job: number) {
     const { shiftOf, lastShiftOf, distances } = this.routes;
     const nearest = distances.nearest(job);
-    const homeShifts = this.reach.homeShifts(job);
+    const cheapestShifts = this.eligible.cheapestShifts(job);
     this.offerCount++;
     this.offerOnce(job, lastShiftOf[job]!);
     for (let rank = 1; rank < Math.min(nearbyJobCount, nearest.length); rank++) {
       this.offerOnce(job, shiftOf[nearest[rank]!]!);
     }
-    // One of its home shifts each time is enough, since it is removed and inserted again and again.
-    if (homeShifts.length > 0) this.offerOnce(job, homeShifts[pick(this.random, homeShifts.length)]!);
+    // Trying one of its cheapest shifts is enough, since the job is removed and inserted many times.
+    if (cheapestShifts.length > 0)
+      this.offerOnce(job, cheapestShifts[pick(this.random, cheapestShifts.length)]!);
     this.offerOnce(job, this.randomShiftFor(job));
   }
 
@@ -101,11 +102,11 @@ export class Inserter {
     let fixedCost = spare < -tolerance ? -spare * overfillCost : 0;
     if (fixedCost >= this.bestCost) return;
     fixedCost += routes.preferenceCost(job, shift);
-    if (fixedCost < this.bestCost) this.bid(job, shift, fixedCost, Math.max(0, spare));
+    if (fixedCost < this.bestCost) this.tryPositions(job, shift, fixedCost, Math.max(0, spare));
   }
 
   /** Walks one route for the shortest detour. Most of the planner's time is spent here. */
-  private bid(job: number, shift: number, fixedCost: number, spare: number) {
+  private tryPositions(job: number, shift: number, fixedCost: number, spare: number) {
     const { next, leg, distances, instance } = this.routes;
     const base = instance.jobCount + shift;
     let shortest = this.bestCost - fixedCost;

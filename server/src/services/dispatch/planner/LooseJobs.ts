@@ -1,4 +1,4 @@
-import type { Reach } from './Reach.ts';
+import type { EligibleShifts } from './EligibleShifts.ts';
 import type { Random } from './seededRandom.ts';
 
 /** Jobs waiting to be put into routes. */
@@ -7,14 +7,14 @@ export class LooseJobs {
   count = 0;
   private readonly keys: Float64Array;
   private readonly sizes: Float64Array;
-  private readonly reach: Reach;
+  private readonly eligible: EligibleShifts;
   private readonly random: Random;
 
-  constructor(sizes: Float64Array, reach: Reach, random: Random) {
+  constructor(sizes: Float64Array, eligible: EligibleShifts, random: Random) {
     this.jobs = new Int32Array(sizes.length);
     this.keys = new Float64Array(sizes.length);
     this.sizes = sizes;
-    this.reach = reach;
+    this.eligible = eligible;
     this.random = random;
   }
 
@@ -41,8 +41,8 @@ export class LooseJobs {
 
   private keyOf(job: number, rule: number) {
     if (rule < 0.25) return this.random();
-    if (rule < 0.4) return this.reach.shiftCount[job]! + this.random();
+    if (rule < 0.4) return this.eligible.shiftCount[job]! + this.random();
     if (rule < 0.72) return -this.sizes[job]!;
-    return rule < 0.92 ? -this.reach.distanceToBase[job]! : this.reach.distanceToBase[job]!;
+    return rule < 0.92 ? -this.eligible.distanceToBase[job]! : this.eligible.distanceToBase[job]!;
   }
 }

@@ -1,7 +1,7 @@
 import { tolerance, type Snapshot } from './Routes.ts';
 import { pick, type Random } from './seededRandom.ts';
 
-/** Good plans that are kept unlike each other, so that each has something to give. */
+/** The best plans found, kept diverse so that crossing two of them can give something new. */
 export class Population {
   /** The best comes first. */
   private readonly plans: Snapshot[];
@@ -24,7 +24,10 @@ export class Population {
     return [plans[first]!, plans[second < first ? second : second + 1]!] as const;
   }
 
-  /** A plan takes the place of the worst one that it closely resembles, if it beats them all, or else of the worst of all. */
+  /**
+   * Adds a plan in place of the worst similar one, or the worst of all if none is similar. It is dropped if a
+   * similar plan is as good.
+   */
   offer(plan: Snapshot, leastDifference: number) {
     const { plans } = this;
     if (plan.score >= plans.at(-1)!.score) return;
@@ -34,7 +37,7 @@ export class Population {
     plans.sort((a, b) => a.score - b.score);
   }
 
-  /** Between the best plan and the others. */
+  /** The mean `difference` between the best plan and each other. */
   meanDifference() {
     const [best, ...others] = this.plans;
     return others.reduce((sum, other) => sum + this.difference(best!, other), 0) / others.length;

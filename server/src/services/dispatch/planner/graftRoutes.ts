@@ -24,12 +24,12 @@ export function graftRoutes(routes: Routes, donor: number[][], random: Random) {
       displaced.push(job);
     }
   };
-  // As many routes go as come: those that have least left.
+  // Makes room for the donor's routes by emptying as many of our own: those that lost the largest share of their jobs.
   const shareLeft = (shift: number) => routes.stopCount[shift]! / own[shift]!.length;
   const thinned = shifts.filter((shift) => shareLeft(shift) < 1).sort((a, b) => shareLeft(a) - shareLeft(b));
   thinned.slice(0, grafted.length).forEach(clear);
 
-  // Each route takes the shift that it has in the donor. If that is in use, it first looks for a free one as good.
+  // Each donor route keeps its shift if that is free, or takes an equally good free one, or else empties its shift.
   const isFree = (shift: number) => routes.stopCount[shift] === 0;
   for (const shift of [...grafted.filter(isFree), ...grafted.filter((each) => !isFree(each))]) {
     const jobs = donor[shift]!;

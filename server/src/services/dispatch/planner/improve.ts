@@ -2,7 +2,7 @@ import { Annealer } from './Annealer.ts';
 import type { Budget } from './budgets.ts';
 import { graftRoutes } from './graftRoutes.ts';
 import { Population } from './Population.ts';
-import type { Reach } from './Reach.ts';
+import type { EligibleShifts } from './EligibleShifts.ts';
 import type { Routes, Snapshot } from './Routes.ts';
 import type { Random } from './seededRandom.ts';
 
@@ -19,11 +19,14 @@ const mostBudgetPerFounder = 0.2;
 const budgetForFounders = 0.4;
 const mostFounders = 30;
 
-/** A crossed plan is mended by a short, cool annealing: so many steps for each job of the routes that changed. */
-const mendingStepsPerJob = 7;
+/**
+ * After a crossover, the child is repaired by a short, cool annealing: this many steps for each job in a changed
+ * route.
+ */
+const repairStepsPerJob = 7;
 /** Its first and last temperatures, as fractions of the starting one. */
-const mendingHeat = { first: 0.09, last: 0.03 };
-/** At first, plans must differ by this share of what the founders did. It falls to nothing as the budget is spent. */
+const repairHeat = { first: 0.09, last: 0.03 };
+/** Plans count as similar within this share of the founders' mean difference. It falls to 0 as the budget is spent. */
 const leastDifferenceShare = 0.5;
 
 type Search = {
@@ -41,10 +44,16 @@ type Search = {
  * Spends the budget on the routes, and returns the best plan found. One long annealing often sticks in a local
  * optimum. So where the budget allows, several plans are annealed briefly and then crossed (a memetic algorithm).
  */
-export function improve(routes: Routes, reach: Reach, jobs: number[], random: Random, budget: Budget) {
+export function improve(
+  routes: Routes,
+  eligible: EligibleShifts,
+  jobs: number[],
+  random: Random,
+  budget: Budget,
+) {
   const meanLeg = Math.max(0.01, routes.meanLeg());
   const hottest = meanLeg * (routes.instance.dayCount > 1 ? heatForManyDays : heatForOneDay);
-  const annealer = new Annealer(routes, reach, jobs, meanLeg, random);
+  const annealer = new Annealer(routes, eligible, jobs, meanLeg, random);
   const spentBefore = budget(0);
   const progress = () => {
     const spent = budget(annealer.stepCount);
@@ -85,7 +94,7 @@ function annealBriefly({ annealer, jobs, hottest, progress }: Search, start: Sna
   return annealer.best();
 }
 
-/** The host's plan with some of the donor's routes, mended around them. */
+/** Crossover: copies some of the donor's routes into the host's plan, and repairs the routes that this changed. */
 function cross(
   { routes, annealer, jobs, random, hottest, progress }: Search,
   host: Snapshot,
@@ -97,9 +106,9 @@ function cross(
 
   const changed = new Set([...thinnedShifts, ...displaced.map((job) => routes.shiftOf[job]!)]);
   const inChanged = jobs.filter((job) => changed.has(routes.shiftOf[job]!));
-  const roundCount = Math.max(1, Math.ceil((inChanged.length * mendingStepsPerJob) / Annealer.stepsPerRound));
+  const roundCount = Math.max(1, Math.ceil((inChanged.length * repairStepsPerJob) / Annealer.stepsPerRound));
   for (let round = 1; round <= roundCount && progress() < 1; round++) {
-    const heat = mendingHeat.first * (mendingHeat.last / mendingHeat.first) ** (round / roundCount);
+    const heat = repairHeat.first * (repairHeat.last / repairHeat.first) ** (round / roundCount);
     annealer.round(hottest * heat, inChanged.length > 0 ? inChanged : jobs);
   }
   return annealer.best();

@@ -3,7 +3,7 @@ import { Distances } from './Distances.ts';
 import { improve } from './improve.ts';
 import { Inserter } from './Inserter.ts';
 import type { Instance } from './Instance.ts';
-import { Reach } from './Reach.ts';
+import { EligibleShifts } from './EligibleShifts.ts';
 import { Routes, tolerance, unplanned } from './Routes.ts';
 import { seededRandom } from './seededRandom.ts';
 
@@ -19,20 +19,22 @@ export function search(instance: Instance, start: number[][], { seed, budget }: 
   const distances = new Distances(instance);
   if (budget) distances.tabulate();
   const routes = new Routes(instance, distances);
-  const reach = new Reach(routes);
+  const eligible = new EligibleShifts(routes);
   keepWhatFits(routes, start);
 
   const allJobs = Array.from({ length: instance.jobCount }, (_, job) => job);
   const missing = allJobs.filter((job) => routes.shiftOf[job] === unplanned);
-  for (const job of budget ? allJobs : missing) reach.survey(job);
-  const inserter = new Inserter(routes, reach, random);
-  missing.sort((a, b) => reach.shiftCount[a]! - reach.shiftCount[b]!);
+  for (const job of budget ? allJobs : missing) eligible.survey(job);
+  const inserter = new Inserter(routes, eligible, random);
+  missing.sort((a, b) => eligible.shiftCount[a]! - eligible.shiftCount[b]!);
   for (const job of missing) inserter.insertAtBest(job);
   routes.commit();
   if (!budget || routes.plannedCount === 0) return routes.stops();
 
-  const possible = allJobs.filter((job) => reach.shiftCount[job]! > 0 || routes.shiftOf[job] !== unplanned);
-  return routes.stops(improve(routes, reach, possible, random, budget).next);
+  const possible = allJobs.filter(
+    (job) => eligible.shiftCount[job]! > 0 || routes.shiftOf[job] !== unplanned,
+  );
+  return routes.stops(improve(routes, eligible, possible, random, budget).next);
 }
 
 function keepWhatFits(routes: Routes, start: number[][]) {

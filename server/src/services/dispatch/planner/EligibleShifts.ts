@@ -1,9 +1,9 @@
 import type { Routes } from './Routes.ts';
 
-const homeShiftCount = 12;
+const cheapestShiftCount = 12;
 
 /** Which shifts can take each job. */
-export class Reach {
+export class EligibleShifts {
   /** The shifts from `firstShift` up to `endShift` include all that a job may go in. */
   readonly firstShift: Int32Array;
   readonly endShift: Int32Array;
@@ -11,7 +11,7 @@ export class Reach {
   readonly shiftCount: Int32Array;
   readonly distanceToBase: Float64Array;
   private readonly routes: Routes;
-  private readonly homes: (Int32Array | undefined)[];
+  private readonly cheapestByJob: (Int32Array | undefined)[];
 
   constructor(routes: Routes) {
     const { jobCount } = routes.instance;
@@ -20,7 +20,7 @@ export class Reach {
     this.endShift = new Int32Array(jobCount);
     this.shiftCount = new Int32Array(jobCount);
     this.distanceToBase = new Float64Array(jobCount).fill(Infinity);
-    this.homes = Array.from({ length: jobCount });
+    this.cheapestByJob = Array.from({ length: jobCount });
   }
 
   /** Must be called for a job before anything is read about it. */
@@ -39,11 +39,11 @@ export class Reach {
   }
 
   /** The few shifts in which a job would cost least by itself. */
-  homeShifts(job: number) {
-    return (this.homes[job] ??= this.findHomeShifts(job));
+  cheapestShifts(job: number) {
+    return (this.cheapestByJob[job] ??= this.findCheapestShifts(job));
   }
 
-  private findHomeShifts(job: number) {
+  private findCheapestShifts(job: number) {
     const { instance, distances } = this.routes;
     const options = [];
     for (let shift = this.firstShift[job]!; shift < this.endShift[job]!; shift++) {
@@ -51,7 +51,7 @@ export class Reach {
       if (cost === Infinity) continue;
       options.push({ shift, cost: cost + distances.roundTrip(job, instance.jobCount + shift) });
     }
-    const cheapest = options.sort((a, b) => a.cost - b.cost).slice(0, homeShiftCount);
+    const cheapest = options.sort((a, b) => a.cost - b.cost).slice(0, cheapestShiftCount);
     return Int32Array.from(cheapest, (option) => option.shift);
   }
 }

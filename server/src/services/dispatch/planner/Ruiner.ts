@@ -14,7 +14,7 @@ const tailSwapNeighbourCount = 15;
  * The "ruin" half of a search step: rearranges the routes near one job, and puts the jobs that it removes in
  * `loose`.
  */
-export class Shaker {
+export class Ruiner {
   private readonly routes: Routes;
   private readonly inserter: Inserter;
   private readonly loose: LooseJobs;
@@ -22,7 +22,7 @@ export class Shaker {
   private readonly cutAt: Int32Array;
   /** The shifts with jobs that keep their order. */
   private readonly orderedShifts: Set<number>;
-  private shakeCount = 0;
+  private ruinCount = 0;
 
   constructor(routes: Routes, inserter: Inserter, loose: LooseJobs, random: Random) {
     this.routes = routes;
@@ -35,7 +35,7 @@ export class Shaker {
     );
   }
 
-  shake(job: number) {
+  ruin(job: number) {
     const move = this.routes.shiftOf[job] === unplanned ? 1 : this.random();
     if (move < routeSwapShare) return this.swapRoutes(job);
     if (move < routeSwapShare + tailSwapShare) return this.swapTails(job);
@@ -52,11 +52,11 @@ export class Shaker {
     const longest = Math.min(longestString, routes.plannedCount / routes.usedShiftCount);
     let stringsLeft = 1 + pick(random, (4 * meanJobsRemoved) / (1 + longest) - 1);
     const nearest = routes.distances.nearest(job);
-    this.shakeCount++;
+    this.ruinCount++;
     for (let rank = 0; rank < nearest.length && stringsLeft > 0; rank++) {
       const shift = routes.shiftOf[nearest[rank]!]!;
-      if (shift === unplanned || this.cutAt[shift] === this.shakeCount) continue;
-      this.cutAt[shift] = this.shakeCount;
+      if (shift === unplanned || this.cutAt[shift] === this.ruinCount) continue;
+      this.cutAt[shift] = this.ruinCount;
       this.removeString(nearest[rank]!, routes.stopCount[shift]!, longest);
       stringsLeft--;
     }
