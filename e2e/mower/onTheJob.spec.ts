@@ -198,6 +198,7 @@ test('a failed Complete is told of, but not over a job that did complete', async
 
   // The screen may also learn of it while the call still waits.
   await startJob();
+  await page.route('**/api/health', (route) => route.abort());
   await complete(async (route) => {
     await route.fetch();
     await done.waitFor();

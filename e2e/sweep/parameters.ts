@@ -19,6 +19,8 @@ async function makeWorld(api: DemoApi) {
     await api.signIn('mower'),
     await api.signIn('agent'),
   ];
+  // Only a yard with no open order may have its pin moved.
+  const idleYard = await api.aYard(homeowner);
   const owner = {
     ...homeowner,
     yard: await api.aYard(homeowner, longAddress),
@@ -76,7 +78,7 @@ async function makeWorld(api: DemoApi) {
   const parameters: Parameters = {
     orders: [completed.id, delayed.id, started.id],
     jobs: [delayed.id, started.id, completed.id],
-    yards: [owner.yard.id],
+    yards: [idleYard.id, owner.yard.id],
     book: [owner.yard.id],
     [owner.yard.id]: [services.join('-')],
     plans: [plan.id],
