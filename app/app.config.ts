@@ -59,7 +59,7 @@ export default function appConfig(): ExpoConfig {
   return {
     name,
     slug: 'on-demand-lawn-care',
-    version: '1.0.0',
+    version: '1.1.0',
     scheme: 'lawncare',
     icon: './assets/icon.png',
     userInterfaceStyle: 'automatic',
