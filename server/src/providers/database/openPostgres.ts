@@ -4,7 +4,7 @@ import { hash } from 'node:crypto';
 import pg from 'pg';
 import type { BaseLogger } from 'pino';
 import { CommandError } from '../../types/commandError.ts';
-import type { Database, Db } from '../../types/database.ts';
+import type { Database, Db, Tx } from '../../types/database.ts';
 import { queriesOf, transactionHandle } from './handles.ts';
 import { migrationsFolder } from './migrationsFolder.ts';
 import { watchForFreeze } from './watchForFreeze.ts';
@@ -63,13 +63,26 @@ async function migrateUnderLock(client: pg.PoolClient): Promise<void> {
   }
 }
 
+/** After a failed statement `commit` rolls back without an error. Only its reply says so, which Drizzle does not read. */
+const withCheckedCommit = (client: pg.PoolClient) =>
+  ({
+    async query(statement: pg.QueryConfig, values?: unknown[]) {
+      const result = await client.query(statement, values);
+      if (statement.text === 'commit' && result.command !== 'COMMIT')
+        throw new Error('The transaction was rolled back, since a statement in it failed');
+      return result;
+    },
+  }) as pg.PoolClient;
+
 function handleOn(client: pg.PoolClient) {
-  const orm = drizzle({ client, casing: 'snake_case' });
-  return transactionHandle(orm, (text, values) => client.query({ name: hash('sha1', text), text, values }));
+  const orm = drizzle({ client: withCheckedCommit(client), casing: 'snake_case' });
+  const executeSql: Tx['executeSql'] = (text, values) =>
+    client.query({ name: hash('sha1', text), text, values });
+  return { orm, ...transactionHandle(orm, executeSql) };
 }
 
 /**
- * Runs a transaction on one of the pool's connections. A prepared statement belongs to the Drizzle instance that built
+ * Runs Drizzle's transaction on one of the pool's connections. A prepared statement belongs to the Drizzle instance that built
  * it, so each connection keeps one instance for life, and the work is given that one.
  */
 function transactionsOn(pool: pg.Pool): Db['transaction'] {
@@ -78,9 +91,9 @@ function transactionsOn(pool: pg.Pool): Db['transaction'] {
   return async (work) => {
     const client = await pool.connect();
     if (!handles.has(client)) handles.set(client, handleOn(client));
-    const { tx, takeCallbacks } = handles.get(client)!;
+    const { orm, tx, takeCallbacks } = handles.get(client)!;
     try {
-      const result = await inTransaction(client, () => work(tx));
+      const result = await orm.transaction(() => work(tx));
       for (const callback of takeCallbacks()) callback();
       return result;
     } finally {
@@ -88,20 +101,4 @@ function transactionsOn(pool: pg.Pool): Db['transaction'] {
       client.release(client.getTransactionStatus() !== 'I');
     }
   };
-}
-
-async function inTransaction<Result>(client: pg.PoolClient, work: () => Promise<Result>) {
-  await client.query('begin');
-  let result;
-  try {
-    result = await work();
-  } catch (error) {
-    await client.query('rollback');
-    throw error;
-  }
-  // After a failed statement `commit` rolls back without an error, and says so only in its reply.
-  const { command } = await client.query('commit');
-  if (command !== 'COMMIT')
-    throw new Error('The transaction was rolled back, since a statement in it failed');
-  return result;
 }

@@ -25,6 +25,7 @@ import { yardRate } from '../catalog/yardRate.ts';
 import { found } from '../http/failures.ts';
 import { prepared } from '../sql/prepared.ts';
 import { columnsOf, jsonListOf, jsonOf } from '../sql/sqlJson.ts';
+import { declinedAtYard, type Declined } from './declinedAtYard.ts';
 import {
   cardExpired,
   needsQuote,
@@ -66,9 +67,10 @@ export type BookingFacts = {
   card: Card | null;
   /** The customer's orders that wait for a hold or have payment due. */
   unpaid: UnpaidOrder[];
+  declined: Declined;
 };
 
-export const selectBookingFacts = prepared('select_booking_facts', (db) =>
+const selectBookingFacts = prepared('select_booking_facts', (db) =>
   db
     .select({
       yard: columnsOf(
@@ -89,6 +91,7 @@ export const selectBookingFacts = prepared('select_booking_facts', (db) =>
       rateBasisPoints: yardRate,
       card: columnsOf(paymentMethods, 'id', 'processorToken', 'expMonth', 'expYear', 'isDefault'),
       catalog: catalogWith(eq(servicePrices.sizeTier, yards.sizeTier)),
+      declined: declinedAtYard,
       unpaid: jsonListOf(
         jsonOf<UnpaidOrder>(
           columnsOf(orders, 'id', 'status', 'yardId', 'serviceByDate', 'services', 'paymentDueCents'),

@@ -9,18 +9,16 @@ import { audit } from '../audit/audit.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
 import { replaceBadDefault } from '../cards/savedCards.ts';
 import { leadDaysFor } from '../company/companyRules.ts';
-import { found } from '../http/failures.ts';
 import { isRepeat, pointKeyAt, recordIdOf } from '../http/idempotency.ts';
 import { beginSale } from '../payments/calls.ts';
 import { readMoney } from '../payments/money.ts';
-import { together } from '../sql/together.ts';
 import { slotAgain } from './assignments.ts';
 import {
   checkInSeason,
   checkNothingIsDue,
   checkTotal,
   datesFor,
-  selectBookingFacts,
+  readBookingFacts,
   termsFor,
   termsOfWork,
   timeZoneOf,
@@ -29,7 +27,7 @@ import {
   type Work,
 } from './booking.ts';
 import { insertOrder, lockOrder, saveOrder } from './changeOrder.ts';
-import { dropDeclinedTwins, readDeclined } from './declinedTwins.ts';
+import { dropDeclinedTwins } from './declinedTwins.ts';
 import { answerForSale } from './payOrder.ts';
 import { leaseFrom, type Lease } from './settling/moneyTurn.ts';
 import { settleMoney } from './settling/settleMoney.ts';
@@ -123,14 +121,11 @@ export async function beginBooking(tx: Tx, deps: Deps, caller: Caller, input: Co
   const { yardId, paymentMethodId, services } = input;
   if (await isRepeat(tx, caller)) return { madeId: await recordIdOf(tx, caller) };
   await lockCustomer(tx, customerId);
-  const [[facts], declined] = await together(
-    selectBookingFacts(tx, { customerId, yardId, cardId: paymentMethodId }),
-    readDeclined(tx, { customerId, yardId }),
-  );
-  await dropDeclinedTwins(tx, deps, declined, { services, isNewPlan: 'everyWeeks' in input });
-  if (facts?.card?.isDefault === false)
+  const facts = await readBookingFacts(tx, { customerId, yardId, cardId: paymentMethodId });
+  await dropDeclinedTwins(tx, deps, facts.declined, { services, isNewPlan: 'everyWeeks' in input });
+  if (facts.card?.isDefault === false)
     await replaceBadDefault(tx, customerId, paymentMethodId, deps.clock.now());
-  return { facts: found(facts) };
+  return { facts };
 }
 
 /** Whoever asked for a plan, got no answer and then books its first visit alone no longer wants the plan. */

@@ -1,58 +1,12 @@
 import { unstartedStatuses } from '@lawn/domain/services/orderTransitions';
 import { isSameSet } from '@lawn/domain/services/pricing';
 import type { ServiceCode } from '@lawn/domain/types/price';
-import { and, eq, sql } from 'drizzle-orm';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
-import { orders, type OrderRow } from '../../types/tables/orders.ts';
-import { plans } from '../../types/tables/plans.ts';
-import { yards } from '../../types/tables/yards.ts';
-import { prepared } from '../sql/prepared.ts';
-import { jsonListOf, jsonOf } from '../sql/sqlJson.ts';
+import type { OrderRow } from '../../types/tables/orders.ts';
 import { cancelOrder } from './cancelOrder.ts';
 import { lockOrder } from './changeOrder.ts';
-import { isUnfinishedJob } from './openOrders.ts';
-
-type Twin = { id: string; services: ServiceCode[] };
-type PlanTwin = Twin & { hasBegun: boolean };
-type Declined = { orders: Twin[]; plans: PlanTwin[] };
-
-const yardId = sql.placeholder('yardId');
-
-const selectDeclined = prepared('select_declined_at_yard', (db) =>
-  db
-    .select({
-      orders: jsonListOf(jsonOf<Twin>({ id: sql`orders.id`, services: sql`orders.services` }), {
-        from: orders,
-        // This condition must match the partial indexes on `orders.yard_id`.
-        where: sql`orders.yard_id = yards.id and (
-          orders.status = 'payment_failed'
-          or (${isUnfinishedJob} and orders.pay_by is not null)
-        )`,
-        orderBy: sql`orders.number`,
-      }),
-      plans: jsonListOf(
-        jsonOf<PlanTwin>({
-          id: sql`plans.id`,
-          services: sql`plans.services`,
-          hasBegun: sql`exists (
-            select from orders where orders.plan_id = plans.id and orders.status not in ('payment_failed', 'cancelled')
-          )`,
-        }),
-        {
-          from: plans,
-          where: sql`plans.yard_id = yards.id and plans.pause_reason = 'card_declined'`,
-          orderBy: sql`plans.created_at`,
-        },
-      ),
-    })
-    .from(yards)
-    .where(and(eq(yards.id, yardId), eq(yards.ownerId, sql.placeholder('customerId')))),
-);
-
-/** What a declined card has left waiting at a yard. */
-export const readDeclined = async (tx: Tx, at: Pick<OrderRow, 'customerId' | 'yardId'>): Promise<Declined> =>
-  (await selectDeclined(tx, at))[0] ?? { orders: [], plans: [] };
+import type { Declined, Twin } from './declinedAtYard.ts';
 
 type Job = { services: ServiceCode[]; isNewPlan?: boolean; paying?: Pick<OrderRow, 'id' | 'planId'> };
 

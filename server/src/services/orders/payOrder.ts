@@ -20,7 +20,8 @@ import {
   termsOfWork,
 } from './booking.ts';
 import { assertAllowed, changeOrder } from './changeOrder.ts';
-import { dropDeclinedTwins, readDeclined } from './declinedTwins.ts';
+import { readDeclined } from './declinedAtYard.ts';
+import { dropDeclinedTwins } from './declinedTwins.ts';
 import {
   cardDeclined,
   nothingDue,
@@ -78,7 +79,7 @@ export async function startPaying(tx: Tx, deps: Deps, order: OrderRow, by: Calle
   const amountCents = order.status === 'completed' ? order.paymentDueCents : (newTerms ?? order).totalCents;
   checkTotal(payment.expectedTotalCents, amountCents);
   if (order.status === 'payment_failed' && !order.quoteId) {
-    await dropDeclinedTwins(tx, deps, await readDeclined(tx, order), {
+    await dropDeclinedTwins(tx, deps, await readDeclined(tx, order.yardId), {
       services: order.services,
       paying: order,
     });

@@ -166,6 +166,9 @@ export const orders = pgTable(
     index('orders_unpaid')
       .on(t.customerId)
       .where(sql`${t.status} = 'pending_payment' or ${t.paymentDueCents} > 0`),
+    index('orders_declined')
+      .on(t.yardId)
+      .where(sql`${t.status} = 'payment_failed' or ${t.payBy} is not null`),
     index('orders_owing')
       .on(t.number)
       .where(sql`${t.status} = 'payment_failed' or ${t.paymentDueCents} > 0`),

@@ -1,0 +1,1 @@
+CREATE INDEX "orders_declined" ON "orders" USING btree ("yard_id") WHERE "orders"."status" = 'payment_failed' or "orders"."pay_by" is not null;
