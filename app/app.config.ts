@@ -12,14 +12,16 @@ const variants = {
 const purposes = {
   en: {
     NSLocationWhenInUseUsageDescription: "Your location places your yard's pin on the map.",
-    NSCameraUsageDescription: 'The camera takes before and after photos of a job.',
-    NSPhotoLibraryUsageDescription: 'You can add a before or after photo of a job from your library.',
+    NSCameraUsageDescription: 'The camera takes photos of a yard, for a job, a quote or a support ticket.',
+    NSPhotoLibraryUsageDescription:
+      'You can add a photo from your library to a job, a quote or a support ticket.',
   },
   es: {
     NSLocationWhenInUseUsageDescription: 'Tu ubicación coloca el marcador de tu jardín en el mapa.',
-    NSCameraUsageDescription: 'La cámara toma fotos de antes y después de un trabajo.',
+    NSCameraUsageDescription:
+      'La cámara toma fotos de un jardín para un trabajo, una cotización o una solicitud de ayuda.',
     NSPhotoLibraryUsageDescription:
-      'Puedes agregar desde tu galería una foto de antes o después de un trabajo.',
+      'Puedes agregar una foto de tu galería a un trabajo, una cotización o una solicitud de ayuda.',
   },
 };
 
