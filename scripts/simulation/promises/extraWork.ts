@@ -74,6 +74,9 @@ export async function askAboutPrice(company: Company, { token }: Mower, order: O
   if (!asked) return true;
   doings.agreedCents ??= asked.totalCents;
   await company.world.runJobs();
+  // Her plan drops this visit if another of its visits has just been done, and then there is nothing to ask.
+  await company.readOrders([order.number]);
+  if (company.orders.get(order.number)!.status === 'cancelled') return false;
   // A customer with no email is on the office's list instead.
   if (home.hears !== 'phone' && !doings.wasAskedPrice)
     company.fail(home, `was not asked about order ${order.number}'s price`);
