@@ -5,7 +5,7 @@ import type { Queryable } from '../../../types/database.ts';
 import type { Deps } from '../../../types/deps.ts';
 import { orders } from '../../../types/tables/orders.ts';
 import { lockOrder } from '../../orders/changeOrder.ts';
-import { raiseFlag } from '../../orders/flags.ts';
+import { dismissFlags, raiseFlag } from '../../orders/flags.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { prepared } from '../../sql/prepared.ts';
 import { canDoAll, isAble } from '../../workdays/ableMowers.ts';
@@ -13,7 +13,7 @@ import { isActiveMower, readActiveCrew, type CrewMember } from '../../workdays/r
 import { wantForecasts } from '../forecast/wantForecasts.ts';
 import { lockDispatch } from '../lockDispatch.ts';
 import { legsOf, readDriving } from '../roads/readDriving.ts';
-import { choosePlace, placeOn } from './choosePlace.ts';
+import { choosePlace, placeOn, type Outcome } from './choosePlace.ts';
 import { keepUnpaidDay } from './keepUnpaidDay.ts';
 import { Outlook } from './Outlook.ts';
 import { placeJob } from './placeJob.ts';
@@ -21,6 +21,8 @@ import { hasFlag, readJobs, type JobRow } from './readJobs.ts';
 
 /** In a large company only so many Mowers' routes are read at first. */
 const nearbyMowerCount = 20;
+/** From a base to a yard and back. */
+const longestLocalDriveMinutes = 120;
 
 const selectJob = prepared('select_job_to_slot', (db) =>
   readJobs(db, and(eq(orders.id, sql.placeholder('orderId')), isUnfinishedJob)),
@@ -74,7 +76,22 @@ export const slotOrder = (deps: Deps, { orderId }: { orderId: string }) =>
       ? await choosePlace(tx, outlook, job, [own])
       : await choosePlace(tx, outlook, job, crew, preferred);
     await placeJob(tx, deps, job, outcome, { mowerPinned: keepsPin, dayPinned: false });
+    // The flag is dismissed and not cleared, so that the long drive takes no room from the day's other jobs.
+    if (keepsPin && deps.takesNewOrders?.(own) && (await isOutOfReach(tx, own, job, outcome)))
+      await dismissFlags(tx, orderId, ['no_fit'], now);
   });
+
+/** Whether it is the drive to a yard out of town that overfills the job's day. */
+async function isOutOfReach(
+  db: Queryable,
+  { base, minutesPerDay }: CrewMember,
+  job: JobRow,
+  outcome: Outcome,
+) {
+  if (!outcome.noFitCauses?.includes('full') || job.workMinutes > minutesPerDay) return false;
+  const driving = await readDriving(db, legsOf(base, [job]));
+  return driving.routeMinutes(base, [job]) > longestLocalDriveMinutes;
+}
 
 async function nearestFirst(db: Queryable, crew: CrewMember[], job: JobRow) {
   if (crew.length < 2) return crew;

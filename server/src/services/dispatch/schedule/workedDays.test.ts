@@ -206,8 +206,9 @@ test("the demo's Mower gets a far order in its span, unless he is off", async ()
   await takeOff(sole, 1, 2);
   const far = await d.aJob({ yard: { lat: 32.78, lng: -96.8 }, by: 3 });
   await d.replan();
-  expect(await d.read(far)).toMatchObject({ mowerId: sole.id, plannedDate: t.day(3) });
+  expect(await d.read(far)).toMatchObject({ mowerId: sole.id, plannedDate: t.day(3), flags: [] });
   expect(await d.mailTo(far.customer, /can't come/)).toEqual([]);
+  expect(await d.aJob({ by: 3 })).toMatchObject({ mowerId: sole.id, plannedDate: t.day(3), flags: [] });
   expect((await d.aJob({ by: 2 })).mowerId).toBe(other.id);
 });
 
