@@ -24,6 +24,8 @@ export const rescheduleOrderSchema = z.object({ serviceByDate: daySchema });
 const noteSchema = optionalText(500);
 
 export const completeOrderSchema = z.object({
+  /** The total that the Mower's phone showed. A higher one that was agreed since is not billed. */
+  seenTotalCents: centsSchema.optional(),
   note: noteSchema,
   gateClosed: z.boolean().optional(),
   undone: listOf(

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { daySchema, idSchema, instantSchema, listOf, optionalText } from './fields.ts';
-import { serviceCodeSchema } from './price.ts';
+import { centsSchema, daySchema, idSchema, instantSchema, listOf, optionalText } from './fields.ts';
+import { mostServices, serviceCodeSchema } from './price.ts';
 
 /** Looser than Complete's limits, since a draft is sent as it was left. */
 export const reportTextLength = 2000;
@@ -17,10 +17,11 @@ export const reportWorkSchema = z.object({
       plannedDate: daySchema.nullable(),
     })
     .optional(),
+  seenTotalCents: centsSchema.optional(),
   note: optionalText(reportTextLength),
   gateClosed: z.boolean().optional(),
   undone: listOf(
-    4,
+    mostServices,
     z.array(z.object({ serviceCode: serviceCodeSchema, reason: optionalText(reportTextLength) })),
   ).optional(),
 });

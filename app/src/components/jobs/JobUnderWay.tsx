@@ -42,7 +42,9 @@ export function JobUnderWay({ job, detail }: Props) {
   const [wasTried, setWasTried] = useState(false);
 
   const undone = job.services.filter((code) => draft.reasons[code] !== undefined);
+  const seenTotalCents = (detail ?? job).totalCents;
   const checked = checkFields(completeOrderSchema, {
+    seenTotalCents,
     note: draft.note,
     gateClosed: hasGate(job.yard) ? draft.gateClosed : undefined,
     undone: undone.map((serviceCode) => ({ serviceCode, reason: draft.reasons[serviceCode] })),
@@ -92,7 +94,7 @@ export function JobUnderWay({ job, detail }: Props) {
       ) : (
         <StartButton job={job} />
       )}
-      {!isOnline && <DoneAtButton job={job} hint={hint} isReady={isReady} />}
+      {!isOnline && <DoneAtButton job={job} seenTotalCents={seenTotalCents} hint={hint} isReady={isReady} />}
     </ButtonRow>
   );
 

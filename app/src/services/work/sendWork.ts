@@ -32,6 +32,7 @@ function reportOf({ rescheduleCount, done, note, gateClosed, reasons }: WorkDraf
       serviceByDate: done.serviceByDate,
       plannedDate: done.plannedDate,
     },
+    seenTotalCents: done?.seenTotalCents,
     note: cut(note),
     gateClosed: gateClosed || undefined,
     undone: Object.entries<string | undefined>(reasons).flatMap(([code, reason]) =>

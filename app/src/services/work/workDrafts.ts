@@ -6,6 +6,7 @@ import { unsentWorkNames, userStorage } from '../cache';
 export type DoneMark = Pick<Job, 'number' | 'services' | 'timeZone' | 'serviceByDate' | 'plannedDate'> & {
   /** A mark that 1.0.0 saved has none. */
   lines?: Job['lines'];
+  seenTotalCents?: number;
   atMs: number;
   /** `atMs` came from the phone's own clock, and is corrected by the server's when it is sent. */
   isByPhoneClock: boolean;

@@ -7,9 +7,10 @@ import type { Deps } from '../../types/deps.ts';
 import { mowers } from '../../types/tables/dispatch.ts';
 import type { OrderRow } from '../../types/tables/orders.ts';
 import { learnFromVisit } from '../yards/plannedMinutes.ts';
-import { changeOrder } from './changeOrder.ts';
+import { changeOrder, saveOrder } from './changeOrder.ts';
 import { awaitsCard, notBooked } from './failures.ts';
 import { clearFlags, jobFlags } from './flags.ts';
+import { dropUnseenChanges } from './priceChanges/dropUnseenChanges.ts';
 import { moneyOwed } from './settling/moneyTurn.ts';
 
 const secondTapMs = 10 * 60_000;
@@ -75,12 +76,14 @@ export const billedColumns = (
 export async function completeOrder(
   tx: Tx,
   deps: Deps,
-  order: OrderRow,
+  agreed: OrderRow,
   by: Caller,
   input: CompleteOrder,
   doneAt?: Date,
 ) {
   const now = deps.clock.now();
+  const asSeen = dropUnseenChanges(agreed, input.seenTotalCents);
+  const order = asSeen ? await saveOrder(tx, agreed, asSeen) : agreed;
   const undone = [...new Map(input.undone?.map((service) => [service.serviceCode, service])).values()];
   const undoneCodes = undone.map((service) => service.serviceCode);
   if (undoneCodes.some((code) => !order.services.includes(code))) throw notBooked();

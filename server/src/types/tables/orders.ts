@@ -41,6 +41,8 @@ export type StoredPriceChange = OrderPriceChange & {
   isFromOffice: boolean;
   /** The payment that holds the new total. */
   holdId?: string;
+  /** What the order was until this was agreed. */
+  replaced?: Terms & Pick<OrderPriceChange, 'sizeTier'>;
 };
 
 export const orders = pgTable(

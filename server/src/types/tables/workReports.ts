@@ -20,6 +20,8 @@ export const workReports = pgTable(
     note: text(),
     gateClosed: boolean(),
     undone: jsonb().$type<UndoneService[]>().notNull(),
+    /** The order's total as the phone had it. */
+    seenTotalCents: cents(),
     /** What its unticks took off pay that was already fixed. It belongs to the period of `receivedAt`. */
     payChangeCents: cents().notNull().default(0),
     receivedAt: instant().notNull(),

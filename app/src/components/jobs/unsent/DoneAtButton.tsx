@@ -10,10 +10,10 @@ import { serverClock } from '../../../services/serverClock';
 import { Button } from '../../ui/Button';
 import { hasGate } from '../GateNotes';
 
-type Props = { job: Job; hint: string | undefined; isReady: () => boolean };
+type Props = { job: Job; seenTotalCents: number; hint: string | undefined; isReady: () => boolean };
 
 /** Notes the time on the phone. It can be undone until it is sent, so it asks only about an open gate. */
-export function DoneAtButton({ job, hint, isReady }: Props) {
+export function DoneAtButton({ job, seenTotalCents, hint, isReady }: Props) {
   const t = useUnsentWorkText();
   const jobsText = useJobsText();
   const confirm = useConfirm();
@@ -35,7 +35,7 @@ export function DoneAtButton({ job, hint, isReady }: Props) {
     if (!isReady() || !(await isGateSeenTo())) return;
     const { number, services, lines, timeZone, serviceByDate, plannedDate } = job;
     const when = { atMs: serverClock.nowMs(), isByPhoneClock: !serverClock.isKnown() };
-    const done = { number, services, lines, timeZone, serviceByDate, plannedDate, ...when };
+    const done = { number, services, lines, timeZone, serviceByDate, plannedDate, seenTotalCents, ...when };
     if (!(await change({ done }))) toast(t('notKept'), 'danger');
   }
 

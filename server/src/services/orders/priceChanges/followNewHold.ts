@@ -2,7 +2,7 @@ import { jobStatuses } from '@lawn/domain/services/orderTransitions';
 import { wasCaptured } from '@lawn/domain/services/paymentRules';
 import type { Tx } from '../../../types/database.ts';
 import type { Deps } from '../../../types/deps.ts';
-import type { OrderRow, StoredPriceChange } from '../../../types/tables/orders.ts';
+import type { OrderRow, StoredPriceChange, Terms } from '../../../types/tables/orders.ts';
 import type { PaymentRow } from '../../../types/tables/payments.ts';
 import { changePayment, type Money } from '../../payments/money.ts';
 import { changeOrder, saveOrder } from '../changeOrder.ts';
@@ -19,13 +19,22 @@ async function replaceHold(tx: Tx, money: Money, hold: PaymentRow, now: Date) {
   await changePayment(tx, hold, { kind: 'service' });
 }
 
+const termsOf = ({ lines, workMinutes, subtotalCents, taxCents, totalCents }: OrderRow): Terms => ({
+  lines,
+  workMinutes,
+  subtotalCents,
+  taxCents,
+  totalCents,
+});
+
 async function agree(tx: Tx, deps: Deps, order: OrderRow, { terms, sizeTier, ...change }: StoredPriceChange) {
   if (change.reason === 'larger_lawn') await raiseYardSize(tx, deps, order, sizeTier, change.isFromOffice);
   await clearFlags(tx, order.id, ['price_change', 'left_for_office']);
+  const replaced = { ...termsOf(order), sizeTier: order.sizeTier };
   return changeOrder(tx, deps, order, {
     action: 'change_price',
     by: 'system',
-    set: { ...terms, sizeTier, ...withLastChange(order, { status: 'agreed' }) },
+    set: { ...terms, sizeTier, ...withLastChange(order, { status: 'agreed', replaced }) },
     notice: 'priceAgreed',
     jobs: tellMower(order),
   });

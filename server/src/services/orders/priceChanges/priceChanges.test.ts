@@ -156,5 +156,63 @@ test("nobody else can report or answer, and the office's rule sets the price", a
   expect((await ok(mower.post(path, overgrown))).proposedTotalCents).toBe(5413);
   await ok(agent.patch('/company/rules', { overgrownPercent: 0 }));
   expect((await mower.post(path, overgrown)).body.error.code).toBe('no_higher_price');
+  await ok(agent.patch('/company/rules', { overgrownPercent: 50 }));
   expect((await (await t.aMower()).post(path, large)).status).toBe(404);
+});
+
+const markDone = ({ id, asked }, more) =>
+  ok(
+    mower.post(`/orders/${id}/work-reports`, {
+      rescheduleCount: 0,
+      done: {
+        at: t.deps.clock.now().toISOString(),
+        serviceByDate: asked.serviceByDate,
+        plannedDate: asked.plannedDate,
+      },
+      ...more,
+    }),
+  );
+
+test.each([
+  ['Complete', ({ id }) => t.finish(mower, id, { seenTotalCents: 4330 })],
+  ['a mark made with no signal', (job) => markDone(job, { seenTotalCents: 4330 })],
+  [
+    'a mark that the office accepts',
+    async (job) => {
+      expect((await markDone(job, { seenTotalCents: 4330, rescheduleCount: 1 })).outcome).toBe('with_office');
+      await ok(
+        agent.post(`/orders/${job.id}/accept-work`, { reportId: (await job.read()).workReports[0].id }),
+      );
+    },
+  ],
+])('%s is billed as booked if the Mower never saw her yes', async (_, finish) => {
+  const job = await aReportedJob(large);
+  await ok(job.accept());
+  await finish(job);
+  expect(await t.ledger(job.id)).toEqual(['sale voided 4330', 'sale submitted_for_settlement 4330']);
+  expect(await job.read()).toMatchObject({
+    ...{ totalCents: 4330, billedTotalCents: 4330, sizeTier: 'small', flags: ['larger_lawn'] },
+    priceChanges: [{ status: 'withdrawn' }],
+  });
+  expect((await ok(job.her.get('/yards'))).items[0].sizeTier).toBe('large');
+});
+
+test.each([
+  [6495, 6495],
+  [12_990, 12_990],
+  [1, 12_990],
+])('of two rises, a Mower who saw %i bills %i', async (seenTotalCents, billedTotalCents) => {
+  const job = await aReportedJob();
+  await ok(job.accept());
+  await ok(mower.post(job.path, large));
+  await ok(job.accept(12_990));
+  await markDone(job, { seenTotalCents });
+  expect(await job.read()).toMatchObject({ billedTotalCents, paymentDueCents: 0 });
+});
+
+test('a mark made with no signal may leave more than four services undone', async () => {
+  const job = await aReportedJob();
+  const undone = ['mow', 'edge', 'blow', 'weed_eat', 'hedges'].map((serviceCode) => ({ serviceCode }));
+  await markDone(job, { undone });
+  expect((await job.read()).billedTotalCents).toBe(0);
 });

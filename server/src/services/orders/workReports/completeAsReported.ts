@@ -12,7 +12,7 @@ import { notInThisStatus } from '../failures.ts';
 import { clearFlags } from '../flags.ts';
 import { completeOrder } from '../mowerWork.ts';
 
-type Report = Pick<WorkReportRow, 'mowerId' | 'doneAt' | 'note' | 'gateClosed' | 'undone'>;
+type Report = Pick<WorkReportRow, 'mowerId' | 'doneAt' | 'seenTotalCents' | 'note' | 'gateClosed' | 'undone'>;
 
 /** Completes a locked job for the Mower who did it, at the time that it was done. */
 export async function completeAsReported(tx: Tx, deps: Deps, order: OrderRow, by: Caller, report: Report) {
@@ -29,7 +29,12 @@ export async function completeAsReported(tx: Tx, deps: Deps, order: OrderRow, by
     deps,
     started,
     by,
-    { note, undone, gateClosed: report.gateClosed ?? undefined },
+    {
+      note,
+      undone,
+      gateClosed: report.gateClosed ?? undefined,
+      seenTotalCents: report.seenTotalCents ?? undefined,
+    },
     at,
   );
 }

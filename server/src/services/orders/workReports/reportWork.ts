@@ -45,6 +45,7 @@ async function toReport(tx: Tx, deps: Deps, order: OrderRow, by: Caller, input: 
     mowerId: by.userId,
     markedAt,
     doneAt: markedAt && countedDoneAt(markedAt, await earliestEnd(tx, order, by.userId), now),
+    seenTotalCents: input.seenTotalCents ?? null,
     note: input.note ?? null,
     gateClosed: input.gateClosed ?? null,
     undone: order.services.flatMap((serviceCode) => {

@@ -1,0 +1,1 @@
+ALTER TABLE "work_reports" ADD COLUMN "seen_total_cents" integer;
