@@ -14,6 +14,7 @@ import { chosenMeaningsSchema, importColumnSchema } from './importColumns.ts';
 import { officeNotesSchema } from './officeNotes.ts';
 import { createPlanSchema } from './plan.ts';
 import { mostServices, priceCentsSchema, servicesSchema, sizeTierSchema } from './price.ts';
+import { lawnSqFtSchema } from './service.ts';
 import { nameSchema } from './user.ts';
 import { languageSchema } from './wording.ts';
 
@@ -62,6 +63,16 @@ export const importRowSchema = z.object({
   /** For one visit with those services, before tax. */
   priceCents: priceCentsSchema.nullable(),
   otherPrices: listOf(mostServices, z.array(visitPriceSchema)).default([]),
+
+  /** An agent has said that the yard is in this state, whatever its ZIP. */
+  isStateOverruled: z.boolean().optional(),
+  confirmedSizeTier: sizeTierSchema.optional(),
+  largerThanSqFt: lawnSqFtSchema.optional(),
+  /** Which of its yard's plans this is. Only a row that says so gives a lawn a second one. */
+  planNumber: z.int().min(2).max(99).optional(),
+  preferredWeekday: z.int().min(0).max(6).optional(),
+  isAllYear: z.boolean().optional(),
+  isPaused: z.boolean().optional(),
 });
 export type ImportRow = z.infer<typeof importRowSchema>;
 

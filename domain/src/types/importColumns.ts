@@ -4,7 +4,7 @@ import { z } from 'zod';
 export const customerFields = [
   'name', 'firstName', 'lastName', 'company', 'email', 'phone', 'language', 'officeNotes', 'notes', 'size',
   'squareFeet', 'acres', 'sizeGuessed', 'dog', 'avoidDays', 'services', 'frequency', 'nextDate', 'price', 'otherPrices',
-  'archived', 'status',
+  'stateOverruled', 'sizeConfirmed', 'largerThan', 'planNumber', 'preferredDay', 'allYear', 'paused', 'archived', 'status',
 ] as const;
 export type CustomerField = (typeof customerFields)[number];
 

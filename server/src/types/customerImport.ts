@@ -15,7 +15,16 @@ export type NamedService = { code: string; name: string; nameEs?: string | null 
 
 export type StoredPlan = Pick<
   PlanRow,
-  'id' | 'services' | 'everyWeeks' | 'nextDate' | 'status' | 'pauseReason'
+  | 'id'
+  | 'services'
+  | 'everyWeeks'
+  | 'nextDate'
+  | 'status'
+  | 'pauseReason'
+  | 'pausedUntil'
+  | 'skippedDates'
+  | 'preferredWeekday'
+  | 'restsInWinter'
 >;
 
 export type StoredYard = Pick<
@@ -26,7 +35,7 @@ export type StoredYard = Pick<
   isDeleted: boolean;
   prices: VisitPrice[];
   plans: StoredPlan[];
-};
+} & Partial<Pick<YardRow, 'zipCheck' | 'confirmedSizeTier' | 'largerThanSqFt'>>;
 
 export type StoredCustomer = Pick<
   UserRow,

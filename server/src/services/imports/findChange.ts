@@ -8,7 +8,7 @@ import {
 import type { KnownAccount, StoredYard } from '../../types/customerImport.ts';
 import { addressKey } from './addressKey.ts';
 import { joinNotes } from './joinNotes.ts';
-import { asRow, livePlans, priceFor } from './storedRows.ts';
+import { asRow, planFor, priceFor } from './storedRows.ts';
 
 function comparable(row: ImportRow, field: ChangeableField) {
   if (field === 'name') return plainText(row.name);
@@ -30,11 +30,11 @@ export function findChange(
   account: KnownAccount,
   yard?: StoredYard,
 ): ImportChange | undefined {
-  const plan = yard && livePlans(yard)[0];
+  const plan = yard && planFor(yard, inFile);
   const price = yard && priceFor(yard, inFile.services);
   const here = { ...asRow(account, yard, plan), row: inFile.row, priceCents: price?.priceCents ?? null };
   const history = account.history.filter(({ yardId }) => !yard || yardId === yard.id);
-  const last = history.at(-1)?.said;
+  const last = history.findLast(({ said }) => !yard || said.planNumber === inFile.planNumber)?.said;
 
   function canChange(field: ChangeableField) {
     // Once they have signed in, the email and a started plan are theirs to change.

@@ -8,6 +8,7 @@ import { addressKey, isRespelling } from './addressKey.ts';
 import { findChange } from './findChange.ts';
 import { joinNotes } from './joinNotes.ts';
 import { keptInNotes } from './reading/RowReader.ts';
+import { pricesOf } from './rowPrices.ts';
 import { settleEmails } from './settleEmails.ts';
 import { livePlans, priceFor } from './storedRows.ts';
 import { describeWork } from './writeRows.ts';
@@ -50,6 +51,10 @@ function newYard({ address, sizeTier, isSizeGuessed, gateNotes, hasDog, avoidWee
   return { id: randomUUID(), ...details, isDeleted: false, prices: [], plans: [] } as StoredYard;
 }
 
+/** A plan that was paused waits for a yes like any other, so the office is told before it phones. */
+const pauseNote = (row: ImportRow, services: NamedService[]) =>
+  row.isPaused ? `${row.address?.line1}: paused: ${describeWork(row, services)}` : '';
+
 /** Decides what each row adds to the accounts that are known, and what it would change. */
 export function planImport(typedRows: ImportRow[], known: Known) {
   const index = new AccountIndex();
@@ -65,6 +70,11 @@ export function planImport(typedRows: ImportRow[], known: Known) {
     known.accounts.flatMap((account) => [account, ...account.yards]),
   );
   const seenYards = new Set<StoredYard>();
+  const addedPlans = new Map<StoredYard, number>();
+
+  /** A yard has room for as many plans as the row's number, counting those that have ended. */
+  const lacksPlan = (yard: StoredYard, { planNumber = 1 }: ImportRow) =>
+    yard.plans.length + (addedPlans.get(yard) ?? 0) < planNumber;
 
   /** A yard from an earlier file, which this one no longer names but for a correction. */
   const respelledYard = (account: KnownAccount, { address }: ImportRow) =>
@@ -80,7 +90,10 @@ export function planImport(typedRows: ImportRow[], known: Known) {
   function withSoundWork(row: ImportRow, knownYard?: StoredYard): ImportRow {
     const hadItsPlan = knownYard && !seenYards.has(knownYard) && knownYard.plans.length > 0;
     if (!row.address || knownYard?.isDeleted) return row;
-    const isSecondPlan = row.everyWeeks && !hadItsPlan && plannedLawns.has(addressKey(row.address));
+    const isNumbered =
+      knownYard && row.planNumber && (knownYard.plans.length > 0 || addedPlans.has(knownYard));
+    const isSecondPlan =
+      row.everyWeeks && !hadItsPlan && !isNumbered && plannedLawns.has(addressKey(row.address));
     const objection = isSecondPlan ? wordings.onePlan : known.objectionToWork(row);
     if (!objection) return row;
     remarks.push({ row: row.row, kind: 'note', isSetAside: true, wording: keptInNotes(objection) });
@@ -104,10 +117,14 @@ export function planImport(typedRows: ImportRow[], known: Known) {
     }
 
     const row = withSoundWork(typed, knownYard);
-    const addsPlan = Boolean(row.services && row.everyWeeks && yard?.plans.length === 0 && !yard.isDeleted);
+    const addsPlan = Boolean(
+      row.services && row.everyWeeks && yard && !yard.isDeleted && lacksPlan(yard, row),
+    );
     const addsPrice = Boolean(addsPlan && knownYard && row.priceCents && !priceFor(knownYard, row.services));
     const takesNotes = !stored.has(account) || addsYard || addsPlan;
-    const officeNotes = takesNotes ? joinNotes(account.officeNotes, row.officeNotes) : account.officeNotes;
+    const officeNotes = takesNotes
+      ? joinNotes(account.officeNotes, row.officeNotes, addsPlan ? pauseNote(row, known.services) : '')
+      : account.officeNotes;
     const addsNotes = officeNotes !== account.officeNotes;
     account.officeNotes = officeNotes;
     const isChangeable = stored.has(knownYard ?? account) && !addsYard;
@@ -123,7 +140,8 @@ export function planImport(typedRows: ImportRow[], known: Known) {
 
     account.wasInvited ||= step.canInvite;
     if (yard) seenYards.add(yard);
-    if (yard && addsYard) account.yards.push(yard);
+    if (yard && addsYard) account.yards.push(Object.assign(yard, { prices: pricesOf(row) }));
+    if (yard && addsPlan) addedPlans.set(yard, (addedPlans.get(yard) ?? 0) + 1);
     if (row.address && addsPlan) plannedLawns.add(addressKey(row.address));
     if (addsYard || !match) index.add(account);
     return step;

@@ -33,6 +33,9 @@ async function addCustomersAndYards(tx: Tx, deps: Deps, steps: ImportStep[]) {
       gateNotes,
       hasDog,
       avoidWeekdays,
+      overruleState: row.isStateOverruled,
+      confirmedSizeTier: row.confirmedSizeTier,
+      largerThanSqFt: row.largerThanSqFt,
       ...priceColumns(pricesOf(row)),
     };
     return { id, ownerId: account.id, ...address, ...details };
@@ -45,11 +48,12 @@ async function addCustomersAndYards(tx: Tx, deps: Deps, steps: ImportStep[]) {
 }
 
 const plansOf = (steps: ImportStep[]) =>
-  steps.flatMap(({ row: { services, everyWeeks, nextDate }, account, yard, addedPlanId: id }) =>
-    id && yard && services && everyWeeks
-      ? { id, customerId: account.id, yardId: yard.id, services, everyWeeks, nextDate }
-      : [],
-  );
+  steps.flatMap(({ row, account, yard, addedPlanId: id }) => {
+    const { services, everyWeeks, nextDate, planNumber, preferredWeekday = null } = row;
+    if (!id || !yard || !services || !everyWeeks) return [];
+    const rhythm = { everyWeeks, nextDate, preferredWeekday, restsInWinter: !row.isAllYear };
+    return { id, customerId: account.id, yardId: yard.id, services, planNumber, ...rhythm };
+  });
 
 /** A change that was not taken is not remembered, so that the next import offers it again. */
 const rememberedOf = (

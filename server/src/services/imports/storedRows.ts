@@ -7,6 +7,7 @@ import type { Queryable } from '../../types/database.ts';
 import { users } from '../../types/tables/auth.ts';
 import { invitations } from '../../types/tables/office.ts';
 import { usesApp } from '../office/readCustomer.ts';
+import { nextVisitDate } from '../plans/rhythm.ts';
 
 const storedYards = sql<StoredYard[]>`(
   select coalesce(json_agg(json_build_object(
@@ -14,12 +15,14 @@ const storedYards = sql<StoredYard[]>`(
     'address', json_build_object('line1', line1, 'line2', line2, 'city', city, 'region', region, 'postalCode', postal_code),
     'sizeTier', size_tier, 'isSizeGuessed', is_size_guessed, 'gateNotes', gate_notes, 'hasDog', has_dog,
     'avoidWeekdays', avoid_weekdays, 'isDeleted', deleted_at is not null,
+    'zipCheck', zip_check, 'confirmedSizeTier', confirmed_size_tier, 'largerThanSqFt', larger_than_sq_ft,
     'prices', set_prices || (
       select coalesce(jsonb_agg(jsonb_build_object('services', jsonb_build_array(line -> 'serviceCode'), 'priceCents', line -> 'priceCents')), '[]')
       from jsonb_array_elements(own_prices) as line),
     'plans', (
       select coalesce(json_agg(json_build_object(
-        'id', id, 'services', services, 'everyWeeks', every_weeks, 'nextDate', next_date, 'status', status, 'pauseReason', pause_reason
+        'id', id, 'services', services, 'everyWeeks', every_weeks, 'nextDate', next_date, 'status', status, 'pauseReason', pause_reason,
+        'pausedUntil', paused_until, 'skippedDates', skipped_dates, 'preferredWeekday', preferred_weekday, 'restsInWinter', rests_in_winter
       ) order by created_at, id), '[]') from plans where plans.yard_id = yards.id)
   ) order by deleted_at nulls first, created_at, line1, id), '[]') from yards where owner_id = users.id)`;
 
@@ -38,6 +41,9 @@ export const selectStored = (db: Queryable) =>
 
 export const livePlans = (yard: StoredYard) => yard.plans.filter(({ status }) => status !== 'ended');
 
+/** The plan that a row of the file is about. */
+export const planFor = (yard: StoredYard, { planNumber = 1 }: ImportRow) => livePlans(yard)[planNumber - 1];
+
 export const priceFor = (yard: StoredYard, services: ServiceCode[] | null) =>
   yard.prices.find((price) => isSameSet(price.services, services ?? []));
 
@@ -45,6 +51,7 @@ export const priceFor = (yard: StoredYard, services: ServiceCode[] | null) =>
 export function asRow(customer: StoredCustomer, yard?: StoredYard, plan?: StoredPlan): ImportRow {
   const services = plan?.services ?? yard?.prices[0]?.services ?? null;
   const price = yard && priceFor(yard, services);
+  const planNumber = yard && plan ? livePlans(yard).indexOf(plan) + 1 : 1;
   return {
     row: 1,
     name: customer.name,
@@ -60,8 +67,15 @@ export function asRow(customer: StoredCustomer, yard?: StoredYard, plan?: Stored
     avoidWeekdays: yard?.avoidWeekdays ?? [],
     services,
     everyWeeks: plan?.everyWeeks ?? null,
-    nextDate: plan?.nextDate ?? null,
+    nextDate: plan ? nextVisitDate(plan, [], plan.nextDate) : null,
     priceCents: price?.priceCents ?? null,
     otherPrices: yard?.prices.filter((other) => other !== price) ?? [],
+    isStateOverruled: yard?.zipCheck === 'overruled',
+    confirmedSizeTier: yard?.confirmedSizeTier ?? undefined,
+    largerThanSqFt: yard?.largerThanSqFt ?? undefined,
+    planNumber: planNumber > 1 ? planNumber : undefined,
+    preferredWeekday: plan?.preferredWeekday ?? undefined,
+    isAllYear: plan?.restsInWinter === false,
+    isPaused: plan?.status === 'paused' && plan.pauseReason !== 'imported',
   };
 }

@@ -9,7 +9,7 @@ import { replacePrices } from '../yards/importedYards.ts';
 import { findYard, updateYard } from '../yards/yardChanges.ts';
 import { joinNotes } from './joinNotes.ts';
 import { priceColumns, pricesOf } from './rowPrices.ts';
-import { livePlans, priceFor } from './storedRows.ts';
+import { planFor, priceFor } from './storedRows.ts';
 
 async function takePrice(tx: Tx, deps: Deps, yard: StoredYard, row: ImportRow) {
   const replaced = priceFor(yard, row.services);
@@ -50,9 +50,13 @@ export async function takeChange(tx: Tx, deps: Deps, { row, account, yard, chang
   const details = changed('address', 'sizeTier', 'gateNotes');
   if (details) {
     const { address, ...rest } = details;
-    await updateYard(tx, deps, await findYard(tx, account.id, yard.id), { ...address, ...rest });
+    await updateYard(tx, deps, await findYard(tx, account.id, yard.id), {
+      ...address,
+      ...rest,
+      overruleState: address && row.isStateOverruled,
+    });
   }
   if (fields.includes('priceCents')) await takePrice(tx, deps, yard, row);
-  const [plan, rhythm] = [livePlans(yard)[0], changed('services', 'everyWeeks', 'nextDate')];
+  const [plan, rhythm] = [planFor(yard, row), changed('services', 'everyWeeks', 'nextDate')];
   if (plan && rhythm) await changeWaitingPlan(tx, deps, plan.id, rhythm);
 }

@@ -35,6 +35,13 @@ const cellsOf = ({ address, ...row }: ImportRow, menu: NamedService[]) => ({
   'other prices': row.otherPrices
     .map((price) => `${servicesCell(price.services, menu)} ${dollars(price.priceCents)}`)
     .join('; '),
+  'state overruled': row.isStateOverruled ? 'yes' : '',
+  'size confirmed': row.confirmedSizeTier,
+  'larger than': row.largerThanSqFt,
+  'plan of yard': row.planNumber,
+  'preferred day': row.preferredWeekday === undefined ? '' : weekdayNames[row.preferredWeekday],
+  'all year': row.isAllYear ? 'yes' : '',
+  'plan paused': row.isPaused ? 'yes' : '',
 });
 
 type Heading = keyof ReturnType<typeof cellsOf>;
@@ -43,6 +50,7 @@ type Heading = keyof ReturnType<typeof cellsOf>;
 const headings: Heading[] = [
   'name', 'email', 'phone', 'address', 'address 2', 'city', 'state', 'zip', 'size', 'notes', 'services', 'frequency',
   'next date', 'price', 'office notes', 'size guessed', 'dog', 'avoid days', 'language', 'other prices',
+  'state overruled', 'size confirmed', 'larger than', 'plan of yard', 'preferred day', 'all year', 'plan paused',
 ];
 
 export const headingLine = `${headings.join()}\n`;

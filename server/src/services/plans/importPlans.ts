@@ -13,10 +13,12 @@ import { insertMany } from '../sql/insertMany.ts';
 import { columnsOf } from '../sql/sqlJson.ts';
 import { paused } from './planStates.ts';
 
-type ImportedPlan = Pick<PlanRow, 'customerId' | 'yardId' | 'services' | 'everyWeeks'> & {
-  id?: string;
-  nextDate?: Day | null;
-};
+type ImportedPlan = Pick<PlanRow, 'customerId' | 'yardId' | 'services' | 'everyWeeks'> &
+  Partial<Pick<PlanRow, 'preferredWeekday' | 'restsInWinter'>> & {
+    planNumber?: number;
+    id?: string;
+    nextDate?: Day | null;
+  };
 
 /** Plans that customers had elsewhere. They book nothing until their customers pick a card and resume them. */
 export async function importPlans(tx: Tx, { clock }: Deps, imported: ImportedPlan[]) {
@@ -38,7 +40,7 @@ export async function importPlans(tx: Tx, { clock }: Deps, imported: ImportedPla
   const yardById = new Map(priced.map((yard) => [yard.id, yard]));
   const firstDay = serviceWindow(now, 'UTC').first;
 
-  const rows = imported.map((plan) => {
+  const rows = imported.map(({ planNumber = 1, ...plan }) => {
     const yard = found(yardById.get(plan.yardId));
     const totalCents =
       yard.rate === null ? 0 : quote(menuFor(yard, catalog), plan.services, yard.rate).totalCents;
@@ -47,7 +49,8 @@ export async function importPlans(tx: Tx, { clock }: Deps, imported: ImportedPla
       ...paused('imported', now),
       totalCents,
       nextDate: plan.nextDate ?? firstDay,
-      createdAt: now,
+      // A yard's plans are told apart by their age.
+      createdAt: new Date(now.getTime() + planNumber - 1),
     };
   });
   await insertMany(tx, plans, rows);

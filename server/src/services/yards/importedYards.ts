@@ -5,7 +5,7 @@ import { yards, type YardRow } from '../../types/tables/yards.ts';
 import { insertMany } from '../sql/insertMany.ts';
 import { stateColumns } from './checkZip.ts';
 
-type NewYard = Omit<typeof yards.$inferInsert, 'createdAt'>;
+type NewYard = Omit<typeof yards.$inferInsert, 'createdAt'> & { overruleState?: boolean };
 
 /** Many yards at once, whose pins are then looked up in the background. The caller keeps their owners under the cap. */
 export function insertUnplacedYards(tx: Tx, { clock }: Deps, added: NewYard[]) {

@@ -50,6 +50,13 @@ const patterns: [CustomerField, string][] = [
   ['price', `(?:visit|service|mow|mowing|cut)?price(?:${perVisit})?|pervisit|precio`],
   ['price', `(?:rate|cost|amount|charge|fee)(?:${perVisit})?`],
   ['otherPrices', 'otherprices'],
+  ['stateOverruled', 'stateoverruled'],
+  ['sizeConfirmed', 'sizeconfirmed'],
+  ['largerThan', 'largerthan'],
+  ['planNumber', 'planofyard'],
+  ['preferredDay', 'preferred(?:week)?day'],
+  ['allYear', 'allyear'],
+  ['paused', 'planpaused'],
   [
     'archived',
     '(?:is)?(?:archived|inactive|deleted|cancell?ed|donotservice)(?:startingon|since|on|at|date)?',

@@ -114,7 +114,8 @@ export function readAddresses(reader: RowReader, places: AddressPlace[]) {
       continue;
     }
     const mismatch = zipMismatch(read.value);
-    if (mismatch) reader.remark('error', about(cell, wordings.otherState(mismatch)));
+    if (mismatch && !isYes(reader.text('stateOverruled')))
+      reader.remark('error', about(cell, wordings.otherState(mismatch)));
     if (read.note) reader.remark('note', about({ heading: 'zip', text: typed.zip }, read.note));
     const key = addressKey(read.value);
     if (!yards.has(key)) yards.set(key, { address: read.value, notes, isFirst: index === 0 });

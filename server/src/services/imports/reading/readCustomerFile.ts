@@ -100,8 +100,10 @@ function findColumnProblem({ header, rows }: Table) {
 }
 
 /** Two plans for one yard pass here, so that the import can say why it makes only one. */
-const identityOf = ({ name, address, email, phone, everyWeeks, services }: ImportRow) =>
-  [plainText(name), address ? addressKey(address) : [email, phone], everyWeeks && services].join('\n');
+const identityOf = ({ name, address, email, phone, everyWeeks, services, planNumber }: ImportRow) =>
+  [plainText(name), address ? addressKey(address) : [email, phone], everyWeeks && services, planNumber].join(
+    '\n',
+  );
 
 /** The rows that can be imported, and what to say about the others. It needs no database. */
 export async function readCustomerFile(

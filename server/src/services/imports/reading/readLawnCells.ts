@@ -1,5 +1,6 @@
 import { plainText } from '@lawn/domain/services/plainText';
 import { sizeTierOf } from '@lawn/domain/services/lawnSizes';
+import { starterServices } from '@lawn/domain/services/starterServices';
 import type { EveryWeeks } from '@lawn/domain/types/plan';
 import type { ServiceCode, SizeTier } from '@lawn/domain/types/price';
 import type { NamedService, Reading } from '../../../types/customerImport.ts';
@@ -31,15 +32,21 @@ const notASize = {
   },
 };
 
-/** `unit` is what the column's heading says that a bare number counts. */
-export function readSize(cell: string, unit: 'sq ft' | 'acres' = 'sq ft'): Reading<SizeTier> {
-  const named = tierOf(cell.replace(/\(.*\)|\b(lawn|yard|lot)\b/gi, ''));
-  if (named) return { value: named };
+/** What the column's heading says that a bare number counts. */
+type Unit = 'sq ft' | 'acres';
 
+/** NaN where the cell is no area. */
+export function squareFeetOf(cell: string, unit: Unit) {
   const [, above, below, figure, typedUnit = unit] =
     area.exec(withoutExponent(cell).replace(/^[¼½¾]/, (sign) => fractions[sign] ?? sign)) ?? [];
   const count = figure ? Number(figure.replace(/[, ]/g, '')) : Number(above) / Number(below);
-  const squareFeet = count * (squareFeetIn(typedUnit) ?? NaN);
+  return count * (squareFeetIn(typedUnit) ?? NaN);
+}
+
+export function readSize(cell: string, unit: Unit = 'sq ft'): Reading<SizeTier> {
+  const named = tierOf(cell.replace(/\(.*\)|\b(lawn|yard|lot)\b/gi, ''));
+  if (named) return { value: named };
+  const squareFeet = squareFeetOf(cell, unit);
   if (!(squareFeet >= fewestSquareFeet)) return notASize;
   return { value: sizeTierOf(squareFeet) };
 }
@@ -76,8 +83,17 @@ function spellingsOf(menu: NamedService[]) {
   return spellings;
 }
 
+/** As an export writes them, so that "mow + edge" is not taken for a service called "Mow & edge". */
+function exactlyNamed(cell: string, menu: NamedService[]) {
+  const pieces = cell.split(' + ');
+  const named = menu.filter(({ code, name }) => pieces.includes(code in starterServices ? code : name));
+  return named.length === pieces.length ? named.map(({ code }) => code) : undefined;
+}
+
 /** The office's own names come before the trade's usual words. */
 export function readServices(cell: string, menu: NamedService[]): Reading<ServiceCode[]> {
+  const exact = exactlyNamed(cell, menu);
+  if (exact) return { value: exact };
   let rest = ` ${plainText(cell)} `;
   const chosen = new Set<string>();
   for (const { code, words } of spellingsOf(menu)) {
@@ -154,4 +170,10 @@ export function readWeekdays(cell: string): Reading<number[]> {
   return {
     fix: { en: 'Write up to six days, like mon + fri', es: 'Escribe hasta seis días, como mon + fri' },
   };
+}
+
+export function readWeekday(cell: string): Reading<number> {
+  const weekdays = readWeekdays(cell);
+  if (!weekdays.fix && weekdays.value.length === 1) return { value: weekdays.value[0]! };
+  return { fix: { en: 'Write one day, like tue', es: 'Escribe un solo día, como tue' } };
 }

@@ -1,14 +1,16 @@
+import { mostSquareFeet } from '@lawn/domain/services/lawnSizes';
 import { mostGateNoteCharacters, type ImportRow } from '@lawn/domain/types/customerImport';
 import type { AddressPlace } from '@lawn/domain/types/importColumns';
 import type { SizeTier } from '@lawn/domain/types/price';
+import { lawnSqFtSchema } from '@lawn/domain/types/service';
 import type { Remark } from '../../../types/customerImport.ts';
 import { joinNotes } from '../joinNotes.ts';
 import { readAddresses } from './readAddresses.ts';
 import { readContact } from './readContact.ts';
 import { readDate } from './readDate.ts';
-import { readSize, readWeekdays } from './readLawnCells.ts';
+import { readSize, readWeekdays, squareFeetOf } from './readLawnCells.ts';
 import type { Table, TableRow } from './readTable.ts';
-import { isNo, isYes } from './readTypedCells.ts';
+import { isNo, isYes, readBy } from './readTypedCells.ts';
 import { keepWork, noWork, readWork, type WorkFacts } from './readWork.ts';
 import { about, RowReader, type Cell } from './RowReader.ts';
 
@@ -57,9 +59,24 @@ function formerSign(reader: RowReader, file: FileFacts) {
   );
 }
 
+function sizeColumn(reader: RowReader) {
+  const field = (['size', 'squareFeet', 'acres'] as const).find((each) => reader.text(each)) ?? 'size';
+  return { field, unit: field === 'acres' ? 'acres' : 'sq ft' } as const;
+}
+
 function readOwnSize(reader: RowReader) {
-  const field = (['size', 'squareFeet', 'acres'] as const).find((each) => reader.text(each));
-  return field && reader.read(field, (cell) => readSize(cell, field === 'acres' ? 'acres' : 'sq ft'));
+  const { field, unit } = sizeColumn(reader);
+  return reader.read(field, (cell) => readSize(cell, unit));
+}
+
+/** Large has no upper end, so the area is kept: it tells whether the lawn is past the largest for list prices. */
+function readLargerThan(reader: RowReader) {
+  const given = reader.read('largerThan', (cell) => readBy(lawnSqFtSchema, squareFeetOf(cell, 'sq ft')));
+  const { field, unit } = sizeColumn(reader);
+  const area = squareFeetOf(reader.text(field), unit);
+  return (
+    given ?? (area > mostSquareFeet.medium ? lawnSqFtSchema.safeParse(Math.ceil(area) - 1).data : undefined)
+  );
 }
 
 function gateNotesOf(reader: RowReader, notes: string[]) {
@@ -89,11 +106,14 @@ function readYards(reader: RowReader, file: FileFacts) {
   const size = hasFirst ? readOwnSize(reader) : undefined;
   const yards = places.map(({ address, notes: own, isFirst }) => {
     const sizeTier = (isFirst ? size : undefined) ?? file.defaultSize ?? size ?? null;
-    const yard = { ...noYard, ...noWork, address, sizeTier, isSizeGuessed: true };
+    const isStateOverruled = isYes(reader.text('stateOverruled')) || undefined;
+    const yard = { ...noYard, ...noWork, address, isStateOverruled, sizeTier, isSizeGuessed: true };
     if (!isFirst) return { ...yard, gateNotes: gateNotesOf(reader, [own]) };
     return {
       ...yard,
       isSizeGuessed: !size || isYes(reader.text('sizeGuessed')),
+      confirmedSizeTier: reader.read('sizeConfirmed', readSize) ?? undefined,
+      largerThanSqFt: readLargerThan(reader),
       gateNotes: gateNotesOf(reader, [own, ...notes.map(({ text }) => text)]),
       hasDog: isYes(reader.text('dog')),
       avoidWeekdays: reader.read('avoidDays', readWeekdays) ?? [],

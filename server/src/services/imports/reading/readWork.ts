@@ -1,14 +1,16 @@
-import type { ImportRow, VisitPrice } from '@lawn/domain/types/customerImport';
+import { importRowSchema, type ImportRow, type VisitPrice } from '@lawn/domain/types/customerImport';
 import type { Day } from '@lawn/domain/types/fields';
 import { mostServices } from '@lawn/domain/types/price';
 import type { NamedService, Reading } from '../../../types/customerImport.ts';
 import { readDate, type DateOrder } from './readDate.ts';
-import { readFrequency, readServices } from './readLawnCells.ts';
-import { readPrice } from './readTypedCells.ts';
+import { readFrequency, readServices, readWeekday } from './readLawnCells.ts';
+import { isYes, readBy, readPrice } from './readTypedCells.ts';
 import type { RowReader } from './RowReader.ts';
 
 export type WorkFacts = { today: Day; dateOrder: DateOrder; services: NamedService[] };
-type Work = Pick<ImportRow, 'services' | 'everyWeeks' | 'nextDate' | 'priceCents' | 'otherPrices'>;
+type PlanChoices = Pick<ImportRow, 'planNumber' | 'preferredWeekday' | 'isAllYear' | 'isPaused'>;
+type Work = PlanChoices &
+  Pick<ImportRow, 'services' | 'everyWeeks' | 'nextDate' | 'priceCents' | 'otherPrices'>;
 
 export const noWork: Work = {
   services: null,
@@ -51,6 +53,16 @@ function readOtherPrices(cell: string, named: NamedService[]): Reading<VisitPric
   return { value: prices };
 }
 
+const readPlanNumber = (cell: string) =>
+  cell === '1' ? { value: undefined } : readBy(importRowSchema.shape.planNumber, Number(cell));
+
+const readPlanChoices = (reader: RowReader): PlanChoices => ({
+  planNumber: reader.read('planNumber', readPlanNumber) ?? undefined,
+  preferredWeekday: reader.read('preferredDay', readWeekday) ?? undefined,
+  isAllYear: isYes(reader.text('allYear')) || undefined,
+  isPaused: isYes(reader.text('paused')) || undefined,
+});
+
 export function keepWork(reader: RowReader) {
   for (const cell of workFields.flatMap((field) => reader.cells(field))) reader.keep(cell);
 }
@@ -80,5 +92,6 @@ export function readWork(reader: RowReader, facts: WorkFacts): Work {
     nextDate,
     priceCents,
     otherPrices,
+    ...(everyWeeks && readPlanChoices(reader)),
   };
 }
