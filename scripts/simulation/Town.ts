@@ -44,7 +44,9 @@ const rivals: Record<OrderTapKind, OrderTapKind[]> = {
 const homeUrges: Record<HomeTapKind, number> = {
   confirm: 80,
   plan: 4,
+  springPlan: 1,
   planAction: 6,
+  setSeason: 0.7,
   addCard: 4,
   removeCard: 3,
   setPrice: 0.5,
@@ -176,7 +178,8 @@ export class Town {
         totalCents: body.totalCents as number,
       });
     else if (kind === 'addCard') home.cardIds = [...new Set([...home.cardIds, body.id as string])];
-    else if (kind === 'plan') home.planIds = [...new Set([...home.planIds, body.id as string])];
+    else if (kind === 'plan' || kind === 'springPlan')
+      home.planIds = [...new Set([...home.planIds, body.id as string])];
     else if (kind === 'setPrice') {
       const { serviceCode, priceCents } = tap.body as ServicePrice;
       this.#view.prices[serviceCode] = priceCents;

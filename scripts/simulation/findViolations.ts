@@ -78,11 +78,16 @@ function* planViolations({ plans, accounts }: Books, now: Date) {
     const dates = visits.map(({ planDate }) => planDate);
     if (new Set(dates).size < dates.length)
       yield `Plan ${plan.id} has two visits for one date among ${dates.join()}`;
-    if (plan.status === 'active' && !(plan.dueAt && plan.dueAt > now))
-      yield `Plan ${plan.id} is active and stuck`;
+    if ((plan.status === 'active' || plan.pausedUntil) && !(plan.dueAt && plan.dueAt > now))
+      yield `Plan ${plan.id} is ${plan.status} and stuck`;
     const wasStopped = plan.status === 'ended' || plan.pauseReason === 'requested';
     // A visit that had started when the plan stopped may since have been put off.
-    const left = visits.find(({ status }) => status === 'scheduled' || status === 'payment_failed');
+    const left = visits
+      .filter(
+        ({ planDate, serviceByDate }) =>
+          !plan.pausedUntil || (serviceByDate < plan.pausedUntil && planDate === serviceByDate),
+      )
+      .find(({ status }) => status === 'scheduled' || status === 'payment_failed');
     if (wasStopped && left)
       yield `Plan ${plan.id} is ${plan.status}, but order ${left.number} is ${left.status}`;
   }

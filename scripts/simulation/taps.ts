@@ -6,8 +6,10 @@ import type { ApiRequest, Home, HomeTapKind, OrderTapKind, SeenOrder, TownView a
 
 const dayMs = 86_400_000;
 
-const dateSoon = ({ dice, now }: Town) =>
-  new Date(now().getTime() + dice.pick([3, 3, 4, 6, 9, 20]) * dayMs).toISOString().slice(0, 10);
+const dateIn = ({ now }: Town, days: number) =>
+  new Date(now().getTime() + days * dayMs).toISOString().slice(0, 10);
+
+const dateSoon = (town: Town) => dateIn(town, town.dice.pick([3, 3, 4, 6, 9, 20]));
 
 function someServices({ dice, prices }: Town) {
   const services = Object.keys(prices).filter((code) => dice.chance(code === 'mow' ? 0.85 : 0.35));
@@ -44,10 +46,19 @@ function planAction(town: Town, home: Home): ApiRequest {
   const action = dice.weighted({ change: 3, skip: 2, pause: 2, resume: 3, end: 1 });
   const paymentMethodId = someCard(town, home);
   if (action === 'resume') return post(home.token, `${path}/resume`, { paymentMethodId });
+  if (action === 'pause' && dice.chance(0.5))
+    return post(home.token, `${path}/pause`, { until: dateSoon(town) });
   if (action !== 'change') return post(home.token, `${path}/${action}`);
   const services = someServices(town);
   const expectedTotalCents = totalOf(town, home, services);
-  const body = { services, expectedTotalCents, paymentMethodId, everyWeeks: dice.between(1, 2) };
+  const body = {
+    services,
+    expectedTotalCents,
+    paymentMethodId,
+    everyWeeks: dice.pick([1, 1, 2, 3, 4]),
+    preferredWeekday: dice.pick([null, null, 2, 5]),
+    restsInWinter: dice.chance(0.8),
+  };
   return { method: 'PATCH', token: home.token, path, body };
 }
 
@@ -63,7 +74,22 @@ export const homeTaps: Record<HomeTapKind, (town: Town, home: Home, key: string)
   confirm: (town, home) => post(home.token, '/orders/confirm', booking(town, home)),
   plan: (town, home) =>
     post(home.token, '/plans', { ...booking(town, home), everyWeeks: town.dice.pick([1, 1, 2]) }),
+  springPlan: (town, home) => post(home.token, '/plans/spring', { ...booking(town, home), everyWeeks: 1 }),
   planAction,
+  setSeason(town) {
+    const { dice } = town;
+    const [token, path] = [dice.pick(town.agentTokens), '/season'];
+    if (dice.chance(0.2)) return { method: 'DELETE', token, path };
+    // Winter is about to begin, or about to end.
+    const closesIn = dice.between(-28, 8);
+    const yearly = (days: number) => dateIn(town, days).slice(5).replace('02-29', '02-28');
+    return {
+      method: 'PUT',
+      token,
+      path,
+      body: { closesOn: yearly(closesIn), opensOn: yearly(closesIn + 33) },
+    };
+  },
   addCard,
   removeCard: ({ dice }, { token, cardIds }) => ({
     method: 'DELETE',

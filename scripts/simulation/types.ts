@@ -70,7 +70,9 @@ export type OrderTapKind =
 export type HomeTapKind =
   | 'confirm'
   | 'plan'
+  | 'springPlan'
   | 'planAction'
+  | 'setSeason'
   | 'addCard'
   | 'removeCard'
   | 'setPrice'

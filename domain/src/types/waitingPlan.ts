@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, listOf, pageQuerySchema } from './fields.ts';
 import { pauseReasonSchema, planSchema } from './plan.ts';
-import { servedZipsSchema, serviceCodeSchema, servicePriceSchema, taxPlaceSchema } from './price.ts';
+import { servedZipsSchema, servicePriceSchema, taxPlaceSchema } from './price.ts';
 
 /** With `price_rise` the visits go on. With any other reason none is booked. */
 export const waitReasonSchema = z.enum(['price_rise', 'payment_due', ...pauseReasonSchema.options]);
@@ -35,7 +35,6 @@ export const offerCutSchema = z
     /** The served ZIPs as they would be. */
     postalCodes: servedZipsSchema.shape.postalCodes,
     removedTaxRate: taxPlaceSchema,
-    retiredService: serviceCodeSchema,
     largestLawnSqFt: z.int().min(1),
     removedPrices: listOf(1000, z.array(servicePriceSchema.pick({ serviceCode: true, sizeTier: true }))),
   })

@@ -44,6 +44,7 @@ export class Company {
   readonly world: World;
   readonly dice: Dice;
   agentToken = '';
+  winter: { firstDay: Day; opensOn: Day; wakeWeeks: number } | null = null;
   /** No order from this number on has been seen yet. */
   nextNumber = 0;
   today: Day;

@@ -10,6 +10,7 @@ export class Offer {
   readonly blankPrices = new Set<string>();
   readonly blankRates = new Set<string>();
   readonly unserved = new Set<string>();
+  rise: { basisPoints: number; startsOn: string } | null = null;
 
   /** Null where her visit cannot be sold. */
   totalFor({ postalCode, services }: Home) {

@@ -1,3 +1,4 @@
+import { addDays } from '@lawn/domain/services/days';
 import type { Day } from '@lawn/domain/types/fields';
 import type { Plan } from '@lawn/domain/types/plan';
 import type { Dice } from '../Dice.ts';
@@ -33,14 +34,28 @@ export async function bookOnce(company: Company, home: Home) {
 
 export async function startPlan(company: Company, home: Home) {
   const booking = home.plan ? null : bookingFor(company, home, 8);
-  const everyWeeks = company.dice.pick([1, 1, 1, 2]);
-  const plan = booking && (await post(company, home, 'start plan', '/plans', { ...booking, everyWeeks }));
+  const { dice, winter } = company;
+  const everyWeeks = dice.pick([1, 1, 1, 1, 1, 2, 2, 3, 4]);
+  if (!booking) return;
+  const isWinter = winter !== null && company.day(2) >= winter.firstDay && company.day(2) < winter.opensOn;
+  const waitsForSpring = isWinter && dice.chance(0.7);
+  const restsInWinter = waitsForSpring || dice.chance(0.85);
+  const { serviceByDate, ...choices } = { ...booking, everyWeeks };
+  const plan = waitsForSpring
+    ? await post(company, home, 'sign up for spring', '/plans/spring', choices)
+    : await post(company, home, 'start plan', '/plans', { ...choices, serviceByDate, restsInWinter });
   if (!plan) return;
   home.plan = {
     id: plan.id,
     everyWeeks,
-    nextDue: booking.serviceByDate,
+    nextDue: waitsForSpring ? addDays(winter.opensOn, -1) : serviceByDate,
+    startedOn: company.today,
     isPaused: false,
+    pause: null,
+    restsInWinter,
+    firstDate: waitsForSpring ? null : serviceByDate,
+    toldWakeDate: null,
+    wasInterrupted: false,
     skipped: new Map(),
     mostAgreedCents: booking.expectedTotalCents,
     askedCents: null,
@@ -100,7 +115,7 @@ export async function pause(company: Company, home: Home) {
   if (!plan || plan.isPaused) return;
   const visits = await planVisitsOf(company, home);
   if (!(await post(company, home, 'pause', `/plans/${plan.id}/pause`))) return;
-  plan.isPaused = true;
+  Object.assign(plan, { isPaused: true, pause: null, wasInterrupted: true });
   for (const { number } of visits) company.doingsOf(number).isCancelWanted = true;
 
   async function resume() {
@@ -109,6 +124,19 @@ export async function pause(company: Company, home: Home) {
     else company.later(2, resume);
   }
   company.later(company.dice.pick([0, 0, 1, 3, 10]), resume);
+}
+
+/** Nobody resumes it. */
+export async function pauseUntil(company: Company, home: Home) {
+  const { plan } = home;
+  if (!plan || plan.isPaused || (plan.pause && plan.pause.until > company.today)) return;
+  const visits = await planVisitsOf(company, home);
+  const pause = { until: company.day(company.dice.pick([1, 3, 6, 10, 20])), fromNumber: company.nextNumber };
+  const request = { method: 'POST', path: `/plans/${plan.id}/pause`, body: { until: pause.until } } as const;
+  if (!(await company.act(home, 'pause until', pause.until, request))) return;
+  Object.assign(plan, { pause, wasInterrupted: true });
+  for (const order of visits)
+    if (order.serviceByDate < pause.until) company.doingsOf(order.number).isCancelWanted = true;
 }
 
 export async function endPlan(company: Company, home: Home) {

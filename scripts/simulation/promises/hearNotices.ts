@@ -8,8 +8,10 @@ import {
   namesADay,
   orderNumbersIn,
   saysPlanStopped,
+  wakeDateIn,
   type Notice,
 } from './readNotice.ts';
+import { hearOfWaking } from './seasons.ts';
 import type { Home } from './types.ts';
 
 /** Notes what she now believes, and returns the orders that it is about. */
@@ -20,6 +22,8 @@ function hear(company: Company, home: Home, notice: Notice, orderNumbers: Set<nu
   if (home.plan) {
     home.plan.heardItStopped ||= saysPlanStopped(notice);
     home.plan.askedCents = askedCentsIn(notice) ?? home.plan.askedCents;
+    const wakeDate = wakeDateIn(notice, company.today);
+    if (wakeDate) hearOfWaking(company, home, home.plan, wakeDate);
   }
   const about = [...orderNumbers].filter((number) => {
     const doings = company.doingsOf(number);

@@ -74,3 +74,25 @@ export async function withdrawOffer(company: Company) {
     return put(company, what);
   });
 }
+
+export async function setPriceRise(company: Company) {
+  const { dice, offer } = company;
+  const body = { basisPoints: dice.pick([300, 500, 1250]), startsOn: company.day(dice.pick([0, 1, 4])) };
+  await company.act(null, 'percentage rise', JSON.stringify(body), {
+    method: 'POST',
+    path: '/price-rise',
+    body,
+  });
+  offer.rise = body;
+  await followPriceRise(company);
+}
+
+/** The server makes a rise in the first seconds of its day, before anyone is up. */
+export async function followPriceRise({ offer, today, world }: Company) {
+  const { rise, priceCents } = offer;
+  if (!rise || rise.startsOn > today) return;
+  offer.rise = null;
+  for (const [code, cents] of Object.entries(priceCents))
+    priceCents[code] = Math.floor((cents * (10_000 + rise.basisPoints) + 5000) / 10_000);
+  await world.runDueWork();
+}

@@ -1,6 +1,7 @@
 import { addDays, daysBetween } from '@lawn/domain/services/days';
 import type { Day, Page } from '@lawn/domain/types/fields';
 import type { Company } from './Company.ts';
+import { findWakeDate, restsOn } from './seasons.ts';
 import type { Home, Order, PlanWish } from './types.ts';
 
 /** Why the office's list says that each plan waits, by its id. */
@@ -38,6 +39,8 @@ function fateOf(company: Company, home: Home, plan: PlanWish, due: Day, listed: 
   if (visits.some((order) => order.planDate === due && order.status !== 'payment_failed')) return 'booked';
   if (plan.skipped.has(due)) return 'skipped';
   if (plan.isPaused) return 'paused by its customer';
+  if (plan.pause && due < plan.pause.until) return 'paused until later';
+  if (restsOn(company, plan, due)) return 'resting';
   if (isStopped(company, home, listed.get(plan.id))) return 'listed for the office';
   const daysOf = (order: Order) => [
     order.serviceByDate,
@@ -48,25 +51,31 @@ function fateOf(company: Company, home: Home, plan: PlanWish, due: Day, listed: 
   return [...plan.skipped.keys()].some(isNear) ? 'skipped' : undefined;
 }
 
+const isPaused = ({ today }: Company, plan: PlanWish) => plan.isPaused || today < (plan.pause?.until ?? '');
+
 function checkToldOf(company: Company, home: Home, plan: PlanWish, listed: Listed) {
   const reason = listed.get(plan.id);
   const totalCents = company.offer.totalFor(home);
   if (!isStopped(company, home, reason)) plan.heardItStopped = false;
-  else if (!plan.heardItStopped && !plan.isPaused)
+  else if (!plan.heardItStopped && !isPaused(company, plan))
     company.fail(home, `her plan stopped (${reason}), and she has not heard`);
 
-  if (totalCents === null || totalCents <= plan.mostAgreedCents || plan.isPaused) return;
+  if (totalCents === null || totalCents <= plan.mostAgreedCents || isPaused(company, plan)) return;
   if (!reason) company.fail(home, 'her price has risen, and her plan is not listed');
   else if (reason === 'price_rise' && plan.askedCents !== totalCents)
     company.fail(home, `her price has risen to ${totalCents}, and she was not asked`);
 }
 
 /** At the end of the last day on which a date can be booked, its visit must be accounted for. */
-export function checkDueVisits(company: Company, listed: Listed) {
+export async function checkDueVisits(company: Company, listed: Listed) {
   for (const home of company.homes.values()) {
     const { plan } = home;
     if (!plan) continue;
     checkToldOf(company, home, plan, listed);
+    const isHeldUp = isPaused(company, plan) || isStopped(company, home, listed.get(plan.id));
+    plan.wasInterrupted ||= isHeldUp;
+    const isResting = restsOn(company, plan, plan.nextDue) && plan.nextDue !== plan.firstDate;
+    if (isResting && !(await findWakeDate(company, home, plan, isHeldUp))) continue;
     if (plan.nextDue > company.day(2)) continue;
     const fate = fateOf(company, home, plan, plan.nextDue, listed);
     if (fate) company.count(`due visits ${fate}`);
@@ -93,6 +102,11 @@ export async function checkPlanVisits(company: Company) {
 
     if (order.status !== 'cancelled' && order.number >= (plan.skipped.get(order.planDate!) ?? Infinity))
       fail(`brings back ${order.planDate}, which she skipped`);
+    const { planDate } = order;
+    if (planDate && planDate !== plan.firstDate && restsOn(company, plan, planDate))
+      fail(`is for ${planDate}, when her plan rests`);
+    if (planDate && plan.pause && planDate < plan.pause.until && order.number >= plan.pause.fromNumber)
+      fail(`is for ${planDate}, within her pause`);
     if (order.totalCents > Math.max(plan.mostAgreedCents, company.doingsOf(order.number).agreedCents ?? 0))
       fail(`costs ${order.totalCents}, which she never agreed to`);
     if (isDropped && !fateOf(company, home, plan, order.serviceByDate, await readListed(company)))

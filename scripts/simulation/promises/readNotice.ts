@@ -41,6 +41,9 @@ export function beliefFrom({ subject, text }: Notice, orderNumber: number, today
   return promiseIn(about, today) ?? withoutPromise.find(([pattern]) => pattern.test(subject))?.[1];
 }
 
+export const wakeDateIn = ({ subject, text }: Notice, today: Day) =>
+  subject.includes('first visit of the season') ? dayAfter('is due by', text, today) : undefined;
+
 export const namesADay = ({ subject }: Notice) => new RegExp(date).test(subject);
 
 export const orderNumbersIn = ({ subject, text }: Notice) =>

@@ -10,9 +10,10 @@ import { driveRoutes, moveJob, rainOut, replan } from './dispatchActs.ts';
 import { bookRedo, checkExtraWork, takeQuote } from './extraWork.ts';
 import { foundCompany } from './foundCompany.ts';
 import { hearEmail, makePhoneCalls } from './hearNotices.ts';
-import { changePrice, withdrawOffer } from './offerActs.ts';
+import { changePrice, followPriceRise, setPriceRise, withdrawOffer } from './offerActs.ts';
 import type { World } from './openWorld.ts';
 import { checkDueVisits, checkPlanVisits, readListed } from './planInvariants.ts';
+import { setSeason } from './seasons.ts';
 import { changeWeek, fallSick, hire, quit, takeVacation } from './teamActs.ts';
 
 /** Each with its chance at any one of the three or four moments of a day. */
@@ -27,6 +28,7 @@ const companyActs = [
   [bookRedo, 0.06],
   [moveJob, 0.15],
   [changePrice, 0.008],
+  [setPriceRise, 0.006],
   [withdrawOffer, 0.015],
 ] as const;
 
@@ -36,6 +38,7 @@ const customerActs = [
   [takeQuote, 0.0015],
   [customer.skipAVisit, 0.003],
   [customer.pause, 0.001],
+  [customer.pauseUntil, 0.0015],
   [customer.endPlan, 0.0002],
   [customer.changeDate, 0.004],
   [customer.cancel, 0.001],
@@ -82,6 +85,7 @@ async function liveADay(company: Company) {
   const { dice } = company;
   for (const hour of dice.chance(0.4) ? [9, 13, 18, 21] : [9, 13, 18]) {
     company.setClock(hour);
+    await followPriceRise(company);
     if (hour === 13) await driveRoutes(company);
     // Otherwise people get in ahead of the sweeps.
     if (dice.chance(0.15)) await company.world.runDueWork();
@@ -89,7 +93,7 @@ async function liveADay(company: Company) {
     await settleAndCheck(company);
     if (company.violations.length > 0) return;
   }
-  checkDueVisits(company, await readListed(company));
+  await checkDueVisits(company, await readListed(company));
 }
 
 /** Runs one company until `size` of its visits have been completed or cancelled, or a promise is broken. */
@@ -101,6 +105,7 @@ export async function runRound(world: World, { seed, round, size, isTraced }: Ro
     hearEmail(company, mail).catch((error: Error) => company.fail(null, String(error.stack)));
   company.setClock(8);
   await foundCompany(company);
+  if (round % 2 === 1) await setSeason(company);
 
   try {
     await settleAndCheck(company);

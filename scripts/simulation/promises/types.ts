@@ -23,7 +23,16 @@ export type PlanWish = {
   everyWeeks: number;
   /** The first date of its rhythm that is still to be accounted for. */
   nextDue: Day;
+  startedOn: Day;
   isPaused: boolean;
+  /** Her last pause with an end, and the number that the company's next order was then to have. */
+  pause: { until: Day; fromNumber: number } | null;
+  restsInWinter: boolean;
+  /** The date of the visit that she booked herself, which may be in winter. */
+  firstDate: Day | null;
+  toldWakeDate: Day | null;
+  /** It has been paused or stopped, so its notice of spring may come late or twice. */
+  wasInterrupted: boolean;
   /** Each date that she skipped, with the number that the company's next order was then to have. */
   skipped: Map<Day, number>;
   mostAgreedCents: number;

@@ -8,7 +8,7 @@ import { priceOf, readPricedPlans } from './pricedPlans.ts';
 /** How many active plans an edit would pause. It changes nothing. */
 export async function countPlansPausedBy(
   db: Queryable,
-  { postalCodes, removedTaxRate, removedPrices = [], retiredService, largestLawnSqFt }: OfferCut,
+  { postalCodes, removedTaxRate, removedPrices = [], largestLawnSqFt }: OfferCut,
 ) {
   // These CTEs shadow the tables of the same names, so that `yardRate` sees the data as it would be after the edit.
   const edited = [
@@ -24,7 +24,6 @@ export async function countPlansPausedBy(
   const today = await readCatalog(db);
   const catalog = {
     ...today,
-    services: today.services.filter(({ code }) => code !== retiredService),
     prices: today.prices.filter(
       (price) =>
         !removedPrices.some(
