@@ -59,6 +59,19 @@ export const states: Record<Audience, State[]> = {
       path: '/book/:yardId/:services/review?every=2',
       reach: press(/first by|la primera/),
     },
+    {
+      name: 'pause until',
+      path: '/plans/:id',
+      reach: async (page) => {
+        await press(/Pause plan|Pausar plan/)(page);
+        await page.getByRole('radio', { name: /Until a date|Hasta una fecha/ }).click();
+      },
+    },
+    {
+      name: 'every rhythm',
+      path: '/book/:yardId/:services/date?every=1',
+      reach: press(/Less often|menos frecuencia/),
+    },
     { name: 'errors', path: '/yards/new', reach: press(/^(Continue|Continuar)$/) },
     { name: 'the pin', path: '/yards/:id', reach: press(/Move the pin|Mover el marcador/) },
     {
@@ -92,6 +105,15 @@ export const states: Record<Audience, State[]> = {
     { name: 'the week before', path: '/earnings', reach: press(/Week before|Semana anterior/) },
   ],
   agent: [
+    { name: 'the season', path: '/office/prices', reach: press(/Edit the season|Editar la temporada/) },
+    {
+      name: 'a preview',
+      path: '/office/prices/raise',
+      reach: async (page) => {
+        await page.getByRole('textbox').fill('5');
+        await page.getByText('→').first().waitFor();
+      },
+    },
     { name: 'refund', path: '/orders/:id', reach: press(/^(Refund|Reembolsar)$/) },
     { name: 'return visit', path: '/orders/:id', reach: press(/free return visit|repaso gratis/) },
     { name: 'the offer', path: '/office/quotes/:id?', reach: press(/Quote again|Volver a cotizar/) },

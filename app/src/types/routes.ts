@@ -5,6 +5,7 @@ export type BookingParams = {
   booking?: string;
   date?: string;
   every?: string;
+  weekday?: string;
 };
 
 /** Every screen and its parameters. They are strings, because each screen has a URL. */
@@ -20,6 +21,7 @@ export type Routes = {
   BookYard: { yardId?: string } | undefined;
   BookDate: BookingParams;
   BookReview: BookingParams;
+  BookSpring: BookingParams;
   Yards: undefined;
   AddYard: undefined;
   EditYard: { id: string; focus?: 'gateNotes' };
@@ -77,6 +79,7 @@ export type Routes = {
   Setup: undefined;
   Prices: undefined;
   EditPrices: undefined;
+  RaisePrices: undefined;
   WaitingPlans: { reason?: string } | undefined;
   ToPhone: undefined;
   Audit: { topic?: string; subjectId?: string } | undefined;

@@ -1,21 +1,29 @@
+import { isInSeason } from '@lawn/domain/services/season';
+import Sprout from 'lucide-react-native/icons/sprout';
+import { useState } from 'react';
 import { useBookingText } from '../../providers/language/translations/useBookingText';
+import { useSeasonsText } from '../../providers/language/translations/useSeasonsText';
 import { useNav } from '../../providers/navigation/useNav';
 import { useParams } from '../../providers/navigation/useParams';
+import { useSeason } from '../../providers/queries/useSeason';
 import type { BookingParams } from '../../types/routes';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Note } from '../ui/Note';
 import { Screen } from '../ui/Screen';
 import { Segmented } from '../ui/Segmented';
-import { dateIn, rhythmIn, type Rhythm } from './bookingParams';
+import { dateIn, rhythmIn } from './bookingParams';
+import { RhythmChoice } from './RhythmChoice';
 import { ServiceDatePicker } from './ServiceDatePicker';
 import { TotalBar } from './TotalBar';
+import { useSeasonWords } from './useSeasonWords';
 import { useVisitDays } from './useVisitDays';
 import { WithBooking, type Booking } from './WithBooking';
 
-const rhythms: Rhythm[] = [0, 1, 2];
-
 function DateStep({ yard, priced, params }: Booking & { params: BookingParams }) {
   const t = useBookingText();
+  const seasonText = useSeasonsText();
+  const words = useSeasonWords();
   const nav = useNav();
   const rhythm = rhythmIn(params);
   const terms = {
@@ -28,27 +36,51 @@ function DateStep({ yard, priced, params }: Booking & { params: BookingParams })
   };
   const { window, outOfSeason } = useVisitDays(terms);
   const date = outOfSeason.length > 0 ? undefined : dateIn(params, window);
+  const season = useSeason().data?.season;
+  const opening =
+    rhythm > 0 && season && !isInSeason(season, window.first) && words.yearlyDay(season.opensOn);
+  const [startsSooner, setStartsSooner] = useState(date !== undefined);
+  const waitsForSpring = opening && !startsSooner;
+  const isReady = waitsForSpring || date;
   return (
     <Screen
       title={t('dateTitle')}
       footer={
         <TotalBar
           totalCents={priced.totalCents}
-          note={!date ? t('pickDate') : rhythm ? t('perVisit') : undefined}
+          note={!isReady ? t('pickDate') : rhythm ? t('perVisit') : undefined}
         >
-          <Button label={t('review')} disabled={!date} onPress={() => nav.to('BookReview', params)} />
+          <Button
+            label={t('review')}
+            disabled={!isReady}
+            onPress={() => nav.to(waitsForSpring ? 'BookSpring' : 'BookReview', params)}
+          />
         </TotalBar>
       }
     >
-      <Segmented
-        hideLabel
-        label={t('howOften')}
-        options={rhythms.map((value) => ({ value, label: t(`every.${value}`) }))}
-        value={rhythm}
-        onChange={(weeks) => nav.setParams({ every: String(weeks) })}
-      />
-      <ServiceDatePicker {...terms} value={date} onChange={(day) => nav.setParams({ date: day })} />
+      <RhythmChoice params={params} avoidWeekdays={yard.avoidWeekdays} />
+      {opening && (
+        <Segmented
+          label={seasonText('whenToStart')}
+          options={[
+            { value: false, label: seasonText('startInSeason', { day: opening }) },
+            { value: true, label: seasonText('startNow') },
+          ]}
+          value={startsSooner}
+          onChange={setStartsSooner}
+        />
+      )}
+      {waitsForSpring ? (
+        <Banner
+          icon={Sprout}
+          title={seasonText('springTitle', { day: opening })}
+          message={seasonText('springMessage')}
+        />
+      ) : (
+        <ServiceDatePicker {...terms} value={date} onChange={(day) => nav.setParams({ date: day })} />
+      )}
       {rhythm > 0 && <Note>{t('planPromise')}</Note>}
+      {rhythm > 0 && season && <Note>{words.restsBetween(season)}</Note>}
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ import { recentBookings, type BookingProgress } from '../../services/recentBooki
 import { isApiFailure, type ApiFailure } from '../../types/apiFailure';
 import type { BookingParams } from '../../types/routes';
 import { besideError } from './besideError';
-import { rhythmIn } from './bookingParams';
+import { rhythmIn, weekdayIn } from './bookingParams';
 
 const isPayableAs = ({ serviceByDate, services }: ConfirmOrder, order: OrderDetail) =>
   (order.status === 'payment_failed' || order.status === 'pending_payment') &&
@@ -82,7 +82,7 @@ export function usePlaceBooking(
     const made = await book({
       ...booking,
       idempotencyKey,
-      ...(rhythm !== 0 && { everyWeeks: rhythm }),
+      ...(rhythm !== 0 && { everyWeeks: rhythm, preferredWeekday: weekdayIn(params) ?? undefined }),
     });
     return 'visits' in made ? made.visits[0]?.orderId : made.id;
   };

@@ -23,6 +23,7 @@ import { ToPhoneScreen } from '../office/phone/ToPhoneScreen';
 import { WaitingPlansScreen } from '../office/plans/WaitingPlansScreen';
 import { EditPricesScreen } from '../office/prices/EditPricesScreen';
 import { PricesScreen } from '../office/prices/PricesScreen';
+import { RaisePricesScreen } from '../office/prices/RaisePricesScreen';
 import { OfficeQuotesScreen } from '../office/quotes/OfficeQuotesScreen';
 import { ReportsScreen } from '../office/reports/ReportsScreen';
 import { YardProfitScreen } from '../office/reports/YardProfitScreen';
@@ -82,6 +83,13 @@ export const agentScreens: ScreenEntry[] = [
     path: 'office/prices/edit',
     tab: 'Prices',
     component: EditPricesScreen,
+    guard: OwnersOnly,
+  },
+  {
+    name: 'RaisePrices',
+    path: 'office/prices/raise',
+    tab: 'Prices',
+    component: RaisePricesScreen,
     guard: OwnersOnly,
   },
   { name: 'Setup', path: 'office/setup', tab: 'Prices', component: SetupScreen, guard: OwnersOnly },

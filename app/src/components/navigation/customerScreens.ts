@@ -1,6 +1,7 @@
 import type { ScreenEntry } from '../../types/screens';
 import { DateScreen } from '../booking/DateScreen';
 import { ReviewScreen } from '../booking/ReviewScreen';
+import { SpringReviewScreen } from '../booking/SpringReviewScreen';
 import { AddCardScreen } from '../cards/AddCardScreen';
 import { CardsScreen } from '../cards/CardsScreen';
 import { PayOrderScreen } from '../orders/PayOrderScreen';
@@ -18,6 +19,7 @@ import { BookScreen } from '../booking/BookScreen';
 export const ownScreens: ScreenEntry[] = [
   { name: 'BookDate', path: 'book/:yardId/:services/date', tab: 'Book', component: DateScreen },
   { name: 'BookReview', path: 'book/:yardId/:services/review', tab: 'Book', component: ReviewScreen },
+  { name: 'BookSpring', path: 'book/:yardId/:services/spring', tab: 'Book', component: SpringReviewScreen },
   { name: 'Yards', path: 'yards', tab: 'Account', component: YardsScreen },
   { name: 'AddYard', path: 'yards/new', tab: 'Book', component: AddYardScreen },
   { name: 'EditYard', path: 'yards/:id', tab: 'Account', component: EditYardScreen },

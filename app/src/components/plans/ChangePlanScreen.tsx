@@ -29,6 +29,7 @@ import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { Segmented } from '../ui/Segmented';
 import { isBookable, type BookableYard } from '../yards/yardFacts';
+import { PlanPreferences, type Preferences } from './PlanPreferences';
 import { WithPlan } from './WithPlan';
 
 const rhythms: EveryWeeks[] = [1, 2, 3, 4];
@@ -44,6 +45,8 @@ function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: 
   // What is left untouched follows the plan and is not sent, so that someone else's change to it stands.
   const [chosenServices, setChosenServices] = useState<Plan['services']>();
   const [chosenRhythm, setEveryWeeks] = useState<EveryWeeks>();
+  const [chosenPreferences, setPreferences] = useState<Partial<Preferences>>({});
+  const preferences = { ...plan, ...chosenPreferences };
   const services = chosenServices ?? plan.services;
   const everyWeeks = chosenRhythm ?? plan.everyWeeks;
   const [failure, setFailure] = useState<ApiFailure>();
@@ -60,10 +63,16 @@ function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: 
   const choices = {
     services: isSameSet(offered, plan.services) ? undefined : offered,
     everyWeeks: chosenRhythm,
+    ...chosenPreferences,
     paymentMethodId: startsIt || card?.id !== plan.paymentMethodId ? card?.id : undefined,
   };
   const isOtherCard = cardChoice.isChosen && card?.id !== plan.paymentMethodId;
-  const isChanged = isOtherCard || everyWeeks !== plan.everyWeeks || !isSameSet(services, plan.services);
+  const isChanged =
+    isOtherCard ||
+    preferences.preferredWeekday !== plan.preferredWeekday ||
+    preferences.restsInWinter !== plan.restsInWinter ||
+    everyWeeks !== plan.everyWeeks ||
+    !isSameSet(services, plan.services);
   const isRise =
     plan.pauseReason !== 'imported' &&
     (plan.proposedTotalCents !== null || (!choices.services && totalCents > plan.totalCents));
@@ -142,6 +151,11 @@ function PlanForm({ plan, yard, menu }: { plan: Plan; yard: BookableYard; menu: 
           options={rhythms.map((value) => ({ value, label: bookingText(`every.${value}`) }))}
           value={everyWeeks}
           onChange={setEveryWeeks}
+        />
+        <PlanPreferences
+          avoidWeekdays={yard.avoidWeekdays}
+          value={preferences}
+          onChange={(change) => setPreferences({ ...chosenPreferences, ...change })}
         />
       </Section>
       <CardPicker choice={cardChoice} />

@@ -9,7 +9,7 @@ import { Button } from '../ui/Button';
 
 type Props = {
   plan: Plan;
-  action: 'skip' | 'pause' | 'end';
+  action: 'skip' | 'end';
   /** The date of the visit to skip, on that visit's own row. Otherwise it is the next one. */
   serviceByDate?: Day;
 };

@@ -1,13 +1,18 @@
 import type { Plan } from '@lawn/domain/types/plan';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useOrdersText } from '../../providers/language/translations/useOrdersText';
 import { usePlansText } from '../../providers/language/translations/usePlansText';
+import { useSeasonsText } from '../../providers/language/translations/useSeasonsText';
 import { useFormats } from '../../providers/language/useFormats';
 import { useMenuNames } from '../../providers/queries/useMenuNames';
 import { useNav } from '../../providers/navigation/useNav';
 import { usePaymentMethods } from '../../providers/queries/usePaymentMethods';
+import { useSeason } from '../../providers/queries/useSeason';
 import { useYard } from '../../providers/queries/useYards';
+import { useSeasonWords } from '../booking/useSeasonWords';
 import { cardName } from '../cards/cardName';
 import { Banner } from '../ui/Banner';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -19,6 +24,8 @@ import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { StatusChip } from '../ui/StatusChip';
 import { streetOf } from '../yards/yardFacts';
+import { isResting } from './isResting';
+import { PausePlanButton } from './PausePlanButton';
 import { PlanActionButton } from './PlanActionButton';
 import { PlanChip } from './PlanChip';
 import { PlanFooter } from './PlanFooter';
@@ -62,11 +69,23 @@ function ComingVisits({ plan }: { plan: Plan }) {
 
 function Detail({ plan }: { plan: Plan }) {
   const t = usePlansText();
-  const { money } = useFormats();
+  const seasonText = useSeasonsText();
+  const words = useSeasonWords();
+  const season = useSeason().data?.season;
+  const { money, day } = useFormats();
   const namesOf = useMenuNames();
   const yard = useYard(plan.yardId);
   const card = usePaymentMethods().data?.items.find(({ id }) => id === plan.paymentMethodId);
-  const { status, pauseReason, proposedTotalCents, totalCents, owingOrderId } = plan;
+  const {
+    status,
+    pauseReason,
+    proposedTotalCents,
+    totalCents,
+    owingOrderId,
+    pausedUntil,
+    wakesOn,
+    preferredWeekday,
+  } = plan;
   const nav = useNav();
   return (
     <Screen
@@ -76,7 +95,21 @@ function Detail({ plan }: { plan: Plan }) {
       footer={status === 'ended' ? undefined : <PlanFooter plan={plan} />}
     >
       {pauseReason && (
-        <Banner tone={pauseReason === 'requested' ? 'info' : 'warning'} message={t(`pause.${pauseReason}`)} />
+        <Banner
+          tone={pauseReason === 'requested' ? 'info' : 'warning'}
+          message={
+            pausedUntil
+              ? seasonText('pausedUntil', { day: day(pausedUntil, 'long') })
+              : t(`pause.${pauseReason}`)
+          }
+        />
+      )}
+      {wakesOn && (
+        <Banner
+          icon={Snowflake}
+          title={seasonText(isResting(plan) ? 'restingTitle' : 'willRestTitle')}
+          message={seasonText('wakes', { day: day(wakesOn, 'long') })}
+        />
       )}
       {owingOrderId && (
         <Banner
@@ -98,17 +131,26 @@ function Detail({ plan }: { plan: Plan }) {
           title={namesOf(plan.services)}
           subtitle={totalCents > 0 ? t('perVisit', { amount: money(totalCents) }) : undefined}
         />
+        {preferredWeekday !== null && (
+          <ListItem
+            icon={CalendarDays}
+            title={seasonText('prefers', { weekday: words.weekday(preferredWeekday) })}
+          />
+        )}
         {(card || !plan.paymentMethodId) && (
           <ListItem icon={CreditCard} title={card ? cardName(card) : t('noCard')} />
         )}
       </ListGroup>
-      {status === 'active' && (
+      {(status === 'active' || pauseReason === 'requested') && (
         <ButtonRow>
-          <PlanActionButton plan={plan} action="skip" />
-          <PlanActionButton plan={plan} action="pause" />
+          {status === 'active' && <PlanActionButton plan={plan} action="skip" />}
+          <PausePlanButton plan={plan} />
         </ButtonRow>
       )}
       <ComingVisits plan={plan} />
+      {season && status !== 'ended' && !wakesOn && (
+        <Note>{plan.restsInWinter ? words.restsBetween(season) : seasonText('comesAllYear')}</Note>
+      )}
       {status !== 'ended' && <PlanActionButton plan={plan} action="end" />}
     </Screen>
   );

@@ -13,7 +13,7 @@ export function PlanRow({ plan }: { plan: Plan }) {
   const formats = useFormats();
   const nav = useNav();
   const yard = useYard(plan.yardId);
-  const next = plan.status === 'active' ? promisedVisits(plan)[0] : undefined;
+  const next = plan.status === 'active' || plan.pausedUntil ? promisedVisits(plan)[0] : undefined;
   return (
     <ListItem
       icon={Repeat}

@@ -1,3 +1,4 @@
+import type { SpringPlan } from '@lawn/domain/types/plan';
 import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useWrite } from '../api/useWrite';
@@ -13,3 +14,12 @@ export const useChangePlan = (id: string) => useWrite('PATCH /plans/:id', { para
 /** `resume` takes a card and the total that the customer agrees to. `skip` takes the visit's date. */
 export const usePlanAction = (id: string, action: 'skip' | 'pause' | 'resume' | 'end') =>
   useWrite(`POST /plans/:id/${action}`, { params: { id }, store });
+
+export const useSignUpForSpring = () =>
+  useWrite('POST /plans/spring', {
+    request: ({ idempotencyKey, ...body }: SpringPlan & { idempotencyKey: string }) => ({
+      body,
+      idempotencyKey,
+    }),
+    store,
+  });

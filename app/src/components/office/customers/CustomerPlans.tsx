@@ -1,6 +1,7 @@
 import type { Plan } from '@lawn/domain/types/plan';
 import { useEffect } from 'react';
 import { useCustomersText } from '../../../providers/language/translations/useCustomersText';
+import { useSeasonsText } from '../../../providers/language/translations/useSeasonsText';
 import { useWaitingPlansText } from '../../../providers/language/translations/useWaitingPlansText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { useMenuNames } from '../../../providers/queries/useMenuNames';
@@ -8,6 +9,7 @@ import { useNav } from '../../../providers/navigation/useNav';
 import { usePlans } from '../../../providers/queries/usePlans';
 import { useYards } from '../../../providers/queries/useYards';
 import { space } from '../../../providers/theme/tokens';
+import { isResting } from '../../plans/isResting';
 import { Chip } from '../../ui/Chip';
 import { ListItem } from '../../ui/ListItem';
 import { Row } from '../../ui/Row';
@@ -18,6 +20,7 @@ import { ShortList } from '../ShortList';
 function PlanChip({ plan }: { plan: Plan }) {
   const t = useCustomersText();
   const reasons = useWaitingPlansText();
+  const seasonText = useSeasonsText();
   if (plan.owingOrderId) return <Chip tone="warning" label={reasons('name.payment_due')} />;
   if (plan.pauseReason)
     return (
@@ -27,6 +30,7 @@ function PlanChip({ plan }: { plan: Plan }) {
       />
     );
   if (plan.proposedTotalCents !== null) return <Chip tone="warning" label={reasons('name.price_rise')} />;
+  if (isResting(plan)) return <Chip tone="info" label={seasonText('resting')} />;
   return <Chip tone={plan.status === 'active' ? 'primary' : 'muted'} label={t(`plan.${plan.status}`)} />;
 }
 

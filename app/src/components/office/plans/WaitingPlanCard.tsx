@@ -2,6 +2,7 @@ import { dayAt, daysBetween } from '@lawn/domain/services/days';
 import type { WaitingPlan, WaitReason } from '@lawn/domain/types/waitingPlan';
 import { useNow } from '../../../providers/clock/useNow';
 import { usePlansText } from '../../../providers/language/translations/usePlansText';
+import { useSeasonsText } from '../../../providers/language/translations/useSeasonsText';
 import { useWaitingPlansText } from '../../../providers/language/translations/useWaitingPlansText';
 import { useFormats } from '../../../providers/language/useFormats';
 import { useMenuNames } from '../../../providers/queries/useMenuNames';
@@ -22,7 +23,8 @@ const tones: Partial<Record<WaitReason, Tone>> = { price_rise: 'info', requested
 export function WaitingPlanCard({ plan }: { plan: WaitingPlan }) {
   const t = useWaitingPlansText();
   const planText = usePlansText();
-  const { money } = useFormats();
+  const seasonText = useSeasonsText();
+  const { money, day } = useFormats();
   const namesOf = useMenuNames();
   const timeZone = useCompany().data?.timeZone ?? 'UTC';
   const { customer, reason, askedCount, totalCents, proposedTotalCents } = plan;
@@ -47,10 +49,12 @@ export function WaitingPlanCard({ plan }: { plan: WaitingPlan }) {
           </Note>
         </Row>
         <Text>
-          {t(`about.${reason}`, {
-            total: money(totalCents),
-            proposed: money(proposedTotalCents ?? totalCents),
-          })}
+          {plan.pausedUntil
+            ? seasonText('pausedUntil', { day: day(plan.pausedUntil, 'long') })
+            : t(`about.${reason}`, {
+                total: money(totalCents),
+                proposed: money(proposedTotalCents ?? totalCents),
+              })}
         </Text>
       </Stack>
       <WaitingPlanActions plan={plan} />

@@ -6,7 +6,7 @@ import { useCatalog, useChangePriceRules } from '../../../providers/queries/useC
 import { useIsOwner } from '../../../providers/session/useIsOwner';
 import { Card } from '../../ui/Card';
 import { Dialog } from '../../ui/Dialog';
-import { Form } from '../../ui/form/Form';
+import { Form, notSent } from '../../ui/form/Form';
 import { FormMoney } from '../../ui/form/FormMoney';
 import { FormNumber } from '../../ui/form/FormNumber';
 import { onlyEdited } from '../../ui/form/onlyEdited';
@@ -15,6 +15,7 @@ import { Section } from '../../ui/Section';
 import { ValueRow } from '../../ui/ValueRow';
 import { DialogButton } from '../DialogButton';
 import { typedPriceSchema } from './typedPriceSchema';
+import { useConfirmPausing } from './useConfirmPausing';
 
 const formSchema = priceRulesChangeSchema.extend({ minimumCents: typedPriceSchema });
 
@@ -22,12 +23,18 @@ function PriceRulesDialog({ rules, onClose }: { rules: Rules; onClose: () => voi
   const t = useServicesText();
   const common = useCommonText();
   const change = useChangePriceRules();
+  const confirmPausing = useConfirmPausing();
+  const save = async (edited: Partial<Rules>) => {
+    const { largestLawnSqFt } = edited;
+    if (largestLawnSqFt && !(await confirmPausing({ largestLawnSqFt }))) return notSent;
+    return change.mutateAsync(edited).then(onClose);
+  };
   return (
     <Dialog title={t('rules')} onClose={onClose}>
       <Form
         schema={formSchema}
         initialValues={rules}
-        onSubmit={(input, form) => change.mutateAsync(onlyEdited(input, form)).then(onClose)}
+        onSubmit={(input, form) => save(onlyEdited(input, form))}
       >
         <FormMoney name="minimumCents" label={t('minimum')} hint={t('minimumHint')} />
         <FormNumber

@@ -24,7 +24,9 @@ import { CompanyDialog } from './CompanyDialog';
 import { ExtraWorkRules } from './ExtraWorkRules';
 import { LogoSetting } from './LogoSetting';
 import { PriceList } from './PriceList';
+import { PriceRiseSetting } from './PriceRiseSetting';
 import { PriceRules } from './PriceRules';
+import { SeasonSetting } from './SeasonSetting';
 import { ServedZipsDialog } from './ServedZipsDialog';
 import { TaxRates } from './TaxRates';
 
@@ -106,6 +108,8 @@ export function PricesScreen() {
       <Grid minWidth={340} gap="xl">
         <Stack>
           <PriceRules />
+          <PriceRiseSetting />
+          <SeasonSetting />
           <CompanyDetails />
           <ServedZipList />
           <ExtraWorkRules />

@@ -1,4 +1,4 @@
-import { addDays, daysFrom } from '@lawn/domain/services/days';
+import { daysFrom } from '@lawn/domain/services/days';
 import { firstNameOf } from '@lawn/domain/services/formats';
 import type { Day } from '@lawn/domain/types/fields';
 import type { Mower, TimeOffInput } from '@lawn/domain/types/team';
@@ -11,21 +11,18 @@ import { useTeamText } from '../../../providers/language/translations/useTeamTex
 import { useAddTimeOff, useRemoveTimeOff } from '../../../providers/queries/useTeam';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Calendar } from '../../ui/Calendar';
 import { capitalized } from '../../ui/capitalized';
 import { Card } from '../../ui/Card';
 import { Dialog } from '../../ui/Dialog';
 import { IconButton } from '../../ui/IconButton';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListItem } from '../../ui/ListItem';
-import { Row } from '../../ui/Row';
+import { PagedCalendar } from '../../ui/PagedCalendar';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { DialogButton } from '../DialogButton';
 import { useOfficeFormats } from '../useOfficeFormats';
 import { useOfficeToday } from './useOfficeToday';
-
-const daysShown = 28;
 
 /** A later day picked after a single one ends the stretch. Any other pick starts again. */
 function extended(stretch: TimeOffInput | null, day: Day): TimeOffInput {
@@ -38,9 +35,8 @@ function TimeOffDialog({ mower, onClose }: { mower: Mower; onClose: () => void }
   const formats = useOfficeFormats();
   const toast = useToast();
   const add = useAddTimeOff(mower.id);
-  const [page, setPage] = useState(0);
   const [stretch, setStretch] = useState<TimeOffInput | null>(null);
-  const first = addDays(useOfficeToday(), page * daysShown);
+  const today = useOfficeToday();
 
   const onSuccess = () => {
     toast(t('timeOffSaved'));
@@ -49,24 +45,13 @@ function TimeOffDialog({ mower, onClose }: { mower: Mower; onClose: () => void }
   return (
     <Dialog title={t('timeOffFor', { name: firstNameOf(mower.name) })} onClose={onClose}>
       <Text tone="muted">{t('pickDays')}</Text>
-      <Calendar
+      <PagedCalendar
         label={t('timeOff')}
-        first={first}
-        last={addDays(first, daysShown - 1)}
+        first={today}
         value={stretch?.lastDay}
         tinted={stretch ? daysFrom(stretch.firstDay, stretch.lastDay) : undefined}
         onChange={(day) => setStretch(extended(stretch, day))}
       />
-      <Row wrap justify="between" gap="xs">
-        <Button
-          variant="quiet"
-          size="small"
-          label={t('earlierDates')}
-          disabled={page === 0}
-          onPress={() => setPage(page - 1)}
-        />
-        <Button variant="quiet" size="small" label={t('laterDates')} onPress={() => setPage(page + 1)} />
-      </Row>
       {/* Always there, so that the calendar does not move between the two picks. */}
       <Banner
         icon={CalendarOffIcon}

@@ -9,4 +9,6 @@ export const useCalendarText = defineText('calendar', {
     en: 'Blue figures are the chance of rain.',
     es: 'Las cifras azules son la probabilidad de lluvia.',
   },
+  earlierDates: { en: 'Earlier dates', es: 'Fechas anteriores' },
+  laterDates: { en: 'Later dates', es: 'Fechas posteriores' },
 });

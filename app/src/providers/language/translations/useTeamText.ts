@@ -85,8 +85,6 @@ export const useTeamText = defineText('team', {
     es: 'Elige un día, o el primero y el último.',
   },
   noDaysYet: { en: 'No days picked yet', es: 'Aún no eliges días' },
-  earlierDates: { en: 'Earlier dates', es: 'Fechas anteriores' },
-  laterDates: { en: 'Later dates', es: 'Fechas posteriores' },
   timeOffEffect: {
     en: 'Their unstarted jobs on those days go to other Mowers or days. A customer whose promised day changes is told.',
     es: 'Sus trabajos sin empezar de esos días pasan a otros jardineros o días. Se avisa al cliente si cambia el día prometido.',
