@@ -46,7 +46,7 @@ const homeUrges: Record<HomeTapKind, number> = {
   plan: 4,
   springPlan: 1,
   planAction: 6,
-  setSeason: 0.7,
+  setSeason: 1.2,
   addCard: 4,
   removeCard: 3,
   setPrice: 0.5,

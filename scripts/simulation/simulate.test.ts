@@ -36,8 +36,23 @@ test('a short seeded run meets every kind of trouble, and the money stays right'
 test('a short seeded run meets sickness, rain and skips, and no promise is broken', { timeout }, async () => {
   const { countOf } = await simulate('promises --seed 1 --visits 300');
   expect(countOf('visits')).toBeGreaterThanOrEqual(300);
-  const troubles = ['sickness', 'rain-out', 'weather-delay', 'move job', 'pause', 'change date'];
-  for (const name of [...troubles, 'told: on', 'told: missed', 'notices phoned', 'due visits skipped']) {
+  const troubles = [
+    'sickness',
+    'rain-out',
+    'weather-delay',
+    'move job',
+    'pause',
+    'pause until',
+    'change date',
+  ];
+  for (const name of [
+    ...troubles,
+    'told: on',
+    'told: missed',
+    'notices phoned',
+    'plans woken',
+    'due visits skipped',
+  ]) {
     expect(countOf(name), name).toBeGreaterThan(0);
   }
 });

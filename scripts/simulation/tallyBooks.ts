@@ -6,7 +6,7 @@ import type { Tally } from './types.ts';
 export function tallyBooks(tally: Tally, { accounts, plans }: Books) {
   count(tally, 'orders', accounts.length);
   count(tally, 'plans', plans.length);
-  count(tally, 'plans resting or woken', plans.filter((plan) => plan.restsFrom ?? plan.toldWakeDate).length);
+  count(tally, 'plans resting', plans.filter((plan) => plan.restsFrom).length);
   for (const { order, payments, refunds, ledger } of accounts) {
     const known = [...payments, ...refunds].map(({ processorTxnId }) => processorTxnId);
     const surplus = ledger.filter(({ id, status }) => status === 'voided' && !known.includes(id));

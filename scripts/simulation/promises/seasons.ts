@@ -26,7 +26,11 @@ const lastWakeDay = ({ winter }: Company, { everyWeeks }: PlanWish, from = winte
   addDays(from, 7 * Math.max(winter!.wakeWeeks, everyWeeks) - 1);
 
 /** She takes the date in the notice as her next, and the usual checks then hold the company to it. */
-export function hearOfWaking(company: Company, home: Home, plan: PlanWish, day: Day) {
+export function hearOfWaking(company: Company, home: Home, plan: PlanWish, toldDay: Day) {
+  // The notice passes over dates that she has skipped.
+  let day = toldDay;
+  const before = () => addDays(day, -7 * plan.everyWeeks);
+  while (before() >= company.winter!.opensOn && plan.skipped.has(before())) day = before();
   const fail = (problem: string) => company.fail(home, `her first date of spring, ${day}, ${problem}`);
   const { opensOn } = company.winter!;
   if (!plan.restsInWinter) fail('is for a plan that opted out of resting');

@@ -60,8 +60,7 @@ export type Notice =
   /** Its note is the office's word to everyone, and so about nobody. */
   | { kind: 'rainOut'; day: Day; orderIds: string[]; note?: string | null }
   | { kind: PlanNoticeKind; planId: string }
-  | { kind: 'planSignedUp'; planId: string }
-  | { kind: 'planWaking'; planId: string }
+  | { kind: WakeNoticeKind; planId: string; firstDate: Day }
   | { kind: QuoteNoticeKind; quoteId: string }
   | { kind: 'dailySummary'; items: SummaryItem[] }
   | { kind: 'ticketReply'; ticketId: string; messageId: string }

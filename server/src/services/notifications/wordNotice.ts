@@ -62,7 +62,7 @@ function wordCardsNotSaving({ recipient }: Context) {
 export async function wordNotice(context: Context, notice: Notice): Promise<Message | null> {
   if ('orderId' in notice) return wordOrderNotice(context, notice);
   if ('quoteId' in notice) return wordQuoteNotice(context, notice);
-  if (notice.kind === 'planSignedUp' || notice.kind === 'planWaking') return wordWakeNotice(context, notice);
+  if ('firstDate' in notice) return wordWakeNotice(context, notice);
   if ('planId' in notice) return wordPlanNotice(context, notice);
   switch (notice.kind) {
     case 'rainOut':

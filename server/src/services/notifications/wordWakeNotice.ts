@@ -1,8 +1,7 @@
-import { addDays } from '@lawn/domain/services/days';
 import { formatDay, formatMoney } from '@lawn/domain/services/formats';
 import { isCardExpired } from '@lawn/domain/services/paymentRules';
 import { and, eq, isNull } from 'drizzle-orm';
-import type { WakeNoticeKind } from '../../types/notices.ts';
+import type { Notice, WakeNoticeKind } from '../../types/notices.ts';
 import { paymentMethods } from '../../types/tables/cards.ts';
 import { plans } from '../../types/tables/plans.ts';
 import { translatorFor, type Context } from './message.ts';
@@ -10,7 +9,7 @@ import { translatorFor, type Context } from './message.ts';
 /** A resting plan's first date and price, with whatever its customer should see to before then. */
 export async function wordWakeNotice(
   { db, recipient }: Context,
-  { kind, planId }: { kind: WakeNoticeKind; planId: string },
+  { kind, planId, firstDate }: Extract<Notice, { kind: WakeNoticeKind }>,
 ) {
   const [row] = await db
     .select({ plan: plans, card: paymentMethods })
@@ -22,10 +21,6 @@ export async function wordWakeNotice(
     .where(eq(plans.id, planId));
   if (row?.plan.status !== 'active') return null;
   const { plan, card } = row;
-  // Where the first visit is booked already, the plan's next date has moved on.
-  let firstDate = plan.restsFrom ? plan.nextDate : plan.toldWakeDate;
-  if (!firstDate) return null;
-  while (plan.skippedDates.includes(firstDate)) firstDate = addDays(firstDate, 7 * plan.everyWeeks);
 
   const { language } = recipient;
   const t = translatorFor(recipient);

@@ -6,11 +6,12 @@ import type { Season } from '@lawn/domain/types/season';
 import type { Catalog } from '@lawn/domain/types/service';
 import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
+import type { WakeNoticeKind } from '../../types/notices.ts';
 import type { PlanRow } from '../../types/tables/plans.ts';
 import { savePlan } from './lockPlan.ts';
 import { awake } from './planStates.ts';
-import { dateAfter, firstOpenDate, type Visit } from './rhythm.ts';
-import { saveAndTell, tellCustomer } from './tellCustomer.ts';
+import { dateAfter, firstOpenDate, nextVisitDate, type Visit } from './rhythm.ts';
+import { tellCustomer } from './tellCustomer.ts';
 import { hasWorkOn } from './visitInSeason.ts';
 import { chooseWakeDate, wakeDays } from './wakeDate.ts';
 
@@ -71,11 +72,7 @@ export async function followSeason(tx: Tx, deps: Deps, plan: PlanRow, calendar: 
     return from === restsFrom ? plan : savePlan(tx, plan, { restsFrom: from });
   const formerWeekday = visits.length > 0 ? weekdayOf(from) : null;
   const wakesOn = await chooseWakeDate(tx, plan, { ...span, today: window.today, formerWeekday });
-  return savePlan(tx, plan, {
-    restsFrom: from,
-    nextDate: wakesOn,
-    ...(!restsFrom && { toldWakeDate: null }),
-  });
+  return savePlan(tx, plan, { restsFrom: from, nextDate: wakesOn });
 }
 
 /** When the customer is to hear of her first date: two weeks before, and at once if it has changed since. */
@@ -84,9 +81,21 @@ export function wakeNoticeAt(plan: PlanRow, timeZone: string, now: Date) {
   return plan.toldWakeDate ? now : instantOf(addDays(plan.nextDate, -noticeDaysAhead), timeZone, noticeHour);
 }
 
-export async function tellOfWakingIfDue(tx: Tx, deps: Deps, plan: PlanRow, timeZone: string) {
+export function tellFirstDate(tx: Tx, { jobs }: Deps, plan: PlanRow, kind: WakeNoticeKind, visits: Visit[]) {
+  const notice = { kind, planId: plan.id, firstDate: nextVisitDate(plan, visits, plan.nextDate) };
+  return jobs.enqueue(tx, { name: 'notify', payload: { userId: plan.customerId, notice } });
+}
+
+export async function tellOfWakingIfDue(
+  tx: Tx,
+  deps: Deps,
+  plan: PlanRow,
+  timeZone: string,
+  visits: Visit[],
+) {
   const now = deps.clock.now();
   const tellAt = wakeNoticeAt(plan, timeZone, now);
   if (!tellAt || tellAt > now) return plan;
-  return saveAndTell(tx, deps, plan, { toldWakeDate: plan.nextDate }, 'planWaking');
+  await tellFirstDate(tx, deps, plan, 'planWaking', visits);
+  return savePlan(tx, plan, { toldWakeDate: plan.nextDate });
 }

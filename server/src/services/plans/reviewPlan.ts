@@ -20,7 +20,7 @@ import { placeOrder, type Placed } from '../orders/confirmOrder.ts';
 import { settleMoney } from '../orders/settling/settleMoney.ts';
 import { lockPlan, recentVisits, savePlan } from './lockPlan.ts';
 import { followPause, resumeTime } from './pauses.ts';
-import { active, agreedAt, paused } from './planStates.ts';
+import { active, agreedAt, awake, paused } from './planStates.ts';
 import { followWeekday } from './preferredWeekday.ts';
 import { askIfDue, followPrice, nextAskAt } from './priceChanges.ts';
 import { followSeason, tellOfWakingIfDue, wakeNoticeAt } from './rests.ts';
@@ -88,7 +88,7 @@ async function followCalendar(
   const calendar = { season, window, catalog, visits };
   const rested = await followSeason(tx, deps, await followWeekday(tx, plan, window.first), calendar);
   // A rest that was called off goes back to a date from before any change of weekday.
-  return tellOfWakingIfDue(tx, deps, await followWeekday(tx, rested, window.first), timeZone);
+  return tellOfWakingIfDue(tx, deps, await followWeekday(tx, rested, window.first), timeZone, visits);
 }
 
 /** The plan's next review is when that date is to be booked, unless a notice is due first. */
@@ -99,7 +99,7 @@ function reviewFor(plan: PlanRow, date: Day, timeZone: string, now: Date) {
 
 /** Moves the plan past a date that is booked or has no work. If that takes it out of season, it is to rest at once. */
 function movedPast(plan: PlanRow, date: Day, timeZone: string, { season }: Known, now: Date) {
-  const moved = { nextDate: dateAfter(date, plan), restsFrom: null };
+  const moved = { nextDate: dateAfter(date, plan), ...awake };
   const willRest = plan.restsInWinter && !isInSeason(season, moved.nextDate);
   return {
     ...moved,

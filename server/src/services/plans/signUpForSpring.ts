@@ -23,9 +23,8 @@ import { seasonIsOpen } from './failures.ts';
 import { active, agreedAt } from './planStates.ts';
 import { readPlan } from './planViews.ts';
 import { checkWeekday } from './preferredWeekday.ts';
-import { followSeason, wakeNoticeAt } from './rests.ts';
+import { followSeason, tellFirstDate, wakeNoticeAt } from './rests.ts';
 import { reviewPlan } from './reviewPlan.ts';
-import { tellCustomer } from './tellCustomer.ts';
 
 async function writePlan(tx: Tx, deps: Deps, caller: Caller, input: SpringPlan) {
   const { expectedTotalCents, ...choices } = input;
@@ -67,7 +66,8 @@ async function writePlan(tx: Tx, deps: Deps, caller: Caller, input: SpringPlan) 
     visits: [],
   });
   // Close to its first date, the notice of waking says all of this.
-  if ((wakeNoticeAt(plan, timeZone, now) ?? now) > now) await tellCustomer(tx, deps, plan, 'planSignedUp');
+  if ((wakeNoticeAt(plan, timeZone, now) ?? now) > now)
+    await tellFirstDate(tx, deps, plan, 'planSignedUp', []);
   await audit(tx, caller, now, {
     action: 'plan_created',
     details: { totalCents: terms.totalCents, everyWeeks },
