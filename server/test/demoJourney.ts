@@ -35,7 +35,7 @@ export const aPhoto = (width = 64, height = 48) =>
     .toBuffer();
 
 /** Resolves once a demo's queue is empty, so that a new order has its Mower. */
-export const finishQueuedWork = (client: HttpClient) => client.ok('POST', '/demo/clock', { advanceHours: 0 });
+const finishQueuedWork = (client: HttpClient) => client.ok('POST', '/demo/clock', { advanceHours: 0 });
 
 /** Books an order on a running demo and takes it, with a photo, through to its capture. */
 export async function bookAndMow(url: string) {

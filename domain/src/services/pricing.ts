@@ -58,7 +58,7 @@ export function shareOf(cents: number, basisPoints: number) {
 const subtotalOf = (lines: PriceLine[]) => lines.reduce((sum, line) => sum + line.priceCents, 0);
 
 /** The part of a subtotal that is taxed. */
-export const taxedCentsOf = (lines: OrderLine[]) => subtotalOf(lines.filter(({ taxable }) => taxable));
+const taxedCentsOf = (lines: OrderLine[]) => subtotalOf(lines.filter(({ taxable }) => taxable));
 
 export function totalsOf(lines: OrderLine[], rateBasisPoints: number): Totals {
   const subtotalCents = subtotalOf(lines);

@@ -27,7 +27,6 @@ export const importBatchRows = 250;
 
 /** How a file's bytes stand for letters. Excel's plain CSV on Windows is the second, and nothing in the file says so. */
 export const importEncodingSchema = z.enum(['utf-8', 'windows-1252']);
-export type ImportEncoding = z.infer<typeof importEncodingSchema>;
 
 export const importOptionsSchema = z.object({
   encoding: importEncodingSchema.default('utf-8'),

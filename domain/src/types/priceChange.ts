@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { centsSchema, instantSchema } from './fields.ts';
 import { sizeTierSchema } from './price.ts';
 
-export const priceChangeReasonSchema = z.enum(['overgrown', 'larger_lawn']);
+const priceChangeReasonSchema = z.enum(['overgrown', 'larger_lawn']);
 
 /** What a Mower may say of a yard. It names no price. */
 export const yardReportSchema = z.discriminatedUnion('reason', [
@@ -14,7 +14,7 @@ export type YardReport = z.infer<typeof yardReportSchema>;
 export const acceptPriceSchema = z.object({ expectedTotalCents: centsSchema });
 
 /** Only `agreed` changes what the order costs. `holding` is a yes whose hold has yet to be answered. */
-export const priceChangeStatusSchema = z.enum([
+const priceChangeStatusSchema = z.enum([
   'asked',
   'holding',
   'agreed',

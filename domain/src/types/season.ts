@@ -7,15 +7,13 @@ const commonYear = 2001;
 const shortestDays = 30;
 
 /** A day of every year, `MM-DD`. */
-const yearlyDaySchema = z
-  .string()
-  .refine(
-    (monthDay) => z.iso.date().safeParse(`${commonYear}-${monthDay}`).success,
-    problem({
-      en: 'Enter a day that every year has, as MM-DD',
-      es: 'Escribe un día que exista todos los años, como MM-DD',
-    }),
-  );
+const yearlyDaySchema = z.string().refine(
+  (monthDay) => z.iso.date().safeParse(`${commonYear}-${monthDay}`).success,
+  problem({
+    en: 'Enter a day that every year has, as MM-DD',
+    es: 'Escribe un día que exista todos los años, como MM-DD',
+  }),
+);
 
 function leavesRoomForBoth({ opensOn, closesOn }: { opensOn: string; closesOn: string }) {
   const closes = `${closesOn < opensOn ? commonYear + 1 : commonYear}-${closesOn}`;

@@ -4,7 +4,7 @@ import type { Point } from '@lawn/domain/types/address';
 export type RoundTrip = { there: number | null; back: number | null };
 
 /** A drive along the streets. `line` is an encoded polyline, of precision 5. */
-export type Drive = { seconds: number; line: string };
+type Drive = { seconds: number; line: string };
 
 /** Each call throws when the routing engine refuses it or cannot be reached. */
 export type Roads = {

@@ -9,7 +9,7 @@ import { audit } from '../audit/audit.ts';
 import { lockCustomer } from '../auth/lockCustomer.ts';
 import { found } from '../http/failures.ts';
 import { isRepeat, pointKeyAt, recordIdOf, wasDone } from '../http/idempotency.ts';
-import { liftHardDeclines } from '../payments/hardDeclines.ts';
+import { liftHardDeclines } from './hardDeclines.ts';
 import { countAttempt, forgiveAttempt, noteAttempt, type AttemptLimit } from '../rateLimits/attemptLimits.ts';
 import { failedCards } from './failedCards.ts';
 import { noteSave, noteUntriedSave } from './failingSaves.ts';

@@ -14,7 +14,7 @@ function listsIn(schema, path) {
 it('every list in every request has a bound', async () => {
   const operations = operationsIn(await ok(t.anonymous.get('/openapi.json')));
   const lists = operations.flatMap(({ name, body, query }) => listsIn({ body, query }, name));
-  expect(lists).toContainEqual({ path: 'POST /orders/confirm/body/properties/services', most: 50 });
+  expect(lists).toContainEqual({ path: 'POST /orders/confirm/body/properties/services', most: 100 });
   expect(lists.filter(({ most }) => !(most <= 5000))).toEqual([]);
   // A reference would hide its lists from this search.
   expect(JSON.stringify(operations)).not.toContain('$ref');
@@ -26,7 +26,7 @@ it('45,000 services are refused in one line', async () => {
     '/orders/confirm',
     pat.booking({ services: Array(45_000).fill(0) }),
   );
-  expect([status, body.error.fields]).toEqual([400, { services: 'Pick at most 50' }]);
+  expect([status, body.error.fields]).toEqual([400, { services: 'Pick at most 100' }]);
 });
 
 it('no more than 20 problems are reported, and none repeats much of what was sent', async () => {

@@ -3,7 +3,7 @@ import type { Tx } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import { paymentMethods } from '../../types/tables/cards.ts';
 import { nextTryAt } from '../background/backoff.ts';
-import { isHardDeclined } from './hardDeclines.ts';
+import { isHardDeclined } from '../cards/hardDeclines.ts';
 import { captureHold, voidHold } from './hold.ts';
 import { isAttended } from './isAttended.ts';
 import { addSale, changePayment, changeRefund, type Money, type NewSale } from './money.ts';
