@@ -170,3 +170,13 @@ test('the export keeps text as text, and reads back unchanged', async () => {
     otherPrices: [{ services: ['edge'], priceCents: 900 }],
   });
 });
+
+test('a smaller size that is taken from a file replaces the confirmed one', async () => {
+  const line = (size) => [`Ida Lowe,,512-555-0188,5 Fennel St,Austin,TX,78704,${size},,,,,`];
+  await bringIn(line('medium'));
+  const ida = await actingFor('fennel');
+  const [{ id }] = await itemsOf(ida, '/yards');
+  await ok(ida.patch(`/yards/${id}`, { sizeTier: 'large' }));
+  await bringIn(line('small'), { takeChanges: [2] });
+  expect(await itemsOf(ida, '/yards')).toMatchObject([{ sizeTier: 'small', confirmedSizeTier: 'small' }]);
+});

@@ -6,7 +6,7 @@ import { changeUser } from '../auth/changeUser.ts';
 import { forgetInvitation } from '../office/invitations.ts';
 import { changeWaitingPlan } from '../plans/importPlans.ts';
 import { replacePrices } from '../yards/importedYards.ts';
-import { findYard, updateYard } from '../yards/yardChanges.ts';
+import { confirmYardSize, findYard, updateYard } from '../yards/yardChanges.ts';
 import { joinNotes } from './joinNotes.ts';
 import { priceColumns, pricesOf } from './rowPrices.ts';
 import { planFor, priceFor } from './storedRows.ts';
@@ -56,6 +56,8 @@ export async function takeChange(tx: Tx, deps: Deps, { row, account, yard, chang
       overruleState: address && row.isStateOverruled,
     });
   }
+  // An owner's word replaces what the office confirmed before, which would otherwise refuse the yard's own size.
+  if (details?.sizeTier && yard.confirmedSizeTier) await confirmYardSize(tx, yard.id, details.sizeTier);
   if (fields.includes('priceCents')) await takePrice(tx, deps, yard, row);
   const [plan, rhythm] = [planFor(yard, row), changed('services', 'everyWeeks', 'nextDate')];
   if (plan && rhythm) await changeWaitingPlan(tx, deps, plan.id, rhythm);
