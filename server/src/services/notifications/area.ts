@@ -3,6 +3,7 @@ import { serve } from '../http/serve.ts';
 import { sweepSummaries } from './dailySummary.ts';
 import { notify, retryDeliveries } from './notify.ts';
 import { countPhoneCalls, finishPhoneCall, listPhoneCalls } from './phoneCalls.ts';
+import { sweepStaleCalls } from './sweepStaleCalls.ts';
 
 export const notificationsArea: Area = {
   routes(api, deps) {
@@ -11,5 +12,5 @@ export const notificationsArea: Area = {
     serve(api, 'POST /phone-calls/:id/done', ({ params }) => finishPhoneCall(deps, params.id));
   },
   jobs: { notify },
-  sweeps: [retryDeliveries, sweepSummaries],
+  sweeps: [retryDeliveries, sweepSummaries, sweepStaleCalls],
 };

@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@lawn/domain/types/fields';
 import type { PhoneCall } from '@lawn/domain/types/phoneCall';
-import { and, eq, gt, inArray, isNull, notInArray } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, notInArray, or } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Deps } from '../../types/deps.ts';
 import { priceNoticeKinds, type Notice } from '../../types/notices.ts';
@@ -21,6 +21,16 @@ const notWorthACall: Notice['kind'][] = [
 ];
 const aboutMoney: Notice['kind'][] = ['paymentDue', 'refundIssued'];
 
+const aboutRise: Notice['kind'][] = ['planPriceRise', 'planPriceReminder'];
+
+/** A quote's latest news replaces the earlier, and a reminder of a price rise replaces the question. */
+function repeatedBy(notice: Notice) {
+  if ('quoteId' in notice) return eq(phoneCalls.quoteId, notice.quoteId);
+  if ('planId' in notice && aboutRise.includes(notice.kind))
+    return and(eq(phoneCalls.planId, notice.planId), inArray(phoneCalls.kind, aboutRise));
+  return undefined;
+}
+
 /** The latest news of an order replaces what nobody got round to phoning, unless that was about money. */
 export async function addPhoneCall(
   { db, clock }: Deps,
@@ -31,6 +41,8 @@ export async function addPhoneCall(
   const { kind } = notice;
   if (notWorthACall.includes(kind)) return;
   const orderId = 'orderId' in notice ? notice.orderId : null;
+  const planId = 'planId' in notice ? notice.planId : null;
+  const quoteId = 'quoteId' in notice ? notice.quoteId : null;
   const orderIds = 'orderIds' in notice ? notice.orderIds : [orderId ?? []].flat();
   await db.transaction(async (tx) => {
     const [customer] = await tx
@@ -39,11 +51,11 @@ export async function addPhoneCall(
       .where(and(eq(users.id, userId), isNull(users.deletedAt)))
       .for('no key update');
     if (!customer) return;
-    const ofOrders = and(eq(phoneCalls.userId, userId), inArray(phoneCalls.orderId, orderIds));
-    await tx.delete(phoneCalls).where(and(ofOrders, notInArray(phoneCalls.kind, aboutMoney)));
+    const ofOrders = and(inArray(phoneCalls.orderId, orderIds), notInArray(phoneCalls.kind, aboutMoney));
+    await tx.delete(phoneCalls).where(and(eq(phoneCalls.userId, userId), or(ofOrders, repeatedBy(notice))));
     await tx
       .insert(phoneCalls)
-      .values({ userId, orderId, kind, subject, text: body, createdAt: clock.now() });
+      .values({ userId, orderId, planId, quoteId, kind, subject, text: body, createdAt: clock.now() });
   });
 }
 

@@ -7,7 +7,7 @@ import { translatorFor, type Context } from './message.ts';
 const hasRise = (plan: PlanRow) => plan.proposedTotalCents !== null;
 
 /** A notice may be sent late, when the plan has moved on. */
-const isStillTrue: Record<PlanNoticeKind, (plan: PlanRow) => boolean> = {
+export const isStillTrue: Record<PlanNoticeKind, (plan: PlanRow) => boolean> = {
   planPriceRise: hasRise,
   planPriceReminder: hasRise,
   planPriceAgreed: (plan) => plan.status !== 'ended',

@@ -45,6 +45,8 @@ export const phoneCalls = pgTable(
     sequence: bigserial({ mode: 'number' }).unique(),
     userId: userRef().notNull(),
     orderId: uuid(),
+    planId: uuid(),
+    quoteId: uuid(),
     kind: text().$type<Notice['kind']>().notNull(),
     subject: text().notNull(),
     text: text().notNull(),
