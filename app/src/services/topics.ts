@@ -92,6 +92,7 @@ export const topicsShown: Record<ReadKey, Topics> = {
   'GET /plans/:id': work,
   'GET /office/orders': work,
   'GET /office/attention': work,
+  'GET /office/lost-payments': work,
   'GET /office/plans': work,
   'GET /office/customers': work,
   'GET /reports/redos': work,
@@ -223,6 +224,7 @@ const topicsChanged: Record<WriteKey, Topics> = {
   'POST /rain-outs/:day': ['orders'],
   'DELETE /rain-outs/:day': ['orders'],
   'POST /office/attention/clear': ['orders'],
+  'POST /office/lost-payments/:id/clear': ['orders'],
 
   'POST /mowers': ['team'],
   'PATCH /mowers/:id': ['team'],

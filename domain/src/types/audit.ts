@@ -39,6 +39,7 @@ export const auditActionSchema = z.enum([
   'order_delayed',
   'order_refunded',
   'order_written_off',
+  'lost_payment_cleared',
   'redo_booked',
   'price_change_asked',
   'price_change_accepted',

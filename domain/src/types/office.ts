@@ -34,6 +34,7 @@ export type Setup = z.infer<typeof setupSchema>;
 export const officeCountsSchema = z.object({
   flaggedOrders: z.int(),
   ordersByFlag: z.partialRecord(flagSchema, z.int()),
+  lostPayments: z.int(),
   pinsToPlace: z.int(),
   /** Imported yards that the geocoder has not yet looked for. */
   pinsBeingFound: z.int(),
@@ -152,7 +153,7 @@ export const auditTopics: Record<AuditAction, AuditTopic> = {
   service_added: 'prices', service_changed: 'prices', services_ordered: 'prices', price_rules_changed: 'prices',
   set_price_changed: 'prices', price_rise_set: 'prices', price_rise_called_off: 'prices', season_set: 'prices', season_removed: 'prices',
   served_zips_changed: 'prices', own_prices_changed: 'prices',
-  order_paid: 'money', order_refunded: 'money', order_written_off: 'money',
+  order_paid: 'money', order_refunded: 'money', order_written_off: 'money', lost_payment_cleared: 'money',
   order_booked: 'orders', order_cancelled: 'orders', order_rescheduled: 'orders', order_assigned: 'orders',
   order_started: 'orders', order_completed: 'orders', order_delayed: 'orders', flags_cleared: 'orders',
   redo_booked: 'orders', quote_offered: 'orders', quote_closed: 'orders',

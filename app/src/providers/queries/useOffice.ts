@@ -8,7 +8,19 @@ export const useSetup = () => useApiQuery('GET /office/setup', { pollMs: 60_000 
 
 export const useOfficeCounts = (pollMs = 10_000) => useApiQuery('GET /office/counts', { pollMs });
 
-export const useFlaggedOrderCount = () => useOfficeCounts().data?.flaggedOrders;
+export function useFlaggedOrderCount() {
+  const { flaggedOrders = 0, lostPayments = 0 } = useOfficeCounts().data ?? {};
+  return flaggedOrders + lostPayments;
+}
+
+export const useLostPayments = (limit: number) =>
+  useApiQuery('GET /office/lost-payments', { query: { limit }, pollMs: 10_000 });
+
+export const useClearLostPayment = (id: string) =>
+  useWrite('POST /office/lost-payments/:id/clear', {
+    params: { id },
+    refresh: ['GET /office/lost-payments'],
+  });
 
 export const useFlaggedOrders = (flag: Flag | undefined) =>
   usePagedQuery('GET /office/attention', { query: { flag }, pollMs: 10_000, keepPrevious: true });

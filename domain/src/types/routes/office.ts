@@ -1,4 +1,5 @@
 import { pageOf, pageQuerySchema } from '../fields.ts';
+import { lostPaymentSchema } from '../lostPayment.ts';
 import {
   attentionQuerySchema,
   auditPageSchema,
@@ -53,6 +54,18 @@ export const officeRoutes = {
     access: ['agent'],
     summary: 'Clear flags of one order or many',
     body: clearFlagsSchema,
+    replies: noContent,
+  },
+  'GET /office/lost-payments': {
+    access: ['agent'],
+    summary: 'Holds, charges and refunds whose orders a restore has lost',
+    query: pageQuerySchema,
+    replies: { 200: pageOf(lostPaymentSchema) },
+  },
+  'POST /office/lost-payments/:id/clear': {
+    access: ['agent'],
+    summary: 'Take a lost payment off the list',
+    params: idParams,
     replies: noContent,
   },
   'GET /office/customers': {

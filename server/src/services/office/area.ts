@@ -1,6 +1,7 @@
 import type { Api, Area } from '../../types/area.ts';
 import type { Deps } from '../../types/deps.ts';
 import { serve } from '../http/serve.ts';
+import { countLostPayments } from '../reconciliation/lostPayments.ts';
 import { agentRoutes } from './agentRoutes.ts';
 import { clearFlags, countFlags, listFlaggedOrders } from './attention.ts';
 import { customerRoutes } from './customerRoutes.ts';
@@ -16,6 +17,7 @@ function overviewRoutes(api: Api, { db }: Deps) {
   serve(api, 'GET /office/setup', () => readSetup(db));
   serve(api, 'GET /office/counts', async () => ({
     ...(await countFlags(db)),
+    ...(await countLostPayments(db)),
     ...(await countUnplacedYards(db)),
     ...(await countWaitingPlans(db)),
   }));

@@ -8,6 +8,7 @@ import { payments, refunds } from '../../types/tables/payments.ts';
 import { raiseMismatch } from '../orders/flags.ts';
 import { attemptIdOf, orderIdOf, readMoney, type Money } from '../payments/money.ts';
 import { differenceOver } from './differences.ts';
+import { noteIfLost } from './lostPayments.ts';
 
 type Difference = { transactionId: string; orderNumber: number | null; ours: string; theirs: string };
 
@@ -113,6 +114,8 @@ export async function reconcile(deps: Deps, from: Date, mend?: Mend) {
   const ours = [await recordedBetween(db, payments, from, to), await recordedBetween(db, refunds, from, to)];
   const unlisted = ours.flat().filter(({ transactionId }) => !seen.has(transactionId));
 
+  // Before mending, which voids a lost order's hold and so leaves no trace of the booking.
+  for (const { listed } of suspects) if (listed) await noteIfLost(deps, listed);
   for (const { listed } of suspects) if (mend && listed && !(await mend(deps, listed))) return null;
 
   const report = { compared: seen.size + unlisted.length, inProgress: 0, differences: [] as Difference[] };

@@ -18,6 +18,7 @@ import { OrderPane } from '../orders/OrderPane';
 import { OrderRow } from '../orders/OrderRow';
 import { dotted } from '../../ui/dotted';
 import { useChoose } from '../useChoose';
+import { LostPayments } from './LostPayments';
 
 function ReasonFilter({ flag }: { flag?: Flag }) {
   const t = useFlagsText();
@@ -46,6 +47,7 @@ export function AttentionScreen() {
   const flag = flagSchema.safeParse(params.flag).data;
   const query = useFlaggedOrders(flag);
   const orders = query.items ?? [];
+  const lostCount = useOfficeCounts().data?.lostPayments ?? 0;
   /** Null while not selecting. Each is kept as it was seen, so that a flag raised since is not cleared with it. */
   const [selected, setSelected] = useState<FlaggedOrder[] | null>(null);
   const isSelected = (order: FlaggedOrder) => selected?.some(({ id }) => id === order.id) ?? false;
@@ -90,6 +92,7 @@ export function AttentionScreen() {
           />
         ) : (
           <>
+            {lostCount > 0 && <LostPayments count={lostCount} />}
             <PinsNotice />
             <ReasonFilter flag={flag} />
           </>
@@ -106,7 +109,9 @@ export function AttentionScreen() {
       }
       query={query}
       renderItem={renderItem}
-      empty={<EmptyState art="done" title={t('emptyTitle')} message={t('emptyMessage')} />}
+      empty={
+        lostCount > 0 ? null : <EmptyState art="done" title={t('emptyTitle')} message={t('emptyMessage')} />
+      }
     />
   );
   return (

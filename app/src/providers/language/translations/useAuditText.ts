@@ -98,6 +98,10 @@ export const useAuditText = defineText('audit', {
     es: 'Cambió las reglas del trabajo extra',
   },
   'action.order_written_off': { en: 'Wrote off a payment', es: 'Condonó un pago' },
+  'action.lost_payment_cleared': {
+    en: 'Dealt with a payment that had no order',
+    es: 'Atendió un pago sin pedido',
+  },
   'action.flags_cleared': { en: 'Cleared a flag', es: 'Quitó un aviso' },
   'action.plan_created': { en: 'Started a plan', es: 'Empezó un plan' },
   'action.plan_price_agreed': {

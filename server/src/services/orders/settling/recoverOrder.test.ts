@@ -113,6 +113,7 @@ describe('after a restore', () => {
     expect(await newest()).toBe(lost);
     await t.finish(agent, lost);
     expect(await actionsOn(customer, lost).moved()).toEqual(['sale 4330']);
+    expect((await ok(agent.get('/office/lost-payments'))).items).toEqual([]);
     await ok(customer.post(`/plans/${plan.id}/end`, {}));
   });
 
@@ -207,5 +208,40 @@ describe('after a restore', () => {
     await t.settle();
     expect([await held.moved(), await charged.moved()]).toEqual([[], ['sale 4330']]);
     expect(await differencesSince(from)).toMatchObject([{ orderNumber: null, theirs: /\$43.30 charged/ }]);
+  });
+
+  it("a lost order's hold and charge wait on the office's list, each until it is cleared", async () => {
+    const listed = async () => (await t.settle(), await ok(agent.get('/office/lost-payments'))).items;
+    const clear = ({ id }) => ok(agent.post(`/office/lost-payments/${id}/clear`, {}));
+    for (const earlier of await listed()) await clear(earlier);
+    const customer = await t.aCustomer();
+    await lose(async () => {
+      await customer.book();
+      await anOrder();
+    });
+    const [charge, hold, ...others] = (await listed()).sort((a, b) => a.kind.localeCompare(b.kind));
+    expect(others).toEqual([]);
+    expect(hold).toMatchObject({ kind: 'hold', amountCents: 4330, customer: { id: customer.id } });
+    expect(charge).toMatchObject({ kind: 'charge', amountCents: 4330, customer: null });
+    expect((await ok(agent.get('/office/counts'))).lostPayments).toBe(2);
+
+    await clear(charge);
+    await t.advanceHours(24);
+    expect(await listed()).toEqual([hold]);
+    expect((await ok(agent.get('/office/audit?topic=money'))).items[0]).toMatchObject({
+      action: 'lost_payment_cleared',
+      details: { transactionId: charge.transactionId },
+    });
+  });
+
+  it('a finished order that agrees with the processor is not searched for', async () => {
+    const order = await anOrder();
+    await lose(async () => {});
+    const subjects = [];
+    t.standIn.setFaultHook(({ subject }) => (subjects.push(subject ?? 'all'), null));
+    await t.advanceHours(48);
+    t.standIn.setFaultHook(null);
+    expect(subjects).toContain('all');
+    expect(subjects.filter((subject) => subject.startsWith(order.id))).toEqual([]);
   });
 });
