@@ -88,6 +88,13 @@ export async function checkDueVisits(company: Company, listed: Listed) {
   }
 }
 
+/** An overdue visit could come today at the soonest, so it is not wanted if another of its plan has just been done. */
+function wasOvertaken(company: Company, dropped: Order) {
+  const wasJustDone = ({ planId, number }: Order) =>
+    planId === dropped.planId && (company.doingsOf(number).doneOn ?? '') >= company.day(-3);
+  return dropped.serviceByDate < company.today && [...company.orders.values()].some(wasJustDone);
+}
+
 /** No skipped visit returns, none costs more than she agreed, and none is cancelled unasked without cause. */
 export async function checkPlanVisits(company: Company) {
   for (const order of company.open()) {
@@ -109,7 +116,11 @@ export async function checkPlanVisits(company: Company) {
       fail(`is for ${planDate}, within her pause`);
     if (order.totalCents > Math.max(plan.mostAgreedCents, company.doingsOf(order.number).agreedCents ?? 0))
       fail(`costs ${order.totalCents}, which she never agreed to`);
-    if (isDropped && !fateOf(company, home, plan, order.serviceByDate, await readListed(company)))
+    if (
+      isDropped &&
+      !wasOvertaken(company, order) &&
+      !fateOf(company, home, plan, order.serviceByDate, await readListed(company))
+    )
       fail('was cancelled unasked');
   }
 }
