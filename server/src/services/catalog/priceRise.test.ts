@@ -36,6 +36,9 @@ it('previews a rise, makes it on its day with own and set prices, and has plans 
   await ok(owner.put(`/yards/${set.plan.yardId}/prices/set`, { services, priceCents: 3500 }));
   await ok(owner.patch('/price-rules', { minimumCents: 2000 }));
   await t.settle();
+  // A cut binds only once it is agreed or booked.
+  for (const { customer, path, read } of [own, set])
+    await ok(customer.patch(path, { expectedTotalCents: (await read()).totalCents }));
 
   expect(await ok(owner.get('/price-rise/preview?basisPoints=1000'))).toMatchObject({
     prices: expect.arrayContaining([
