@@ -4,6 +4,22 @@ import { expect, test, vi } from 'vitest';
 import { temporaryDataFolder } from '../../../test/pgliteTemplate.ts';
 import { startDurablePglite } from './startDurablePglite.ts';
 
+test('a run of statements or transactions lets other work in between', async () => {
+  using folder = await temporaryDataFolder();
+  await using pglite = await startDurablePglite(join(folder.path, 'database'));
+  const steps = [
+    () => pglite.query('select 1'),
+    () => pglite.exec('select 1'),
+    () => pglite.transaction((tx) => tx.query('select 1')),
+  ];
+  for (const step of steps) {
+    const other = vi.fn();
+    setImmediate(other);
+    await step();
+    expect(other).toHaveBeenCalled();
+  }
+});
+
 test("each commit syncs the write-ahead log's file before it is acknowledged", async () => {
   using folder = await temporaryDataFolder();
   const path = join(folder.path, 'database');
