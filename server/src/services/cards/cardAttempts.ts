@@ -35,16 +35,25 @@ async function noteFailure({ db, clock }: Deps, { requestKey }: Caller, counts: 
 
 /**
  * Runs a request that tries a card, within the limits on failures. The account's own are noted where the processor's
- * answer is recorded, since that may come after the request has ended.
+ * answer is recorded, since that may come after the request has ended. `isDeclined` is for a reply that tells of a
+ * decline without failing.
  */
-export async function asCardAttempt<T>(deps: Deps, caller: Caller, attempt: () => Promise<T>) {
+export async function asCardAttempt<T>(
+  deps: Deps,
+  caller: Caller,
+  attempt: () => Promise<T>,
+  isDeclined?: (reply: T) => boolean,
+) {
   // The office takes the cards of all who phone.
   const byNetwork = caller.role === 'agent' ? [] : perNetwork(deps, failedCardsByNetwork, caller.network);
-  const counted = () =>
-    attempt().catch(async (error: unknown) => {
+  async function counted() {
+    const reply = await attempt().catch(async (error: unknown) => {
       if (failedWith(error, 'card_declined', 'bad_nonce')) await noteFailure(deps, caller, byNetwork);
       throw error;
     });
+    if (isDeclined?.(reply)) await noteFailure(deps, caller, byNetwork);
+    return reply;
+  }
   try {
     return await inTurn(deps, [[failedCards, caller.customerId], ...byNetwork], counted);
   } catch (error) {

@@ -8,6 +8,15 @@ import { actOnPlan, planActions } from './planActions.ts';
 import { listPlans, readPlan } from './planViews.ts';
 import { signUpForSpring } from './signUpForSpring.ts';
 
+/** A visit that stands declined is paid at once with the plan's card. */
+const actWithCard: typeof actOnPlan = (deps, caller, ...rest) =>
+  asCardAttempt(
+    deps,
+    caller,
+    () => actOnPlan(deps, caller, ...rest),
+    (plan) => plan.pauseReason === 'card_declined',
+  );
+
 export function planRoutes(api: Api, deps: Deps) {
   serve(api, 'GET /plans', ({ caller, query }) => listPlans(deps, caller, query));
   serve(api, 'POST /plans', ({ caller, body }) =>
@@ -17,10 +26,10 @@ export function planRoutes(api: Api, deps: Deps) {
   serve(api, 'GET /season/plans', () => countRestingPlans(deps.db));
   serve(api, 'GET /plans/:id', ({ caller, params }) => readPlan(deps, caller, params.id));
   serve(api, 'PATCH /plans/:id', ({ caller, params, body }) =>
-    actOnPlan(deps, caller, params.id, planActions.change, body),
+    (body.paymentMethodId ? actWithCard : actOnPlan)(deps, caller, params.id, planActions.change, body),
   );
   serve(api, 'POST /plans/:id/resume', ({ caller, params, body }) =>
-    actOnPlan(deps, caller, params.id, planActions.resume, body),
+    actWithCard(deps, caller, params.id, planActions.resume, body),
   );
   serve(api, 'POST /plans/:id/skip', ({ caller, params, body }) =>
     actOnPlan(deps, caller, params.id, planActions.skip, body),

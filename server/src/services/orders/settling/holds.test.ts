@@ -257,6 +257,21 @@ describe("a plan's later visit", () => {
     expect((await d.read(plan.visit)).payments).toMatchObject([{ card: { last4: '4444' } }]);
   });
 
+  it('cannot be used to try cards past the limit, by Resume or by Change plan', async () => {
+    await using plan = await aLaterVisit();
+    const { customer, path, visit } = plan;
+    await t.standIn.setMode('decline');
+    await d.advanceTo(plan.eve, 18);
+    const choice = { paymentMethodId: customer.card.id };
+    const replies = [];
+    for (let round = 0; round < 6; round++)
+      replies.push(await customer.post(`${path}/resume`, choice), await customer.patch(path, choice));
+    await t.standIn.setMode('approve');
+    expect(replies[0].body.pauseReason).toBe('card_declined');
+    expect(replies.slice(-2).map(({ status }) => status)).toEqual([429, 429]);
+    expect((await t.ledger(visit.id)).length).toBeLessThanOrEqual(11);
+  });
+
   it.each(['orders', 'plans'])(
     'pauses the plan on a decline, until a card given under /%s works',
     async (way) => {
