@@ -84,3 +84,16 @@ test('a summary to an unconfirmed address names no street, and none is left afte
   expect(text).not.toContain('Alder');
   expect(await leaver.mail()).toEqual([]);
 });
+
+test('a visit that is put off in the morning is not kept for the evening', async () => {
+  await t.controls.clock.advanceHours((24 + 15 - t.deps.clock.now().getUTCHours()) % 24);
+  const many = await aCustomerWith(5);
+  const { id } = await many.book();
+  await ok(owner.post(`/orders/${id}/assign`, { mowerId: mower.id }));
+  await ok(mower.post(`/orders/${id}/weather-delay`, {}));
+  await t.settle();
+  await t.advanceHours(0.3);
+  expect(await many.mail()).toMatchObject([
+    { subject: summary, text: expect.stringContaining('Rescheduled') },
+  ]);
+});

@@ -13,6 +13,8 @@ const fewestYards = 5;
 const summaryHour = 20;
 /** Long enough for the other notices of one replan to join the first. */
 const gatheringMs = 15 * 60_000;
+/** Enough for the 6 pm announcements to wait for the summary. */
+const dayNewsWaitsMs = 2 * 3_600_000;
 const customersAtOnce = 50;
 
 const countYards = prepared('count_yards_of_owner', (db) =>
@@ -30,7 +32,7 @@ export async function holdForSummary({ db, clock }: Deps, userId: string, notice
   if (!isRoutine(notice)) return false;
   if ((await countYards(db, { userId }))[0]!.yards < fewestYards) return false;
   const [order] = await db
-    .select({ timeZone: orders.timeZone, plannedDate: orders.plannedDate })
+    .select({ timeZone: orders.timeZone })
     .from(orders)
     .where(eq(orders.id, notice.orderId));
   if (!order) return false;
@@ -38,11 +40,11 @@ export async function holdForSummary({ db, clock }: Deps, userId: string, notice
   const now = clock.now();
   const today = dayAt(now, order.timeZone);
   const day = now < instantOf(today, order.timeZone, summaryHour) ? today : addDays(today, 1);
-  // She must hear of a visit before it happens, even at the cost of a second summary.
-  const cannotWait = notice.kind === 'dayAnnounced' && order.plannedDate !== null && order.plannedDate <= day;
-  const dueAt = cannotWait
-    ? new Date(now.getTime() + gatheringMs)
-    : instantOf(day, order.timeZone, summaryHour);
+  const summaryAt = instantOf(day, order.timeZone, summaryHour);
+  // She must not be left expecting a visit that has moved, or miss one that is set, even at the cost of a second summary.
+  const isAboutDay = notice.kind === 'dayAnnounced' || notice.kind === 'weatherDelay';
+  const cannotWait = isAboutDay && summaryAt.getTime() - now.getTime() > dayNewsWaitsMs;
+  const dueAt = cannotWait ? new Date(now.getTime() + gatheringMs) : summaryAt;
   await db.insert(summaryItems).values({ userId, notice, dueAt });
   return true;
 }
