@@ -79,6 +79,15 @@ function problemWithBelief(company: Company, order: Order) {
   }
 }
 
+/** With Notifications off she hears that a visit is late, and is promised no day whose change she would not hear of. */
+function problemWhileSilenced(company: Company, order: Order) {
+  if (!isUnstarted(order) || order.payBy) return undefined;
+  const { belief } = company.doingsOf(order.number);
+  if (belief && 'day' in belief) return `was promised for ${belief.day}, though her Notifications are off`;
+  const isLate = !order.plannedDate || order.plannedDate > order.serviceByDate;
+  return isLate && !belief && 'is late, and with Notifications off she has not heard';
+}
+
 /** Holds once all that was due has run. */
 export function checkDays(company: Company) {
   for (const order of company.open()) {
@@ -86,7 +95,7 @@ export function checkDays(company: Company) {
     const doings = company.doingsOf(order.number);
     const problem =
       (isUnstarted(order) && problemWithDay(company, order)) ||
-      (home.hears !== 'silenced' && problemWithBelief(company, order));
+      (home.hears === 'silenced' ? problemWhileSilenced : problemWithBelief)(company, order);
     if (problem) company.fail(home, `order ${order.number} ${problem}`);
     if (
       isUnstarted(order) &&

@@ -28,7 +28,10 @@ function promiseIn(text: string, today: Day): Belief | undefined {
 
 const withoutPromise: [RegExp, Belief][] = [
   [/^We missed you/, { kind: 'missed' }],
-  [/^(Scheduled|Rescheduled|Card declined:|Order \d+ (is booked|has a new date))/, { kind: 'undated' }],
+  [
+    /^(Scheduled|Rescheduled|We can't come by|Card declined:|Order \d+ (is booked|has a new date))/,
+    { kind: 'undated' },
+  ],
   [/is cancelled$|^Your yard is done/, { kind: 'over' }],
 ];
 

@@ -74,6 +74,7 @@ export const en = {
   undated: {
     day: 'The first day that we can come is {{day}}.',
     noDay: 'We have no day for it yet, and will tell you as soon as we do.',
+    seeOrder: 'Your notifications are off, so look in your order for its new day, which may change again.',
     awaitsCard: "We'll give it a day once a card has been accepted.",
   },
   dayMissed: {

@@ -74,6 +74,8 @@ export const es: typeof en = {
   undated: {
     day: 'El primer día que podemos ir es el {{day}}.',
     noDay: 'Aún no tenemos día y te avisaremos en cuanto lo haya.',
+    seeOrder:
+      'Tienes las notificaciones desactivadas: consulta en tu pedido el nuevo día, que puede volver a cambiar.',
     awaitsCard: 'Le daremos día en cuanto se acepte una tarjeta.',
   },
   dayMissed: {

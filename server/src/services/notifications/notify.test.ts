@@ -117,6 +117,16 @@ describe('what is said', () => {
     await pat.post('/orders/confirm', pat.booking({ serviceByDate: t.day(5) }));
     expect(await subjects(pat, undefined)).toEqual(Array(2).fill('Card declined, choose another card'));
   });
+
+  it('tells of a cancellation by the office despite the toggle, and not of her own', async () => {
+    const [pat, agent] = [await t.aCustomer(), await t.anAgent()];
+    await ok(pat.patch('/me', { notify: false }));
+    const [own, dropped] = [await pat.book(), await pat.book({ serviceByDate: t.day(9) })];
+    await ok(pat.post(`/orders/${own.id}/cancel`, {}));
+    await ok(agent.post(`/orders/${dropped.id}/cancel`, {}));
+    const cancelled = (await subjects(pat, undefined)).filter((subject) => subject.includes('cancelled'));
+    expect(new Set(cancelled)).toEqual(new Set([`Order ${dropped.number} is cancelled`]));
+  });
 });
 
 describe('devices', () => {

@@ -1,11 +1,13 @@
 import { firstNameOf } from '@lawn/domain/services/formats';
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { renderEmail } from '../../components/emails/renderEmail.ts';
 import { translator } from '../../components/wording/translator.ts';
+import type { Queryable } from '../../types/database.ts';
 import type { Deps } from '../../types/deps.ts';
 import type { Device } from '../../types/messaging.ts';
 import { planNoticeKinds, wakeNoticeKinds, type Notice } from '../../types/notices.ts';
 import { deliveries, type DeliveryRow } from '../../types/tables/notifications.ts';
+import { statusEvents } from '../../types/tables/orders.ts';
 import { nextTryAt } from '../background/backoff.ts';
 import { claimDue } from '../background/dueRows.ts';
 import { readLetterhead } from '../company/logo.ts';
@@ -13,7 +15,7 @@ import { readCompany } from '../company/readCompany.ts';
 import { forgiveAttempt, noteAttempt, type Allowance } from '../rateLimits/attemptLimits.ts';
 import { holdForSummary } from './dailySummary.ts';
 import { dropDevice } from './devices.ts';
-import { atFormerEmail, findRecipient } from './findRecipient.ts';
+import { atFormerEmail, findRecipient, type Recipient } from './findRecipient.ts';
 import { addPhoneCall } from './phoneCalls.ts';
 import { wordNotice } from './wordNotice.ts';
 
@@ -25,6 +27,9 @@ const neverSilenced: Notice['kind'][] = [
   'paymentDue',
   'priceAsked',
   'priceNotHeld',
+  'visitLate',
+  'dayMissed',
+  'visitTooNear',
   ...planNoticeKinds,
   ...wakeNoticeKinds,
 ];
@@ -40,12 +45,23 @@ const dueDeliveries = { table: deliveries, key: deliveries.id, deadline: 'dueAt'
 /** Anyone can sign up with a stranger's address. Codes are not notices, and have limits of their own. */
 const unconfirmedMail: Allowance = { name: 'unconfirmed-mail', most: 10, minutes: 24 * 60 };
 
+async function wasCancelledByOffice(db: Queryable, orderId: string, customerId: string) {
+  const { action, byUserId } = statusEvents;
+  const byAnother = and(eq(statusEvents.orderId, orderId), eq(action, 'cancel'), ne(byUserId, customerId));
+  return (await db.$count(statusEvents, byAnother)) > 0;
+}
+
+const isSilenced = async (db: Queryable, recipient: Recipient, notice: Notice) =>
+  !recipient.notify &&
+  !neverSilenced.includes(notice.kind) &&
+  !(notice.kind === 'orderCancelled' && (await wasCancelledByOffice(db, notice.orderId, recipient.id)));
+
 /** Reads everything afresh, so that a retry follows a new email, a sign-out or a deletion. */
 async function prepare({ db, clock, pusher }: Deps, userId: string, notice: Notice) {
   const user = await findRecipient(db, userId);
   const recipient =
     user && notice.kind === 'emailChanged' ? await atFormerEmail(db, user, notice.formerEmailId) : user;
-  if (!recipient || (!recipient.notify && !neverSilenced.includes(notice.kind))) return null;
+  if (!recipient || (await isSilenced(db, recipient, notice))) return null;
   const company = await readCompany(db);
   const message = await wordNotice({ db, now: clock.now(), recipient, company }, notice);
   const devices = mailOnly.includes(notice.kind) ? [] : pusher.reachable(recipient.devices);

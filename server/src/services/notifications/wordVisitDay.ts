@@ -57,6 +57,8 @@ async function canKeepDate(context: Context, order: OrderRow) {
 export async function wordLateDay(context: Context, order: OrderRow) {
   const t = translatorFor(context.recipient);
   if (order.payBy) return t('undated.awaitsCard');
+  // With Notifications off she would not hear if the day changed again, so none is named.
+  if (!context.recipient.notify && context.recipient.email) return t('undated.seeOrder');
   if (!order.plannedDate || !(await hasFirmDay(context, order))) return t('undated.noDay');
   return t('undated.day', { day: formatDay(order.plannedDate, context.recipient.language, 'long') });
 }

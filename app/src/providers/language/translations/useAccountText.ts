@@ -7,8 +7,8 @@ export const useAccountText = defineText('account', {
   plans: { en: 'Repeat plans', es: 'Planes' },
   notifications: { en: 'Notifications', es: 'Notificaciones' },
   notificationsHint: {
-    en: 'Email and push. Codes and payment problems always reach you.',
-    es: 'Por correo y en el teléfono. Los códigos y problemas de pago siempre llegan.',
+    en: 'Email and push. Codes, payment problems and visits we can’t make always reach you.',
+    es: 'Por correo y en el teléfono. Siempre llegan los códigos, los problemas de pago y las visitas que no podemos hacer.',
   },
   pushChannel: { en: 'Orders and replies', es: 'Pedidos y respuestas' },
   language: { en: 'Language', es: 'Idioma' },

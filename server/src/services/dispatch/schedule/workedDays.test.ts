@@ -46,6 +46,18 @@ describe('a span that nobody works', () => {
     expect((await d.read(job)).noFitCauses).toEqual(['time_off']);
   });
 
+  test('with Notifications off she still hears, but is named no day that could change unheard', async () => {
+    const mower = await t.aMower();
+    const job = await d.aJob({ by: 3 });
+    await ok(job.customer.patch('/me', { notify: false }));
+    await takeOff(mower, 0, 5);
+    expect((await d.read(job)).plannedDate).toBe(t.day(7));
+    const mail = await lastMail(job.customer);
+    expect(mail.subject).toBe(`We can't come by ${formatDay(t.day(3), 'en')}`);
+    expect(mail.text).toContain('look in your order');
+    expect(mail.text).not.toContain(named(7));
+  });
+
   test('a booking is not promised its date', async () => {
     await takeOff(await t.aMower(), 0, 5);
     const { customer } = await d.aJob({ by: 3 });
