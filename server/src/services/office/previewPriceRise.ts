@@ -11,13 +11,12 @@ import { plans } from '../../types/tables/plans.ts';
 import { yards } from '../../types/tables/yards.ts';
 import { hasOwnPrice } from '../catalog/priceRise.ts';
 import { readCatalog } from '../catalog/readCatalog.ts';
-import { yardRate } from '../catalog/yardRate.ts';
 import { readCursor, toPage } from '../http/paging.ts';
 import { isLivePlan } from '../plans/endPlans.ts';
 import { columnsOf } from '../sql/sqlJson.ts';
-import { priceOf, pricingColumns, readPricedPlans } from './pricedPlans.ts';
+import { priceOf, readPricedPlans } from './pricedPlans.ts';
 
-type PricedPlan = Omit<Awaited<ReturnType<typeof readPricedPlans>>[number], 'planCount'>;
+type PricedPlan = Awaited<ReturnType<typeof readPricedPlans>>[number];
 
 const ruleOf = ({ basisPoints, rounding }: RiseQuery): RiseRule => ({
   basisPoints,
@@ -66,47 +65,38 @@ export async function previewPriceRise(db: Queryable, query: RiseQuery): Promise
 }
 
 const positionSchema = z.tuple([z.string(), z.uuid()]);
-type Position = z.infer<typeof positionSchema>;
 
-const batchSize = 500;
-
-const readPlansAfter = (db: Queryable, after: Position | undefined) =>
-  db
-    .select({
-      ...pricingColumns,
-      id: plans.id,
-      rate: yardRate,
-      customer: columnsOf(users, 'id', 'name'),
-      street: yards.line1,
-    })
+export async function listRaisedPlans(db: Queryable, query: PageQuery & RiseQuery) {
+  const after = readCursor(query, positionSchema);
+  const [catalog, groups] = await Promise.all([readCatalog(db), readPricedPlans(db, isLivePlan)]);
+  const raise = pricerFor(catalog, ruleOf(query));
+  // Only pricing knows which plans are affected, so every group is priced before a page is picked.
+  const raisedById = new Map(
+    groups.flatMap((group) => {
+      const raised = raise(group);
+      return raised ? group.planIds.map((id) => [id, { group, toCents: raised.totalCents }] as const) : [];
+    }),
+  );
+  const page = await db
+    .select({ id: plans.id, customer: columnsOf(users, 'id', 'name'), street: yards.line1 })
     .from(plans)
     .innerJoin(yards, eq(yards.id, plans.yardId))
     .innerJoin(users, eq(users.id, plans.customerId))
-    .where(and(isLivePlan, after && sql`(${users.name}, ${plans.id}) > (${after[0]}, ${after[1]})`))
+    .where(
+      and(
+        sql`${plans.id} = any(${sql.param([...raisedById.keys()])}::uuid[])`,
+        after && sql`(${users.name}, ${plans.id}) > (${after[0]}, ${after[1]})`,
+      ),
+    )
     .orderBy(users.name, plans.id)
-    .limit(batchSize);
-
-const positionOf = (plan: Pick<RaisedPlan, 'id' | 'customer'>): Position => [plan.customer.name, plan.id];
-
-export async function listRaisedPlans(db: Queryable, query: PageQuery & RiseQuery) {
-  const raise = pricerFor(await readCatalog(db), ruleOf(query));
-  const items: RaisedPlan[] = [];
-  let after = readCursor(query, positionSchema);
-  // Only pricing knows which plans are affected, so they are read until there is a page of those.
-  while (items.length <= query.limit) {
-    const batch = await readPlansAfter(db, after);
-    for (const plan of batch) {
-      const raised = raise(plan);
-      if (!raised) continue;
-      const { id, services, everyWeeks, customer, street } = plan;
-      const isOwn =
-        plan.ownPrices.some(({ serviceCode }) => services.includes(serviceCode)) ||
-        plan.setPrices.some((set) => isSameSet(set.services, services));
-      const totals = { fromCents: plan.totalCents, toCents: raised.totalCents };
-      items.push({ id, services, everyWeeks, customer, street, hasOwnPrice: isOwn, ...totals });
-    }
-    if (batch.length < batchSize) break;
-    after = positionOf(batch.at(-1)!);
-  }
-  return toPage(items.slice(0, query.limit + 1), query, positionOf);
+    .limit(query.limit + 1);
+  const items = page.map((plan): RaisedPlan => {
+    const { group, toCents } = raisedById.get(plan.id)!;
+    const { services, everyWeeks, totalCents } = group;
+    const isOwn =
+      group.ownPrices.some(({ serviceCode }) => services.includes(serviceCode)) ||
+      group.setPrices.some((set) => isSameSet(set.services, services));
+    return { ...plan, services, everyWeeks, hasOwnPrice: isOwn, fromCents: totalCents, toCents };
+  });
+  return toPage(items, query, (plan) => [plan.customer.name, plan.id]);
 }

@@ -38,7 +38,7 @@ type Delay = {
   by: Caller;
   cause: DelayCause;
   note?: string | null;
-  /** A rain-out has asked `dayAfterDelay` already, and tells the customer itself. */
+  /** A rain-out has asked `dayAfterDelay` already, and itself tells the customers and has their jobs slotted. */
   rainOut?: { newServiceByDate: Day };
 };
 
@@ -92,8 +92,7 @@ export async function delayOrder(tx: Tx, deps: Deps, order: OrderRow, delay: Del
       delayCause: delay.cause,
       weatherNote: (isWeather && delay.note) || null,
     },
-    notice: delay.rainOut ? undefined : notice,
-    jobs: [slotJob(order)],
+    ...(!delay.rainOut && { notice, jobs: [slotJob(order)] }),
     audit: { action: 'order_delayed', details: { serviceByDate } },
   });
   await clearFlags(tx, order.id, dayFlags);

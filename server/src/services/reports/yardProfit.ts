@@ -11,13 +11,13 @@ import { yardTimes } from '../../types/tables/roads.ts';
 import { yards } from '../../types/tables/yards.ts';
 import { readCatalog } from '../catalog/readCatalog.ts';
 import { readCursor, writeCursor } from '../http/paging.ts';
-import { timeFactor } from '../yards/plannedMinutes.ts';
+import { rounded, timeFactor } from '../yards/plannedMinutes.ts';
 import { sumOf } from './sums.ts';
 
 const yearMs = 365 * 86_400_000;
 
 const driveMinutes = sql<number>`round(${yardTimes.addedDriveMinutes})::int`;
-const minutes = sql`greatest(1, round((${yardTimes.listedMinutes} * ${timeFactor})::numeric)::int + ${driveMinutes})`;
+const minutes = sql`greatest(1, ${rounded(sql`${yardTimes.listedMinutes} * ${timeFactor}`)} + ${driveMinutes})`;
 const centsPerHour = sql<number>`round(${yardTimes.takingsCents} * 60::float8 / ${minutes})::int`;
 
 const isOfYard = and(

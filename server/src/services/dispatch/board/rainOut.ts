@@ -15,6 +15,7 @@ import { orders } from '../../../types/tables/orders.ts';
 import { yards } from '../../../types/tables/yards.ts';
 import { audit } from '../../audit/audit.ts';
 import { isRepeat } from '../../http/idempotency.ts';
+import { slotAgain } from '../../orders/assignments.ts';
 import { lockOrder } from '../../orders/changeOrder.ts';
 import { delayOrder } from '../../orders/delayOrder.ts';
 import { columnsOf } from '../../sql/sqlJson.ts';
@@ -96,6 +97,11 @@ export const rainOut = (deps: Deps, caller: Caller, day: Day, { note }: RainOut)
     const affected = await readAffected(tx, day, now);
     const outcomes = await together(...affected.map((job) => delayJob(tx, deps, job, { by: caller, note })));
     const delayed = outcomes.flat();
+    await slotAgain(
+      tx,
+      deps,
+      delayed.map((job) => job.orderId),
+    );
 
     const notices = [...Map.groupBy(delayed, (job) => job.customerId)].map(([userId, jobs]) => ({
       name: 'notify' as const,

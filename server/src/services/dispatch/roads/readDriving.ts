@@ -39,10 +39,13 @@ async function readLegs(db: Queryable, legs: Leg[], { withLines }: { withLines: 
   const { points, positionOf, ids } = await findPlaces(db, legs.flat());
   const ends = legs.map(([from, to]) => [positionOf(from), positionOf(to)] as const);
   const column = (end: 0 | 1) => sql`${sql.param(ends.map((leg) => ids[leg[end]]))}::int[]`;
+  // The limit makes it a look-up for each leg. For a week's legs, a plain join reads the whole table.
   const { rows } = await db.execute<KeptLeg>(sql`
     select ordinality::int - 1 as leg, seconds, ${withLines ? sql`line` : sql`null`} as line
     from unnest(${column(0)}, ${column(1)}) with ordinality as given(from_id, to_id)
-    join road_legs using (from_id, to_id)
+    cross join lateral (
+      select * from road_legs where (from_id, to_id) = (given.from_id, given.to_id) limit 1
+    ) as kept
     where seconds is not null`);
 
   const roadTimes = points.map(({ lat, lng }) => ({ lat, lng, to: [] as number[], seconds: [] as number[] }));

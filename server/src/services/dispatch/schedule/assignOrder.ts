@@ -27,11 +27,11 @@ import {
   mowerIsAway,
 } from '../failures.ts';
 import { lockDispatch } from '../lockDispatch.ts';
-import { legsOf, readDriving } from '../roads/readDriving.ts';
 import { choosePlace, placeOn, type Outcome } from './choosePlace.ts';
 import { findPlace, onDay } from './findPlace.ts';
 import { Outlook } from './Outlook.ts';
 import { placeJob } from './placeJob.ts';
+import { readBusyMinutes } from './readBusyMinutes.ts';
 import { readJobs, type JobRow } from './readJobs.ts';
 
 const daysAllowedLate = 30;
@@ -121,15 +121,11 @@ export async function readMoveOptions({ db, clock }: Deps, orderId: string): Pro
   const lastDay = days.at(-1)!;
   const chances = await rainChancesAt(db, job);
   const rainOuts = await readRainOuts(db, today);
-  const others = await readJobs(
+  const crew = (await readCrew(db, today, isActiveMower)).filter(({ id }) => isAble(id, job));
+  const busyMinutes = await readBusyMinutes(
     db,
+    crew,
     and(between(orders.plannedDate, today, lastDay), isUnfinishedJob, ne(orders.id, orderId)),
-  );
-  const routes = Map.groupBy(others, (other) => `${other.mowerId} ${other.plannedDate}`);
-  const bases = new Map((await readCrew(db, today, isActiveMower)).map(({ id, base }) => [id, base]));
-  const driving = await readDriving(
-    db,
-    [...routes.values()].flatMap((stops) => legsOf(bases.get(stops[0]!.mowerId ?? '') ?? null, stops)),
   );
 
   return {
@@ -142,21 +138,13 @@ export async function readMoveOptions({ db, clock }: Deps, orderId: string): Pro
       rainedOut: rainOuts.includes(day),
       avoided: job.avoidWeekdays.includes(weekdayOf(day)),
     })),
-    mowers: (await readCrew(db, today, isActiveMower))
-      .filter(({ id }) => isAble(id, job))
-      .map((mower) => ({
-        id: mower.id,
-        name: mower.name,
-        timeOffDays: days.filter((day) => isAway(mower, day)),
-        freeMinutes: days.map((day) => {
-          if (!canCome(mower, day)) return null;
-          const stops = routes.get(`${mower.id} ${day}`) ?? [];
-          const busy = stops.reduce(
-            (sum, stop) => sum + stop.workMinutes,
-            driving.routeMinutes(mower.base, stops),
-          );
-          return Math.round(mower.minutesPerDay - busy);
-        }),
-      })),
+    mowers: crew.map((mower) => ({
+      id: mower.id,
+      name: mower.name,
+      timeOffDays: days.filter((day) => isAway(mower, day)),
+      freeMinutes: days.map((day) =>
+        canCome(mower, day) ? Math.round(mower.minutesPerDay - busyMinutes(mower.id, day)) : null,
+      ),
+    })),
   };
 }
