@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { extname } from 'node:path';
 import { MessageChannel, Worker, type MessagePort } from 'node:worker_threads';
-import type { Plan, Problem } from './problem.ts';
+import type { ComparedPlan } from './compareDriving.ts';
+import type { Problem } from './problem.ts';
 
 export type WorkerInput = {
   problem: Problem;
@@ -21,7 +22,9 @@ export function planInWorker(problem: Problem, seed: number) {
   const workerData: WorkerInput = { problem, seed, percentDone, answerPort };
   const worker = new Worker(workerUrl, { workerData, transferList: [answerPort] });
   return {
-    plan: Promise.all([once(answers, 'message'), once(worker, 'exit')]).then(([[plan]]) => plan as Plan),
+    plan: Promise.all([once(answers, 'message'), once(worker, 'exit')]).then(
+      ([[plan]]) => plan as ComparedPlan,
+    ),
     percentDone: () => Atomics.load(percentDone, 0),
   };
 }

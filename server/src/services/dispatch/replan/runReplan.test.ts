@@ -3,6 +3,7 @@ import { useDispatch } from '../../../../test/useDispatch.ts';
 import { ok } from '../../../../test/useTestServer.ts';
 import { dispatchState } from '../../../types/tables/dispatch.ts';
 import { stepBudget } from '../planner/budgets.ts';
+import { compareDriving } from '../planner/compareDriving.ts';
 import { planRoutes } from '../planner/planRoutes.ts';
 import { readProblem } from './readProblem.ts';
 import { runReplan } from './runReplan.ts';
@@ -41,7 +42,7 @@ test('the evening replans by itself, before anyone is told their day', async () 
 test('a plan never overwrites a change made while it was worked out', async () => {
   const { jobs, southern, northern } = await wastefulPlan();
   const { problem, versions } = await readProblem(t.deps.db, t.deps.clock.now());
-  const plan = planRoutes(problem, { seed: 1, budget: stepBudget(500) });
+  const plan = compareDriving(problem, planRoutes(problem, { seed: 1, budget: stepBudget(500) }));
   await d.assign(jobs[0], southern, t.day(1));
   await t.deps.db.transaction((tx) => savePlan(tx, t.deps, { problem, versions, plan }));
   expect(await d.read(jobs[0])).toMatchObject({ mowerId: southern.id, plannedDate: t.day(1) });

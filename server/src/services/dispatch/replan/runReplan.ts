@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type { Deps } from '../../../types/deps.ts';
 import { dispatchState } from '../../../types/tables/dispatch.ts';
 import { lockDispatch } from '../lockDispatch.ts';
+import type { ComparedPlan } from '../planner/compareDriving.ts';
 import { planInWorker } from '../planner/planInWorker.ts';
-import type { Plan, Problem } from '../planner/problem.ts';
+import type { Problem } from '../planner/problem.ts';
 import { readProblem } from './readProblem.ts';
 import { notRunning, requestReplan } from './requestReplan.ts';
 import { savePlan } from './savePlan.ts';
@@ -63,8 +64,9 @@ async function planWithProgress(
   problem: Problem,
   now: Date,
   report: (percent: number) => void,
-): Promise<Plan> {
-  if (problem.jobs.length === 0) return { routes: [], unplanned: [], driveMinutes: 0 };
+): Promise<ComparedPlan> {
+  if (problem.jobs.length === 0)
+    return { routes: [], unplanned: [], driveMinutes: 0, driveMinutesBefore: 0, driveMinutesAfter: 0 };
   // A new seed each hour, so that asking again may find something better.
   const planning = planInWorker(problem, Math.floor(now.getTime() / 3_600_000));
   const reporting = setInterval(() => report(planning.percentDone()), reportEveryMs);

@@ -8,14 +8,14 @@ import { slotAgain, writeAssignments, type Assignment } from '../../orders/assig
 import { clearFlags } from '../../orders/flags.ts';
 import { isUnfinishedJob } from '../../orders/openOrders.ts';
 import { isAble } from '../../workdays/ableMowers.ts';
-import { driveMinutesOf } from '../planner/planRoutes.ts';
-import type { Plan, Problem } from '../planner/problem.ts';
+import type { ComparedPlan } from '../planner/compareDriving.ts';
+import type { Problem } from '../planner/problem.ts';
 import { reviewRoadsSoon } from '../roads/reviewRoads.ts';
 import { stopGap } from '../schedule/findPlace.ts';
 import { hasFlag, readJobs } from '../schedule/readJobs.ts';
 import { readReplannedJobs } from './readProblem.ts';
 
-type Result = { problem: Problem; versions: Map<string, number>; plan: Plan };
+type Result = { problem: Problem; versions: Map<string, number>; plan: ComparedPlan };
 
 /** Applies a plan to the jobs that have not changed since it was begun, and has the rest find room around it. */
 export async function savePlan(
@@ -67,22 +67,11 @@ export async function savePlan(
   );
   await slotAgain(tx, deps, [...new Set(soonestFirst.map(({ id }) => id))]);
 
-  // Only jobs that had a place both before and after are compared.
-  const before = problem.routes ?? [];
-  const hadPlace = new Set(before.flatMap((route) => route.jobIds));
-  for (const id of plan.unplanned) hadPlace.delete(id);
-  const drivingOf = (routes: Plan['routes']) =>
-    Math.round(
-      driveMinutesOf(
-        problem,
-        routes.map((route) => ({ ...route, jobIds: route.jobIds.filter((id) => hadPlace.has(id)) })),
-      ),
-    );
   return {
     finishedAt: now.toISOString(),
     jobCount: problem.jobs.length,
     movedCount: [...moved].filter((id) => placed.has(id)).length,
-    driveMinutesBefore: drivingOf(before),
-    driveMinutesAfter: drivingOf(plan.routes),
+    driveMinutesBefore: plan.driveMinutesBefore,
+    driveMinutesAfter: plan.driveMinutesAfter,
   };
 }

@@ -80,23 +80,35 @@ export async function readDrivingAndLines(db: Queryable, legs: Leg[]) {
   };
 }
 
-/** Every kept time among these places. */
-export async function readTimesAmong(db: Queryable, all: Point[]): Promise<RoadTimes> {
-  const { points, ids } = await findPlaces(db, all);
+/** Requests are answered between batches, which a large company's times in one piece would hold up. */
+const placesAtOnce = 500;
+
+async function readTimesFrom(db: Queryable, ids: (number | null)[]) {
   const { rows } = await db.execute<{ id: number; toIds: number[]; seconds: number[] }>(sql`
     select from_id as id, json_agg(to_id) as "toIds", json_agg(seconds) as seconds
     from road_legs where from_id = any(${sql.param(ids)}::int[]) and seconds is not null
     group by from_id`);
   const legsById = new Map<number | null, (typeof rows)[number]>(rows.map((row) => [row.id, row]));
+  return ids.map((id) => legsById.get(id) ?? { toIds: [], seconds: [] });
+}
+
+/** Every kept time among these places. */
+export async function readTimesAmong(db: Queryable, all: Point[]): Promise<RoadTimes> {
+  const { points, ids } = await findPlaces(db, all);
   const positionById = new Map(ids.map((id, position) => [id, position]));
-  return points.map(({ lat, lng }, position) => {
-    const { toIds = [], seconds = [] } = legsById.get(ids[position] ?? null) ?? {};
-    const isAmong = (_: number, leg: number) => positionById.has(toIds[leg]!);
-    return {
-      lat,
-      lng,
-      to: new Int32Array(toIds.filter(isAmong).map((id) => positionById.get(id)!)),
-      seconds: new Int32Array(seconds.filter(isAmong)),
-    };
-  });
+  const roadTimes: RoadTimes = [];
+  for (let first = 0; first < ids.length; first += placesAtOnce) {
+    for (const { toIds, seconds } of await readTimesFrom(db, ids.slice(first, first + placesAtOnce))) {
+      const { lat, lng } = points[roadTimes.length]!;
+      const to = toIds.map((id) => positionById.get(id) ?? -1);
+      const isAmong = (_: number, leg: number) => to[leg] !== -1;
+      roadTimes.push({
+        lat,
+        lng,
+        to: new Int32Array(to.filter(isAmong)),
+        seconds: new Int32Array(seconds.filter(isAmong)),
+      });
+    }
+  }
+  return roadTimes;
 }
