@@ -136,3 +136,20 @@ test('an untick that the office never heard of reaches the order, with its refun
   await button(office, 'Refund').click();
   await expect(office.getByLabel('Amount')).toHaveValue(/10\.82/);
 });
+
+test('a job done with no signal costs what was booked, though she said yes meanwhile', async ({
+  page,
+  api,
+}) => {
+  const { owner, order } = await openJob(page, api);
+  await startEarly(page);
+  await button(page, 'Overgrown').click();
+  await button(page, 'Ask Pat').click();
+  await expect(shown(page, 'Waiting for Pat')).toBeVisible();
+  await page.context().setOffline(true);
+  await api.post(owner, `/orders/${order.id}/price-change/accept`, { expectedTotalCents: 4500 });
+  await button(page, /Done at/).click();
+  await page.context().setOffline(false);
+  await button(page, /^Send/).click();
+  await expect.poll(() => ledgerOf(api, order.id)).toEqual(['voided 3000', 'submitted_for_settlement 3000']);
+});

@@ -163,6 +163,7 @@ export function StartPlansScreen() {
     const yard = yards.data?.items.find(({ id }) => id === plan.yardId);
     return plan.pauseReason === 'imported' && yard && catalog.data ? offerOf(plan, yard, catalog.data) : [];
   });
+  offers?.sort((a, b) => a.yard.line1.localeCompare(b.yard.line1, 'en', { numeric: true }));
   if (offers?.length) return <StartPlans offers={offers} onStarted={onStarted} />;
 
   const awaited = plans.items ? [yards, catalog].find(({ data }) => !data) : plans;
