@@ -1,9 +1,10 @@
 import { strToU8, zipSync } from 'fflate';
 import Papa from 'papaparse';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { readFile, said } from '../../../../test/readImportFile.ts';
 import { readHeader } from './columns.ts';
 import { splitWholeAddress } from './wholeAddress.ts';
+import { workbookSheets } from './workbookSheets.ts';
 
 const read = (rows, options = {}) => readFile(Papa.unparse(rows), { size: 'medium', ...options });
 const home = { line1: '61 Larch Way', line2: null, city: 'Austin', region: 'TX', postalCode: '78748' };
@@ -192,6 +193,12 @@ describe('a workbook', () => {
         priceCents: 4250,
       },
     ]);
+  });
+
+  test("is parsed off the server's own thread", async () => {
+    using unparse = vi.spyOn(Papa, 'unparse');
+    expect(await workbookSheets(Buffer.from(workbook(sheet([['Name', 'Zip']]))))).toEqual(['Name,Zip']);
+    expect(unparse).not.toHaveBeenCalled();
   });
 
   test('with one cell at its far corner is refused before it is filled in', async () => {
