@@ -66,6 +66,22 @@ test("slotting, the board and a Mower's route follow a one-way street, and outla
   expect(await read()).toEqual(route);
 });
 
+test("move options count a route's work and its driving in order, without the job that moves", async () => {
+  const { mower, jobs, day, read, order } = await aRoute([north, east]);
+  const { availableMinutes, workMinutes } = await read();
+  async function freeMinutesFor({ id }) {
+    const { days, mowers } = await ok(d.agent.get(`/orders/${id}/move-options`));
+    return mowers.find((each) => each.id === mower.id).freeMinutes[
+      days.findIndex((each) => each.day === day)
+    ];
+  }
+  expect(await freeMinutesFor(jobs[0])).toBe(availableMinutes - workMinutes / 2 - 24);
+  const other = await d.assign(await d.aJob({ yard: corner }), mower, t.day(1));
+  expect(await freeMinutesFor(other)).toBe(availableMinutes - workMinutes - 12);
+  await ok(order(jobs));
+  expect(await freeMinutesFor(other)).toBe(availableMinutes - workMinutes - 60);
+});
+
 test("a replan keeps an agent's order of stops, until it is left to planning again", async () => {
   const { mower, jobs, day, read, order } = await aRoute([north, east]);
   expect((await order([jobs[0]])).body.error.code).toBe('route_changed');
