@@ -14,7 +14,7 @@ const leftOut = [
   // Turning schemas to and from JSON, which only the server does.
   /\/zod\/v4\/(classic\/(from-json-schema|deserialize)|core\/serialize)\.js$/,
   // Formatting a phone as it is typed, and finding phones in prose.
-  /\/libphonenumber-js\/es6\/(AsYouType|legacy\/|findPhone|searchPhone|PhoneNumberMatcher|\w+Incomplete)/,
+  /\/libphonenumber-js\/es6\/(AsYouType|legacy\/|findPhone|searchPhone|PhoneNumberMatcher|formatIncomplete)/,
   // Firestore's engine for regular expressions in pipeline queries, which chat does not use.
   /\/re2js\//,
 ];
