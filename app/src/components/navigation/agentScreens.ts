@@ -1,4 +1,4 @@
-import { useFlaggedOrderCount } from '../../providers/queries/useOffice';
+import { useAttentionCount } from '../../providers/queries/useOffice';
 import { usePhoneCallCount } from '../../providers/queries/usePhoneCalls';
 import { useQuoteCounts } from '../../providers/queries/useQuotes';
 import { useTicketCount } from '../../providers/queries/useTickets';
@@ -53,7 +53,7 @@ export const agentScreens: ScreenEntry[] = [
     path: 'office/attention/:id?',
     tab: 'Attention',
     component: AttentionScreen,
-    useCount: useFlaggedOrderCount,
+    useCount: useAttentionCount,
   },
   { name: 'Orders', path: 'office/orders/:id?', tab: 'Orders', component: OfficeOrdersScreen },
   { name: 'OrderDetail', path: 'orders/:id', tab: 'Orders', component: OfficeOrderScreen },

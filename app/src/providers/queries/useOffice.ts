@@ -8,7 +8,7 @@ export const useSetup = () => useApiQuery('GET /office/setup', { pollMs: 60_000 
 
 export const useOfficeCounts = (pollMs = 10_000) => useApiQuery('GET /office/counts', { pollMs });
 
-export function useFlaggedOrderCount() {
+export function useAttentionCount() {
   const { flaggedOrders = 0, lostPayments = 0 } = useOfficeCounts().data ?? {};
   return flaggedOrders + lostPayments;
 }
