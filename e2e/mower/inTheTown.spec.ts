@@ -16,6 +16,8 @@ test("a Mower works today's route from its first stop, and the pay shows in Earn
   api,
   signIn,
 }) => {
+  // Road times come in the background, and change the minutes of driving.
+  await api.advanceClock(0);
   const mower = await api.signIn('mower');
   const { stops, driveMinutes } = await api.get(mower, '/route');
   const [thisWeek, lastWeek] = (await api.get(mower, '/earnings')).items;
