@@ -62,11 +62,8 @@ const unpaidIsShown: Invariant = function* (account) {
   if (unpaidCents === 0) return;
   if (unpaidCents !== billCents(account))
     yield `shows ${unpaidCents} cents unpaid of a bill of ${billCents(account)}`;
-  const countOf = (...statuses: string[]) => ledger.filter(({ status }) => statuses.includes(status)).length;
-  // A second lapsed hold takes a week in which no server ran.
-  if (countOf('processor_declined', 'gateway_rejected') === 0 && countOf('authorization_expired') < 2) {
+  if (!ledger.some(({ status }) => status === 'processor_declined' || status === 'gateway_rejected'))
     yield 'is unpaid though no card was declined';
-  }
 };
 
 const refundsAddUp: Invariant = function* ({ payments, refunds, ledger }) {

@@ -127,8 +127,11 @@ const mayStartSale = (bill: Bill, money: Money) =>
 export const needsEveningHold = (bill: Bill, money: Money, now: Date) =>
   bill.wants === 'hold' && isHoldTime(bill.jobDay, now) && mayStartSale(bill, money);
 
+/** One that lapsed before it could be captured does not count, since the card never said no. */
 const lateCharge = (money: Money) =>
-  salesOf(money).find((sale) => sale.source === 'unscheduled' && sale.heldForDay === null);
+  salesOf(money).find(
+    (sale) => sale.source === 'unscheduled' && sale.heldForDay === null && sale.problem !== 'hold_lapsed',
+  );
 
 /** Work done without a live hold is charged to the saved card, once. */
 export const needsLateCharge = (bill: Bill, money: Money) =>

@@ -122,6 +122,22 @@ describe('a hold that has lapsed while no server ran', () => {
     ]);
   });
 
+  it('is charged afresh when the hold for that charge lapses too', async () => {
+    const { id, read } = await aFarOrder();
+    await t.advanceHours(8 * 24);
+    failOnce('capture', 'unreachable');
+    await t.finish(mower, id);
+    await t.controls.clock.advanceHours(8 * 24);
+    await t.advanceHours(1);
+
+    expect(await read()).toMatchObject({ paymentDueCents: 0, flags: [] });
+    expect(await t.ledger(id)).toEqual([
+      'sale authorization_expired 4330',
+      'sale authorization_expired 4330',
+      'sale submitted_for_settlement 4330',
+    ]);
+  });
+
   it('leaves payment due on a decline, which stops booking until it is paid', async () => {
     const { customer, id, path, read } = await withPaymentDue();
     await t.advanceHours(48);
