@@ -1,4 +1,3 @@
-import { wasCaptured } from '@lawn/domain/services/paymentRules';
 import { awaitsPayment } from '@lawn/domain/services/paymentRules';
 import type { Payment } from '@lawn/domain/types/payment';
 import type { PayOrder } from '@lawn/domain/types/orderRequests';
@@ -9,6 +8,7 @@ import type { OrderRow } from '../../types/tables/orders.ts';
 import { replaceBadDefault } from '../cards/savedCards.ts';
 import { leadDaysFor } from '../company/companyRules.ts';
 import { addSale, hasUnansweredAttempt, readMoney } from '../payments/money.ts';
+import { isCovered } from '../payments/steps.ts';
 import { actWithCard } from './actOnOrder.ts';
 import {
   checkNothingIsDue,
@@ -87,9 +87,9 @@ export async function startPaying(tx: Tx, deps: Deps, order: OrderRow, by: Calle
   await replaceBadDefault(tx, order.customerId, card.id, now);
 
   const money = await readMoney(tx, order.id);
-  // After a restore, an order that reads as unpaid may turn out to have been charged.
-  const sales = money.payments.filter(({ kind }) => kind === 'service');
-  if (!sales.some((sale) => sale.status === 'pending' || wasCaptured(sale))) {
+  // After a restore, an order that reads as unpaid may turn out to have been held or charged.
+  const isPending = money.payments.some(({ kind, status }) => kind === 'service' && status === 'pending');
+  if (!isPending && !isCovered(money)) {
     if (hasUnansweredAttempt(money)) throw paymentInProgress();
     await addSale(
       tx,

@@ -102,7 +102,7 @@ export function stepsOwed(bill: Bill, money: Money, now: Date): Step[] {
 
 const salesOf = ({ payments }: Money) => payments.filter((payment) => payment.kind === 'service');
 
-const isCovered = (money: Money) =>
+export const isCovered = (money: Money) =>
   salesOf(money).some((sale) => sale.status === 'authorized' || wasCaptured(sale));
 
 /**

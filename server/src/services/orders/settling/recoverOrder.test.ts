@@ -2,6 +2,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { takeSnapshot } from '../../../../test/rewindDatabase.ts';
 import { ok, useTestServer } from '../../../../test/useTestServer.ts';
 import { reconcile } from '../../reconciliation/reconcile.ts';
+import { recoverOrder } from './recoverOrder.ts';
 
 const t = useTestServer({ replans: false });
 let agent;
@@ -115,6 +116,22 @@ describe('after a restore', () => {
     expect(await actionsOn(customer, lost).moved()).toEqual(['sale 4330']);
     expect((await ok(agent.get('/office/lost-payments'))).items).toEqual([]);
     await ok(customer.post(`/plans/${plan.id}/end`, {}));
+  });
+
+  it('an order that is paid just after its hold was found is not held twice', async () => {
+    const customer = await t.aCustomer();
+    await t.standIn.setMode('lose-reply');
+    const { body } = await customer.post('/orders/confirm', customer.booking());
+    await t.standIn.setMode('approve');
+    const order = actionsOn(customer, body.order.id);
+    await lose(async () => {});
+    await recoverOrder(t.deps, order.id);
+
+    expect(await ok(order.pay())).toMatchObject({
+      status: 'scheduled',
+      payments: [{ status: 'authorized' }],
+    });
+    expect(await order.moved()).toEqual(['hold 4330']);
   });
 
   it('a lost tip is not charged again', async () => {
