@@ -14,19 +14,25 @@ export async function runKills(
   dice: Dice,
   rounds: number,
 ) {
+  let hasFinishedJob = false;
   for (let round = 1; round <= rounds; round++) {
-    await setMode(dice.weighted({ approve: 6, 'lose-reply': 2, decline: 1, unreachable: 1 }));
+    const mode = dice.weighted({ approve: 6, 'lose-reply': 2, decline: 1, unreachable: 1 });
+    await setMode(mode);
     const victim = dice.pick(servers);
     let answered = 0;
     const keepTapping = async () => {
       while (victim.url) {
-        await Promise.all(town.nextTaps().map((sent) => tap(dice.pick(servers), sent)));
+        const replies = await Promise.all(town.nextTaps().map((sent) => tap(dice.pick(servers), sent)));
+        hasFinishedJob ||= replies.some((reply) => reply?.body.status === 'completed');
         answered++;
       }
     };
     const load = Promise.all(Array.from({ length: clients }, keepTapping));
     // Counted in replies, so that a slow machine gets as far as a fast one.
-    for (const enough = dice.between(20, 150); answered < enough;) await sleep(dice.between(1, 20));
+    const enough = dice.between(20, 150);
+    // A job can be started only once a worker has given it a Mower, so the first charge may take longer than that.
+    const awaitsFirstCharge = () => mode === 'approve' && !hasFinishedJob && answered < 1000;
+    while (answered < enough || awaitsFirstCharge()) await sleep(dice.between(1, 20));
     await victim.stop('SIGKILL');
     count(tally, 'kills');
     await load;
