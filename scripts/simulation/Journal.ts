@@ -16,6 +16,8 @@ export class Journal {
   readonly entries = new Map<string, Entry>();
   /** Replies that were wrong in themselves. */
   readonly problems: string[] = [];
+  /** Each plan id with a first date of spring that its customer was told, joined by a space. */
+  readonly wakeDates = new Set<string>();
 
   note(tap: Tap, reply: ApiReply | null) {
     const entry = this.entries.get(tap.key) ?? {

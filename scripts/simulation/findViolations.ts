@@ -70,12 +70,15 @@ function* surplusOrders(accounts: Account[], atYard: Entry[]) {
   }
 }
 
-function* planViolations({ plans, accounts }: Books, now: Date) {
+function* planViolations({ plans, accounts }: Books, { wakeDates }: Journal, now: Date) {
   for (const plan of plans) {
     const visits = accounts
       .map(({ order }) => order)
       .filter(({ planId, status }) => planId === plan.id && status !== 'cancelled');
-    const dates = visits.map(({ planDate }) => planDate);
+    // Waking starts a new rhythm, whose first date may be one that a visit of the old rhythm was moved away from.
+    const dates = visits.map(({ planDate, serviceByDate }) =>
+      wakeDates.has(`${plan.id} ${planDate}`) ? `${planDate} due ${serviceByDate}` : planDate,
+    );
     if (new Set(dates).size < dates.length)
       yield `Plan ${plan.id} has two visits for one date among ${dates.join()}`;
     if ((plan.status === 'active' || plan.pausedUntil) && !(plan.dueAt && plan.dueAt > now))
@@ -119,7 +122,7 @@ export function findViolations(books: Books, journal: Journal, now: Date): Viola
     ...[...askedAt].flatMap(([yardId, atYard]) => [
       ...extraOrderViolations(accountsAt.get(yardId) ?? [], atYard),
     ]),
-    ...planViolations(books, now),
+    ...planViolations(books, journal, now),
     ...(strays > 0 ? [`The processor has ${strays} transactions that belong to no order`] : []),
   ];
   return [...ofOrders, ...others.map((text) => ({ text }))];

@@ -62,6 +62,8 @@ export async function runRound(world: World, plan: RoundPlan): Promise<RoundResu
     const slotted = waiting.flatMap((job) => (job.name === 'slotOrder' ? job.payload.orderId : []));
     await planDays(world, { dice, mowerIdByYard, slotted });
     for (const job of waiting) {
+      if (job.name === 'notify' && job.payload.notice.kind === 'planWaking')
+        town.journal.wakeDates.add(`${job.payload.notice.planId} ${job.payload.notice.firstDate}`);
       await jobRunner(server.deps, moneyAreas)(job);
       if (jobs.includes(job)) jobs.splice(jobs.indexOf(job), 1);
     }
