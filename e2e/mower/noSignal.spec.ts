@@ -20,10 +20,12 @@ async function todaysStops(api, count) {
 const tab = (page, name) => page.getByRole('tab', { name }).click();
 const open = (page, stop) => button(page, new RegExp(stop.street)).first().click();
 
+/** The copy on the device is written twice a second. */
+const untilStored = (page) => page.waitForTimeout(1200);
+
 async function restartOffline(page) {
   await page.evaluate(() => navigator.serviceWorker.ready);
-  // The copy on the device is written twice a second.
-  await page.waitForTimeout(700);
+  await untilStored(page);
   await page.context().setOffline(true);
   await page.reload();
 }
@@ -43,6 +45,7 @@ test('after an offline restart, the lists agree with the jobs that were finished
   await service(page, 'Edging').click();
   await page.getByLabel('Edging: why was it left?').fill('Wet paint');
   await completeJob(page, '$30.00');
+  await untilStored(page);
   await page.goto(`/jobs/${cancelled.id}`);
   await expect(shown(page, 'Code 4411')).toBeVisible();
   // From here on only the job's own screen learns anything. `page.route` would turn off the cache that a restart needs.
