@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { apiRoot } from './apiRoot';
+import { serverClock } from './serverClock';
 import { watchNetwork } from './watchNetwork';
 
 const probeEveryMs = 3000;
@@ -9,7 +10,10 @@ async function serverAnswers() {
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), probeTimeoutMs);
   try {
-    return (await fetch(`${apiRoot}/health`, { signal: abort.signal })).ok;
+    const response = await fetch(`${apiRoot}/health`, { signal: abort.signal });
+    // Work that was timed by the phone's own clock may be sent before any other reply has come.
+    serverClock.sync(response.headers.get('X-Server-Time'));
+    return response.ok;
   } catch {
     return false;
   } finally {
